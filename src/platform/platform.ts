@@ -1,0 +1,98 @@
+import type {ComponentType} from 'react';
+
+export type Symbology = 'ean-8' | 'ean-13' | 'upc-a' | 'upc-e' | 'itf-14';
+
+export interface BarcodeRead {
+  value: string;
+  symbology: Symbology;
+}
+
+export type CameraPermission = 'not_requested' | 'granted' | 'denied';
+
+export interface CameraState {
+  permission: CameraPermission;
+  hasDevice: boolean;
+  hasTorch: boolean;
+  requestPermission: () => Promise<void>;
+}
+
+export interface BarcodeCameraProps {
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for every frame that holds at least one barcode. */
+  onBarcodesRead: (reads: BarcodeRead[]) => void;
+  onError: (error: Error) => void;
+}
+
+export interface DatePickerProps {
+  /** Only the local calendar day of `value` is meaningful. */
+  value: Date;
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  onSelect: (date: Date) => void;
+  onCancel: () => void;
+}
+
+export interface Keychain {
+  getSecret: () => Promise<string | null>;
+  setSecret: (secret: string) => Promise<void>;
+  removeSecret: () => Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<string[]>;
+  getMany: (keys: string[]) => Promise<Record<string, string | null>>;
+  /** Writes all entries or none. */
+  setMany: (entries: Record<string, string>) => Promise<void>;
+  removeMany: (keys: string[]) => Promise<void>;
+}
+
+export interface AuthBrowser {
+  redirectUri: string;
+  /** Resolves to the redirect's query parameters, or null if the user cancels. */
+  open: (url: string) => Promise<Record<string, string> | null>;
+}
+
+export interface CsvFile {
+  name: string;
+  content: string;
+}
+
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number | null;
+  /** Adds the document to `formData` as the file part `fieldName`. */
+  appendTo: (formData: FormData, fieldName: string) => void;
+}
+
+export type HapticType = 'light' | 'success' | 'warning' | 'error';
+
+export interface CrashReporter {
+  reportError: (error: unknown) => void;
+  recordNavigation: (routeName: string) => void;
+}
+
+/** Everything that only a phone provides. The entry point passes it to `<App>`. */
+export interface Platform {
+  useCameraState: () => CameraState;
+  /** Fills its parent with the camera preview. */
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
+  /** Open while mounted: a dialog on Android, an inline calendar on iOS. */
+  DatePicker: ComponentType<DatePickerProps>;
+  keychain: Keychain;
+  storage: KeyValueStorage;
+  authBrowser: AuthBrowser;
+  crashReporter: CrashReporter;
+  /**
+   * Reports the current network state and each change, and returns the
+   * unsubscribe function. An unknown state is reported as connected.
+   */
+  subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void;
+  openUrl: (url: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  /** Resolves to false if the user dismisses the share sheet. */
+  shareFiles: (files: CsvFile[]) => Promise<boolean>;
+  /** Picks a CSV, TSV or XLSX file. Resolves to null if the user cancels. */
+  pickSpreadsheet: () => Promise<PickedDocument | null>;
+  triggerHaptic: (type: HapticType) => void;
+}
