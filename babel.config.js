@@ -1,0 +1,11 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      {allowlist: ['API_URL', 'SENTRY_DSN'], quiet: true},
+    ],
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
+};
