@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from aisleworth.auth.access_tokens import decode_access_token
+from aisleworth.auth.models import User
+from aisleworth.auth.sign_ins import get_signed_in_user
+from aisleworth.core.context import Context
+
+
+async def get_current_user(
+    context: Context, bearer: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+) -> User:
+    claims = decode_access_token(bearer.credentials, context.settings.jwt_secret)
+    return await get_signed_in_user(context, claims=claims)
+
+
+# The row is detached: its connection is back in the pool before the route runs.
+CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,0 +1,6 @@
+from aisleworth.core.schemas import ApiModel
+
+
+class SessionTokens(ApiModel):
+    access_token: str
+    refresh_token: str

@@ -1,0 +1,59 @@
+"""The declarative base and the connection pool."""
+
+import enum
+from datetime import datetime
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from aisleworth.core.settings import DatabaseSettings
+
+# There is no session per request: `async with database.begin() as session` holds a connection for
+# that block only, so none is held during an upstream call.
+Database = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            # VARCHAR(32) holding the member's value, so a new member needs no migration.
+            enum.Enum: Enum(
+                enum.Enum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Replaces connections that PostgreSQL dropped while they were idle.
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
