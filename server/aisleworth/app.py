@@ -7,15 +7,30 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 
+from aisleworth.auth import jobs as auth_jobs
+from aisleworth.auth.providers import create_oidc_clients
+from aisleworth.auth.router import router as auth_router
+from aisleworth.buy_lists.router import router as buy_lists_router
+from aisleworth.core.body_limit import BodyLimitMiddleware
 from aisleworth.core.context import AppContext, MailSender
 from aisleworth.core.error_handlers import register_error_handlers
 from aisleworth.core.errors import ErrorResponse
 from aisleworth.core.health import router as health_router
+from aisleworth.core.request_logging import RequestLoggingMiddleware
 from aisleworth.core.settings import Settings
+from aisleworth.live_updates.listener import ChangeListener
+from aisleworth.live_updates.router import router as live_updates_router
+from aisleworth.parameters.router import router as parameters_router
 
 ROUTERS = [
     health_router,
+    auth_router,
+    parameters_router,
+    buy_lists_router,
+    live_updates_router,
 ]
+# Each carries files of up to 10 MB, plus their multipart or JSON encoding.
+BODY_LIMITS_MB_BY_PATH = {"/price-sheets": 11, "/exports/email": 12}
 
 
 def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
@@ -23,6 +38,8 @@ def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
     app = create_api()
     context = AppContext(settings, mail_sender)
     app.state.context = context
+    app.state.oidc_clients = create_oidc_clients(settings)
+    app.state.change_listener = ChangeListener(settings.database_url)
     return app
 
 
@@ -36,15 +53,20 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         docs_url=None,
         redoc_url=None,
+        # FastAPI's traces and logs record URLs, which hold barcodes and prices.
+        telemetry={"tracing": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_MB_BY_PATH)
+    app.add_middleware(RequestLoggingMiddleware)
     return app
 
 
 def _create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    auth_jobs.schedule_jobs(scheduler, app.state.context)
     return scheduler
 
 
@@ -53,6 +75,7 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.close)
+        await stack.enter_async_context(app.state.change_listener.run_in_background())
         if context.settings.scheduler_enabled:
             scheduler = _create_scheduler(app)
             scheduler.start()

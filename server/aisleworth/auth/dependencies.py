@@ -3,16 +3,23 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from aisleworth.auth.access_tokens import decode_access_token
+from aisleworth.auth.access_tokens import AccessTokenClaims, decode_access_token
 from aisleworth.auth.models import User
 from aisleworth.auth.sign_ins import get_signed_in_user
 from aisleworth.core.context import Context
 
 
-async def get_current_user(
+async def get_claims(
     context: Context, bearer: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
-) -> User:
-    claims = decode_access_token(bearer.credentials, context.settings.jwt_secret)
+) -> AccessTokenClaims:
+    return decode_access_token(bearer.credentials, context.settings.jwt_secret)
+
+
+# Checks the signature and expiry only. Its user must confirm that the sign-in still exists.
+Claims = Annotated[AccessTokenClaims, Depends(get_claims)]
+
+
+async def get_current_user(context: Context, claims: Claims) -> User:
     return await get_signed_in_user(context, claims=claims)
 
 

@@ -54,7 +54,7 @@ async def revoke_sign_in(context: AppContext, *, refresh_token: str) -> None:
 
 
 async def get_signed_in_user(context: AppContext, *, claims: AccessTokenClaims) -> User:
-    async with context.database() as session:
+    async with context.autocommit_database() as session:
         user = await session.scalar(select(User).join(SignIn).where(SignIn.id == claims.sign_in_id))
     if user is None:
         raise UnauthorizedError("The access token's sign-in was revoked")

@@ -12,10 +12,12 @@ async def upsert_user(
 ) -> User:
     """Find or create the user with this `issuer` and `subject`. `email` identifies nobody."""
     profile = {"email": email, "is_email_verified": is_email_verified}
+    identity = {"auth_issuer": issuer, "auth_subject": subject}
     users = await session.scalars(
         insert(User)
-        .values(auth_issuer=issuer, auth_subject=subject, **profile)
-        .on_conflict_do_update(index_elements=[User.auth_issuer, User.auth_subject], set_=profile)
+        .values(**identity, **profile)
+        # Apple can omit the address after the first sign-in, which must not erase it.
+        .on_conflict_do_update(index_elements=list(identity), set_=profile if email else identity)
         .returning(User)
     )
     return users.one()

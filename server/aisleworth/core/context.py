@@ -21,6 +21,10 @@ class AppContext:
         self.mail_sender = mail_sender
         self.engine = create_database_engine(settings)
         self.database = Database(self.engine, expire_on_commit=False)
+        # For a single statement: saves the BEGIN and COMMIT round trips.
+        self.autocommit_database = Database(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
         self.cipher = Cipher(settings.encryption_secret)
         self.http_client = httpx.AsyncClient(
             timeout=settings.upstream_timeout_seconds,

@@ -4,6 +4,8 @@ import enum
 from datetime import datetime
 
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -13,6 +15,10 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from aisleworth.core.settings import DatabaseSettings
+
+# libpq options, in seconds. Its defaults take two hours to detect a peer that vanished.
+CONNECTION_OPTIONS = {"connect_timeout": 10, "keepalives_idle": 30, "keepalives_interval": 5}
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 # There is no session per request: `async with database.begin() as session` holds a connection for
 # that block only, so none is held during an upstream call.
@@ -51,6 +57,7 @@ def build_driver_url(database_url: str) -> URL:
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(settings.database_url),
+        connect_args=CONNECTION_OPTIONS,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         # Replaces connections that PostgreSQL dropped while they were idle.

@@ -8,10 +8,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from aisleworth.core.database import DATABASE_OUTAGE_ERRORS
 from aisleworth.core.errors import ApiError, ErrorCode, ErrorResponse
 from aisleworth.core.schemas import NUL_FREE_PATTERN
 
@@ -30,6 +29,7 @@ logger = structlog.get_logger()
 def build_error_response(
     status_code: int, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
+    structlog.contextvars.bind_contextvars(error_code=code)
     body = ErrorResponse(code=code, message=message)
     return JSONResponse(body.model_dump(), status_code, headers)
 
@@ -61,8 +61,6 @@ def register_error_handlers(app: FastAPI) -> None:
         code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.VALIDATION_ERROR)
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)
         return build_error_response(
@@ -70,3 +68,6 @@ def register_error_handlers(app: FastAPI) -> None:
             ErrorCode.DATABASE_UNAVAILABLE,
             "The database is unavailable",
         )
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

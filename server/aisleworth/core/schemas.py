@@ -82,6 +82,7 @@ Timestamp = Annotated[
 # What PostgreSQL can store: the pattern excludes NUL, and matching it rejects lone surrogates.
 # Bound each use: Annotated[Text, Field(max_length=60)].
 Text = Annotated[str, StringConstraints(pattern=NUL_FREE_PATTERN)]
+Supplier = Annotated[Text, Field(max_length=100)]
 Asin = Annotated[str, Field(pattern=r"^[A-Z0-9]{10}$", examples=["B00EXAMPLE"])]
 
 
@@ -118,6 +119,6 @@ class FeeEstimate(ApiModel):
     price: Money
     total: Money
     lines: Annotated[list[FeeLine], Field(max_length=50)]
-    referral_rate: Annotated[DecimalString, Field(ge=0, le=1000, decimal_places=4)]
+    referral_rate: Annotated[DecimalString, Field(ge=0, le=1000, decimal_places=8)]
     min_price: Money
     max_price: Money

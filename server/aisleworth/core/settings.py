@@ -2,6 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -16,6 +17,12 @@ def _reject_placeholder(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def _check_private_key(secret: SecretStr) -> SecretStr:
+    load_pem_private_key(secret.get_secret_value().encode(), password=None)
+    return secret
+
+
+PrivateKey = Annotated[SecretStr, AfterValidator(_check_private_key)]
 Secret = Annotated[SecretStr, AfterValidator(_reject_placeholder)]
 SecretKey = Annotated[
     SecretStr, Field(min_length=MIN_KEY_LENGTH), AfterValidator(_reject_placeholder)
@@ -53,7 +60,7 @@ class Settings(DatabaseSettings):
     apple_client_id: str | None = None
     apple_team_id: str | None = None
     apple_key_id: str | None = None
-    apple_private_key: Secret | None = None
+    apple_private_key: PrivateKey | None = None
     apple_issuer_url: BaseUrl = "https://appleid.apple.com"
 
     amazon_application_id: str

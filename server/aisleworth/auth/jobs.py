@@ -1,0 +1,18 @@
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete
+
+from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, SignIn
+from aisleworth.core.context import AppContext
+
+
+def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
+    scheduler.add_job(purge_expired_sign_ins, "cron", minute=0, args=[context])
+
+
+async def purge_expired_sign_ins(context: AppContext) -> None:
+    now = datetime.now(UTC)
+    async with context.database.begin() as session:
+        for model in (AuthorizationRequest, AuthorizationCode, SignIn):
+            await session.execute(delete(model).where(model.expires_at <= now))

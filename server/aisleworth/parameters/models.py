@@ -1,0 +1,24 @@
+from decimal import Decimal
+
+from sqlalchemy import Numeric
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aisleworth.core.columns import MoneyColumn
+from aisleworth.sync.models import SyncedRow
+
+
+class ParametersRow(SyncedRow):
+    """Absent until the user first changes a default."""
+
+    __tablename__ = "parameters"
+
+    inbound_shipping_per_lb: Mapped[MoneyColumn]
+    prep_cost_per_unit: Mapped[MoneyColumn]
+    misc_cost_per_unit: Mapped[MoneyColumn]
+    max_rank: Mapped[int]
+    min_roi_percent: Mapped[Decimal] = mapped_column(Numeric(6, 2))
+    min_profit: Mapped[MoneyColumn]
+    default_supplier: Mapped[str | None]
+    sales_tax_percent: Mapped[Decimal] = mapped_column(Numeric(5, 3))
+    max_rank_by_category: Mapped[dict[str, int]] = mapped_column(JSONB)

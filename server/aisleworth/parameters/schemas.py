@@ -1,0 +1,46 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, WithJsonSchema
+
+from aisleworth.core.schemas import ApiModel, DecimalString, MoneyInput, Supplier, Text, Timestamp
+from aisleworth.sync.schemas import Omittable, Write
+
+# Normalizing turns a zero such as 0e-99999, which PostgreSQL cannot parse, into 0.
+_NORMALIZE = AfterValidator(lambda value: value.normalize())
+
+Rank = Annotated[int, Field(strict=True, ge=1, le=99_999_999)]
+RoiPercent = Annotated[DecimalString, Field(ge=0, le=9999, decimal_places=2), _NORMALIZE]
+TaxPercent = Annotated[DecimalString, Field(ge=0, le=30, decimal_places=3), _NORMALIZE]
+CategoryName = Annotated[Text, Field(min_length=1, max_length=100)]
+RankByCategory = Annotated[
+    dict[CategoryName, Rank],
+    Field(max_length=100),
+    # A key pattern would produce patternProperties, which the app's type generator cannot use.
+    WithJsonSchema({"type": "object", "additionalProperties": {"type": "integer"}}),
+]
+
+
+class Parameters(ApiModel):
+    inbound_shipping_per_lb: MoneyInput
+    prep_cost_per_unit: MoneyInput
+    misc_cost_per_unit: MoneyInput
+    max_rank: int
+    min_roi_percent: DecimalString
+    min_profit: MoneyInput
+    default_supplier: str | None
+    sales_tax_percent: DecimalString
+    max_rank_by_category: dict[str, int]
+    updated_at: Timestamp
+    revision: int
+
+
+class ParametersUpdate(Write):
+    inbound_shipping_per_lb: Omittable[MoneyInput] = None
+    prep_cost_per_unit: Omittable[MoneyInput] = None
+    misc_cost_per_unit: Omittable[MoneyInput] = None
+    max_rank: Omittable[Rank] = None
+    min_roi_percent: Omittable[RoiPercent] = None
+    min_profit: Omittable[MoneyInput] = None
+    default_supplier: Supplier | None = None
+    sales_tax_percent: Omittable[TaxPercent] = None
+    max_rank_by_category: Omittable[RankByCategory] = None

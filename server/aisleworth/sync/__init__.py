@@ -1,0 +1,1 @@
+"""Per-field last-write-wins, for the records that phones edit offline."""
