@@ -1,7 +1,5 @@
 """The resources that one server process shares between requests and jobs."""
 
-from collections.abc import Awaitable, Callable
-from email.message import EmailMessage
 from typing import Annotated
 
 import httpx
@@ -10,9 +8,8 @@ from fastapi.requests import HTTPConnection
 
 from aisleworth.core.database import Database, create_database_engine
 from aisleworth.core.encryption import Cipher
+from aisleworth.core.mail import MailSender
 from aisleworth.core.settings import Settings
-
-MailSender = Callable[[EmailMessage], Awaitable[None]]
 
 
 class AppContext:

@@ -1,0 +1,46 @@
+"""Emails the CSV files that the app built to their owner."""
+
+from http import HTTPStatus
+
+from aisleworth.auth.models import User
+from aisleworth.core.context import AppContext
+from aisleworth.core.errors import ApiError, ErrorCode, PayloadTooLargeError, UpstreamRateLimitError
+from aisleworth.core.mail import CsvAttachment, Mail
+from aisleworth.core.rate_limiter import TokenBucket
+from aisleworth.exports.schemas import ExportEmail
+from aisleworth.integrations.mail.rendering import render_template
+
+MAX_EXPORT_MEGABYTES = 10
+MAX_EMAILS_PER_HOUR = 20
+
+
+class MailUnavailableError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = ErrorCode.MAIL_UNAVAILABLE
+
+
+async def email_export(context: AppContext, *, user: User, export: ExportEmail) -> None:
+    if context.mail_sender is None:
+        raise MailUnavailableError("The server has no SMTP settings")
+    if not user.is_email_verified:
+        raise MailUnavailableError("The account's email address is not verified")
+    if sum(len(file.content.encode()) for file in export.files) > MAX_EXPORT_MEGABYTES * 1024**2:
+        raise PayloadTooLargeError(f"files: must be at most {MAX_EXPORT_MEGABYTES} MB in total")
+
+    email_bucket = TokenBucket(
+        context.database,
+        key=f"export-email:{user.id}",
+        rate_per_second=MAX_EMAILS_PER_HOUR / 3600,
+        burst=MAX_EMAILS_PER_HOUR,
+    )
+    if not await email_bucket.try_acquire():
+        raise UpstreamRateLimitError(f"An account can send {MAX_EMAILS_PER_HOUR} emails an hour")
+
+    await context.mail_sender.send_mail(
+        Mail(
+            recipient=user.email,
+            subject=f"Aisleworth export: {export.title}",
+            body=await render_template("export", title=export.title),
+            attachments=[CsvAttachment(file.name, file.content) for file in export.files],
+        )
+    )
