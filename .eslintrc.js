@@ -74,8 +74,12 @@ module.exports = {
     'import/order': [
       'error',
       {
-        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-        pathGroups: [{pattern: '@env', group: 'external'}],
+        groups: ['builtin', 'external', 'parent'],
+        pathGroups: [
+          {pattern: '@env', group: 'external'},
+          {pattern: './**', group: 'parent', position: 'after'},
+        ],
+        distinctGroup: false,
         alphabetize: {order: 'asc', caseInsensitive: true},
         named: true,
         'newlines-between': 'always',

@@ -1,0 +1,21 @@
+import {AppRegistry} from 'react-native';
+
+import {name as appName} from '../../app.json';
+import {App} from '../../src/App';
+import {previewControls} from './previewControls';
+import {createPreviewPlatform} from './previewPlatform';
+
+async function startPreview() {
+  const response = await fetch('/config.json');
+  const config: {apiUrl: string} = await response.json();
+  const platform = createPreviewPlatform(config.apiUrl);
+  const Root = () => <App platform={platform} config={config} />;
+
+  AppRegistry.registerComponent(appName, () => Root);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+  });
+}
+
+window.preview = previewControls;
+void startPreview();
