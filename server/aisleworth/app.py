@@ -12,15 +12,26 @@ from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
 from aisleworth.core.body_limit import BodyLimitMiddleware
-from aisleworth.core.context import AppContext, MailSender
+from aisleworth.core.context import AppContext
 from aisleworth.core.error_handlers import register_error_handlers
 from aisleworth.core.errors import ErrorResponse
 from aisleworth.core.health import router as health_router
+from aisleworth.core.mail import MailSender
 from aisleworth.core.request_logging import RequestLoggingMiddleware
 from aisleworth.core.settings import Settings
+from aisleworth.exports.router import router as exports_router
+from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.live_updates.listener import ChangeListener
 from aisleworth.live_updates.router import router as live_updates_router
+from aisleworth.lookups.router import router as lookups_router
 from aisleworth.parameters.router import router as parameters_router
+from aisleworth.products import jobs as product_jobs
+from aisleworth.products.router import router as products_router
+from aisleworth.rank_history import jobs as rank_history_jobs
+from aisleworth.rank_history.router import router as rank_history_router
+from aisleworth.restrictions.router import router as restrictions_router
+from aisleworth.seller_links import jobs as seller_link_jobs
+from aisleworth.seller_links.router import router as seller_links_router
 
 ROUTERS = [
     health_router,
@@ -28,6 +39,13 @@ ROUTERS = [
     parameters_router,
     buy_lists_router,
     live_updates_router,
+    seller_links_router,
+    # Before lookups_router, whose /products/{asin} would match /products/search.
+    products_router,
+    lookups_router,
+    restrictions_router,
+    rank_history_router,
+    exports_router,
 ]
 # Each carries files of up to 10 MB, plus their multipart or JSON encoding.
 BODY_LIMITS_MB_BY_PATH = {"/price-sheets": 11, "/exports/email": 12}
@@ -39,6 +57,7 @@ def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
     context = AppContext(settings, mail_sender)
     app.state.context = context
     app.state.oidc_clients = create_oidc_clients(settings)
+    app.state.amazon_client = AmazonClient(context)
     app.state.change_listener = ChangeListener(settings.database_url)
     return app
 
@@ -67,6 +86,9 @@ def create_api() -> FastAPI:
 def _create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     auth_jobs.schedule_jobs(scheduler, app.state.context)
+    seller_link_jobs.schedule_jobs(scheduler, app.state.context)
+    product_jobs.schedule_jobs(scheduler, app.state.context)
+    rank_history_jobs.schedule_jobs(scheduler, app.state.amazon_client)
     return scheduler
 
 

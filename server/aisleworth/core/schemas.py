@@ -22,6 +22,7 @@ MAX_MONEY = Decimal("999999999.99")
 MAX_MONEY_INPUT = Decimal("99999.99")
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
+ASIN_PATTERN = r"^[A-Z0-9]{10}$"
 NUL_FREE_PATTERN = r"^[^\x00]*$"
 
 
@@ -83,7 +84,7 @@ Timestamp = Annotated[
 # Bound each use: Annotated[Text, Field(max_length=60)].
 Text = Annotated[str, StringConstraints(pattern=NUL_FREE_PATTERN)]
 Supplier = Annotated[Text, Field(max_length=100)]
-Asin = Annotated[str, Field(pattern=r"^[A-Z0-9]{10}$", examples=["B00EXAMPLE"])]
+Asin = Annotated[str, Field(pattern=ASIN_PATTERN, examples=["B00EXAMPLE"])]
 
 
 class Condition(StrEnum):

@@ -1,0 +1,1 @@
+"""Amazon's Selling Partner API: wire formats in, typed values out."""

@@ -1,0 +1,62 @@
+"""The Selling Partner API operations in use, with Amazon's published limits per seller."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from typing import Protocol, TypeVar
+
+from pydantic import JsonValue
+
+from aisleworth.core.schemas import MarketplaceId
+
+MAX_BATCH_SIZE = 20
+
+Element = TypeVar("Element")
+
+
+@dataclass(frozen=True)
+class Operation:
+    name: str
+    rate_per_second: float
+    burst: int
+    # The answer describes the calling seller, so no other credential can stand in.
+    is_seller_specific: bool = False
+
+
+SEARCH_CATALOG_ITEMS = Operation("searchCatalogItems", rate_per_second=2, burst=2)
+GET_CATALOG_ITEM = Operation("getCatalogItem", rate_per_second=2, burst=2)
+GET_ITEM_OFFERS = Operation("getItemOffers", rate_per_second=0.5, burst=1)
+GET_ITEM_OFFERS_BATCH = Operation("getItemOffersBatch", rate_per_second=0.1, burst=1)
+GET_COMPETITIVE_PRICING = Operation("getCompetitivePricing", rate_per_second=0.5, burst=1)
+GET_FEES_ESTIMATE = Operation("getMyFeesEstimateForASIN", rate_per_second=1, burst=2)
+GET_FEES_ESTIMATES = Operation("getMyFeesEstimates", rate_per_second=0.5, burst=1)
+GET_ITEM_ELIGIBILITY = Operation("getItemEligibilityPreview", rate_per_second=1, burst=1)
+GET_LISTINGS_RESTRICTIONS = Operation(
+    "getListingsRestrictions", rate_per_second=5, burst=10, is_seller_specific=True
+)
+
+
+@dataclass(frozen=True)
+class ApiRequest:
+    """A POST if it has a `body`, otherwise a GET."""
+
+    operation: Operation
+    path: str
+    query: Mapping[str, str] | None = None
+    body: JsonValue = None
+
+
+class AmazonApi(Protocol):
+    """Sends requests for one marketplace, with a credential and within its rate limits."""
+
+    @property
+    def marketplace_id(self) -> MarketplaceId: ...
+
+    async def send_request(self, request: ApiRequest) -> bytes:
+        """Return the body of a successful response."""
+
+
+def split_into_batches(elements: Sequence[Element]) -> list[Sequence[Element]]:
+    return [
+        elements[start : start + MAX_BATCH_SIZE]
+        for start in range(0, len(elements), MAX_BATCH_SIZE)
+    ]

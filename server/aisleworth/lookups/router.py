@@ -1,0 +1,36 @@
+from dataclasses import replace
+
+from fastapi import APIRouter
+
+from aisleworth.core.schemas import Asin, Condition
+from aisleworth.lookups import batch, service
+from aisleworth.lookups.schemas import BatchLookup, BatchLookupRequest, ProductDetail
+from aisleworth.products.pricing import Listing
+from aisleworth.products.schemas import Gtin, ProductMatches
+from aisleworth.seller_links.dependencies import AmazonAccessDep
+from aisleworth.seller_links.throttling import Priority
+
+router = APIRouter(tags=["lookups"])
+
+
+@router.get("/products/by-upc/{upc}")
+async def look_up_barcode(access: AmazonAccessDep, upc: Gtin) -> ProductMatches:
+    """`upc` is a GTIN of 8, 12, 13 or 14 digits. UPC-E must be expanded first."""
+    return ProductMatches(products=await service.look_up_barcode(access, gtin=upc))
+
+
+@router.post("/products/batch")
+async def look_up_codes(access: AmazonAccessDep, request: BatchLookupRequest) -> BatchLookup:
+    results = await batch.look_up_codes(
+        replace(access, priority=Priority.BATCH),
+        codes=request.codes,
+        book_condition=request.book_condition,
+    )
+    return BatchLookup(results=results)
+
+
+@router.get("/products/{asin}")
+async def get_product_detail(
+    access: AmazonAccessDep, asin: Asin, condition: Condition = Condition.NEW
+) -> ProductDetail:
+    return await service.look_up_listing(access, Listing(asin, condition))

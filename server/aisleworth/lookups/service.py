@@ -1,0 +1,83 @@
+"""A single scan: the catalog, then the offers, then the fees at the offers' price."""
+
+from contextlib import suppress
+
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam
+
+from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.integrations.amazon.fees import FeesQuery
+from aisleworth.lookups.details import build_product_detail, build_quote, record_details
+from aisleworth.lookups.schemas import ProductDetail, Quote
+from aisleworth.products.catalog_cache import PRODUCTS_WITH_CURVES, build_product
+from aisleworth.products.fees import get_fee_estimate
+from aisleworth.products.models import CachedResponse, ProductRow, get_cache_cutoff
+from aisleworth.products.pricing import Listing, get_offers, select_price, summarize_offers
+from aisleworth.products.response_cache import CacheEntry, ResponseCache
+from aisleworth.products.schemas import Product
+from aisleworth.products.service import get_product, match_code
+from aisleworth.rank_history.service import record_lookups
+from aisleworth.seller_links.access import AmazonAccess
+
+# Offers and fees have caches of their own. This one lets a repeated lookup take a single query.
+_quote_cache = ResponseCache[Listing, Quote]("quotes", TypeAdapter(Quote))
+_CACHED_DETAIL = (
+    PRODUCTS_WITH_CURVES.add_columns(CachedResponse)
+    .join_from(ProductRow, CachedResponse, CachedResponse.key == bindparam("quote_key"))
+    .where(
+        ProductRow.asin == bindparam("asin"),
+        ProductRow.fetched_at > bindparam("cutoff"),
+        CachedResponse.fetched_at > bindparam("cutoff"),
+    )
+)
+
+
+async def look_up_barcode(access: AmazonAccess, *, gtin: str) -> list[Product]:
+    products = await match_code(access, code=gtin)
+    await record_lookups(access, products)
+    return products
+
+
+async def look_up_listing(access: AmazonAccess, listing: Listing) -> ProductDetail:
+    return await _read_cached_detail(access, listing) or await _assemble_detail(access, listing)
+
+
+async def _read_cached_detail(access: AmazonAccess, listing: Listing) -> ProductDetail | None:
+    parameters = {
+        "marketplace_id": access.marketplace_id,
+        "asin": listing.asin,
+        "quote_key": _quote_cache.build_key(access, listing),
+        "cutoff": get_cache_cutoff(),
+    }
+    async with access.context.autocommit_database() as session:
+        rows = (await session.execute(_CACHED_DETAIL, parameters)).first()
+    if rows is None:
+        return None
+    product_row, curve, quote_row = rows
+    product = build_product(product_row, curve)
+    return build_product_detail(product, _quote_cache.parse_row(quote_row))
+
+
+async def _assemble_detail(access: AmazonAccess, listing: Listing) -> ProductDetail:
+    product = await get_product(access, asin=listing.asin)
+    offers = await get_offers(access, listing)
+    price = select_price(offers.value, listing.condition)
+    fee_estimate = None
+    if price:
+        # The price and offers are still worth showing, and the app retries the fees alone.
+        with suppress(UpstreamRateLimitError, UpstreamUnavailableError):
+            fee_estimate = await get_fee_estimate(access, FeesQuery(listing.asin, price.amount))
+
+    quote = build_quote(
+        listing.condition,
+        CacheEntry(price, offers.fetched_at),
+        fee_estimate,
+        summarize_offers(offers.value),
+    )
+    detail = build_product_detail(product, quote)
+    # Recorded before the quote is cached, because a cache hit records nothing.
+    await record_details(access, [detail])
+    has_fee_call_failed = price is not None and fee_estimate is None
+    if not has_fee_call_failed:
+        await _quote_cache.write_entries(access, {listing: quote})
+    return detail

@@ -1,0 +1,108 @@
+"""Calls to Amazon on behalf of a user or a job."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from aisleworth.core.context import AppContext
+from aisleworth.core.errors import SellerLinkRequiredError
+from aisleworth.core.schemas import MarketplaceId
+from aisleworth.integrations.amazon.client import AmazonClient
+from aisleworth.integrations.amazon.errors import InvalidGrantError
+from aisleworth.integrations.amazon.operations import ApiRequest, Operation
+from aisleworth.seller_links.models import SellerLinkRow
+from aisleworth.seller_links.schemas import SellerLinkStatus
+from aisleworth.seller_links.service import (
+    build_seller_link,
+    expire_seller_link,
+    find_seller_link_row,
+)
+from aisleworth.seller_links.throttling import Priority, Throttle
+
+
+@dataclass(frozen=True)
+class SellerCredential:
+    link_id: UUID
+    seller_id: str
+    encrypted_refresh_token: str
+
+
+@dataclass
+class AmazonAccess:
+    """Implements `AmazonApi` with the seller's credential, or the operator's if there is none.
+
+    If a call finds the seller's token revoked, `link_status` becomes EXPIRED and that call and
+    later ones use the operator's credential.
+    """
+
+    client: AmazonClient
+    marketplace_id: MarketplaceId
+    priority: Priority
+    user_id: UUID | None = None
+    seller: SellerCredential | None = None
+    link_status: SellerLinkStatus = SellerLinkStatus.UNLINKED
+
+    @property
+    def context(self) -> AppContext:
+        return self.client.context
+
+    async def send_request(self, request: ApiRequest) -> bytes:
+        if seller := self._get_authorized_seller():
+            refresh_token = self.context.cipher.decrypt(seller.encrypted_refresh_token)
+            try:
+                return await self._send_throttled(request, refresh_token)
+            except InvalidGrantError:
+                self.link_status = SellerLinkStatus.EXPIRED
+                async with self.context.database.begin() as session:
+                    await expire_seller_link(session, link_id=seller.link_id)
+        if request.operation.is_seller_specific:
+            raise SellerLinkRequiredError(f"{request.operation.name} needs a linked seller account")
+        operator_refresh_token = self.context.settings.amazon_refresh_token.get_secret_value()
+        return await self._send_throttled(request, operator_refresh_token)
+
+    async def should_batch(
+        self, *, item_count: int, single_operation: Operation, batch_operation: Operation
+    ) -> bool:
+        """Return whether one batch call would finish sooner than `item_count` single calls."""
+        if self.priority is Priority.BACKGROUND:
+            # Live scans depend on the single operations.
+            return True
+        throttle = self._build_throttle()
+        single_bucket = throttle.build_bucket(single_operation)
+        batch_wait_seconds = await throttle.build_bucket(batch_operation).estimate_wait_seconds()
+        return batch_wait_seconds < await single_bucket.estimate_wait_seconds(item_count)
+
+    async def _send_throttled(self, request: ApiRequest, refresh_token: str) -> bytes:
+        # Refreshing after the wait would delay this call into the next call's interval.
+        await self.client.tokens.get_access_token(refresh_token)
+        await self._build_throttle().acquire_token(request.operation)
+        return await self.client.send_request(request, refresh_token=refresh_token)
+
+    def _get_authorized_seller(self) -> SellerCredential | None:
+        return self.seller if self.link_status is SellerLinkStatus.LINKED else None
+
+    def _build_throttle(self) -> Throttle:
+        seller = self._get_authorized_seller()
+        return Throttle(
+            self.context,
+            seller_id=seller.seller_id if seller else None,
+            user_id=self.user_id,
+            priority=self.priority,
+        )
+
+
+def build_amazon_access(
+    client: AmazonClient, *, user_id: UUID, row: SellerLinkRow | None, priority: Priority
+) -> AmazonAccess:
+    link = build_seller_link(row)
+    seller = None
+    if row and row.encrypted_refresh_token:
+        seller = SellerCredential(row.id, row.seller_id, row.encrypted_refresh_token)
+    return AmazonAccess(client, link.marketplace_id, priority, user_id, seller, link.status)
+
+
+async def load_amazon_access(
+    client: AmazonClient, *, user_id: UUID, priority: Priority
+) -> AmazonAccess:
+    async with client.context.autocommit_database() as session:
+        row = await find_seller_link_row(session, user_id=user_id)
+    return build_amazon_access(client, user_id=user_id, row=row, priority=priority)

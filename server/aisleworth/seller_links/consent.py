@@ -1,0 +1,117 @@
+"""The three steps that link a seller account.
+
+Amazon's callback links nothing, because a consent URL can be forwarded to another seller. It hands
+a completion code to the consenting browser, and only the user who started can redeem that code.
+"""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from fastapi.responses import RedirectResponse
+from sqlalchemy import delete
+
+from aisleworth.core.context import AppContext
+from aisleworth.core.encryption import generate_token, hash_token
+from aisleworth.core.errors import InvalidInputError, NotFoundError
+from aisleworth.core.redirects import build_app_redirect, check_redirect_uri
+from aisleworth.integrations.amazon.authorization import build_consent_url
+from aisleworth.integrations.amazon.client import AmazonClient
+from aisleworth.seller_links.models import ConsentGrant, ConsentRequest
+from aisleworth.seller_links.schemas import (
+    ConsentCallback,
+    SellerLink,
+    SellerLinkAuthorization,
+    SellerLinkStart,
+)
+from aisleworth.seller_links.service import save_seller_link
+
+CALLBACK_PATH = "/seller-link/callback"
+CONSENT_REQUEST_LIFETIME = timedelta(minutes=30)
+# The lifetime of Amazon's authorization code.
+CONSENT_GRANT_LIFETIME = timedelta(minutes=5)
+
+
+async def request_consent(
+    context: AppContext, *, user_id: UUID, request: SellerLinkStart
+) -> SellerLinkAuthorization:
+    settings = context.settings
+    redirect_uri = request.redirect_uri or settings.redirect_uris[0]
+    check_redirect_uri(settings, redirect_uri)
+    state = generate_token()
+    async with context.database.begin() as session:
+        session.add(
+            ConsentRequest(
+                state_hash=hash_token(state),
+                user_id=user_id,
+                marketplace_id=request.marketplace_id,
+                app_redirect_uri=redirect_uri,
+                expires_at=datetime.now(UTC) + CONSENT_REQUEST_LIFETIME,
+            )
+        )
+    consent_url = build_consent_url(
+        settings,
+        marketplace_id=request.marketplace_id,
+        state=state,
+        callback_url=settings.public_url + CALLBACK_PATH,
+    )
+    return SellerLinkAuthorization(authorization_url=consent_url)
+
+
+async def record_consent(context: AppContext, *, callback: ConsentCallback) -> RedirectResponse:
+    now = datetime.now(UTC)
+    async with context.database.begin() as session:
+        request = await session.scalar(
+            delete(ConsentRequest)
+            .where(ConsentRequest.state_hash == hash_token(callback.state))
+            .returning(ConsentRequest)
+        )
+        if request is None:
+            raise InvalidInputError("state: Value is unknown or was already used")
+        if callback.error == "access_denied":
+            return build_app_redirect(request.app_redirect_uri, error="access_denied")
+        if request.expires_at <= now or not (
+            callback.selling_partner_id and callback.spapi_oauth_code
+        ):
+            return build_app_redirect(request.app_redirect_uri, error="link_failed")
+
+        completion_code = generate_token()
+        session.add(
+            ConsentGrant(
+                completion_code_hash=hash_token(completion_code),
+                user_id=request.user_id,
+                marketplace_id=request.marketplace_id,
+                seller_id=callback.selling_partner_id,
+                encrypted_authorization_code=context.cipher.encrypt(callback.spapi_oauth_code),
+                expires_at=now + CONSENT_GRANT_LIFETIME,
+            )
+        )
+    return build_app_redirect(request.app_redirect_uri, code=completion_code)
+
+
+async def redeem_consent(
+    amazon_client: AmazonClient, *, user_id: UUID, completion_code: str
+) -> SellerLink:
+    context = amazon_client.context
+    # The code is consumed even if the wrong user presents it.
+    async with context.database.begin() as session:
+        grant = await session.scalar(
+            delete(ConsentGrant)
+            .where(ConsentGrant.completion_code_hash == hash_token(completion_code))
+            .returning(ConsentGrant)
+        )
+    if grant is None or grant.user_id != user_id or grant.expires_at <= datetime.now(UTC):
+        raise NotFoundError("The completion code is unknown, expired or another user's")
+
+    refresh_token = await amazon_client.tokens.exchange_code(
+        context.cipher.decrypt(grant.encrypted_authorization_code),
+        callback_url=context.settings.public_url + CALLBACK_PATH,
+    )
+    async with context.database.begin() as session:
+        return await save_seller_link(
+            session,
+            context.cipher,
+            user_id=user_id,
+            seller_id=grant.seller_id,
+            marketplace_id=grant.marketplace_id,
+            refresh_token=refresh_token,
+        )

@@ -1,0 +1,66 @@
+from datetime import UTC, datetime, timedelta
+
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete, select, update
+
+from aisleworth.auth.models import User
+from aisleworth.core.context import AppContext
+from aisleworth.core.mail import Mail, MailDeliveryError
+from aisleworth.integrations.mail.rendering import render_template
+from aisleworth.seller_links.models import ConsentGrant, ConsentRequest, SellerLinkRow
+
+NOTICE_RETRY_DELAY = timedelta(minutes=15)
+
+logger = structlog.get_logger()
+
+
+def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
+    scheduler.add_job(send_expiry_notices, "interval", seconds=5, args=[context])
+    scheduler.add_job(purge_expired_consents, "cron", minute=0, args=[context])
+
+
+async def send_expiry_notices(context: AppContext) -> None:
+    while claim := await _claim_expiry_notice(context):
+        link, user = claim
+        try:
+            await _send_expiry_notice(context, user)
+        except MailDeliveryError as error:
+            logger.warning("expiry_notice_failed", exc_info=error)
+            continue
+        async with context.database.begin() as session:
+            await session.execute(
+                update(SellerLinkRow).filter_by(id=link.id).values(expiry_notice_due_at=None)
+            )
+
+
+async def purge_expired_consents(context: AppContext) -> None:
+    now = datetime.now(UTC)
+    async with context.database.begin() as session:
+        await session.execute(delete(ConsentRequest).where(ConsentRequest.expires_at <= now))
+        await session.execute(delete(ConsentGrant).where(ConsentGrant.expires_at <= now))
+
+
+async def _claim_expiry_notice(context: AppContext) -> tuple[SellerLinkRow, User] | None:
+    """Postpone one due notice, which hides it from other processes until a retry is needed."""
+    now = datetime.now(UTC)
+    async with context.database.begin() as session:
+        link = await session.scalar(
+            select(SellerLinkRow)
+            .where(SellerLinkRow.expiry_notice_due_at <= now)
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if link is None:
+            return None
+        link.expiry_notice_due_at = now + NOTICE_RETRY_DELAY
+        return link, await session.get_one(User, link.user_id)
+
+
+async def _send_expiry_notice(context: AppContext, user: User) -> None:
+    if context.mail_sender is None or not user.is_email_verified:
+        return
+    body = await render_template("seller_link_expired")
+    await context.mail_sender.send_mail(
+        Mail(recipient=user.email, subject="Relink your Amazon account", body=body)
+    )

@@ -1,0 +1,83 @@
+"""A user's link to an Amazon seller account."""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aisleworth.auth.models import User
+from aisleworth.core.encryption import Cipher
+from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.core.schemas import MarketplaceId
+from aisleworth.seller_links.models import SellerLinkRow
+from aisleworth.seller_links.schemas import SellerLink, SellerLinkStatus
+
+NO_SELLER_LINK = SellerLink(
+    status=SellerLinkStatus.UNLINKED,
+    marketplace_id=MarketplaceId.US,
+    currency=MarketplaceId.US.currency,
+    seller_id=None,
+    linked_at=None,
+)
+
+
+def build_seller_link(row: SellerLinkRow | None) -> SellerLink:
+    if row is None:
+        return NO_SELLER_LINK
+    return SellerLink(
+        status=SellerLinkStatus.LINKED if row.encrypted_refresh_token else SellerLinkStatus.EXPIRED,
+        marketplace_id=row.marketplace_id,
+        currency=row.marketplace_id.currency,
+        seller_id=row.seller_id,
+        linked_at=row.linked_at,
+    )
+
+
+async def find_seller_link_row(session: AsyncSession, *, user_id: UUID) -> SellerLinkRow | None:
+    return await session.scalar(select(SellerLinkRow).where(SellerLinkRow.user_id == user_id))
+
+
+async def get_seller_link(session: AsyncSession, *, user_id: UUID) -> SellerLink:
+    return build_seller_link(await find_seller_link_row(session, user_id=user_id))
+
+
+async def save_seller_link(
+    session: AsyncSession,
+    cipher: Cipher,
+    *,
+    user_id: UUID,
+    seller_id: str,
+    marketplace_id: MarketplaceId,
+    refresh_token: str,
+) -> SellerLink:
+    """Replace the user's link, if there is one."""
+    # The lock serializes concurrent replacements.
+    await session.get(User, user_id, with_for_update=True)
+    await delete_seller_link(session, user_id=user_id)
+    row = SellerLinkRow(
+        user_id=user_id,
+        seller_id=seller_id,
+        marketplace_id=marketplace_id,
+        encrypted_refresh_token=cipher.encrypt(refresh_token),
+        linked_at=datetime.now(UTC),
+    )
+    session.add(row)
+    return build_seller_link(row)
+
+
+async def delete_seller_link(session: AsyncSession, *, user_id: UUID) -> None:
+    await session.execute(delete(SellerLinkRow).where(SellerLinkRow.user_id == user_id))
+    await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)
+
+
+async def expire_seller_link(session: AsyncSession, *, link_id: UUID) -> None:
+    """Discard the revoked token and queue one notice, however many calls find the revocation."""
+    user_id = await session.scalar(
+        update(SellerLinkRow)
+        .where(SellerLinkRow.id == link_id, SellerLinkRow.encrypted_refresh_token.is_not(None))
+        .values(encrypted_refresh_token=None, expiry_notice_due_at=datetime.now(UTC))
+        .returning(SellerLinkRow.user_id)
+    )
+    if user_id:
+        await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)
