@@ -4,9 +4,12 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import UTC
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
+from aisleworth.accounts.router import router as accounts_router
 from aisleworth.auth import jobs as auth_jobs
 from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
@@ -19,12 +22,16 @@ from aisleworth.core.health import router as health_router
 from aisleworth.core.mail import MailSender
 from aisleworth.core.request_logging import RequestLoggingMiddleware
 from aisleworth.core.settings import Settings
+from aisleworth.ebay_listings.router import router as ebay_listings_router
 from aisleworth.exports.router import router as exports_router
 from aisleworth.integrations.amazon.client import AmazonClient
+from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.live_updates.listener import ChangeListener
 from aisleworth.live_updates.router import router as live_updates_router
 from aisleworth.lookups.router import router as lookups_router
 from aisleworth.parameters.router import router as parameters_router
+from aisleworth.price_sheets import jobs as price_sheet_jobs
+from aisleworth.price_sheets.router import router as price_sheets_router
 from aisleworth.products import jobs as product_jobs
 from aisleworth.products.router import router as products_router
 from aisleworth.rank_history import jobs as rank_history_jobs
@@ -36,6 +43,7 @@ from aisleworth.seller_links.router import router as seller_links_router
 ROUTERS = [
     health_router,
     auth_router,
+    accounts_router,
     parameters_router,
     buy_lists_router,
     live_updates_router,
@@ -45,10 +53,16 @@ ROUTERS = [
     lookups_router,
     restrictions_router,
     rank_history_router,
+    ebay_listings_router,
+    price_sheets_router,
     exports_router,
 ]
 # Each carries files of up to 10 MB, plus their multipart or JSON encoding.
 BODY_LIMITS_MB_BY_PATH = {"/price-sheets": 11, "/exports/email": 12}
+# Pages of items and of price sheet rows are compressed; a product is not.
+MIN_COMPRESSED_RESPONSE_BYTES = 10_000
+
+logger = structlog.get_logger()
 
 
 def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
@@ -58,6 +72,7 @@ def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
     app.state.context = context
     app.state.oidc_clients = create_oidc_clients(settings)
     app.state.amazon_client = AmazonClient(context)
+    app.state.ebay_client = EbayClient(context)
     app.state.change_listener = ChangeListener(settings.database_url)
     return app
 
@@ -78,6 +93,7 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     register_error_handlers(app)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_RESPONSE_BYTES, compresslevel=3)
     app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_MB_BY_PATH)
     app.add_middleware(RequestLoggingMiddleware)
     return app
@@ -89,6 +105,7 @@ def _create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     seller_link_jobs.schedule_jobs(scheduler, app.state.context)
     product_jobs.schedule_jobs(scheduler, app.state.context)
     rank_history_jobs.schedule_jobs(scheduler, app.state.amazon_client)
+    price_sheet_jobs.schedule_jobs(scheduler, app.state.amazon_client)
     return scheduler
 
 
@@ -102,4 +119,5 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
             scheduler = _create_scheduler(app)
             scheduler.start()
             stack.callback(scheduler.shutdown)
+        logger.info("server_started")
         yield
