@@ -1,5 +1,6 @@
 """The dev entry: the real server, with the fake services mounted at /dev."""
 
+import asyncio
 import sys
 
 import psycopg
@@ -8,6 +9,7 @@ import uvicorn
 from aisleworth.migrations.runner import upgrade_database
 from dev.server.app import create_dev_app
 from dev.server.database import create_database_if_missing
+from dev.server.seed import seed_database
 from dev.server.settings import DevAddresses, build_settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 1
@@ -22,6 +24,7 @@ def main() -> None:
         cause = " ".join(str(error).split())
         sys.exit(f"Cannot open the database at DATABASE_URL: {cause}")
     upgrade_database(settings.database_url)
+    asyncio.run(seed_database(settings))
     uvicorn.run(
         create_dev_app(settings, addresses),
         host=addresses.bind_host,

@@ -1,16 +1,27 @@
-"""JSON routes under /dev for the /dev page, the preview, tests and benchmarks."""
+"""The routes under /dev for the /dev page, the preview, tests and benchmarks."""
 
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Response
+from pydantic import Field
 
-from aisleworth.core.schemas import ApiModel
+from aisleworth.auth.schemas import SessionTokens
+from aisleworth.auth.sign_ins import create_sign_in
+from aisleworth.core.context import Context
+from aisleworth.core.schemas import ApiModel, MarketplaceId, Text
 from dev.server.samples.images import render_product_png
 from dev.server.samples.product import ImageShape
 from dev.server.samples.scans import SAMPLE_SCANS, SampleScan
 from dev.server.state import DevStateDep, Switches
+from dev.server.users import link_new_seller, upsert_dev_user
 
 router = APIRouter()
+
+
+class DevSessionRequest(ApiModel):
+    email: Annotated[Text, Field(min_length=1, max_length=254)]
+    linked_marketplace_id: MarketplaceId | None = None
+    """Links the user to a new seller, which has its own rate limits and cache entries."""
 
 
 class SentAttachment(ApiModel):
@@ -23,6 +34,16 @@ class SentMail(ApiModel):
     subject: str
     body: str
     attachments: list[SentAttachment]
+
+
+@router.post("/sessions")
+async def create_dev_session(request: DevSessionRequest, context: Context) -> SessionTokens:
+    """Sign in as the user whom the fake Google signs in with the same address."""
+    issuer = context.settings.google_issuer_url
+    user_id = await upsert_dev_user(context, issuer=issuer, email=request.email)
+    if marketplace_id := request.linked_marketplace_id:
+        await link_new_seller(context, user_id=user_id, marketplace_id=marketplace_id)
+    return await create_sign_in(context, user_id=user_id)
 
 
 @router.get("/switches")

@@ -1,6 +1,6 @@
 from collections import deque
 
-from aisleworth.integrations.mail.sender import Mail
+from aisleworth.core.mail import Mail
 
 MAX_STORED_MAIL_COUNT = 50
 

@@ -6,7 +6,7 @@ from urllib.parse import quote
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from aisleworth.integrations.mail.sender import Mail
+from aisleworth.core.mail import Mail
 from dev.server.pages import render_page
 from dev.server.samples.barcodes import render_barcode_svg
 from dev.server.samples.catalog import find_products_by_code

@@ -37,7 +37,7 @@ router = APIRouter()
 class ConsentQuery(BaseModel):
     application_id: str
     state: str
-    redirect_uri: str | None = None
+    redirect_uri: str
 
 
 class TokenRequest(BaseModel):
@@ -70,8 +70,8 @@ async def submit_consent(
         result = {"spapi_oauth_code": code, "selling_partner_id": seller_id}
     else:
         result = {"error": "access_denied"}
-    callback_url = URL(query.redirect_uri or f"{dev_state.public_url}/seller-link/callback")
-    return RedirectResponse(callback_url.include_query_params(state=query.state, **result), 303)
+    callback_url = URL(query.redirect_uri).include_query_params(state=query.state, **result)
+    return RedirectResponse(callback_url, 303)
 
 
 @router.post("/auth/o2/token")

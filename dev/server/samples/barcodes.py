@@ -1,4 +1,4 @@
-"""Check digits and SVG drawings of UPC-A and EAN-13 barcodes."""
+"""SVG drawings of UPC-A and EAN-13 barcodes."""
 
 LEFT_ODD_PATTERNS = [
     "0001101",
@@ -31,12 +31,6 @@ EDGE_GUARD = "101"
 CENTER_GUARD = "01010"
 QUIET_ZONE = "0" * 11
 BAR_HEIGHT_MODULES = 44
-
-
-def append_check_digit(digits: str) -> str:
-    values = [int(digit) for digit in reversed(digits)]
-    weighted_sum = 3 * sum(values[0::2]) + sum(values[1::2])
-    return f"{digits}{-weighted_sum % 10}"
 
 
 def encode_modules(code: str) -> str:

@@ -4,10 +4,10 @@ import re
 import tomllib
 from pathlib import Path
 
+from aisleworth.core.gtin import GTIN14_LENGTH
 from dev.server.samples.generated_products import find_generated_product, generate_product
 from dev.server.samples.product import SampleProduct
 
-GTIN_LENGTH = 14
 # Enough for three pages of results for the keyword "everyday".
 SEARCHABLE_GENERATED_PRODUCT_COUNT = 50
 
@@ -29,13 +29,13 @@ def find_product_by_asin(asin: str) -> SampleProduct | None:
 
 
 def find_products_by_code(code: str) -> list[SampleProduct]:
-    gtin = code.zfill(GTIN_LENGTH)
+    gtin = code.zfill(GTIN14_LENGTH)
     if generated_product := find_generated_product(gtin):
         return [generated_product]
     return [
         product
         for product in SAMPLE_PRODUCTS.values()
-        if any(product_code.zfill(GTIN_LENGTH) == gtin for product_code in product.codes)
+        if any(product_code.zfill(GTIN14_LENGTH) == gtin for product_code in product.codes)
     ]
 
 

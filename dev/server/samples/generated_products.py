@@ -9,7 +9,7 @@ import re
 from decimal import Decimal
 from random import Random
 
-from dev.server.samples.barcodes import append_check_digit
+from aisleworth.core.gtin import calculate_check_digit, parse_gtin
 from dev.server.samples.product import ImageShape, RestrictionCode, SampleImage, SampleProduct
 
 UPC_PREFIX = "0999"
@@ -33,11 +33,12 @@ COLORS = ["2563EB", "059669", "DC2626", "7C3AED", "EA580C", "0E7490", "DB2777"]
 def generate_product(index: int) -> SampleProduct:
     random = Random(index)
     name, category, shape = PRODUCT_TYPES[index % len(PRODUCT_TYPES)]
+    upc_payload = f"{UPC_PREFIX}{index:07}"
     offer_count = random.randint(2, 12)
     return SampleProduct(
         asin=f"{ASIN_PREFIX}{index:07}",
         state="Generated",
-        codes=[append_check_digit(f"{UPC_PREFIX}{index:07}")],
+        codes=[upc_payload + calculate_check_digit(upc_payload)],
         title=f"Everyday {name}, Model {index}",
         brand="Everyday",
         category=category,
@@ -57,6 +58,6 @@ def find_generated_product(identifier: str) -> SampleProduct | None:
     if match := re.fullmatch(rf"{ASIN_PREFIX}(\d{{7}})", identifier):
         return generate_product(int(match[1]))
     match = re.fullmatch(rf"00{UPC_PREFIX}(\d{{7}})\d", identifier)
-    if match and append_check_digit(identifier[:-1]) == identifier:
+    if match and parse_gtin(identifier):
         return generate_product(int(match[1]))
     return None

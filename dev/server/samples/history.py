@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from random import Random
 
-from dev.server.samples.product import SampleProduct
+from dev.server.samples.product import SampleProduct, round_to_cents
 
 GAP_AGES_DAYS = {*range(18, 27), 44, *range(58, 64)}
 RANK_CYCLE_DAYS = 75
@@ -47,4 +47,4 @@ def calculate_buy_box_price(product: SampleProduct, age_days: int) -> Decimal | 
     if period_index == 0:
         return product.price
     percent = Random(f"{product.asin}:{period_index}").randint(92, 110)
-    return (product.history.usual_price or product.price) * percent / 100
+    return round_to_cents((product.history.usual_price or product.price) * percent / 100)

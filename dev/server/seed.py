@@ -1,0 +1,74 @@
+"""Fills the database with sample data. Safe to repeat."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+
+from aisleworth.buy_lists.list_service import get_lists
+from aisleworth.core.context import AppContext
+from aisleworth.core.schemas import MarketplaceId
+from aisleworth.core.settings import Settings
+from aisleworth.parameters.schemas import ParametersUpdate
+from aisleworth.parameters.service import update_parameters
+from aisleworth.rank_history.models import RankSnapshotRow
+from aisleworth.rank_history.service import get_utc_today
+from dev.server.credentials import LINKED_USER_EMAIL
+from dev.server.samples.buy_lists import load_sample_buy_lists
+from dev.server.samples.catalog import SAMPLE_PRODUCTS
+from dev.server.samples.history import build_snapshots
+from dev.server.seed_buy_lists import seed_buy_list
+from dev.server.users import link_new_seller, upsert_dev_user
+
+LINKED_USER_PARAMETERS = ParametersUpdate(
+    prep_cost_per_unit="1.00",
+    max_rank=100_000,
+    max_rank_by_category={"Books": 1_500_000, "Grocery & Gourmet Food": 60_000},
+    default_supplier="Northgate Mart",
+)
+
+
+async def seed_database(settings: Settings) -> None:
+    context = AppContext(settings, mail_sender=None)
+    try:
+        await replace_snapshots(context)
+        # A user is identified by issuer and subject, so each provider has its own linked user.
+        for issuer in (settings.google_issuer_url, settings.apple_issuer_url):
+            await seed_linked_user(context, issuer)
+    finally:
+        await context.close()
+
+
+async def replace_snapshots(context: AppContext) -> None:
+    """Rewrite the samples' US snapshots, so that each history has its stated length today."""
+    today = get_utc_today()
+    rows = [
+        {
+            "marketplace_id": MarketplaceId.US,
+            "asin": product.asin,
+            "date": today - timedelta(days=snapshot.age_days),
+            "rank": snapshot.rank,
+            "price": snapshot.price,
+        }
+        for product in SAMPLE_PRODUCTS.values()
+        for snapshot in build_snapshots(product)
+    ]
+    async with context.database.begin() as session:
+        await session.execute(
+            delete(RankSnapshotRow)
+            .filter_by(marketplace_id=MarketplaceId.US)
+            .where(RankSnapshotRow.asin.in_(SAMPLE_PRODUCTS))
+        )
+        await session.execute(insert(RankSnapshotRow).on_conflict_do_nothing(), rows)
+
+
+async def seed_linked_user(context: AppContext, issuer: str) -> None:
+    """Do nothing for a user who has ever had a list, so that a restart keeps their changes."""
+    user_id = await upsert_dev_user(context, issuer=issuer, email=LINKED_USER_EMAIL)
+    first_page = await get_lists(context, user_id=user_id, after=0)
+    if first_page.lists:
+        return
+    await link_new_seller(context, user_id=user_id, marketplace_id=MarketplaceId.US)
+    parameters = await update_parameters(context, user_id=user_id, request=LINKED_USER_PARAMETERS)
+    for sample in load_sample_buy_lists():
+        await seed_buy_list(context, user_id=user_id, sample=sample, parameters=parameters)
