@@ -1,0 +1,72 @@
+"""Turns an uploaded file into a draft price sheet. The file itself is not kept."""
+
+import asyncio
+from pathlib import Path
+from uuid import UUID
+
+import aiofiles.tempfile
+from fastapi import UploadFile
+from sqlalchemy import delete, insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aisleworth.core.context import AppContext
+from aisleworth.core.errors import PayloadTooLargeError
+from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.price_sheets.models import PriceSheetRecord, PriceSheetRowRecord
+from aisleworth.price_sheets.reader.layout import SheetLayout, read_sheet_layout
+from aisleworth.price_sheets.reader.tables import normalize_text
+from aisleworth.price_sheets.schemas import PriceSheet, PriceSheetStatus
+
+MEGABYTE = 1024 * 1024
+MAX_FILE_MEGABYTES = 10
+MAX_DRAFT_COUNT = 5
+DEFAULT_FILE_NAME = "Price sheet"
+
+
+async def create_price_sheet(
+    context: AppContext, *, user_id: UUID, upload: UploadFile
+) -> PriceSheet:
+    layout = await _read_upload(upload)
+    sheet = PriceSheetRecord(
+        user_id=user_id,
+        file_name=normalize_text(upload.filename or "") or DEFAULT_FILE_NAME,
+        worksheet_name=layout.worksheet_name,
+        headers=layout.headers,
+        column_mapping=layout.column_mapping,
+        row_count=len(layout.rows),
+    )
+    async with context.database.begin() as session:
+        session.add(sheet)
+        await session.flush()
+        await session.execute(
+            insert(PriceSheetRowRecord),
+            [
+                {"sheet_id": sheet.id, "row_number": row.row_number, "cells": row.cells}
+                for row in layout.rows
+            ],
+        )
+        await _delete_oldest_drafts(session, user_id=user_id)
+        await publish_change(session, user_id=user_id, topic=Topic.PRICE_SHEETS)
+    return PriceSheet.model_validate(sheet)
+
+
+async def _read_upload(upload: UploadFile) -> SheetLayout:
+    async with aiofiles.tempfile.TemporaryDirectory() as directory:
+        path = Path(directory) / "upload"
+        byte_count = 0
+        async with aiofiles.open(path, "wb") as temporary_file:
+            while chunk := await upload.read(MEGABYTE):
+                byte_count += await temporary_file.write(chunk)
+                if byte_count > MAX_FILE_MEGABYTES * MEGABYTE:
+                    raise PayloadTooLargeError(f"file: must be at most {MAX_FILE_MEGABYTES} MB")
+        return await asyncio.to_thread(read_sheet_layout, path)
+
+
+async def _delete_oldest_drafts(session: AsyncSession, *, user_id: UUID) -> None:
+    oldest_draft_ids = (
+        select(PriceSheetRecord.id)
+        .filter_by(user_id=user_id, status=PriceSheetStatus.DRAFT)
+        .order_by(PriceSheetRecord.created_at.desc())
+        .offset(MAX_DRAFT_COUNT)
+    )
+    await session.execute(delete(PriceSheetRecord).where(PriceSheetRecord.id.in_(oldest_draft_ids)))
