@@ -1,15 +1,83 @@
-"""The `aisleworth` command."""
+"""The `aisleworth` command. Settings come from the environment, then from ./.env."""
 
 import argparse
 import json
 import sys
 
-from aisleworth.app import create_api
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+from pydantic_settings import SettingsError
+from sqlalchemy.exc import OperationalError
+
+from aisleworth.app import create_api, create_app
+from aisleworth.core.log_config import configure_logging
+from aisleworth.core.settings import DatabaseSettings, Settings
+from aisleworth.integrations.mail.smtp import create_smtp_sender
+from aisleworth.migrations.runner import is_database_current, upgrade_database
+
+ENV_FILE = ".env"
+# A client sends only its access token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
 def main() -> None:
+    arguments = _build_parser().parse_args()
+    try:
+        match arguments.command:
+            case "migrate":
+                upgrade_database(DatabaseSettings(_env_file=ENV_FILE).database_url)
+            case "serve":
+                _run_server(arguments.host, arguments.port, arguments.workers)
+            case "openapi":
+                sys.stdout.write(json.dumps(create_api().openapi(), indent=2) + "\n")
+    except ValidationError as error:
+        sys.exit(_describe_invalid_settings(error))
+    except SettingsError as error:
+        sys.exit(f"Invalid settings: {error}. A list is written as a JSON array.")
+    except OperationalError as error:
+        cause = " ".join(str(error.orig).split())
+        sys.exit(f"Cannot use the database at DATABASE_URL: {cause}")
+
+
+def create_worker_app() -> FastAPI:
+    """Uvicorn calls this in each worker process."""
+    configure_logging()
+    settings = Settings(_env_file=ENV_FILE)
+    return create_app(settings, create_smtp_sender(settings))
+
+
+def _build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="aisleworth")
     commands = parser.add_subparsers(dest="command", required=True)
+    commands.add_parser("migrate", help="upgrade the schema of the database at DATABASE_URL")
     commands.add_parser("openapi", help="print the OpenAPI document")
-    parser.parse_args()
-    sys.stdout.write(json.dumps(create_api().openapi(), indent=2) + "\n")
+    serve = commands.add_parser("serve", help="run the API server and its scheduled jobs")
+    serve.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
+    serve.add_argument("--port", type=int, default=8000, help="default: %(default)s")
+    serve.add_argument("--workers", type=int, default=1, help="process count, default: %(default)s")
+    return parser
+
+
+def _run_server(host: str, port: int, worker_count: int) -> None:
+    if not is_database_current(Settings(_env_file=ENV_FILE).database_url):
+        sys.exit("The database schema does not match this version. Run `aisleworth migrate`.")
+    configure_logging()
+    uvicorn.run(
+        "aisleworth.cli:create_worker_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        log_config=None,
+        access_log=False,
+    )
+
+
+def _describe_invalid_settings(error: ValidationError) -> str:
+    lines = ["Invalid settings:"]
+    for details in error.errors():
+        variable_names = [str(name).upper() for name in details["loc"]]
+        lines.append("  " + ": ".join([*variable_names, details["msg"]]))
+    return "\n".join(lines)

@@ -34,6 +34,8 @@ def configure_logging() -> None:
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.captureWarnings(capture=True)
+    # Otherwise a record that fails to render is printed raw, with its arguments.
+    logging.raiseExceptions = False
     logging.getLogger("aisleworth").setLevel(logging.INFO)
     # It warns on each tick that finds a long job still running.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from typing import Annotated, TypeVar
 from uuid import UUID
 
@@ -11,12 +12,14 @@ T = TypeVar("T")
 Omittable = Annotated[
     T | None, GetPydanticSchema(lambda annotation, handler: handler(annotation)["schema"])
 ]
+# Below the largest Timestamp, so that a later write can always follow it.
+WriteTimestamp = Annotated[Timestamp, Field(le=datetime(9000, 1, 1, tzinfo=UTC))]
 
 
 class Write(ApiModel):
     """For each field, the write with the greatest (updatedAt, writeId) wins."""
 
-    updated_at: Omittable[Timestamp] = Field(
+    updated_at: Omittable[WriteTimestamp] = Field(
         default=None, description="Defaults to now, or just after the stored value if that is later"
     )
     write_id: UUID = UUID(int=0)

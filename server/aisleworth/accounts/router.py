@@ -1,0 +1,21 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from aisleworth.accounts import service
+from aisleworth.accounts.schemas import Account
+from aisleworth.auth.dependencies import CurrentUser
+from aisleworth.auth.providers import OidcClients
+from aisleworth.core.context import Context
+
+router = APIRouter(prefix="/account", tags=["account"])
+
+
+@router.get("")
+async def get_account(context: Context, user: CurrentUser) -> Account:
+    return await service.get_account(context, user=user)
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(context: Context, clients: OidcClients, user: CurrentUser) -> None:
+    await service.delete_account(context, clients, user=user)

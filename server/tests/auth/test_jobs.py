@@ -1,0 +1,31 @@
+import pytest
+from sqlalchemy import func, select
+
+from aisleworth.auth.jobs import purge_expired_sign_ins
+from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, RefreshToken, SignIn
+
+
+@pytest.mark.parametrize(
+    ("age", "expected_models"),
+    [
+        ({"seconds": 0}, [AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken]),
+        ({"minutes": 2}, [AuthorizationRequest, SignIn, RefreshToken]),
+        ({"minutes": 31}, [SignIn, RefreshToken]),
+        ({"days": 91}, []),
+    ],
+)
+async def test_purge_keeps_only_unexpired_rows(context, google, advance_time, age, expected_models):
+    await google.sign_in()
+    await google.authorize_user()
+    await google.start_sign_in()
+    advance_time(**age)
+
+    await purge_expired_sign_ins(context)
+
+    async with context.database() as session:
+        models_with_rows = [
+            model
+            for model in (AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken)
+            if await session.scalar(select(func.count()).select_from(model))
+        ]
+    assert models_with_rows == expected_models

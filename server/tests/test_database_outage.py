@@ -1,0 +1,56 @@
+"""Recovery after PostgreSQL drops every connection, as a restart or a failover does."""
+
+import psycopg
+import pytest
+
+from aisleworth.sync import service as sync_service
+from tests.fixtures.buy_lists import get_items
+from tests.fixtures.servers import receive_topic
+
+TERMINATION_TIMEOUT_MS = 5000
+
+
+@pytest.fixture
+def drop_connections(database_url):
+    def drop():
+        with psycopg.connect(database_url) as connection:
+            connection.execute(
+                "SELECT pg_terminate_backend(pid, %s) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND backend_type = 'client backend'"
+                " AND pid <> pg_backend_pid()",
+                [TERMINATION_TIMEOUT_MS],
+            )
+
+    return drop
+
+
+async def test_first_request_after_the_drop_succeeds(update_item, drop_connections):
+    drop_connections()
+
+    assert (await update_item(quantity=9))["quantity"] == 9
+
+
+async def test_drop_during_a_write_is_a_503_that_changes_nothing(
+    client, item, drop_connections, monkeypatch
+):
+    async def drop_before_commit(session, **_):
+        await session.flush()
+        drop_connections()
+
+    monkeypatch.setattr(sync_service, "publish_change", drop_before_commit)
+
+    response = await client.patch(f"/items/{item['id']}", json={"quantity": 9})
+
+    assert (response.status_code, await get_items(client)) == (503, [item])
+
+
+async def test_open_websocket_is_told_to_pull_and_then_gets_changes_again(
+    client, subscribe_client, create_list, drop_connections
+):
+    websocket = await subscribe_client(client)
+
+    drop_connections()
+    topic_after_drop = await receive_topic(websocket)
+    await create_list()
+
+    assert (topic_after_drop, await receive_topic(websocket)) == ("ready", "buy_lists")
