@@ -6,7 +6,9 @@ import {buildScanFrames} from './scanFrames';
 
 interface Sample {
   code: string;
-  label: string;
+  title: string;
+  /** The state of the app that the sample demonstrates. */
+  state: string;
 }
 
 function scrollHorizontally(event: WheelEvent) {
@@ -30,12 +32,12 @@ export function SampleStrip({apiUrl}: {apiUrl: string}) {
       aria-label="Sample barcodes"
       className="sample-strip"
       onWheel={scrollHorizontally}>
-      {samples.map(({code, label}) => (
+      {samples.map(({code, title, state}) => (
         <button
           key={code}
-          title={code}
+          title={`${code} ${title}`}
           onClick={() => reportFrames(buildScanFrames(code))}>
-          {label}
+          {state}
         </button>
       ))}
     </div>

@@ -32,6 +32,7 @@ export function createPreviewPlatform(apiUrl: string): Platform {
     },
     subscribeToNetwork,
     openUrl: async url => {
+      previewControls.openedUrls.push(url);
       window.open(url, '_blank', 'noopener');
     },
     // Acts as a user who turns the camera on in the phone's settings.
