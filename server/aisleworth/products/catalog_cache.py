@@ -35,7 +35,7 @@ _curve = aliased(
 # Each result row holds the arguments of `build_product`.
 PRODUCTS_WITH_CURVES = (
     select(ProductRow, _curve)
-    .outerjoin(_curve, true())
+    .outerjoin_from(ProductRow, _curve, true())
     .where(ProductRow.marketplace_id == bindparam("marketplace_id"))
 )
 

@@ -1,0 +1,214 @@
+from collections import Counter
+
+import pytest
+
+from aisleworth.core.errors import UpstreamUnavailableError
+from aisleworth.lookups.batch import look_up_chunk
+from aisleworth.seller_links.access import load_amazon_access
+from aisleworth.seller_links.throttling import Priority
+from tests.amazon.bodies import (
+    ASIN,
+    BOOKS_GROUP,
+    UPC,
+    build_asin,
+    build_item,
+    build_offer,
+    build_reason,
+    build_upc,
+)
+from tests.assertions import assert_field_error
+
+
+@pytest.fixture
+async def background_access(amazon_client, user, link_seller):
+    await link_seller(user)
+    return await load_amazon_access(amazon_client, user_id=user.id, priority=Priority.BACKGROUND)
+
+
+async def post_batch(client, codes, **fields):
+    response = await client.post("/products/batch", json={"codes": codes, **fields})
+    return response.json()["results"]
+
+
+async def get_first_products(client, codes, **fields):
+    return [result["matches"][0]["product"] for result in await post_batch(client, codes, **fields)]
+
+
+async def test_match_has_its_price_fees_and_restriction(amazon, linked_client):
+    amazon.add_product(reasons=[build_reason("NOT_ELIGIBLE")])
+
+    [result] = await post_batch(linked_client, [UPC])
+
+    [match] = result["matches"]
+    assert match["product"]["price"] == "25.00"
+    assert match["product"]["feeEstimate"]["total"] == "6.00"
+    assert match["restriction"]["status"] == "restricted"
+
+
+async def test_results_follow_the_request_for_mixed_codes(amazon, client):
+    amazon.add_product(build_item("B0SINGLE00", rank=10))
+    amazon.add_product(build_item("B0PACK0000", rank=20))
+    amazon.add_product(build_item("B0EAN00000", barcode="5901234123457"))
+    expected = [
+        ("5901234123457", ["B0EAN00000"]),
+        ("050000463916", []),
+        ("036000291452", ["B0SINGLE00", "B0PACK0000"]),
+        ("B0PACK0000", ["B0PACK0000"]),
+        ("0036000291452", ["B0SINGLE00", "B0PACK0000"]),
+    ]
+
+    results = await post_batch(client, [code for code, _ in expected])
+
+    assert expected == [
+        (result["code"], [match["product"]["asin"] for match in result["matches"]])
+        for result in results
+    ]
+
+
+async def test_20_codes_use_the_batch_operations(amazon, linked_client):
+    await post_batch(linked_client, amazon.add_products(20))
+
+    assert Counter(amazon.get_operations()) == {
+        "searchCatalogItems": 1,
+        "getCompetitivePricing": 1,
+        "getMyFeesEstimates": 1,
+        "getListingsRestrictions": 20,
+    }
+
+
+@pytest.mark.parametrize(
+    ("no_buy_box_count", "expected_operation"), [(1, "getItemOffers"), (3, "getItemOffersBatch")]
+)
+async def test_products_without_a_buy_box_use_the_faster_offers_operation(
+    amazon, client, no_buy_box_count, expected_operation
+):
+    codes = amazon.add_products(10)
+    amazon.add_products(no_buy_box_count, offers=[build_offer(18)])
+
+    products = await get_first_products(client, codes)
+
+    assert (products[0]["price"], products[0]["priceSource"]) == ("18.00", "lowest")
+    assert [name for name in amazon.get_operations() if "Offers" in name] == [expected_operation]
+
+
+async def test_failed_offers_entry_leaves_only_its_price_unknown(amazon, client):
+    codes = amazon.add_products(2, offers=[build_offer(18)])
+    bodies = [{"errors": [{"code": "InvalidInput"}]}, {"payload": {"Offers": [build_offer(18)]}}]
+    responses = [
+        {"request": {"Asin": build_asin(index), "ItemCondition": "New"}, "body": body}
+        for index, body in enumerate(bodies)
+    ]
+    amazon.fail_operation("getItemOffersBatch", 200, {"responses": responses})
+
+    products = await get_first_products(client, codes)
+
+    assert [product["price"] for product in products] == [None, "18.00"]
+
+
+async def test_fee_results_are_matched_by_identifier(amazon, client):
+    codes = amazon.add_products(3)
+    for product, price in zip(amazon.products.values(), (10, 20, 30), strict=True):
+        product.offers = [build_offer(price, IsBuyBoxWinner=True)]
+
+    products = await get_first_products(client, codes)
+
+    assert [product["feeEstimate"]["total"] for product in products] == ["3.75", "5.25", "6.75"]
+
+
+async def test_fee_entry_is_retried_once_after_a_server_error(amazon, client):
+    codes = amazon.add_products(3)
+    statuses_by_product = (["ServerError"], ["ServerError", "ServerError"], ["ClientError"])
+    for product, statuses in zip(amazon.products.values(), statuses_by_product, strict=True):
+        product.fees_results = [{"Status": status} for status in statuses]
+
+    products = await get_first_products(client, codes)
+
+    assert [product["feeEstimate"] is not None for product in products] == [True, False, False]
+
+
+@pytest.mark.parametrize(
+    ("condition", "expected_price"), [("used_very_good", "30.00"), ("used_good", "21.00")]
+)
+async def test_book_condition_applies_only_to_books(amazon, client, condition, expected_price):
+    offers = [
+        build_offer(42, IsBuyBoxWinner=True),
+        build_offer(30, subcondition="VeryGood", IsBuyBoxWinner=True),
+        build_offer(21, subcondition="Good"),
+    ]
+    amazon.add_product(build_item("0007269706", group=BOOKS_GROUP), offers=offers)
+    amazon.add_product(offers=offers)
+
+    book, toy = await get_first_products(client, ["0007269706", ASIN], bookCondition=condition)
+
+    assert (book["condition"], book["price"]) == (condition, expected_price)
+    assert (toy["condition"], toy["price"]) == ("new", "42.00")
+
+
+async def test_repeated_batch_makes_no_call(amazon, linked_client):
+    codes = amazon.add_products(5)
+    await post_batch(linked_client, codes)
+    amazon.calls.clear()
+
+    await post_batch(linked_client, codes)
+
+    assert amazon.calls == []
+
+
+async def test_retry_of_a_busy_batch_repeats_only_the_failed_call(amazon, client):
+    codes = amazon.add_products(5)
+    amazon.fail_operation("getMyFeesEstimates", 429)
+    assert (await client.post("/products/batch", json={"codes": codes})).status_code == 429
+    amazon.intercept_call = None
+    amazon.calls.clear()
+
+    await post_batch(client, codes)
+
+    assert amazon.get_operations() == ["getMyFeesEstimates"]
+
+
+@pytest.mark.parametrize("operation", ["getMyFeesEstimates", "getListingsRestrictions"])
+async def test_partial_outage_keeps_the_prices(amazon, linked_client, operation):
+    amazon.fail_operation(operation, 500)
+
+    products = await get_first_products(linked_client, amazon.add_products(3))
+
+    assert [product["price"] for product in products] == ["25.00"] * 3
+
+
+@pytest.mark.parametrize("codes", [[], [UPC] * 21, ["036000291453"], ["B0TEST000\0"], [12], UPC])
+async def test_invalid_codes_are_rejected(client, codes):
+    assert_field_error(await client.post("/products/batch", json={"codes": codes}), "codes")
+
+
+async def test_chunk_leaves_the_single_operations_to_live_scans(amazon, background_access):
+    codes = amazon.add_products(41)
+    for index in (0, 20, 40):
+        amazon.products[build_asin(index)].offers = [build_offer(18)]
+
+    await look_up_chunk(background_access, codes=codes, next_codes=[])
+
+    assert Counter(amazon.get_operations()) == {
+        "searchCatalogItems": 3,
+        "getCompetitivePricing": 3,
+        "getItemOffersBatch": 1,
+        "getMyFeesEstimates": 3,
+        "getListingsRestrictions": 41,
+    }
+
+
+async def test_chunk_prefetches_the_catalog_of_the_next(amazon, background_access):
+    amazon.add_products(2)
+    await look_up_chunk(background_access, codes=[build_upc(0)], next_codes=[build_upc(1)])
+    amazon.calls.clear()
+
+    await look_up_chunk(background_access, codes=[build_upc(1)], next_codes=[])
+
+    assert "searchCatalogItems" not in amazon.get_operations()
+
+
+@pytest.mark.parametrize("operation", ["getMyFeesEstimates", "getListingsRestrictions"])
+async def test_partial_outage_fails_a_chunk(amazon, background_access, operation):
+    amazon.fail_operation(operation, 500)
+
+    with pytest.raises(UpstreamUnavailableError):
+        await look_up_chunk(background_access, codes=amazon.add_products(1), next_codes=[])

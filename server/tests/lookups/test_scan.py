@@ -1,0 +1,126 @@
+import asyncio
+
+import httpx
+import pytest
+
+from tests.amazon.bodies import ASIN, UPC, build_asin, build_item
+from tests.assertions import assert_field_error
+
+
+async def get_matched_asins(client, barcode):
+    response = await client.get(f"/products/by-upc/{barcode}")
+    return [product["asin"] for product in response.json()["products"]]
+
+
+async def test_scan_makes_three_amazon_calls(amazon, client):
+    amazon.add_product()
+
+    [asin] = await get_matched_asins(client, UPC)
+    detail = (await client.get(f"/products/{asin}")).json()
+
+    assert (detail["price"], detail["feeEstimate"]["total"]) == ("25.00", "6.00")
+    assert amazon.get_operations() == [
+        "searchCatalogItems",
+        "getItemOffers",
+        "getMyFeesEstimateForASIN",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("barcode", "expected"),
+    [
+        ("00036000291452", ("UPC", "036000291452")),
+        ("00000096385074", ("EAN", "96385074")),
+        ("5901234123457", ("EAN", "5901234123457")),
+        ("9780007269709", ("ISBN", "9780007269709")),
+        ("10012345678902", ("GTIN", "10012345678902")),
+    ],
+)
+async def test_barcode_is_sent_as_its_identifier_type(amazon, client, barcode, expected):
+    await get_matched_asins(client, barcode)
+
+    [request] = amazon.get_requests("searchCatalogItems")
+    assert (request.url.params["identifiersType"], request.url.params["identifiers"]) == expected
+
+
+async def test_result_with_different_padding_matches(amazon, client):
+    amazon.add_product(build_item(barcode="0036000291452"))
+
+    assert await get_matched_asins(client, "036000291452") == [ASIN]
+
+
+async def test_matches_are_sorted_by_rank_with_unranked_last(amazon, client):
+    for asin, rank in [("B0UNRANKED", None), ("B0WORSE000", 9000), ("B0BEST0000", 40)]:
+        amazon.add_product(build_item(asin, rank=rank))
+
+    assert await get_matched_asins(client, UPC) == ["B0BEST0000", "B0WORSE000", "B0UNRANKED"]
+
+
+async def test_matches_are_the_best_20_of_all_pages(amazon, client):
+    for index in range(25):
+        amazon.add_product(build_item(build_asin(index), rank=100 - index))
+
+    asins = await get_matched_asins(client, UPC)
+
+    assert (len(asins), asins[0]) == (20, build_asin(24))
+
+
+@pytest.mark.parametrize("barcode", ["036000291453", "12345", "B0TEST0001", "%00", "9" * 15])
+async def test_invalid_barcode_is_rejected(client, barcode):
+    assert_field_error(await client.get(f"/products/by-upc/{barcode}"), "upc")
+
+
+@pytest.mark.usefixtures("amazon")
+async def test_unknown_asin_is_not_found(client):
+    assert (await client.get("/products/B0MISSING0")).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("amazon_status", "expected"),
+    [(429, (429, "rate_limited")), (500, (502, "upstream_unavailable"))],
+)
+async def test_offers_failure_fails_the_detail(amazon, client, amazon_status, expected):
+    amazon.add_product()
+    amazon.fail_operation("getItemOffers", amazon_status)
+
+    response = await client.get(f"/products/{ASIN}")
+
+    assert (response.status_code, response.json()["code"]) == expected
+
+
+async def test_malformed_response_is_an_upstream_failure(amazon, client):
+    amazon.fail_operation("searchCatalogItems", 200, {"items": "none"})
+
+    assert (await client.get(f"/products/by-upc/{UPC}")).status_code == 502
+
+
+@pytest.mark.parametrize("amazon_status", [429, 500])
+async def test_fee_failure_keeps_the_price(amazon, client, amazon_status):
+    amazon.add_product()
+    amazon.fail_operation("getMyFeesEstimateForASIN", amazon_status)
+
+    detail = (await client.get(f"/products/{ASIN}")).json()
+
+    assert (detail["price"], detail["feeEstimate"]) == ("25.00", None)
+
+
+async def test_lists_answer_while_amazon_hangs_for_100_lookups(amazon, linked_client):
+    barcodes = amazon.add_products(100)
+    all_hanging = asyncio.Barrier(101)
+    recovery = asyncio.Event()
+
+    async def hang_until_recovery(_operation, _request):
+        await all_hanging.wait()
+        await recovery.wait()
+        return httpx.Response(503)
+
+    amazon.intercept_call = hang_until_recovery
+    async with asyncio.timeout(60), asyncio.TaskGroup() as task_group:
+        for barcode in barcodes:
+            task_group.create_task(linked_client.get(f"/products/by-upc/{barcode}"))
+        await all_hanging.wait()
+
+        response = await linked_client.get("/lists")
+
+        recovery.set()
+    assert response.status_code == 200
