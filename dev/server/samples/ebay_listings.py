@@ -12,7 +12,7 @@ HIGH_PRICE_FACTOR = Decimal("1.76")
 MAX_TITLE_LENGTH = 80
 # Listings cycle through these: title suffix, shipping cost and units sold.
 LISTING_VARIANTS = [
-    ("Free Shipping", Decimal(0), 41),
+    ("Original Packaging", Decimal(0), 41),
     ("Ships Today", Decimal("5.95"), None),
     ("Trusted Seller", Decimal(0), 12),
     ("Free Returns", Decimal(0), 3),

@@ -1,9 +1,4 @@
-"""Ten million deterministic listings for tests and benchmarks.
-
-Index `n`, written with seven digits, has the UPC-A `0999` + n + check digit and the ASIN
-`B0G` + n. Of any 20 consecutive indexes, 3 have no buy box. Of any 25, one is restricted and one
-needs approval.
-"""
+"""Deterministic listings for tests and benchmarks. dev/server/README.md gives their codes."""
 
 import re
 from decimal import Decimal
@@ -14,7 +9,9 @@ from dev.server.samples.product import ImageShape, RestrictionCode, SampleImage,
 
 UPC_PREFIX = "0999"
 ASIN_PREFIX = "B0G"
+BUY_BOX_MODULUS = 20
 NO_BUY_BOX_REMAINDERS = {3, 10, 16}
+RESTRICTION_MODULUS = 25
 RESTRICTION_CODES_BY_REMAINDER: dict[int, RestrictionCode] = {
     7: "NOT_ELIGIBLE",
     18: "APPROVAL_REQUIRED",
@@ -46,10 +43,10 @@ def generate_product(index: int) -> SampleProduct:
         rank=random.randint(500, 300_000),
         weight_lb=Decimal(random.randint(2, 40)) / 10,
         price=Decimal(random.randint(1200, 6000)) / 100,
-        has_buy_box=index % 20 not in NO_BUY_BOX_REMAINDERS,
+        has_buy_box=index % BUY_BOX_MODULUS not in NO_BUY_BOX_REMAINDERS,
         offer_count=offer_count,
         fba_offer_count=random.randint(1, offer_count),
-        restriction_code=RESTRICTION_CODES_BY_REMAINDER.get(index % 25),
+        restriction_code=RESTRICTION_CODES_BY_REMAINDER.get(index % RESTRICTION_MODULUS),
     )
 
 

@@ -1,5 +1,3 @@
-/* eslint-env browser */
-
 const form = document.getElementById('switches');
 const errorMessage = document.getElementById('switch-error');
 

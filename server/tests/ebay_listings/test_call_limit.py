@@ -1,8 +1,5 @@
 import pytest
 
-from aisleworth.core.schemas import MarketplaceId
-from dev.server.users import link_new_seller
-
 
 @pytest.fixture
 def settings_overrides():
@@ -17,9 +14,9 @@ async def exhausted_share(get_summary):
 
 
 async def test_linked_and_unlinked_users_share_a_cached_summary(
-    get_summary, search_route, context, user, other_client
+    get_summary, search_route, link_seller, user, other_client
 ):
-    await link_new_seller(context, user_id=user.id, marketplace_id=MarketplaceId.US)
+    await link_seller(user)
     await get_summary()
 
     response = await get_summary(client=other_client)

@@ -3,7 +3,6 @@ from httpx import Response
 
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.ebay.listings import convert_to_keywords
-from dev.server.users import link_new_seller
 from tests.ebay_listings.factories import build_listing, build_page
 
 NEXT_URL = "https://ebay.test/next"
@@ -81,8 +80,8 @@ async def test_filter_follows_the_condition(get_summary, search_route, condition
     assert get_sent_values(search_route, "filter") == [expected_filter]
 
 
-async def test_canadian_seller_searches_ebay_canada(get_summary, search_route, context, user):
-    await link_new_seller(context, user_id=user.id, marketplace_id=MarketplaceId.CA)
+async def test_canadian_seller_searches_ebay_canada(get_summary, search_route, link_seller, user):
+    await link_seller(user, marketplace_id=MarketplaceId.CA)
     search_route.respond(json=build_page(build_listing("28.00", currency="CAD")))
 
     summary = (await get_summary(marketplace_id=MarketplaceId.CA)).json()
