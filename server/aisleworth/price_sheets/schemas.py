@@ -40,5 +40,6 @@ class PriceSheetList(ApiModel):
 
 
 class RowResultPage(ApiModel):
+    """Ascending by rowNumber. An empty page means that no later row has a result yet."""
+
     rows: list[RowResult]
-    has_more: bool

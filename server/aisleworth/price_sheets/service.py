@@ -101,8 +101,7 @@ async def list_row_results(
             .order_by(PriceSheetRowRecord.row_number)
             .limit(RESULT_PAGE_SIZE)
         )
-        rows = [result for result in results if result is not None]
-    return RowResultPage(rows=rows, has_more=bool(rows) and rows[-1].row_number < last_row_number)
+        return RowResultPage(rows=results.all())
 
 
 async def load_rows(

@@ -38,7 +38,7 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t;|,"
 SNIFFED_LINE_COUNT = 200
 # csv.Sniffer's time grows polynomially with the number of quotes in its sample.
-SNIFFED_LINE_LENGTH = 100
+SNIFFED_LINE_LENGTH = 64
 TABLE_LINE_PATTERN = re.compile(
     r"(?<![a-z])(upc|ean|gtin|isbn|asin|barcode)|\d{11}|B0\w{8}", re.IGNORECASE
 )
