@@ -1,0 +1,87 @@
+import type Big from 'big.js';
+
+import type {BuyItem, FeeEstimate, UnitCosts} from '../types/api';
+import {countDaysBetween} from './calendarDate';
+import {pickChangedFields} from './collections';
+import {calculateFees} from './fees';
+import {serializeMoney} from './money';
+import {calculateProfit} from './profit';
+
+/** FBA may refuse stock that expires sooner than this. */
+export const MIN_SHELF_LIFE_DAYS = 105;
+
+/** The fields that are always written together, so that they stay consistent. */
+export type ItemPricing = Pick<
+  BuyItem,
+  'buyCost' | 'listPrice' | 'profitPerUnit' | 'feeEstimate' | 'unitCosts'
+>;
+
+/** The fields that the user enters for a purchase. */
+export type Purchase = Pick<
+  BuyItem,
+  | 'listId'
+  | 'quantity'
+  | 'buyCost'
+  | 'listPrice'
+  | 'supplier'
+  | 'condition'
+  | 'purchaseDate'
+  | 'expirationDate'
+  | 'sku'
+  | 'notes'
+>;
+
+export type BuyItemChanges = Partial<Purchase & ItemPricing>;
+
+interface PricingInput {
+  buyCost: Big;
+  listPrice: Big | null;
+  feeEstimate: FeeEstimate | null;
+  unitCosts: UnitCosts | null;
+}
+
+/** `profitPerUnit` is null unless the fees at `listPrice` are known exactly. */
+export function calculateItemPricing({
+  buyCost,
+  listPrice,
+  feeEstimate,
+  unitCosts,
+}: PricingInput): ItemPricing {
+  const fees =
+    listPrice && feeEstimate && calculateFees(feeEstimate, listPrice);
+  const profit =
+    listPrice && fees?.isExact && unitCosts
+      ? calculateProfit(
+          {sellPrice: listPrice, totalFees: fees.total, unitCosts},
+          buyCost,
+        )
+      : null;
+  return {
+    buyCost: serializeMoney(buyCost),
+    listPrice: listPrice && serializeMoney(listPrice),
+    profitPerUnit: profit && serializeMoney(profit.profitPerUnit),
+    feeEstimate,
+    unitCosts,
+  };
+}
+
+/**
+ * Returns only what the user changed, so that another phone's edit to a
+ * different field survives.
+ */
+export function pickItemChanges(
+  item: BuyItem,
+  purchase: Purchase,
+  pricing: ItemPricing,
+): BuyItemChanges {
+  const changes = pickChangedFields(item, purchase);
+  const hasPricingChanged = 'buyCost' in changes || 'listPrice' in changes;
+  return hasPricingChanged ? {...changes, ...pricing} : changes;
+}
+
+export function hasShortShelfLife(
+  expirationDate: string,
+  today: string,
+): boolean {
+  return countDaysBetween(today, expirationDate) < MIN_SHELF_LIFE_DAYS;
+}

@@ -1,0 +1,45 @@
+// A calendar date is a "YYYY-MM-DD" string in the phone's time zone. It never
+// passes through UTC, which would move it by a day in the evening.
+import dayjs from 'dayjs';
+
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function toCalendarDate(date: Date): string {
+  return dayjs(date).format(CALENDAR_DATE_FORMAT);
+}
+
+export function toLocalDate(calendarDate: string): Date {
+  return dayjs(calendarDate).toDate();
+}
+
+export function getToday(): string {
+  return toCalendarDate(new Date());
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return dayjs(endDate).diff(startDate, 'day');
+}
+
+/** For example "Jan 2, 2027". `date` is a calendar date or a timestamp. */
+export function formatFullDate(date: string): string {
+  return dayjs(date).format('MMM D, YYYY');
+}
+
+/** "Today", "Jan 6" within this year, and otherwise the full date. */
+export function formatShortDate(date: string): string {
+  const day = dayjs(date);
+  if (day.isSame(dayjs(), 'day')) {
+    return 'Today';
+  }
+  return day.isSame(dayjs(), 'year')
+    ? day.format('MMM D')
+    : formatFullDate(date);
+}
+
+/** "9:38 AM" for today, and otherwise "Jan 6, 9:38 AM". */
+export function formatTimestamp(timestamp: string): string {
+  const time = dayjs(timestamp).format('h:mm A');
+  return dayjs(timestamp).isSame(dayjs(), 'day')
+    ? time
+    : `${formatShortDate(timestamp)}, ${time}`;
+}

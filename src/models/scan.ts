@@ -1,0 +1,53 @@
+import type {Condition, MarketplaceId, Product} from '../types/api';
+import type {Purchase} from './buyItem';
+
+/** A scanned code that waits for its lookup, or for the user to pick a listing. */
+export interface PendingLookup {
+  /** The first of `gtins`, so that one label is one lookup. */
+  id: string;
+  gtins: string[];
+  scannedAt: string;
+  purchase: PendingPurchase | null;
+  /** Set once a lookup with a purchase has found no listing or several. */
+  matches: Product[] | null;
+}
+
+export interface PendingPurchase extends Purchase {
+  /** The future item's id. A repeat after a crash then creates no duplicate. */
+  id: string;
+}
+
+/** An entry of the scan history. */
+export interface ScanRecord {
+  id: string;
+  marketplaceId: MarketplaceId;
+  /** Null for a product that was opened without its barcode. */
+  gtin: string | null;
+  products: Product[];
+  scannedAt: string;
+  condition: Condition;
+  shelfPrice: string | null;
+  unitsPerListing: number | null;
+}
+
+export function getOnlyMatch(products: Product[]): Product | undefined {
+  return products.length === 1 ? products[0] : undefined;
+}
+
+/** `identifier` is the ASIN of a single match, and otherwise the GTIN. */
+export function buildScanId(
+  marketplaceId: MarketplaceId,
+  identifier: string | null,
+): string {
+  return `${marketplaceId}:${identifier}`;
+}
+
+/** Returns null when `gtins` is empty, which is an unreadable code. */
+export function createLookup(gtins: string[]): PendingLookup | null {
+  const [id] = gtins;
+  if (id === undefined) {
+    return null;
+  }
+  const scannedAt = new Date().toISOString();
+  return {id, gtins, scannedAt, purchase: null, matches: null};
+}

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+import {parseDecimal} from '../models/number';
+import {
+  allowBlank,
+  createIntegerSchema,
+  createNumberSchema,
+  moneySchema,
+  priceSchema,
+  quantitySchema,
+} from './fields.validation';
+
+const MAX_WEIGHT_LB = 999;
+export const MAX_UNITS_PER_LISTING = 999;
+
+export const weightSchema = v.pipe(
+  createNumberSchema(text => parseDecimal(text, 3), 'Enter a weight like 1.5'),
+  v.check(
+    weightLb => weightLb.gt(0) && weightLb.lte(MAX_WEIGHT_LB),
+    `Enter a weight above zero, up to ${MAX_WEIGHT_LB} lb`,
+  ),
+);
+
+export const profitFormSchema = v.object({
+  shelfPrice: allowBlank(moneySchema),
+  // Null follows the listing's price.
+  sellPrice: v.nullable(allowBlank(priceSchema)),
+  quantity: quantitySchema,
+  weightLb: allowBlank(weightSchema),
+});
+
+export const packFormSchema = v.object({
+  unitsPerListing: createIntegerSchema(MAX_UNITS_PER_LISTING),
+});
