@@ -1,0 +1,122 @@
+import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
+
+import type {
+  CategoryList,
+  Condition,
+  EbaySummary,
+  FbaEligibility,
+  FeeEstimateResult,
+  ProductDetail,
+  ProductMatches,
+  ProductSearchPage,
+  RankHistory,
+  Restriction,
+  SellerLink,
+} from '../types/api';
+import type {ApiClient} from './apiClient';
+import {CACHE_DURATION_MS} from './queryClient';
+import {PERSISTED_QUERY_ROOT} from './queryPersister';
+
+export type CatalogQueries = ReturnType<typeof createCatalogQueries>;
+
+/**
+ * Creates the query options for product data. Every key holds the marketplace,
+ * so that one marketplace's figures are never shown in another.
+ */
+export function createCatalogQueries(
+  apiClient: ApiClient,
+  {marketplaceId, sellerId, linkedAt}: SellerLink,
+) {
+  const persistedRoot = [PERSISTED_QUERY_ROOT, marketplaceId];
+
+  async function fetchJson<Body>(path: string, params?: object): Promise<Body> {
+    const response = await apiClient.get<Body>(path, {params});
+    return response.data;
+  }
+
+  function getFeesKey(asin: string) {
+    return [marketplaceId, 'fees', sellerId, asin];
+  }
+
+  return {
+    getFeesKey,
+
+    matches: (gtin: string) =>
+      queryOptions({
+        queryKey: [...persistedRoot, 'matches', gtin],
+        queryFn: () => fetchJson<ProductMatches>(`/products/by-upc/${gtin}`),
+      }),
+
+    search: (searchText: string) =>
+      infiniteQueryOptions({
+        queryKey: [marketplaceId, 'search', searchText],
+        queryFn: ({pageParam}: {pageParam: string | null}) =>
+          fetchJson<ProductSearchPage>('/products/search', {
+            q: searchText,
+            pageToken: pageParam,
+          }),
+        initialPageParam: null,
+        getNextPageParam: page => page.nextPageToken,
+      }),
+
+    detail: (asin: string, condition: Condition) =>
+      queryOptions({
+        queryKey: [...persistedRoot, 'detail', asin, condition],
+        queryFn: () =>
+          fetchJson<ProductDetail>(`/products/${asin}`, {condition}),
+        // A batch lookup leaves out the offers, which Product Detail then fetches.
+        staleTime: query =>
+          query.state.data?.offerSummary ? CACHE_DURATION_MS : 0,
+      }),
+
+    fees: (asin: string, price: string) =>
+      queryOptions({
+        queryKey: [...getFeesKey(asin), price],
+        queryFn: () =>
+          fetchJson<FeeEstimateResult>(`/products/${asin}/fees`, {price}),
+      }),
+
+    /** `refresh` bypasses the server's cache. */
+    restriction: (asin: string, condition: Condition, refresh?: true) =>
+      queryOptions({
+        queryKey: [
+          ...persistedRoot,
+          'restriction',
+          {sellerId, linkedAt},
+          asin,
+          condition,
+        ],
+        queryFn: () =>
+          fetchJson<Restriction>(`/products/${asin}/restriction`, {
+            condition,
+            refresh,
+          }),
+      }),
+
+    eligibility: (asin: string) =>
+      queryOptions({
+        queryKey: [...persistedRoot, 'eligibility', asin],
+        queryFn: () =>
+          fetchJson<FbaEligibility>(`/products/${asin}/eligibility`),
+      }),
+
+    rankHistory: (asin: string) =>
+      queryOptions({
+        queryKey: [marketplaceId, 'rankHistory', asin],
+        queryFn: () => fetchJson<RankHistory>(`/products/${asin}/rank-history`),
+      }),
+
+    ebay: (asin: string, condition: Condition) =>
+      queryOptions({
+        queryKey: [marketplaceId, 'ebay', asin, condition],
+        queryFn: () =>
+          fetchJson<EbaySummary>(`/products/${asin}/ebay`, {condition}),
+      }),
+
+    categories: () =>
+      queryOptions({
+        queryKey: [...persistedRoot, 'categories'],
+        queryFn: () => fetchJson<CategoryList>('/categories'),
+      }),
+  };
+}

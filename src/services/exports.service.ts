@@ -1,0 +1,11 @@
+import type {ExportEmail} from '../types/api';
+import type {ApiClient} from './apiClient';
+
+const EMAIL_TIMEOUT_MS = 60_000;
+
+export async function emailExport(
+  apiClient: ApiClient,
+  email: ExportEmail,
+): Promise<void> {
+  await apiClient.post('/exports/email', email, {timeout: EMAIL_TIMEOUT_MS});
+}

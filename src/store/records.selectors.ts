@@ -1,0 +1,117 @@
+// Screens show the server's copy of each record with the outbox applied over it.
+import {createSelector} from '@reduxjs/toolkit';
+
+import {compareNewestFirst, groupBy} from '../models/collections';
+import {applyWrites} from '../models/outbox';
+import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
+import {selectPendingEntries} from './outbox.slice';
+import type {RootState} from './store';
+
+const NO_ITEMS: BuyItem[] = [];
+
+const selectServerLists = (state: RootState) => state.records.lists;
+const selectServerItems = (state: RootState) => state.records.items;
+
+function selectServerParameters({records}: RootState): UserParameters {
+  if (records.parameters === null) {
+    throw new Error('parameters were read before the store was loaded');
+  }
+  return records.parameters;
+}
+
+const selectChangedRecords = createSelector(
+  [
+    selectServerLists,
+    selectServerItems,
+    selectServerParameters,
+    selectPendingEntries,
+  ],
+  (lists, items, parameters, entries) =>
+    applyWrites({lists, items, parameters}, entries),
+);
+
+export function selectParameters(state: RootState): UserParameters {
+  return selectChangedRecords(state).parameters;
+}
+
+/** Also returns a deleted list. */
+export function selectListRecord(
+  state: RootState,
+  listId: string,
+): BuyList | undefined {
+  return (
+    selectChangedRecords(state).lists[listId] ?? state.records.lists[listId]
+  );
+}
+
+/** Also returns a deleted item. */
+export function selectItemRecord(
+  state: RootState,
+  itemId: string,
+): BuyItem | undefined {
+  return (
+    selectChangedRecords(state).items[itemId] ?? state.records.items[itemId]
+  );
+}
+
+export function selectIsItemSynced(state: RootState, itemId: string): boolean {
+  return !(itemId in selectChangedRecords(state).items);
+}
+
+/** The undeleted items, in no particular order. */
+export const selectItems = createSelector(
+  [selectServerItems, selectChangedRecords],
+  (serverItems, changed) =>
+    Object.values(serverItems)
+      .filter(item => !(item.id in changed.items))
+      .concat(Object.values(changed.items))
+      .filter(item => !item.deleted),
+);
+
+const selectItemsByListId = createSelector(selectItems, items =>
+  groupBy(items, item => item.listId),
+);
+
+/** A new array after any edit: select it with `shallowEqual`. */
+export function selectListItems(state: RootState, listId: string): BuyItem[] {
+  return selectItemsByListId(state).get(listId) ?? NO_ITEMS;
+}
+
+/**
+ * The lists to show, newest first. A deleted list is shown while it has an
+ * item, which happens when another phone added one offline.
+ */
+export const selectLists = createSelector(
+  [selectServerLists, selectChangedRecords, selectItemsByListId],
+  (serverLists, changed, itemsByListId) =>
+    Object.values({...serverLists, ...changed.lists})
+      .filter(list => !list.deleted || itemsByListId.has(list.id))
+      .sort((first, second) =>
+        compareNewestFirst(first.createdAt, second.createdAt),
+      ),
+);
+
+/** The undeleted items of all lists in `currency`. */
+export const selectItemsInCurrency = createSelector(
+  [
+    selectLists,
+    selectItemsByListId,
+    (_state: RootState, currency: Currency) => currency,
+  ],
+  (lists, itemsByListId, currency) =>
+    lists
+      .filter(list => list.currency === currency)
+      .flatMap(list => itemsByListId.get(list.id) ?? []),
+);
+
+export function selectHasPulledLists({records}: RootState): boolean {
+  return 'lists' in records.cursors && 'items' in records.cursors;
+}
+
+/** Counts what signing out would erase: outbox entries and pending purchases. */
+export function selectUnsyncedCount({outbox, scans}: RootState): number {
+  const pendingPurchases = Object.values(scans.pendingLookups).filter(
+    lookup => lookup.purchase !== null,
+  );
+  return outbox.length + pendingPurchases.length;
+}

@@ -1,0 +1,61 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import {indexById} from '../models/collections';
+import type {RecordBatch} from '../services/records.service';
+import type {BuyItem, BuyList, UserParameters} from '../types/api';
+
+export type PagedCollection = 'lists' | 'items';
+
+/** The highest revision pulled so far. Absent before the first pull. */
+type Cursors = Partial<Record<PagedCollection, number>>;
+
+type LoadStatus = 'loading' | 'loaded' | 'failed';
+
+interface RecordsState {
+  lists: Record<string, BuyList>;
+  items: Record<string, BuyItem>;
+  /** Null only until `loadStore` has finished. */
+  parameters: UserParameters | null;
+  cursors: Cursors;
+  /** Items are read from storage after launch, so that scanning need not wait. */
+  itemLoadStatus: LoadStatus;
+  hasPullFailed: boolean;
+}
+
+const initialState: RecordsState = {
+  lists: {},
+  items: {},
+  parameters: null,
+  cursors: {},
+  itemLoadStatus: 'loading',
+  hasPullFailed: false,
+};
+
+/** The server's copy of the user's records, tombstones included. */
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState,
+  reducers: {
+    recordsReceived(state, {payload}: PayloadAction<RecordBatch>) {
+      Object.assign(state.lists, indexById(payload.lists ?? []));
+      Object.assign(state.items, indexById(payload.items ?? []));
+      state.parameters = payload.parameters ?? state.parameters;
+    },
+    cursorsAdvanced(state, {payload}: PayloadAction<Cursors>) {
+      Object.assign(state.cursors, payload);
+    },
+    itemLoadStatusChanged(state, {payload}: PayloadAction<LoadStatus>) {
+      state.itemLoadStatus = payload;
+    },
+    pullSettled(state, {payload}: PayloadAction<{hasFailed: boolean}>) {
+      state.hasPullFailed = payload.hasFailed;
+    },
+  },
+});
+
+export const {
+  recordsReceived,
+  cursorsAdvanced,
+  itemLoadStatusChanged,
+  pullSettled,
+} = recordsSlice.actions;

@@ -1,0 +1,52 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {compareNewestFirst} from '../models/collections';
+import {buildScanId, type PendingLookup, type ScanRecord} from '../models/scan';
+import type {Currency} from '../types/api';
+import {selectCurrency, selectSellerLink} from './profile.slice';
+import {selectListRecord} from './records.selectors';
+import type {RootState} from './store';
+
+/** The scans of every marketplace, newest first. */
+export const selectAllScans = createSelector(
+  (state: RootState) => state.scans.history,
+  history => sortByScanTime(history),
+);
+
+/** The scans of the current marketplace, newest first. */
+export const selectScanHistory = createSelector(
+  [selectAllScans, (state: RootState) => selectSellerLink(state).marketplaceId],
+  (scans, marketplaceId) =>
+    scans.filter(scan => scan.marketplaceId === marketplaceId),
+);
+
+export function selectProductScan(
+  state: RootState,
+  asin: string,
+): ScanRecord | undefined {
+  const {marketplaceId} = selectSellerLink(state);
+  return state.scans.history[buildScanId(marketplaceId, asin)];
+}
+
+/** Newest first. */
+export const selectPendingLookups = createSelector(
+  (state: RootState) => state.scans.pendingLookups,
+  lookups => sortByScanTime(lookups),
+);
+
+/** A recorded purchase keeps its list's currency when the marketplace changes. */
+export function selectPurchaseCurrency(
+  state: RootState,
+  {purchase}: PendingLookup,
+): Currency {
+  const list = purchase && selectListRecord(state, purchase.listId);
+  return list?.currency ?? selectCurrency(state);
+}
+
+function sortByScanTime<Scan extends {scannedAt: string}>(
+  scansById: Record<string, Scan>,
+): Scan[] {
+  return Object.values(scansById).sort((first, second) =>
+    compareNewestFirst(first.scannedAt, second.scannedAt),
+  );
+}

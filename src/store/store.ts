@@ -1,0 +1,54 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type {QueryClient} from '@tanstack/react-query';
+
+import type {ApiClient} from '../services/apiClient';
+import type {UserStorage} from '../services/userStorage';
+import {outboxSlice} from './outbox.slice';
+import {profileSlice} from './profile.slice';
+import {recordsSlice} from './records.slice';
+import {scansSlice} from './scans.slice';
+
+export interface ThunkServices {
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  storage: UserStorage;
+}
+
+const rootReducer = combineSlices(
+  outboxSlice,
+  profileSlice,
+  recordsSlice,
+  scansSlice,
+);
+
+/**
+ * Creates one user's store. Its thunks write to storage first and dispatch
+ * second, so that the screen never shows what a restart would lose.
+ */
+export function createStore(services: ThunkServices) {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // Both checks walk every stored item on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkServices,
+  UnknownAction
+>;

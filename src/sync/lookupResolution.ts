@@ -1,0 +1,59 @@
+import {getDefaultCondition} from '../models/condition';
+import {getOnlyMatch, type PendingLookup} from '../models/scan';
+import {createItem} from '../store/edits.thunks';
+import {
+  removePendingLookup,
+  savePendingLookup,
+} from '../store/pendingLookups.thunks';
+import {selectPreferences} from '../store/profile.slice';
+import {saveScan} from '../store/scanHistory.thunks';
+import type {AppThunk} from '../store/store';
+import type {Product} from '../types/api';
+
+/**
+ * Adds the result of `lookup` to the scan history and takes its code off the
+ * queue. A purchase stays there unless there is exactly one listing for it.
+ */
+export function resolveLookup(
+  {id, scannedAt}: PendingLookup,
+  products: Product[],
+): AppThunk {
+  return async (dispatch, getState) => {
+    const product = getOnlyMatch(products);
+    const {bookCondition} = selectPreferences(getState());
+    const condition = getDefaultCondition(product, bookCondition);
+    await dispatch(saveScan({gtin: id, products, scannedAt, condition}));
+
+    const queuedLookup = getState().scans.pendingLookups[id];
+    if (!queuedLookup) {
+      return;
+    }
+    if (!queuedLookup.purchase) {
+      await dispatch(removePendingLookup(queuedLookup));
+    } else if (product) {
+      await dispatch(convertPurchaseToItem(queuedLookup, product));
+    } else {
+      await dispatch(savePendingLookup(queuedLookup, {matches: products}));
+    }
+  };
+}
+
+/** The item starts with no profit figure, which `backfillProfits` then adds. */
+export function convertPurchaseToItem(
+  lookup: PendingLookup,
+  product: Product,
+): AppThunk {
+  return async dispatch => {
+    if (lookup.purchase) {
+      await dispatch(
+        createItem(product, {
+          ...lookup.purchase,
+          profitPerUnit: null,
+          feeEstimate: null,
+          unitCosts: null,
+        }),
+      );
+    }
+    await dispatch(removePendingLookup(lookup));
+  };
+}

@@ -1,0 +1,97 @@
+import Big from 'big.js';
+import {NIL as NIL_UUID} from 'uuid';
+
+import {calculateItemPricing, type ItemPricing} from '../models/buyItem';
+import {coversPrice} from '../models/fees';
+import {serializeMoney} from '../models/money';
+import {toBigOrNull} from '../models/number';
+import {calculateUnitCosts} from '../models/profit';
+import {hasErrorCode} from '../services/apiError';
+import type {Catalog} from '../services/lookup.service';
+import {CACHE_DURATION_MS} from '../services/queryClient';
+import {enqueueMutation} from '../store/outbox.thunks';
+import {selectCurrency} from '../store/profile.slice';
+import {getCatalog} from '../store/profile.thunks';
+import {
+  selectIsItemSynced,
+  selectItems,
+  selectListRecord,
+  selectParameters,
+} from '../store/records.selectors';
+import type {AppThunk} from '../store/store';
+import type {BuyItem, UserParameters} from '../types/api';
+
+/** Fetches fees for the synced items that have no profit figure. */
+export function backfillProfits(): AppThunk {
+  return async (dispatch, getState) => {
+    const items = selectItems(getState()).filter(
+      item =>
+        item.profitPerUnit === null && selectIsItemSynced(getState(), item.id),
+    );
+    for (const item of items) {
+      try {
+        await dispatch(backfillProfit(item));
+      } catch (error) {
+        // A listing that Amazon has removed must not hold up the other items.
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      }
+    }
+  };
+}
+
+function backfillProfit(item: BuyItem): AppThunk {
+  return async (dispatch, getState) => {
+    const listCurrency = selectListRecord(getState(), item.listId)?.currency;
+    if (listCurrency !== selectCurrency(getState())) {
+      return;
+    }
+    const parameters = selectParameters(getState());
+    const changes = await fetchPricing(
+      dispatch(getCatalog()),
+      item,
+      parameters,
+    );
+    if (changes.profitPerUnit === null) {
+      return;
+    }
+    // The lowest stamp that beats the stored pricing. Any edit or deletion that
+    // the user has made meanwhile, on any phone, wins over it.
+    const stamp = {
+      updatedAt: new Date(Date.parse(item.pricingUpdatedAt) + 1).toISOString(),
+      writeId: NIL_UUID,
+    };
+    await dispatch(
+      enqueueMutation({type: 'updateItem', itemId: item.id, changes}, stamp),
+    );
+  };
+}
+
+/** Completes the item's pricing from the listing. A stored figure is kept. */
+async function fetchPricing(
+  {queryClient, queries}: Catalog,
+  item: BuyItem,
+  parameters: UserParameters,
+): Promise<ItemPricing> {
+  const product = await queryClient.fetchQuery({
+    ...queries.detail(item.asin, item.condition),
+    staleTime: CACHE_DURATION_MS,
+  });
+  const listPrice = toBigOrNull(item.listPrice ?? product.price);
+  const unitCosts =
+    item.unitCosts ??
+    calculateUnitCosts(parameters, toBigOrNull(product.weightLb));
+
+  let {feeEstimate} = product;
+  if (
+    listPrice?.gt(0) &&
+    !(feeEstimate && coversPrice(feeEstimate, listPrice))
+  ) {
+    ({feeEstimate} = await queryClient.fetchQuery(
+      queries.fees(item.asin, serializeMoney(listPrice)),
+    ));
+  }
+  const buyCost = new Big(item.buyCost);
+  return calculateItemPricing({buyCost, listPrice, feeEstimate, unitCosts});
+}

@@ -1,0 +1,85 @@
+import {onlineManager} from '@tanstack/react-query';
+
+import {selectPendingEntries} from '../store/outbox.slice';
+import {loadStoredItems} from '../store/records.thunks';
+import type {AppStore, AppThunk} from '../store/store';
+import {createLookupQueue} from './lookupQueue';
+import {backfillProfits} from './profitBackfill';
+import {pullAccount, pullBuyLists, pullParameters} from './pull';
+import {replayOutbox} from './replayOutbox';
+import {createSerialTask} from './serialTask';
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+/**
+ * Creates the tasks that keep `store` and the server equal. A task passes its
+ * failure to `onError` and never rejects.
+ */
+export function createSyncEngine(
+  store: AppStore,
+  onError: (error: unknown) => void,
+) {
+  const {dispatch, getState} = store;
+
+  const loadItems = createSerialTask(async () => {
+    if (getState().records.itemLoadStatus !== 'loaded') {
+      await dispatch(loadStoredItems());
+    }
+  });
+
+  function createTask(thunk: AppThunk, followUp?: () => Promise<void>) {
+    const requestRun = createSerialTask(async () => {
+      // Revisions can be compared only once the stored items are in memory.
+      await loadItems();
+      await dispatch(thunk);
+      void followUp?.();
+    });
+    return () => requestRun().catch(onError);
+  }
+
+  const syncProfits = createTask(backfillProfits());
+  const syncOutbox = createTask(replayOutbox(), syncProfits);
+  const syncBuyLists = createTask(pullBuyLists(), syncProfits);
+  const syncParameters = createTask(pullParameters());
+  const syncAccount = createTask(pullAccount());
+  const startLookups = createLookupQueue(store, onError);
+
+  async function syncAll(): Promise<void> {
+    await Promise.all([
+      syncOutbox(),
+      syncBuyLists(),
+      syncParameters(),
+      // Another phone may have changed the marketplace that lookups use.
+      syncAccount().then(startLookups),
+    ]);
+  }
+
+  /** Sends each new edit or scan, and returns the unsubscribe function. */
+  function subscribeToQueues(): () => void {
+    let previousState = getState();
+    return store.subscribe(() => {
+      const state = getState();
+      const hasNewEntry =
+        selectPendingEntries(state).length >
+        selectPendingEntries(previousState).length;
+      const haveLookupsChanged =
+        state.scans.pendingLookups !== previousState.scans.pendingLookups;
+      previousState = state;
+
+      if (hasNewEntry) {
+        void syncOutbox();
+      }
+      if (haveLookupsChanged && onlineManager.isOnline()) {
+        startLookups();
+      }
+    });
+  }
+
+  return {
+    syncAll,
+    syncAccount,
+    syncBuyLists,
+    syncParameters,
+    subscribeToQueues,
+  };
+}

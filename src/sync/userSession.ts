@@ -1,0 +1,81 @@
+import type {Platform} from '../platform/platform';
+import {createApiClient} from '../services/apiClient';
+import {
+  createQueryClient,
+  PRICE_SHEETS_QUERY_ROOT,
+} from '../services/queryClient';
+import {createQueryPersister} from '../services/queryPersister';
+import type {SessionStore} from '../services/sessionStore';
+import {createUserStorage} from '../services/userStorage';
+import {loadStore} from './loadStore';
+import {createSerialTask} from './serialTask';
+import {createSyncScheduler} from './syncScheduler';
+
+interface UserSessionOptions {
+  platform: Pick<Platform, 'storage' | 'crashReporter'>;
+  apiUrl: string;
+  sessionStore: SessionStore;
+  userId: string;
+}
+
+export type UserSession = Awaited<ReturnType<typeof openUserSession>>;
+
+/**
+ * Builds everything that belongs to one signed-in user. Nothing is shared
+ * between users, so a second user on the phone sees nothing of the first.
+ */
+export async function openUserSession({
+  platform,
+  apiUrl,
+  sessionStore,
+  userId,
+}: UserSessionOptions) {
+  const {reportError} = platform.crashReporter;
+  const apiClient = createApiClient(apiUrl, sessionStore, userId);
+  const storage = createUserStorage(platform.storage, userId);
+  const queryClient = createQueryClient();
+  const persister = createQueryPersister(queryClient, storage);
+  const store = await loadStore({apiClient, queryClient, storage});
+  const scheduler = createSyncScheduler({
+    store,
+    apiUrl,
+    getAccessToken: () => sessionStore.getAccessToken(userId),
+    refreshPriceSheets: createSerialTask(() =>
+      queryClient.invalidateQueries({queryKey: [PRICE_SHEETS_QUERY_ROOT]}),
+    ),
+    reportError,
+  });
+
+  /** Returns the function that stops the tasks. */
+  function startBackgroundTasks(): () => void {
+    persister.restoreQueries().catch(reportError);
+    const stopPersisting = persister.subscribeToResults(reportError);
+    const stopSync = scheduler.startSync();
+    return function stopBackgroundTasks() {
+      stopSync();
+      stopPersisting();
+      queryClient.clear();
+    };
+  }
+
+  /** Erases the user's data from the phone, unsynced edits included. */
+  async function signOut(): Promise<void> {
+    await storage.clearAll();
+    await sessionStore.endSession();
+  }
+
+  async function deleteAccount(): Promise<void> {
+    await apiClient.delete('/account');
+    await signOut();
+  }
+
+  return {
+    apiClient,
+    queryClient,
+    store,
+    startBackgroundTasks,
+    syncNow: scheduler.syncNow,
+    signOut,
+    deleteAccount,
+  };
+}
