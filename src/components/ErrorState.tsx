@@ -1,0 +1,26 @@
+import type {PropsWithChildren} from 'react';
+
+import {hasErrorCode} from '../services/apiError';
+import {getErrorMessage} from '../services/errorMessage';
+import {EmptyState} from './EmptyState';
+
+interface ErrorStateProps extends PropsWithChildren {
+  /** What failed, for example "Couldn't load this product". */
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({title, error, onRetry, children}: ErrorStateProps) {
+  const isOffline = hasErrorCode(error, 'offline');
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={isOffline ? "You're offline" : title}
+      text={getErrorMessage(error)}
+      action={{label: 'Retry', onPress: onRetry}}>
+      {children}
+    </EmptyState>
+  );
+}

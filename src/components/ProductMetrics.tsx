@@ -1,0 +1,71 @@
+import {formatMoney} from '../models/money';
+import {formatNumber, formatRank} from '../models/number';
+import {isOverMaxRank} from '../models/thresholds';
+import {useAppSelector} from '../store/hooks';
+import {selectParameters} from '../store/records.selectors';
+import type {Product, ProductDetail} from '../types/api';
+import {Metric, MetricRow} from './Metric';
+
+interface ProductMetricsProps {
+  product: Product;
+  /** Undefined until the offers are known. */
+  detail: ProductDetail | undefined;
+  isLoadingDetail?: boolean;
+  rankCaption?: string;
+}
+
+/** A listing's rank, sales estimate and price. */
+export function ProductMetrics({
+  product,
+  detail,
+  isLoadingDetail,
+  rankCaption,
+}: ProductMetricsProps) {
+  const parameters = useAppSelector(selectParameters);
+  const {currentRank, salesEstimate, currency} = product;
+  const isFlagged = isOverMaxRank(product, parameters);
+  const defaultRankCaption = currentRank === null ? 'No rank' : 'Current';
+  const isPriceAwaited = isLoadingDetail && !detail;
+
+  return (
+    <MetricRow>
+      <Metric
+        label="Rank"
+        value={currentRank === null ? '—' : formatRank(currentRank)}
+        icon={isFlagged ? 'flag' : undefined}
+        color={isFlagged ? 'danger' : undefined}
+        caption={
+          isFlagged ? 'Over your max' : (rankCaption ?? defaultRankCaption)
+        }
+        note={isFlagged ? rankCaption : undefined}
+      />
+      <Metric
+        label="30-day sales"
+        value={salesEstimate === null ? '—' : formatNumber(salesEstimate)}
+        caption={salesEstimate === null ? 'No estimate' : 'approx.'}
+      />
+      <Metric
+        label={detail?.priceSource === 'lowest' ? 'Lowest' : 'Buy box'}
+        value={
+          isPriceAwaited
+            ? undefined
+            : formatMoney(detail?.price ?? null, currency)
+        }
+        caption={isLoadingDetail ? 'Checking…' : getPriceCaption(detail)}
+      />
+    </MetricRow>
+  );
+}
+
+function getPriceCaption(detail: ProductDetail | undefined): string {
+  if (!detail) {
+    return 'Not loaded';
+  }
+  if (detail.price === null) {
+    return 'No offers';
+  }
+  if (detail.priceSource === 'lowest') {
+    return 'No buy box';
+  }
+  return detail.condition === 'new' ? 'New' : 'Used';
+}

@@ -1,0 +1,43 @@
+import type {PropsWithChildren} from 'react';
+
+import {useSession} from '../context/session.context';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {ApiError} from '../services/apiError';
+import {useAppSelector} from '../store/hooks';
+import {selectHasPulledLists} from '../store/records.selectors';
+import {ErrorState} from './ErrorState';
+import {PlaceholderRows} from './PlaceholderRows';
+import {ScreenScrollView} from './ScreenContent';
+
+/**
+ * Shows `children` once the user's lists are known, so that lists which are
+ * still loading, or failed to load, never look like an empty account.
+ */
+export function RecordsGate({children}: PropsWithChildren) {
+  const {syncNow} = useSession();
+  const isOnline = useIsOnline();
+  const itemLoadStatus = useAppSelector(state => state.records.itemLoadStatus);
+  const hasPullFailed = useAppSelector(state => state.records.hasPullFailed);
+  const hasLocalEdits = useAppSelector(state => state.outbox.length > 0);
+  const isAwaitingFirstPull =
+    !useAppSelector(selectHasPulledLists) && !hasLocalEdits;
+
+  if (itemLoadStatus === 'failed' || (isAwaitingFirstPull && hasPullFailed)) {
+    const isOffline = itemLoadStatus !== 'failed' && !isOnline;
+    return (
+      <ErrorState
+        title="Couldn't load your lists"
+        error={isOffline ? new ApiError('offline', null) : null}
+        onRetry={syncNow}
+      />
+    );
+  }
+  if (itemLoadStatus === 'loading' || isAwaitingFirstPull) {
+    return (
+      <ScreenScrollView>
+        <PlaceholderRows rowCount={4} imageSize={64} />
+      </ScreenScrollView>
+    );
+  }
+  return children;
+}

@@ -1,0 +1,93 @@
+import {StyleSheet} from 'react-native';
+
+import {useShowError} from '../hooks/useShowError';
+import {formatTimestamp} from '../models/calendarDate';
+import {formatCount} from '../models/number';
+import type {Mutation, OutboxEntry} from '../models/outbox';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {removeOutboxEntry, setRejectionCode} from '../store/outbox.thunks';
+import {selectItemRecord, selectListRecord} from '../store/records.selectors';
+import type {RootState} from '../store/store';
+import {spacing} from '../theme/layout';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Row} from './Row';
+import {Sheet} from './sheet/Sheet';
+
+export function RejectedChangesSheet({entries}: {entries: OutboxEntry[]}) {
+  return (
+    <Sheet
+      title="Changes that didn't sync"
+      subtitle="Aisleworth refused these. They stay on this phone until you discard them.">
+      {entries.map(entry => (
+        <RejectedChange key={entry.sequence} entry={entry} />
+      ))}
+    </Sheet>
+  );
+}
+
+function RejectedChange({entry}: {entry: OutboxEntry}) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const description = useAppSelector(state =>
+    describeMutation(state, entry.mutation),
+  );
+
+  return (
+    <Card isInset style={styles.card}>
+      <AppText variant="bodyStrong">{description}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {formatTimestamp(entry.stamp.updatedAt)}
+      </AppText>
+      <Row>
+        <Button
+          label="Discard"
+          variant="secondaryDestructive"
+          isCompact
+          isWide
+          onPress={() => dispatch(removeOutboxEntry(entry)).catch(showError)}
+        />
+        <Button
+          label="Try again"
+          isCompact
+          isWide
+          onPress={() =>
+            dispatch(setRejectionCode(entry, null)).catch(showError)
+          }
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function describeMutation(state: RootState, mutation: Mutation): string {
+  function getItemTitle(itemId: string): string {
+    return selectItemRecord(state, itemId)?.title ?? 'an item';
+  }
+
+  switch (mutation.type) {
+    case 'createList':
+      return `Create the list ${mutation.list.name}`;
+    case 'renameList':
+      return `Rename a list to ${mutation.name}`;
+    case 'deleteList':
+      return `Delete ${selectListRecord(state, mutation.listId)?.name ?? 'a list'}`;
+    case 'createItem': {
+      const {quantity, title, buyCost} = mutation.item;
+      return `Add ${quantity} × ${title} at ${buyCost}`;
+    }
+    case 'updateItem':
+      return `Edit ${getItemTitle(mutation.itemId)}`;
+    case 'deleteItem':
+      return `Delete ${getItemTitle(mutation.itemId)}`;
+    case 'markItemsExported':
+      return `Mark ${formatCount(mutation.itemIds.length, 'item')} as exported`;
+    case 'updateParameters':
+      return 'Change your settings';
+  }
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.small},
+});

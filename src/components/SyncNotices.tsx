@@ -1,0 +1,70 @@
+import {useState} from 'react';
+
+import {useDebouncedValue} from '../hooks/useDebouncedValue';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {formatCount} from '../models/number';
+import {useAppSelector} from '../store/hooks';
+import {
+  selectPendingEntries,
+  selectRejectedEntries,
+} from '../store/outbox.slice';
+import {Notice} from './Notice';
+import {OfflineNotice} from './OfflineNotice';
+import {RejectedChangesSheet} from './RejectedChangesSheet';
+import {SheetModal} from './sheet/SheetModal';
+
+/** An edit that syncs sooner than this never shows as waiting. */
+const SLOW_SYNC_DELAY_MS = 2000;
+
+/** Says when edits are made offline, are waiting to sync, or were refused. */
+export function SyncNotices() {
+  return (
+    <>
+      <OfflineNotice consequence="Changes are saved on this phone." />
+      <PendingChangesNotice />
+      <RejectedChangesNotice />
+    </>
+  );
+}
+
+function PendingChangesNotice() {
+  const isOnline = useIsOnline();
+  const pendingCount = useAppSelector(
+    state => selectPendingEntries(state).length,
+  );
+  const isSyncSlow = useDebouncedValue(pendingCount > 0, SLOW_SYNC_DELAY_MS);
+
+  if (pendingCount === 0 || (isOnline && !isSyncSlow)) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="accent"
+      icon="sync-outline"
+      text={`${formatCount(pendingCount, 'change')} waiting to sync`}
+    />
+  );
+}
+
+function RejectedChangesNotice() {
+  const entries = useAppSelector(selectRejectedEntries);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && entries.length === 0) {
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      {entries.length > 0 && (
+        <Notice
+          tone="danger"
+          text={`${formatCount(entries.length, 'change')} couldn't sync`}
+          action={{label: 'Review', onPress: () => setIsSheetOpen(true)}}
+        />
+      )}
+      <SheetModal isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <RejectedChangesSheet entries={entries} />
+      </SheetModal>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import {type ComponentRef, type ReactNode, type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+
+import {useAppearance} from '../../context/appearance.context';
+import type {FieldProps} from '../../hooks/useForm';
+import {spacing} from '../../theme/layout';
+import {MAX_FONT_SCALE, typography} from '../../theme/typography';
+import {Field, type FieldLayoutProps} from './Field';
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+export interface TextFieldProps
+  extends
+    FieldLayoutProps,
+    FieldProps<string>,
+    Omit<TextInputProps, 'value' | 'onChange' | 'onBlur' | 'onFocus'> {
+  ref?: Ref<TextInputHandle>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isWide,
+  isOnBackground,
+  error,
+  leading,
+  trailing,
+  onChange,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const {colors, colorScheme} = useAppearance();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isWide={isWide}
+      isOnBackground={isOnBackground}
+      error={error}
+      isActive={isFocused}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        returnKeyType="done"
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          inputProps.value === '' && styles.empty,
+          {color: colors.text},
+          style,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.control,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+  empty: {fontWeight: '500'},
+});

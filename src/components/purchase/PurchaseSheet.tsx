@@ -1,0 +1,87 @@
+import type {PropsWithChildren} from 'react';
+
+import {TextField} from '../fields/TextField';
+import {Notice} from '../Notice';
+import {Sheet} from '../sheet/Sheet';
+import {SheetActions} from '../sheet/SheetActions';
+import {AmountFields} from './AmountFields';
+import {DateFields} from './DateFields';
+import {ListField} from './ListField';
+import {PurchaseTotals} from './PurchaseTotals';
+import {SourceFields} from './SourceFields';
+import {type PurchaseFormOptions, usePurchaseForm} from './usePurchaseForm';
+
+interface PurchaseSheetProps extends PurchaseFormOptions, PropsWithChildren {
+  title: string;
+  subtitle: string;
+  /** An item that is being edited is no duplicate of itself. */
+  isEditing?: boolean;
+}
+
+/** The form that adds an item, edits one, or records an offline purchase. */
+export function PurchaseSheet({
+  title,
+  subtitle,
+  isEditing = false,
+  children,
+  ...formOptions
+}: PurchaseSheetProps) {
+  const {asin, currency, costAdjustment} = formOptions;
+  const {form, totals, isLoadingFees} = usePurchaseForm(formOptions);
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      hasUnsavedInput={form.isDirty}
+      footer={
+        <>
+          {form.hasFieldErrors ? (
+            <Notice tone="danger" text="Check the fields marked in red." />
+          ) : (
+            <PurchaseTotals
+              totals={totals}
+              currency={currency}
+              isLoadingFees={isLoadingFees}
+            />
+          )}
+          <SheetActions
+            label="Save"
+            isLoading={form.isSubmitting}
+            error={form.submitError}
+            onPress={form.submitForm}
+          />
+        </>
+      }>
+      {children}
+      <ListField
+        form={form}
+        currency={currency}
+        asin={asin}
+        isEditing={isEditing}
+      />
+      <AmountFields
+        form={form}
+        currency={currency}
+        adjustment={costAdjustment}
+      />
+      <SourceFields form={form} asin={asin} />
+      <DateFields form={form} />
+      <TextField
+        label="SKU"
+        placeholder="Optional"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.getFieldProps('sku')}
+      />
+      <TextField
+        label="Notes"
+        placeholder="Only you see these"
+        multiline
+        returnKeyType="default"
+        textAlignVertical="top"
+        {...form.getFieldProps('notes')}
+      />
+    </Sheet>
+  );
+}

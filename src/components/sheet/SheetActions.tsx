@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../Button';
+import {ErrorNotice} from '../ErrorNotice';
+import {Row} from '../Row';
+import {useSheetControls} from './SheetModal';
+
+interface SheetActionsProps {
+  label: string;
+  onPress: () => void;
+  isLoading: boolean;
+  error: Error | null;
+  isDestructive?: boolean;
+}
+
+/** Cancel and a sheet's main action, below that action's last failure. */
+export function SheetActions({
+  error,
+  isDestructive,
+  ...buttonProps
+}: SheetActionsProps) {
+  const {requestClose} = useSheetControls();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Row>
+        <View style={styles.cancel}>
+          <Button label="Cancel" variant="secondary" onPress={requestClose} />
+        </View>
+        <Button
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isWide
+          {...buttonProps}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: {minWidth: '34%'},
+});

@@ -1,0 +1,144 @@
+import {createContext, type PropsWithChildren, useState} from 'react';
+import {
+  type GestureResponderHandlers,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useColors} from '../../context/appearance.context';
+import {useRequiredContext} from '../../context/useRequiredContext';
+import {usePresence} from '../../hooks/usePresence';
+import {fixedColors} from '../../theme/colors';
+import {radius, spacing} from '../../theme/layout';
+import {useDragToDismiss} from './useDragToDismiss';
+
+interface SheetControls {
+  dragHandlers: GestureResponderHandlers;
+  isDiscardPromptVisible: boolean;
+  setHasUnsavedInput: (hasUnsavedInput: boolean) => void;
+  /** Closes the sheet, or asks first if it has unsaved input. */
+  requestClose: () => void;
+  confirmDiscard: () => void;
+  cancelDiscard: () => void;
+}
+
+const SheetControlsContext = createContext<SheetControls | null>(null);
+
+export function useSheetControls(): SheetControls {
+  return useRequiredContext(SheetControlsContext, 'SheetModal');
+}
+
+interface SheetModalProps extends PropsWithChildren {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/**
+ * Slides a `Sheet` up over the screen. A screen has one of these and changes
+ * its children, because iOS cannot present a modal while another one closes.
+ */
+export function SheetModal({isOpen, onClose, children}: SheetModalProps) {
+  const {visibleValue: content, progress} = usePresence(
+    isOpen ? children : null,
+  );
+  if (content === null) {
+    return null;
+  }
+  return (
+    <VisibleSheetModal isOpen={isOpen} onClose={onClose} progress={progress}>
+      {content}
+    </VisibleSheetModal>
+  );
+}
+
+function VisibleSheetModal({
+  isOpen,
+  onClose,
+  progress,
+  children,
+}: SheetModalProps & {progress: SharedValue<number>}) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const {height: windowHeight} = useWindowDimensions();
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
+  const {dragOffset, dragHandlers} = useDragToDismiss(requestClose);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedInput) {
+      setIsDiscardPromptVisible(true);
+    } else {
+      onClose();
+    }
+  }
+
+  const controls: SheetControls = {
+    dragHandlers,
+    isDiscardPromptVisible,
+    setHasUnsavedInput,
+    requestClose,
+    confirmDiscard: onClose,
+    cancelDiscard: () => setIsDiscardPromptVisible(false),
+  };
+  const fadeStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateY: (1 - progress.get()) * windowHeight + dragOffset.get()},
+    ],
+  }));
+  const panelStyle = {
+    backgroundColor: colors.surface,
+    marginTop: insets.top + spacing.small,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={requestClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, !isOpen && styles.closing]}>
+        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={requestClose}
+            style={styles.scrim}
+          />
+        </Animated.View>
+        <Animated.View
+          onAccessibilityEscape={requestClose}
+          style={[styles.panel, panelStyle, slideStyle]}>
+          <SheetControlsContext value={controls}>
+            {children}
+          </SheetControlsContext>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
+  closing: {pointerEvents: 'none'},
+  scrim: {flex: 1, backgroundColor: fixedColors.scrim},
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+});
