@@ -1,0 +1,40 @@
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import {ErrorBoundary} from './components/ErrorBoundary';
+import {ToastHost} from './components/ToastHost';
+import {AppearanceProvider} from './context/appearance.context';
+import {PlatformProvider} from './context/platform.context';
+import {ToastProvider} from './context/toast.context';
+import {useDeviceSignals} from './hooks/useDeviceSignals';
+import {RootNavigator} from './navigations/root.navigator';
+import type {Platform} from './platform/platform';
+
+interface AppProps {
+  platform: Platform;
+  config: {apiUrl: string};
+}
+
+export function App({platform, config}: AppProps) {
+  useDeviceSignals(platform);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformProvider value={platform}>
+          <AppearanceProvider>
+            <ErrorBoundary onError={platform.crashReporter.reportError}>
+              <ToastProvider>
+                <RootNavigator apiUrl={config.apiUrl} />
+                <ToastHost />
+              </ToastProvider>
+            </ErrorBoundary>
+          </AppearanceProvider>
+        </PlatformProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

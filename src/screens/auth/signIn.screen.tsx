@@ -1,0 +1,141 @@
+import type {AxiosInstance} from 'axios';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {Logo} from '../../components/Logo';
+import {Notice} from '../../components/Notice';
+import {PlainScreen} from '../../components/PlainScreen';
+import {SummaryRow} from '../../components/SummaryRow';
+import {usePlatform} from '../../context/platform.context';
+import {hasErrorCode} from '../../services/apiError';
+import {requestSessionTokens} from '../../services/auth.service';
+import {getErrorMessage} from '../../services/errorMessage';
+import {radius, spacing} from '../../theme/layout';
+import type {IdentityProvider, SessionTokens} from '../../types/api';
+
+const PROVIDERS = [
+  {provider: 'apple', name: 'Apple', icon: 'logo-apple'},
+  {provider: 'google', name: 'Google', icon: 'logo-google'},
+] as const;
+
+interface SignInScreenProps {
+  authClient: AxiosInstance;
+  hasSessionExpired: boolean;
+  onTokens: (tokens: SessionTokens) => Promise<void>;
+}
+
+export function SignInScreen({
+  authClient,
+  hasSessionExpired,
+  onTokens,
+}: SignInScreenProps) {
+  const {authBrowser} = usePlatform();
+  const [activeProvider, setActiveProvider] = useState<IdentityProvider>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function signIn(provider: IdentityProvider): Promise<void> {
+    setActiveProvider(provider);
+    setErrorMessage(undefined);
+    try {
+      const tokens = await requestSessionTokens(
+        authClient,
+        authBrowser,
+        provider,
+      );
+      if (tokens) {
+        await onTokens(tokens);
+      }
+    } catch (error) {
+      setErrorMessage(
+        hasErrorCode(error, 'offline')
+          ? getErrorMessage(error)
+          : "Couldn't sign you in. Try again.",
+      );
+    } finally {
+      setActiveProvider(undefined);
+    }
+  }
+
+  return (
+    <PlainScreen>
+      <View style={styles.brand}>
+        <Logo />
+        <AppText role="heading" variant="display" style={styles.name}>
+          Aisleworth
+        </AppText>
+        <AppText color="textMuted" align="center">
+          Know what it's worth before you buy it.
+        </AppText>
+      </View>
+      <FeatureList />
+      {errorMessage !== undefined && (
+        <Notice tone="danger" text={errorMessage} />
+      )}
+      {hasSessionExpired && errorMessage === undefined && (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          text="Your sign-in expired. Sign in again: your changes are still on this phone."
+        />
+      )}
+      {PROVIDERS.map(({provider, name, icon}) => (
+        <Button
+          key={provider}
+          label={
+            provider === activeProvider
+              ? `Waiting for ${name}…`
+              : `Continue with ${name}`
+          }
+          icon={icon}
+          variant="contrast"
+          isLoading={provider === activeProvider}
+          isDisabled={activeProvider !== undefined}
+          onPress={() => signIn(provider)}
+        />
+      ))}
+    </PlainScreen>
+  );
+}
+
+function FeatureList() {
+  return (
+    <Card style={styles.features}>
+      <SummaryRow
+        leading={<IconTile icon="barcode-outline" />}
+        title="Scan any barcode"
+        subtitle="Rank, price and sales at a glance"
+      />
+      <SummaryRow
+        leading={<IconTile icon="trending-up" tone="success" />}
+        title="See your real profit"
+        subtitle="After fees, shipping and prep"
+      />
+      <SummaryRow
+        leading={<IconTile icon="cloud-offline-outline" tone="warning" />}
+        title="Keep going without signal"
+        subtitle="Scans and lists sync later"
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.small,
+  },
+  name: {marginTop: spacing.small},
+  features: {
+    gap: spacing.gutter,
+    padding: spacing.gutter,
+    marginBottom: spacing.small,
+    borderRadius: radius.largeCard,
+  },
+});

@@ -1,0 +1,91 @@
+import {Button} from '../../../components/Button';
+import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {toFormValues} from '../../../components/purchase/purchaseValues';
+import {Row} from '../../../components/Row';
+import {useShowToast} from '../../../context/toast.context';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {
+  type ItemPricing,
+  pickItemChanges,
+  type Purchase,
+} from '../../../models/buyItem';
+import {NO_COST_ADJUSTMENT} from '../../../models/shelfPrice';
+import {updateItem} from '../../../store/edits.thunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectCurrency} from '../../../store/profile.slice';
+import type {BuyItem, Currency} from '../../../types/api';
+import {useDeleteItem} from '../useDeleteItem';
+
+interface EditItemSheetProps {
+  /** The item as it was when the sheet opened. */
+  item: BuyItem;
+  currency: Currency;
+  onClose: () => void;
+}
+
+export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const deleteWithUndo = useDeleteItem(item.id);
+  const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
+
+  async function saveItem(
+    purchase: Purchase,
+    pricing: ItemPricing,
+  ): Promise<void> {
+    const changes = pickItemChanges(item, purchase, pricing);
+    if (Object.keys(changes).length > 0) {
+      await dispatch(updateItem(item.id, changes));
+      showToast({text: 'Item saved'});
+    }
+    onClose();
+  }
+
+  function openProduct(): void {
+    onClose();
+    navigation.navigate('ProductDetail', {
+      asin: item.asin,
+      condition: item.condition,
+    });
+  }
+
+  function deleteAndClose(): void {
+    onClose();
+    deleteWithUndo();
+  }
+
+  return (
+    <PurchaseSheet
+      title="Edit item"
+      subtitle={item.title}
+      isEditing
+      initialValues={toFormValues(item, currency)}
+      asin={isCurrentMarketplace ? item.asin : null}
+      currency={currency}
+      // The stored buy cost already includes the pack and the tax.
+      costAdjustment={NO_COST_ADJUSTMENT}
+      feeEstimate={item.feeEstimate}
+      unitCosts={item.unitCosts}
+      onSave={saveItem}>
+      <Row>
+        <Button
+          label="View product"
+          icon="pricetag-outline"
+          variant="secondary"
+          isCompact
+          isWide
+          onPress={openProduct}
+        />
+        <Button
+          label="Delete item"
+          icon="trash-outline"
+          variant="secondaryDestructive"
+          isCompact
+          isWide
+          onPress={deleteAndClose}
+        />
+      </Row>
+    </PurchaseSheet>
+  );
+}

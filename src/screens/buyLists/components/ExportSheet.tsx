@@ -1,0 +1,137 @@
+import {useState} from 'react';
+
+import {AppText} from '../../../components/AppText';
+import {ExportButtons} from '../../../components/ExportButtons';
+import {Notice} from '../../../components/Notice';
+import {OptionList} from '../../../components/OptionList';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {useShowError} from '../../../hooks/useShowError';
+import {
+  buildBuyListFiles,
+  type ExportFormat,
+  INVENTORY_LAB_ROWS_PER_FILE,
+  isValidForInventoryLab,
+} from '../../../models/buyListExport';
+import {getToday} from '../../../models/calendarDate';
+import {compareNewestFirst} from '../../../models/collections';
+import {formatCount} from '../../../models/number';
+import {markItemsExported} from '../../../store/edits.thunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectPreferences} from '../../../store/profile.slice';
+import {savePreferences} from '../../../store/profile.thunks';
+import type {BuyItem, BuyList} from '../../../types/api';
+import {PendingPurchasesNotice} from './PendingPurchasesNotice';
+
+const FORMAT_OPTIONS = [
+  {
+    value: 'standard',
+    label: 'Standard CSV',
+    description: 'For any spreadsheet or shipment tool',
+  },
+  {
+    value: 'inventoryLab',
+    label: 'InventoryLab',
+    description: `Ready to import, ${INVENTORY_LAB_ROWS_PER_FILE} rows a file`,
+  },
+] as const;
+
+interface ExportSheetProps {
+  list: BuyList;
+  items: BuyItem[];
+  onClose: () => void;
+}
+
+export function ExportSheet({
+  list,
+  items: currentItems,
+  onClose,
+}: ExportSheetProps) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const {exportFormat} = useAppSelector(selectPreferences);
+  // A snapshot, so that exactly the items in the file are marked as exported.
+  const [items] = useState(() =>
+    [...currentItems].sort((first, second) =>
+      compareNewestFirst(second.createdAt, first.createdAt),
+    ),
+  );
+  const newItems = items.filter(item => item.exportedAt === null);
+  const wasExportedBefore = newItems.length < items.length;
+  const [isNewOnly, setIsNewOnly] = useState(wasExportedBefore);
+
+  const exportedItems = isNewOnly ? newItems : items;
+  const invalidItems =
+    exportFormat === 'inventoryLab'
+      ? exportedItems.filter(item => !isValidForInventoryLab(item))
+      : [];
+
+  function selectFormat(format: ExportFormat): void {
+    dispatch(savePreferences({exportFormat: format})).catch(showError);
+  }
+
+  async function finishExport(): Promise<void> {
+    await dispatch(markItemsExported(newItems.map(item => item.id)));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Export"
+      subtitle={`${list.name} · ${formatCount(exportedItems.length, 'item')}`}
+      footer={
+        <ExportButtons
+          title={list.name}
+          buildFiles={() =>
+            buildBuyListFiles(
+              `${list.name} ${getToday()}`,
+              exportedItems,
+              exportFormat,
+            )
+          }
+          isDisabled={exportedItems.length === 0 || invalidItems.length > 0}
+          onExported={finishExport}
+        />
+      }>
+      <PendingPurchasesNotice listId={list.id} />
+      {invalidItems[0] && (
+        <Notice
+          tone="warning"
+          text={`InventoryLab needs a list price. Add one to ${formatCount(invalidItems.length, 'item')}, starting with “${invalidItems[0].title}”.`}
+        />
+      )}
+      <AppText variant="label" color="textMuted">
+        Format
+      </AppText>
+      <OptionList
+        label="Format"
+        options={FORMAT_OPTIONS}
+        value={exportFormat}
+        onChange={selectFormat}
+      />
+      {wasExportedBefore && (
+        <>
+          <AppText variant="label" color="textMuted">
+            Items
+          </AppText>
+          <OptionList
+            label="Items"
+            options={[
+              {
+                value: true,
+                label: 'New since last export',
+                description: formatCount(newItems.length, 'item'),
+              },
+              {
+                value: false,
+                label: 'All items',
+                description: `${formatCount(items.length, 'item')}, with those already exported`,
+              },
+            ]}
+            value={isNewOnly}
+            onChange={setIsNewOnly}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

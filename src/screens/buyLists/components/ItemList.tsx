@@ -1,0 +1,91 @@
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyState} from '../../../components/EmptyState';
+import {SearchField} from '../../../components/fields/SearchField';
+import {ScreenList} from '../../../components/ScreenContent';
+import {SyncNotices} from '../../../components/SyncNotices';
+import {TotalsCard} from '../../../components/TotalsCard';
+import {compareNewestFirst} from '../../../models/collections';
+import {matchesQuery} from '../../../models/text';
+import type {Totals} from '../../../models/totals';
+import {spacing} from '../../../theme/layout';
+import type {BuyItem, BuyList} from '../../../types/api';
+import {ItemRow} from './ItemRow';
+import {PendingPurchasesNotice} from './PendingPurchasesNotice';
+
+interface ItemListProps {
+  items: BuyItem[];
+  totals: Totals;
+  list: BuyList;
+  /** Null hides the search field. */
+  searchText: string | null;
+  onSearchTextChange: (text: string) => void;
+  onEdit: (item: BuyItem) => void;
+}
+
+export function ItemList({
+  items,
+  totals,
+  list: {id: listId, currency},
+  searchText,
+  onSearchTextChange,
+  onEdit,
+}: ItemListProps) {
+  const visibleItems = useMemo(
+    () =>
+      items
+        .filter(
+          ({title, asin, sku, supplier, notes}) =>
+            !searchText ||
+            matchesQuery(searchText, [title, asin, sku, supplier, notes]),
+        )
+        .sort((first, second) =>
+          compareNewestFirst(first.createdAt, second.createdAt),
+        ),
+    [items, searchText],
+  );
+
+  return (
+    <>
+      {searchText !== null && (
+        <View style={styles.searchBar}>
+          <SearchField
+            label="Search this list"
+            autoFocus
+            value={searchText}
+            onChange={onSearchTextChange}
+          />
+        </View>
+      )}
+      <ScreenList
+        header={
+          searchText === null && (
+            <>
+              <TotalsCard totals={totals} currency={currency} />
+              <SyncNotices />
+              <PendingPurchasesNotice listId={listId} />
+            </>
+          )
+        }
+        data={visibleItems}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => (
+          <ItemRow item={item} currency={currency} onEdit={onEdit} />
+        )}
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="No items match"
+            text="Try a title, an ASIN, a SKU or a supplier."
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchBar: {paddingHorizontal: spacing.gutter, paddingTop: spacing.gap},
+});

@@ -1,0 +1,101 @@
+import Big from 'big.js';
+
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {ProductImage} from '../../../components/ProductImage';
+import {ProfitFigure} from '../../../components/ProfitFigure';
+import {SummaryRow, TrailingFigure} from '../../../components/SummaryRow';
+import {hasShortShelfLife} from '../../../models/buyItem';
+import {formatShortDate, getToday} from '../../../models/calendarDate';
+import {CONDITION_LABELS} from '../../../models/condition';
+import {formatMoney} from '../../../models/money';
+import {formatNumber} from '../../../models/number';
+import {listFailedProfitThresholds} from '../../../models/thresholds';
+import {calculateTotals} from '../../../models/totals';
+import {useAppSelector} from '../../../store/hooks';
+import {selectParameters} from '../../../store/records.selectors';
+import type {BuyItem, Currency} from '../../../types/api';
+import {useDeleteItem} from '../useDeleteItem';
+import {SwipeRow} from './SwipeRow';
+
+interface ItemRowProps {
+  item: BuyItem;
+  currency: Currency;
+  onEdit: (item: BuyItem) => void;
+}
+
+export function ItemRow({item, currency, onEdit}: ItemRowProps) {
+  const deleteWithUndo = useDeleteItem(item.id);
+  const editItem = () => onEdit(item);
+
+  return (
+    <SwipeRow
+      // FlashList recycles rows, and a recycled one would stay swiped open.
+      key={item.id}
+      onPress={editItem}
+      actions={[
+        {
+          label: 'Edit',
+          icon: 'create-outline',
+          fill: 'primary',
+          onPress: editItem,
+        },
+        {
+          label: 'Delete',
+          icon: 'trash-outline',
+          fill: 'destructive',
+          onPress: deleteWithUndo,
+        },
+      ]}>
+      <Card>
+        <SummaryRow
+          leading={<ProductImage url={item.imageUrl} />}
+          title={item.title}
+          subtitle={
+            <>
+              {`${formatNumber(item.quantity)} × ${formatMoney(item.buyCost, currency)}`}
+              <ItemDetail item={item} />
+            </>
+          }>
+          <ItemProfit item={item} currency={currency} />
+        </SummaryRow>
+      </Card>
+    </SwipeRow>
+  );
+}
+
+/** The one most useful of an item's expiration, condition and supplier. */
+function ItemDetail({item}: {item: BuyItem}) {
+  const {expirationDate, condition, supplier} = item;
+  const today = getToday();
+  if (expirationDate !== null && hasShortShelfLife(expirationDate, today)) {
+    const verb = expirationDate < today ? 'Expired' : 'Expires';
+    return (
+      <AppText variant="caption" color="warning">
+        {` · ${verb} ${formatShortDate(expirationDate)}`}
+      </AppText>
+    );
+  }
+  const detail = condition === 'new' ? supplier : CONDITION_LABELS[condition];
+  return detail && ` · ${detail}`;
+}
+
+function ItemProfit({item, currency}: Omit<ItemRowProps, 'onEdit'>) {
+  const parameters = useAppSelector(selectParameters);
+  const {profit, roiPercent} = calculateTotals([item]);
+  if (profit === null || item.profitPerUnit === null) {
+    return <TrailingFigure value="—" caption="No figure" color="textMuted" />;
+  }
+  const failedThresholds = listFailedProfitThresholds(
+    {profitPerUnit: new Big(item.profitPerUnit), roiPercent},
+    parameters,
+  );
+  return (
+    <ProfitFigure
+      profit={profit}
+      roiPercent={roiPercent}
+      currency={currency}
+      meetsThresholds={failedThresholds.length === 0}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import {Notice} from '../../../components/Notice';
+import {formatCount} from '../../../models/number';
+import {useAppSelector} from '../../../store/hooks';
+import {selectPendingLookups} from '../../../store/scans.selectors';
+
+/** Counts the purchases recorded for a list that are not yet items of it. */
+export function PendingPurchasesNotice({listId}: {listId: string}) {
+  const purchaseCount = useAppSelector(selectPendingLookups).filter(
+    lookup => lookup.purchase?.listId === listId,
+  ).length;
+
+  if (purchaseCount === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="hourglass-outline"
+      text={`Not included yet: ${formatCount(purchaseCount, 'purchase')} waiting for a listing on the Scan tab.`}
+    />
+  );
+}

@@ -1,0 +1,139 @@
+import {useState} from 'react';
+
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import type {IconAction} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenContent';
+import {SheetModal} from '../../components/sheet/SheetModal';
+import {SyncNotices} from '../../components/SyncNotices';
+import {useAppSelector} from '../../store/hooks';
+import {selectListRecord} from '../../store/records.selectors';
+import type {BuyItem} from '../../types/api';
+import type {RootScreenProps} from '../../types/navigation';
+import {EditItemSheet} from './components/EditItemSheet';
+import {ExportSheet} from './components/ExportSheet';
+import {ItemList} from './components/ItemList';
+import {ListMenuSheet} from './components/ListMenuSheet';
+import {PendingPurchasesNotice} from './components/PendingPurchasesNotice';
+import {useListItems} from './useListItems';
+
+type OpenSheet = {name: 'menu' | 'export'} | {name: 'edit'; item: BuyItem};
+
+export function ListDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ListDetail'>) {
+  const {listId} = route.params;
+  const list = useAppSelector(state => selectListRecord(state, listId));
+  const {items, totals} = useListItems(listId);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  /** Null while the search field is hidden. */
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  const hasItems = items.length > 0;
+  const closeSheet = () => setSheet(null);
+  const openScanTab = () => navigation.popTo('Tabs', {screen: 'Scan'});
+
+  if (!list || (list.deleted && !hasItems && sheet === null)) {
+    return <DeletedListScreen onBack={navigation.goBack} />;
+  }
+
+  const searchAction: IconAction =
+    searchText === null
+      ? {
+          icon: 'search-outline',
+          label: 'Search items',
+          onPress: () => setSearchText(''),
+        }
+      : {
+          icon: 'close',
+          label: 'Close search',
+          onPress: () => setSearchText(null),
+        };
+  const menuAction: IconAction = {
+    icon: 'ellipsis-horizontal',
+    label: 'List options',
+    onPress: () => setSheet({name: 'menu'}),
+  };
+
+  return (
+    <Screen
+      title={list.name}
+      onBack={navigation.goBack}
+      actions={hasItems ? [searchAction, menuAction] : [menuAction]}
+      footer={
+        hasItems && (
+          <>
+            <Button
+              label="Scan"
+              icon="barcode-outline"
+              variant="secondary"
+              onPress={openScanTab}
+            />
+            <Button
+              label="Export"
+              icon="share-outline"
+              isWide
+              onPress={() => setSheet({name: 'export'})}
+            />
+          </>
+        )
+      }>
+      {hasItems ? (
+        <ItemList
+          items={items}
+          totals={totals}
+          list={list}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onEdit={item => setSheet({name: 'edit', item})}
+        />
+      ) : (
+        <ScreenScrollView>
+          <SyncNotices />
+          <PendingPurchasesNotice listId={listId} />
+          <EmptyState
+            icon="barcode-outline"
+            title="Nothing here yet"
+            text="Scan a product to add it."
+            action={{label: 'Start scanning', onPress: openScanTab}}
+          />
+        </ScreenScrollView>
+      )}
+      <SheetModal isOpen={sheet !== null} onClose={closeSheet}>
+        {sheet?.name === 'menu' && (
+          <ListMenuSheet
+            list={list}
+            onClose={closeSheet}
+            onDeleted={navigation.goBack}
+          />
+        )}
+        {sheet?.name === 'export' && (
+          <ExportSheet list={list} items={items} onClose={closeSheet} />
+        )}
+        {sheet?.name === 'edit' && (
+          <EditItemSheet
+            item={sheet.item}
+            currency={list.currency}
+            onClose={closeSheet}
+          />
+        )}
+      </SheetModal>
+    </Screen>
+  );
+}
+
+function DeletedListScreen({onBack}: {onBack: () => void}) {
+  return (
+    <Screen title="Buy list" onBack={onBack}>
+      <EmptyState
+        icon="trash-outline"
+        tone="neutral"
+        title="This list was deleted"
+        text="It's no longer on any of your phones."
+        action={{label: 'Back to your lists', onPress: onBack}}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+
+import {calculateTotals} from '../../models/totals';
+import {useAppSelector} from '../../store/hooks';
+import {selectListItems} from '../../store/records.selectors';
+
+export function useListItems(listId: string) {
+  const items = useAppSelector(
+    state => selectListItems(state, listId),
+    shallowEqual,
+  );
+  const totals = useMemo(() => calculateTotals(items), [items]);
+  return {items, totals};
+}

@@ -1,0 +1,66 @@
+import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {usePurchaseDefaults} from '../../../components/purchase/purchaseValues';
+import {usePlatform} from '../../../context/platform.context';
+import {useSession} from '../../../context/session.context';
+import {useShowToast} from '../../../context/toast.context';
+import type {ItemPricing, Purchase} from '../../../models/buyItem';
+import {formatMoney} from '../../../models/money';
+import {createItem} from '../../../store/edits.thunks';
+import {selectListRecord} from '../../../store/records.selectors';
+import type {Condition} from '../../../types/api';
+import type {ProfitCalculator} from '../useProfitCalculator';
+
+interface AddItemSheetProps {
+  calculator: ProfitCalculator;
+  condition: Condition;
+  onConditionChange: (condition: Condition) => void;
+  onClose: () => void;
+}
+
+export function AddItemSheet({
+  calculator,
+  condition,
+  onConditionChange,
+  onClose,
+}: AddItemSheetProps) {
+  const {product, form, figures, evaluation} = calculator;
+  const {triggerHaptic} = usePlatform();
+  const {store} = useSession();
+  const showToast = useShowToast();
+  const {defaultValues, rememberChoices} = usePurchaseDefaults();
+
+  async function addItem(
+    purchase: Purchase,
+    pricing: ItemPricing,
+  ): Promise<void> {
+    await store.dispatch(createItem(product, {...purchase, ...pricing}));
+    const list = selectListRecord(store.getState(), purchase.listId);
+    rememberChoices(purchase);
+    onClose();
+    triggerHaptic('success');
+    showToast({text: `Added to ${list?.name}`});
+  }
+
+  return (
+    <PurchaseSheet
+      title="Add to buy list"
+      subtitle={product.title}
+      initialValues={{
+        ...defaultValues,
+        condition,
+        quantity: form.values.quantity,
+        buyCost: figures.shelfPrice
+          ? formatMoney(figures.shelfPrice, product.currency)
+          : form.values.shelfPrice,
+        listPrice: calculator.sellPriceText,
+      }}
+      asin={product.asin}
+      currency={product.currency}
+      costAdjustment={evaluation.costAdjustment}
+      feeEstimate={calculator.feeState.estimate}
+      unitCosts={evaluation.unitCosts}
+      onConditionChange={onConditionChange}
+      onSave={addItem}
+    />
+  );
+}

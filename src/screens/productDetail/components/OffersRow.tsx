@@ -1,0 +1,64 @@
+import {AppText} from '../../../components/AppText';
+import {IconTile} from '../../../components/IconTile';
+import {PlaceholderRows} from '../../../components/PlaceholderRows';
+import {SummaryCard} from '../../../components/SummaryRow';
+import {calculateMonthlyShare} from '../../../models/marketSignals';
+import {formatCount, formatNumber} from '../../../models/number';
+import type {OfferSummary, ProductDetail} from '../../../types/api';
+
+interface OffersRowProps {
+  detail: ProductDetail | undefined;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+export function OffersRow({detail, isLoading, onPress}: OffersRowProps) {
+  if (!detail?.offerSummary) {
+    return isLoading ? <PlaceholderRows rowCount={1} imageSize={40} /> : null;
+  }
+  const {offerSummary, salesEstimate} = detail;
+  const {isSoldByAmazon} = offerSummary;
+
+  return (
+    <SummaryCard
+      leading={
+        <IconTile
+          icon="people-outline"
+          tone={isSoldByAmazon ? 'warning' : 'accent'}
+        />
+      }
+      title={formatOfferCounts(offerSummary)}
+      subtitle={
+        <>
+          {isSoldByAmazon && (
+            <AppText variant="caption" color="warning">
+              {'Amazon sells this too\n'}
+            </AppText>
+          )}
+          {describeShare(salesEstimate, offerSummary)}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function formatOfferCounts({
+  offerCount,
+  fbaOfferCount,
+}: OfferSummary): string {
+  return `${formatCount(offerCount, 'offer')} · ${formatNumber(fbaOfferCount)} FBA`;
+}
+
+function describeShare(
+  salesEstimate: number | null,
+  summary: OfferSummary,
+): string {
+  if (salesEstimate === null) {
+    return 'Your share of sales is unknown';
+  }
+  const share = calculateMonthlyShare(salesEstimate, summary);
+  return share === 0
+    ? 'Your share: under 1 a month'
+    : `Your share: about ${formatNumber(share)} a month`;
+}

@@ -1,0 +1,95 @@
+import {AppText} from '../../../components/AppText';
+import {Badge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconTile} from '../../../components/IconTile';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {SummaryRow} from '../../../components/SummaryRow';
+import {Touchable} from '../../../components/Touchable';
+import {CONDITION_LABELS} from '../../../models/condition';
+import {formatMoney} from '../../../models/money';
+import {formatCount} from '../../../models/number';
+import {joinDetails} from '../../../models/text';
+import type {Currency, Offer, OfferSummary} from '../../../types/api';
+import {formatOfferCounts} from './OffersRow';
+
+const SELLER_TYPES = {
+  amazon: {label: 'Amazon', icon: 'logo-amazon', tone: 'warning'},
+  fba: {label: 'FBA', icon: 'cube-outline', tone: 'accent'},
+  merchant: {
+    label: 'Seller ships',
+    icon: 'storefront-outline',
+    tone: 'neutral',
+  },
+} as const;
+
+interface OffersSheetProps {
+  summary: OfferSummary;
+  currency: Currency;
+  onSelect: (offer: Offer) => void;
+}
+
+export function OffersSheet({summary, currency, onSelect}: OffersSheetProps) {
+  const {offers, offerCount} = summary;
+  if (offers.length === 0) {
+    return (
+      <Sheet title="Offers">
+        <EmptyState
+          icon="people-outline"
+          title="No offers to show"
+          text="Amazon lists none in this condition. Enter your own sell price."
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="Offers"
+      subtitle={`${formatOfferCounts(summary)} · Tap one to use its price`}>
+      {offers.map((offer, index) => (
+        <Touchable key={index} onPress={() => onSelect(offer)}>
+          <OfferCard offer={offer} currency={currency} />
+        </Touchable>
+      ))}
+      <AppText variant="caption" color="textMuted">
+        {offers.length < offerCount &&
+          `Amazon shows ${offers.length} of the ${offerCount} offers. `}
+        Prices include shipping. Amazon's own offer isn't always listed.
+      </AppText>
+    </Sheet>
+  );
+}
+
+function OfferCard({offer, currency}: {offer: Offer; currency: Currency}) {
+  const {label, icon, tone} = getSellerType(offer);
+  return (
+    <Card isInset>
+      <SummaryRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={`${formatMoney(offer.price, currency)} · ${label}`}
+        subtitle={joinDetails([
+          CONDITION_LABELS[offer.condition],
+          describeFeedback(offer),
+        ])}>
+        {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
+      </SummaryRow>
+    </Card>
+  );
+}
+
+function getSellerType({isAmazon, isFba}: Offer) {
+  if (isAmazon) {
+    return SELLER_TYPES.amazon;
+  }
+  return isFba ? SELLER_TYPES.fba : SELLER_TYPES.merchant;
+}
+
+function describeFeedback({
+  feedbackCount,
+  positiveFeedbackPercent,
+}: Offer): string | null {
+  if (!feedbackCount || positiveFeedbackPercent === null) {
+    return null;
+  }
+  return `${positiveFeedbackPercent}% of ${formatCount(feedbackCount, 'rating')}`;
+}

@@ -1,0 +1,137 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+
+import {RestrictionNotice} from '../../../components/RestrictionNotice';
+import {Screen} from '../../../components/Screen';
+import {ScreenScrollView} from '../../../components/ScreenContent';
+import {SheetModal} from '../../../components/sheet/SheetModal';
+import {useOpenLink} from '../../../hooks/useOpenLink';
+import {useRestriction} from '../../../hooks/useRestriction';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {useShowError} from '../../../hooks/useShowError';
+import {isBook} from '../../../models/condition';
+import {useAppDispatch} from '../../../store/hooks';
+import {savePreferences} from '../../../store/profile.thunks';
+import type {Condition, Product, ProductDetail} from '../../../types/api';
+import {useApprovalCheck} from '../useApprovalCheck';
+import {type InitialInputs, useProfitCalculator} from '../useProfitCalculator';
+import {useScanRecording} from '../useScanRecording';
+import {useScrollAboveKeyboard} from '../useScrollAboveKeyboard';
+import {DetailNotice} from './DetailNotice';
+import {MarketCard} from './MarketCard';
+import {OffersRow} from './OffersRow';
+import {EligibilityAlert, MarketAlerts} from './ProductAlerts';
+import {ProductFooter} from './ProductFooter';
+import {ProductHeader} from './ProductHeader';
+import {ProductSheet, type ProductSheetName} from './ProductSheet';
+import {ProfitCard} from './ProfitCard';
+import {ResearchButtons} from './ResearchButtons';
+
+interface ProductContentProps extends InitialInputs {
+  product: Product;
+  detailQuery: UseQueryResult<ProductDetail>;
+  condition: Condition;
+  onConditionChange: (condition: Condition) => void;
+}
+
+export function ProductContent({
+  product,
+  detailQuery,
+  condition,
+  onConditionChange,
+  ...initialInputs
+}: ProductContentProps) {
+  const {data: detail, isPending: isLoadingDetail} = detailQuery;
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const openLink = useOpenLink();
+  const showError = useShowError();
+  const restrictionState = useRestriction(product.asin, condition);
+  const openApprovalPage = useApprovalCheck(
+    restrictionState.restriction,
+    condition,
+  );
+  const calculator = useProfitCalculator({
+    product,
+    detail,
+    isLoadingDetail,
+    ...initialInputs,
+  });
+  const {scrollViewProps, onTargetLayout} = useScrollAboveKeyboard();
+  const [sheetName, setSheetName] = useState<ProductSheetName | null>(null);
+  useScanRecording(calculator, condition);
+
+  function openSheet(name: ProductSheetName): void {
+    Keyboard.dismiss();
+    setSheetName(name);
+  }
+
+  function closeSheet(): void {
+    setSheetName(null);
+  }
+
+  function changeCondition(newCondition: Condition): void {
+    if (newCondition !== condition) {
+      onConditionChange(newCondition);
+      calculator.setSellPrice(null);
+    }
+    if (isBook(product)) {
+      dispatch(savePreferences({bookCondition: newCondition})).catch(showError);
+    }
+  }
+
+  return (
+    <Screen
+      title="Product"
+      onBack={navigation.goBack}
+      actions={[
+        {
+          icon: 'open-outline',
+          label: 'Open on Amazon',
+          onPress: () => openLink(product.listingUrl),
+        },
+      ]}
+      footer={<ProductFooter onAdd={() => openSheet('addItem')} />}>
+      <ScreenScrollView {...scrollViewProps}>
+        <ProductHeader
+          product={product}
+          restrictionState={restrictionState}
+          condition={condition}
+          unitsPerListing={calculator.figures.unitsPerListing}
+          onOpenSheet={openSheet}
+        />
+        <MarketCard
+          product={product}
+          detail={detail}
+          isLoadingDetail={detailQuery.isFetching}
+        />
+        <DetailNotice detailQuery={detailQuery} />
+        <RestrictionNotice restriction={restrictionState.restriction} />
+        <EligibilityAlert asin={product.asin} />
+        <ProfitCard calculator={calculator} onLayout={onTargetLayout} />
+        <MarketAlerts product={product} detail={detail} />
+        <ResearchButtons
+          onOpenRankHistory={() => openSheet('rankHistory')}
+          onOpenEbay={() => openSheet('ebay')}
+          onCheckApproval={openApprovalPage}
+        />
+        <OffersRow
+          detail={detail}
+          isLoading={detailQuery.isFetching}
+          onPress={() => openSheet('offers')}
+        />
+      </ScreenScrollView>
+      <SheetModal isOpen={sheetName !== null} onClose={closeSheet}>
+        <ProductSheet
+          name={sheetName}
+          calculator={calculator}
+          detail={detail}
+          condition={condition}
+          onConditionChange={changeCondition}
+          onClose={closeSheet}
+        />
+      </SheetModal>
+    </Screen>
+  );
+}

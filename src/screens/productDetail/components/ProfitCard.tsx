@@ -1,0 +1,82 @@
+import type {ViewProps} from 'react-native';
+
+import {CostDerivation} from '../../../components/CostDerivation';
+import {MoneyField} from '../../../components/fields/MoneyField';
+import {StepperField} from '../../../components/fields/StepperField';
+import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {VerdictCard} from '../../../components/VerdictCard';
+import {getCostLabel} from '../../../models/shelfPrice';
+import {MAX_QUANTITY} from '../../../validations/fields.validation';
+import {getHeadline} from '../profitVerdict';
+import type {ProfitCalculator} from '../useProfitCalculator';
+import {ProfitBreakdown} from './ProfitBreakdown';
+import {ProfitSummary} from './ProfitSummary';
+
+// The screen's footer has Done, so iOS needs no toolbar above the number pad.
+const SHARED_FIELD_PROPS = {isWide: true, returnKeyType: 'default'} as const;
+
+interface ProfitCardProps extends Pick<ViewProps, 'onLayout'> {
+  calculator: ProfitCalculator;
+}
+
+export function ProfitCard({calculator, onLayout}: ProfitCardProps) {
+  const {product, form, figures, evaluation, feeState} = calculator;
+  const {currency} = product;
+
+  return (
+    <VerdictCard
+      testID="profit-card"
+      tone={getHeadline(calculator).tone}
+      header={<ProfitSummary calculator={calculator} />}
+      onLayout={onLayout}>
+      <Row align="flex-start">
+        <MoneyField
+          label={getCostLabel(evaluation.costAdjustment)}
+          currency={currency}
+          {...SHARED_FIELD_PROPS}
+          {...form.getFieldProps('shelfPrice')}
+        />
+        <MoneyField
+          label="Sell price"
+          currency={currency}
+          {...SHARED_FIELD_PROPS}
+          {...form.getFieldProps('sellPrice')}
+          value={calculator.sellPriceText}
+        />
+        <StepperField
+          label="Quantity"
+          maxValue={MAX_QUANTITY}
+          {...SHARED_FIELD_PROPS}
+          {...form.getFieldProps('quantity')}
+        />
+      </Row>
+      {product.weightLb === null && (
+        <Row>
+          <TextField
+            label="Weight in lb"
+            placeholder="Amazon lists no weight"
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            {...SHARED_FIELD_PROPS}
+            {...form.getFieldProps('weightLb')}
+          />
+        </Row>
+      )}
+      <CostDerivation
+        shelfPrice={figures.shelfPrice}
+        adjustment={evaluation.costAdjustment}
+        currency={currency}
+      />
+      {feeState.error && (
+        <Notice
+          tone="warning"
+          text="Couldn't get exact fees for this price."
+          action={{label: 'Retry', onPress: feeState.refetchFees}}
+        />
+      )}
+      <ProfitBreakdown calculator={calculator} />
+    </VerdictCard>
+  );
+}

@@ -1,0 +1,86 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {Placeholder} from '../../../components/Placeholder';
+import {Row} from '../../../components/Row';
+import {formatMoney} from '../../../models/money';
+import {formatPercent} from '../../../models/number';
+import {spacing} from '../../../theme/layout';
+import {typography} from '../../../theme/typography';
+import {
+  describeFailure,
+  formatRoi,
+  getFigureCaption,
+  getHeadline,
+  isMaxPriceFeatured,
+} from '../profitVerdict';
+import type {ProfitCalculator} from '../useProfitCalculator';
+
+export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
+  const {profit, maxShelfPrice, failedThresholds} = calculator.evaluation;
+  const {tone, icon, text} = getHeadline(calculator);
+  const figure = isMaxPriceFeatured(calculator)
+    ? maxShelfPrice
+    : (profit?.profitPerUnit ?? null);
+
+  return (
+    <View style={styles.summary}>
+      <Row gap={6}>
+        <Icon name={icon} size={17} color={tone} />
+        <AppText aria-live="polite" variant="bodyStrong" color={tone}>
+          {text}
+        </AppText>
+      </Row>
+      <Row gap={spacing.gutter} align="flex-end" style={styles.figures}>
+        <View accessible style={styles.mainFigure}>
+          {calculator.isLoading ? (
+            <Placeholder width={120} height={typography.display.lineHeight} />
+          ) : (
+            <AppText variant="display" color={figure?.lt(0) ? 'danger' : tone}>
+              {formatMoney(figure, calculator.product.currency)}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textMuted">
+            {getFigureCaption(calculator)}
+          </AppText>
+        </View>
+        <Row gap={spacing.gutter}>
+          <Ratio label="ROI" value={formatRoi(calculator)} />
+          <Ratio
+            label="Margin"
+            value={formatPercent(profit?.marginPercent ?? null)}
+          />
+        </Row>
+      </Row>
+      {failedThresholds.map(threshold => (
+        <AppText
+          key={threshold}
+          variant="caption"
+          color={tone}
+          style={styles.failure}>
+          {describeFailure(threshold, calculator)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function Ratio({label, value}: {label: string; value: string}) {
+  return (
+    <View accessible aria-label={`${label} ${value}`} style={styles.ratio}>
+      <AppText variant="title">{value}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: 2},
+  figures: {flexWrap: 'wrap', rowGap: spacing.tiny},
+  mainFigure: {flexGrow: 1},
+  ratio: {alignItems: 'flex-end'},
+  failure: {fontWeight: '600'},
+});

@@ -1,0 +1,75 @@
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {Icon, type IconName} from '../../../components/Icon';
+import {Row} from '../../../components/Row';
+import {Touchable} from '../../../components/Touchable';
+import {spacing} from '../../../theme/layout';
+
+interface ResearchButtonsProps {
+  onOpenRankHistory: () => void;
+  onOpenEbay: () => void;
+  onCheckApproval: (() => void) | null;
+}
+
+export function ResearchButtons({
+  onOpenRankHistory,
+  onOpenEbay,
+  onCheckApproval,
+}: ResearchButtonsProps) {
+  return (
+    <Row gap={6} align="stretch">
+      <TileButton
+        icon="analytics-outline"
+        label="90-day rank"
+        onPress={onOpenRankHistory}
+      />
+      <TileButton
+        icon="storefront-outline"
+        label="Second marketplace"
+        onPress={onOpenEbay}
+      />
+      <TileButton
+        icon="shield-checkmark-outline"
+        label="Check approval"
+        onPress={onCheckApproval}
+      />
+    </Row>
+  );
+}
+
+interface TileButtonProps {
+  icon: IconName;
+  label: string;
+  /** Null disables the button. */
+  onPress: (() => void) | null;
+}
+
+function TileButton({icon, label, onPress}: TileButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={onPress === null}
+      onPress={onPress}
+      style={styles.button}>
+      <Card style={styles.tile}>
+        <Icon name={icon} size={21} color="accent" />
+        <AppText variant="footnoteStrong" align="center">
+          {label}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, flexShrink: 1},
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: 9,
+  },
+});

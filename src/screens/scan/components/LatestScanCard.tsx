@@ -1,0 +1,87 @@
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {ProductImage} from '../../../components/ProductImage';
+import {ProductMetrics} from '../../../components/ProductMetrics';
+import {RestrictionBadge} from '../../../components/RestrictionBadge';
+import {Row} from '../../../components/Row';
+import {Touchable} from '../../../components/Touchable';
+import {VerdictCard} from '../../../components/VerdictCard';
+import {formatMoney} from '../../../models/money';
+import {getOnlyMatch, type ScanRecord} from '../../../models/scan';
+import {spacing} from '../../../theme/layout';
+import type {Product} from '../../../types/api';
+import {useScanResult} from '../useScanResult';
+import {NoMatchNotice} from './LookupNotice';
+import {ScanRow} from './ScanRow';
+
+const VERDICT_STYLES = {
+  candidate: {label: 'Worth a look', tone: 'success', icon: 'checkmark-circle'},
+  skip: {label: 'Skip', tone: 'warning', icon: 'alert-circle'},
+  restricted: {label: 'Restricted', tone: 'danger', icon: 'lock-closed'},
+} as const;
+
+/** The newest result of a continuous scan. */
+export function LatestScanCard({scan}: {scan: ScanRecord}) {
+  const product = getOnlyMatch(scan.products);
+  if (product) {
+    return <ProductResultCard scan={scan} product={product} />;
+  }
+  if (scan.products.length === 0 && scan.gtin !== null) {
+    return <NoMatchNotice gtin={scan.gtin} />;
+  }
+  return <ScanRow scan={scan} />;
+}
+
+function ProductResultCard({
+  scan,
+  product,
+}: {
+  scan: ScanRecord;
+  product: Product;
+}) {
+  const {listing, detail, restriction, evaluation, verdict, openProduct} =
+    useScanResult(scan, product);
+  const {label, tone, icon} = VERDICT_STYLES[verdict];
+  const {unitsPerListing} = evaluation.costAdjustment;
+
+  return (
+    <Touchable onPress={openProduct}>
+      <VerdictCard
+        tone={tone}
+        header={
+          <Row gap={6}>
+            <Icon name={icon} size={18} color={tone} />
+            <AppText variant="bodyStrong" color={tone} style={styles.wide}>
+              {label}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              Pay up to
+            </AppText>
+            <AppText variant="headline" color={tone}>
+              {formatMoney(evaluation.maxShelfPrice, listing.currency)}
+            </AppText>
+          </Row>
+        }>
+        <Row gap={spacing.gap}>
+          <ProductImage url={listing.imageUrl} size={46} />
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.wide}>
+            {listing.title}
+          </AppText>
+          <RestrictionBadge status={restriction?.status ?? 'unknown'} />
+        </Row>
+        <ProductMetrics product={listing} detail={detail} />
+        {unitsPerListing > 1 && (
+          <AppText variant="caption" color="warning">
+            {`Pack of ${unitsPerListing}: “Pay up to” is for one shelf unit.`}
+          </AppText>
+        )}
+      </VerdictCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: {flex: 1},
+});

@@ -1,0 +1,46 @@
+import {Notice} from '../../../components/Notice';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {formatGtin, isStoreOrCouponCode} from '../../../models/barcode';
+import {getErrorMessage} from '../../../services/errorMessage';
+import type {LookupState} from '../useBarcodeLookup';
+
+interface LookupNoticeProps {
+  state: LookupState;
+  onRetry: (gtins: string[]) => void;
+}
+
+export function LookupNotice({state, onRetry}: LookupNoticeProps) {
+  switch (state.status) {
+    case 'noMatch':
+      return <NoMatchNotice gtin={state.gtin} />;
+    case 'failed':
+      return (
+        <Notice
+          tone="danger"
+          text={getErrorMessage(state.error)}
+          action={{label: 'Retry', onPress: () => onRetry(state.gtins)}}
+        />
+      );
+    default:
+      return null;
+  }
+}
+
+export function NoMatchNotice({gtin}: {gtin: string}) {
+  const navigation = useRootNavigation();
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle"
+      text={
+        isStoreOrCouponCode(gtin)
+          ? "That's a store label or a coupon. Scan the maker's barcode."
+          : `No listing for ${formatGtin(gtin)}`
+      }
+      action={{
+        label: 'Search by title',
+        onPress: () => navigation.navigate('Tabs', {screen: 'Search'}),
+      }}
+    />
+  );
+}

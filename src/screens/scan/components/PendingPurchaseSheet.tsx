@@ -1,0 +1,63 @@
+import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {
+  toFormValues,
+  usePurchaseDefaults,
+} from '../../../components/purchase/purchaseValues';
+import {useShowToast} from '../../../context/toast.context';
+import {formatGtin} from '../../../models/barcode';
+import type {Purchase} from '../../../models/buyItem';
+import type {PendingLookup} from '../../../models/scan';
+import {NO_COST_ADJUSTMENT} from '../../../models/shelfPrice';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {savePendingPurchase} from '../../../store/pendingLookups.thunks';
+import {selectParameters} from '../../../store/records.selectors';
+import {selectPurchaseCurrency} from '../../../store/scans.selectors';
+
+interface PendingPurchaseSheetProps {
+  lookup: PendingLookup;
+  onClose: () => void;
+}
+
+export function PendingPurchaseSheet({
+  lookup,
+  onClose,
+}: PendingPurchaseSheetProps) {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const currency = useAppSelector(state =>
+    selectPurchaseCurrency(state, lookup),
+  );
+  const {salesTaxPercent} = useAppSelector(selectParameters);
+  const {defaultValues, rememberChoices} = usePurchaseDefaults();
+  const savedPurchase = lookup.purchase;
+
+  async function savePurchase(purchase: Purchase): Promise<void> {
+    await dispatch(savePendingPurchase(lookup, purchase));
+    rememberChoices(purchase);
+    onClose();
+    showToast({
+      text: 'Purchase saved. It joins your list once the listing is found.',
+    });
+  }
+
+  return (
+    <PurchaseSheet
+      title="Record purchase"
+      subtitle={`Barcode ${formatGtin(lookup.id)}`}
+      initialValues={
+        savedPurchase ? toFormValues(savedPurchase, currency) : defaultValues
+      }
+      // A saved purchase already holds the buy cost with its tax.
+      costAdjustment={
+        savedPurchase
+          ? NO_COST_ADJUSTMENT
+          : {unitsPerListing: 1, salesTaxPercent}
+      }
+      currency={currency}
+      asin={null}
+      feeEstimate={null}
+      unitCosts={null}
+      onSave={savePurchase}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+
+import {OfflineNotice} from '../../components/OfflineNotice';
+import {Screen} from '../../components/Screen';
+import {ScreenList} from '../../components/ScreenContent';
+import {SheetModal} from '../../components/sheet/SheetModal';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {PendingLookup} from '../../models/scan';
+import {useAppSelector} from '../../store/hooks';
+import {selectPreferences} from '../../store/profile.slice';
+import {
+  selectPendingLookups,
+  selectScanHistory,
+} from '../../store/scans.selectors';
+import type {TabScreenProps} from '../../types/navigation';
+import {BarcodeField} from './components/BarcodeField';
+import {CameraPanel} from './components/CameraPanel';
+import {LatestScanCard} from './components/LatestScanCard';
+import {LookupNotice} from './components/LookupNotice';
+import {PendingLookupRow} from './components/PendingLookupRow';
+import {PendingLookupsHeader} from './components/PendingLookupsHeader';
+import {PendingPurchaseSheet} from './components/PendingPurchaseSheet';
+import {RecentScans} from './components/RecentScans';
+import {useBarcodeLookup} from './useBarcodeLookup';
+import {useVerdictHaptic} from './useVerdictHaptic';
+
+export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
+  const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
+  const scans = useAppSelector(selectScanHistory);
+  const {lookupState, submitCode, clearLookupState} = useBarcodeLookup();
+  const {listedLookups, runningCount} = usePendingLookups(
+    isContinuousScanEnabled,
+  );
+  const [purchaseLookup, setPurchaseLookup] = useState<PendingLookup | null>(
+    null,
+  );
+  useVerdictHaptic(scans[0], useIsFocused() && isContinuousScanEnabled);
+
+  const featuredScan = isContinuousScanEnabled ? scans[0] : undefined;
+  const isLookingUp = lookupState.status === 'loading';
+  const closeSheet = () => setPurchaseLookup(null);
+  const openHistory = () => navigation.navigate('ScanHistory');
+
+  return (
+    <Screen
+      title="Scan"
+      actions={[
+        {icon: 'time-outline', label: 'Scan history', onPress: openHistory},
+      ]}>
+      <ScreenList
+        header={
+          <>
+            <OfflineNotice consequence="Scans are saved for later." />
+            <CameraPanel
+              isPaused={purchaseLookup !== null}
+              lookupCount={runningCount + Number(isLookingUp)}
+              onCode={submitCode}
+            />
+            <BarcodeField
+              isUnreadable={lookupState.status === 'unreadable'}
+              isLoading={isLookingUp || runningCount > 0}
+              onEdit={clearLookupState}
+              onCode={submitCode}
+            />
+            <LookupNotice state={lookupState} onRetry={submitCode} />
+            {featuredScan && <LatestScanCard scan={featuredScan} />}
+            <PendingLookupsHeader lookupCount={listedLookups.length} />
+          </>
+        }
+        data={listedLookups}
+        keyExtractor={lookup => lookup.id}
+        renderItem={({item}) => (
+          <PendingLookupRow lookup={item} onEditPurchase={setPurchaseLookup} />
+        )}
+        footer={
+          <RecentScans
+            scans={featuredScan ? scans.slice(1) : scans}
+            isTitleHidden={
+              featuredScan !== undefined && listedLookups.length === 0
+            }
+            onSeeAll={openHistory}
+          />
+        }
+      />
+      <SheetModal isOpen={purchaseLookup !== null} onClose={closeSheet}>
+        {purchaseLookup && (
+          <PendingPurchaseSheet lookup={purchaseLookup} onClose={closeSheet} />
+        )}
+      </SheetModal>
+    </Screen>
+  );
+}
+
+/**
+ * During a continuous scan, lookups that are about to finish are only counted,
+ * so that rows do not appear and vanish under the result card.
+ */
+function usePendingLookups(isContinuousScanEnabled: boolean) {
+  const lookups = useAppSelector(selectPendingLookups);
+  const hasFailed = useAppSelector(
+    state => state.scans.lookupErrorMessage !== null,
+  );
+  const isQueueRunning = useIsOnline() && !hasFailed;
+  const listedLookups =
+    isContinuousScanEnabled && isQueueRunning
+      ? lookups.filter(lookup => lookup.purchase !== null)
+      : lookups;
+  return {listedLookups, runningCount: lookups.length - listedLookups.length};
+}

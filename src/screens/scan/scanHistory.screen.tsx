@@ -1,0 +1,63 @@
+import {useState} from 'react';
+
+import {EmptyState} from '../../components/EmptyState';
+import {SearchField} from '../../components/fields/SearchField';
+import {Screen} from '../../components/Screen';
+import {ScreenList} from '../../components/ScreenContent';
+import type {ScanRecord} from '../../models/scan';
+import {matchesQuery} from '../../models/text';
+import {useAppSelector} from '../../store/hooks';
+import {MAX_SCAN_HISTORY_LENGTH} from '../../store/scanHistory.thunks';
+import {selectScanHistory} from '../../store/scans.selectors';
+import type {RootScreenProps} from '../../types/navigation';
+import {ScanRow} from './components/ScanRow';
+
+export function ScanHistoryScreen({
+  navigation,
+}: RootScreenProps<'ScanHistory'>) {
+  const scans = useAppSelector(selectScanHistory);
+  const [searchText, setSearchText] = useState('');
+
+  return (
+    <Screen title="Scan history" onBack={navigation.goBack}>
+      {scans.length === 0 ? (
+        <EmptyState
+          icon="time-outline"
+          title="No scans yet"
+          text={`Your last ${MAX_SCAN_HISTORY_LENGTH} lookups are kept here, even offline.`}
+          action={{label: 'Start scanning', onPress: navigation.goBack}}
+        />
+      ) : (
+        <ScreenList
+          header={
+            <SearchField
+              label="Search your scans"
+              value={searchText}
+              onChange={setSearchText}
+            />
+          }
+          data={scans.filter(scan =>
+            matchesQuery(searchText, listSearchFields(scan)),
+          )}
+          keyExtractor={scan => scan.id}
+          renderItem={({item}) => <ScanRow scan={item} />}
+          keyboardDismissMode="on-drag"
+          ListEmptyComponent={
+            <EmptyState
+              icon="search-outline"
+              title="No scans match"
+              text="Try a title, a brand, an ASIN or a barcode."
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+function listSearchFields({gtin, products}: ScanRecord): (string | null)[] {
+  return [
+    gtin,
+    ...products.flatMap(({title, brand, asin}) => [title, brand, asin]),
+  ];
+}

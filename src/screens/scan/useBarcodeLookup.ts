@@ -1,0 +1,130 @@
+import {onlineManager} from '@tanstack/react-query';
+import {useRef, useState} from 'react';
+
+import {usePlatform} from '../../context/platform.context';
+import {useCatalog} from '../../hooks/useCatalog';
+import {useOpenProduct} from '../../hooks/useOpenProduct';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {useShowError} from '../../hooks/useShowError';
+import {
+  createLookup,
+  getOnlyMatch,
+  type PendingLookup,
+} from '../../models/scan';
+import {hasErrorCode} from '../../services/apiError';
+import {fetchMatches, getCachedMatches} from '../../services/lookup.service';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {savePendingLookup} from '../../store/pendingLookups.thunks';
+import {selectPreferences} from '../../store/profile.slice';
+import {resolveLookup} from '../../sync/lookupResolution';
+import type {Product} from '../../types/api';
+
+export type LookupState =
+  | {status: 'idle' | 'loading' | 'unreadable'}
+  | {status: 'noMatch'; gtin: string}
+  | {status: 'failed'; gtins: string[]; error: unknown};
+
+const IDLE_STATE: LookupState = {status: 'idle'};
+
+/** Handles each scanned or typed code: opens its listing, or queues it. */
+export function useBarcodeLookup() {
+  const {triggerHaptic} = usePlatform();
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const catalog = useCatalog();
+  const openProduct = useOpenProduct();
+  const showError = useShowError();
+  const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
+  const [lookupState, setLookupState] = useState(IDLE_STATE);
+  // A ref, because a hardware scanner can submit again before the next render.
+  const isLookupRunning = useRef(false);
+
+  /** `gtins` are the code's candidates. None means that it is unreadable. */
+  function submitCode(gtins: string[]): void {
+    const lookup = createLookup(gtins);
+    triggerHaptic(lookup ? 'light' : 'error');
+    if (lookup === null) {
+      setLookupState({status: 'unreadable'});
+    } else if (isContinuousScanEnabled || isLookupRunning.current) {
+      clearLookupState();
+      queueLookup(lookup);
+    } else {
+      void runLookup(lookup);
+    }
+  }
+
+  function queueLookup(lookup: PendingLookup): void {
+    dispatch(savePendingLookup(lookup)).catch(showError);
+  }
+
+  async function runLookup(lookup: PendingLookup): Promise<void> {
+    isLookupRunning.current = true;
+    setLookupState({status: 'loading'});
+    try {
+      const products = await findMatches(lookup);
+      setLookupState(IDLE_STATE);
+      if (products) {
+        showMatches(lookup, products);
+      }
+    } catch (error) {
+      triggerHaptic('warning');
+      setLookupState({status: 'failed', gtins: lookup.gtins, error});
+    } finally {
+      isLookupRunning.current = false;
+    }
+  }
+
+  /** Resolves to null if the lookup had to be queued. */
+  async function findMatches(lookup: PendingLookup): Promise<Product[] | null> {
+    const wasOnline = onlineManager.isOnline();
+    const offlineMatches = wasOnline ? null : readCacheOrQueue(lookup);
+    try {
+      // The online state can be wrong, so an uncached code is always tried.
+      return offlineMatches ?? (await fetchMatches(catalog, lookup.gtins));
+    } catch (error) {
+      if (!hasErrorCode(error, 'offline')) {
+        throw error;
+      }
+      return wasOnline ? readCacheOrQueue(lookup) : null;
+    }
+  }
+
+  function readCacheOrQueue(lookup: PendingLookup): Product[] | null {
+    const products = getCachedMatches(catalog, lookup.gtins);
+    if (products === null) {
+      queueLookup(lookup);
+    }
+    return products;
+  }
+
+  function showMatches(lookup: PendingLookup, products: Product[]): void {
+    dispatch(resolveLookup(lookup, products)).catch(showError);
+    triggerHaptic(products.length > 0 ? 'success' : 'warning');
+    if (products.length === 0) {
+      setLookupState({status: 'noMatch', gtin: lookup.id});
+    } else if (navigation.isFocused()) {
+      openMatches(lookup.id, products);
+    }
+  }
+
+  function openMatches(gtin: string, products: Product[]): void {
+    const product = getOnlyMatch(products);
+    if (product) {
+      openProduct(product);
+    } else {
+      navigation.navigate('ProductResults', {gtin, products});
+    }
+  }
+
+  /** Keeps a failure, whose Retry is the only way back to its code. */
+  function clearLookupState(): void {
+    if (
+      lookupState.status === 'unreadable' ||
+      lookupState.status === 'noMatch'
+    ) {
+      setLookupState(IDLE_STATE);
+    }
+  }
+
+  return {lookupState, submitCode, clearLookupState};
+}

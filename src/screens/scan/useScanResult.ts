@@ -1,0 +1,38 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {useCatalog} from '../../hooks/useCatalog';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {ScanRecord} from '../../models/scan';
+import {evaluateScan} from '../../models/scanVerdict';
+import {useAppSelector} from '../../store/hooks';
+import {selectParameters} from '../../store/records.selectors';
+import type {Product} from '../../types/api';
+
+export type ScanResult = ReturnType<typeof useScanResult>;
+
+/** Evaluates a scanned product from the cache alone, so a list makes no request. */
+export function useScanResult(scan: ScanRecord, catalogProduct: Product) {
+  const navigation = useRootNavigation();
+  const {queries} = useCatalog();
+  const parameters = useAppSelector(selectParameters);
+  const {asin} = catalogProduct;
+  const {condition} = scan;
+  const {data: detail} = useQuery({
+    ...queries.detail(asin, condition),
+    enabled: false,
+  });
+  const {data: restriction} = useQuery({
+    ...queries.restriction(asin, condition),
+    enabled: false,
+  });
+
+  const parts = {product: catalogProduct, detail, restriction};
+
+  return {
+    ...evaluateScan(scan, parts, parameters),
+    detail,
+    restriction,
+    openProduct: () =>
+      navigation.navigate('ProductDetail', {asin, catalogProduct, condition}),
+  };
+}

@@ -1,0 +1,74 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+
+import {EmptyState} from '../../../components/EmptyState';
+import {ErrorNotice} from '../../../components/ErrorNotice';
+import {ErrorState} from '../../../components/ErrorState';
+import {PlaceholderRows} from '../../../components/PlaceholderRows';
+import {
+  PRODUCT_CARD_IMAGE_SIZE,
+  ProductCard,
+} from '../../../components/ProductCard';
+import {ScreenList, ScreenScrollView} from '../../../components/ScreenContent';
+import {useCatalog} from '../../../hooks/useCatalog';
+import {listUniqueProducts} from '../../../services/lookup.service';
+import type {Product} from '../../../types/api';
+
+interface SearchResultsProps {
+  searchText: string;
+  onSelect: (product: Product) => void;
+}
+
+export function SearchResults({searchText, onSelect}: SearchResultsProps) {
+  const {queries} = useCatalog();
+  const query = useInfiniteQuery(queries.search(searchText));
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  if (query.isPending) {
+    return (
+      <ScreenScrollView>
+        <PlaceholderRows rowCount={5} imageSize={PRODUCT_CARD_IMAGE_SIZE} />
+      </ScreenScrollView>
+    );
+  }
+  if (!query.data) {
+    return (
+      <ErrorState
+        title="Couldn't search"
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  const products = listUniqueProducts(query.data.pages);
+  if (products.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing matches"
+        text="No listings found; try fewer words."
+      />
+    );
+  }
+
+  const nextPageState =
+    query.isFetchNextPageError && !query.isFetching ? (
+      <ErrorNotice error={query.error} onRetry={loadNextPage} />
+    ) : (
+      <PlaceholderRows rowCount={1} imageSize={PRODUCT_CARD_IMAGE_SIZE} />
+    );
+  return (
+    <ScreenList
+      data={products}
+      keyExtractor={product => product.asin}
+      renderItem={({item}) => <ProductCard product={item} onPress={onSelect} />}
+      keyboardDismissMode="on-drag"
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      footer={query.hasNextPage && nextPageState}
+    />
+  );
+}

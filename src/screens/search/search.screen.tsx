@@ -1,0 +1,38 @@
+import {EmptyState} from '../../components/EmptyState';
+import {IconTile} from '../../components/IconTile';
+import {Screen} from '../../components/Screen';
+import {SummaryCard} from '../../components/SummaryRow';
+import {useOpenProduct} from '../../hooks/useOpenProduct';
+import type {TabScreenProps} from '../../types/navigation';
+import {TitleSearch} from './components/TitleSearch';
+
+export function SearchScreen({navigation}: TabScreenProps<'Search'>) {
+  const openProduct = useOpenProduct();
+  const openPriceSheets = () => navigation.navigate('PriceSheets');
+
+  return (
+    <Screen
+      title="Search"
+      actions={[
+        {
+          icon: 'document-text-outline',
+          label: 'Price sheets',
+          onPress: openPriceSheets,
+        },
+      ]}>
+      <TitleSearch onSelect={openProduct}>
+        <SummaryCard
+          leading={<IconTile icon="document-text-outline" />}
+          title="Check a price sheet"
+          subtitle="See which of a supplier's rows make money"
+          onPress={openPriceSheets}
+        />
+        <EmptyState
+          icon="search-outline"
+          title="Find a listing by title"
+          text="For products with no barcode, or when a scan finds nothing."
+        />
+      </TitleSearch>
+    </Screen>
+  );
+}

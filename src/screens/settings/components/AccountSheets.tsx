@@ -1,0 +1,62 @@
+import {Notice} from '../../../components/Notice';
+import {ConfirmSheet} from '../../../components/sheet/ConfirmSheet';
+import {useSession} from '../../../context/session.context';
+import {useShowToast} from '../../../context/toast.context';
+import {formatCount} from '../../../models/number';
+import {deleteSellerLink} from '../../../services/sellerLink.service';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {saveSellerLink} from '../../../store/profile.thunks';
+import {selectUnsyncedCount} from '../../../store/records.selectors';
+
+export function UnlinkSheet({onClose}: {onClose: () => void}) {
+  const {apiClient} = useSession();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+
+  async function unlinkSeller(): Promise<void> {
+    await dispatch(saveSellerLink(await deleteSellerLink(apiClient)));
+    onClose();
+    showToast({text: 'Seller account unlinked'});
+  }
+
+  return (
+    <ConfirmSheet
+      title="Unlink your seller account?"
+      text="Restrictions will show as unknown, and lookups will use Amazon.com. Your lists stay as they are."
+      confirmLabel="Unlink account"
+      onConfirm={unlinkSeller}
+    />
+  );
+}
+
+export function SignOutSheet() {
+  const {signOut} = useSession();
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
+
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      text="Your scan history is removed from this phone. Synced lists and settings stay in your account."
+      confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out'}
+      onConfirm={signOut}>
+      {unsyncedCount > 0 && (
+        <Notice
+          tone="danger"
+          text={`You'll lose ${formatCount(unsyncedCount, 'unsynced change')}. To keep everything, connect and finish any pending purchases first.`}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
+
+export function DeleteAccountSheet() {
+  const {deleteAccount} = useSession();
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      text="Your lists, price sheets, settings and seller link are deleted for good, and every phone is signed out. Export anything you need first."
+      confirmLabel="Delete everything"
+      onConfirm={deleteAccount}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {IconTile} from '../../../components/IconTile';
+import {Row} from '../../../components/Row';
+import {SummaryRow} from '../../../components/SummaryRow';
+import {formatFullDate} from '../../../models/calendarDate';
+import {MARKETPLACES} from '../../../models/marketplace';
+import {useAppSelector} from '../../../store/hooks';
+import {selectSellerLink} from '../../../store/profile.slice';
+import {SettingsSection} from './SettingsSection';
+
+const TITLE = 'Amazon seller account';
+
+interface SellerLinkSectionProps {
+  onLink: () => void;
+  onUnlink: () => void;
+}
+
+export function SellerLinkSection({onLink, onUnlink}: SellerLinkSectionProps) {
+  const {status, marketplaceId, linkedAt} = useAppSelector(selectSellerLink);
+
+  if (status === 'unlinked') {
+    return (
+      <SettingsSection title={TITLE}>
+        <SummaryRow
+          leading={<IconTile icon="link-outline" tone="neutral" />}
+          title="Not linked"
+          subtitle="Link to see what you're allowed to sell."
+        />
+        <Button label="Link account" isCompact onPress={onLink} />
+      </SettingsSection>
+    );
+  }
+
+  const isExpired = status === 'expired';
+  return (
+    <SettingsSection title={TITLE}>
+      <SummaryRow
+        leading={
+          <IconTile
+            icon="link-outline"
+            tone={isExpired ? 'warning' : 'success'}
+          />
+        }
+        title={MARKETPLACES[marketplaceId].name}
+        subtitle={
+          isExpired
+            ? 'Relink to check restrictions.'
+            : linkedAt && `Linked ${formatFullDate(linkedAt)}`
+        }>
+        {isExpired ? (
+          <Badge label="Expired" tone="warning" icon="alert-circle" />
+        ) : (
+          <Badge label="Linked" tone="success" icon="checkmark" />
+        )}
+      </SummaryRow>
+      <Row>
+        <Button
+          label="Relink"
+          variant={isExpired ? 'primary' : 'secondary'}
+          isCompact
+          isWide
+          onPress={onLink}
+        />
+        <Button
+          label="Unlink"
+          variant="secondaryDestructive"
+          isCompact
+          isWide
+          onPress={onUnlink}
+        />
+      </Row>
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,85 @@
+import {StyleSheet, type TextInputProps, View} from 'react-native';
+import * as v from 'valibot';
+
+import {AppText} from '../../../components/AppText';
+import {ErrorNotice} from '../../../components/ErrorNotice';
+import {FieldError} from '../../../components/fields/Field';
+import {TextField} from '../../../components/fields/TextField';
+import {Row} from '../../../components/Row';
+import {useShowToast} from '../../../context/toast.context';
+import {useForm} from '../../../hooks/useForm';
+import type {FieldSchema} from '../../../validations/fields.validation';
+
+interface SettingRowProps<Value> extends Pick<
+  TextInputProps,
+  'keyboardType' | 'placeholder'
+> {
+  label: string;
+  value: Value;
+  schema: FieldSchema<Value>;
+  formatValue: (value: Value) => string;
+  onSave: (value: Value) => Promise<void>;
+}
+
+/** One setting, which is saved when its field loses focus. */
+export function SettingRow<Value>({
+  label,
+  value,
+  schema,
+  formatValue,
+  onSave,
+  keyboardType = 'decimal-pad',
+  placeholder,
+}: SettingRowProps<Value>) {
+  const showToast = useShowToast();
+  const form = useForm({
+    schema: v.object({text: schema}),
+    initialValues: {text: formatValue(value)},
+    enableReinitialize: true,
+    onSubmit: async ({text: newValue}) => {
+      if (newValue !== value) {
+        await onSave(newValue);
+        showToast({text: `${label} saved`});
+      }
+      form.setValues({text: formatValue(newValue)});
+    },
+  });
+  const {error, ...fieldProps} = form.getFieldProps('text');
+
+  return (
+    <View style={styles.setting}>
+      <Row>
+        <AppText aria-hidden style={styles.label}>
+          {label}
+        </AppText>
+        <View
+          style={
+            keyboardType === 'default' ? styles.textField : styles.numberField
+          }>
+          <TextField
+            {...fieldProps}
+            label={label}
+            isLabelHidden
+            // Outlines the field. The message needs the row's full width.
+            error={error && ''}
+            keyboardType={keyboardType}
+            placeholder={placeholder}
+            selectTextOnFocus
+            onBlur={form.submitForm}
+            style={styles.input}
+          />
+        </View>
+      </Row>
+      <FieldError error={error} />
+      <ErrorNotice error={form.submitError} onRetry={form.submitForm} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  setting: {gap: 2},
+  label: {flex: 1, fontWeight: '600'},
+  numberField: {width: 128},
+  textField: {width: '55%'},
+  input: {textAlign: 'right'},
+});

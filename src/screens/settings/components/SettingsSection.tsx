@@ -1,0 +1,24 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {spacing} from '../../../theme/layout';
+
+export function SettingsSection({
+  title,
+  children,
+}: PropsWithChildren<{title: string}>) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="label" color="textMuted">
+        {title}
+      </AppText>
+      <Card style={styles.section}>{children}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.small},
+});

@@ -1,0 +1,190 @@
+// The defaults describe one product: price 25.00, fees 6.00 and weight 2 lb. With
+// the default parameters and a buy cost of 10.00, its profit is 7.00.
+import type {
+  Account,
+  BuyItem,
+  BuyList,
+  FeeEstimate,
+  Offer,
+  Product,
+  ProductDetail,
+  RankHistory,
+  Restriction,
+  SellerLink,
+  SessionTokens,
+  UserParameters,
+} from '../types/api';
+
+export const TEST_UPC = '036000291452';
+export const TEST_GTIN = '00036000291452';
+export const TEST_ASIN = 'B0TEST0001';
+const EARLIER_TIMESTAMP = '2027-01-02T10:00:00.000Z';
+const TOKEN_LIFETIME_SECONDS = 900;
+
+function createFactory<Value>(getDefaults: () => Value) {
+  return (overrides: Partial<Value> = {}): Value => ({
+    ...getDefaults(),
+    ...overrides,
+  });
+}
+
+export function buildTokens(
+  userId = 'user-1',
+  refreshToken = 'refresh-1',
+): SessionTokens {
+  const exp = Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SECONDS;
+  const payload = btoa(JSON.stringify({sub: userId, exp}));
+  return {accessToken: `header.${payload}.${refreshToken}`, refreshToken};
+}
+
+export const buildSellerLink = createFactory<SellerLink>(() => ({
+  status: 'linked',
+  marketplaceId: 'ATVPDKIKX0DER',
+  currency: 'USD',
+  sellerId: 'SELLER1',
+  linkedAt: EARLIER_TIMESTAMP,
+}));
+
+export const UNLINKED_SELLER = buildSellerLink({
+  status: 'unlinked',
+  sellerId: null,
+  linkedAt: null,
+});
+
+export const buildAccount = createFactory<Account>(() => ({
+  id: 'user-1',
+  email: 'reseller@example.com',
+  canEmailExports: true,
+  sellerLink: buildSellerLink(),
+}));
+
+export const buildParameters = createFactory<UserParameters>(() => ({
+  inboundShippingPerLb: '0.50',
+  prepCostPerUnit: '1.00',
+  miscCostPerUnit: '0.00',
+  maxRank: 100_000,
+  minRoiPercent: '30',
+  minProfit: '3.00',
+  defaultSupplier: null,
+  salesTaxPercent: '0',
+  maxRankByCategory: {},
+  updatedAt: EARLIER_TIMESTAMP,
+  revision: 1,
+}));
+
+export const buildFeeEstimate = createFactory<FeeEstimate>(() => ({
+  price: '25.00',
+  total: '6.00',
+  lines: [
+    {type: 'ReferralFee', amount: '3.75'},
+    {type: 'FBAFees', amount: '2.25'},
+  ],
+  referralRate: '0.15',
+  minPrice: '20.01',
+  maxPrice: '50.00',
+}));
+
+export const buildProduct = createFactory<Product>(() => ({
+  asin: TEST_ASIN,
+  marketplaceId: 'ATVPDKIKX0DER',
+  currency: 'USD',
+  upc: [TEST_GTIN],
+  title: 'Magnetic Tiles',
+  brand: 'Brightbuild',
+  category: 'Toys & Games',
+  imageUrl: null,
+  weightLb: '2',
+  currentRank: 18_420,
+  salesEstimate: 360,
+  packSize: null,
+  isRankShared: false,
+  listingUrl: `https://www.amazon.com/dp/${TEST_ASIN}`,
+  fetchedAt: new Date().toISOString(),
+}));
+
+export const buildOffer = createFactory<Offer>(() => ({
+  price: '25.00',
+  shipping: '0.00',
+  condition: 'new',
+  isFba: true,
+  isAmazon: false,
+  isBuyBoxWinner: false,
+  feedbackCount: 120,
+  positiveFeedbackPercent: 98,
+}));
+
+export const buildProductDetail = createFactory<ProductDetail>(() => ({
+  ...buildProduct(),
+  condition: 'new',
+  price: '25.00',
+  priceSource: 'buy_box',
+  feeEstimate: buildFeeEstimate(),
+  offerSummary: {
+    offerCount: 9,
+    fbaOfferCount: 5,
+    isSoldByAmazon: false,
+    offers: [buildOffer()],
+  },
+}));
+
+export const buildRestriction = createFactory<Restriction>(() => ({
+  asin: TEST_ASIN,
+  status: 'allowed',
+  reasonText: null,
+  approvalUrl: null,
+  checkedAt: new Date().toISOString(),
+  sellerLinkStatus: 'linked',
+}));
+
+export const buildRankHistory = createFactory<RankHistory>(() => ({
+  asin: TEST_ASIN,
+  currency: 'USD',
+  startDate: '2026-10-11',
+  endDate: '2027-01-08',
+  dayCount: 0,
+  spanDays: 0,
+  averageRank: null,
+  minRank: null,
+  maxRank: null,
+  priceDayCount: 0,
+  averagePrice: null,
+  minPrice: null,
+  maxPrice: null,
+  snapshots: [],
+}));
+
+export const buildList = createFactory<BuyList>(() => ({
+  id: 'list-1',
+  name: 'Friday clearance',
+  currency: 'USD',
+  createdAt: EARLIER_TIMESTAMP,
+  updatedAt: EARLIER_TIMESTAMP,
+  deleted: false,
+  revision: 1,
+}));
+
+export const buildItem = createFactory<BuyItem>(() => ({
+  id: 'item-1',
+  listId: 'list-1',
+  asin: TEST_ASIN,
+  title: 'Magnetic Tiles',
+  imageUrl: null,
+  sku: null,
+  quantity: 1,
+  buyCost: '10.00',
+  listPrice: '25.00',
+  profitPerUnit: '7.00',
+  feeEstimate: buildFeeEstimate(),
+  unitCosts: {inboundShipping: '1.00', prep: '1.00', misc: '0.00'},
+  condition: 'new',
+  supplier: 'Northgate Mart',
+  purchaseDate: '2027-01-02',
+  expirationDate: null,
+  notes: null,
+  exportedAt: null,
+  createdAt: EARLIER_TIMESTAMP,
+  updatedAt: EARLIER_TIMESTAMP,
+  pricingUpdatedAt: EARLIER_TIMESTAMP,
+  deleted: false,
+  revision: 1,
+}));

@@ -1,0 +1,99 @@
+import axios, {
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+
+import type {ErrorCode} from '../types/api';
+
+export interface FakeRequest {
+  /** The method and path, for example "PATCH /items/item-1". */
+  route: string;
+  /** The path segment that a route's `*` matched. */
+  id: string;
+  params: Record<string, string | number | undefined>;
+  body: Record<string, unknown>;
+  authorization: unknown;
+}
+
+type RouteHandler = (request: FakeRequest) => unknown;
+
+/** A handler returns this to answer with an error. */
+export class FakeErrorResponse {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+    readonly message: string = code,
+  ) {}
+}
+
+export type FakeApi = ReturnType<typeof installFakeApi>;
+
+/** Makes every axios client created from now on answer from route handlers. */
+export function installFakeApi() {
+  const handlers = new Map<string, RouteHandler>();
+  const requests: FakeRequest[] = [];
+  let isReachable = true;
+
+  async function handleRequest(
+    config: InternalAxiosRequestConfig,
+  ): Promise<AxiosResponse> {
+    const route = `${config.method?.toUpperCase()} ${config.url}`;
+    const pattern = handlers.has(route)
+      ? route
+      : [...handlers.keys()].find(candidate => matchRoute(candidate, route));
+    const request = {
+      route,
+      id: matchRoute(pattern ?? '', route)?.[1] ?? '',
+      params: config.params ?? {},
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : {},
+      authorization: config.headers.Authorization,
+    };
+    requests.push(request);
+    if (!isReachable) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    const handler = handlers.get(pattern ?? '');
+    if (!handler) {
+      throw new Error(`Fake API has no handler for route=${route}`);
+    }
+    return buildResponse(await handler(request), config);
+  }
+
+  axios.defaults.adapter = handleRequest;
+
+  return {
+    /** `pattern` is a route in which `*` stands for one path segment. */
+    setHandler(pattern: string, handler: RouteHandler): void {
+      handlers.set(pattern, handler);
+    },
+    setReachable(isNowReachable: boolean): void {
+      isReachable = isNowReachable;
+    },
+    listRequests(pattern: string): FakeRequest[] {
+      return requests.filter(request => matchRoute(pattern, request.route));
+    },
+  };
+}
+
+function matchRoute(pattern: string, route: string): RegExpExecArray | null {
+  return new RegExp(`^${pattern.replace('*', '([^/]+)')}$`).exec(route);
+}
+
+function buildResponse(
+  body: unknown,
+  config: InternalAxiosRequestConfig,
+): AxiosResponse {
+  const status = body instanceof FakeErrorResponse ? body.status : 200;
+  const response = {
+    data: JSON.stringify(body),
+    status,
+    statusText: '',
+    headers: {},
+    config,
+  };
+  if (body instanceof FakeErrorResponse) {
+    throw new AxiosError(body.code, undefined, config, null, response);
+  }
+  return response;
+}

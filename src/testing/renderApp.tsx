@@ -1,0 +1,104 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import {App} from '../App';
+import type {Platform} from '../platform/platform';
+import {USER_ID_KEY} from '../services/storageKeys';
+import {buildTokens, TEST_UPC} from './factories';
+import {createFakePlatform, type FakePlatform} from './fakePlatform';
+import {
+  type FakeServer,
+  installFakeServer,
+  type ServerData,
+} from './fakeServer';
+
+export const TEST_API_URL = 'https://api.test';
+/** Longer than a sheet's transition, and shorter than any debounce or retry. */
+const SETTLE_DURATION_MS = 300;
+
+interface RenderOptions extends Partial<ServerData> {
+  platform?: FakePlatform;
+  /** Replaces the server that the other options describe. */
+  server?: FakeServer;
+  isSignedIn?: boolean;
+}
+
+/** Renders the whole app on a fake platform and server, signed in by default. */
+export async function renderApp({
+  platform = createFakePlatform(),
+  server: givenServer,
+  isSignedIn = true,
+  ...serverData
+}: RenderOptions = {}) {
+  const server = givenServer ?? installFakeServer(serverData);
+  if (isSignedIn) {
+    await storeSession(platform, server.data.account.id);
+  }
+
+  async function launchApp(): Promise<void> {
+    render(<App platform={platform} config={{apiUrl: TEST_API_URL}} />);
+    await advanceTime();
+  }
+
+  async function restartApp(): Promise<void> {
+    screen.unmount();
+    await launchApp();
+  }
+
+  await launchApp();
+  return {platform, server, restartApp};
+}
+
+export async function storeSession(
+  {keychain, storage}: Platform,
+  userId: string,
+): Promise<void> {
+  await keychain.setSecret(JSON.stringify(buildTokens(userId)));
+  await storage.setMany({[USER_ID_KEY]: userId});
+}
+
+/**
+ * Runs pending promises and `durationMs` of timers. It takes several steps,
+ * because `act` renders only when it ends and a render can start more work.
+ */
+export async function advanceTime(
+  durationMs = SETTLE_DURATION_MS,
+): Promise<void> {
+  for (const stepMs of [0, 1, 1, durationMs, 1, 1]) {
+    await act(() => jest.advanceTimersByTimeAsync(stepMs));
+  }
+}
+
+/** Presses the last match, which is the one in the topmost screen or sheet. */
+export async function pressControl(
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
+  fireEvent.press(getLast(screen.getAllByRole(role, {name})));
+  await advanceTime();
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, 'tab');
+}
+
+export function getField(label: string) {
+  return getLast(screen.getAllByLabelText(label));
+}
+
+/** Replaces a field's text and then leaves the field. */
+export async function fillField(label: string, text: string): Promise<void> {
+  await act(async () => fireEvent.changeText(getField(label), text));
+  await act(async () => fireEvent(getField(label), 'blur'));
+  await advanceTime();
+}
+
+/** Types `code` and Enter on the Scan tab. */
+export async function enterBarcode(code = TEST_UPC): Promise<void> {
+  fireEvent.changeText(getField('Barcode'), code);
+  fireEvent(getField('Barcode'), 'submitEditing', {nativeEvent: {text: code}});
+  await advanceTime();
+}
+
+function getLast<Element>(elements: Element[]): Element {
+  return elements.reduce((_previous, element) => element);
+}
