@@ -10,6 +10,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAppearance} from '../context/appearance.context';
 import {usePlatform} from '../context/platform.context';
 import {ListDetailScreen} from '../screens/buyLists/listDetail.screen';
+import {PriceSheetDetailScreen} from '../screens/priceSheets/priceSheetDetail.screen';
+import {PriceSheetsScreen} from '../screens/priceSheets/priceSheets.screen';
 import {ProductDetailScreen} from '../screens/productDetail/productDetail.screen';
 import {ProductResultsScreen} from '../screens/scan/productResults.screen';
 import {ScanHistoryScreen} from '../screens/scan/scanHistory.screen';
@@ -46,6 +48,11 @@ export function StackNavigator() {
         <Stack.Screen name="ListingPicker" component={ListingPickerScreen} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen name="CategoryRanks" component={CategoryRanksScreen} />
+        <Stack.Screen name="PriceSheets" component={PriceSheetsScreen} />
+        <Stack.Screen
+          name="PriceSheetDetail"
+          component={PriceSheetDetailScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );
