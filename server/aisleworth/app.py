@@ -14,7 +14,7 @@ from aisleworth.auth import jobs as auth_jobs
 from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
-from aisleworth.core.body_limit import BodyLimitMiddleware
+from aisleworth.core.body_limit import BodyLimit, BodyLimitMiddleware
 from aisleworth.core.context import AppContext
 from aisleworth.core.error_handlers import register_error_handlers
 from aisleworth.core.errors import ErrorResponse
@@ -57,8 +57,10 @@ ROUTERS = [
     price_sheets_router,
     exports_router,
 ]
-# Each carries files of up to 10 MB, plus their multipart or JSON encoding.
-BODY_LIMITS_MB_BY_PATH = {"/price-sheets": 11, "/exports/email": 12}
+BODY_LIMITS_BY_PATH = {
+    "/price-sheets": BodyLimit(stated_mb=10, encoding_allowance_mb=1),
+    "/exports/email": BodyLimit(stated_mb=10, encoding_allowance_mb=2),
+}
 # Pages of items and of price sheet rows are compressed; a product is not.
 MIN_COMPRESSED_RESPONSE_BYTES = 10_000
 
@@ -94,7 +96,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_RESPONSE_BYTES, compresslevel=3)
-    app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_MB_BY_PATH)
+    app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_BY_PATH)
     app.add_middleware(RequestLoggingMiddleware)
     return app
 

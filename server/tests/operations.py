@@ -1,6 +1,7 @@
 """A sample request for each operation in the OpenAPI document."""
 
 import json
+from copy import copy
 from dataclasses import dataclass
 from urllib.parse import quote
 
@@ -29,7 +30,7 @@ SAMPLES_BY_TYPE = {
 
 def build_sample(schema, name=None):
     if name in SAMPLES_BY_NAME:
-        return SAMPLES_BY_NAME[name]
+        return copy(SAMPLES_BY_NAME[name])
     match schema:
         case {"$ref": reference}:
             return build_sample(DOCUMENT["components"]["schemas"][reference.rpartition("/")[2]])

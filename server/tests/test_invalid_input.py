@@ -1,6 +1,5 @@
 """Every route answers invalid input with a 4xx that names the cause, and never with a 500."""
 
-from copy import deepcopy
 from random import Random
 
 import pytest
@@ -31,7 +30,7 @@ def list_input_paths(operation):
 
 
 def build_inputs_with_value(operation, path, value):
-    inputs = container = deepcopy(operation.build_inputs())
+    inputs = container = operation.build_inputs()
     for key in path[:-1]:
         container = container[key]
     container[path[-1]] = value

@@ -15,7 +15,7 @@ async def get_claims(
     return decode_access_token(bearer.credentials, context.settings.jwt_secret)
 
 
-# Checks the signature and expiry only. Its user must confirm that the sign-in still exists.
+# Checks the signature and expiry only. The caller must confirm that the sign-in still exists.
 Claims = Annotated[AccessTokenClaims, Depends(get_claims)]
 
 

@@ -9,37 +9,45 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 BYTES_PER_MB = 1024 * 1024
-DEFAULT_LIMIT_MB = 1
+
+
+@dataclass(frozen=True)
+class BodyLimit:
+    stated_mb: int
+    # Room for the multipart or JSON encoding of a file of `stated_mb`. The route checks the file.
+    encoding_allowance_mb: int = 0
+
+    def check_size(self, byte_count: int) -> None:
+        if byte_count > (self.stated_mb + self.encoding_allowance_mb) * BYTES_PER_MB:
+            # FastAPI turns any other exception raised while it reads a body into a 400.
+            raise HTTPException(
+                HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The request body exceeds {self.stated_mb} MB"
+            )
+
+
+DEFAULT_LIMIT = BodyLimit(stated_mb=1)
 
 
 @dataclass(frozen=True)
 class BodyLimitMiddleware:
     app: ASGIApp
-    limits_mb_by_path: Mapping[str, int]
+    limits_by_path: Mapping[str, BodyLimit]
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
-        limit_mb = self.limits_mb_by_path.get(scope["path"], DEFAULT_LIMIT_MB)
+        limit = self.limits_by_path.get(scope["path"], DEFAULT_LIMIT)
         received_byte_count = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_byte_count
-            _check_size(int(Headers(scope=scope).get("content-length", 0)), limit_mb)
+            limit.check_size(int(Headers(scope=scope).get("content-length", 0)))
             message = await receive()
             # A chunked body declares no length.
             received_byte_count += len(message.get("body", b""))
-            _check_size(received_byte_count, limit_mb)
+            limit.check_size(received_byte_count)
             return message
 
         await self.app(scope, receive_within_limit, send)
-
-
-def _check_size(byte_count: int, limit_mb: int) -> None:
-    if byte_count > limit_mb * BYTES_PER_MB:
-        # FastAPI turns any other exception raised while it reads a body into a 400.
-        raise HTTPException(
-            HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The request body exceeds {limit_mb} MB"
-        )

@@ -11,7 +11,7 @@ from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from aisleworth.core.database import DATABASE_OUTAGE_ERRORS
-from aisleworth.core.errors import ApiError, ErrorCode, ErrorResponse
+from aisleworth.core.errors import ApiError, ErrorCode, ErrorResponse, UpstreamUnavailableError
 from aisleworth.core.schemas import NUL_FREE_PATTERN
 
 MAX_REPORTED_ERROR_COUNT = 5
@@ -47,6 +47,8 @@ def _describe_validation_error(details: ErrorDetails) -> str:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        if isinstance(error, UpstreamUnavailableError):
+            logger.warning("upstream_unavailable", reason=error.message)
         return build_error_response(error.status_code, error.code, error.message)
 
     @app.exception_handler(RequestValidationError)

@@ -73,5 +73,7 @@ class UpstreamRateLimitError(ApiError):
 
 
 class UpstreamUnavailableError(ApiError):
+    """`message` is also logged, so it must not quote a URL, a request or a response body."""
+
     status_code = HTTPStatus.BAD_GATEWAY
     code = ErrorCode.UPSTREAM_UNAVAILABLE

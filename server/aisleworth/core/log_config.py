@@ -1,7 +1,7 @@
 """JSON logs that hold no token, authorization code, barcode or cost.
 
 Those values reach a log through URLs, exception messages and the arguments of libraries' log
-calls, so none of the three is written.
+calls, so all three are left out.
 """
 
 import logging

@@ -17,6 +17,12 @@ def _reject_placeholder(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def _check_key_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_KEY_LENGTH:
+        raise ValueError(f"must have at least {MIN_KEY_LENGTH} characters")
+    return secret
+
+
 def _check_private_key(secret: SecretStr) -> SecretStr:
     load_pem_private_key(secret.get_secret_value().encode(), password=None)
     return secret
@@ -24,9 +30,7 @@ def _check_private_key(secret: SecretStr) -> SecretStr:
 
 PrivateKey = Annotated[SecretStr, AfterValidator(_check_private_key)]
 Secret = Annotated[SecretStr, AfterValidator(_reject_placeholder)]
-SecretKey = Annotated[
-    SecretStr, Field(min_length=MIN_KEY_LENGTH), AfterValidator(_reject_placeholder)
-]
+SecretKey = Annotated[Secret, AfterValidator(_check_key_length)]
 # Without a trailing slash, so that f"{url}/path" is always right.
 BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))

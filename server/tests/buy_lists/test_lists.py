@@ -72,6 +72,16 @@ async def test_delete_keeps_an_item_that_the_client_did_not_show(
     assert [item for item in await get_items(client) if not item["deleted"]] == [unseen_item]
 
 
+async def test_delete_covers_a_shown_item_that_another_device_moved_earlier(
+    item, create_list, update_item, write_list
+):
+    await update_item(listId=(await create_list())["id"], updatedAt=EARLIER)
+
+    result = await write_list("DELETE", itemIds=[item["id"]], updatedAt=LATER)
+
+    assert [item["deleted"] for item in result["items"]] == [True]
+
+
 async def test_delete_skips_an_unknown_item_id(item, write_list):
     result = await write_list("DELETE", itemIds=[str(uuid4()), item["id"]])
 

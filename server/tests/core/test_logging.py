@@ -60,6 +60,14 @@ async def test_neither_uvicorn_nor_httpx_logs_a_url(app, read_log):
     ]
 
 
+async def test_upstream_failure_is_logged_with_its_host_only(client, upstream, read_log):
+    upstream.route().side_effect = httpx.ConnectError(SENSITIVE_VALUE)
+
+    await client.get(f"/products/by-upc/{SENSITIVE_VALUE}")
+
+    assert json.loads(read_log().splitlines()[0])["reason"] == "amazon.test is unreachable"
+
+
 async def test_unhandled_exception_is_a_500_with_the_request_id(request_failing_route):
     response = await request_failing_route()
 
