@@ -1,0 +1,70 @@
+import type {Page} from '@playwright/test';
+
+import {devClient} from './support/devServer';
+import {expect, test} from './support/fixtures';
+
+const SUPPLIER_CSV = `Acme Wholesale price list
+
+Description;UPC;MSRP;Dealer Price
+Tile set;36000291452;29,99;10,00
+Desk lamp;071234999996;19,99;6,50
+Kettle;7,65432E+11;39,99;14,00
+`;
+
+test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
+
+async function checkPriceSheet(page: Page) {
+  await page.getByRole('tab', {name: 'Search'}).click();
+  await page.getByText('Check a price sheet').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: "Choose a supplier's file"}).click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'acme.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(SUPPLIER_CSV),
+  });
+  await page.getByRole('button', {name: 'Check 3 rows'}).click();
+  await page.getByRole('tab', {name: 'Matched: 1'}).waitFor();
+}
+
+test('a row of an uploaded sheet reaches a buy list at its cost', async ({
+  page,
+}) => {
+  await checkPriceSheet(page);
+
+  await page.getByRole('button', {name: /Magnetic Tiles.*\+\$8\.00/}).click();
+  await page.getByRole('button', {name: 'Add to buy list'}).click();
+  await page.getByLabel('List name').fill('Acme order');
+  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Scan next'}).click();
+  await page.getByRole('tab', {name: 'Buy Lists'}).click();
+
+  await expect(
+    page.getByRole('button', {
+      name: /Acme order.*Cost \$10\.00 Profit \$8\.00/,
+    }),
+  ).toBeVisible();
+});
+
+test('the results are emailed to the account', async ({page, session}) => {
+  await checkPriceSheet(page);
+
+  await page.getByRole('button', {name: 'Export'}).click();
+  await page.getByRole('button', {name: 'Email to me'}).click();
+  await page.getByText(`Sent to ${session.email}`).waitFor();
+
+  const {data: sentMail} = await devClient.get<unknown[]>('/mail');
+  expect(sentMail[0]).toMatchObject({
+    recipient: session.email,
+    attachments: [
+      {
+        fileName: 'acme-results.csv',
+        content: expect.stringContaining(
+          '4,Matched,036000291452,Tile set,10.00',
+        ),
+      },
+    ],
+  });
+});

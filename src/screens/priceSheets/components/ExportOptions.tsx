@@ -1,0 +1,77 @@
+import {useState} from 'react';
+
+import {ExportButtons} from '../../../components/ExportButtons';
+import {OptionList} from '../../../components/OptionList';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {formatCount} from '../../../models/number';
+import {buildPriceSheetCsv} from '../../../models/priceSheetExport';
+import type {EvaluatedMatch} from '../../../models/priceSheetResults';
+import type {CsvFile} from '../../../platform/platform';
+import type {PriceSheet} from '../../../types/api';
+import type {RowResults} from '../hooks/useRowResults';
+
+// With its suffix, the title stays within the limit of an email's subject.
+const MAX_FILE_STEM_LENGTH = 80;
+
+interface ExportOptionsProps {
+  sheet: PriceSheet;
+  results: RowResults;
+  visibleMatches: EvaluatedMatch[];
+  onExported: () => void;
+}
+
+export function ExportOptions({
+  sheet,
+  results,
+  visibleMatches,
+  onExported,
+}: ExportOptionsProps) {
+  const [scope, setScope] = useState<'all' | 'visible'>('all');
+  const fileStem = Array.from(sheet.fileName.replace(/\.\w+$/, ''));
+  const title = `${fileStem.slice(0, MAX_FILE_STEM_LENGTH).join('')} results`;
+  const hasAllRows = results.loadedRowCount === sheet.rowCount;
+
+  function buildFiles(): CsvFile[] {
+    if (scope === 'visible') {
+      return [buildPriceSheetCsv(title, visibleMatches)];
+    }
+    const {unmatched, unreadable} = results.rowsByOutcome;
+    const otherLines = [...unmatched, ...unreadable].map(row => ({row}));
+    const lines = [...results.matches, ...otherLines].sort(
+      (first, second) => first.row.rowNumber - second.row.rowNumber,
+    );
+    return [buildPriceSheetCsv(title, lines)];
+  }
+
+  return (
+    <Sheet
+      title="Export results"
+      subtitle={sheet.fileName}
+      footer={
+        <ExportButtons
+          title={title}
+          buildFiles={buildFiles}
+          isDisabled={scope === 'visible' && visibleMatches.length === 0}
+          onExported={onExported}
+        />
+      }>
+      <OptionList
+        label="Rows to export"
+        options={[
+          {
+            value: 'all',
+            label: hasAllRows ? 'Every row' : 'Every row so far',
+            description: `${formatCount(results.loadedRowCount, 'row')}, in the file's order`,
+          },
+          {
+            value: 'visible',
+            label: 'Matched listings',
+            description: `${formatCount(visibleMatches.length, 'listing')}, with your filters and sort`,
+          },
+        ]}
+        value={scope}
+        onChange={setScope}
+      />
+    </Sheet>
+  );
+}

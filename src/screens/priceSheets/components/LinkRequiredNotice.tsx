@@ -1,0 +1,41 @@
+import {useState} from 'react';
+
+import {Notice} from '../../../components/Notice';
+import {SellerLinkSheet} from '../../../components/SellerLinkSheet';
+import {SheetModal} from '../../../components/sheet/SheetModal';
+import {useAppSelector} from '../../../store/hooks';
+import {selectSellerLink} from '../../../store/profile.slice';
+
+const NOTICES = {
+  unlinked: {
+    text: 'Price sheets need your Amazon seller account.',
+    actionLabel: 'Link account',
+  },
+  expired: {
+    text: 'Your Amazon link has expired. Price sheets need it.',
+    actionLabel: 'Relink',
+  },
+};
+
+export function LinkRequiredNotice() {
+  const {status} = useAppSelector(selectSellerLink);
+  const [isLinking, setIsLinking] = useState(false);
+  return (
+    <>
+      {status !== 'linked' && (
+        <Notice
+          tone="warning"
+          icon="link-outline"
+          text={NOTICES[status].text}
+          action={{
+            label: NOTICES[status].actionLabel,
+            onPress: () => setIsLinking(true),
+          }}
+        />
+      )}
+      <SheetModal isOpen={isLinking} onClose={() => setIsLinking(false)}>
+        <SellerLinkSheet onClose={() => setIsLinking(false)} />
+      </SheetModal>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Row';
+import {useShowError} from '../../../hooks/useShowError';
+import {formatCount, formatNumber} from '../../../models/number';
+import {isSheetActive} from '../../../models/priceSheetResults';
+import {describeProgress} from '../../../models/priceSheetText';
+import {useAppSelector} from '../../../store/hooks';
+import {selectSellerLink} from '../../../store/profile.slice';
+import {spacing} from '../../../theme/layout';
+import type {PriceSheet} from '../../../types/api';
+import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';
+import {ProgressBar} from './ProgressBar';
+
+export function ProgressCard({sheet}: {sheet: PriceSheet}) {
+  const showError = useShowError();
+  const sellerLink = useAppSelector(selectSellerLink);
+  const isActive = isSheetActive(sheet);
+  const canResume =
+    sellerLink.status === 'linked' && sellerLink.currency === sheet.currency;
+  const toggle = usePriceSheetMutation(api =>
+    isActive ? api.cancelSheet(sheet.id) : api.resumeSheet(sheet.id),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={spacing.gap}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">
+            {formatNumber(sheet.processedRowCount)} of{' '}
+            {formatCount(sheet.rowCount, 'row')}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {describeProgress(sheet, sellerLink)}
+          </AppText>
+        </View>
+        <Button
+          label={isActive ? 'Cancel' : 'Resume'}
+          variant={isActive ? 'secondary' : 'primary'}
+          isCompact
+          isDisabled={!isActive && !canResume}
+          isLoading={toggle.isPending}
+          onPress={() => toggle.mutate(undefined, {onError: showError})}
+        />
+      </Row>
+      <ProgressBar sheet={sheet} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.gap},
+  text: {flex: 1, gap: 1},
+});

@@ -1,0 +1,41 @@
+import {ErrorNotice} from '../../../components/ErrorNotice';
+import {Notice} from '../../../components/Notice';
+import {OfflineNotice} from '../../../components/OfflineNotice';
+import {formatNumber} from '../../../models/number';
+import type {PriceSheet} from '../../../types/api';
+import type {RowResults} from '../hooks/useRowResults';
+import {LinkRequiredNotice} from './LinkRequiredNotice';
+import {ProgressCard} from './ProgressCard';
+
+// A smaller backlog is one quick request, for which a notice would only flash.
+const MIN_REPORTED_BACKLOG_ROW_COUNT = 500;
+
+interface SheetStatusProps {
+  sheet: PriceSheet;
+  results: RowResults;
+}
+
+/** Says why the results are incomplete, if they are. */
+export function SheetStatus({sheet, results}: SheetStatusProps) {
+  const {loadedRowCount, error, retryFetch} = results;
+  const backlogRowCount = sheet.processedRowCount - loadedRowCount;
+  return (
+    <>
+      <OfflineNotice consequence="Results update when you reconnect." />
+      {sheet.status !== 'completed' && (
+        <>
+          <LinkRequiredNotice />
+          <ProgressCard sheet={sheet} />
+        </>
+      )}
+      <ErrorNotice error={error} onRetry={retryFetch} />
+      {!error && backlogRowCount > MIN_REPORTED_BACKLOG_ROW_COUNT && (
+        <Notice
+          tone="accent"
+          icon="cloud-download-outline"
+          text={`Loading results: ${formatNumber(loadedRowCount)} of ${formatNumber(sheet.processedRowCount)}`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import type {
+  ColumnMapping,
+  PriceSheet,
+  PriceSheetPreview,
+  ProductDetail,
+  ProductMatch,
+  Restriction,
+  RowResult,
+} from '../types/api';
+import {buildProductDetail, buildRestriction, TEST_GTIN} from './factories';
+import {installFakeServer, type ServerData} from './fakeServer';
+import {openTab, pressControl, renderApp} from './renderApp';
+
+export const COLUMN_MAPPING: ColumnMapping = {
+  codeIndex: 0,
+  costIndex: 1,
+  casePackIndex: null,
+  isCostPerCase: false,
+  decimalSeparator: null,
+};
+const RESULT_PAGE_SIZE = 2;
+
+export function buildMatch(
+  product: Partial<ProductDetail> = {},
+  status: Restriction['status'] = 'allowed',
+): ProductMatch {
+  return {
+    product: buildProductDetail(product),
+    restriction: buildRestriction({status}),
+  };
+}
+
+export function buildRowResult(overrides: Partial<RowResult> = {}): RowResult {
+  return {
+    rowNumber: 2,
+    description: 'Tile set',
+    code: TEST_GTIN,
+    unitCost: '10.00',
+    error: null,
+    matches: [buildMatch()],
+    ...overrides,
+  };
+}
+
+export interface PriceSheetOptions extends Partial<ServerData> {
+  sheet?: Partial<PriceSheet>;
+  preview?: Partial<PriceSheetPreview>;
+  rows?: RowResult[];
+}
+
+/** Opens the list of sheets on a server that holds one, acme.csv. */
+export async function renderPriceSheets({
+  sheet: sheetOverrides,
+  preview,
+  rows = [buildRowResult()],
+  ...serverData
+}: PriceSheetOptions = {}) {
+  const sheet: PriceSheet = {
+    id: 'sheet-1',
+    fileName: 'acme.csv',
+    worksheetName: null,
+    headers: ['UPC', 'Dealer Price', 'MSRP'],
+    columnMapping: COLUMN_MAPPING,
+    status: 'completed',
+    currency: 'USD',
+    rowCount: rows.length,
+    processedRowCount: rows.length,
+    remainingSeconds: null,
+    isRetrying: false,
+    createdAt: '2027-01-02T12:00:00.000Z',
+    ...sheetOverrides,
+  };
+  const priceSheets = [sheet];
+  const server = installFakeServer(serverData);
+  server.setHandler('GET /price-sheets', () => ({priceSheets}));
+  server.setHandler('POST /price-sheets', () => sheet);
+  server.setHandler('DELETE /price-sheets/*', () => priceSheets.pop());
+  server.setHandler('POST /price-sheets/*/preview', () => ({
+    firstRows: rows,
+    sampleCells: ['036000291452', '10.00', '29.99'],
+    unreadableRowCount: 0,
+    ambiguousCost: null,
+    ...preview,
+  }));
+  server.setHandler('GET /price-sheets/*/results', ({params}) => ({
+    rows: rows
+      .slice(0, sheet.processedRowCount)
+      .filter(row => row.rowNumber > Number(params.after))
+      .slice(0, RESULT_PAGE_SIZE),
+  }));
+  const statusByAction = {
+    start: 'queued',
+    cancel: 'cancelled',
+    resume: 'queued',
+  };
+  for (const [action, status] of Object.entries(statusByAction)) {
+    server.setHandler(`POST /price-sheets/*/${action}`, () =>
+      Object.assign(sheet, {status}),
+    );
+  }
+
+  const {platform} = await renderApp({server});
+  await openTab('Search');
+  await pressControl(/Check a price sheet/);
+  return {platform, server, sheet};
+}
+
+export async function renderPriceSheetDetail(options?: PriceSheetOptions) {
+  const rendered = await renderPriceSheets(options);
+  await pressControl(/acme\.csv/);
+  return rendered;
+}
