@@ -2,12 +2,13 @@ from dataclasses import replace
 
 from fastapi import APIRouter
 
+from aisleworth.auth.dependencies import Claims
 from aisleworth.core.schemas import Asin, Condition
 from aisleworth.lookups import batch, service
 from aisleworth.lookups.schemas import BatchLookup, BatchLookupRequest, ProductDetail
 from aisleworth.products.pricing import Listing
 from aisleworth.products.schemas import Gtin, ProductMatches
-from aisleworth.seller_links.dependencies import AmazonAccessDep
+from aisleworth.seller_links.dependencies import AmazonAccessDep, AmazonClientDep
 from aisleworth.seller_links.throttling import Priority
 
 router = APIRouter(tags=["lookups"])
@@ -31,6 +32,7 @@ async def look_up_codes(access: AmazonAccessDep, request: BatchLookupRequest) ->
 
 @router.get("/products/{asin}")
 async def get_product_detail(
-    access: AmazonAccessDep, asin: Asin, condition: Condition = Condition.NEW
+    amazon_client: AmazonClientDep, claims: Claims, asin: Asin, condition: Condition = Condition.NEW
 ) -> ProductDetail:
-    return await service.look_up_listing(access, Listing(asin, condition))
+    listing = Listing(asin, condition)
+    return await service.look_up_listing(amazon_client, claims=claims, listing=listing)

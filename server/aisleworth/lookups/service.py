@@ -4,8 +4,11 @@ from contextlib import suppress
 
 from pydantic import TypeAdapter
 from sqlalchemy import bindparam
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from aisleworth.auth.access_tokens import AccessTokenClaims
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.fees import FeesQuery
 from aisleworth.lookups.details import build_product_detail, build_quote, record_details
 from aisleworth.lookups.schemas import ProductDetail, Quote
@@ -17,7 +20,7 @@ from aisleworth.products.response_cache import CacheEntry, ResponseCache
 from aisleworth.products.schemas import Product
 from aisleworth.products.service import get_product, match_code
 from aisleworth.rank_history.service import record_lookups
-from aisleworth.seller_links.access import AmazonAccess
+from aisleworth.seller_links.access import AmazonAccess, authenticate_access
 
 # Offers and fees have caches of their own. This one lets a repeated lookup take a single query.
 _quote_cache = ResponseCache[Listing, Quote]("quotes", TypeAdapter(Quote))
@@ -38,19 +41,27 @@ async def look_up_barcode(access: AmazonAccess, *, gtin: str) -> list[Product]:
     return products
 
 
-async def look_up_listing(access: AmazonAccess, listing: Listing) -> ProductDetail:
-    return await _read_cached_detail(access, listing) or await _assemble_detail(access, listing)
+async def look_up_listing(
+    amazon_client: AmazonClient, *, claims: AccessTokenClaims, listing: Listing
+) -> ProductDetail:
+    # Authenticates here instead of in a dependency so that a cache hit checks out one connection.
+    # A checkout costs about as much as a query.
+    async with amazon_client.context.autocommit_database() as session:
+        access = await authenticate_access(session, amazon_client, claims=claims)
+        cached_detail = await _read_cached_detail(session, access, listing)
+    return cached_detail or await _assemble_detail(access, listing)
 
 
-async def _read_cached_detail(access: AmazonAccess, listing: Listing) -> ProductDetail | None:
+async def _read_cached_detail(
+    session: AsyncSession, access: AmazonAccess, listing: Listing
+) -> ProductDetail | None:
     parameters = {
         "marketplace_id": access.marketplace_id,
         "asin": listing.asin,
         "quote_key": _quote_cache.build_key(access, listing),
         "cutoff": get_cache_cutoff(),
     }
-    async with access.context.autocommit_database() as session:
-        rows = (await session.execute(_CACHED_DETAIL, parameters)).first()
+    rows = (await session.execute(_CACHED_DETAIL, parameters)).first()
     if rows is None:
         return None
     product_row, curve, quote_row = rows

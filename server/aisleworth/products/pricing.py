@@ -3,12 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from functools import partial
 from typing import NamedTuple
 
 from pydantic import TypeAdapter
 
-from aisleworth.core.concurrency import map_concurrently
 from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.buy_boxes import BuyBoxPrices, fetch_buy_box_prices
 from aisleworth.integrations.amazon.offers import (
@@ -21,7 +19,6 @@ from aisleworth.integrations.amazon.operations import (
     GET_COMPETITIVE_PRICING,
     GET_ITEM_OFFERS,
     GET_ITEM_OFFERS_BATCH,
-    MAX_BATCH_SIZE,
 )
 from aisleworth.products.response_cache import CacheEntry, ResponseCache
 from aisleworth.products.schemas import Offer, OfferSummary, PriceSource
@@ -130,12 +127,15 @@ async def _fetch_buy_boxes_if_faster(
 async def _fetch_many_offers(
     access: AmazonAccess, queries: Sequence[OffersQuery]
 ) -> dict[OffersQuery, ItemOffers]:
-    if await access.should_batch(
-        item_count=len(queries),
-        single_operation=GET_ITEM_OFFERS,
-        batch_operation=GET_ITEM_OFFERS_BATCH,
-    ):
-        return await fetch_offers_batch(access, queries)
-    return await map_concurrently(
-        partial(fetch_offers, access), queries, max_concurrency=MAX_BATCH_SIZE
-    )
+    """Single calls run one at a time, so that they never fill the queue ahead of a live scan."""
+    offers_by_query: dict[OffersQuery, ItemOffers] = {}
+    for index, query in enumerate(queries):
+        remaining_queries = queries[index:]
+        if await access.should_batch(
+            item_count=len(remaining_queries),
+            single_operation=GET_ITEM_OFFERS,
+            batch_operation=GET_ITEM_OFFERS_BATCH,
+        ):
+            return offers_by_query | await fetch_offers_batch(access, remaining_queries)
+        offers_by_query[query] = await fetch_offers(access, query)
+    return offers_by_query

@@ -3,8 +3,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aisleworth.auth.access_tokens import AccessTokenClaims
+from aisleworth.auth.models import SignIn
 from aisleworth.core.context import AppContext
-from aisleworth.core.errors import SellerLinkRequiredError
+from aisleworth.core.errors import SellerLinkRequiredError, UnauthorizedError
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.errors import InvalidGrantError
@@ -17,6 +22,13 @@ from aisleworth.seller_links.service import (
     find_seller_link_row,
 )
 from aisleworth.seller_links.throttling import Priority, Throttle
+
+# Authenticates and finds the link in one query, because every product route needs both.
+_SIGN_IN_WITH_LINK = (
+    select(SignIn.user_id, SellerLinkRow)
+    .outerjoin(SellerLinkRow, SellerLinkRow.user_id == SignIn.user_id)
+    .where(SignIn.id == bindparam("sign_in_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -90,14 +102,15 @@ class AmazonAccess:
         )
 
 
-def build_amazon_access(
-    client: AmazonClient, *, user_id: UUID, row: SellerLinkRow | None, priority: Priority
+async def authenticate_access(
+    session: AsyncSession, client: AmazonClient, *, claims: AccessTokenClaims
 ) -> AmazonAccess:
-    link = build_seller_link(row)
-    seller = None
-    if row and row.encrypted_refresh_token:
-        seller = SellerCredential(row.id, row.seller_id, row.encrypted_refresh_token)
-    return AmazonAccess(client, link.marketplace_id, priority, user_id, seller, link.status)
+    """Return the access of a request's user, or raise if their sign-in no longer exists."""
+    sign_in = (await session.execute(_SIGN_IN_WITH_LINK, {"sign_in_id": claims.sign_in_id})).first()
+    if sign_in is None:
+        raise UnauthorizedError("The access token's sign-in was revoked")
+    user_id, row = sign_in
+    return _build_access(client, user_id=user_id, row=row, priority=Priority.INTERACTIVE)
 
 
 async def load_amazon_access(
@@ -105,4 +118,14 @@ async def load_amazon_access(
 ) -> AmazonAccess:
     async with client.context.autocommit_database() as session:
         row = await find_seller_link_row(session, user_id=user_id)
-    return build_amazon_access(client, user_id=user_id, row=row, priority=priority)
+    return _build_access(client, user_id=user_id, row=row, priority=priority)
+
+
+def _build_access(
+    client: AmazonClient, *, user_id: UUID, row: SellerLinkRow | None, priority: Priority
+) -> AmazonAccess:
+    link = build_seller_link(row)
+    seller = None
+    if row and row.encrypted_refresh_token:
+        seller = SellerCredential(row.id, row.seller_id, row.encrypted_refresh_token)
+    return AmazonAccess(client, link.marketplace_id, priority, user_id, seller, link.status)
