@@ -8,17 +8,25 @@ interface ErrorStateProps extends PropsWithChildren {
   /** What failed, for example "Couldn't load this product". */
   title: string;
   error: unknown;
+  /** Replaces the standard message for `error`. */
+  text?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({title, error, onRetry, children}: ErrorStateProps) {
+export function ErrorState({
+  title,
+  error,
+  text = getErrorMessage(error),
+  onRetry,
+  children,
+}: ErrorStateProps) {
   const isOffline = hasErrorCode(error, 'offline');
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'warning' : 'danger'}
       title={isOffline ? "You're offline" : title}
-      text={getErrorMessage(error)}
+      text={text}
       action={{label: 'Retry', onPress: onRetry}}>
       {children}
     </EmptyState>

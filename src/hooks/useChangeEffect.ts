@@ -3,13 +3,14 @@ import {useEffect, useRef} from 'react';
 /** Calls `onChange` after each change of `value`, and not on mount. */
 export function useChangeEffect<Value>(
   value: Value,
-  onChange: ((value: Value) => void) | undefined,
+  onChange: ((value: Value, previousValue: Value) => void) | undefined,
 ): void {
-  const previousValue = useRef(value);
+  const valueRef = useRef(value);
   useEffect(() => {
-    if (previousValue.current !== value) {
-      previousValue.current = value;
-      onChange?.(value);
+    const previousValue = valueRef.current;
+    if (previousValue !== value) {
+      valueRef.current = value;
+      onChange?.(value, previousValue);
     }
   });
 }

@@ -1,15 +1,19 @@
 import {usePlatform} from '../context/platform.context';
 import {useShowToast} from '../context/toast.context';
 
-/** Returns a function that opens an https link from Amazon or eBay, and no other. */
-export function useOpenLink(): (url: string) => void {
+/**
+ * Returns a function that opens an https link from Amazon or eBay, and no other.
+ * A sheet passes `onFailure`, because it would hide the default toast.
+ */
+export function useOpenLink(onFailure?: () => void): (url: string) => void {
   const {openUrl} = usePlatform();
   const showToast = useShowToast();
 
-  function showFailure(): void {
+  function showFailureToast(): void {
     showToast({text: "Couldn't open that link.", isError: true});
   }
 
+  const showFailure = onFailure ?? showFailureToast;
   return function openLink(url) {
     if (url.startsWith('https://')) {
       openUrl(url).catch(showFailure);

@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 
 import type {BuyItem, FeeEstimate, UnitCosts} from '../types/api';
 import {countDaysBetween} from './calendarDate';
@@ -77,6 +77,26 @@ export function pickItemChanges(
   const changes = pickChangedFields(item, purchase);
   const hasPricingChanged = 'buyCost' in changes || 'listPrice' in changes;
   return hasPricingChanged ? {...changes, ...pricing} : changes;
+}
+
+/**
+ * Restates a purchase of single units as packs of `packSize`, or returns null if
+ * they make no pack. The packs also carry the cost of any units left over.
+ */
+export function groupIntoPacks<Fields extends Purchase>(
+  purchase: Fields,
+  packSize: number,
+): Fields | null {
+  const packCount = Math.floor(purchase.quantity / packSize);
+  if (packCount === 0) {
+    return null;
+  }
+  const totalCost = new Big(purchase.buyCost).times(purchase.quantity);
+  return {
+    ...purchase,
+    quantity: packCount,
+    buyCost: serializeMoney(totalCost.div(packCount)),
+  };
 }
 
 export function hasShortShelfLife(

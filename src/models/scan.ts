@@ -8,7 +8,7 @@ export interface PendingLookup {
   gtins: string[];
   scannedAt: string;
   purchase: PendingPurchase | null;
-  /** Set once a lookup with a purchase has found no listing or several. */
+  /** Set when the lookup has run and its purchase needs the user's choice. */
   matches: Product[] | null;
 }
 

@@ -17,6 +17,7 @@ import {ProductResultsScreen} from '../screens/scan/productResults.screen';
 import {ScanHistoryScreen} from '../screens/scan/scanHistory.screen';
 import {ListingPickerScreen} from '../screens/search/listingPicker.screen';
 import {CategoryRanksScreen} from '../screens/settings/categoryRanks.screen';
+import {SpendingReportScreen} from '../screens/spending/spendingReport.screen';
 import type {RootStackParamList} from '../types/navigation';
 import {TabNavigator} from './tab.navigator';
 
@@ -47,6 +48,7 @@ export function StackNavigator() {
         <Stack.Screen name="ScanHistory" component={ScanHistoryScreen} />
         <Stack.Screen name="ListingPicker" component={ListingPickerScreen} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+        <Stack.Screen name="SpendingReport" component={SpendingReportScreen} />
         <Stack.Screen name="CategoryRanks" component={CategoryRanksScreen} />
         <Stack.Screen name="PriceSheets" component={PriceSheetsScreen} />
         <Stack.Screen

@@ -15,7 +15,8 @@ export function saveScan(fields: ScanFields): AppThunk {
   return (dispatch, getState, {storage}) =>
     storage.runExclusive(async () => {
       const state = getState();
-      const {marketplaceId} = selectSellerLink(state);
+      // The marketplace can change while a lookup is in flight.
+      const {marketplaceId} = fields.products[0] ?? selectSellerLink(state);
       const {bookCondition} = selectPreferences(state);
       const product = getOnlyMatch(fields.products);
       const id = buildScanId(

@@ -1,7 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {compareNewestFirst} from '../models/collections';
-import {buildScanId, type PendingLookup, type ScanRecord} from '../models/scan';
+import {
+  buildScanId,
+  type PendingPurchase,
+  type ScanRecord,
+} from '../models/scan';
 import type {Currency} from '../types/api';
 import {selectCurrency, selectSellerLink} from './profile.slice';
 import {selectListRecord} from './records.selectors';
@@ -37,7 +41,7 @@ export const selectPendingLookups = createSelector(
 /** A recorded purchase keeps its list's currency when the marketplace changes. */
 export function selectPurchaseCurrency(
   state: RootState,
-  {purchase}: PendingLookup,
+  purchase: PendingPurchase | null,
 ): Currency {
   const list = purchase && selectListRecord(state, purchase.listId);
   return list?.currency ?? selectCurrency(state);

@@ -12,7 +12,8 @@ import type {Product} from '../types/api';
 
 /**
  * Adds the result of `lookup` to the scan history and takes its code off the
- * queue. A purchase stays there unless there is exactly one listing for it.
+ * queue. A purchase stays there until the user has chosen among none or several
+ * listings, or said whether it was single units or whole multipacks.
  */
 export function resolveLookup(
   {id, scannedAt}: PendingLookup,
@@ -30,7 +31,7 @@ export function resolveLookup(
     }
     if (!queuedLookup.purchase) {
       await dispatch(removePendingLookup(queuedLookup));
-    } else if (product) {
+    } else if (product?.packSize === null) {
       await dispatch(convertPurchaseToItem(queuedLookup, product));
     } else {
       await dispatch(savePendingLookup(queuedLookup, {matches: products}));
@@ -42,12 +43,13 @@ export function resolveLookup(
 export function convertPurchaseToItem(
   lookup: PendingLookup,
   product: Product,
+  purchase = lookup.purchase,
 ): AppThunk {
   return async dispatch => {
-    if (lookup.purchase) {
+    if (purchase) {
       await dispatch(
         createItem(product, {
-          ...lookup.purchase,
+          ...purchase,
           profitPerUnit: null,
           feeEstimate: null,
           unitCosts: null,

@@ -28,7 +28,7 @@ import {parseField} from '../../validations/fields.validation';
 export type PurchaseForm = Form<PurchaseFormValues>;
 
 export interface PurchaseFormOptions {
-  /** A later change of `listPrice` here replaces the form's list price. */
+  /** The form follows a later `listPrice` until the user types their own. */
   initialValues: PurchaseFormValues;
   currency: Currency;
   costAdjustment: CostAdjustment;
@@ -71,9 +71,11 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
   });
 
   useChangeEffect(values.condition, options.onConditionChange);
-  useChangeEffect(initialValues.listPrice, text =>
-    form.setValues({listPrice: text}),
-  );
+  useChangeEffect(initialValues.listPrice, (text, previousText) => {
+    if (values.listPrice === previousText) {
+      form.setValues({listPrice: text});
+    }
+  });
 
   /** Selects the new list too, so that saving again does not create another. */
   async function createChosenList(name: string): Promise<string> {

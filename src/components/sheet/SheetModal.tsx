@@ -23,6 +23,7 @@ import {useDragToDismiss} from './useDragToDismiss';
 
 interface SheetControls {
   dragHandlers: GestureResponderHandlers;
+  hasUnsavedInput: boolean;
   isDiscardPromptVisible: boolean;
   setHasUnsavedInput: (hasUnsavedInput: boolean) => void;
   /** Closes the sheet, or asks first if it has unsaved input. */
@@ -84,6 +85,7 @@ function VisibleSheetModal({
 
   const controls: SheetControls = {
     dragHandlers,
+    hasUnsavedInput,
     isDiscardPromptVisible,
     setHasUnsavedInput,
     requestClose,

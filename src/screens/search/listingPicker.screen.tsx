@@ -4,17 +4,26 @@ import {useState} from 'react';
 import {Notice} from '../../components/Notice';
 import {ProductCard} from '../../components/ProductCard';
 import {Screen} from '../../components/Screen';
+import {SheetModal} from '../../components/sheet/SheetModal';
 import {useShowToast} from '../../context/toast.context';
 import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode';
+import type {PendingPurchase} from '../../models/scan';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
+import {selectPurchaseCurrency} from '../../store/scans.selectors';
 import {convertPurchaseToItem} from '../../sync/lookupResolution';
 import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
+import {PackQuestionSheet} from './components/PackQuestionSheet';
 import {TitleSearch} from './components/TitleSearch';
 
-/** Attaches a purchase to a listing when its barcode found none or several. */
+interface Choice {
+  product: Product;
+  purchase?: PendingPurchase;
+}
+
+/** Attaches a purchase to a listing when its barcode alone could not. */
 export function ListingPickerScreen({
   navigation,
   route,
@@ -28,14 +37,19 @@ export function ListingPickerScreen({
   const [lookup] = useState(
     useAppSelector(state => state.scans.pendingLookups[lookupId]),
   );
+  const currency = useAppSelector(state =>
+    selectPurchaseCurrency(state, lookup?.purchase ?? null),
+  );
+  const [multipack, setMultipack] = useState<Product | null>(null);
   const matches = (lookup?.matches ?? []).filter(
     product => product.marketplaceId === marketplaceId,
   );
 
   const conversion = useMutation({
-    mutationFn: async (product: Product) => {
+    mutationFn: async ({product, purchase}: Choice) => {
+      setMultipack(null);
       if (lookup) {
-        await dispatch(convertPurchaseToItem(lookup, product));
+        await dispatch(convertPurchaseToItem(lookup, product, purchase));
         navigation.popTo('Tabs');
         showToast({text: 'Purchase added to your list'});
       }
@@ -43,26 +57,55 @@ export function ListingPickerScreen({
     onError: showError,
   });
 
+  function selectProduct(product: Product): void {
+    if (product.packSize === null) {
+      conversion.mutate({product});
+    } else {
+      setMultipack(product);
+    }
+  }
+
   return (
     <Screen title="Choose a listing" onBack={navigation.goBack}>
-      <TitleSearch onSelect={conversion.mutate}>
+      <TitleSearch onSelect={selectProduct}>
         <Notice
           tone="accent"
           icon="information-circle"
-          text={
-            matches.length > 0
-              ? `${matches.length} listings match ${formatGtin(lookupId)}. Choose the one you bought.`
-              : `No listing matches ${formatGtin(lookupId)}. Search for what you bought by its title.`
-          }
+          text={describeMatches(matches.length, formatGtin(lookupId))}
         />
         {matches.map(product => (
           <ProductCard
             key={product.asin}
             product={product}
-            onPress={conversion.mutate}
+            onPress={selectProduct}
           />
         ))}
       </TitleSearch>
+      <SheetModal
+        isOpen={multipack !== null}
+        onClose={() => setMultipack(null)}>
+        {multipack?.packSize && lookup?.purchase && (
+          <PackQuestionSheet
+            purchase={lookup.purchase}
+            packSize={multipack.packSize}
+            currency={currency}
+            onConfirm={purchase =>
+              conversion.mutate({product: multipack, purchase})
+            }
+          />
+        )}
+      </SheetModal>
     </Screen>
   );
+}
+
+function describeMatches(matchCount: number, code: string): string {
+  switch (matchCount) {
+    case 0:
+      return `No listing matches ${code}. Search for what you bought by its title.`;
+    case 1:
+      return `The listing for ${code} is a multipack. Choose it, or search for another.`;
+    default:
+      return `${matchCount} listings match ${code}. Choose the one you bought.`;
+  }
 }

@@ -2,6 +2,7 @@ import {Button} from '../../../components/Button';
 import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
 import {toFormValues} from '../../../components/purchase/purchaseValues';
 import {Row} from '../../../components/Row';
+import {useSheetControls} from '../../../components/sheet/SheetModal';
 import {useShowToast} from '../../../context/toast.context';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {
@@ -27,6 +28,7 @@ export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const {hasUnsavedInput} = useSheetControls();
   const deleteWithUndo = useDeleteItem(item.id);
   const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
 
@@ -75,6 +77,7 @@ export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
           variant="secondary"
           isCompact
           isWide
+          isDisabled={hasUnsavedInput}
           onPress={openProduct}
         />
         <Button

@@ -3,10 +3,10 @@ import {formatCount} from '../../../models/number';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPendingLookups} from '../../../store/scans.selectors';
 
-/** Counts the purchases recorded for a list that are not yet items of it. */
-export function PendingPurchasesNotice({listId}: {listId: string}) {
+/** Counts the purchases for `listId`, or for any list, that are not yet items. */
+export function PendingPurchasesNotice({listId}: {listId?: string}) {
   const purchaseCount = useAppSelector(selectPendingLookups).filter(
-    lookup => lookup.purchase?.listId === listId,
+    ({purchase}) => purchase && (!listId || purchase.listId === listId),
   ).length;
 
   if (purchaseCount === 0) {

@@ -1,5 +1,7 @@
 import {SellerLinkSheet} from '../../../components/SellerLinkSheet';
 import type {Condition, ProductDetail} from '../../../types/api';
+import {EbaySheet} from '../ebay/EbaySheet';
+import {RankHistorySheet} from '../rankHistory/RankHistorySheet';
 import type {ProfitCalculator} from '../useProfitCalculator';
 import {AddItemSheet} from './AddItemSheet';
 import {ConditionSheet} from './ConditionSheet';
@@ -54,6 +56,8 @@ export function ProductSheet({
           }}
         />
       );
+    case 'ebay':
+      return <EbaySheet asin={product.asin} condition={condition} />;
     case 'offers':
       return (
         detail?.offerSummary && (
@@ -69,6 +73,8 @@ export function ProductSheet({
       );
     case 'pack':
       return <PackSheet calculator={calculator} onClose={onClose} />;
+    case 'rankHistory':
+      return <RankHistorySheet product={product} />;
     case 'sellerLink':
       return <SellerLinkSheet onClose={onClose} />;
     default:

@@ -37,11 +37,16 @@ export function PendingLookupRow({
   const showToast = useShowToast();
   const showError = useShowError();
   const currency = useAppSelector(state =>
-    selectPurchaseCurrency(state, lookup),
+    selectPurchaseCurrency(state, lookup.purchase),
   );
   const {purchase} = lookup;
   const code = formatGtin(lookup.id);
   const needsListing = lookup.matches !== null;
+  // A single match waits for the user only when it is a multipack.
+  const isPackUnconfirmed = lookup.matches?.length === 1;
+  const question = isPackUnconfirmed
+    ? 'Listed as a multipack'
+    : 'Needs a listing';
 
   async function removeLookup(): Promise<void> {
     await dispatch(removePendingLookup(lookup));
@@ -72,7 +77,7 @@ export function PendingLookupRow({
             title={code}
             subtitle={
               needsListing
-                ? 'Needs a listing'
+                ? question
                 : `Scanned ${formatTimestamp(lookup.scannedAt)}`
             }>
             {purchase ? (
@@ -95,7 +100,7 @@ export function PendingLookupRow({
       </Row>
       {needsListing && (
         <Button
-          label="Choose a listing"
+          label={isPackUnconfirmed ? 'Check the pack size' : 'Choose a listing'}
           variant="secondary"
           isCompact
           onPress={() =>

@@ -25,7 +25,7 @@ export function PendingPurchaseSheet({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const currency = useAppSelector(state =>
-    selectPurchaseCurrency(state, lookup),
+    selectPurchaseCurrency(state, lookup.purchase),
   );
   const {salesTaxPercent} = useAppSelector(selectParameters);
   const {defaultValues, rememberChoices} = usePurchaseDefaults();

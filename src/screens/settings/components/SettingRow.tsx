@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {StyleSheet, type TextInputProps, View} from 'react-native';
 import * as v from 'valibot';
 
@@ -8,6 +9,7 @@ import {TextField} from '../../../components/fields/TextField';
 import {Row} from '../../../components/Row';
 import {useShowToast} from '../../../context/toast.context';
 import {useForm} from '../../../hooks/useForm';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {FieldSchema} from '../../../validations/fields.validation';
 
 interface SettingRowProps<Value> extends Pick<
@@ -31,6 +33,7 @@ export function SettingRow<Value>({
   keyboardType = 'decimal-pad',
   placeholder,
 }: SettingRowProps<Value>) {
+  const navigation = useRootNavigation();
   const showToast = useShowToast();
   const form = useForm({
     schema: v.object({text: schema}),
@@ -45,6 +48,12 @@ export function SettingRow<Value>({
     },
   });
   const {error, ...fieldProps} = form.getFieldProps('text');
+
+  // Leaving the screen unmounts the field without a blur event.
+  useEffect(
+    () => navigation.addListener('beforeRemove', form.submitForm),
+    [navigation, form.submitForm],
+  );
 
   return (
     <View style={styles.setting}>

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {OptionList} from '../../../components/OptionList';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {groupIntoPacks} from '../../../models/buyItem';
+import {formatMoney} from '../../../models/money';
+import {formatCount} from '../../../models/number';
+import type {PendingPurchase} from '../../../models/scan';
+import type {Currency} from '../../../types/api';
+
+interface PackQuestionSheetProps {
+  purchase: PendingPurchase;
+  packSize: number;
+  currency: Currency;
+  onConfirm: (purchase: PendingPurchase) => void;
+}
+
+/** A purchase recorded offline does not say whether it counted units or packs. */
+export function PackQuestionSheet({
+  purchase,
+  packSize,
+  currency,
+  onConfirm,
+}: PackQuestionSheetProps) {
+  const groupedPurchase = groupIntoPacks(purchase, packSize);
+  const [isGrouped, setIsGrouped] = useState(groupedPurchase !== null);
+  const chosenPurchase =
+    isGrouped && groupedPurchase ? groupedPurchase : purchase;
+
+  function describePacks({quantity, buyCost}: PendingPurchase): string {
+    return `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)}`;
+  }
+
+  const options = [
+    {value: false, label: 'Whole packs', description: describePacks(purchase)},
+  ];
+  if (groupedPurchase) {
+    options.unshift({
+      value: true,
+      label: 'Single units',
+      description: describePacks(groupedPurchase),
+    });
+  }
+
+  return (
+    <Sheet
+      title="What did you buy?"
+      subtitle={`You recorded ${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}. This listing is a pack of ${packSize}.`}
+      footer={
+        <Button
+          label="Add to buy list"
+          onPress={() => onConfirm(chosenPurchase)}
+        />
+      }>
+      <OptionList
+        label="What you bought"
+        options={options}
+        value={isGrouped}
+        onChange={setIsGrouped}
+      />
+      {!groupedPurchase && (
+        <AppText variant="caption" color="textMuted">
+          If you bought single units, they don't fill one pack. Search for the
+          single listing instead.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}

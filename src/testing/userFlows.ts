@@ -1,0 +1,94 @@
+// Sequences of taps that the tests of several screens share.
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+
+import {buildItem, buildList} from './factories';
+import {
+  advanceTime,
+  enterBarcode,
+  fillField,
+  openTab,
+  pressControl,
+  renderApp,
+  type RenderedApp,
+  type RenderOptions,
+} from './renderApp';
+
+/** Renders the app and opens the listing of `TEST_UPC`. */
+export async function renderProductDetail(options?: RenderOptions) {
+  const app = await renderApp(options);
+  await enterBarcode();
+  return app;
+}
+
+/** Renders the app and opens the Add sheet with a cost of 10.00. */
+export async function renderAddSheet(options?: RenderOptions) {
+  const app = await renderProductDetail({lists: [buildList()], ...options});
+  await fillField('Buy cost', '10');
+  await pressControl('Add to buy list');
+  return app;
+}
+
+/** Renders the app and opens the default list, which has the default item. */
+export async function renderListDetail(options?: RenderOptions) {
+  const app = await renderApp({
+    lists: [buildList()],
+    items: [buildItem()],
+    ...options,
+  });
+  await openDefaultList();
+  return app;
+}
+
+export async function renderTab(name: string, options?: RenderOptions) {
+  const app = await renderApp(options);
+  await openTab(name);
+  return app;
+}
+
+export async function openDefaultList(): Promise<void> {
+  await openTab('Buy Lists');
+  await pressControl('Friday clearance');
+}
+
+/** Changes one field of the default item, from its list. */
+export async function editItemField(
+  label: string,
+  text: string,
+): Promise<void> {
+  await pressControl('Magnetic Tiles');
+  await fillField(label, text);
+  await pressControl('Save');
+}
+
+export async function searchByTitle(text: string): Promise<void> {
+  await fillField('Product title', text);
+  await pressControl('Search');
+}
+
+export async function selectExpirationDate(date: Date): Promise<void> {
+  await pressControl(/^Expiration date/);
+  await act(async () =>
+    fireEvent(screen.getByTestId('date-picker'), 'select', date),
+  );
+  await (Platform.OS === 'ios' ? pressControl('Done') : advanceTime());
+}
+
+/** Signs in as the fake server's current account. */
+export async function signIn({platform}: RenderedApp): Promise<void> {
+  jest.mocked(platform.authBrowser.open).mockImplementationOnce(async url => ({
+    code: 'sign-in-code',
+    state: new URL(url).searchParams.get('state') ?? '',
+  }));
+  await pressControl('Continue with Google');
+}
+
+/** Gives consent on Amazon's page, from the open seller link sheet. */
+export async function authorizeSellerLink({
+  platform,
+}: RenderedApp): Promise<void> {
+  jest
+    .mocked(platform.authBrowser.open)
+    .mockResolvedValueOnce({code: 'link-code'});
+  await pressControl('Continue to Amazon');
+}
