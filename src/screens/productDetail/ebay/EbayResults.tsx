@@ -1,0 +1,96 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Metric, MetricRow} from '../../../components/Metric';
+import {Notice} from '../../../components/Notice';
+import {OfflineNotice} from '../../../components/OfflineNotice';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {formatMoney} from '../../../models/money';
+import {spacing} from '../../../theme/layout';
+import type {EbaySummary} from '../../../types/api';
+import {EbayListingPlaceholder, EbayListingRow} from './EbayListingRow';
+import {describeCoverage, formatCheapestTitle} from './ebayText';
+
+const PLACEHOLDER_ROW_COUNT = 5;
+
+interface EbayResultsProps {
+  summary: EbaySummary;
+  onOpenLink: (url: string) => void;
+}
+
+export function EbayResults({summary, onOpenLink}: EbayResultsProps) {
+  const {cheapestListings, currency, matchType} = summary;
+  if (cheapestListings.length === 0) {
+    return (
+      <EmptyState
+        icon="storefront-outline"
+        title="No listings on eBay"
+        text="We found none in this condition. Sold listings show what it went for before."
+      />
+    );
+  }
+  return (
+    <>
+      <OfflineNotice consequence="Prices may have changed." />
+      {matchType === 'title' && (
+        <Notice
+          tone="warning"
+          text="Matched by title. Check that it's the same item."
+        />
+      )}
+      <PriceRange summary={summary} />
+      <SectionTitle title={formatCheapestTitle(cheapestListings.length)} />
+      {cheapestListings.map(listing => (
+        <EbayListingRow
+          key={listing.id}
+          listing={listing}
+          currency={currency}
+          onPress={() => onOpenLink(listing.url)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function EbayResultsPlaceholder() {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Searching eBay"
+      style={styles.placeholder}>
+      <PriceRange summary={undefined} />
+      <SectionTitle title={formatCheapestTitle(PLACEHOLDER_ROW_COUNT)} />
+      {Array.from({length: PLACEHOLDER_ROW_COUNT}, (_, index) => (
+        <EbayListingPlaceholder key={index} />
+      ))}
+    </View>
+  );
+}
+
+/** `summary` is undefined while loading. */
+function PriceRange({summary}: {summary: EbaySummary | undefined}) {
+  function formatPrice(field: 'lowPrice' | 'medianPrice' | 'highPrice') {
+    return summary && formatMoney(summary[field], summary.currency);
+  }
+
+  return (
+    <Card isInset style={styles.priceRange}>
+      <MetricRow>
+        <Metric label="Low" value={formatPrice('lowPrice')} />
+        <Metric label="Median" value={formatPrice('medianPrice')} />
+        <Metric label="High" value={formatPrice('highPrice')} />
+      </MetricRow>
+      <AppText variant="footnote" color="textMuted">
+        {summary ? describeCoverage(summary) : 'Searching eBay…'}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {gap: spacing.gap},
+  priceRange: {gap: spacing.tiny},
+});

@@ -1,0 +1,80 @@
+import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+
+import {Button} from '../../../components/Button';
+import {ErrorState} from '../../../components/ErrorState';
+import {Notice} from '../../../components/Notice';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {useCatalog} from '../../../hooks/useCatalog';
+import {useOpenLink} from '../../../hooks/useOpenLink';
+import {hasErrorCode} from '../../../services/apiError';
+import type {Condition} from '../../../types/api';
+import {EbayResults, EbayResultsPlaceholder} from './EbayResults';
+import {describeSearch} from './ebayText';
+
+const OUTAGE_TEXT = "eBay isn't answering. Try again in a moment.";
+
+interface EbaySheetProps {
+  asin: string;
+  condition: Condition;
+}
+
+export function EbaySheet({asin, condition}: EbaySheetProps) {
+  const {queries} = useCatalog();
+  const {
+    data: summary,
+    error,
+    refetch,
+  } = useQuery(queries.ebay(asin, condition));
+  // The failure is shown in the sheet, which would cover a toast.
+  const [hasLinkFailed, setHasLinkFailed] = useState(false);
+  const openLink = useOpenLink(() => setHasLinkFailed(true));
+  const heading = {
+    title: 'On eBay',
+    subtitle: describeSearch(condition, summary),
+  };
+
+  function openEbayLink(url: string): void {
+    setHasLinkFailed(false);
+    openLink(url);
+  }
+
+  if (error && !summary) {
+    const isOutage = hasErrorCode(error, 'upstream_unavailable');
+    return (
+      <Sheet {...heading}>
+        <ErrorState
+          title="Couldn't check eBay"
+          error={error}
+          text={isOutage ? OUTAGE_TEXT : undefined}
+          onRetry={() => {
+            void refetch();
+          }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...heading}
+      footer={
+        <>
+          {hasLinkFailed && (
+            <Notice tone="danger" text="Couldn't open that link." />
+          )}
+          <Button
+            label="See sold listings on eBay"
+            variant="secondary"
+            isDisabled={!summary}
+            onPress={() => summary && openEbayLink(summary.soldListingsUrl)}
+          />
+        </>
+      }>
+      {summary ? (
+        <EbayResults summary={summary} onOpenLink={openEbayLink} />
+      ) : (
+        <EbayResultsPlaceholder />
+      )}
+    </Sheet>
+  );
+}

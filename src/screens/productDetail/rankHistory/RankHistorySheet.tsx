@@ -1,0 +1,116 @@
+import {useQuery} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Badge} from '../../../components/Badge';
+import {ChipGroup} from '../../../components/ChipGroup';
+import {EmptyState} from '../../../components/EmptyState';
+import {ErrorState} from '../../../components/ErrorState';
+import {OfflineNotice} from '../../../components/OfflineNotice';
+import {Row} from '../../../components/Row';
+import {Sheet} from '../../../components/sheet/Sheet';
+import {useCatalog} from '../../../hooks/useCatalog';
+import {
+  buildHistorySeries,
+  type HistoryMetric,
+  type HistorySeries,
+} from '../../../models/historySeries';
+import {formatCount} from '../../../models/number';
+import {spacing} from '../../../theme/layout';
+import type {Product} from '../../../types/api';
+import {HistoryFigures} from './HistoryFigures';
+import {METRIC_TEXT} from './metricText';
+
+/** The height of `HistoryFigures`, so that the sheet keeps its size in every state. */
+const BODY_MIN_HEIGHT = 339;
+
+const METRIC_OPTIONS = [
+  {value: 'rank', label: 'Rank'},
+  {value: 'price', label: 'Price'},
+] as const;
+
+export function RankHistorySheet({product}: {product: Product}) {
+  const {queries} = useCatalog();
+  const {
+    data: history,
+    error,
+    refetch,
+  } = useQuery(queries.rankHistory(product.asin));
+  const [metric, setMetric] = useState<HistoryMetric>('rank');
+  const series = useMemo(
+    () => history && buildHistorySeries(history, metric),
+    [history, metric],
+  );
+
+  return (
+    <Sheet title="90-day rank" subtitle={describeMetric(metric, product)}>
+      <Row style={styles.controls}>
+        <ChipGroup
+          label="Chart"
+          options={METRIC_OPTIONS}
+          value={metric}
+          onChange={setMetric}
+        />
+        {series?.isLimited && (
+          <Badge
+            tone="warning"
+            icon="time-outline"
+            label={`Limited history (${formatCount(series.points.length, 'day')})`}
+          />
+        )}
+      </Row>
+      {series && <OfflineNotice consequence="Recent days may be missing." />}
+      <View style={styles.body}>
+        <HistoryBody
+          metric={metric}
+          series={series}
+          error={error}
+          onRetry={() => {
+            void refetch();
+          }}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+interface HistoryBodyProps {
+  metric: HistoryMetric;
+  series: HistorySeries | undefined;
+  error: Error | null;
+  onRetry: () => void;
+}
+
+function HistoryBody({metric, series, error, onRetry}: HistoryBodyProps) {
+  if (error && !series) {
+    return (
+      <ErrorState
+        title="Couldn't load the history"
+        error={error}
+        onRetry={onRetry}
+      />
+    );
+  }
+  if (series?.points.length === 0) {
+    const {emptyTitle, emptyText} = METRIC_TEXT[metric];
+    return (
+      <EmptyState
+        icon="analytics-outline"
+        title={emptyTitle}
+        text={emptyText}
+      />
+    );
+  }
+  return <HistoryFigures metric={metric} series={series} />;
+}
+
+function describeMetric(metric: HistoryMetric, {category}: Product): string {
+  return metric === 'rank'
+    ? `${category ?? 'Sales rank'} · best rank on top`
+    : 'Buy box price · new condition';
+}
+
+const styles = StyleSheet.create({
+  controls: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  body: {minHeight: BODY_MIN_HEIGHT, gap: spacing.gap},
+});

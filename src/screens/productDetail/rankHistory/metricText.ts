@@ -1,0 +1,20 @@
+import type {HistoryMetric} from '../../../models/historySeries';
+
+export const METRIC_TEXT = {
+  rank: {
+    chartLabel: 'Rank by day',
+    minLabel: 'Min (best)',
+    maxLabel: 'Max (worst)',
+    emptyTitle: 'No rank history yet',
+    emptyText:
+      "Amazon hasn't ranked this product lately. We check every day and will chart it once it has a rank.",
+  },
+  price: {
+    chartLabel: 'Price by day',
+    minLabel: 'Lowest',
+    maxLabel: 'Highest',
+    emptyTitle: 'No price history yet',
+    emptyText:
+      'We record the price on each day that this product has both a rank and a buy box.',
+  },
+} satisfies Record<HistoryMetric, Record<string, string>>;
