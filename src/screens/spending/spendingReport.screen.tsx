@@ -1,0 +1,68 @@
+import {useState} from 'react';
+
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {RecordsGate} from '../../components/RecordsGate';
+import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenContent';
+import {SheetModal} from '../../components/sheet/SheetModal';
+import type {RootScreenProps} from '../../types/navigation';
+import {PendingPurchasesNotice} from '../buyLists/components/PendingPurchasesNotice';
+import {PurchasesExportSheet} from './components/PurchasesExportSheet';
+import {ReportList} from './components/ReportList';
+import {SpendingReportSkeleton} from './skeleton';
+import {useSpendingReport} from './useSpendingReport';
+
+export function SpendingReportScreen({
+  navigation,
+}: RootScreenProps<'SpendingReport'>) {
+  const {report, scopes, setPreferredScope} = useSpendingReport();
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const closeExport = () => setIsExportOpen(false);
+  const openScanTab = () => navigation.popTo('Tabs', {screen: 'Scan'});
+
+  return (
+    <Screen
+      title="Spending"
+      onBack={navigation.goBack}
+      footer={
+        report && (
+          <Button
+            label={`Export ${report.year} purchases`}
+            icon="share-outline"
+            isWide
+            onPress={() => setIsExportOpen(true)}
+          />
+        )
+      }>
+      <RecordsGate placeholder={<SpendingReportSkeleton />}>
+        {report ? (
+          <ReportList
+            report={report}
+            scopes={scopes}
+            onScopeChange={setPreferredScope}
+          />
+        ) : (
+          <ScreenScrollView>
+            <PendingPurchasesNotice />
+            <EmptyState
+              icon="stats-chart-outline"
+              title="No purchases yet"
+              text="Add what you buy to a list to see your spending by month and supplier."
+              action={{label: 'Start scanning', onPress: openScanTab}}
+            />
+          </ScreenScrollView>
+        )}
+      </RecordsGate>
+      {report && (
+        <SheetModal isOpen={isExportOpen} onClose={closeExport}>
+          <PurchasesExportSheet
+            report={report}
+            scopes={scopes}
+            onClose={closeExport}
+          />
+        </SheetModal>
+      )}
+    </Screen>
+  );
+}
