@@ -18,7 +18,12 @@ interface ChipProps {
 export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
   const colors = useColors();
   const contentColor = isSelected ? 'onPrimary' : 'text';
-  const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
+  const colorStyle = isSelected
+    ? {backgroundColor: colors.primary, borderColor: colors.primary}
+    : {
+        backgroundColor: colors.surfaceRaised,
+        borderColor: colors.controlBorder,
+      };
   return (
     <Touchable
       role={role}
@@ -26,7 +31,7 @@ export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.touchTarget}>
-      <Row gap={spacing.tiny} style={[styles.chip, {backgroundColor}]}>
+      <Row gap={spacing.tiny} style={[styles.chip, colorStyle]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText variant="captionStrong" color={contentColor} numberOfLines={1}>
           {label}
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
     maxWidth: 240,
     paddingHorizontal: 14,
     borderRadius: radius.pill,
+    borderWidth: 1,
   },
   wrap: {flexWrap: 'wrap', rowGap: 0},
   scrollView: {flexGrow: 0},

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 
 import {useSession} from '../context/session.context';
 import {useIsOnline} from '../hooks/useIsOnline';
@@ -13,7 +13,10 @@ import {ScreenScrollView} from './ScreenContent';
  * Shows `children` once the user's lists are known, so that lists which are
  * still loading, or failed to load, never look like an empty account.
  */
-export function RecordsGate({children}: PropsWithChildren) {
+export function RecordsGate({
+  placeholder = <PlaceholderRows rowCount={4} imageSize={64} />,
+  children,
+}: PropsWithChildren<{placeholder?: ReactNode}>) {
   const {syncNow} = useSession();
   const isOnline = useIsOnline();
   const itemLoadStatus = useAppSelector(state => state.records.itemLoadStatus);
@@ -33,11 +36,7 @@ export function RecordsGate({children}: PropsWithChildren) {
     );
   }
   if (itemLoadStatus === 'loading' || isAwaitingFirstPull) {
-    return (
-      <ScreenScrollView>
-        <PlaceholderRows rowCount={4} imageSize={64} />
-      </ScreenScrollView>
-    );
+    return <ScreenScrollView>{placeholder}</ScreenScrollView>;
   }
   return children;
 }

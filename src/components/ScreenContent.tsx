@@ -1,20 +1,16 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ComponentRef, ReactNode, Ref} from 'react';
-import {ScrollView, type ScrollViewProps, StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../theme/layout';
-
-export type ScrollViewHandle = ComponentRef<typeof ScrollView>;
+import {FormScrollView, type FormScrollViewProps} from './FormScrollView';
 
 /** A screen's scrolling body, with the standard gutter and gaps. */
-export function ScreenScrollView(
-  props: ScrollViewProps & {ref?: Ref<ScrollViewHandle>},
-) {
+export function ScreenScrollView(props: FormScrollViewProps) {
   const paddingStyle = useContentPadding();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[styles.scrollContent, paddingStyle]}
       {...props}
     />

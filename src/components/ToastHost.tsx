@@ -39,7 +39,7 @@ export function ToastHost() {
   const tone = isError ? 'danger' : 'success';
   const frameStyle = {
     bottom: Math.max(insets.bottom, spacing.gap) + BOTTOM_OFFSET,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceFloating,
     borderColor: colors.controlBorder,
     borderLeftColor: colors[tone],
   };

@@ -1,11 +1,13 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {useColors} from '../context/appearance.context';
 import type {Tone} from '../theme/colors';
 import {radius, spacing} from '../theme/layout';
+import type {ViewHandle} from './FormScrollView';
 
 interface VerdictCardProps extends ViewProps {
+  ref?: Ref<ViewHandle>;
   tone: Tone;
   header: ReactNode;
 }

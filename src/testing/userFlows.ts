@@ -1,7 +1,7 @@
 // Sequences of taps that the tests of several screens share.
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 
+import {setOnline} from './deviceEvents';
 import {buildItem, buildList} from './factories';
 import {
   advanceTime,
@@ -40,6 +40,14 @@ export async function renderListDetail(options?: RenderOptions) {
   return app;
 }
 
+/** Renders the app and scans `TEST_UPC` while offline. */
+export async function renderPendingLookup(options?: RenderOptions) {
+  const app = await renderApp({lists: [buildList()], ...options});
+  await setOnline(app, false);
+  await enterBarcode();
+  return app;
+}
+
 export async function renderTab(name: string, options?: RenderOptions) {
   const app = await renderApp(options);
   await openTab(name);
@@ -71,7 +79,7 @@ export async function selectExpirationDate(date: Date): Promise<void> {
   await act(async () =>
     fireEvent(screen.getByTestId('date-picker'), 'select', date),
   );
-  await (Platform.OS === 'ios' ? pressControl('Done') : advanceTime());
+  await advanceTime();
 }
 
 /** Signs in as the fake server's current account. */

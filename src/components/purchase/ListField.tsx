@@ -40,18 +40,20 @@ export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
 
   return (
     <>
-      <ChipGroup
-        label="Buy list"
-        isScrollable
-        // The preselected list and "New list" are in view without scrolling.
-        options={[
-          ...listOptions.filter(option => option.value === initialListId),
-          NEW_LIST_OPTION,
-          ...listOptions.filter(option => option.value !== initialListId),
-        ]}
-        value={listId}
-        onChange={selectList}
-      />
+      {listOptions.length > 0 && (
+        <ChipGroup
+          label="Buy list"
+          isScrollable
+          // The preselected list and "New list" are in view without scrolling.
+          options={[
+            ...listOptions.filter(option => option.value === initialListId),
+            NEW_LIST_OPTION,
+            ...listOptions.filter(option => option.value !== initialListId),
+          ]}
+          value={listId}
+          onChange={selectList}
+        />
+      )}
       {newListName !== null && (
         <TextField
           label="List name"

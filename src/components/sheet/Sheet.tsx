@@ -1,11 +1,12 @@
 import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import {radius, spacing} from '../../theme/layout';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
+import {FormScrollView} from '../FormScrollView';
 import {IconButton} from '../IconButton';
 import {Notice} from '../Notice';
 import {Row} from '../Row';
@@ -42,7 +43,7 @@ export function Sheet({
   );
 
   return (
-    <View style={[styles.sheet, {paddingBottom}]}>
+    <View style={styles.sheet}>
       <View style={styles.header} {...dragHandlers}>
         <View
           style={[styles.handle, {backgroundColor: colors.neutralOutline}]}
@@ -66,14 +67,14 @@ export function Sheet({
           />
         </Row>
       </View>
-      <ScrollView
+      <FormScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}>
+
+        contentContainerStyle={[styles.body, !footer && {paddingBottom}]}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, {paddingBottom}]}>
           {isDiscardPromptVisible ? <DiscardPrompt /> : footer}
         </View>
       )}

@@ -51,7 +51,7 @@ export function getHeadline(calculator: ProfitCalculator): Headline {
 }
 
 export function getFigureCaption(calculator: ProfitCalculator): string {
-  const {evaluation, figures, feeState, quantity, product} = calculator;
+  const {evaluation, feeState, quantity, product} = calculator;
   const {profit} = evaluation;
   const approximation = feeState.fees?.isExact === false && 'approx.';
 
@@ -71,15 +71,24 @@ export function getFigureCaption(calculator: ProfitCalculator): string {
   if (isMaxPriceFeatured(calculator)) {
     return joinDetails(['to meet your targets', approximation]);
   }
+  return describeMissingFigure(calculator).caption;
+}
+
+/** Says what the profit is waiting for. */
+export function describeMissingFigure({figures, evaluation}: ProfitCalculator) {
   if (figures.sellPrice === null) {
-    return 'Enter a sell price';
+    return {text: 'Enter a sell price', caption: 'to work out the fees'};
   }
   if (figures.totalFees === null) {
-    return 'fees unavailable';
+    return {
+      text: 'fees unavailable',
+      caption: 'You can still add it to a list',
+    };
   }
-  return evaluation.unitCosts === null
-    ? 'Enter the weight'
-    : 'Enter your cost to see profit';
+  if (evaluation.unitCosts === null) {
+    return {text: 'Enter the weight', caption: 'to work out shipping'};
+  }
+  return {text: 'Enter your cost', caption: 'to see your profit'};
 }
 
 /** A failing ROI is never rounded up to the minimum that it misses. */

@@ -119,7 +119,10 @@ export function ExportSheet({
               {
                 value: true,
                 label: 'New since last export',
-                description: formatCount(newItems.length, 'item'),
+                description:
+                  newItems.length === 0
+                    ? 'Nothing new to export'
+                    : formatCount(newItems.length, 'item'),
               },
               {
                 value: false,

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {IconButton} from '../../../components/IconButton';
 import {IconTile} from '../../../components/IconTile';
 import {LabeledFigure} from '../../../components/LabeledFigure';
+import {MissingProfitCaption} from '../../../components/MissingProfitCaption';
 import {getProfitTone} from '../../../components/profitTone';
 import {Row} from '../../../components/Row';
 import {SummaryRow} from '../../../components/SummaryRow';
@@ -62,11 +62,7 @@ export function ListCard({list, onOpen, onOpenMenu}: ListCardProps) {
               value={formatPercent(totals.roiPercent)}
             />
           </Row>
-          {totals.missingProfitCount > 0 && (
-            <AppText variant="footnote" color="textMuted">
-              {`Profit leaves out ${formatCount(totals.missingProfitCount, 'item')} with no figure`}
-            </AppText>
-          )}
+          <MissingProfitCaption itemCount={totals.missingProfitCount} />
         </Card>
       </Touchable>
       <View style={styles.menuButton}>

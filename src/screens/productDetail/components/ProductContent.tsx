@@ -1,7 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import type {ViewHandle} from '../../../components/FormScrollView';
 import {RestrictionNotice} from '../../../components/RestrictionNotice';
 import {Screen} from '../../../components/Screen';
 import {ScreenScrollView} from '../../../components/ScreenContent';
@@ -17,7 +18,6 @@ import type {Condition, Product, ProductDetail} from '../../../types/api';
 import {useApprovalCheck} from '../useApprovalCheck';
 import {type InitialInputs, useProfitCalculator} from '../useProfitCalculator';
 import {useScanRecording} from '../useScanRecording';
-import {useScrollAboveKeyboard} from '../useScrollAboveKeyboard';
 import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
 import {OffersRow} from './OffersRow';
@@ -58,7 +58,7 @@ export function ProductContent({
     isLoadingDetail,
     ...initialInputs,
   });
-  const {scrollViewProps, onTargetLayout} = useScrollAboveKeyboard();
+  const profitCardRef = useRef<ViewHandle>(null);
   const [sheetName, setSheetName] = useState<ProductSheetName | null>(null);
   useScanRecording(calculator, condition);
 
@@ -93,7 +93,7 @@ export function ProductContent({
         },
       ]}
       footer={<ProductFooter onAdd={() => openSheet('addItem')} />}>
-      <ScreenScrollView {...scrollViewProps}>
+      <ScreenScrollView keyboardTargetRef={profitCardRef}>
         <ProductHeader
           product={product}
           restrictionState={restrictionState}
@@ -109,7 +109,7 @@ export function ProductContent({
         <DetailNotice detailQuery={detailQuery} />
         <RestrictionNotice restriction={restrictionState.restriction} />
         <EligibilityAlert asin={product.asin} />
-        <ProfitCard calculator={calculator} onLayout={onTargetLayout} />
+        <ProfitCard calculator={calculator} ref={profitCardRef} />
         <MarketAlerts product={product} detail={detail} />
         <ResearchButtons
           onOpenRankHistory={() => openSheet('rankHistory')}

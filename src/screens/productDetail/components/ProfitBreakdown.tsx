@@ -135,13 +135,15 @@ const styles = StyleSheet.create({
   // A full touch target that takes the height of one line of text.
   toggle: {
     minHeight: size.touchTarget,
+    paddingVertical: 10,
     marginTop: -spacing.small,
     marginBottom: -10,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: spacing.tiny,
+    columnGap: 10,
+    rowGap: 2,
   },
   maxPrice: {flexGrow: 1},
   lines: {gap: spacing.small, paddingBottom: 2},

@@ -1,9 +1,10 @@
-import type {ViewProps} from 'react-native';
+import type {Ref} from 'react';
 
 import {CostDerivation} from '../../../components/CostDerivation';
 import {MoneyField} from '../../../components/fields/MoneyField';
 import {StepperField} from '../../../components/fields/StepperField';
 import {TextField} from '../../../components/fields/TextField';
+import type {ViewHandle} from '../../../components/FormScrollView';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {VerdictCard} from '../../../components/VerdictCard';
@@ -17,11 +18,12 @@ import {ProfitSummary} from './ProfitSummary';
 // The screen's footer has Done, so iOS needs no toolbar above the number pad.
 const SHARED_FIELD_PROPS = {isWide: true, returnKeyType: 'default'} as const;
 
-interface ProfitCardProps extends Pick<ViewProps, 'onLayout'> {
+interface ProfitCardProps {
+  ref: Ref<ViewHandle>;
   calculator: ProfitCalculator;
 }
 
-export function ProfitCard({calculator, onLayout}: ProfitCardProps) {
+export function ProfitCard({ref, calculator}: ProfitCardProps) {
   const {product, form, figures, evaluation, feeState} = calculator;
   const {currency} = product;
 
@@ -30,7 +32,7 @@ export function ProfitCard({calculator, onLayout}: ProfitCardProps) {
       testID="profit-card"
       tone={getHeadline(calculator).tone}
       header={<ProfitSummary calculator={calculator} />}
-      onLayout={onLayout}>
+      ref={ref}>
       <Row align="flex-start">
         <MoneyField
           label={getCostLabel(evaluation.costAdjustment)}
@@ -40,6 +42,7 @@ export function ProfitCard({calculator, onLayout}: ProfitCardProps) {
         />
         <MoneyField
           label="Sell price"
+          placeholder="—"
           currency={currency}
           {...SHARED_FIELD_PROPS}
           {...form.getFieldProps('sellPrice')}

@@ -10,6 +10,7 @@ import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
 import {
   describeFailure,
+  describeMissingFigure,
   formatRoi,
   getFigureCaption,
   getHeadline,
@@ -18,11 +19,8 @@ import {
 import type {ProfitCalculator} from '../useProfitCalculator';
 
 export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
-  const {profit, maxShelfPrice, failedThresholds} = calculator.evaluation;
+  const {profit, failedThresholds} = calculator.evaluation;
   const {tone, icon, text} = getHeadline(calculator);
-  const figure = isMaxPriceFeatured(calculator)
-    ? maxShelfPrice
-    : (profit?.profitPerUnit ?? null);
 
   return (
     <View style={styles.summary}>
@@ -34,13 +32,7 @@ export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
       </Row>
       <Row gap={spacing.gutter} align="flex-end" style={styles.figures}>
         <View accessible style={styles.mainFigure}>
-          {calculator.isLoading ? (
-            <Placeholder width={120} height={typography.display.lineHeight} />
-          ) : (
-            <AppText variant="display" color={figure?.lt(0) ? 'danger' : tone}>
-              {formatMoney(figure, calculator.product.currency)}
-            </AppText>
-          )}
+          <MainFigure calculator={calculator} />
           <AppText variant="caption" color="textMuted">
             {getFigureCaption(calculator)}
           </AppText>
@@ -66,6 +58,31 @@ export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
   );
 }
 
+function MainFigure({calculator}: {calculator: ProfitCalculator}) {
+  const {profit, maxShelfPrice} = calculator.evaluation;
+  const figure = isMaxPriceFeatured(calculator)
+    ? maxShelfPrice
+    : profit?.profitPerUnit;
+
+  if (calculator.isLoading) {
+    return <Placeholder width={120} height={typography.display.lineHeight} />;
+  }
+  if (!figure) {
+    return (
+      <AppText variant="title" style={styles.missingFigure}>
+        {describeMissingFigure(calculator).text}
+      </AppText>
+    );
+  }
+  return (
+    <AppText
+      variant="display"
+      color={figure.lt(0) ? 'danger' : getHeadline(calculator).tone}>
+      {formatMoney(figure, calculator.product.currency)}
+    </AppText>
+  );
+}
+
 function Ratio({label, value}: {label: string; value: string}) {
   return (
     <View accessible aria-label={`${label} ${value}`} style={styles.ratio}>
@@ -81,6 +98,7 @@ const styles = StyleSheet.create({
   summary: {gap: 2},
   figures: {flexWrap: 'wrap', rowGap: spacing.tiny},
   mainFigure: {flexGrow: 1},
+  missingFigure: {lineHeight: typography.display.lineHeight},
   ratio: {alignItems: 'flex-end'},
   failure: {fontWeight: '600'},
 });

@@ -78,6 +78,7 @@ export function BarcodeField({
         keyboardType="number-pad"
         returnKeyType="default"
         submitBehavior="submit"
+        blurOnSubmit={false}
         autoCorrect={false}
         value={text}
         selection={selection}

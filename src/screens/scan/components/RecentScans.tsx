@@ -36,7 +36,7 @@ export function RecentScans({
           <SummaryRow
             leading={<IconTile icon="barcode-outline" />}
             title="No results yet"
-            subtitle="Scan a product to see its rank, sales and profit."
+            subtitle="Scan a product to see its profit."
           />
         </Card>
       )}
