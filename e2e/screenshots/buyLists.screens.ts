@@ -1,0 +1,143 @@
+import type {Page} from '@playwright/test';
+
+import {openTab} from '../support/actions';
+import {createSession} from '../support/devServer';
+import {test} from '../support/fixtures';
+import {
+  captureScreen,
+  closeSheet,
+  failRequests,
+  fillField,
+  holdRequests,
+  loadProduct,
+  pressButton,
+  waitForText,
+} from './steps';
+
+async function swipeRowOpen(page: Page, name: RegExp) {
+  const row = page.getByRole('button', {name}).last();
+  await row.dragTo(row, {
+    sourcePosition: {x: 280, y: 30},
+    targetPosition: {x: 90, y: 30},
+    steps: 12,
+    force: true,
+  });
+}
+
+test('first purchases', async ({page, device}) => {
+  await openTab(page, 'Buy Lists');
+  await waitForText(page, 'No buy lists yet');
+  await captureScreen(page, 'lists-empty');
+  await openTab(page, 'Scan');
+
+  await loadProduct(page, '071234000180');
+  await pressButton(page, 'Add to buy list');
+  await captureScreen(page, 'add-first-list');
+  await fillField(page, 'Quantity', '0');
+  await fillField(page, 'List name', '');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'add-field-errors');
+
+  await fillField(page, 'List name', 'Weekend run');
+  await fillField(page, 'Quantity', '2');
+  await fillField(page, 'Buy cost', '9');
+  await pressButton(page, /^Expiration date/);
+  await captureScreen(page, 'add-date-picker');
+  await device.pickDate(new Date().toISOString().slice(0, 10));
+  await pressButton(page, /^Condition/);
+  await captureScreen(page, 'add-condition-short-shelf-life');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Added to');
+  await captureScreen(page, 'add-saved');
+
+  await pressButton(page, 'Add to buy list');
+  await fillField(page, 'Buy cost', '8');
+  await captureScreen(page, 'add-already-in-list');
+  await failRequests(page, '/items', {status: 422, code: 'validation_error'});
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Scan next');
+  await openTab(page, 'Buy Lists');
+  await captureScreen(page, 'lists-no-profit-figure');
+  await pressButton(page, /^Weekend run/);
+  await captureScreen(page, 'list-no-profit-figure');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'rejected-changes');
+});
+
+test('list management', async ({page}) => {
+  await openTab(page, 'Buy Lists');
+  await pressButton(page, 'Create a list');
+  await fillField(page, 'List name', 'Weekend run');
+  await captureScreen(page, 'lists-create');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'discard-prompt');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Create');
+
+  await pressButton(page, /^Weekend run/);
+  await captureScreen(page, 'list-empty');
+  await pressButton(page, 'List options');
+  await captureScreen(page, 'list-menu');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'list-rename');
+  await closeSheet(page);
+  await pressButton(page, 'List options');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'list-confirm-delete');
+});
+
+test.describe('with lists', () => {
+  test.use({isSignedIn: false});
+
+  test('first sync', async ({page, device, session}) => {
+    await failRequests(page, '/items*', {status: 500, code: 'internal_error'});
+    const releaseRequests = await holdRequests(page, '/items*');
+    await device.signIn(session);
+    await openTab(page, 'Buy Lists');
+    await captureScreen(page, 'lists-loading');
+    releaseRequests();
+    await waitForText(page, 'Retry');
+    await captureScreen(page, 'lists-failed');
+  });
+
+  test('lists and items', async ({page, device}) => {
+    await device.signIn(await createSession({email: 'linked@example.com'}));
+    await loadProduct(page, '071234000128');
+    await fillField(page, 'Buy cost', '10');
+    await fillField(page, 'Quantity', '3');
+    await pressButton(page, 'Add to buy list');
+    await captureScreen(page, 'add');
+    await closeSheet(page);
+    await pressButton(page, 'Scan next');
+
+    await openTab(page, 'Buy Lists');
+    await waitForText(page, 'Your lists');
+    await captureScreen(page, 'lists');
+    await pressButton(page, /^Grocery run/);
+    await pressButton(page, 'Export');
+    await captureScreen(page, 'export-again');
+    await closeSheet(page);
+    await pressButton(page, 'Back');
+
+    await pressButton(page, /^Friday clearance/);
+    await captureScreen(page, 'list');
+    await pressButton(page, 'Export');
+    await captureScreen(page, 'export');
+    await closeSheet(page);
+    await pressButton(page, /^Brightbuild/);
+    await captureScreen(page, 'edit-item');
+    await closeSheet(page);
+    await pressButton(page, 'Search items');
+    await fillField(page, 'Search this list', 'tiles');
+    await captureScreen(page, 'list-search');
+    await pressButton(page, 'Close search');
+
+    await swipeRowOpen(page, /^Solenne/);
+    await captureScreen(page, 'list-swipe');
+    // Offline, so that the shared sample account keeps its item.
+    await device.goOffline();
+    await pressButton(page, 'Delete');
+    await waitForText(page, 'Undo');
+    await captureScreen(page, 'list-undo-waiting-to-sync');
+  });
+});

@@ -1,0 +1,47 @@
+import {openTab} from '../support/actions';
+import {test} from '../support/fixtures';
+import {
+  captureScreen,
+  closeSheet,
+  fillField,
+  pressButton,
+  waitForText,
+} from './steps';
+
+test('seller link', async ({page}) => {
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings-unlinked');
+  await pressButton(page, 'Link account');
+  await captureScreen(page, 'seller-link');
+
+  const popupPromise = page.waitForEvent('popup');
+  await pressButton(page, 'Continue to Amazon');
+  const popup = await popupPromise;
+  await captureScreen(page, 'seller-link-waiting');
+  await pressButton(popup, 'Authorize');
+  await waitForText(page, 'Seller account linked');
+  await captureScreen(page, 'settings-linked');
+  await pressButton(page, 'Unlink');
+  await captureScreen(page, 'settings-confirm-unlink');
+});
+
+test('parameters and account', async ({page, device}) => {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Rank by category/);
+  await fillField(page, 'Books', '1500000');
+  await captureScreen(page, 'category-ranks');
+  await pressButton(page, 'Back');
+
+  await device.goOffline();
+  await fillField(page, 'Sales tax you pay', '85');
+  await fillField(page, 'Prep per unit', '1.2.3');
+  await fillField(page, 'Inbound shipping per lb', '0.6');
+  await captureScreen(page, 'settings-field-errors-saved');
+
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-confirm-sign-out');
+  await closeSheet(page);
+  await captureScreen(page, 'settings-account');
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'settings-confirm-deletion');
+});
