@@ -175,7 +175,7 @@ function XAxis({labels, hasColumns}: {labels: string[]; hasColumns: boolean}) {
 
 const styles = StyleSheet.create({
   // With the gap above the chart, this leaves room for the tooltip.
-  chart: {paddingTop: spacing.small},
+  chart: {marginTop: spacing.small},
   fill: {flex: 1},
   plot: {height: PLOT_HEIGHT, pointerEvents: 'box-only'},
   yAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between'},

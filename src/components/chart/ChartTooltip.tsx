@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: '100%',
     width: '100%',
-    transform: [{translateY: spacing.gap}],
+    transform: [{translateY: spacing.tiny}],
     pointerEvents: 'none',
   },
   tooltip: {

@@ -37,7 +37,7 @@ export function EbayResults({summary, onOpenLink}: EbayResultsProps) {
       {matchType === 'title' && (
         <Notice
           tone="warning"
-          text="Matched by title. Check that it's the same item."
+          text="Matched by title, so check each listing."
         />
       )}
       <PriceRange summary={summary} />

@@ -37,7 +37,7 @@ export function describeCoverage({
   if (sampledListingCount >= listingCount) {
     return 'Prices include shipping.';
   }
-  return `Prices include shipping and cover ${formatNumber(sampledListingCount)} of ${formatCount(listingCount, 'listing')}.`;
+  return `Prices with shipping, from ${formatNumber(sampledListingCount)} of ${formatCount(listingCount, 'listing')}.`;
 }
 
 export function formatCheapestTitle(listingCount: number): string {

@@ -1,0 +1,207 @@
+import {setOnline} from '../../../testing/deviceEvents';
+import {buildProductDetail} from '../../../testing/factories';
+import {RATE_LIMITED} from '../../../testing/fakeApi';
+import {advanceTime, getSheet, pressControl} from '../../../testing/renderApp';
+import {
+  buildEbayListing,
+  buildEbaySummary,
+} from '../../../testing/researchFactories';
+import {renderProductDetail} from '../../../testing/userFlows';
+import type {EbaySummary} from '../../../types/api';
+
+const EBAY_ROUTE = 'GET /products/*/ebay';
+
+async function renderProduct(summary?: Partial<EbaySummary>) {
+  const app = await renderProductDetail({
+    products: [
+      buildProductDetail(),
+      buildProductDetail({condition: 'used_good'}),
+    ],
+  });
+  app.server.setHandler(EBAY_ROUTE, () => buildEbaySummary(summary));
+  return app;
+}
+
+function openSheet(): Promise<void> {
+  return pressControl('Second marketplace');
+}
+
+async function renderSheet(summary?: Partial<EbaySummary>) {
+  const app = await renderProduct(summary);
+  await openSheet();
+  return app;
+}
+
+describe('results', () => {
+  it('does not request the summary before the sheet opens', async () => {
+    const {server} = await renderProduct();
+
+    expect(server.listRequests(EBAY_ROUTE)).toEqual([]);
+  });
+
+  it('shows the listing count and the low, median and high price', async () => {
+    await renderSheet({
+      listingCount: 34,
+      lowPrice: '18.00',
+      medianPrice: '26.99',
+      highPrice: '44.00',
+    });
+
+    expect(
+      getSheet().getByText('34 active listings · New condition'),
+    ).toBeOnTheScreen();
+    expect(getSheet().getByText('$18.00')).toBeOnTheScreen();
+    expect(getSheet().getByText('$26.99')).toBeOnTheScreen();
+    expect(getSheet().getByText('$44.00')).toBeOnTheScreen();
+  });
+
+  it('says how many listings the figures cover', async () => {
+    await renderSheet({listingCount: 1250, sampledListingCount: 600});
+
+    expect(
+      getSheet().getByText(/from 600 of 1,250 listings/),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks a price that lacks its shipping cost', async () => {
+    await renderSheet({
+      cheapestListings: [buildEbayListing({shippingCost: null})],
+    });
+
+    expect(getSheet().getByRole('link')).toHaveTextContent(
+      /Shipping unknown\$19\.50\+/,
+    );
+  });
+
+  it('labels a title match', async () => {
+    await renderSheet({matchType: 'title'});
+
+    expect(getSheet().getByText(/Matched by title/)).toBeOnTheScreen();
+  });
+
+  it('does not label a barcode match', async () => {
+    await renderSheet({matchType: 'barcode'});
+
+    expect(getSheet().queryByText(/Matched by title/)).toBeNull();
+  });
+
+  it('follows the chosen condition', async () => {
+    const {server} = await renderProduct();
+    await pressControl('Condition: New');
+    await pressControl('Used, good', 'radio');
+
+    await openSheet();
+
+    expect(server.listRequests(EBAY_ROUTE)).toMatchObject([
+      {params: {condition: 'used_good'}},
+    ]);
+    expect(getSheet().getByText(/Used, any grade/)).toBeOnTheScreen();
+  });
+
+  it('offers sold listings when there are no active ones', async () => {
+    await renderSheet({listingCount: 0, cheapestListings: []});
+
+    expect(getSheet().getByText('No listings on eBay')).toBeOnTheScreen();
+    expect(
+      getSheet().getByRole('button', {name: 'See sold listings on eBay'}),
+    ).toBeEnabled();
+  });
+});
+
+describe('links', () => {
+  it('opens a listing in the browser', async () => {
+    const {platform} = await renderSheet();
+
+    await pressControl(/Tiles 60 pc/, 'link');
+
+    expect(platform.openUrl).toHaveBeenCalledWith('https://www.ebay.com/itm/1');
+  });
+
+  it('opens the sold listings in the browser', async () => {
+    const {platform} = await renderSheet();
+
+    await pressControl('See sold listings on eBay');
+
+    expect(platform.openUrl).toHaveBeenCalledWith(
+      'https://www.ebay.com/sch/i.html?LH_Sold=1',
+    );
+  });
+
+  it('refuses a link that is not https, and says so in the sheet', async () => {
+    const {platform} = await renderSheet({
+      cheapestListings: [buildEbayListing({url: 'http://www.ebay.com/itm/1'})],
+    });
+
+    await pressControl(/Tiles 60 pc/, 'link');
+
+    expect(platform.openUrl).not.toHaveBeenCalled();
+    expect(getSheet().getByText("Couldn't open that link.")).toBeOnTheScreen();
+  });
+
+  it('clears the failure when another link opens', async () => {
+    await renderSheet({soldListingsUrl: 'http://www.ebay.com/sch'});
+    await pressControl('See sold listings on eBay');
+
+    await pressControl(/Tiles 60 pc/, 'link');
+
+    expect(getSheet().queryByText("Couldn't open that link.")).toBeNull();
+  });
+});
+
+describe('loading and failures', () => {
+  it('shows a placeholder while loading', async () => {
+    const {server} = await renderProduct();
+    server.suspendRoute(EBAY_ROUTE);
+
+    await openSheet();
+
+    expect(getSheet().getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('names eBay in an outage', async () => {
+    const {server} = await renderProduct();
+    server.failRoute(EBAY_ROUTE);
+
+    await openSheet();
+
+    expect(
+      getSheet().getByText("eBay isn't answering. Try again in a moment."),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows "Busy, try again" when the retry is rate limited too', async () => {
+    const {server} = await renderProduct();
+    server.failRoute(EBAY_ROUTE, RATE_LIMITED);
+
+    await openSheet();
+    await advanceTime(2000);
+
+    expect(getSheet().getByText('Busy, try again')).toBeOnTheScreen();
+  });
+
+  it('loads the listings on Retry', async () => {
+    const {server} = await renderProduct();
+    const restoreRoute = server.failRoute(EBAY_ROUTE);
+    await openSheet();
+    restoreRoute();
+
+    await pressControl('Retry');
+
+    expect(getSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
+  });
+
+  it('says that the phone is offline', async () => {
+    await setOnline(await renderProduct(), false);
+
+    await openSheet();
+
+    expect(getSheet().getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('keeps loaded listings offline, with a warning', async () => {
+    await setOnline(await renderSheet(), false);
+
+    expect(getSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
+    expect(getSheet().getByText(/Prices may have changed/)).toBeOnTheScreen();
+  });
+});

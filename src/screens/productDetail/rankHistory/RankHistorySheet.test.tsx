@@ -1,0 +1,219 @@
+import {
+  adjustChart,
+  CHART_WIDTH,
+  dragOnChart,
+  getChart,
+  layOutChart,
+  touchChart,
+} from '../../../testing/charts';
+import {setOnline} from '../../../testing/deviceEvents';
+import {buildRankHistory} from '../../../testing/factories';
+import {type FakeServer, installFakeServer} from '../../../testing/fakeServer';
+import {advanceTime, getSheet, pressControl} from '../../../testing/renderApp';
+import {
+  buildDailyHistory,
+  buildFlatHistory,
+} from '../../../testing/researchFactories';
+import {renderProductDetail} from '../../../testing/userFlows';
+import type {RankHistory} from '../../../types/api';
+
+const HISTORY_ROUTE = 'GET /products/*/rank-history';
+
+/** Jan 2 to Jan 8. */
+const WEEK_HISTORY = buildDailyHistory(
+  [1200, 1300, 1400, 1500, 1600, 1700, 1800].map(rank => ({rank})),
+);
+
+function installHistory(history: RankHistory): FakeServer {
+  const server = installFakeServer();
+  server.setHandler(HISTORY_ROUTE, () => history);
+  return server;
+}
+
+async function renderSheet(server: FakeServer) {
+  const app = await renderProductDetail({server});
+  await pressControl('90-day rank');
+  return app;
+}
+
+async function renderChart(history: RankHistory) {
+  const app = await renderSheet(installHistory(history));
+  layOutChart();
+  return app;
+}
+
+async function showPrices(): Promise<void> {
+  await pressControl('Price', 'radio');
+  layOutChart();
+}
+
+/** Returns how far the second marker is drawn above the first. */
+function measureMarkerRise(): number {
+  const [first, second] = getSheet().getAllByTestId('history-marker');
+  return first?.props.cy - second?.props.cy;
+}
+
+describe('figures', () => {
+  it('shows the average, min, max and day count', async () => {
+    await renderChart(
+      buildFlatHistory(90, {
+        averageRank: 21_305,
+        minRank: 12_480,
+        maxRank: 31_112,
+      }),
+    );
+
+    expect(getSheet().getByText('#21,305')).toBeOnTheScreen();
+    expect(getSheet().getByText('#12,480')).toBeOnTheScreen();
+    expect(getSheet().getByText('#31,112')).toBeOnTheScreen();
+    expect(getSheet().getByText('90')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [3, 'Limited history (3 days)'],
+    [1, 'Limited history (1 day)'],
+  ])('labels a day count of %d as "%s"', async (dayCount, expected) => {
+    await renderChart(buildFlatHistory(dayCount));
+
+    expect(getSheet().getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('does not label 7 days as limited', async () => {
+    await renderChart(WEEK_HISTORY);
+
+    expect(getSheet().queryByText(/Limited history/)).toBeNull();
+  });
+
+  it('switches to the price figures', async () => {
+    await renderChart(buildFlatHistory(7, {averagePrice: '25.90'}));
+
+    await showPrices();
+
+    expect(getSheet().getByText('$25.90')).toBeOnTheScreen();
+  });
+});
+
+describe('chart', () => {
+  it('draws a better rank higher', async () => {
+    await renderChart(buildDailyHistory([{rank: 9000}, {rank: 1000}]));
+
+    expect(measureMarkerRise()).toBeGreaterThan(0);
+  });
+
+  it('draws a higher price higher', async () => {
+    await renderChart(buildDailyHistory([{price: '10.00'}, {price: '30.00'}]));
+
+    await showPrices();
+
+    expect(measureMarkerRise()).toBeGreaterThan(0);
+  });
+
+  it('breaks the line at a gap', async () => {
+    await renderChart(buildDailyHistory([{}, {}, null, {}, {}]));
+
+    expect(getSheet().getAllByTestId('history-line')).toHaveLength(2);
+  });
+
+  it('marks an isolated day', async () => {
+    await renderChart(
+      buildDailyHistory([{}, {}, {}, null, {}, null, {}, {}, {}]),
+    );
+
+    expect(getSheet().getAllByTestId('history-marker')).toHaveLength(1);
+  });
+
+  it('shows the touched day in a tooltip', async () => {
+    await renderChart(WEEK_HISTORY);
+
+    touchChart(CHART_WIDTH / 2);
+
+    expect(
+      getSheet().getByText('Jan 5 · #1,500', {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
+  it('follows a drag past the edge to the first day', async () => {
+    await renderChart(WEEK_HISTORY);
+    touchChart(CHART_WIDTH / 2);
+
+    dragOnChart(-20);
+
+    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 2 · #1,200'});
+  });
+
+  it('lets a screen reader step back from the latest day', async () => {
+    await renderChart(WEEK_HISTORY);
+
+    adjustChart('decrement');
+
+    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 7 · #1,700'});
+  });
+
+  it('stops a screen reader at the first day', async () => {
+    await renderChart(WEEK_HISTORY);
+    touchChart(0);
+
+    adjustChart('decrement');
+
+    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 2 · #1,200'});
+  });
+});
+
+describe('states without a chart', () => {
+  it('says that there is no rank history', async () => {
+    await renderSheet(installHistory(buildRankHistory()));
+
+    expect(getSheet().getByText('No rank history yet')).toBeOnTheScreen();
+  });
+
+  it('says that there is no price history', async () => {
+    await renderChart(buildDailyHistory([{price: null}]));
+
+    await pressControl('Price', 'radio');
+
+    expect(getSheet().getByText('No price history yet')).toBeOnTheScreen();
+  });
+
+  it('shows a placeholder while loading', async () => {
+    const server = installHistory(WEEK_HISTORY);
+    server.suspendRoute(HISTORY_ROUTE);
+
+    await renderSheet(server);
+
+    expect(getSheet().getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('loads the chart on Retry', async () => {
+    const server = installHistory(WEEK_HISTORY);
+    const restoreRoute = server.failRoute(HISTORY_ROUTE);
+    await renderSheet(server);
+    restoreRoute();
+
+    await pressControl('Retry');
+
+    expect(getChart()).toHaveAccessibilityValue({text: 'Today · #1,800'});
+  });
+});
+
+describe('offline', () => {
+  it('says that the phone is offline when the history never arrived', async () => {
+    const server = installHistory(WEEK_HISTORY);
+    const resumeRoute = server.suspendRoute(HISTORY_ROUTE);
+    const app = await renderSheet(server);
+    await setOnline(app, false);
+
+    resumeRoute();
+    await advanceTime();
+
+    expect(getSheet().getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('keeps a loaded chart, with a warning', async () => {
+    await setOnline(await renderChart(WEEK_HISTORY), false);
+
+    expect(getChart()).toBeOnTheScreen();
+    expect(
+      getSheet().getByText(/Recent days may be missing/),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,277 @@
+import {screen} from '@testing-library/react-native';
+
+import {CHART_WIDTH, layOutChart, touchChart} from '../../testing/charts';
+import {sendLiveUpdate, setOnline} from '../../testing/deviceEvents';
+import {
+  buildAccount,
+  buildItem,
+  buildList,
+  CANADIAN_SELLER,
+} from '../../testing/factories';
+import {installFakeServer} from '../../testing/fakeServer';
+import {
+  getSheet,
+  openTab,
+  pressControl,
+  renderApp,
+  type RenderOptions,
+} from '../../testing/renderApp';
+import {renderAddSheet} from '../../testing/userFlows';
+
+const LISTS = [
+  buildList(),
+  buildList({id: 'list-2', name: 'Toronto', currency: 'CAD'}),
+];
+const JANUARY_ITEM = buildItem({
+  quantity: 3,
+  buyCost: '10.00',
+  profitPerUnit: '7.00',
+});
+const LAST_YEAR_ITEM = buildItem({
+  id: 'item-2',
+  purchaseDate: '2026-11-20',
+  buyCost: '4.25',
+});
+const CANADIAN_ITEM = buildItem({
+  id: 'item-3',
+  listId: 'list-2',
+  buyCost: '55.00',
+});
+const ITEMS = [JANUARY_ITEM, LAST_YEAR_ITEM, CANADIAN_ITEM];
+
+async function openReport(): Promise<void> {
+  await openTab('Buy Lists');
+  await pressControl('Spending report');
+}
+
+async function renderReport(options?: RenderOptions) {
+  const app = await renderApp({
+    lists: LISTS,
+    items: ITEMS,
+    ...options,
+  });
+  await openReport();
+  return app;
+}
+
+/** Fails unless the breakdown has exactly one row. */
+function getBreakdownRow() {
+  return screen.getByRole('listitem');
+}
+
+describe('breakdown', () => {
+  it("shows the cost, units and profit of this year's months, in one currency", async () => {
+    await renderReport();
+
+    expect(getBreakdownRow()).toHaveTextContent(
+      ['January', '$30.00', '3 units · 100% of cost', 'Profit $21.00'].join(''),
+    );
+  });
+
+  it('groups by supplier', async () => {
+    await renderReport();
+
+    await pressControl('By supplier', 'radio');
+
+    expect(getBreakdownRow()).toHaveTextContent(/^Northgate Mart\$30\.00/);
+  });
+
+  it('switches to another year', async () => {
+    await renderReport();
+
+    await pressControl('2026', 'radio');
+
+    expect(getBreakdownRow()).toHaveTextContent(/^November\$4\.25/);
+  });
+
+  it('switches to another currency', async () => {
+    await renderReport();
+
+    await pressControl('CAD', 'radio');
+
+    expect(getBreakdownRow()).toHaveTextContent(/^JanuaryCA\$55\.00/);
+  });
+
+  it("starts in the marketplace's currency", async () => {
+    await renderReport({account: buildAccount({sellerLink: CANADIAN_SELLER})});
+
+    expect(screen.getByRole('radio', {name: 'CAD'})).toBeChecked();
+  });
+
+  it('starts in the latest year with purchases when this year has none', async () => {
+    await renderReport({items: [LAST_YEAR_ITEM]});
+
+    expect(screen.getByRole('radio', {name: '2026'})).toBeChecked();
+  });
+
+  it('offers no currency choice when all purchases share one', async () => {
+    await renderReport({items: [JANUARY_ITEM]});
+
+    expect(screen.queryByRole('radio', {name: 'USD'})).toBeNull();
+  });
+
+  it('shows an unknown profit as a dash and not as zero', async () => {
+    await renderReport({
+      items: [buildItem({profitPerUnit: null})],
+      // With no listing, the app cannot backfill the profit.
+      products: [],
+    });
+
+    expect(getBreakdownRow()).toHaveTextContent(
+      /Profit —Profit leaves out 1 item/,
+    );
+  });
+
+  it('includes a purchase that arrives from another phone', async () => {
+    const {server} = await renderReport();
+    server.data.items.push(
+      buildItem({id: 'item-4', buyCost: '2.50', revision: 2}),
+    );
+
+    await sendLiveUpdate('buy_lists');
+
+    expect(getBreakdownRow()).toHaveTextContent(/^January\$32\.50/);
+  });
+});
+
+describe('chart', () => {
+  it.each([
+    [0, 'Jan · Cost $30.00 · Profit $21.00'],
+    [CHART_WIDTH, 'Dec · No purchases'],
+  ])('reads a touch at x=%d as "%s"', async (x, expected) => {
+    await renderReport();
+    layOutChart();
+
+    touchChart(x);
+
+    expect(
+      screen.getByText(expected, {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
+  it('draws bars in proportion to their amounts', async () => {
+    await renderReport({
+      items: [buildItem({buyCost: '10.00', profitPerUnit: '5.00'})],
+    });
+
+    layOutChart();
+
+    const [costBar, profitBar] = screen.getAllByTestId('month-bar');
+    expect(profitBar?.props.height / costBar?.props.height).toBeCloseTo(0.5);
+  });
+
+  it("draws a loss downward from the cost bar's base", async () => {
+    await renderReport({items: [buildItem({profitPerUnit: '-5.00'})]});
+
+    layOutChart();
+
+    const [costBar, lossBar] = screen.getAllByTestId('month-bar');
+    expect(lossBar?.props.y).toBeCloseTo(
+      costBar?.props.y + costBar?.props.height,
+    );
+  });
+});
+
+describe('export', () => {
+  it('shares the shown year and currency as one CSV', async () => {
+    const {platform} = await renderReport();
+    await pressControl('Export 2027 purchases');
+
+    await pressControl('Share');
+
+    expect(platform.shareFiles).toHaveBeenCalledWith([
+      {
+        name: 'purchases-2027-usd.csv',
+        content: [
+          'ASIN,SKU,Quantity,Cost,Purchase Date,Expiration Date,Supplier,Title,List Price,Condition,Profit Per Unit,Notes,Total Cost,Currency',
+          'B0TEST0001,,3,10.00,2027-01-02,,Northgate Mart,Magnetic Tiles,25.00,New,7.00,,30.00,USD',
+        ].join('\r\n'),
+      },
+    ]);
+  });
+
+  it('emails the CSV', async () => {
+    const {server} = await renderReport();
+    server.setHandler('POST /exports/email', () => null);
+    await pressControl('Export 2027 purchases');
+
+    await pressControl('Email to me');
+
+    expect(server.listRequests('POST /exports/email')).toMatchObject([
+      {
+        body: {
+          title: 'Purchases 2027 USD',
+          files: [{name: 'purchases-2027-usd.csv'}],
+        },
+      },
+    ]);
+  });
+
+  it('does not mark the items as exported', async () => {
+    const {server} = await renderReport();
+    await pressControl('Export 2027 purchases');
+
+    await pressControl('Share');
+
+    expect(server.listRequests('POST /items/exported')).toEqual([]);
+  });
+
+  it('says that the year has purchases in another currency', async () => {
+    await renderReport();
+
+    await pressControl('Export 2027 purchases');
+
+    expect(
+      getSheet().getByText(/You also bought in CAD in 2027/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  it('leads to the Scan tab when there are no purchases', async () => {
+    await renderReport({items: []});
+
+    await pressControl('Start scanning');
+
+    expect(screen.getByRole('tab', {name: 'Scan'})).toBeSelected();
+  });
+
+  it('shows a placeholder until the items have loaded', async () => {
+    const server = installFakeServer({lists: LISTS, items: ITEMS});
+    server.suspendRoute('GET /items');
+
+    await renderReport({server});
+
+    expect(
+      screen.getByRole('progressbar', {name: 'Loading chart'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no partial export when the stored items cannot be read', async () => {
+    const app = await renderAddSheet({items: [JANUARY_ITEM]});
+    await setOnline(app, false);
+    await pressControl('Save');
+    const {storage} = app.platform;
+    const {getMany} = storage;
+    storage.getMany = keys =>
+      keys.some(key => key.endsWith(JANUARY_ITEM.id))
+        ? Promise.reject(new Error('Storage failed: method=getMany'))
+        : getMany(keys);
+    await app.restartApp();
+
+    await openReport();
+
+    expect(screen.getByText("Couldn't load your lists")).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^Export/})).toBeNull();
+  });
+
+  it('works after a restart with no network', async () => {
+    const app = await renderReport();
+    await setOnline(app, false);
+    await app.restartApp();
+
+    await openReport();
+
+    expect(getBreakdownRow()).toHaveTextContent(/^January\$30\.00/);
+  });
+});
