@@ -64,7 +64,7 @@ export function failStorage(
   method: 'getMany' | 'setMany',
 ): () => void {
   const originalMethod = storage[method];
-  storage[method] = () =>
+  storage[method] = (): Promise<never> =>
     Promise.reject(new Error(`Storage failed: method=${method}`));
   return () => Object.assign(storage, {[method]: originalMethod});
 }

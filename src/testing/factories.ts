@@ -1,5 +1,6 @@
 // The defaults describe one product: price 25.00, fees 6.00 and weight 2 lb. With
 // the default parameters and a buy cost of 10.00, its profit is 7.00.
+import type {Purchase} from '../models/buyItem';
 import type {
   Account,
   BuyItem,
@@ -18,6 +19,8 @@ import type {
 export const TEST_UPC = '036000291452';
 export const TEST_GTIN = '00036000291452';
 export const TEST_ASIN = 'B0TEST0001';
+export const SECOND_UPC = '050000463916';
+export const UNKNOWN_UPC = '012345678905';
 const EARLIER_TIMESTAMP = '2027-01-02T10:00:00.000Z';
 const TOKEN_LIFETIME_SECONDS = 900;
 
@@ -49,6 +52,11 @@ export const UNLINKED_SELLER = buildSellerLink({
   status: 'unlinked',
   sellerId: null,
   linkedAt: null,
+});
+
+export const CANADIAN_SELLER = buildSellerLink({
+  marketplaceId: 'A2EUQ1WTGCTBG2',
+  currency: 'CAD',
 });
 
 export const buildAccount = createFactory<Account>(() => ({
@@ -127,6 +135,30 @@ export const buildProductDetail = createFactory<ProductDetail>(() => ({
   },
 }));
 
+/** The listing of `SECOND_UPC`. */
+export const buildSecondProduct = createFactory<ProductDetail>(() =>
+  buildProductDetail({
+    asin: 'B0TEST0002',
+    upc: [`00${SECOND_UPC}`],
+    title: 'Coffee Creamer',
+    brand: 'Morning Cup',
+    category: 'Grocery',
+  }),
+);
+
+/** Two listings of `TEST_UPC`. The first has the worse rank. */
+export function buildAmbiguousMatches(): ProductDetail[] {
+  return [
+    buildProductDetail({
+      asin: 'B0TEST0003',
+      title: 'Tiles Value Bundle',
+      currentRank: 90_000,
+      packSize: 3,
+    }),
+    buildProductDetail(),
+  ];
+}
+
 export const buildRestriction = createFactory<Restriction>(() => ({
   asin: TEST_ASIN,
   status: 'allowed',
@@ -163,24 +195,28 @@ export const buildList = createFactory<BuyList>(() => ({
   revision: 1,
 }));
 
-export const buildItem = createFactory<BuyItem>(() => ({
-  id: 'item-1',
+export const buildPurchase = createFactory<Purchase>(() => ({
   listId: 'list-1',
-  asin: TEST_ASIN,
-  title: 'Magnetic Tiles',
-  imageUrl: null,
   sku: null,
   quantity: 1,
   buyCost: '10.00',
   listPrice: '25.00',
-  profitPerUnit: '7.00',
-  feeEstimate: buildFeeEstimate(),
-  unitCosts: {inboundShipping: '1.00', prep: '1.00', misc: '0.00'},
   condition: 'new',
   supplier: 'Northgate Mart',
   purchaseDate: '2027-01-02',
   expirationDate: null,
   notes: null,
+}));
+
+export const buildItem = createFactory<BuyItem>(() => ({
+  ...buildPurchase(),
+  id: 'item-1',
+  asin: TEST_ASIN,
+  title: 'Magnetic Tiles',
+  imageUrl: null,
+  profitPerUnit: '7.00',
+  feeEstimate: buildFeeEstimate(),
+  unitCosts: {inboundShipping: '1.00', prep: '1.00', misc: '0.00'},
   exportedAt: null,
   createdAt: EARLIER_TIMESTAMP,
   updatedAt: EARLIER_TIMESTAMP,

@@ -27,37 +27,48 @@ export class FakeErrorResponse {
   ) {}
 }
 
+export const RATE_LIMITED = new FakeErrorResponse(429, 'rate_limited');
+export const UNAUTHORIZED = new FakeErrorResponse(401, 'unauthorized');
+const UPSTREAM_UNAVAILABLE = new FakeErrorResponse(502, 'upstream_unavailable');
+
 export type FakeApi = ReturnType<typeof installFakeApi>;
 
 /** Makes every axios client created from now on answer from route handlers. */
 export function installFakeApi() {
   const handlers = new Map<string, RouteHandler>();
+  const failures = new Map<string, FakeErrorResponse>();
+  const suspensions = new Map<string, Promise<void>>();
   const requests: FakeRequest[] = [];
   let isReachable = true;
+
+  function findPattern(route: string): string {
+    const patterns = handlers.has(route) ? [] : [...handlers.keys()];
+    return patterns.find(pattern => matchRoute(pattern, route)) ?? route;
+  }
 
   async function handleRequest(
     config: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse> {
     const route = `${config.method?.toUpperCase()} ${config.url}`;
-    const pattern = handlers.has(route)
-      ? route
-      : [...handlers.keys()].find(candidate => matchRoute(candidate, route));
+    const pattern = findPattern(route);
     const request = {
       route,
-      id: matchRoute(pattern ?? '', route)?.[1] ?? '',
+      id: matchRoute(pattern, route)?.[1] ?? '',
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : {},
       authorization: config.headers.Authorization,
     };
     requests.push(request);
+    await suspensions.get(pattern);
     if (!isReachable) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const handler = handlers.get(pattern ?? '');
+    const handler = handlers.get(pattern);
     if (!handler) {
       throw new Error(`Fake API has no handler for route=${route}`);
     }
-    return buildResponse(await handler(request), config);
+    const body = failures.get(pattern) ?? (await handler(request));
+    return buildResponse(body, config);
   }
 
   axios.defaults.adapter = handleRequest;
@@ -66,6 +77,20 @@ export function installFakeApi() {
     /** `pattern` is a route in which `*` stands for one path segment. */
     setHandler(pattern: string, handler: RouteHandler): void {
       handlers.set(pattern, handler);
+    },
+    /** Answers `pattern` with `error` until the returned function is called. */
+    failRoute(pattern: string, error = UPSTREAM_UNAVAILABLE): () => void {
+      failures.set(pattern, error);
+      return () => failures.delete(pattern);
+    },
+    /** Keeps requests to `pattern` pending until the returned function is called. */
+    suspendRoute(pattern: string): () => void {
+      let resumeRoute = () => {};
+      const suspension = new Promise<void>(resolve => {
+        resumeRoute = resolve;
+      });
+      suspensions.set(pattern, suspension);
+      return resumeRoute;
     },
     setReachable(isNowReachable: boolean): void {
       isReachable = isNowReachable;

@@ -4,6 +4,7 @@ import type {
   BuyList,
   ProductDetail,
   Restriction,
+  SellerLink,
   UserParameters,
 } from '../types/api';
 import {
@@ -14,7 +15,10 @@ import {
   buildProductDetail,
   buildRankHistory,
   buildRestriction,
+  buildSellerLink,
   buildTokens,
+  CANADIAN_SELLER,
+  UNLINKED_SELLER,
 } from './factories';
 import {
   type FakeApi,
@@ -57,10 +61,31 @@ export function installFakeServer(overrides: Partial<ServerData> = {}) {
   );
   api.setHandler('POST /auth/sign-out', () => null);
   api.setHandler('GET /account', () => data.account);
+  api.setHandler('DELETE /account', () => null);
+  addSellerLinkHandlers(api, data);
   addProductHandlers(api, data);
   addRecordHandlers(api, data);
 
   return {...api, data};
+}
+
+function addSellerLinkHandlers(api: FakeApi, data: ServerData): void {
+  let requestedLink = buildSellerLink();
+
+  function saveLink(sellerLink: SellerLink): SellerLink {
+    data.account.sellerLink = sellerLink;
+    return sellerLink;
+  }
+
+  api.setHandler('POST /seller-link/start', ({body}) => {
+    const isCanadian = body.marketplaceId === CANADIAN_SELLER.marketplaceId;
+    requestedLink = isCanadian ? CANADIAN_SELLER : buildSellerLink();
+    return {authorizationUrl: 'https://sellercentral.test/consent'};
+  });
+  api.setHandler('POST /seller-link/complete', () =>
+    saveLink({...requestedLink, linkedAt: new Date().toISOString()}),
+  );
+  api.setHandler('DELETE /seller-link', () => saveLink(UNLINKED_SELLER));
 }
 
 function addProductHandlers(api: FakeApi, data: ServerData): void {
@@ -86,6 +111,15 @@ function addProductHandlers(api: FakeApi, data: ServerData): void {
         restriction: data.restriction,
       })),
     })),
+  }));
+  api.setHandler('GET /products/search', ({params}) => ({
+    products: data.products.filter(({title}) =>
+      title.toLowerCase().includes(String(params.q)),
+    ),
+    nextPageToken: null,
+  }));
+  api.setHandler('GET /categories', () => ({
+    categories: ['Books', 'Grocery', 'Toys & Games'],
   }));
   api.setHandler('GET /products/*/fees', () => ({feeEstimate: null}));
   api.setHandler('GET /products/*/restriction', () => data.restriction);
@@ -143,7 +177,16 @@ function addRecordHandlers(api: FakeApi, data: ServerData): void {
   }
 
   addCollection('lists', data.lists, buildList());
-  addCollection('items', data.items, buildItem());
+  addCollection(
+    'items',
+    data.items,
+    buildItem({
+      listPrice: null,
+      profitPerUnit: null,
+      feeEstimate: null,
+      unitCosts: null,
+    }),
+  );
   api.setHandler('POST /items/exported', request => ({
     items: writeItems(request, {exportedAt: request.body.exportedAt}),
   }));

@@ -1,4 +1,11 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import {App} from '../App';
 import type {Platform} from '../platform/platform';
@@ -15,12 +22,14 @@ export const TEST_API_URL = 'https://api.test';
 /** Longer than a sheet's transition, and shorter than any debounce or retry. */
 const SETTLE_DURATION_MS = 300;
 
-interface RenderOptions extends Partial<ServerData> {
+export interface RenderOptions extends Partial<ServerData> {
   platform?: FakePlatform;
   /** Replaces the server that the other options describe. */
   server?: FakeServer;
   isSignedIn?: boolean;
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 /** Renders the whole app on a fake platform and server, signed in by default. */
 export async function renderApp({
@@ -85,9 +94,19 @@ export function getField(label: string) {
   return getLast(screen.getAllByLabelText(label));
 }
 
+/** Returns queries that see only the open sheet, and not the screen behind it. */
+export function getSheet() {
+  return within(screen.UNSAFE_getByType(Modal));
+}
+
+/** Replaces a field's text and stays in the field. No time passes. */
+export async function typeText(label: string, text: string): Promise<void> {
+  await act(async () => fireEvent.changeText(getField(label), text));
+}
+
 /** Replaces a field's text and then leaves the field. */
 export async function fillField(label: string, text: string): Promise<void> {
-  await act(async () => fireEvent.changeText(getField(label), text));
+  await typeText(label, text);
   await act(async () => fireEvent(getField(label), 'blur'));
   await advanceTime();
 }

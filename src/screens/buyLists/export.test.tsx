@@ -1,0 +1,181 @@
+import {screen} from '@testing-library/react-native';
+
+import {setOnline} from '../../testing/deviceEvents';
+import {buildAccount, buildItem} from '../../testing/factories';
+import {
+  getSheet,
+  pressControl,
+  type RenderedApp,
+} from '../../testing/renderApp';
+import {renderListDetail} from '../../testing/userFlows';
+import {type BuyItem} from '../../types/api';
+
+const EXPORTED_AT = '2027-01-03T10:00:00.000Z';
+
+async function renderExportSheet(items = [buildItem()]) {
+  const app = await renderListDetail({items});
+  await pressControl('Export');
+  return app;
+}
+
+/** Presses Share and returns the records of the first shared file. */
+async function shareRecords({platform}: RenderedApp) {
+  await pressControl('Share');
+  const [files] = jest.mocked(platform.shareFiles).mock.lastCall ?? [];
+  return files?.[0]?.content.split('\r\n') ?? [];
+}
+
+describe('Standard CSV', () => {
+  it('has a header and one row for each item, offline too', async () => {
+    const app = await renderExportSheet([
+      buildItem({sku: 'TILES-01', quantity: 3, expirationDate: '2027-03-01'}),
+      buildItem({id: 'item-2', asin: 'B0TEST0002', title: 'Coffee Creamer'}),
+    ]);
+    await setOnline(app, false);
+
+    const records = await shareRecords(app);
+
+    expect(records).toEqual([
+      'ASIN,SKU,Quantity,Cost,Purchase Date,Expiration Date,Supplier,Title,List Price,Condition,Profit Per Unit,Notes',
+      'B0TEST0001,TILES-01,3,10.00,2027-01-02,2027-03-01,Northgate Mart,Magnetic Tiles,25.00,New,7.00,',
+      'B0TEST0002,,1,10.00,2027-01-02,,Northgate Mart,Coffee Creamer,25.00,New,7.00,',
+    ]);
+  });
+
+  it.each<[Partial<BuyItem>, string]>([
+    [{supplier: '=SUM(1,2)'}, `,"'=SUM(1,2)",`],
+    [{notes: '=1+1\nsecond line'}, `,"'=1+1\nsecond line"`],
+    [{profitPerUnit: '-1.00'}, ',-1.00,'],
+    [{asin: '0007269706'}, '0007269706,'],
+    [{title: 'Café "Deluxe", 2nd'}, ',"Café ""Deluxe"", 2nd",'],
+  ])('writes %j as %j', async (fields, expectedText) => {
+    const app = await renderExportSheet([buildItem(fields)]);
+
+    const [, row] = await shareRecords(app);
+
+    expect(row).toContain(expectedText);
+  });
+});
+
+describe('InventoryLab', () => {
+  it('has US dates and no private notes', async () => {
+    const app = await renderExportSheet([
+      buildItem({expirationDate: '2027-03-01', notes: 'Dented box'}),
+    ]);
+    await pressControl('InventoryLab', 'radio');
+
+    const [, row] = await shareRecords(app);
+
+    expect(row).toBe(
+      'B0TEST0001,Magnetic Tiles,10.00,25.00,1,01/02/2027,Northgate Mart,NEW,,,,03/01/2027,,,,,',
+    );
+  });
+
+  it('is refused while an item has no list price', async () => {
+    await renderExportSheet([buildItem({listPrice: null})]);
+
+    await pressControl('InventoryLab', 'radio');
+
+    expect(
+      screen.getByText(/needs a list price.*Magnetic Tiles/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Share')).toBeDisabled();
+  });
+});
+
+describe('the export date', () => {
+  it('is stored after a share', async () => {
+    const {server} = await renderExportSheet();
+
+    await pressControl('Share');
+
+    expect(server.data.items[0]?.exportedAt).toMatch(/^2027-01-08T/);
+  });
+
+  it('is not stored when the share sheet is dismissed', async () => {
+    const {platform, server} = await renderExportSheet();
+    jest.mocked(platform.shareFiles).mockResolvedValue(false);
+
+    await pressControl('Share');
+
+    expect(server.data.items).toMatchObject([{exportedAt: null}]);
+  });
+
+  it('is not stored when the file cannot be written', async () => {
+    const {platform, server} = await renderExportSheet();
+    jest
+      .mocked(platform.shareFiles)
+      .mockRejectedValue(new Error('Disk is full'));
+
+    await pressControl('Share');
+
+    expect(
+      getSheet().getByText('Something went wrong. Try again.'),
+    ).toBeOnTheScreen();
+    expect(server.data.items).toMatchObject([{exportedAt: null}]);
+  });
+});
+
+describe('"New since last export"', () => {
+  const items = [
+    buildItem({exportedAt: EXPORTED_AT}),
+    buildItem({id: 'item-2', asin: 'B0TEST0002'}),
+  ];
+
+  it('is not offered before a first export', async () => {
+    await renderExportSheet();
+
+    expect(getSheet().queryByText('New since last export')).toBeNull();
+  });
+
+  it('is the default after a first export', async () => {
+    await renderExportSheet(items);
+
+    expect(
+      screen.getByRole('radio', {name: 'New since last export'}),
+    ).toBeChecked();
+  });
+
+  it.each([
+    ['New since last export', ['ASIN', 'B0TEST0002']],
+    ['All items', ['ASIN', 'B0TEST0001', 'B0TEST0002']],
+  ])('the choice "%s" exports %j', async (choice, expectedColumn) => {
+    const app = await renderExportSheet(items);
+    await pressControl(choice, 'radio');
+
+    const records = await shareRecords(app);
+
+    expect(records.map(record => record.split(',')[0])).toEqual(expectedColumn);
+  });
+
+  it('has nothing to share straight after an export', async () => {
+    await renderExportSheet();
+    await pressControl('Share');
+
+    await pressControl('Export');
+
+    expect(screen.getByLabelText('Share')).toBeDisabled();
+  });
+});
+
+describe('"Email to me"', () => {
+  it('sends the file and names the address', async () => {
+    const {server} = await renderExportSheet();
+    server.setHandler('POST /exports/email', () => null);
+
+    await pressControl('Email to me');
+
+    expect(server.listRequests('POST /exports/email')).toMatchObject([
+      {body: {files: [{name: 'friday-clearance-2027-01-08.csv'}]}},
+    ]);
+    expect(screen.getByText('Sent to reseller@example.com')).toBeOnTheScreen();
+  });
+
+  it('is not offered when the server cannot send email', async () => {
+    await renderListDetail({account: buildAccount({canEmailExports: false})});
+
+    await pressControl('Export');
+
+    expect(getSheet().queryByText('Email to me')).toBeNull();
+  });
+});

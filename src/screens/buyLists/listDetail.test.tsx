@@ -1,0 +1,227 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {type ReactNode} from 'react';
+
+import {failStorage, setOnline} from '../../testing/deviceEvents';
+import {buildItem, buildList, buildParameters} from '../../testing/factories';
+import {
+  advanceTime,
+  fillField,
+  getField,
+  getSheet,
+  pressControl,
+  type RenderedApp,
+  typeText,
+} from '../../testing/renderApp';
+import {editItemField, renderListDetail} from '../../testing/userFlows';
+
+// Reanimated cannot measure views in Jest, so the real component never opens.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => (props: {renderRightActions: () => ReactNode; children: ReactNode}) => (
+    <>
+      {props.renderRightActions()}
+      {props.children}
+    </>
+  ),
+);
+
+function renderTwoItems() {
+  const creamer = buildItem({
+    id: 'item-2',
+    title: 'Coffee Creamer',
+    supplier: 'Café Depot',
+  });
+  return renderListDetail({items: [buildItem({quantity: 3}), creamer]});
+}
+
+function getRow(title: string) {
+  return screen.getByRole('button', {name: title});
+}
+
+function swipeRow(title: string): void {
+  fireEvent(getRow(title), 'swipeableOpenStartDrag');
+}
+
+it('asks for a scan when the list is empty', async () => {
+  await renderListDetail({items: []});
+
+  expect(screen.getByText('Scan a product to add it.')).toBeOnTheScreen();
+});
+
+it('shows the total cost and projected profit', async () => {
+  await renderTwoItems();
+
+  expect(screen.getByText('$40.00')).toBeOnTheScreen();
+  expect(screen.getByText('$28.00')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-03-01', /Expires Mar 1/],
+  ['2027-01-07', /Expired Jan 7/],
+])(
+  'marks an item that expires on %s with %s',
+  async (expirationDate, expectedText) => {
+    await renderListDetail({items: [buildItem({expirationDate})]});
+
+    expect(getRow('Magnetic Tiles')).toHaveTextContent(expectedText);
+  },
+);
+
+describe('search', () => {
+  beforeEach(async () => {
+    await renderTwoItems();
+    await pressControl('Search items');
+  });
+
+  it.each(['CREAMER', 'cafe'])('shows only the match for "%s"', async text => {
+    await fillField('Search this list', text);
+
+    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
+    expect(screen.queryByText('Magnetic Tiles')).toBeNull();
+  });
+
+  it('says when no item matches', async () => {
+    await fillField('Search this list', 'kettle');
+
+    expect(screen.getByText('No items match')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  it("opens from a swipe, with the item's values", async () => {
+    await renderTwoItems();
+    swipeRow('Coffee Creamer');
+
+    await pressControl('Edit');
+
+    expect(getField('Supplier')).toHaveDisplayValue('Café Depot');
+  });
+
+  it('does not call the item a duplicate of itself', async () => {
+    await renderListDetail();
+
+    await pressControl('Magnetic Tiles');
+
+    expect(getSheet().queryByText(/^Already in this list/)).toBeNull();
+  });
+
+  it('sends only the changed field', async () => {
+    const {server} = await renderListDetail();
+
+    await editItemField('Quantity', '5');
+
+    expect(
+      server.listRequests('PATCH /items/item-1').map(({body}) => body),
+    ).toEqual([
+      {quantity: 5, updatedAt: expect.any(String), writeId: expect.any(String)},
+    ]);
+  });
+
+  it.each([
+    ['Buy cost', '8', '+$9.00'],
+    ['List price', '30', '+$11.25'],
+  ])(
+    "recalculates offline from the item's own fees and costs when %s changes",
+    async (label, text, expectedProfit) => {
+      const app = await renderListDetail({
+        parameters: buildParameters({prepCostPerUnit: '5.00'}),
+      });
+      await setOnline(app, false);
+
+      await editItemField(label, text);
+
+      expect(screen.getByText(expectedProfit)).toBeOnTheScreen();
+    },
+  );
+
+  it('moves the item to another list', async () => {
+    const {server} = await renderListDetail({
+      lists: [buildList(), buildList({id: 'list-2', name: 'Shipment 12'})],
+    });
+    await pressControl('Magnetic Tiles');
+    await pressControl('Shipment 12', 'radio');
+
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([{listId: 'list-2'}]);
+  });
+
+  it('leads back to the product', async () => {
+    await renderListDetail();
+    await pressControl('Magnetic Tiles');
+
+    await pressControl('View product');
+
+    expect(screen.getByText('#18,420')).toBeOnTheScreen();
+  });
+
+  it('does not lose typed text to "View product"', async () => {
+    await renderListDetail();
+    await pressControl('Magnetic Tiles');
+    await typeText('Notes', 'Dented box');
+
+    await pressControl('View product');
+
+    expect(getField('Notes')).toHaveDisplayValue('Dented box');
+  });
+});
+
+describe('deleting', () => {
+  let app: RenderedApp;
+
+  beforeEach(async () => {
+    app = await renderTwoItems();
+  });
+
+  async function deleteBySwipe() {
+    swipeRow('Magnetic Tiles');
+    await pressControl('Delete');
+  }
+
+  it('removes the swiped item', async () => {
+    await deleteBySwipe();
+
+    expect(screen.queryByText('Magnetic Tiles')).toBeNull();
+    expect(app.server.data.items).toMatchObject([
+      {deleted: true},
+      {deleted: false},
+    ]);
+  });
+
+  it('leaves no other row swiped open', async () => {
+    await deleteBySwipe();
+
+    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Delete'})).toBeNull();
+  });
+
+  it('is reversed by Undo', async () => {
+    await deleteBySwipe();
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+    expect(app.server.data.items).toMatchObject([
+      {deleted: false},
+      {deleted: false},
+    ]);
+  });
+
+  it('is an accessibility action', async () => {
+    fireEvent(getRow('Magnetic Tiles'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'Delete'},
+    });
+    await advanceTime();
+
+    expect(screen.queryByText('Magnetic Tiles')).toBeNull();
+  });
+
+  it('reports a failed storage write and keeps the item', async () => {
+    failStorage(app, 'setMany');
+
+    await deleteBySwipe();
+
+    expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,191 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {failStorage, setOnline} from '../../testing/deviceEvents';
+import {
+  buildItem,
+  buildList,
+  buildParameters,
+  buildProductDetail,
+} from '../../testing/factories';
+import {
+  getField,
+  getSheet,
+  openTab,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
+import {renderAddSheet, renderProductDetail} from '../../testing/userFlows';
+
+describe('saving', () => {
+  it("takes two taps and stores the profit card's figures", async () => {
+    const {server} = await renderProductDetail({
+      lists: [buildList()],
+      products: [
+        buildProductDetail({imageUrl: 'https://images.test/tiles.jpg'}),
+      ],
+    });
+    await typeText('Buy cost', '10');
+    await typeText('Quantity', '3');
+
+    await pressControl('Add to buy list');
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([
+      {
+        asin: 'B0TEST0001',
+        imageUrl: 'https://images.test/tiles.jpg',
+        quantity: 3,
+        buyCost: '10.00',
+        listPrice: '25.00',
+        profitPerUnit: '7.00',
+        feeEstimate: {total: '6.00'},
+        unitCosts: {inboundShipping: '1.00', prep: '1.00', misc: '0.00'},
+        purchaseDate: '2027-01-08',
+      },
+    ]);
+  });
+
+  it('closes the sheet with a toast', async () => {
+    await renderAddSheet();
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Added to Friday clearance')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Save')).toBeNull();
+  });
+
+  it('stores the supplier, condition, SKU and notes', async () => {
+    const {server} = await renderAddSheet();
+    await typeText('Supplier', 'Corner Outlet');
+    await typeText('SKU', 'TILES-01');
+    await typeText('Notes', 'Dented box');
+    await pressControl('Condition: New');
+    await pressControl('Used, very good', 'radio');
+
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([
+      {
+        supplier: 'Corner Outlet',
+        condition: 'used_very_good',
+        sku: 'TILES-01',
+        notes: 'Dented box',
+      },
+    ]);
+  });
+
+  it('makes one item for a double tap', async () => {
+    const {server} = await renderAddSheet();
+
+    fireEvent.press(screen.getByLabelText('Save'));
+    await pressControl('Save');
+
+    expect(server.data.items).toHaveLength(1);
+  });
+
+  it('stores no profit figure without exact fees', async () => {
+    const {server} = await renderAddSheet();
+    server.failRoute('GET /products/*/fees');
+    await typeText('List price', '60');
+
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([
+      {listPrice: '60.00', profitPerUnit: null},
+    ]);
+  });
+
+  it('reports a failed storage write and keeps the input', async () => {
+    const app = await renderAddSheet();
+    await typeText('Notes', 'Dented box');
+    failStorage(app, 'setMany');
+
+    await pressControl('Save');
+
+    expect(
+      getSheet().getByText(/^Couldn't save on this phone/),
+    ).toBeOnTheScreen();
+    expect(getField('Notes')).toHaveDisplayValue('Dented box');
+  });
+
+  it('works offline and syncs after a restart', async () => {
+    const app = await renderAddSheet({lists: []});
+    await setOnline(app, false);
+    await pressControl('Save');
+    await app.restartApp();
+
+    await setOnline(app, true);
+
+    expect(app.server.data.items).toMatchObject([
+      {buyCost: '10.00', profitPerUnit: '7.00'},
+    ]);
+  });
+});
+
+describe('the list', () => {
+  it('is created with the first item', async () => {
+    await renderAddSheet({lists: []});
+    await typeText('List name', 'Saturday run');
+    await typeText('Quantity', '3');
+
+    await pressControl('Save');
+    await pressControl('Scan next');
+    await openTab('Buy Lists');
+
+    expect(
+      screen.getByRole('button', {name: 'Saturday run'}),
+    ).toHaveTextContent(/1 item.*Cost \$30\.00/);
+  });
+
+  it('defaults to the last one used', async () => {
+    const newerList = buildList({
+      id: 'list-2',
+      name: 'Newer list',
+      createdAt: '2027-01-05T10:00:00.000Z',
+    });
+    await renderAddSheet({lists: [buildList(), newerList]});
+    await pressControl('Friday clearance', 'radio');
+    await pressControl('Save');
+
+    await pressControl('Add to buy list');
+
+    expect(screen.getByRole('radio', {name: 'Friday clearance'})).toBeChecked();
+  });
+
+  it('cannot be one in another currency', async () => {
+    await renderAddSheet({lists: [buildList({currency: 'CAD'})]});
+
+    expect(screen.queryByText('Friday clearance')).toBeNull();
+    expect(getField('List name')).toBeOnTheScreen();
+  });
+
+  it('says when it already has the product', async () => {
+    await renderAddSheet({items: [buildItem()]});
+
+    expect(screen.getByText(/^Already in this list/)).toBeOnTheScreen();
+  });
+
+  it('gets a new row for a product that it already has', async () => {
+    const {server} = await renderAddSheet({items: [buildItem({quantity: 4})]});
+
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([{quantity: 4}, {quantity: 1}]);
+  });
+});
+
+it.each([
+  [null, 'Corner Outlet'],
+  ['Harbor Wholesale', 'Harbor Wholesale'],
+])(
+  'with defaultSupplier=%s prefills "%s" after a purchase at Corner Outlet',
+  async (defaultSupplier, expectedSupplier) => {
+    await renderAddSheet({parameters: buildParameters({defaultSupplier})});
+    await typeText('Supplier', 'Corner Outlet');
+    await pressControl('Save');
+
+    await pressControl('Add to buy list');
+
+    expect(getField('Supplier')).toHaveDisplayValue(expectedSupplier);
+  },
+);

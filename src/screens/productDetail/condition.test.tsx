@@ -1,0 +1,140 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  buildList,
+  buildProductDetail,
+  buildRestriction,
+  buildSecondProduct,
+  SECOND_UPC,
+  TEST_UPC,
+} from '../../testing/factories';
+import {type FakeServer} from '../../testing/fakeServer';
+import {
+  enterBarcode,
+  getField,
+  getSheet,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../testing/renderApp';
+
+/** The listing costs 25.00 and is allowed when new, and 22.00 and restricted when used. */
+async function renderListingIn(category: string) {
+  const app = await renderApp({
+    lists: [buildList()],
+    products: [
+      buildProductDetail({category}),
+      buildProductDetail({
+        category,
+        upc: [],
+        condition: 'used_good',
+        price: '22.00',
+      }),
+      buildSecondProduct({category: 'Books'}),
+    ],
+  });
+  app.server.setHandler('GET /products/*/restriction', ({params}) =>
+    params.condition === 'new'
+      ? buildRestriction()
+      : buildRestriction({
+          status: 'restricted',
+          reasonText: 'Used copies are gated.',
+        }),
+  );
+  await enterBarcode();
+  return app;
+}
+
+async function selectUsedCondition() {
+  await pressControl('Condition: New');
+  await pressControl('Used, good', 'radio');
+}
+
+async function scanNext(code: string) {
+  await pressControl('Scan next');
+  await enterBarcode(code);
+}
+
+describe('a used grade on Product Detail', () => {
+  beforeEach(async () => {
+    await renderListingIn('Toys & Games');
+    await selectUsedCondition();
+  });
+
+  it('sets the price', () => {
+    expect(getField('Sell price')).toHaveDisplayValue('$22.00');
+  });
+
+  it('sets the restriction', () => {
+    expect(screen.getByText('Restricted')).toBeOnTheScreen();
+  });
+
+  it('prefills the Add sheet', async () => {
+    await pressControl('Add to buy list');
+
+    expect(
+      getSheet().getByLabelText('Condition: Used, good'),
+    ).toBeOnTheScreen();
+    expect(getField('List price')).toHaveDisplayValue('$22.00');
+  });
+});
+
+it('shows neither the New price nor its offers while a used grade loads', async () => {
+  const {server} = await renderListingIn('Books');
+  server.suspendRoute('GET /products/*');
+
+  await selectUsedCondition();
+
+  expect(getField('Sell price')).toHaveDisplayValue('');
+  expect(screen.queryByText(/\$25\.00|9 offers/)).toBeNull();
+});
+
+describe('a used grade in the Add sheet', () => {
+  let server: FakeServer;
+
+  beforeEach(async () => {
+    ({server} = await renderListingIn('Books'));
+    await typeText('Buy cost', '10');
+    await pressControl('Add to buy list');
+    await selectUsedCondition();
+  });
+
+  it('checks the restriction again', () => {
+    expect(getSheet().getByText('Used copies are gated.')).toBeOnTheScreen();
+  });
+
+  it('saves the item at the used price', async () => {
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([
+      {condition: 'used_good', listPrice: '22.00', profitPerUnit: '4.45'},
+    ]);
+  });
+});
+
+describe('the next product', () => {
+  it.each([
+    ['Books', 'Condition: Used, good'],
+    ['Toys & Games', 'Condition: New'],
+  ])(
+    'after a used grade in %s, a book opens with "%s"',
+    async (category, expectedLabel) => {
+      await renderListingIn(category);
+      await selectUsedCondition();
+
+      await scanNext(SECOND_UPC);
+
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
+
+  it('after a used book, a toy opens as New', async () => {
+    await renderListingIn('Toys & Games');
+    await scanNext(SECOND_UPC);
+    await selectUsedCondition();
+
+    await scanNext(TEST_UPC);
+
+    expect(screen.getByLabelText('Condition: New')).toBeOnTheScreen();
+  });
+});

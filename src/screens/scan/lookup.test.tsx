@@ -1,0 +1,213 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  buildAmbiguousMatches,
+  buildProductDetail,
+  buildSecondProduct,
+  SECOND_UPC,
+  TEST_UPC,
+  UNKNOWN_UPC,
+} from '../../testing/factories';
+import {RATE_LIMITED} from '../../testing/fakeApi';
+import {type FakeServer} from '../../testing/fakeServer';
+import {
+  advanceTime,
+  enterBarcode,
+  getField,
+  openTab,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../testing/renderApp';
+
+const LOOKUP_ROUTE = 'GET /products/by-upc/*';
+
+describe('manual field', () => {
+  it('opens Product Detail for a code with one match', async () => {
+    await renderApp();
+    await typeText('Barcode', TEST_UPC);
+
+    await pressControl('Look up');
+
+    expect(screen.getByRole('heading', {name: 'Product'})).toBeOnTheScreen();
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+  });
+
+  it.each(['036000291453', '12345', 'tiles'])(
+    'refuses "%s" without a request',
+    async code => {
+      const {server} = await renderApp();
+
+      await enterBarcode(code);
+
+      expect(screen.getByText('Unreadable code, try again.')).toBeOnTheScreen();
+      expect(server.listRequests(LOOKUP_ROUTE)).toEqual([]);
+    },
+  );
+
+  it('keeps an unreadable code for correction', async () => {
+    await renderApp();
+
+    await enterBarcode('036000291453');
+
+    expect(getField('Barcode')).toHaveDisplayValue('036000291453');
+  });
+
+  it('clears the error when the code is edited', async () => {
+    await renderApp();
+    await enterBarcode('036000291453');
+
+    await typeText('Barcode', '03600029145');
+
+    expect(screen.queryByText('Unreadable code, try again.')).toBeNull();
+  });
+
+  it("offers an ISBN's final X, which the number pad lacks", async () => {
+    await renderApp();
+    await typeText('Barcode', '080442957');
+
+    await pressControl('Add X');
+
+    expect(getField('Barcode')).toHaveDisplayValue('080442957X');
+  });
+});
+
+describe('while a lookup runs', () => {
+  let resumeRoute: () => void;
+
+  beforeEach(async () => {
+    const {server} = await renderApp({
+      products: [buildProductDetail(), buildSecondProduct()],
+    });
+    resumeRoute = server.suspendRoute(LOOKUP_ROUTE);
+    await enterBarcode();
+  });
+
+  it('says that it is looking up', () => {
+    expect(screen.getByText('Looking up…')).toBeOnTheScreen();
+  });
+
+  it("leaves the field empty and focused for a hardware scanner's next code", () => {
+    expect(getField('Barcode')).toHaveDisplayValue('');
+    expect(getField('Barcode')).toHaveProp('submitBehavior', 'submit');
+  });
+
+  it('does not lose a second code', async () => {
+    await enterBarcode(SECOND_UPC);
+    resumeRoute();
+    await advanceTime();
+
+    await pressControl('Scan next');
+
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
+  });
+
+  it('does not open the result over a tab that the user moved to', async () => {
+    await openTab('Search');
+
+    resumeRoute();
+    await advanceTime();
+
+    expect(screen.getByRole('heading', {name: 'Search'})).toBeOnTheScreen();
+  });
+});
+
+describe('no match', () => {
+  it('names the code and plays a warning haptic', async () => {
+    const {platform} = await renderApp();
+
+    await enterBarcode(UNKNOWN_UPC);
+
+    expect(screen.getByText('No listing for 012345678905')).toBeOnTheScreen();
+    expect(platform.triggerHaptic).toHaveBeenLastCalledWith('warning');
+  });
+
+  it('offers the title search', async () => {
+    await renderApp();
+    await enterBarcode(UNKNOWN_UPC);
+
+    await pressControl('Search by title');
+
+    expect(screen.getByRole('tab', {name: 'Search'})).toBeSelected();
+  });
+
+  it.each([
+    ['a store label with prefix 2', '212345678909'],
+    ['a store label with prefix 4', '412345678903'],
+    ['a coupon', '512345678900'],
+  ])("asks for the maker's barcode after %s", async (_kind, code) => {
+    await renderApp();
+
+    await enterBarcode(code);
+
+    expect(screen.getByText(/Scan the maker's barcode/)).toBeOnTheScreen();
+  });
+});
+
+describe('several matches', () => {
+  beforeEach(async () => {
+    await renderApp({products: buildAmbiguousMatches()});
+    await enterBarcode();
+  });
+
+  it('lists the best rank first', () => {
+    const [firstRank, secondRank] = screen.getAllByText(/^#/);
+
+    expect(firstRank).toHaveTextContent('#18,420');
+    expect(secondRank).toHaveTextContent('#90,000');
+  });
+
+  it('shows the pack size of a multipack', () => {
+    expect(
+      screen.getByRole('button', {name: 'Tiles Value Bundle'}),
+    ).toHaveTextContent(/Pack of 3/);
+  });
+
+  it('opens the listing that the user chooses', async () => {
+    await pressControl('Tiles Value Bundle');
+
+    expect(screen.getByText(/B0TEST0003/)).toBeOnTheScreen();
+  });
+});
+
+describe('a busy server', () => {
+  let server: FakeServer;
+  let restoreRoute: () => void;
+
+  beforeEach(async () => {
+    ({server} = await renderApp());
+    restoreRoute = server.failRoute(LOOKUP_ROUTE, RATE_LIMITED);
+    await enterBarcode();
+  });
+
+  it('is not asked again before 2 s', async () => {
+    await advanceTime(1600);
+
+    expect(server.listRequests(LOOKUP_ROUTE)).toHaveLength(1);
+  });
+
+  it('is asked again after 2 s', async () => {
+    restoreRoute();
+
+    await advanceTime(1800);
+
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+  });
+
+  it('shows "Busy, try again" after one retry', async () => {
+    await advanceTime(5000);
+
+    expect(screen.getByText('Busy, try again')).toBeOnTheScreen();
+    expect(server.listRequests(LOOKUP_ROUTE)).toHaveLength(2);
+  });
+
+  it('looks the same code up on Retry', async () => {
+    await advanceTime(2000);
+    restoreRoute();
+
+    await pressControl('Retry');
+
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+  });
+});

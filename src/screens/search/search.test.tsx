@@ -1,0 +1,146 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+
+import {setOnline} from '../../testing/deviceEvents';
+import {buildProduct, buildSecondProduct} from '../../testing/factories';
+import {FakeErrorResponse} from '../../testing/fakeApi';
+import {
+  advanceTime,
+  getField,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
+import {renderTab, searchByTitle} from '../../testing/userFlows';
+
+const SEARCH_ROUTE = 'GET /products/search';
+
+it.each(['', 'xq', ' xq '])('disables the button for "%s"', async text => {
+  await renderTab('Search');
+
+  await typeText('Product title', text);
+
+  expect(screen.getByRole('button', {name: 'Search'})).toBeDisabled();
+});
+
+it('enables the button at 3 characters', async () => {
+  await renderTab('Search');
+
+  await typeText('Product title', 'xqz');
+
+  expect(screen.getByRole('button', {name: 'Search'})).toBeEnabled();
+});
+
+it('makes no request for Enter under 3 characters', async () => {
+  const {server} = await renderTab('Search');
+  await typeText('Product title', 'xq');
+
+  fireEvent(getField('Product title'), 'submitEditing');
+  await advanceTime();
+
+  expect(screen.getByText('Type at least 3 characters.')).toBeOnTheScreen();
+  expect(server.listRequests(SEARCH_ROUTE)).toEqual([]);
+});
+
+it('shows placeholders while the first page loads', async () => {
+  const {server} = await renderTab('Search');
+  server.suspendRoute(SEARCH_ROUTE);
+
+  await searchByTitle('tiles');
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+it('lists a match with its title, brand, category and rank', async () => {
+  await renderTab('Search');
+
+  await searchByTitle('tiles');
+
+  const row = within(screen.getByRole('button', {name: 'Magnetic Tiles'}));
+  expect(row.getByText('Brightbuild · Toys & Games')).toBeOnTheScreen();
+  expect(row.getByText('#18,420')).toBeOnTheScreen();
+});
+
+it('opens Product Detail from a match', async () => {
+  await renderTab('Search');
+  await searchByTitle('tiles');
+
+  await pressControl('Magnetic Tiles');
+
+  expect(screen.getByText('B0TEST0001 · Toys & Games')).toBeOnTheScreen();
+});
+
+it('suggests fewer words when nothing matches', async () => {
+  await renderTab('Search');
+
+  await searchByTitle('kettle');
+
+  expect(
+    screen.getByText('No listings found; try fewer words.'),
+  ).toBeOnTheScreen();
+});
+
+it('repeats a failed search on Retry', async () => {
+  const {server} = await renderTab('Search');
+  const restoreRoute = server.failRoute(SEARCH_ROUTE);
+  await searchByTitle('tiles');
+  restoreRoute();
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+});
+
+it('says that it is offline and keeps the text', async () => {
+  const app = await renderTab('Search');
+  await setOnline(app, false);
+
+  await searchByTitle('tiles');
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(getField('Product title')).toHaveDisplayValue('tiles');
+});
+
+describe('paging', () => {
+  /** The first page is shorter than the screen, so its end is reached at once. */
+  async function searchTwoPages(getSecondPage: () => unknown) {
+    const {server} = await renderTab('Search');
+    server.setHandler(SEARCH_ROUTE, ({params}) =>
+      params.pageToken === 'page-2'
+        ? getSecondPage()
+        : {products: [buildProduct()], nextPageToken: 'page-2'},
+    );
+    await searchByTitle('tiles');
+    await advanceTime();
+  }
+
+  const secondPage = {
+    products: [buildProduct(), buildSecondProduct()],
+    nextPageToken: null,
+  };
+
+  it('shows a placeholder below the results while the next page loads', async () => {
+    await searchTwoPages(() => new Promise(() => {}));
+
+    expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('appends only the new listings of the next page', async () => {
+    await searchTwoPages(() => secondPage);
+
+    expect(screen.getAllByText('Magnetic Tiles')).toHaveLength(1);
+    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
+  });
+
+  it('loads a failed page on Retry', async () => {
+    await searchTwoPages(
+      jest
+        .fn()
+        .mockReturnValueOnce(new FakeErrorResponse(502, 'upstream_unavailable'))
+        .mockReturnValue(secondPage),
+    );
+
+    await pressControl('Retry');
+
+    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,190 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  failStorage,
+  sendLiveUpdate,
+  setOnline,
+} from '../../testing/deviceEvents';
+import {buildParameters, buildProductDetail} from '../../testing/factories';
+import {
+  fillField,
+  getField,
+  openTab,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
+import {renderProductDetail, renderTab} from '../../testing/userFlows';
+
+describe('a parameter', () => {
+  it.each([
+    ['Inbound shipping per lb', '0,65', {inboundShippingPerLb: '0.65'}],
+    ['Prep per unit', '1.25', {prepCostPerUnit: '1.25'}],
+    ['Other costs per unit', '.1', {miscCostPerUnit: '0.10'}],
+    ['Sales tax you pay', '8.25', {salesTaxPercent: '8.25'}],
+    ['Minimum profit', '$5', {minProfit: '5.00'}],
+    ['Minimum ROI', '45%', {minRoiPercent: '45'}],
+    ['Maximum rank', '250,000', {maxRank: 250_000}],
+    ['Default supplier', 'Corner Outlet', {defaultSupplier: 'Corner Outlet'}],
+  ])('%s saves "%s" as %j', async (label, text, expectedFields) => {
+    const {server} = await renderTab('Settings');
+
+    await fillField(label, text);
+
+    expect(server.data.parameters).toMatchObject(expectedFields);
+  });
+
+  it.each([
+    ['Prep per unit', '-4', 'Enter an amount like 12.50'],
+    ['Minimum profit', '', 'Enter an amount like 12.50'],
+    ['Sales tax you pay', '31', 'Enter 0 to 30%, with up to 3 decimals'],
+    ['Minimum ROI', '10000', 'Enter 0 to 9,999%, with up to 2 decimals'],
+    ['Maximum rank', '0', 'Enter 1 to 99,999,999'],
+  ])('%s keeps "%s" unsaved with "%s"', async (label, text, expectedError) => {
+    const {server} = await renderTab('Settings');
+
+    await fillField(label, text);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(getField(label)).toHaveDisplayValue(text);
+    expect(server.listRequests('PUT /parameters')).toEqual([]);
+  });
+
+  it('confirms that it was saved', async () => {
+    await renderTab('Settings');
+
+    await fillField('Minimum profit', '5');
+
+    expect(screen.getByText('Minimum profit saved')).toBeOnTheScreen();
+  });
+
+  it('applies at once to a product that was already looked up', async () => {
+    await renderProductDetail();
+    await pressControl('Scan next');
+    await openTab('Settings');
+
+    await fillField('Minimum profit', '5');
+    await openTab('Scan');
+
+    expect(
+      screen.getByRole('button', {name: 'Magnetic Tiles'}),
+    ).toHaveTextContent(/\$12\.00Pay up to/);
+  });
+
+  it('is sent on reconnect after an offline change', async () => {
+    const app = await renderTab('Settings');
+    await setOnline(app, false);
+    await fillField('Minimum profit', '5');
+
+    await setOnline(app, true);
+
+    expect(app.server.data.parameters.minProfit).toBe('5.00');
+  });
+
+  it('is saved on Retry after a failed storage write', async () => {
+    const app = await renderTab('Settings');
+    const restoreStorage = failStorage(app, 'setMany');
+    await fillField('Minimum profit', '5');
+    restoreStorage();
+
+    await pressControl('Retry');
+
+    expect(app.server.data.parameters.minProfit).toBe('5.00');
+  });
+
+  it("follows another phone's change while a different one is being typed", async () => {
+    const {server} = await renderTab('Settings');
+    await typeText('Prep per unit', '2.');
+    server.data.parameters = buildParameters({minProfit: '6.00', revision: 2});
+
+    await sendLiveUpdate('parameters');
+
+    expect(getField('Minimum profit')).toHaveDisplayValue('$6.00');
+    expect(getField('Prep per unit')).toHaveDisplayValue('2.');
+  });
+});
+
+describe("a category's maximum rank", () => {
+  async function renderCategoryRanks() {
+    const app = await renderTab('Settings', {
+      parameters: buildParameters({maxRankByCategory: {Grocery: 50_000}}),
+    });
+    await pressControl('Rank by category');
+    return app;
+  }
+
+  it('is saved beside the others', async () => {
+    const {server} = await renderCategoryRanks();
+
+    await fillField('Books', '2000000');
+
+    expect(server.data.parameters.maxRankByCategory).toEqual({
+      Books: 2_000_000,
+      Grocery: 50_000,
+    });
+  });
+
+  it('is removed by clearing its field', async () => {
+    const {server} = await renderCategoryRanks();
+
+    await fillField('Grocery', '');
+
+    expect(server.data.parameters.maxRankByCategory).toEqual({});
+  });
+
+  it('is saved when the user goes back with the field still focused', async () => {
+    const {server} = await renderCategoryRanks();
+    await typeText('Grocery', '75000');
+
+    await pressControl('Back');
+
+    expect(server.data.parameters.maxRankByCategory).toEqual({Grocery: 75_000});
+  });
+
+  it('can be set on Retry after the categories failed to load', async () => {
+    const {server} = await renderTab('Settings');
+    const restoreRoute = server.failRoute('GET /categories');
+    await pressControl('Rank by category');
+    restoreRoute();
+
+    await pressControl('Retry');
+
+    expect(getField('Books')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{'Toys & Games': 10_000}, 'Rank is over your 10,000 maximum'],
+    [{'Toys & Games': 200_000}, 'Meets your targets'],
+    [{Books: 200_000}, 'Rank is over your 100,000 maximum'],
+  ])(
+    'of %j gives a toy at rank 150,000 "%s"',
+    async (maxRankByCategory, expectedText) => {
+      await renderProductDetail({
+        parameters: buildParameters({maxRankByCategory}),
+        products: [buildProductDetail({currentRank: 150_000})],
+      });
+
+      await typeText('Buy cost', '10');
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('the theme', () => {
+  it('follows the system by default', async () => {
+    await renderTab('Settings');
+
+    expect(screen.getByRole('radio', {name: 'System'})).toBeChecked();
+    expect(screen.getByText('Signed in')).toHaveStyle({color: '#0F172A'});
+  });
+
+  it('stays overridden after a restart', async () => {
+    const {restartApp} = await renderTab('Settings');
+    await pressControl('Dark', 'radio');
+
+    await restartApp();
+    await openTab('Settings');
+
+    expect(screen.getByText('Signed in')).toHaveStyle({color: '#F1F5F9'});
+  });
+});
