@@ -1,5 +1,8 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
+// Far from UTC, so that a calendar date that passes through UTC fails a test.
+process.env.TZ = 'Pacific/Honolulu';
+
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin',
   '@noble',
@@ -25,6 +28,7 @@ const baseProject = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
+    '<rootDir>/node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
   ],
   setupFilesAfterEnv: [
     '<rootDir>/jest.setup.js',
@@ -34,11 +38,16 @@ const baseProject = {
 };
 
 function createPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...baseProject,
     displayName: platform,
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
-    testMatch: ['**/*.test.tsx', '**/platform/native/**/*.test.ts'],
+    testMatch: [
+      '**/*.test.tsx',
+      '**/platform/native/**/*.test.ts',
+      `!**/*.${otherPlatform}.test.*`,
+    ],
   };
 }
 

@@ -29,6 +29,7 @@ export interface DatePickerProps {
   value: Date;
   colorScheme: 'light' | 'dark';
   accentColor: string;
+  /** Called once, with the confirmed date. */
   onSelect: (date: Date) => void;
   onCancel: () => void;
 }
@@ -42,7 +43,7 @@ export interface Keychain {
 export interface KeyValueStorage {
   getAllKeys: () => Promise<string[]>;
   getMany: (keys: string[]) => Promise<Record<string, string | null>>;
-  /** Writes all entries or none. */
+  /** Atomic for up to 999 entries. A larger write can fail partway. */
   setMany: (entries: Record<string, string>) => Promise<void>;
   removeMany: (keys: string[]) => Promise<void>;
 }
@@ -90,7 +91,7 @@ export interface Platform {
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void;
   openUrl: (url: string) => Promise<void>;
   openSettings: () => Promise<void>;
-  /** Resolves to false if the user dismisses the share sheet. */
+  /** Resolves to false on a dismissal, which only iOS reports reliably. */
   shareFiles: (files: CsvFile[]) => Promise<boolean>;
   /** Picks a CSV, TSV or XLSX file. Resolves to null if the user cancels. */
   pickSpreadsheet: () => Promise<PickedDocument | null>;

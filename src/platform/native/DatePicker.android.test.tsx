@@ -1,0 +1,67 @@
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {render} from '@testing-library/react-native';
+
+import type {DatePickerProps} from '../platform';
+import {DatePicker} from './DatePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: {open: jest.fn(), dismiss: jest.fn()},
+}));
+
+const props: DatePickerProps = {
+  value: new Date(2027, 0, 8),
+  colorScheme: 'light',
+  accentColor: '#4F46E5',
+  onSelect: jest.fn(),
+  onCancel: jest.fn(),
+};
+
+function getDialogOptions() {
+  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
+}
+
+describe('DatePicker', () => {
+  it('passes the confirmed date to the latest onSelect', () => {
+    const date = new Date(2027, 2, 1);
+    const onSelect = jest.fn();
+    const {rerender} = render(<DatePicker {...props} />);
+    rerender(<DatePicker {...props} onSelect={onSelect} />);
+
+    getDialogOptions()?.onValueChange?.(
+      {nativeEvent: {timestamp: date.getTime(), utcOffset: 0}},
+      date,
+    );
+
+    expect(onSelect).toHaveBeenCalledWith(date);
+  });
+
+  it('reports a dismissed dialog', () => {
+    render(<DatePicker {...props} />);
+
+    getDialogOptions()?.onDismiss?.();
+
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not reopen the dialog when its parent renders again', () => {
+    const {rerender} = render(<DatePicker {...props} />);
+
+    rerender(
+      <DatePicker
+        {...props}
+        value={new Date(2027, 0, 8)}
+        onSelect={jest.fn()}
+      />,
+    );
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the dialog on unmount', () => {
+    const {unmount} = render(<DatePicker {...props} />);
+
+    unmount();
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+  });
+});

@@ -1,0 +1,32 @@
+import {Linking} from 'react-native';
+
+import type {Platform} from '../platform';
+import {authBrowser} from './authBrowser';
+import {BarcodeCamera} from './BarcodeCamera';
+import {startCrashReporter} from './crashReporter';
+import {DatePicker} from './DatePicker';
+import {triggerHaptic} from './haptics';
+import {keychain} from './keychain';
+import {subscribeToNetwork} from './network';
+import {pickSpreadsheet} from './pickSpreadsheet';
+import {shareFiles} from './shareFiles';
+import {storage} from './storage';
+import {useCameraState} from './useCameraState';
+
+export function createNativePlatform(sentryDsn: string | undefined): Platform {
+  return {
+    crashReporter: startCrashReporter(sentryDsn),
+    useCameraState,
+    BarcodeCamera,
+    DatePicker,
+    keychain,
+    storage,
+    authBrowser,
+    subscribeToNetwork,
+    openUrl: url => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+    shareFiles,
+    pickSpreadsheet,
+    triggerHaptic,
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import Share from 'react-native-share';
+
+import type {CsvFile} from '../platform';
+
+// Android shares files only from the caches directory.
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+
+/**
+ * A receiving app can read a file after the share sheet closes, so an export's
+ * files remain until the next export.
+ */
+async function resetExportDirectory() {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
+  await mkdir(EXPORT_DIRECTORY);
+}
+
+async function writeExportFile({name, content}: CsvFile) {
+  await writeFile(`${EXPORT_DIRECTORY}/${name}`, content, 'utf8');
+  return `file://${EXPORT_DIRECTORY}/${encodeURIComponent(name)}`;
+}
+
+export async function shareFiles(files: CsvFile[]) {
+  await resetExportDirectory();
+  const {success} = await Share.open({
+    urls: await Promise.all(files.map(writeExportFile)),
+    type: 'text/csv',
+    failOnCancel: false,
+  });
+  // On Android a share to Gmail and many other apps is reported as dismissed.
+  return success || Platform.OS === 'android';
+}

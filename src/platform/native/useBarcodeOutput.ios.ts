@@ -1,0 +1,34 @@
+import {
+  type CameraOutput,
+  isScannedCode,
+  type ScannedObject,
+  type ScannedObjectType,
+  useObjectOutput,
+} from 'react-native-vision-camera';
+
+import type {BarcodeCameraProps, BarcodeRead, Symbology} from '../platform';
+
+// A new array would recreate the output and restart the camera session.
+const OBJECT_TYPES: (ScannedObjectType & Symbology)[] = [
+  'ean-8',
+  'ean-13',
+  'itf-14',
+  'upc-e',
+];
+
+function readObject(object: ScannedObject): BarcodeRead | null {
+  const symbology = OBJECT_TYPES.find(type => type === object.type);
+  const value = isScannedCode(object) ? object.value : undefined;
+  return symbology && value ? {value, symbology} : null;
+}
+
+/** Scans with AVFoundation, which reports UPC-A as EAN-13 with a leading zero. */
+export function useBarcodeOutput({
+  onBarcodesRead,
+}: Pick<BarcodeCameraProps, 'onBarcodesRead'>): CameraOutput {
+  return useObjectOutput({
+    types: OBJECT_TYPES,
+    onObjectsScanned: objects =>
+      onBarcodesRead(objects.map(readObject).filter(read => read !== null)),
+  });
+}
