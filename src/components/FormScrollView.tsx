@@ -1,4 +1,11 @@
-import {type ComponentRef, type RefObject, useRef} from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type PropsWithChildren,
+  type RefObject,
+  useCallback,
+  useRef,
+} from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -8,10 +15,14 @@ import {
   View,
 } from 'react-native';
 
+import {useRequiredContext} from '../context/useRequiredContext';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {spacing} from '../theme/layout';
 
 export type ViewHandle = ComponentRef<typeof View>;
+type RevealView = (view: Pick<ViewHandle, 'measureLayout'> | null) => void;
+
+const RevealViewContext = createContext<RevealView | null>(null);
 
 export interface FormScrollViewProps extends ScrollViewProps {
   /** What to keep in sight in place of the focused field. */
@@ -30,21 +41,28 @@ export function FormScrollView({
 }: FormScrollViewProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewHandle>(null);
-  const scrollOffset = useRef(0);
+  const viewport = useRef({offset: 0, height: 0});
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  function revealTarget({nativeEvent}: LayoutChangeEvent): void {
-    if (!isKeyboardVisible || !contentRef.current) {
+  const revealView = useCallback<RevealView>(view => {
+    if (!contentRef.current) {
       return;
     }
-    const viewportHeight = nativeEvent.layout.height;
-    const target =
-      keyboardTargetRef?.current ?? TextInput.State.currentlyFocusedInput();
-    target?.measureLayout(contentRef.current, (_x, top, _width, height) => {
-      const bottomAlignedOffset = top + height + spacing.gap - viewportHeight;
-      const offset = Math.max(scrollOffset.current, bottomAlignedOffset);
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const bottomAlignedOffset =
+        top + height + spacing.gap - viewport.current.height;
+      const offset = Math.max(viewport.current.offset, bottomAlignedOffset);
       scrollViewRef.current?.scrollTo({y: Math.min(offset, top)});
     });
+  }, []);
+
+  function handleLayout({nativeEvent}: LayoutChangeEvent): void {
+    viewport.current.height = nativeEvent.layout.height;
+    if (isKeyboardVisible) {
+      revealView(
+        keyboardTargetRef?.current ?? TextInput.State.currentlyFocusedInput(),
+      );
+    }
   }
 
   return (
@@ -52,15 +70,26 @@ export function FormScrollView({
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onLayout={revealTarget}
+      onLayout={handleLayout}
       onScroll={({nativeEvent}) => {
-        scrollOffset.current = nativeEvent.contentOffset.y;
+        viewport.current.offset = nativeEvent.contentOffset.y;
       }}
       {...scrollViewProps}>
       <View ref={contentRef} style={contentContainerStyle}>
-        {children}
+        <RevealViewContext value={revealView}>{children}</RevealViewContext>
       </View>
     </ScrollView>
+  );
+}
+
+/** Scrolls the enclosing `FormScrollView` to `children` when they appear. */
+export function ScrollTarget({children}: PropsWithChildren) {
+  const revealView = useRequiredContext(RevealViewContext, 'FormScrollView');
+  const viewRef = useRef<ViewHandle>(null);
+  return (
+    <View ref={viewRef} onLayout={() => revealView(viewRef.current)}>
+      {children}
+    </View>
   );
 }
 

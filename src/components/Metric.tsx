@@ -8,6 +8,8 @@ import {Icon, type IconName} from './Icon';
 import {Placeholder} from './Placeholder';
 import {Row} from './Row';
 
+const MAX_FULL_SIZE_LENGTH = 9;
+
 interface MetricProps {
   label: string;
   /** Undefined while loading. */
@@ -37,7 +39,10 @@ export function Metric({
       ) : (
         <Row gap={3}>
           {icon && <Icon name={icon} size={14} color={color} />}
-          <AppText variant="value" color={color}>
+          <AppText
+            variant="value"
+            color={color}
+            style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}>
             {value}
           </AppText>
         </Row>
@@ -67,5 +72,6 @@ export function MetricRow({children}: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
-  metric: {flexGrow: 1, minWidth: '24%', gap: 1},
+  metric: {flexGrow: 1, minWidth: '20%', gap: 1},
+  longValue: {fontSize: 15},
 });

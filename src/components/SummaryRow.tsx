@@ -13,6 +13,7 @@ interface SummaryRowProps extends PropsWithChildren {
   leading: ReactNode;
   title: string;
   subtitle: ReactNode;
+  maxSubtitleLines?: number;
 }
 
 /** An image or icon, two lines of text, and `children` at the trailing edge. */
@@ -20,6 +21,7 @@ export function SummaryRow({
   leading,
   title,
   subtitle,
+  maxSubtitleLines = 2,
   children,
 }: SummaryRowProps) {
   return (
@@ -29,7 +31,10 @@ export function SummaryRow({
         <AppText variant="bodyStrong" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={maxSubtitleLines}>
           {subtitle}
         </AppText>
       </View>

@@ -18,7 +18,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const colors = useColors();
   const barStyle = {
     backgroundColor: colors.surface,
-    paddingBottom: Math.max(insets.bottom - spacing.tiny, spacing.small),
+    paddingBottom: Math.max(insets.bottom, spacing.small),
   };
 
   function openTab(routeName: string): void {

@@ -11,6 +11,7 @@ import {
   toLocalDate,
 } from '../../models/calendarDate';
 import {SelectField} from '../fields/SelectField';
+import {ScrollTarget} from '../FormScrollView';
 import {Notice} from '../Notice';
 import {Row} from '../Row';
 import {TextButton} from '../TextButton';
@@ -61,14 +62,15 @@ export function DateFields({form}: {form: PurchaseForm}) {
         })}
       </Row>
       {openFieldName && (
-        <DatePicker
-          key={openFieldName}
-          value={toLocalDate(form.values[openFieldName] ?? getToday())}
-          colorScheme={colorScheme}
-          accentColor={colors.accent}
-          onSelect={date => selectDate(openFieldName, toCalendarDate(date))}
-          onCancel={() => setOpenFieldName(null)}
-        />
+        <ScrollTarget key={openFieldName}>
+          <DatePicker
+            value={toLocalDate(form.values[openFieldName] ?? getToday())}
+            colorScheme={colorScheme}
+            accentColor={colors.accent}
+            onSelect={date => selectDate(openFieldName, toCalendarDate(date))}
+            onCancel={() => setOpenFieldName(null)}
+          />
+        </ScrollTarget>
       )}
       {expirationDate !== null && (
         <View style={styles.removeButton}>

@@ -24,7 +24,7 @@ export function SearchScreen({navigation}: TabScreenProps<'Search'>) {
         <SummaryCard
           leading={<IconTile icon="document-text-outline" />}
           title="Check a price sheet"
-          subtitle="See which of a supplier's rows make money"
+          subtitle="Find the rows that make money"
           onPress={openPriceSheets}
         />
         <EmptyState

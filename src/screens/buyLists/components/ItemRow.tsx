@@ -51,6 +51,8 @@ export function ItemRow({item, currency, onEdit}: ItemRowProps) {
         <SummaryRow
           leading={<ProductImage url={item.imageUrl} />}
           title={item.title}
+          // A supplier may be cut short, and an expiration warning may not.
+          maxSubtitleLines={item.expirationDate === null ? 1 : 2}
           subtitle={
             <>
               {`${formatNumber(item.quantity)} × ${formatMoney(item.buyCost, currency)}`}

@@ -18,6 +18,8 @@ import {
 } from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';
 
+const MAX_FULL_SIZE_LENGTH = 7;
+
 export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
   const {profit, failedThresholds} = calculator.evaluation;
   const {tone, icon, text} = getHeadline(calculator);
@@ -74,11 +76,13 @@ function MainFigure({calculator}: {calculator: ProfitCalculator}) {
       </AppText>
     );
   }
+  const text = formatMoney(figure, calculator.product.currency);
   return (
     <AppText
       variant="display"
-      color={figure.lt(0) ? 'danger' : getHeadline(calculator).tone}>
-      {formatMoney(figure, calculator.product.currency)}
+      color={figure.lt(0) ? 'danger' : getHeadline(calculator).tone}
+      style={text.length > MAX_FULL_SIZE_LENGTH && styles.longFigure}>
+      {text}
     </AppText>
   );
 }
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
   summary: {gap: 2},
   figures: {flexWrap: 'wrap', rowGap: spacing.tiny},
   mainFigure: {flexGrow: 1},
+  longFigure: {fontSize: 26},
   missingFigure: {lineHeight: typography.display.lineHeight},
   ratio: {alignItems: 'flex-end'},
   failure: {fontWeight: '600'},
