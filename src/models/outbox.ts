@@ -24,6 +24,10 @@ export type Mutation =
   | {type: 'markItemsExported'; itemIds: string[]; exportedAt: string}
   | {type: 'updateParameters'; changes: ParameterChanges};
 
+export interface Timestamped {
+  updatedAt: string;
+}
+
 /** Per field, the server keeps the write with the greater stamp. */
 export interface WriteStamp {
   updatedAt: string;
@@ -54,18 +58,21 @@ export function applyWrites(
 ): Records {
   const changed: Records = {lists: {}, items: {}, parameters: base.parameters};
 
+  const getList = (id: string) => changed.lists[id] ?? base.lists[id];
+  const getItem = (id: string) => changed.items[id] ?? base.items[id];
+
   function updateList(listId: string, changes: Partial<BuyList>): void {
-    const list = changed.lists[listId] ?? base.lists[listId];
+    const list = getList(listId);
     if (list) {
-      changed.lists[listId] = {...list, ...changes};
+      changed.lists[listId] = mergeChanges(list, changes);
     }
   }
 
   function updateItems(itemIds: string[], changes: Partial<BuyItem>): void {
     for (const itemId of itemIds) {
-      const item = changed.items[itemId] ?? base.items[itemId];
+      const item = getItem(itemId);
       if (item) {
-        changed.items[itemId] = {...item, ...changes};
+        changed.items[itemId] = mergeChanges(item, changes);
       }
     }
   }
@@ -75,12 +82,13 @@ export function applyWrites(
     const undeleted = {updatedAt, deleted: false};
     const deleted = {updatedAt, deleted: true};
     switch (mutation.type) {
+      // A repeated creation must not hide the edits that followed the first.
       case 'createList':
-        changed.lists[mutation.list.id] = {
+        changed.lists[mutation.list.id] = pickNewer(getList(mutation.list.id), {
           ...mutation.list,
           ...undeleted,
           revision: 0,
-        };
+        });
         break;
       case 'renameList':
         updateList(mutation.listId, {name: mutation.name, ...undeleted});
@@ -90,13 +98,13 @@ export function applyWrites(
         updateItems(mutation.itemIds, deleted);
         break;
       case 'createItem':
-        changed.items[mutation.item.id] = {
+        changed.items[mutation.item.id] = pickNewer(getItem(mutation.item.id), {
           ...mutation.item,
           ...undeleted,
           revision: 0,
           exportedAt: null,
           pricingUpdatedAt: updatedAt,
-        };
+        });
         break;
       case 'updateItem':
         updateItems([mutation.itemId], {...mutation.changes, ...undeleted});
@@ -111,15 +119,38 @@ export function applyWrites(
         });
         break;
       case 'updateParameters':
-        changed.parameters = {
-          ...changed.parameters,
+        changed.parameters = mergeChanges(changed.parameters, {
           ...mutation.changes,
           updatedAt,
-        };
+        });
         break;
     }
   }
   return changed;
+}
+
+/**
+ * `updatedAt` never decreases. The next write must be stamped past another
+ * phone's edit too, when that edit was pulled after `changes` were queued.
+ */
+function mergeChanges<Row extends Timestamped>(
+  record: Row,
+  changes: Partial<Row>,
+): Row {
+  const mergedRecord = {...record, ...changes};
+  return {
+    ...mergedRecord,
+    updatedAt: pickNewer(record, mergedRecord).updatedAt,
+  };
+}
+
+function pickNewer<Row extends Timestamped>(
+  existingRecord: Row | undefined,
+  record: Row,
+): Row {
+  return existingRecord && existingRecord.updatedAt > record.updatedAt
+    ? existingRecord
+    : record;
 }
 
 export function getMutatedItemIds(mutation: Mutation): string[] {
@@ -137,7 +168,7 @@ export function getMutatedItemIds(mutation: Mutation): string[] {
  * an edit wins over what the user saw even when a phone's clock is wrong.
  */
 export function calculateWriteTimestamp(
-  records: {updatedAt: string}[],
+  records: Timestamped[],
   nowMs: number,
 ): string {
   const timestampMs = records.reduce(

@@ -1,5 +1,6 @@
 import type {Condition, MarketplaceId, Product} from '../types/api';
 import type {Purchase} from './buyItem';
+import type {WriteStamp} from './outbox';
 
 /** A scanned code that waits for its lookup, or for the user to pick a listing. */
 export interface PendingLookup {
@@ -15,6 +16,8 @@ export interface PendingLookup {
 export interface PendingPurchase extends Purchase {
   /** The future item's id. A repeat after a crash then creates no duplicate. */
   id: string;
+  /** The stamp of its creation. A repeat then overwrites no later edit. */
+  stamp: WriteStamp;
 }
 
 /** An entry of the scan history. */

@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {BuyItemChanges, ItemPricing, Purchase} from '../models/buyItem';
 import {splitIntoChunks} from '../models/collections';
-import type {ParameterChanges} from '../models/outbox';
+import type {ParameterChanges, WriteStamp} from '../models/outbox';
 import type {Currency, Product} from '../types/api';
 import {enqueueMutation} from './outbox.thunks';
 import {selectParameters} from './records.selectors';
@@ -44,18 +44,17 @@ export function deleteList(listId: string, itemIds: string[]): AppThunk {
 export function createItem(
   {asin, title, imageUrl}: Product,
   fields: Purchase & ItemPricing & {id?: string},
+  stamp?: WriteStamp,
 ): AppThunk {
-  return enqueueMutation({
-    type: 'createItem',
-    item: {
-      id: createUuid(),
-      asin,
-      title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
-      imageUrl,
-      createdAt: new Date().toISOString(),
-      ...fields,
-    },
-  });
+  const item = {
+    id: createUuid(),
+    asin,
+    title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
+    imageUrl,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+  return enqueueMutation({type: 'createItem', item}, stamp);
 }
 
 export function updateItem(itemId: string, changes: BuyItemChanges): AppThunk {

@@ -5,6 +5,7 @@ import {
   getMutatedItemIds,
   type Mutation,
   type OutboxEntry,
+  type Timestamped,
   type WriteStamp,
 } from '../models/outbox';
 import type {ErrorCode} from '../types/api';
@@ -30,7 +31,7 @@ export function enqueueMutation(
       const state = getState();
       const entry: OutboxEntry = {
         sequence: (state.outbox.at(-1)?.sequence ?? 0) + 1,
-        stamp: stamp ?? createWriteStamp(state, mutation),
+        stamp: stamp ?? createWriteStamp(listMutatedRecords(state, mutation)),
         mutation,
         rejectionCode: null,
       };
@@ -60,16 +61,10 @@ export function setRejectionCode(
     });
 }
 
-function createWriteStamp(state: RootState, mutation: Mutation): WriteStamp {
-  const records: ({updatedAt: string} | undefined)[] = getMutatedItemIds(
-    mutation,
-  ).map(itemId => selectItemRecord(state, itemId));
-  if ('listId' in mutation) {
-    records.push(selectListRecord(state, mutation.listId));
-  }
-  if (mutation.type === 'updateParameters') {
-    records.push(selectParameters(state));
-  }
+/** Returns a stamp that wins over every one of `records`. */
+export function createWriteStamp(
+  records: (Timestamped | undefined)[],
+): WriteStamp {
   return {
     updatedAt: calculateWriteTimestamp(
       records.filter(record => record !== undefined),
@@ -77,4 +72,17 @@ function createWriteStamp(state: RootState, mutation: Mutation): WriteStamp {
     ),
     writeId: createUuid(),
   };
+}
+
+function listMutatedRecords(state: RootState, mutation: Mutation) {
+  const records: (Timestamped | undefined)[] = getMutatedItemIds(mutation).map(
+    itemId => selectItemRecord(state, itemId),
+  );
+  if ('listId' in mutation) {
+    records.push(selectListRecord(state, mutation.listId));
+  }
+  if (mutation.type === 'updateParameters') {
+    records.push(selectParameters(state));
+  }
+  return records;
 }

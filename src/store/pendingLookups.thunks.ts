@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {Purchase} from '../models/buyItem';
 import type {PendingLookup} from '../models/scan';
+import {createWriteStamp} from './outbox.thunks';
 import {pendingLookupRemoved, pendingLookupsSaved} from './scans.slice';
 import type {AppThunk} from './store';
 
@@ -28,7 +29,8 @@ export function savePendingPurchase(
   purchase: Purchase,
 ): AppThunk {
   const id = lookup.purchase?.id ?? createUuid();
-  return savePendingLookup(lookup, {purchase: {...purchase, id}});
+  const stamp = createWriteStamp([lookup.purchase?.stamp]);
+  return savePendingLookup(lookup, {purchase: {...purchase, id, stamp}});
 }
 
 /** Keeps the lookup if its purchase has changed since `lookup` was read. */

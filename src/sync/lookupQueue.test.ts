@@ -97,20 +97,49 @@ describe('a lookup with a purchase', () => {
     ]);
   });
 
-  it('becomes one item when the app is killed before the lookup is removed', async () => {
-    const {platform, syncAndSettle, launchStore} = await startWithPurchase();
-    jest
-      .mocked(platform.storage.removeMany)
-      .mockRejectedValueOnce(new Error('Process killed'));
-    await syncAndSettle();
+  describe('when the app is killed before the lookup is removed', () => {
+    async function killAndRestart() {
+      const {server, platform, syncAndSettle, launchStore} =
+        await startWithPurchase();
+      jest
+        .mocked(platform.storage.removeMany)
+        .mockRejectedValueOnce(new Error('Process killed'));
+      await syncAndSettle();
+      const {store, engine} = await launchStore();
+      await engine.syncAll();
+      await jest.advanceTimersByTimeAsync(0);
+      await engine.syncAll();
+      return {server, store};
+    }
 
-    const {store, engine} = await launchStore();
-    await engine.syncAll();
-    await jest.advanceTimersByTimeAsync(0);
+    it('becomes one item', async () => {
+      const {store} = await killAndRestart();
 
-    expect(selectItems(store.getState())).toMatchObject([
-      {asin: 'B0TEST0001', quantity: 4},
-    ]);
+      expect(selectItems(store.getState())).toMatchObject([
+        {asin: 'B0TEST0001', quantity: 4},
+      ]);
+    });
+
+    it('repeats the creation with the same stamp', async () => {
+      const {server} = await killAndRestart();
+
+      const [firstRequest, secondRequest] = server.listRequests('POST /items');
+      const {updatedAt, writeId} = firstRequest.body;
+      expect(secondRequest.body).toMatchObject({updatedAt, writeId});
+    });
+  });
+
+  it('stamps an edited purchase past its earlier version', async () => {
+    const {store} = await startWithPurchase();
+    const [lookup] = selectPendingLookups(store.getState());
+    jest.setSystemTime(0);
+
+    await store.dispatch(savePendingPurchase(lookup, buildPurchase()));
+
+    const [editedLookup] = selectPendingLookups(store.getState());
+    expect(Date.parse(editedLookup.purchase.stamp.updatedAt)).toBe(
+      Date.parse(lookup.purchase.stamp.updatedAt) + 1,
+    );
   });
 
   it.each([

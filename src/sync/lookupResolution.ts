@@ -47,14 +47,9 @@ export function convertPurchaseToItem(
 ): AppThunk {
   return async dispatch => {
     if (purchase) {
-      await dispatch(
-        createItem(product, {
-          ...purchase,
-          profitPerUnit: null,
-          feeEstimate: null,
-          unitCosts: null,
-        }),
-      );
+      const {stamp, ...fields} = purchase;
+      const pricing = {profitPerUnit: null, feeEstimate: null, unitCosts: null};
+      await dispatch(createItem(product, {...fields, ...pricing}, stamp));
     }
     await dispatch(removePendingLookup(lookup));
   };

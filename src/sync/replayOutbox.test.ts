@@ -1,9 +1,15 @@
-import {deleteItem, restoreItem, updateItem} from '../store/edits.thunks';
+import {
+  createList,
+  deleteItem,
+  restoreItem,
+  updateItem,
+} from '../store/edits.thunks';
 import {
   selectPendingEntries,
   selectRejectedEntries,
 } from '../store/outbox.slice';
-import {selectItems} from '../store/records.selectors';
+import {selectItems, selectLists} from '../store/records.selectors';
+import {saveServerRecords} from '../store/records.thunks';
 import {buildItem, buildList} from '../testing/factories';
 import {FakeErrorResponse} from '../testing/fakeApi';
 import {startSyncedStore} from '../testing/testSession';
@@ -126,6 +132,36 @@ it('stamps each edit 1 ms past the last when the record is from the future', asy
     '2099-01-01T00:00:00.001Z',
     '2099-01-01T00:00:00.002Z',
   ]);
+});
+
+it('stamps an edit past a newer record that arrived behind a pending edit', async () => {
+  const {store} = await startWithItem();
+  await store.dispatch(updateItem('item-1', {quantity: 5}));
+  const newerItem = buildItem({
+    updatedAt: '2099-01-01T00:00:00.000Z',
+    revision: 2,
+  });
+  await store.dispatch(saveServerRecords({items: [newerItem]}));
+
+  await store.dispatch(updateItem('item-1', {notes: 'Dented box'}));
+
+  expect(store.getState().outbox.at(-1)?.stamp.updatedAt).toBe(
+    '2099-01-01T00:00:00.001Z',
+  );
+});
+
+it("shows another phone's edit while the record's creation is still pending", async () => {
+  const {store} = await startSyncedStore();
+  const id = await store.dispatch(createList('Clearance', 'USD'));
+  const renamedList = buildList({
+    id,
+    name: 'Renamed',
+    updatedAt: '2099-01-01T00:00:00.000Z',
+  });
+
+  await store.dispatch(saveServerRecords({lists: [renamedList]}));
+
+  expect(selectLists(store.getState())).toMatchObject([{name: 'Renamed'}]);
 });
 
 it('undoes a deletion by appending an empty update', async () => {
