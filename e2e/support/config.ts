@@ -5,8 +5,14 @@ import which from 'which';
 
 import {API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL} from './addresses';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const PREVIEW_BUILD_TIMEOUT_MS = 600_000;
+
+interface ConfigOptions {
+  /** The Python module that runs the server. */
+  serverModule?: string;
+  chromiumArgs?: string[];
+}
 
 function findChromium() {
   const executablePath =
@@ -21,7 +27,10 @@ function findChromium() {
  * Runs tests against a production build of the preview and a dev server with
  * a temporary database. `serverSettings` are the server's environment variables.
  */
-export function createPlaywrightConfig(serverSettings: Record<string, string>) {
+export function createPlaywrightConfig(
+  serverSettings: Record<string, string>,
+  {serverModule = 'tests.e2e_server', chromiumArgs = []}: ConfigOptions = {},
+) {
   const env = {
     PORT: String(API_PORT),
     PREVIEW_PORT: String(PREVIEW_PORT),
@@ -43,13 +52,16 @@ export function createPlaywrightConfig(serverSettings: Record<string, string>) {
       launchOptions: {
         executablePath: findChromium(),
         // Keeps links to Amazon and eBay from leaving the machine.
-        args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+        args: [
+          '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+          ...chromiumArgs,
+        ],
       },
     },
     webServer: [
       {
         name: 'server',
-        command: 'server/.venv/bin/python -m tests.e2e_server',
+        command: `server/.venv/bin/python -m ${serverModule}`,
         cwd: PROJECT_ROOT,
         env: {...env, ...serverSettings, PYTHONPATH: 'server'},
         url: `${API_URL}/health`,

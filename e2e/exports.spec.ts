@@ -1,0 +1,69 @@
+import {
+  addItem,
+  getButton,
+  getSheet,
+  openList,
+  openProduct,
+  saveSheet,
+  shareExport,
+} from './support/actions';
+import {devClient} from './support/devServer';
+import {expect, test} from './support/fixtures';
+import {fetchServerItems, parseCsv} from './support/records';
+import {DEFAULT_PRODUCT} from './support/samples';
+
+test('"Email to me" sends the CSV to the address of the account', async ({
+  page,
+  session,
+}) => {
+  await addItem(page, DEFAULT_PRODUCT.code, {
+    'List name': 'Clearance',
+    'Buy cost': '10',
+  });
+  await openList(page, 'Clearance');
+  await getButton(page, 'Export').click();
+
+  await getButton(page, 'Email to me').click();
+
+  await expect(getSheet(page)).toBeHidden();
+  const {data: sentMail} = await devClient.get<unknown[]>('/mail');
+  expect(sentMail[0]).toMatchObject({
+    recipient: session.email,
+    subject: expect.stringContaining('Clearance'),
+    attachments: [{content: expect.stringContaining('B0DEMO0001,,1,10.00,')}],
+  });
+});
+
+test.describe('at 11 pm in Pacific/Honolulu', () => {
+  test.use({timezoneId: 'Pacific/Honolulu'});
+
+  test('dates are the same in the form, on the server and in the CSV', async ({
+    page,
+    device,
+    session,
+  }) => {
+    // In UTC it is already January 1.
+    await page.clock.setFixedTime('2026-12-31T23:00:00-10:00');
+    await openProduct(page, DEFAULT_PRODUCT.code);
+    await getButton(page, 'Add to buy list').click();
+
+    await getButton(page, /^Expiration date/).click();
+    await device.pickDate('2027-03-01');
+    await expect(getButton(page, 'Purchase date: Today')).toBeVisible();
+    await expect(getButton(page, 'Expiration date: Mar 1, 2027')).toBeVisible();
+
+    await saveSheet(page, {'List name': 'Clearance', 'Buy cost': '10'});
+    await expect
+      .poll(() => fetchServerItems(session))
+      .toMatchObject([
+        {purchaseDate: '2026-12-31', expirationDate: '2027-03-01'},
+      ]);
+
+    await getButton(page, 'Scan next').click();
+    await openList(page, 'Clearance');
+    await getButton(page, 'Export').click();
+    expect(parseCsv(await shareExport(page))).toMatchObject([
+      {'Purchase Date': '2026-12-31', 'Expiration Date': '2027-03-01'},
+    ]);
+  });
+});
