@@ -1,0 +1,58 @@
+import assert from 'node:assert';
+import {setImmediate as flushMicrotasks} from 'node:timers/promises';
+
+import {createApiClient} from '../../src/services/apiClient';
+import {hasErrorCode} from '../../src/services/apiError';
+import {createAuthClient} from '../../src/services/httpClient';
+import {createQueryClient} from '../../src/services/queryClient';
+import {createSessionStore} from '../../src/services/sessionStore';
+import {createUserStorage} from '../../src/services/userStorage';
+import {loadStore} from '../../src/sync/loadStore';
+import {createSyncEngine} from '../../src/sync/syncEngine';
+import type {SessionTokens} from '../../src/types/api';
+import {API_URL} from '../support/addresses';
+import type {CrashingStorage} from './crashingStorage';
+import {ManualNetwork} from './manualNetwork';
+
+export type AppProcess = Awaited<ReturnType<typeof startAppProcess>>;
+
+/**
+ * Starts the app's session, store and sync engine without its screens. It signs
+ * in with `newTokens`, or else restores the session from `storage`.
+ */
+export async function startAppProcess(
+  storage: CrashingStorage,
+  newTokens?: SessionTokens,
+) {
+  const authClient = createAuthClient(API_URL);
+  const sessionStore = createSessionStore(
+    {keychain: storage, storage},
+    authClient,
+  );
+  await (newTokens
+    ? sessionStore.startSession(newTokens)
+    : sessionStore.restoreSession());
+  const session = sessionStore.getState();
+  assert(session.status === 'signedIn');
+
+  const apiClient = createApiClient(API_URL, sessionStore, session.userId);
+  apiClient.defaults.proxy = authClient.defaults.proxy = false;
+  const store = await loadStore({
+    apiClient,
+    queryClient: createQueryClient(),
+    storage: createUserStorage(storage, session.userId),
+  });
+
+  const network = new ManualNetwork();
+  apiClient.defaults.adapter = authClient.defaults.adapter = network.adapter;
+  const engine = createSyncEngine(store, error => {
+    // The resulting unhandled rejection fails the test.
+    if (!hasErrorCode(error, 'offline')) {
+      throw error;
+    }
+  });
+  engine.subscribeToQueues();
+  void engine.syncAll();
+  await flushMicrotasks();
+  return {storage, store, network, engine};
+}
