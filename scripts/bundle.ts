@@ -40,6 +40,7 @@ function buildBundle(platform: string, bundlePath: string) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${bundlePath}.assets`,
   ]);
 }
 
