@@ -27,6 +27,7 @@ const HORIZONTAL_INSET = 7;
 export interface Plot<Point> {
   /** Converts a point's `position` to a coordinate. */
   scaleX: Scale;
+  /** Converts a value to a coordinate. */
   scaleY: Scale;
   topY: number;
   bottomY: number;

@@ -24,6 +24,7 @@ export function HistoryPlot({plot}: HistoryPlotProps) {
   const {points, selectedPoint, scaleX, scaleY} = plot;
   const runs = splitAtGaps(points);
   const isolatedPoints = runs.filter(run => run.length === 1).flat();
+  // An isolated day has no line, and a short history has room for every marker.
   const markedPoints =
     points.length < MIN_HISTORY_DAYS ? points : isolatedPoints;
 

@@ -212,8 +212,6 @@ describe('offline', () => {
     await setOnline(await renderChart(WEEK_HISTORY), false);
 
     expect(getChart()).toBeOnTheScreen();
-    expect(
-      getSheet().getByText(/Recent days may be missing/),
-    ).toBeOnTheScreen();
+    expect(getSheet().getByText(/This may be out of date/)).toBeOnTheScreen();
   });
 });

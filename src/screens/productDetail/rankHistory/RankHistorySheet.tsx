@@ -21,7 +21,7 @@ import type {Product} from '../../../types/api';
 import {HistoryFigures} from './HistoryFigures';
 import {METRIC_TEXT} from './metricText';
 
-/** The height of `HistoryFigures`, so that the sheet keeps its size in every state. */
+/** The height of `HistoryFigures`, which the empty and error states match. */
 const BODY_MIN_HEIGHT = 339;
 
 const METRIC_OPTIONS = [
@@ -59,7 +59,7 @@ export function RankHistorySheet({product}: {product: Product}) {
           />
         )}
       </Row>
-      {series && <OfflineNotice consequence="Recent days may be missing." />}
+      {series && <OfflineNotice consequence="This may be out of date." />}
       <View style={styles.body}>
         <HistoryBody
           metric={metric}

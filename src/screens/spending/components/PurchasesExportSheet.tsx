@@ -29,7 +29,7 @@ export function PurchasesExportSheet({
 }: PurchasesExportSheetProps) {
   const {year, currency, totals} = report;
   const title = formatExportTitle(report);
-  const otherScope = scopes.find(
+  const otherCurrencyScope = scopes.find(
     scope => scope.year === year && scope.currency !== currency,
   );
 
@@ -59,11 +59,11 @@ export function PurchasesExportSheet({
         won't be marked as exported.
       </AppText>
       <PendingPurchasesNotice />
-      {otherScope && (
+      {otherCurrencyScope && (
         <Notice
           tone="accent"
           icon="information-circle"
-          text={`You also bought in ${otherScope.currency} in ${year}. Switch the report's currency to export those.`}
+          text={`You also bought in ${otherCurrencyScope.currency} in ${year}. Switch the report's currency to export those.`}
         />
       )}
     </Sheet>

@@ -1,0 +1,88 @@
+import type {Page} from '@playwright/test';
+
+import {getSheet} from '../support/actions';
+import {test} from '../support/fixtures';
+import {DEFAULT_PRODUCT, THREE_SNAPSHOTS_CODE} from '../support/samples';
+import {
+  captureScreen,
+  closeSheet,
+  failRequests,
+  holdRequests,
+  loadProduct,
+  pressButton,
+  waitForText,
+} from './steps';
+
+const SHEETS = [
+  {
+    name: 'rank',
+    buttonName: '90-day rank',
+    pathPattern: '/products/*/rank-history',
+    codesByState: {
+      full: DEFAULT_PRODUCT.code,
+      gaps: '071234000081',
+      limited: THREE_SNAPSHOTS_CODE,
+      'one-day': '071234000135',
+      'high-rank': '9781999123420',
+      none: '9781999123413',
+    },
+  },
+  {
+    name: 'ebay',
+    buttonName: 'Second marketplace',
+    pathPattern: '/products/*/ebay*',
+    codesByState: {
+      listings: DEFAULT_PRODUCT.code,
+      'title-match': '071234000241',
+      'partial-coverage': '071234000265',
+      none: '071234000258',
+    },
+  },
+];
+
+async function loadSheet(page: Page, buttonName: string) {
+  await pressButton(page, buttonName);
+  await getSheet(page).waitFor();
+  await getSheet(page).getByRole('progressbar').waitFor({state: 'hidden'});
+}
+
+test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
+
+for (const {name, buttonName, pathPattern, codesByState} of SHEETS) {
+  test(`${name} results`, async ({page}) => {
+    for (const [state, code] of Object.entries(codesByState)) {
+      await loadProduct(page, code);
+      await loadSheet(page, buttonName);
+      await captureScreen(page, `${name}-${state}`);
+      await closeSheet(page);
+      await pressButton(page, 'Scan next');
+    }
+  });
+
+  test(`${name} failures`, async ({page, device}) => {
+    await failRequests(page, pathPattern);
+    const releaseRequests = await holdRequests(page, pathPattern);
+    await loadProduct(page, DEFAULT_PRODUCT.code);
+    await pressButton(page, buttonName);
+    await captureScreen(page, `${name}-loading`);
+
+    releaseRequests();
+    await waitForText(page, "isn't answering");
+    await captureScreen(page, `${name}-error`);
+
+    await page.unrouteAll();
+    await device.goOffline();
+    await pressButton(page, 'Retry');
+    await waitForText(page, "Can't reach Aisleworth");
+    await captureScreen(page, `${name}-offline`);
+  });
+}
+
+test('rank chart', async ({page}) => {
+  await loadProduct(page, DEFAULT_PRODUCT.code);
+  await loadSheet(page, '90-day rank');
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'rank-selected-day');
+  await page.getByRole('radio', {name: 'Price'}).click();
+  await captureScreen(page, 'rank-price');
+});
