@@ -188,13 +188,6 @@ describe('deleting', () => {
     ]);
   });
 
-  it('leaves no other row swiped open', async () => {
-    await deleteBySwipe();
-
-    expect(screen.getByText('Coffee Creamer')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: 'Delete'})).toBeNull();
-  });
-
   it('is reversed by Undo', async () => {
     await deleteBySwipe();
 
@@ -224,4 +217,18 @@ describe('deleting', () => {
     expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
     expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
   });
+});
+
+it('leaves no other row swiped open when a swiped row is deleted', async () => {
+  // Only a list that is longer than the screen reuses the deleted row's view.
+  const items = Array.from({length: 30}, (_, index) =>
+    buildItem({id: `item-${index}`, title: `Product ${index}`}),
+  );
+  await renderListDetail({items});
+  swipeRow('Product 0');
+
+  await pressControl('Delete');
+
+  expect(screen.queryByText('Product 0')).toBeNull();
+  expect(screen.queryByLabelText('Delete')).not.toBeOnTheScreen();
 });

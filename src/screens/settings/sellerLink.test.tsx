@@ -154,6 +154,16 @@ describe('a change from the US to Canada', () => {
     expect(screen.getByText('CA$34.00')).toBeOnTheScreen();
   });
 
+  it('shows no US price on a rescanned product while the Canadian one loads', async () => {
+    await pressControl('Scan next');
+    await relinkOnAnotherPhone();
+    app.server.suspendRoute('GET /products/*');
+
+    await enterBarcode();
+
+    expect(getField('Sell price')).toHaveDisplayValue('');
+  });
+
   it('hides the US scans', async () => {
     await pressControl('Scan next');
 
