@@ -1,5 +1,6 @@
 """Calls to Amazon on behalf of a user or a job."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,7 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aisleworth.auth.access_tokens import AccessTokenClaims
 from aisleworth.auth.models import SignIn
 from aisleworth.core.context import AppContext
-from aisleworth.core.errors import SellerLinkRequiredError, UnauthorizedError
+from aisleworth.core.errors import (
+    SellerLinkRequiredError,
+    UnauthorizedError,
+    UpstreamRateLimitError,
+)
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.errors import InvalidGrantError
@@ -86,7 +91,14 @@ class AmazonAccess:
     async def _send_throttled(self, request: ApiRequest, refresh_token: str) -> bytes:
         # Refreshing after the wait would delay this call into the next call's interval.
         await self.client.tokens.get_access_token(refresh_token)
-        await self._build_throttle().acquire_token(request.operation)
+        throttle = self._build_throttle()
+        if self.priority is Priority.BACKGROUND:
+            # Jitter can still get a call throttled. The app retries its requests, and this extra
+            # attempt does the same for a job, which would otherwise lose its whole batch.
+            await throttle.acquire_token(request.operation)
+            with suppress(UpstreamRateLimitError):
+                return await self.client.send_request(request, refresh_token=refresh_token)
+        await throttle.acquire_token(request.operation)
         return await self.client.send_request(request, refresh_token=refresh_token)
 
     def _get_authorized_seller(self) -> SellerCredential | None:

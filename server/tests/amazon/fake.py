@@ -103,10 +103,12 @@ class FakeAmazon:
             self.add_product(build_item(build_asin(index), barcode=build_upc(index)), **fields)
         return [build_upc(index) for index in range(count)]
 
-    def fail_operation(self, failing_operation, status_code, body=None):
+    def override_response(self, overridden_operation, status_code, body=None):
         async def intercept_call(operation, _request):
             return (
-                httpx.Response(status_code, json=body) if operation == failing_operation else None
+                httpx.Response(status_code, json=body)
+                if operation == overridden_operation
+                else None
             )
 
         self.intercept_call = intercept_call

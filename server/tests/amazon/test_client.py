@@ -65,7 +65,7 @@ async def test_rejected_access_token_is_refreshed(amazon, upstream, send_request
 async def test_403_is_retried_once_and_only_if_it_names_the_access_token(
     amazon, send_request, body, expected_call_count
 ):
-    amazon.fail_operation("getCatalogItem", 403, body)
+    amazon.override_response("getCatalogItem", 403, body)
 
     with pytest.raises(UpstreamUnavailableError):
         await send_request()

@@ -1,5 +1,7 @@
 from collections import Counter
+from unittest.mock import AsyncMock
 
+import httpx
 import pytest
 
 from aisleworth.core.errors import UpstreamUnavailableError
@@ -91,6 +93,12 @@ async def test_products_without_a_buy_box_use_the_faster_offers_operation(
     assert [name for name in amazon.get_operations() if "Offers" in name] == [expected_operation]
 
 
+async def test_one_code_uses_the_single_operations(amazon, client):
+    await post_batch(client, amazon.add_products(1))
+
+    assert amazon.get_operations()[1:] == ["getItemOffers", "getMyFeesEstimateForASIN"]
+
+
 async def test_failed_offers_entry_leaves_only_its_price_unknown(amazon, client):
     codes = amazon.add_products(2, offers=[build_offer(18)])
     bodies = [{"errors": [{"code": "InvalidInput"}]}, {"payload": {"Offers": [build_offer(18)]}}]
@@ -98,7 +106,7 @@ async def test_failed_offers_entry_leaves_only_its_price_unknown(amazon, client)
         {"request": {"Asin": build_asin(index), "ItemCondition": "New"}, "body": body}
         for index, body in enumerate(bodies)
     ]
-    amazon.fail_operation("getItemOffersBatch", 200, {"responses": responses})
+    amazon.override_response("getItemOffersBatch", 200, {"responses": responses})
 
     products = await get_first_products(client, codes)
 
@@ -156,7 +164,7 @@ async def test_repeated_batch_makes_no_call(amazon, linked_client):
 
 async def test_retry_of_a_busy_batch_repeats_only_the_failed_call(amazon, client):
     codes = amazon.add_products(5)
-    amazon.fail_operation("getMyFeesEstimates", 429)
+    amazon.override_response("getMyFeesEstimates", 429)
     assert (await client.post("/products/batch", json={"codes": codes})).status_code == 429
     amazon.intercept_call = None
     amazon.calls.clear()
@@ -168,7 +176,7 @@ async def test_retry_of_a_busy_batch_repeats_only_the_failed_call(amazon, client
 
 @pytest.mark.parametrize("operation", ["getMyFeesEstimates", "getListingsRestrictions"])
 async def test_partial_outage_keeps_the_prices(amazon, linked_client, operation):
-    amazon.fail_operation(operation, 500)
+    amazon.override_response(operation, 500)
 
     products = await get_first_products(linked_client, amazon.add_products(3))
 
@@ -196,6 +204,14 @@ async def test_chunk_leaves_the_single_operations_to_live_scans(amazon, backgrou
     }
 
 
+async def test_chunk_survives_one_throttled_call(amazon, background_access):
+    amazon.intercept_call = AsyncMock(side_effect=[httpx.Response(429), None])
+
+    [result] = await look_up_chunk(background_access, codes=[UPC], next_codes=[])
+
+    assert result.matches == []
+
+
 async def test_chunk_prefetches_the_catalog_of_the_next(amazon, background_access):
     amazon.add_products(2)
     await look_up_chunk(background_access, codes=[build_upc(0)], next_codes=[build_upc(1)])
@@ -208,7 +224,7 @@ async def test_chunk_prefetches_the_catalog_of_the_next(amazon, background_acces
 
 @pytest.mark.parametrize("operation", ["getMyFeesEstimates", "getListingsRestrictions"])
 async def test_partial_outage_fails_a_chunk(amazon, background_access, operation):
-    amazon.fail_operation(operation, 500)
+    amazon.override_response(operation, 500)
 
     with pytest.raises(UpstreamUnavailableError):
         await look_up_chunk(background_access, codes=amazon.add_products(1), next_codes=[])

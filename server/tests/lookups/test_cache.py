@@ -92,7 +92,7 @@ async def test_sellers_share_only_the_catalog(amazon, linked_client, other_clien
 
 
 async def test_failed_fee_call_is_not_cached(amazon, client):
-    amazon.fail_operation("getMyFeesEstimateForASIN", 500)
+    amazon.override_response("getMyFeesEstimateForASIN", 500)
     await scan_product(client)
     amazon.intercept_call = None
 

@@ -81,7 +81,7 @@ async def test_unknown_asin_is_not_found(client):
 )
 async def test_offers_failure_fails_the_detail(amazon, client, amazon_status, expected):
     amazon.add_product()
-    amazon.fail_operation("getItemOffers", amazon_status)
+    amazon.override_response("getItemOffers", amazon_status)
 
     response = await client.get(f"/products/{ASIN}")
 
@@ -89,7 +89,7 @@ async def test_offers_failure_fails_the_detail(amazon, client, amazon_status, ex
 
 
 async def test_malformed_response_is_an_upstream_failure(amazon, client):
-    amazon.fail_operation("searchCatalogItems", 200, {"items": "none"})
+    amazon.override_response("searchCatalogItems", 200, {"items": "none"})
 
     assert (await client.get(f"/products/by-upc/{UPC}")).status_code == 502
 
@@ -97,7 +97,7 @@ async def test_malformed_response_is_an_upstream_failure(amazon, client):
 @pytest.mark.parametrize("amazon_status", [429, 500])
 async def test_fee_failure_keeps_the_price(amazon, client, amazon_status):
     amazon.add_product()
-    amazon.fail_operation("getMyFeesEstimateForASIN", amazon_status)
+    amazon.override_response("getMyFeesEstimateForASIN", amazon_status)
 
     detail = (await client.get(f"/products/{ASIN}")).json()
 

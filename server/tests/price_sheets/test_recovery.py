@@ -146,7 +146,7 @@ async def test_a_sellers_sheets_run_one_at_a_time(linked_client, context):
 
 async def test_retries_after_an_amazon_outage(linked_client, amazon, retry_after_lease):
     sheet = await start_sheet(linked_client, build_csv(amazon.add_products(1)))
-    amazon.fail_operation("getMyFeesEstimates", 503)
+    amazon.override_response("getMyFeesEstimates", 503)
     await retry_after_lease()
     amazon.intercept_call = None
 
@@ -159,7 +159,7 @@ async def test_retries_after_an_amazon_outage(linked_client, amazon, retry_after
 async def test_fails_after_too_many_retries(linked_client, amazon, retry_after_lease, monkeypatch):
     monkeypatch.setattr(leases, "MAX_RETRY_COUNT", 1)
     sheet = await start_sheet(linked_client, build_csv(amazon.add_products(1)))
-    amazon.fail_operation("searchCatalogItems", 503)
+    amazon.override_response("searchCatalogItems", 503)
 
     for _ in range(3):
         await retry_after_lease()

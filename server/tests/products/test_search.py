@@ -39,6 +39,6 @@ async def test_invalid_query_is_rejected(client, query):
 
 
 async def test_page_token_that_amazon_rejects_is_a_field_error(amazon, client):
-    amazon.fail_operation("searchCatalogItems", 400)
+    amazon.override_response("searchCatalogItems", 400)
 
     assert_field_error(await client.get("/products/search?q=tiles&pageToken=old"), "pageToken")

@@ -69,7 +69,7 @@ async def test_invalid_client_keeps_the_link(upstream, linked_client):
 
 
 async def test_missing_role_keeps_the_link(amazon, linked_client):
-    amazon.fail_operation("getListingsRestrictions", 403, build_denial(""))
+    amazon.override_response("getListingsRestrictions", 403, build_denial(""))
 
     response = await linked_client.get(RESTRICTION_PATH)
 
