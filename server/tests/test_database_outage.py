@@ -1,27 +1,8 @@
 """Recovery after PostgreSQL drops every connection, as a restart or a failover does."""
 
-import psycopg
-import pytest
-
 from aisleworth.sync import service as sync_service
 from tests.fixtures.buy_lists import get_items
 from tests.fixtures.servers import receive_topic
-
-TERMINATION_TIMEOUT_MS = 5000
-
-
-@pytest.fixture
-def drop_connections(database_url):
-    def drop():
-        with psycopg.connect(database_url) as connection:
-            connection.execute(
-                "SELECT pg_terminate_backend(pid, %s) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND backend_type = 'client backend'"
-                " AND pid <> pg_backend_pid()",
-                [TERMINATION_TIMEOUT_MS],
-            )
-
-    return drop
 
 
 async def test_first_request_after_the_drop_succeeds(update_item, drop_connections):

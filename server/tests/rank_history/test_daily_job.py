@@ -2,16 +2,18 @@ import asyncio
 from collections import Counter
 from datetime import date, timedelta
 from decimal import Decimal
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, patch
 
 import httpx
 import pytest
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 
 from aisleworth.core.schemas import EPOCH, MarketplaceId
 from aisleworth.lookups.batch import look_up_chunk
 from aisleworth.rank_history.jobs import take_due_snapshots
 from aisleworth.rank_history.models import RankSnapshotRow, TrackedProduct
+from aisleworth.rank_history.service import write_snapshots
 from aisleworth.seller_links.access import load_amazon_access
 from aisleworth.seller_links.throttling import Priority
 from tests.amazon.bodies import ASIN, UPC, build_asin, build_item
@@ -191,3 +193,21 @@ async def test_killed_job_resumes_without_repeating_finished_batches(
 
     assert len(snapshots) == 60
     assert len(amazon.get_requests("searchCatalogItems")) == 2
+
+
+async def test_batch_lost_with_its_connection_is_taken_again(
+    add_due_products, run_job, drop_connections, time_machine
+):
+    async def drop_before_commit(*args, **kwargs):
+        await write_snapshots(*args, **kwargs)
+        drop_connections()
+
+    await add_due_products(25)
+    with (
+        patch("aisleworth.rank_history.jobs.write_snapshots", drop_before_commit),
+        pytest.raises(OperationalError),
+    ):
+        await run_job()
+    time_machine.shift(timedelta(minutes=6))
+
+    assert len(await run_job()) == 25
