@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import type {IconAction} from '../../components/IconButton';
+import {PendingPurchasesNotice} from '../../components/PendingPurchasesNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenContent';
 import {SheetModal} from '../../components/sheet/SheetModal';
@@ -15,7 +16,6 @@ import {EditItemSheet} from './components/EditItemSheet';
 import {ExportSheet} from './components/ExportSheet';
 import {ItemList} from './components/ItemList';
 import {ListMenuSheet} from './components/ListMenuSheet';
-import {PendingPurchasesNotice} from './components/PendingPurchasesNotice';
 import {useListItems} from './useListItems';
 
 type OpenSheet = {name: 'menu' | 'export'} | {name: 'edit'; item: BuyItem};

@@ -2,12 +2,12 @@ import {useState} from 'react';
 
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {PendingPurchasesNotice} from '../../components/PendingPurchasesNotice';
 import {RecordsGate} from '../../components/RecordsGate';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenContent';
 import {SheetModal} from '../../components/sheet/SheetModal';
 import type {RootScreenProps} from '../../types/navigation';
-import {PendingPurchasesNotice} from '../buyLists/components/PendingPurchasesNotice';
 import {PurchasesExportSheet} from './components/PurchasesExportSheet';
 import {ReportList} from './components/ReportList';
 import {SpendingReportSkeleton} from './skeleton';

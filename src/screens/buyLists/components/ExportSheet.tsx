@@ -4,6 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {ExportButtons} from '../../../components/ExportButtons';
 import {Notice} from '../../../components/Notice';
 import {OptionList} from '../../../components/OptionList';
+import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
 import {Sheet} from '../../../components/sheet/Sheet';
 import {useShowError} from '../../../hooks/useShowError';
 import {
@@ -20,7 +21,6 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import {savePreferences} from '../../../store/profile.thunks';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {PendingPurchasesNotice} from './PendingPurchasesNotice';
 
 const FORMAT_OPTIONS = [
   {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../../components/EmptyState';
 import {SearchField} from '../../../components/fields/SearchField';
+import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
 import {ScreenList} from '../../../components/ScreenContent';
 import {SyncNotices} from '../../../components/SyncNotices';
 import {TotalsCard} from '../../../components/TotalsCard';
@@ -12,7 +13,6 @@ import type {Totals} from '../../../models/totals';
 import {spacing} from '../../../theme/layout';
 import type {BuyItem, BuyList} from '../../../types/api';
 import {ItemRow} from './ItemRow';
-import {PendingPurchasesNotice} from './PendingPurchasesNotice';
 
 interface ItemListProps {
   items: BuyItem[];

@@ -54,7 +54,7 @@ export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
     return (
       <ConfirmSheet
         title="Delete this list?"
-        text={`“${list.name}”${contents} will be deleted from all your phones. This can't be undone.`}
+        text={`“${list.name}”${contents} will be deleted from all your phones and from your spending report. This can't be undone.`}
         confirmLabel="Delete list"
         onConfirm={() => confirmDeletion(itemIdsToDelete)}
       />

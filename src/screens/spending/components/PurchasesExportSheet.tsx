@@ -3,6 +3,7 @@ import {Card} from '../../../components/Card';
 import {ExportButtons} from '../../../components/ExportButtons';
 import {IconTile} from '../../../components/IconTile';
 import {Notice} from '../../../components/Notice';
+import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
 import {Sheet} from '../../../components/sheet/Sheet';
 import {SummaryRow} from '../../../components/SummaryRow';
 import {formatMoney} from '../../../models/money';
@@ -14,7 +15,6 @@ import {
   type SpendingReport,
 } from '../../../models/spending';
 import {joinDetails} from '../../../models/text';
-import {PendingPurchasesNotice} from '../../buyLists/components/PendingPurchasesNotice';
 
 interface PurchasesExportSheetProps {
   report: SpendingReport;

@@ -2,10 +2,10 @@ import {useState} from 'react';
 
 import {ChipGroup} from '../../../components/ChipGroup';
 import {OfflineNotice} from '../../../components/OfflineNotice';
+import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
 import {ScreenList} from '../../../components/ScreenContent';
 import {TotalsCard} from '../../../components/TotalsCard';
 import type {ReportScope, SpendingReport} from '../../../models/spending';
-import {PendingPurchasesNotice} from '../../buyLists/components/PendingPurchasesNotice';
 import {GroupCard} from './GroupCard';
 import {MonthChart} from './MonthChart';
 import {ScopePicker} from './ScopePicker';

@@ -1,7 +1,7 @@
-import {Notice} from '../../../components/Notice';
-import {formatCount} from '../../../models/number';
-import {useAppSelector} from '../../../store/hooks';
-import {selectPendingLookups} from '../../../store/scans.selectors';
+import {formatCount} from '../models/number';
+import {useAppSelector} from '../store/hooks';
+import {selectPendingLookups} from '../store/scans.selectors';
+import {Notice} from './Notice';
 
 /** Counts the purchases for `listId`, or for any list, that are not yet items. */
 export function PendingPurchasesNotice({listId}: {listId?: string}) {
