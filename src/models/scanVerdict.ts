@@ -28,7 +28,11 @@ export function evaluateScan(
     unitsPerListing: scan.unitsPerListing ?? undefined,
   };
   const evaluation = evaluateListing(listing, purchase, parameters);
-  return {listing, evaluation, verdict: getScanVerdict(evaluation, restriction)};
+  return {
+    listing,
+    evaluation,
+    verdict: getScanVerdict(evaluation, restriction),
+  };
 }
 
 export function getScanVerdict(
