@@ -1,12 +1,14 @@
 """Turns an uploaded file into a draft price sheet. The file itself is not kept."""
 
 import asyncio
+from collections.abc import Sequence
 from pathlib import Path
 from uuid import UUID
 
 import aiofiles.tempfile
 from fastapi import UploadFile
-from sqlalchemy import delete, insert, select
+from sqlalchemy import Integer, column, delete, func, insert, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.context import AppContext
@@ -14,7 +16,7 @@ from aisleworth.core.errors import PayloadTooLargeError
 from aisleworth.core.notifications import Topic, publish_change
 from aisleworth.price_sheets.models import PriceSheetRecord, PriceSheetRowRecord
 from aisleworth.price_sheets.reader.layout import SheetLayout, read_sheet_layout
-from aisleworth.price_sheets.reader.tables import normalize_text
+from aisleworth.price_sheets.reader.tables import Row, normalize_text
 from aisleworth.price_sheets.schemas import PriceSheet, PriceSheetStatus
 
 MEGABYTE = 1024 * 1024
@@ -38,13 +40,7 @@ async def create_price_sheet(
     async with context.database.begin() as session:
         session.add(sheet)
         await session.flush()
-        await session.execute(
-            insert(PriceSheetRowRecord),
-            [
-                {"sheet_id": sheet.id, "row_number": row.row_number, "cells": row.cells}
-                for row in layout.rows
-            ],
-        )
+        await _insert_rows(session, sheet_id=sheet.id, rows=layout.rows)
         await _delete_oldest_drafts(session, user_id=user_id)
         await publish_change(session, user_id=user_id, topic=Topic.PRICE_SHEETS)
     return PriceSheet.model_validate(sheet)
@@ -60,6 +56,21 @@ async def _read_upload(upload: UploadFile) -> SheetLayout:
                 if byte_count > MAX_FILE_MEGABYTES * MEGABYTE:
                     raise PayloadTooLargeError(f"file: must be at most {MAX_FILE_MEGABYTES} MB")
         return await asyncio.to_thread(read_sheet_layout, path)
+
+
+async def _insert_rows(session: AsyncSession, *, sheet_id: UUID, rows: Sequence[Row]) -> None:
+    """Send all `rows` as one JSON parameter, which is much faster than one statement a row."""
+    values = [{"row_number": row.row_number, "cells": row.cells} for row in rows]
+    records = (
+        func.jsonb_to_recordset(literal(values, JSONB))
+        .table_valued(column("row_number", Integer), column("cells", JSONB))
+        .render_derived(with_types=True)
+    )
+    await session.execute(
+        insert(PriceSheetRowRecord).from_select(
+            ["sheet_id", "row_number", "cells"], select(literal(sheet_id), records)
+        )
+    )
 
 
 async def _delete_oldest_drafts(session: AsyncSession, *, user_id: UUID) -> None:

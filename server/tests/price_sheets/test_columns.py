@@ -22,6 +22,7 @@ def test_proposes_a_cost_header(header):
         "M.S.R.P. Price",
         "Retail Price",
         "List Price",
+        "Regular Price",
         "MAP Price",
         "Buy Box Price",
         "Verkaufspreis",

@@ -54,3 +54,13 @@ def test_reports_the_damaged_code_rather_than_the_blank_one():
 
 def test_prefers_the_description_to_the_item_number():
     assert parse_row({"Item": "1001", "Description": "Mug"}).description == "Mug"
+
+
+def test_cost_split_by_an_unquoted_comma_is_unreadable():
+    row = parse_row({"UPC": "012345678905", "Cost": "$1", "": "204.50"})
+
+    assert row.error == RowError(code="ambiguous_cost", cell="$1,204.50")
+
+
+def test_note_in_a_column_without_a_header_is_ignored():
+    assert parse_row({"UPC": "012345678905", "Cost": "7", "": "New!"}).unit_cost == Decimal(7)

@@ -30,6 +30,7 @@ EXPLICIT_COST_WORDS = _compile_words("cost|wholesale|whsl|whls|dealer|net|your p
 PRICE_WORDS = _compile_words(r"price|pricing|\w*preis|prix|precio")
 RETAIL_WORDS = _compile_words(
     r"retail|msrp|srp|rrp|map|list|suggested|sugg|sell|selling|resale|shelf|consumer|compare|"
+    r"regular|reg|rsp|ticket|tag|online|walmart|target|"
     r"advertised|amazon|amz|ebay|buy ?box|market|store|original|uvp|vk|verkaufs\w*|d[eé]tail|pdsf"
 )
 NON_PRICE_WORDS = _compile_words(

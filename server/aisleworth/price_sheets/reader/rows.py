@@ -1,5 +1,6 @@
 """Reads a sheet's stored cells under a column mapping."""
 
+import re
 from collections.abc import Sequence
 from decimal import ROUND_HALF_UP, Decimal
 
@@ -17,6 +18,8 @@ from aisleworth.price_sheets.reader.columns import (
 )
 from aisleworth.price_sheets.reader.schemas import ColumnMapping, ParsedRow, RowError, RowErrorCode
 from aisleworth.price_sheets.reader.tables import Row
+
+SPLIT_AMOUNT_PATTERN = re.compile(r"\D*\d+(\.\d{3})*,(\d{2}|\d{3}\.\d{2})")
 
 
 class RowParser:
@@ -52,6 +55,7 @@ class RowParser:
 
     def _parse_unit_cost(self, row: Row) -> Decimal | None:
         cell = row.get_cell(self._mapping.cost_index)
+        self._check_cost_is_whole(row)
         cost = parse_cost(cell, self._mapping.decimal_separator)
         if cost is None:
             return None
@@ -60,3 +64,12 @@ class RowParser:
         if self._mapping.is_cost_per_case:
             cost /= parse_case_pack(row.get_cell(self._mapping.case_pack_index))
         return cost.quantize(CENT, ROUND_HALF_UP)
+
+    def _check_cost_is_whole(self, row: Row) -> None:
+        """An unquoted 1,204.50 becomes two cells, and pushes the row past its last header."""
+        index = self._mapping.cost_index
+        if index is None or not self._headers[index] or self._headers[len(row.cells) - 1]:
+            return
+        joined_cells = ",".join(row.cells[index : index + 2])
+        if SPLIT_AMOUNT_PATTERN.fullmatch(joined_cells):
+            raise UnreadableCellError(RowErrorCode.AMBIGUOUS_COST, joined_cells)
