@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 
+import {getButton, openTab} from './support/actions';
 import {devClient} from './support/devServer';
 import {expect, test} from './support/fixtures';
+import {openPriceSheets, uploadFile} from './support/priceSheets';
 
 const SUPPLIER_CSV = `Acme Wholesale price list
 
@@ -14,18 +16,9 @@ Kettle;7,65432E+11;39,99;14,00
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 
 async function checkPriceSheet(page: Page) {
-  await page.getByRole('tab', {name: 'Search'}).click();
-  await page.getByText('Check a price sheet').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: "Choose a supplier's file"}).click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'acme.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(SUPPLIER_CSV),
-  });
-  await page.getByRole('button', {name: 'Check 3 rows'}).click();
+  await openPriceSheets(page);
+  await uploadFile(page, 'acme.csv', SUPPLIER_CSV);
+  await getButton(page, 'Check 3 rows').click();
   await page.getByRole('tab', {name: 'Matched: 1'}).waitFor();
 }
 
@@ -34,25 +27,23 @@ test('a row of an uploaded sheet reaches a buy list at its cost', async ({
 }) => {
   await checkPriceSheet(page);
 
-  await page.getByRole('button', {name: /Magnetic Tiles.*\+\$8\.00/}).click();
-  await page.getByRole('button', {name: 'Add to buy list'}).click();
+  await getButton(page, /Magnetic Tiles.*\+\$8\.00/).click();
+  await getButton(page, 'Add to buy list').click();
   await page.getByLabel('List name').fill('Acme order');
-  await page.getByRole('button', {name: 'Save'}).click();
-  await page.getByRole('button', {name: 'Scan next'}).click();
-  await page.getByRole('tab', {name: 'Buy Lists'}).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Scan next').click();
+  await openTab(page, 'Buy Lists');
 
   await expect(
-    page.getByRole('button', {
-      name: /Acme order.*Cost \$10\.00 Profit \$8\.00/,
-    }),
+    getButton(page, /Acme order.*Cost \$10\.00 Profit \$8\.00/),
   ).toBeVisible();
 });
 
 test('the results are emailed to the account', async ({page, session}) => {
   await checkPriceSheet(page);
 
-  await page.getByRole('button', {name: 'Export'}).click();
-  await page.getByRole('button', {name: 'Email to me'}).click();
+  await getButton(page, 'Export').click();
+  await getButton(page, 'Email to me').click();
   await page.getByText(`Sent to ${session.email}`).waitFor();
 
   const {data: sentMail} = await devClient.get<unknown[]>('/mail');

@@ -13,7 +13,7 @@ it.each([
   expect(getColumnName(['UPC', ''], index)).toBe(expectedName);
 });
 
-it('clears isCostPerCase with the cost column', () => {
+it('resets isCostPerCase when the cost column changes', () => {
   const columnMapping = {
     codeIndex: 0,
     costIndex: 1,
@@ -22,9 +22,7 @@ it('clears isCostPerCase with the cost column', () => {
     decimalSeparator: null,
   };
 
-  expect(assignColumn(columnMapping, 'costIndex', null).isCostPerCase).toBe(
-    false,
-  );
+  expect(assignColumn(columnMapping, 'costIndex', 2).isCostPerCase).toBe(false);
 });
 
 it.each([

@@ -33,10 +33,16 @@ export function assignColumn(
   field: ColumnField,
   index: number | null,
 ): ColumnMapping {
-  const nextMapping = {...columnMapping, [field]: index};
-  return nextMapping.costIndex === null
-    ? {...nextMapping, isCostPerCase: false}
-    : nextMapping;
+  if (field === 'costIndex' && index !== columnMapping.costIndex) {
+    // Dividing a unit cost by the previous column's case pack would overstate the profit.
+    return {
+      ...columnMapping,
+      costIndex: index,
+      isCostPerCase: false,
+      decimalSeparator: null,
+    };
+  }
+  return {...columnMapping, [field]: index};
 }
 
 /** Returns the sign or code in `text` of a currency other than `currency`. */

@@ -15,7 +15,7 @@ export function describeRowError({code, cell}: RowError): string {
     case 'invalid_code':
       return `“${cell}” isn't a UPC, EAN, ISBN or ASIN.`;
     case 'rounded_code':
-      return `A spreadsheet rounded this barcode to ${cell}. Ask the supplier for the original.`;
+      return `A spreadsheet rounded this barcode to ${cell}.`;
     case 'wrong_check_digit':
       return `Barcode ${cell} has a wrong or missing digit.`;
     case 'invalid_cost':

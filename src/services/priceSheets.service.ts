@@ -14,7 +14,7 @@ import {PRICE_SHEETS_QUERY_ROOT} from './queryClient';
 
 const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 const UPLOAD_TIMEOUT_MS = 180_000;
-const RESULT_PAGE_TIMEOUT_MS = 60_000;
+const READ_TIMEOUT_MS = 60_000;
 
 export type PriceSheetApi = ReturnType<typeof createPriceSheetApi>;
 
@@ -36,6 +36,7 @@ export function createPriceSheetApi(apiClient: ApiClient) {
           const response = await apiClient.post<PriceSheetPreview>(
             `/price-sheets/${id}/preview`,
             columnMapping,
+            {timeout: READ_TIMEOUT_MS},
           );
           return response.data;
         },
@@ -48,7 +49,7 @@ export function createPriceSheetApi(apiClient: ApiClient) {
         queryFn: async ({pageParam}) => {
           const response = await apiClient.get<RowResultPage>(
             `/price-sheets/${id}/results`,
-            {params: {after: pageParam}, timeout: RESULT_PAGE_TIMEOUT_MS},
+            {params: {after: pageParam}, timeout: READ_TIMEOUT_MS},
           );
           return response.data.rows;
         },

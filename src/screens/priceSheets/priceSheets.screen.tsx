@@ -23,7 +23,6 @@ export function PriceSheetsScreen({
   return (
     <Screen title="Price sheets" onBack={navigation.goBack}>
       <ScreenScrollView>
-        <OfflineNotice consequence="Started sheets keep running." />
         <LinkRequiredNotice />
         <UploadCard onUploaded={openSheet} />
         <SheetList onOpen={openSheet} />
@@ -55,6 +54,7 @@ function SheetList({onOpen}: {onOpen: (priceSheetId: string) => void}) {
   return (
     <>
       <SectionTitle title="Your sheets" />
+      <OfflineNotice consequence="Started sheets keep running." />
       {sheets.map(sheet => (
         <PriceSheetCard
           key={sheet.id}

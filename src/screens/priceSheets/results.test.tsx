@@ -1,5 +1,7 @@
+import {FlashList} from '@shopify/flash-list';
 import {screen} from '@testing-library/react-native';
 
+import type {EvaluatedMatch} from '../../models/priceSheetResults';
 import {
   buildMatch,
   buildRowResult,
@@ -36,8 +38,11 @@ const ROWS = [
   }),
 ];
 
-function listTitles(): unknown[] {
-  return screen.getAllByText(/^Product \w$/).map(title => title.props.children);
+/** FlashList recycles its rows, so their order in the tree is not their order on screen. */
+function listTitles(): string[] {
+  const matches: EvaluatedMatch[] = screen.UNSAFE_getAllByType(FlashList).at(-1)
+    ?.props.data;
+  return matches.map(({product}) => product.title);
 }
 
 it('shows the profit and ROI of a row', async () => {
@@ -113,7 +118,17 @@ it('opens a product with its cost filled in', async () => {
 
   await pressControl(/Magnetic Tiles/);
 
-  expect(screen.getByLabelText('Buy cost')).toHaveDisplayValue('10.00');
+  expect(screen.getByLabelText('Buy cost')).toHaveDisplayValue('$10.00');
+});
+
+it('fills in no cost after a change of marketplace', async () => {
+  await renderPriceSheetDetail({
+    rows: [buildRowResult({matches: [buildMatch({currency: 'CAD'})]})],
+  });
+
+  await pressControl(/Magnetic Tiles/);
+
+  expect(screen.getByLabelText('Buy cost')).toHaveDisplayValue('');
 });
 
 it('exports every row in the order of the file', async () => {

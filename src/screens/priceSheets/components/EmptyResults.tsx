@@ -17,13 +17,13 @@ const EMPTY_STATES: Record<RowOutcome, EmptyStateProps> = {
     icon: 'checkmark-done',
     tone: 'success',
     title: 'Nothing missing',
-    text: 'Every code that was checked has a listing.',
+    text: 'Every checked code has a listing.',
   },
   unreadable: {
     icon: 'checkmark-done',
     tone: 'success',
     title: 'Nothing unreadable',
-    text: 'Every row that was checked could be read.',
+    text: 'Every checked row could be read.',
   },
 };
 

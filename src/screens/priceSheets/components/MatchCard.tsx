@@ -1,6 +1,7 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
@@ -9,7 +10,7 @@ import {ProductImage} from '../../../components/ProductImage';
 import {ProfitFigure} from '../../../components/ProfitFigure';
 import {RestrictionBadge} from '../../../components/RestrictionBadge';
 import {Row} from '../../../components/Row';
-import {SummaryRow, TrailingFigure} from '../../../components/SummaryRow';
+import {TrailingFigure} from '../../../components/SummaryRow';
 import {Touchable} from '../../../components/Touchable';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {meetsThresholds} from '../../../models/evaluation';
@@ -17,51 +18,54 @@ import {formatMoney} from '../../../models/money';
 import {formatNumber, formatRank} from '../../../models/number';
 import type {EvaluatedMatch} from '../../../models/priceSheetResults';
 import {joinDetails} from '../../../models/text';
+import type {Threshold} from '../../../models/thresholds';
+import {useAppSelector} from '../../../store/hooks';
+import {selectCurrency} from '../../../store/profile.slice';
 import {spacing} from '../../../theme/layout';
+
+const FAILED_THRESHOLD_LABELS: Record<Threshold, string> = {
+  minProfit: 'Low profit',
+  minRoi: 'Low ROI',
+  maxRank: 'Misses rank target',
+};
 
 function MatchCardContent({match}: {match: EvaluatedMatch}) {
   const navigation = useRootNavigation();
+  const accountCurrency = useAppSelector(selectCurrency);
   const {row, product, restriction, evaluation} = match;
   const {currency, packSize, salesEstimate} = product;
-  const isRankFailed = evaluation.failedThresholds.includes('maxRank');
 
   function openProduct(): void {
-    navigation.navigate('ProductDetail', {
-      asin: product.asin,
+    const {asin, condition} = product;
+    // After a change of marketplace, the sheet's figures are in the wrong currency.
+    const sheetFigures = currency === accountCurrency && {
       catalogProduct: product,
-      condition: product.condition,
       shelfPrice: row.unitCost ?? undefined,
-    });
+    };
+    navigation.navigate('ProductDetail', {asin, condition, ...sheetFigures});
   }
 
   return (
     <Touchable onPress={openProduct}>
       <Card style={styles.card}>
-        <SummaryRow
-          leading={<ProductImage url={product.imageUrl} />}
-          title={product.title}
-          subtitle={joinDetails([
-            `Row ${row.rowNumber}`,
-            formatRank(product.currentRank),
-          ])}>
+        <Row gap={spacing.gap}>
+          <ProductImage url={product.imageUrl} />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {product.title}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {joinDetails([
+                `Row ${row.rowNumber}`,
+                formatRank(product.currentRank),
+              ])}
+            </AppText>
+          </View>
           <HeadlineFigure match={match} />
-        </SummaryRow>
+        </Row>
         <Row gap={6} style={styles.badges}>
-          {meetsThresholds(evaluation) && (
-            <Badge
-              label="Meets targets"
-              tone="success"
-              icon="checkmark-circle"
-            />
-          )}
-          {isRankFailed && (
-            <Badge
-              label={product.currentRank === null ? 'No rank' : 'Over max rank'}
-              tone="danger"
-              icon="flag"
-            />
-          )}
           <RestrictionBadge status={restriction.status} />
+          <ThresholdBadge match={match} />
           {packSize !== null && (
             <Badge
               label={`Pack of ${packSize}`}
@@ -139,7 +143,26 @@ function HeadlineFigure({
   );
 }
 
+function ThresholdBadge({match: {evaluation}}: {match: EvaluatedMatch}) {
+  if (meetsThresholds(evaluation)) {
+    return (
+      <Badge label="Meets targets" tone="success" icon="checkmark-circle" />
+    );
+  }
+  const [failedThreshold] = evaluation.failedThresholds;
+  return (
+    failedThreshold && (
+      <Badge
+        label={FAILED_THRESHOLD_LABELS[failedThreshold]}
+        tone="warning"
+        icon="flag"
+      />
+    )
+  );
+}
+
 const styles = StyleSheet.create({
+  text: {flex: 1, gap: 1},
   card: {gap: spacing.small},
   badges: {flexWrap: 'wrap'},
   figures: {flexWrap: 'wrap', justifyContent: 'space-between'},

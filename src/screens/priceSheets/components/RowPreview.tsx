@@ -58,7 +58,7 @@ export function RowPreview({sheet, costIndex, preview}: RowPreviewProps) {
       {unreadableRowCount > 0 && (
         <Notice
           tone="warning"
-          text={`${formatNumber(unreadableRowCount)} of ${formatCount(sheet.rowCount, 'row')} can't be read. The results will say why.`}
+          text={`${formatNumber(unreadableRowCount)} of ${formatCount(sheet.rowCount, 'row')} can't be read.`}
         />
       )}
       {firstRows.map(row => (
