@@ -3,7 +3,6 @@
 import asyncio
 from contextlib import suppress
 
-import psycopg
 import pytest
 from sqlalchemy import delete, func, update
 from sqlalchemy.exc import OperationalError
@@ -102,13 +101,9 @@ async def test_resumed_job_does_not_look_up_stored_rows(amazon, context, job, re
 
 
 async def test_completes_after_every_connection_is_dropped(
-    linked_client, job, retry_after_lease, database_url
+    linked_client, job, retry_after_lease, drop_connections
 ):
-    async with await psycopg.AsyncConnection.connect(database_url) as connection:
-        await connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
-        )
+    drop_connections()
     # The job fails only if it was using a connection at that moment.
     with suppress(OperationalError):
         await job.finish_task()

@@ -1,4 +1,5 @@
 import {EmptyState, type EmptyStateProps} from '../../../components/EmptyState';
+import {ErrorState} from '../../../components/ErrorState';
 import {PlaceholderRows} from '../../../components/PlaceholderRows';
 import {
   isSheetActive,
@@ -40,8 +41,14 @@ export function EmptyResults({
   outcome,
   onClearFilters,
 }: EmptyResultsProps) {
-  if (results.error) {
-    return null;
+  if (results.loadedRowCount === 0 && results.error) {
+    return (
+      <ErrorState
+        title="Couldn't load the results"
+        error={results.error}
+        onRetry={results.retryFetch}
+      />
+    );
   }
   if (results.loadedRowCount === 0) {
     return isSheetActive(sheet) || results.hasUnloadedRows ? (

@@ -32,6 +32,7 @@ export function Results({sheet}: {sheet: PriceSheet}) {
   const navigation = useRootNavigation();
   const accountCurrency = useAppSelector(selectCurrency);
   const results = useRowResults(sheet);
+  const hasResults = results.loadedRowCount > 0;
   const hasCostColumn = sheet.columnMapping.costIndex !== null;
   const [outcome, setOutcome] = useState<RowOutcome>('matched');
   const [modal, setModal] = useState<'sort' | 'export' | 'delete' | null>(null);
@@ -60,7 +61,7 @@ export function Results({sheet}: {sheet: PriceSheet}) {
           label="Export"
           icon="share-outline"
           isWide
-          isDisabled={results.loadedRowCount === 0}
+          isDisabled={!hasResults}
           onPress={() => setModal('export')}
         />
       }>
@@ -84,12 +85,14 @@ export function Results({sheet}: {sheet: PriceSheet}) {
         header={
           <>
             <SheetStatus sheet={sheet} results={results} />
-            <OutcomeTabs
-              rowsByOutcome={results.rowsByOutcome}
-              selectedOutcome={outcome}
-              onSelect={setOutcome}
-            />
-            {outcome === 'matched' && (
+            {hasResults && (
+              <OutcomeTabs
+                rowsByOutcome={results.rowsByOutcome}
+                selectedOutcome={outcome}
+                onSelect={setOutcome}
+              />
+            )}
+            {hasResults && outcome === 'matched' && (
               <ResultControls
                 view={view}
                 hasCostColumn={hasCostColumn}

@@ -28,7 +28,7 @@ export function SheetStatus({sheet, results}: SheetStatusProps) {
           <ProgressCard sheet={sheet} />
         </>
       )}
-      <ErrorNotice error={error} onRetry={retryFetch} />
+      {loadedRowCount > 0 && <ErrorNotice error={error} onRetry={retryFetch} />}
       {!error && backlogRowCount > MIN_REPORTED_BACKLOG_ROW_COUNT && (
         <Notice
           tone="accent"
