@@ -21,7 +21,6 @@ from aisleworth.restrictions.service import build_unknown_restriction, get_restr
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.throttling import Priority
 
-BOOKS_CATEGORY = "Books"
 # Enough to reach the restrictions rate limit without queueing ahead of a live scan.
 RESTRICTION_CONCURRENCY = 2
 # Its restriction calls take 12 s, which covers the 10 s between getItemOffersBatch calls.
@@ -34,7 +33,7 @@ async def look_up_codes(
     """Return one result for each GTIN or ASIN in `codes`, in the same order."""
     products_by_code = await _match_raw_codes(access, codes)
     products_by_listing = {
-        _build_listing(product, book_condition): product
+        Listing(product.asin, book_condition if product.is_book else Condition.NEW): product
         for products in products_by_code.values()
         for product in products
     }
@@ -64,11 +63,6 @@ async def _match_raw_codes(access: AmazonAccess, codes: Sequence[str]) -> dict[s
     normalized_codes = {code: parse_gtin(code) or code for code in codes}
     products_by_code = await match_codes(access, codes=list(normalized_codes.values()))
     return {code: products_by_code[normalized_codes[code]] for code in codes}
-
-
-def _build_listing(product: Product, book_condition: Condition) -> Listing:
-    is_book = product.category == BOOKS_CATEGORY
-    return Listing(product.asin, book_condition if is_book else Condition.NEW)
 
 
 async def _build_matches(

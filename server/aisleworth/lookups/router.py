@@ -1,6 +1,6 @@
 from dataclasses import replace
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from aisleworth.auth.dependencies import Claims
 from aisleworth.core.schemas import Asin, Condition
@@ -15,9 +15,17 @@ router = APIRouter(tags=["lookups"])
 
 
 @router.get("/products/by-upc/{upc}")
-async def look_up_barcode(access: AmazonAccessDep, upc: Gtin) -> ProductMatches:
-    """`upc` is a GTIN of 8, 12, 13 or 14 digits. UPC-E must be expanded first."""
-    return ProductMatches(products=await service.look_up_barcode(access, gtin=upc))
+async def look_up_barcode(
+    access: AmazonAccessDep, background_tasks: BackgroundTasks, upc: Gtin, prefetch: bool = False
+) -> ProductMatches:
+    """`upc` is a GTIN of 8, 12, 13 or 14 digits. UPC-E must be expanded first.
+
+    `prefetch` starts fetching a single match's offers and fees once the response is sent.
+    """
+    products = await service.look_up_barcode(access, gtin=upc)
+    if prefetch:
+        background_tasks.add_task(service.prefetch_detail, access, products)
+    return ProductMatches(products=products)
 
 
 @router.post("/products/batch")

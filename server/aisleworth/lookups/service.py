@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.access_tokens import AccessTokenClaims
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.fees import FeesQuery
 from aisleworth.lookups.details import build_product_detail, build_quote, record_details
@@ -39,6 +40,16 @@ async def look_up_barcode(access: AmazonAccess, *, gtin: str) -> list[Product]:
     products = await match_code(access, code=gtin)
     await record_lookups(access, products)
     return products
+
+
+async def prefetch_detail(access: AmazonAccess, matches: list[Product]) -> None:
+    """Start on the detail that the app requests next. That request joins the calls in flight."""
+    # With several matches the user chooses the product, and with a book the condition.
+    if len(matches) != 1 or matches[0].is_book:
+        return
+    # The app's own request reports a failure.
+    with suppress(UpstreamRateLimitError, UpstreamUnavailableError):
+        await _assemble_detail(access, Listing(matches[0].asin, Condition.NEW))
 
 
 async def look_up_listing(

@@ -44,6 +44,10 @@ class Product(ApiModel):
     listing_url: str
     fetched_at: Timestamp
 
+    @property
+    def is_book(self) -> bool:
+        return self.category == "Books"
+
 
 class ProductMatches(ApiModel):
     products: list[Product] = Field(description="Best rank first.")

@@ -3,7 +3,7 @@ import asyncio
 import httpx
 import pytest
 
-from tests.amazon.bodies import ASIN, UPC, build_asin, build_item
+from tests.amazon.bodies import ASIN, BOOKS_GROUP, UPC, build_asin, build_item
 from tests.assertions import assert_field_error
 
 
@@ -41,6 +41,34 @@ async def test_barcode_is_sent_as_its_identifier_type(amazon, client, barcode, e
 
     [request] = amazon.get_requests("searchCatalogItems")
     assert (request.url.params["identifiersType"], request.url.params["identifiers"]) == expected
+
+
+async def test_prefetch_leaves_no_call_for_the_detail(amazon, client):
+    amazon.add_product()
+    await client.get(f"/products/by-upc/{UPC}?prefetch=true")
+    amazon.calls.clear()
+
+    detail = (await client.get(f"/products/{ASIN}")).json()
+
+    assert (detail["price"], amazon.calls) == ("25.00", [])
+
+
+@pytest.mark.parametrize(
+    ("prefetch", "items"),
+    [
+        (False, [build_item()]),
+        (True, [build_item(group=BOOKS_GROUP)]),
+        (True, [build_item(), build_item("B0PACK0000")]),
+    ],
+    ids=["not requested", "book", "several matches"],
+)
+async def test_prefetch_is_skipped(amazon, client, prefetch, items):
+    for item in items:
+        amazon.add_product(item)
+
+    await client.get(f"/products/by-upc/{UPC}", params={"prefetch": prefetch})
+
+    assert amazon.get_operations() == ["searchCatalogItems"]
 
 
 async def test_result_with_different_padding_matches(amazon, client):
