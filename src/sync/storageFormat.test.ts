@@ -1,0 +1,126 @@
+// What phones in use have stored. If a change breaks this test, add a migration
+// to a new format version, and leave these values as they are.
+import {getCachedMatches} from '../services/lookup.service';
+import {createQueryPersister} from '../services/queryPersister';
+import {createUserStorage} from '../services/userStorage';
+import {selectAccount, selectPreferences} from '../store/profile.slice';
+import {getCatalog} from '../store/profile.thunks';
+import {
+  selectItems,
+  selectLists,
+  selectParameters,
+} from '../store/records.selectors';
+import {loadStoredItems} from '../store/records.thunks';
+import {selectScanHistory} from '../store/scans.selectors';
+import {startTestSession} from '../testing/testSession';
+
+const PRODUCT_JSON = `{
+  "asin": "B0STORED01", "marketplaceId": "ATVPDKIKX0DER", "currency": "USD",
+  "upc": ["00071234000067"], "title": "Board Game", "brand": "Castle Rush",
+  "category": "Toys & Games", "imageUrl": null, "weightLb": "2", "currentRank": 4077,
+  "salesEstimate": 900, "packSize": null, "isRankShared": false,
+  "listingUrl": "https://www.amazon.com/dp/B0STORED01",
+  "fetchedAt": "2027-01-02T10:00:00.000Z"}`;
+
+const VERSION_1_ENTRIES = {
+  'v1:user-1:account:current': `{
+    "id": "user-1", "email": "stored@example.com", "canEmailExports": true,
+    "sellerLink": {"status": "linked", "marketplaceId": "ATVPDKIKX0DER", "currency": "USD",
+      "sellerId": "SELLER1", "linkedAt": "2027-01-02T10:00:00.000Z"}}`,
+  'v1:user-1:parameters:current': `{
+    "inboundShippingPerLb": "0.50", "prepCostPerUnit": "1.25", "miscCostPerUnit": "0.00",
+    "maxRank": 100000, "minRoiPercent": "30", "minProfit": "3.00", "defaultSupplier": null,
+    "salesTaxPercent": "8.25", "maxRankByCategory": {"Books": 500000},
+    "updatedAt": "2027-01-02T10:00:00.000Z", "revision": 1}`,
+  'v1:user-1:preferences:current': `{
+    "lastListId": "list-1", "lastSupplier": "Northgate Mart", "bookCondition": "used_good",
+    "exportFormat": "inventoryLab", "isContinuousScanEnabled": true}`,
+  'v1:user-1:lists:list-1': `{
+    "id": "list-1", "name": "Clearance", "currency": "USD",
+    "createdAt": "2027-01-02T10:00:00.000Z", "updatedAt": "2027-01-02T10:00:00.000Z",
+    "deleted": false, "revision": 2}`,
+  'v1:user-1:items:item-1': `{
+    "id": "item-1", "listId": "list-1", "asin": "B0STORED01", "title": "Board Game",
+    "imageUrl": null, "sku": null, "quantity": 1, "buyCost": "10.00", "listPrice": "25.00",
+    "profitPerUnit": "6.75",
+    "feeEstimate": {"price": "25.00", "total": "6.00", "referralRate": "0.15",
+      "lines": [{"type": "ReferralFee", "amount": "3.75"}, {"type": "FBAFees", "amount": "2.25"}],
+      "minPrice": "20.01", "maxPrice": "50.00"},
+    "unitCosts": {"inboundShipping": "1.00", "prep": "1.25", "misc": "0.00"},
+    "condition": "new", "supplier": "Northgate Mart", "purchaseDate": "2027-01-02",
+    "expirationDate": null, "notes": null, "exportedAt": null,
+    "createdAt": "2027-01-02T10:00:00.000Z", "updatedAt": "2027-01-02T10:00:00.000Z",
+    "pricingUpdatedAt": "2027-01-02T10:00:00.000Z", "deleted": false, "revision": 3}`,
+  'v1:user-1:cursors:lists': '2',
+  'v1:user-1:cursors:items': '3',
+  'v1:user-1:outbox:1': `{
+    "sequence": 1, "stamp": {"updatedAt": "2027-01-03T10:00:00.000Z", "writeId": "write-1"},
+    "mutation": {"type": "updateItem", "itemId": "item-1", "changes": {"quantity": 5}},
+    "rejectionCode": null}`,
+  'v1:user-1:pendingLookups:00036000291452': `{
+    "id": "00036000291452", "gtins": ["00036000291452"],
+    "scannedAt": "2027-01-03T11:00:00.000Z", "matches": null,
+    "purchase": {"id": "item-2", "listId": "list-1", "quantity": 4, "buyCost": "8.00",
+      "listPrice": null, "supplier": "", "condition": "new", "purchaseDate": "2027-01-03",
+      "expirationDate": null, "sku": null, "notes": null,
+      "stamp": {"updatedAt": "2027-01-03T11:00:00.000Z", "writeId": "write-2"}}}`,
+  'v1:user-1:scanHistory:ATVPDKIKX0DER:B0STORED01': `{
+    "id": "ATVPDKIKX0DER:B0STORED01", "marketplaceId": "ATVPDKIKX0DER",
+    "gtin": "00071234000067", "products": [${PRODUCT_JSON}],
+    "scannedAt": "2027-01-02T10:00:00.000Z", "condition": "new", "shelfPrice": "10.00",
+    "unitsPerListing": 1}`,
+  'v1:user-1:queryCache:["persisted","ATVPDKIKX0DER","matches","00071234000067"]': `{
+    "queryKey": ["persisted", "ATVPDKIKX0DER", "matches", "00071234000067"],
+    "data": {"products": [${PRODUCT_JSON}]}, "updatedAtMs": 1798884000000}`,
+};
+
+async function launchFromVersion1() {
+  const {server, platform, launchStore} = await startTestSession();
+  await platform.storage.setMany(VERSION_1_ENTRIES);
+  const {store, engine} = await launchStore();
+  await store.dispatch(loadStoredItems());
+  return {server, platform, store, engine, state: store.getState()};
+}
+
+it.each([
+  ['the account', selectAccount, {email: 'stored@example.com'}],
+  ['the parameters', selectParameters, {prepCostPerUnit: '1.25'}],
+  ['the preferences', selectPreferences, {bookCondition: 'used_good'}],
+  ['the lists', selectLists, [{name: 'Clearance'}]],
+  [
+    'the items with the outbox applied',
+    selectItems,
+    [{buyCost: '10.00', quantity: 5}],
+  ],
+  ['the scan history', selectScanHistory, [{shelfPrice: '10.00'}]],
+])('reads %s', async (_description, selectValue, expectedValue) => {
+  const {state} = await launchFromVersion1();
+
+  expect(selectValue(state)).toMatchObject(expectedValue);
+});
+
+it.each([
+  ['GET /lists', {params: {after: 2}}],
+  ['GET /items', {params: {after: 3}}],
+  ['PATCH /items/*', {body: {quantity: 5, writeId: 'write-1'}}],
+  ['POST /items', {body: {id: 'item-2', quantity: 4, writeId: 'write-2'}}],
+])('continues the stored sync with %s', async (route, expectedRequest) => {
+  const {server, engine} = await launchFromVersion1();
+  engine.subscribeToQueues();
+
+  await Promise.all([engine.syncAll(), jest.advanceTimersByTimeAsync(5000)]);
+
+  expect(server.listRequests(route)[0]).toMatchObject(expectedRequest);
+});
+
+it('reads the query cache', async () => {
+  const {platform, store} = await launchFromVersion1();
+  const catalog = store.dispatch(getCatalog());
+  const storage = createUserStorage(platform.storage, 'user-1');
+
+  await createQueryPersister(catalog.queryClient, storage).restoreQueries();
+
+  expect(getCachedMatches(catalog, ['00071234000067'])).toMatchObject([
+    {asin: 'B0STORED01'},
+  ]);
+});
