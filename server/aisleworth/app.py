@@ -16,6 +16,7 @@ from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
 from aisleworth.core.body_limit import BodyLimit, BodyLimitMiddleware
 from aisleworth.core.context import AppContext
+from aisleworth.core.deadline import UPSTREAM_DEADLINE
 from aisleworth.core.error_handlers import register_error_handlers
 from aisleworth.core.errors import ErrorResponse
 from aisleworth.core.health import router as health_router
@@ -47,15 +48,17 @@ ROUTERS = [
     parameters_router,
     buy_lists_router,
     live_updates_router,
+    rank_history_router,
+    price_sheets_router,
+    exports_router,
+]
+UPSTREAM_ROUTERS = [
     seller_links_router,
     # Before lookups_router, whose /products/{asin} would match /products/search.
     products_router,
     lookups_router,
     restrictions_router,
-    rank_history_router,
     ebay_listings_router,
-    price_sheets_router,
-    exports_router,
 ]
 BODY_LIMITS_BY_PATH = {
     "/price-sheets": BodyLimit(stated_mb=10, encoding_allowance_mb=1),
@@ -94,6 +97,8 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    for router in UPSTREAM_ROUTERS:
+        app.include_router(router, dependencies=[UPSTREAM_DEADLINE])
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_RESPONSE_BYTES, compresslevel=3)
     app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_BY_PATH)
@@ -101,7 +106,7 @@ def create_api() -> FastAPI:
     return app
 
 
-def _create_scheduler(app: FastAPI) -> AsyncIOScheduler:
+def create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     auth_jobs.schedule_jobs(scheduler, app.state.context)
     seller_link_jobs.schedule_jobs(scheduler, app.state.context)
@@ -118,7 +123,7 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(context.close)
         await stack.enter_async_context(app.state.change_listener.run_in_background())
         if context.settings.scheduler_enabled:
-            scheduler = _create_scheduler(app)
+            scheduler = create_scheduler(app)
             scheduler.start()
             stack.callback(scheduler.shutdown)
         logger.info("server_started")

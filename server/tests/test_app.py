@@ -1,5 +1,6 @@
 import pytest
 
+from aisleworth.app import create_scheduler
 from tests.operations import OPERATIONS
 
 
@@ -48,3 +49,16 @@ async def test_large_response_is_compressed(client, create_item):
     response = await client.get("/items")
 
     assert response.headers["Content-Encoding"] == "gzip"
+
+
+def test_every_job_is_scheduled(app):
+    assert {job.name for job in create_scheduler(app).get_jobs()} == {
+        "take_due_snapshots",
+        "process_next_sheet",
+        "send_expiry_notices",
+        "purge_expired_sign_ins",
+        "purge_expired_consents",
+        "purge_expired_leases",
+        "purge_full_buckets",
+        "purge_stale_caches",
+    }

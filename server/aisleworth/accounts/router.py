@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from aisleworth.accounts import service
 from aisleworth.accounts.schemas import Account
@@ -17,5 +17,9 @@ async def get_account(context: Context, user: CurrentUser) -> Account:
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
-async def delete_account(context: Context, clients: OidcClients, user: CurrentUser) -> None:
-    await service.delete_account(context, clients, user=user)
+async def delete_account(
+    context: Context, clients: OidcClients, user: CurrentUser, background_tasks: BackgroundTasks
+) -> None:
+    await service.delete_account(context, user=user)
+    # After the response, so that an Apple outage cannot make a finished deletion time out.
+    background_tasks.add_task(service.revoke_apple_token, context, clients, user=user)

@@ -23,19 +23,20 @@ async def get_account(context: AppContext, *, user: User) -> Account:
     )
 
 
-async def delete_account(
-    context: AppContext, clients: OidcClientsByProvider, *, user: User
-) -> None:
+async def delete_account(context: AppContext, *, user: User) -> None:
     async with context.database.begin() as session:
         # Foreign keys cascade to every other row of the user's.
         await session.execute(delete(User).where(User.id == user.id))
         await publish_change(session, user_id=user.id, topic=Topic.ACCOUNT)
 
+
+async def revoke_apple_token(
+    context: AppContext, clients: OidcClientsByProvider, *, user: User
+) -> None:
     apple_client = clients.get(IdentityProvider.APPLE)
     if apple_client and user.encrypted_apple_refresh_token:
         refresh_token = context.cipher.decrypt(user.encrypted_apple_refresh_token)
         try:
             await apple_client.revoke_refresh_token(refresh_token)
         except OidcError as error:
-            # The account is already deleted, so the request has not failed.
             logger.warning("apple_revocation_failed", reason=error.message)
