@@ -1,11 +1,10 @@
 """The dev entry: the real server, with the fake services mounted at /dev."""
 
 import asyncio
-import sys
 
-import psycopg
 import uvicorn
 
+from aisleworth.core.startup_errors import exit_on_startup_error
 from aisleworth.migrations.runner import upgrade_database
 from dev.server.app import create_dev_app
 from dev.server.database import create_database_if_missing
@@ -16,14 +15,11 @@ SHUTDOWN_TIMEOUT_SECONDS = 1
 
 
 def main() -> None:
-    addresses = DevAddresses()
-    settings = build_settings(addresses)
-    try:
+    with exit_on_startup_error():
+        addresses = DevAddresses()
+        settings = build_settings(addresses)
         create_database_if_missing(settings.database_url)
-    except psycopg.Error as error:
-        cause = " ".join(str(error).split())
-        sys.exit(f"Cannot open the database at DATABASE_URL: {cause}")
-    upgrade_database(settings.database_url)
+        upgrade_database(settings.database_url)
     asyncio.run(seed_database(settings))
     uvicorn.run(
         create_dev_app(settings, addresses),

@@ -6,13 +6,11 @@ import sys
 
 import uvicorn
 from fastapi import FastAPI
-from pydantic import ValidationError
-from pydantic_settings import SettingsError
-from sqlalchemy.exc import OperationalError
 
 from aisleworth.app import create_api, create_app
 from aisleworth.core.log_config import configure_logging
 from aisleworth.core.settings import DatabaseSettings, Settings
+from aisleworth.core.startup_errors import exit_on_startup_error
 from aisleworth.integrations.mail.smtp import create_smtp_sender
 from aisleworth.migrations.runner import is_database_current, upgrade_database
 
@@ -23,7 +21,7 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 def main() -> None:
     arguments = _build_parser().parse_args()
-    try:
+    with exit_on_startup_error():
         match arguments.command:
             case "migrate":
                 upgrade_database(DatabaseSettings(_env_file=ENV_FILE).database_url)
@@ -31,13 +29,6 @@ def main() -> None:
                 _run_server(arguments.host, arguments.port, arguments.workers)
             case "openapi":
                 sys.stdout.write(json.dumps(create_api().openapi(), indent=2) + "\n")
-    except ValidationError as error:
-        sys.exit(_describe_invalid_settings(error))
-    except SettingsError as error:
-        sys.exit(f"Invalid settings: {error}. A list is written as a JSON array.")
-    except OperationalError as error:
-        cause = " ".join(str(error.orig).split())
-        sys.exit(f"Cannot use the database at DATABASE_URL: {cause}")
 
 
 def create_worker_app() -> FastAPI:
@@ -73,11 +64,3 @@ def _run_server(host: str, port: int, worker_count: int) -> None:
         log_config=None,
         access_log=False,
     )
-
-
-def _describe_invalid_settings(error: ValidationError) -> str:
-    lines = ["Invalid settings:"]
-    for details in error.errors():
-        variable_names = [str(name).upper() for name in details["loc"]]
-        lines.append("  " + ": ".join([*variable_names, details["msg"]]))
-    return "\n".join(lines)

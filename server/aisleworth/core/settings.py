@@ -1,10 +1,13 @@
 """Configuration. Each field is read from the environment variable of the same name."""
 
+from contextlib import suppress
 from typing import Annotated, Literal, Self
 
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 PLACEHOLDER_MARKERS = ("changeme", "change-me", "change_me", "changethis", "placeholder")
 MIN_KEY_LENGTH = 32
@@ -28,6 +31,14 @@ def _check_private_key(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def _check_database_url(url: str) -> str:
+    # The parser's own errors can quote a password.
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).drivername in ("postgresql", "postgres"):
+            return url
+    raise ValueError("must have the form postgresql://user:password@host:port/database")
+
+
 PrivateKey = Annotated[SecretStr, AfterValidator(_check_private_key)]
 Secret = Annotated[SecretStr, AfterValidator(_reject_placeholder)]
 SecretKey = Annotated[Secret, AfterValidator(_check_key_length)]
@@ -44,13 +55,13 @@ class DatabaseSettings(BaseSettings):
         env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(_check_database_url)] = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=1)
 
 
 class Settings(DatabaseSettings):
     public_url: BaseUrl
-    redirect_uris: list[str] = ["aisleworth://callback"]
+    redirect_uris: list[str] = Field(default=["aisleworth://callback"], min_length=1)
     jwt_secret: SecretKey
     encryption_secret: SecretKey
 

@@ -21,6 +21,7 @@ def build_settings(**overrides):
         ("ebay_client_secret", "changethis"),
         ("apple_private_key", "not a PEM key"),
         ("public_url", "api.example.com"),
+        ("redirect_uris", []),
         ("database_url", "mysql:///aisleworth"),
     ],
 )

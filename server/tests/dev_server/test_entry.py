@@ -23,5 +23,13 @@ def test_environment_overrides_a_fake_address(monkeypatch):
 def test_failed_connection_exits_with_one_line(monkeypatch, tmp_path):
     monkeypatch.setenv("DATABASE_URL", f"postgresql:///aisleworth?host={tmp_path}")
 
-    with pytest.raises(SystemExit, match=r"^Cannot open the database at DATABASE_URL: .*socket.*$"):
+    with pytest.raises(SystemExit, match=r"^Cannot use the database at DATABASE_URL: .*socket.*$"):
+        main()
+
+
+@pytest.mark.parametrize("url", ["aisleworth", "sqlite:///aisleworth", "postgresql://:port/name"])
+def test_malformed_database_url_exits_with_one_line(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
+
+    with pytest.raises(SystemExit, match=r"^Invalid setting: DATABASE_URL: .*postgresql://.*$"):
         main()
