@@ -54,6 +54,21 @@ async def test_line_break_in_the_subject_adds_no_header(smtp_sender, received_me
     assert received_messages[0]["Subject"] == "Export Bcc: other@example.com"
 
 
+async def test_encoded_word_in_the_subject_stays_text(smtp_sender, received_messages):
+    await smtp_sender.send_mail(replace(MAIL, subject="=?utf-8?q?a=0D=0Ab?="))
+
+    assert received_messages[0]["Subject"] == "= ?utf-8?q?a=0D=0Ab?="
+
+
+async def test_encoded_word_in_a_file_name_stays_text(smtp_sender, received_messages):
+    attachments = [CsvAttachment("=?utf-8?q?a=0D=0Ab?=.csv", "A")]
+
+    await smtp_sender.send_mail(replace(MAIL, attachments=attachments))
+
+    [attachment] = received_messages[0].iter_attachments()
+    assert attachment.get_filename() == "= ?utf-8?q?a=0D=0Ab?=.csv"
+
+
 async def test_starttls_is_not_downgraded_to_cleartext(smtp_sender, received_messages):
     with pytest.raises(MailDeliveryError, match="SMTPNotSupportedError"):
         await replace(smtp_sender, security="starttls").send_mail(MAIL)

@@ -52,8 +52,7 @@ class SmtpMailSender:
         message = EmailMessage()
         message["From"] = self.from_address
         message["To"] = mail.recipient
-        # A header cannot hold a line break, and the subject can include a user's text.
-        message["Subject"] = " ".join(mail.subject.split())
+        message["Subject"] = _sanitize_header_text(mail.subject)
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self.host)
         message.set_content(mail.body)
@@ -63,7 +62,7 @@ class SmtpMailSender:
                 attachment.content.encode(),
                 maintype="text",
                 subtype="csv",
-                filename=attachment.file_name,
+                filename=_sanitize_header_text(attachment.file_name),
                 params={"charset": "utf-8"},
             )
         return message
@@ -81,3 +80,8 @@ def create_smtp_sender(settings: Settings) -> MailSender | None:
         username=settings.smtp_username,
         password=settings.smtp_password,
     )
+
+
+def _sanitize_header_text(text: str) -> str:
+    """Remove line breaks. EmailMessage would also decode them from "=?", an RFC 2047 word."""
+    return " ".join(text.split()).replace("=?", "= ?")
