@@ -41,7 +41,13 @@ def test_parses_a_code(cell, expected_code):
 
 @pytest.mark.parametrize(
     ("header", "cell", "expected_code"),
-    [("UPC", "1234567895", "00001234567895"), ("ISBN", "306406152", "09780306406157")],
+    [
+        ("UPC", "1234567895", "00001234567895"),
+        ("EAN", "1234567895", "00001234567895"),
+        ("GTIN", "123456784", "00000123456784"),
+        ("ISBN", "306406152", "09780306406157"),
+        ("UPC or ASIN", "0306406152", "09780306406157"),
+    ],
 )
 def test_header_decides_how_leading_zeros_are_restored(header, cell, expected_code):
     assert parse_code(cell, header=header) == expected_code

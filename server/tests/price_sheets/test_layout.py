@@ -77,6 +77,17 @@ def test_reads_a_resaved_file_like_the_clean_one(read_layout, text):
     assert list_products(read_layout(text.encode())) == EXPECTED_PRODUCTS
 
 
+@pytest.mark.parametrize("delimiter", [",", ";", "\t", "|"])
+@pytest.mark.parametrize(
+    "title",
+    ["Acme, Inc. UPC list", "Prices; all EAN codes", "Acme | ISBN list", "Acme, tel 18005550100"],
+)
+def test_punctuation_in_a_title_is_not_the_delimiter(read_layout, title, delimiter):
+    layout = read_layout(f"{title}\nUPC{delimiter}Cost\n012345678905{delimiter}3\n".encode())
+
+    assert layout.headers == ["UPC", "Cost"]
+
+
 def test_reads_a_workbook_like_the_text_file(read_layout):
     assert list_products(read_layout(build_workbook(Prices=WORKSHEET_ROWS))) == EXPECTED_PRODUCTS
 

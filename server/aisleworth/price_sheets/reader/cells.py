@@ -72,9 +72,12 @@ def parse_code(cell: str, *, header: str = "") -> str:
 
 def _restore_leading_zeros(text: str, header: str) -> str:
     """Ten digits can be an ISBN-10 or a UPC without two zeros, so the header decides."""
-    if len(text) == 11 or (len(text) == 10 and "upc" in header and "isbn" not in header):
+    # A book's ASIN is its ISBN-10.
+    is_isbn_column = "isbn" in header or "asin" in header
+    is_gtin_column = not is_isbn_column and any(name in header for name in ("upc", "ean", "gtin"))
+    if len(text) == 11 or (len(text) in (9, 10) and is_gtin_column and text.isdecimal()):
         return text.zfill(UPC_LENGTH)
-    if len(text) in (7, 8, 9) and ("isbn" in header or "asin" in header):
+    if len(text) in (7, 8, 9) and is_isbn_column:
         return text.zfill(ISBN10_LENGTH)
     return text
 

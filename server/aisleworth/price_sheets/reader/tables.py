@@ -21,6 +21,7 @@ from aisleworth.price_sheets.errors import (
     UnreadableSheetError,
     UnsupportedFormatError,
 )
+from aisleworth.price_sheets.reader.cells import is_code
 
 MAX_COLUMN_COUNT = 200
 MAX_CELL_LENGTH = 200
@@ -36,12 +37,10 @@ UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\x
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # The comma comes last because it also occurs inside names and numbers.
 DELIMITERS = "\t;|,"
-SNIFFED_LINE_COUNT = 200
-# csv.Sniffer's time grows polynomially with the number of quotes in its sample.
-SNIFFED_LINE_LENGTH = 64
-TABLE_LINE_PATTERN = re.compile(
-    r"(?<![a-z])(upc|ean|gtin|isbn|asin|barcode)|\d{11}|B0\w{8}", re.IGNORECASE
-)
+DELIMITER_PATTERN = re.compile(f"[{DELIMITERS}]")
+MAX_HEADER_LINE_NUMBER = 200
+CODE_HEADER_PATTERN = re.compile(r"(?<![a-z])(upc|ean|gtin|isbn|asin|barcode)", re.IGNORECASE)
+QUOTED_TEXT_PATTERN = re.compile(r"\"[^\"]*\"|[\"']")
 
 
 @dataclass(frozen=True, slots=True)
@@ -97,13 +96,29 @@ def _read_delimited_text(content: bytes, max_row_count: int) -> Table:
 
 def _sniff_delimiter(text: str) -> str:
     """Sniff the table's first line alone: title rows make a longer sample inconsistent."""
+    # csv.Sniffer's time grows polynomially with the number of quotes in its sample.
+    sample = QUOTED_TEXT_PATTERN.sub("", _find_first_table_line(text))
+    if not DELIMITER_PATTERN.search(sample):
+        return csv.excel.delimiter
     sniffer = csv.Sniffer()
     sniffer.preferred = list(DELIMITERS)
-    for line in islice(io.StringIO(text, newline=None), SNIFFED_LINE_COUNT):
-        sample = line[:SNIFFED_LINE_LENGTH]
-        if TABLE_LINE_PATTERN.search(line) and set(sample) & set(DELIMITERS):
-            return sniffer.sniff(sample, DELIMITERS).delimiter
-    return csv.excel.delimiter
+    return sniffer.sniff(sample, DELIMITERS).delimiter
+
+
+def _find_first_table_line(text: str) -> str:
+    """Return the header line or, in a file without one, the first line with a code."""
+    header_lines: list[str] = []
+    for line in islice(io.StringIO(text, newline=None), MAX_HEADER_LINE_NUMBER):
+        if any(map(is_code, DELIMITER_PATTERN.split(line, MAX_COLUMN_COUNT))):
+            if not header_lines:
+                return line
+            break
+        if CODE_HEADER_PATTERN.search(line) and DELIMITER_PATTERN.search(line):
+            header_lines.append(line)
+    # A title such as "Acme, Inc. UPC list" matches too, but precedes the header or has fewer cells.
+    return max(
+        reversed(header_lines), key=lambda line: sum(map(line.count, DELIMITERS)), default=""
+    )
 
 
 def _read_workbook(file: BinaryIO, max_row_count: int) -> Iterator[Table]:
