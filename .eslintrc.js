@@ -24,6 +24,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
   '@sentry/*',
   'react-native-get-random-values',
   'react-native-haptic-feedback',

@@ -35,16 +35,15 @@ describe('launch', () => {
     expect(screen.queryByText('Continue with Google')).toBeNull();
   });
 
-  it('opens on Retry after a failed keychain read', async () => {
+  it('offers sign-in when the keychain cannot be read', async () => {
     const platform = createFakePlatform();
     jest
       .mocked(platform.keychain.getSecret)
-      .mockRejectedValueOnce(new Error('Keychain is locked'));
+      .mockRejectedValueOnce(new Error('Decryption failed'));
+
     await renderApp({platform});
 
-    await pressControl('Retry');
-
-    expect(screen.getByRole('tab', {name: 'Scan'})).toBeSelected();
+    expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
   });
 
   it('opens on Retry when the first account request found no network', async () => {

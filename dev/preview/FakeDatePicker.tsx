@@ -21,8 +21,8 @@ export function FakeDatePicker({
   value,
   colorScheme,
   accentColor,
-  onSelect,
-  onCancel,
+  onChange,
+  onClose,
 }: DatePickerProps) {
   const [year, setYear] = useState(value.getFullYear());
   const [monthIndex, setMonthIndex] = useState(value.getMonth());
@@ -52,7 +52,7 @@ export function FakeDatePicker({
             <option key={option}>{option}</option>
           ))}
         </select>
-        <button aria-label="Dismiss calendar" onClick={onCancel}>
+        <button aria-label="Dismiss calendar" onClick={onClose}>
           ✕
         </button>
       </header>
@@ -69,7 +69,10 @@ export function FakeDatePicker({
               gridColumn: date.getDay() + 1,
               color: isSelected ? accentColor : undefined,
             }}
-            onClick={() => onSelect(date)}>
+            onClick={() => {
+              onChange(date);
+              onClose();
+            }}>
             {date.getDate()}
           </button>
         );

@@ -1,6 +1,10 @@
-import type {CsvFile, PickedDocument} from '../../src/platform/platform';
+import type {
+  CsvFile,
+  PickedDocument,
+  ShareResult,
+} from '../../src/platform/platform';
 
-export async function downloadFiles(files: CsvFile[]) {
+export async function downloadFiles(files: CsvFile[]): Promise<ShareResult> {
   for (const {name, content} of files) {
     const link = document.createElement('a');
     link.download = name;
@@ -8,7 +12,7 @@ export async function downloadFiles(files: CsvFile[]) {
     link.click();
     URL.revokeObjectURL(link.href);
   }
-  return true;
+  return 'shared';
 }
 
 export async function pickSpreadsheet(): Promise<PickedDocument | null> {

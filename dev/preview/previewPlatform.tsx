@@ -23,6 +23,7 @@ export function createPreviewPlatform(apiUrl: string): Platform {
     useCameraState: useFakeCameraState,
     BarcodeCamera: props => <FakeBarcodeCamera {...props} apiUrl={apiUrl} />,
     DatePicker: FakeDatePicker,
+    KeepAwake: () => null,
     keychain: fakeKeychain,
     storage: fakeStorage,
     authBrowser: fakeAuthBrowser,
@@ -38,6 +39,8 @@ export function createPreviewPlatform(apiUrl: string): Platform {
     // Acts as a user who turns the camera on in the phone's settings.
     openSettings: grantCameraPermission,
     shareFiles: downloadFiles,
+    // Downloads belong to the browser.
+    removeSharedFiles: async () => {},
     pickSpreadsheet,
     triggerHaptic: type => previewControls.triggeredHaptics.push(type),
   };

@@ -48,6 +48,8 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Keeps the chips on one line that scrolls, instead of wrapping them. */
   isScrollable?: boolean;
+  /** Extends the line over this much side padding, so that the next chip shows. */
+  overhang?: number;
 }
 
 /** A single choice among chips. */
@@ -57,6 +59,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
+  overhang = 0,
 }: ChipGroupProps<Value>) {
   const chips = (
     <Row
@@ -83,7 +86,8 @@ export function ChipGroup<Value>({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}>
+      style={[styles.scrollView, {marginHorizontal: -overhang}]}
+      contentContainerStyle={{paddingHorizontal: overhang}}>
       {chips}
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 
 import {usePlatform} from '../context/platform.context';
 import {useSession} from '../context/session.context';
@@ -9,6 +10,7 @@ import {useAppSelector} from '../store/hooks';
 import {selectAccount} from '../store/profile.slice';
 import {Button} from './Button';
 import {ErrorNotice} from './ErrorNotice';
+import {Notice} from './Notice';
 import {Row} from './Row';
 
 interface ExportButtonsProps {
@@ -32,20 +34,62 @@ export function ExportButtons({
   const showToast = useShowToast();
   const account = useAppSelector(selectAccount);
 
-  const delivery = useMutation({
-    mutationFn: async (channel: 'share' | 'email') => {
-      if (channel === 'email') {
-        await emailExport(apiClient, {title, files: buildFiles()});
-        await onExported();
-        showToast({text: `Sent to ${account.email}`});
-      } else if (await shareFiles(buildFiles())) {
-        await onExported();
-        showToast({text: 'Export shared'});
-      }
-    },
-  });
-  const activeChannel = delivery.isPending ? delivery.variables : null;
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
 
+  async function completeExport(toastText: string): Promise<void> {
+    await onExported();
+    showToast({text: toastText});
+  }
+
+  async function sendEmail(): Promise<void> {
+    await emailExport(apiClient, {title, files: buildFiles()});
+    await completeExport(`Sent to ${account.email}`);
+  }
+
+  async function openShareSheet(): Promise<void> {
+    const result = await shareFiles(buildFiles());
+    setIsOutcomeUnknown(result === 'unknown');
+    if (result === 'shared') {
+      await confirmShare();
+    }
+  }
+
+  function confirmShare(): Promise<void> {
+    return completeExport('Export shared');
+  }
+
+  const steps = {sendEmail, openShareSheet, confirmShare};
+  const delivery = useMutation({
+    mutationFn: (stepName: keyof typeof steps) => steps[stepName](),
+  });
+  const runningStep = delivery.isPending ? delivery.variables : null;
+
+  if (isOutcomeUnknown) {
+    return (
+      <>
+        <ErrorNotice error={delivery.error} />
+        <Notice
+          tone="accent"
+          icon="help-circle"
+          text="Did you send or save the file?"
+        />
+        <Row>
+          <Button
+            label="Not yet"
+            variant="secondary"
+            isWide
+            onPress={() => setIsOutcomeUnknown(false)}
+          />
+          <Button
+            label="Yes"
+            isWide
+            isLoading={delivery.isPending}
+            onPress={() => delivery.mutate('confirmShare')}
+          />
+        </Row>
+      </>
+    );
+  }
   return (
     <>
       <ErrorNotice error={delivery.error} />
@@ -57,8 +101,8 @@ export function ExportButtons({
             variant="secondary"
             isWide
             isDisabled={isDisabled || delivery.isPending}
-            isLoading={activeChannel === 'email'}
-            onPress={() => delivery.mutate('email')}
+            isLoading={runningStep === 'sendEmail'}
+            onPress={() => delivery.mutate('sendEmail')}
           />
         )}
         <Button
@@ -66,8 +110,8 @@ export function ExportButtons({
           icon="share-outline"
           isWide
           isDisabled={isDisabled || delivery.isPending}
-          isLoading={activeChannel === 'share'}
-          onPress={() => delivery.mutate('share')}
+          isLoading={runningStep === 'openShareSheet'}
+          onPress={() => delivery.mutate('openShareSheet')}
         />
       </Row>
     </>

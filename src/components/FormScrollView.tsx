@@ -25,7 +25,7 @@ type RevealView = (view: Pick<ViewHandle, 'measureLayout'> | null) => void;
 const RevealViewContext = createContext<RevealView | null>(null);
 
 export interface FormScrollViewProps extends ScrollViewProps {
-  /** What to keep in sight in place of the focused field. */
+  /** The view to keep visible instead of the focused field. */
   keyboardTargetRef?: RefObject<ViewHandle | null>;
 }
 

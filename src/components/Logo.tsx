@@ -2,6 +2,7 @@ import Svg, {Rect} from 'react-native-svg';
 
 import {fixedColors} from '../theme/colors';
 
+const SIZE = 104;
 const BASELINE = 80;
 const BARS = [
   {x: 22, width: 7, height: 20, fill: fixedColors.onPrimary},
@@ -12,10 +13,10 @@ const BARS = [
   {x: 71, width: 11, height: 58, fill: fixedColors.logoHighlight},
 ];
 
-export function Logo({size = 104}: {size?: number}) {
+export function Logo() {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 104 104">
-      <Rect width={104} height={104} rx={29} fill={fixedColors.primary} />
+    <Svg aria-hidden width={SIZE} height={SIZE}>
+      <Rect width={SIZE} height={SIZE} rx={29} fill={fixedColors.primary} />
       {BARS.map(bar => (
         <Rect key={bar.x} y={BASELINE - bar.height} rx={2} {...bar} />
       ))}

@@ -18,6 +18,7 @@ interface MetricProps {
   /** A second caption, which stays muted. */
   note?: string;
   color?: ColorName;
+  captionColor?: ColorName;
   icon?: IconName;
 }
 
@@ -27,6 +28,7 @@ export function Metric({
   caption,
   note,
   color,
+  captionColor = color ?? 'textMuted',
   icon,
 }: MetricProps) {
   return (
@@ -48,7 +50,7 @@ export function Metric({
         </Row>
       )}
       {caption !== undefined && (
-        <AppText variant="footnote" color={color ?? 'textMuted'}>
+        <AppText variant="footnote" color={captionColor}>
           {caption}
         </AppText>
       )}

@@ -11,6 +11,7 @@ import {AppText} from './AppText';
 import {Badge} from './Badge';
 import {Card} from './Card';
 import {Icon} from './Icon';
+import {PackBadge} from './PackBadge';
 import {ProductImage} from './ProductImage';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
@@ -37,13 +38,7 @@ export function ProductCard({product, onPress}: ProductCardProps) {
             </AppText>
             <Row gap={6} style={styles.badges}>
               <RankBadge product={product} />
-              {product.packSize !== null && (
-                <Badge
-                  label={`Pack of ${product.packSize}`}
-                  tone="warning"
-                  icon="copy-outline"
-                />
-              )}
+              <PackBadge packSize={product.packSize} />
             </Row>
           </View>
           <Icon name="chevron-forward" size={18} />

@@ -1,3 +1,4 @@
+import {CONDITION_LABELS} from '../models/condition';
 import {formatMoney} from '../models/money';
 import {formatNumber, formatRank} from '../models/number';
 import {isOverMaxRank} from '../models/thresholds';
@@ -52,6 +53,9 @@ export function ProductMetrics({
             : formatMoney(detail?.price ?? null, currency)
         }
         caption={isLoadingDetail ? 'Checking…' : getPriceCaption(detail)}
+        captionColor={
+          detail?.offerSummary?.isSoldByAmazon ? 'warning' : undefined
+        }
       />
     </MetricRow>
   );
@@ -64,8 +68,11 @@ function getPriceCaption(detail: ProductDetail | undefined): string {
   if (detail.price === null) {
     return 'No offers';
   }
-  if (detail.priceSource === 'lowest') {
+  if (detail.offerSummary?.isSoldByAmazon) {
+    return 'Amazon sells';
+  }
+  if (detail.condition === 'new' && detail.priceSource === 'lowest') {
     return 'No buy box';
   }
-  return detail.condition === 'new' ? 'New' : 'Used';
+  return CONDITION_LABELS[detail.condition];
 }

@@ -9,21 +9,27 @@ import {ErrorState} from './ErrorState';
 import {PlaceholderRows} from './PlaceholderRows';
 import {ScreenScrollView} from './ScreenContent';
 
+interface RecordsGateProps extends PropsWithChildren {
+  placeholder?: ReactNode;
+  /** Does not wait for the first pull. */
+  isPartialCopyAllowed?: boolean;
+}
+
 /**
  * Shows `children` once the user's lists are known, so that lists which are
  * still loading, or failed to load, never look like an empty account.
  */
 export function RecordsGate({
   placeholder = <PlaceholderRows rowCount={4} imageSize={64} />,
+  isPartialCopyAllowed,
   children,
-}: PropsWithChildren<{placeholder?: ReactNode}>) {
+}: RecordsGateProps) {
   const {syncNow} = useSession();
   const isOnline = useIsOnline();
   const itemLoadStatus = useAppSelector(state => state.records.itemLoadStatus);
   const hasPullFailed = useAppSelector(state => state.records.hasPullFailed);
-  const hasLocalEdits = useAppSelector(state => state.outbox.length > 0);
   const isAwaitingFirstPull =
-    !useAppSelector(selectHasPulledLists) && !hasLocalEdits;
+    !useAppSelector(selectHasPulledLists) && !isPartialCopyAllowed;
 
   if (itemLoadStatus === 'failed' || (isAwaitingFirstPull && hasPullFailed)) {
     const isOffline = itemLoadStatus !== 'failed' && !isOnline;

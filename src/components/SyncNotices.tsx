@@ -29,19 +29,22 @@ export function SyncNotices() {
 
 function PendingChangesNotice() {
   const isOnline = useIsOnline();
-  const pendingCount = useAppSelector(
+  const pendingMutationCount = useAppSelector(
     state => selectPendingEntries(state).length,
   );
-  const isSyncSlow = useDebouncedValue(pendingCount > 0, SLOW_SYNC_DELAY_MS);
+  const isSyncSlow = useDebouncedValue(
+    pendingMutationCount > 0,
+    SLOW_SYNC_DELAY_MS,
+  );
 
-  if (pendingCount === 0 || (isOnline && !isSyncSlow)) {
+  if (pendingMutationCount === 0 || (isOnline && !isSyncSlow)) {
     return null;
   }
   return (
     <Notice
       tone="accent"
       icon="sync-outline"
-      text={`${formatCount(pendingCount, 'change')} waiting to sync`}
+      text={`${formatCount(pendingMutationCount, 'change')} waiting to sync`}
     />
   );
 }

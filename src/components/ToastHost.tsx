@@ -1,10 +1,10 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useColors} from '../context/appearance.context';
 import {useCurrentToast, useShowToast} from '../context/toast.context';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {usePresence} from '../hooks/usePresence';
 import {radius, shadow, size, spacing} from '../theme/layout';
 import {AppText} from './AppText';
@@ -25,12 +25,7 @@ export function ToastHost() {
     opacity: progress.get(),
     transform: [{translateY: (1 - progress.get()) * SLIDE_DISTANCE}],
   }));
-
-  useEffect(() => {
-    if (currentToast) {
-      AccessibilityInfo.announceForAccessibility(currentToast.text);
-    }
-  }, [currentToast]);
+  useAnnouncement(currentToast?.text);
 
   if (toast === null) {
     return null;

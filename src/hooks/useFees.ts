@@ -50,7 +50,7 @@ export function useFees({
   const isPriceSettled =
     useDebouncedValue(price, FEE_REQUEST_DEBOUNCE_MS) === price;
   const query = useQuery({
-    ...queries.fees(asin ?? '', price),
+    ...queries.getFeesQuery(asin ?? '', price),
     enabled: isRequestNeeded && isPriceSettled,
   });
 

@@ -15,7 +15,7 @@ export function useOpenProduct(): (product: Product) => void {
     const {asin} = catalogProduct;
     const condition = getDefaultCondition(catalogProduct, bookCondition);
     // The slowest request then runs while the screen renders, not after.
-    void queryClient.prefetchQuery(queries.detail(asin, condition));
+    void queryClient.prefetchQuery(queries.getDetailQuery(asin, condition));
     navigation.navigate('ProductDetail', {asin, catalogProduct, condition});
   };
 }

@@ -13,7 +13,7 @@ export function useRestriction(asin: string, condition: Condition) {
   const sellerLink = useAppSelector(selectSellerLink);
   const isLinked = sellerLink.status === 'linked';
   const query = useQuery({
-    ...queries.restriction(asin, condition),
+    ...queries.getRestrictionQuery(asin, condition),
     enabled: isLinked,
   });
   const restriction = isLinked ? query.data : undefined;

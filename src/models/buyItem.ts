@@ -75,7 +75,10 @@ export function pickItemChanges(
   pricing: ItemPricing,
 ): BuyItemChanges {
   const changes = pickChangedFields(item, purchase);
-  const hasPricingChanged = 'buyCost' in changes || 'listPrice' in changes;
+  const hasGainedUnitCosts =
+    item.unitCosts === null && pricing.unitCosts !== null;
+  const hasPricingChanged =
+    'buyCost' in changes || 'listPrice' in changes || hasGainedUnitCosts;
   return hasPricingChanged ? {...changes, ...pricing} : changes;
 }
 

@@ -16,6 +16,10 @@ export function getToday(): string {
   return toCalendarDate(new Date());
 }
 
+export function isToday(date: string): boolean {
+  return dayjs(date).isSame(dayjs(), 'day');
+}
+
 export function countDaysBetween(startDate: string, endDate: string): number {
   return dayjs(endDate).diff(startDate, 'day');
 }
@@ -28,7 +32,7 @@ export function formatFullDate(date: string): string {
 /** "Today", "Jan 6" within this year, and otherwise the full date. */
 export function formatShortDate(date: string): string {
   const day = dayjs(date);
-  if (day.isSame(dayjs(), 'day')) {
+  if (isToday(date)) {
     return 'Today';
   }
   return day.isSame(dayjs(), 'year')
@@ -39,7 +43,5 @@ export function formatShortDate(date: string): string {
 /** "9:38 AM" for today, and otherwise "Jan 6, 9:38 AM". */
 export function formatTimestamp(timestamp: string): string {
   const time = dayjs(timestamp).format('h:mm A');
-  return dayjs(timestamp).isSame(dayjs(), 'day')
-    ? time
-    : `${formatShortDate(timestamp)}, ${time}`;
+  return isToday(timestamp) ? time : `${formatShortDate(timestamp)}, ${time}`;
 }

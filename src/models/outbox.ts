@@ -1,12 +1,9 @@
 import type {BuyItem, BuyList, ErrorCode, UserParameters} from '../types/api';
 import type {BuyItemChanges, ItemPricing, Purchase} from './buyItem';
 
-export type NewBuyList = Pick<
-  BuyList,
-  'id' | 'name' | 'currency' | 'createdAt'
->;
+type NewBuyList = Pick<BuyList, 'id' | 'name' | 'currency' | 'createdAt'>;
 
-export type NewBuyItem = Purchase &
+type NewBuyItem = Purchase &
   ItemPricing &
   Pick<BuyItem, 'id' | 'asin' | 'title' | 'imageUrl' | 'createdAt'>;
 

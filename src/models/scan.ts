@@ -1,5 +1,6 @@
 import type {Condition, MarketplaceId, Product} from '../types/api';
 import type {Purchase} from './buyItem';
+import {isToday} from './calendarDate';
 import type {WriteStamp} from './outbox';
 
 /** A scanned code that waits for its lookup, or for the user to pick a listing. */
@@ -31,6 +32,13 @@ export interface ScanRecord {
   condition: Condition;
   shelfPrice: string | null;
   unitsPerListing: number | null;
+}
+
+/** A cost typed on an earlier day was probably another shop's price. */
+export function getTodaysShelfPrice(
+  scan: ScanRecord | undefined,
+): string | null {
+  return scan && isToday(scan.scannedAt) ? scan.shelfPrice : null;
 }
 
 export function getOnlyMatch(products: Product[]): Product | undefined {

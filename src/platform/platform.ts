@@ -29,9 +29,9 @@ export interface DatePickerProps {
   value: Date;
   colorScheme: 'light' | 'dark';
   accentColor: string;
-  /** Called once, with the confirmed date. */
-  onSelect: (date: Date) => void;
-  onCancel: () => void;
+  onChange: (date: Date) => void;
+  /** Called when the user has finished, with or without a change. */
+  onClose: () => void;
 }
 
 export interface Keychain {
@@ -59,6 +59,8 @@ export interface CsvFile {
   content: string;
 }
 
+export type ShareResult = 'shared' | 'dismissed' | 'unknown';
+
 export interface PickedDocument {
   name: string;
   sizeBytes: number | null;
@@ -80,6 +82,8 @@ export interface Platform {
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
   /** Open while mounted: a dialog on Android, an inline calendar on iOS. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Prevents the screen from locking while mounted. */
+  KeepAwake: ComponentType;
   keychain: Keychain;
   storage: KeyValueStorage;
   authBrowser: AuthBrowser;
@@ -91,8 +95,8 @@ export interface Platform {
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void;
   openUrl: (url: string) => Promise<void>;
   openSettings: () => Promise<void>;
-  /** Resolves to false on a dismissal, which only iOS reports reliably. */
-  shareFiles: (files: CsvFile[]) => Promise<boolean>;
+  shareFiles: (files: CsvFile[]) => Promise<ShareResult>;
+  removeSharedFiles: () => Promise<void>;
   /** Picks a CSV, TSV or XLSX file. Resolves to null if the user cancels. */
   pickSpreadsheet: () => Promise<PickedDocument | null>;
   triggerHaptic: (type: HapticType) => void;

@@ -2,16 +2,17 @@ import {isAxiosError} from 'axios';
 
 import type {ErrorCode, ErrorResponse} from '../types/api';
 
-/** `offline` means that no answer came from the server itself. */
-export type ApiErrorCode = ErrorCode | 'offline';
+/**
+ * The app adds two codes: `offline` when no answer came from the server itself,
+ * and `marketplace_changed` when the answer is for another marketplace.
+ */
+export type ApiErrorCode = ErrorCode | 'offline' | 'marketplace_changed';
 
 /** A failed request. Unlike an axios error, it holds no URL, body or token. */
 export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     readonly status: number | null,
-    /** The server's own description. It can quote input, so it is not `message`. */
-    readonly detail: string | null = null,
   ) {
     super(`API request failed: code=${code} status=${status}`);
     this.name = 'ApiError';
@@ -26,7 +27,7 @@ export function convertAxiosError(error: unknown): unknown {
   const {response} = error;
   // A response with no error code came from a proxy or a captive portal.
   return response?.data?.code
-    ? new ApiError(response.data.code, response.status, response.data.message)
+    ? new ApiError(response.data.code, response.status)
     : new ApiError('offline', null);
 }
 

@@ -6,6 +6,7 @@ import type {
   EbaySummary,
   FbaEligibility,
   FeeEstimateResult,
+  Product,
   ProductDetail,
   ProductMatches,
   ProductSearchPage,
@@ -14,6 +15,7 @@ import type {
   SellerLink,
 } from '../types/api';
 import type {ApiClient} from './apiClient';
+import {ApiError} from './apiError';
 import {CACHE_DURATION_MS} from './queryClient';
 import {PERSISTED_QUERY_ROOT} from './queryPersister';
 
@@ -34,24 +36,45 @@ export function createCatalogQueries(
     return response.data;
   }
 
+  /** Another phone can change the marketplace before this one is told. */
+  function assertMarketplace(products: Product[]): void {
+    if (products.some(product => product.marketplaceId !== marketplaceId)) {
+      throw new ApiError('marketplace_changed', null);
+    }
+  }
+
+  async function fetchProducts<Body extends ProductMatches | ProductDetail>(
+    path: string,
+    params: object,
+  ): Promise<Body> {
+    const body = await fetchJson<Body>(path, params);
+    assertMarketplace('products' in body ? body.products : [body]);
+    return body;
+  }
+
   function getFeesKey(asin: string) {
     return [marketplaceId, 'fees', sellerId, asin];
   }
 
   return {
+    assertMarketplace,
     getFeesKey,
 
-    matches: (gtin: string) =>
+    getMatchesQuery: (gtin: string) =>
       queryOptions({
         queryKey: [...persistedRoot, 'matches', gtin],
-        queryFn: () => fetchJson<ProductMatches>(`/products/by-upc/${gtin}`),
+        // The server then fetches offers and fees while its response travels.
+        queryFn: () =>
+          fetchProducts<ProductMatches>(`/products/by-upc/${gtin}`, {
+            prefetch: true,
+          }),
       }),
 
-    search: (searchText: string) =>
+    getSearchQuery: (searchText: string) =>
       infiniteQueryOptions({
         queryKey: [marketplaceId, 'search', searchText],
         queryFn: ({pageParam}: {pageParam: string | null}) =>
-          fetchJson<ProductSearchPage>('/products/search', {
+          fetchProducts<ProductSearchPage>('/products/search', {
             q: searchText,
             pageToken: pageParam,
           }),
@@ -59,17 +82,17 @@ export function createCatalogQueries(
         getNextPageParam: page => page.nextPageToken,
       }),
 
-    detail: (asin: string, condition: Condition) =>
+    getDetailQuery: (asin: string, condition: Condition) =>
       queryOptions({
         queryKey: [...persistedRoot, 'detail', asin, condition],
         queryFn: () =>
-          fetchJson<ProductDetail>(`/products/${asin}`, {condition}),
+          fetchProducts<ProductDetail>(`/products/${asin}`, {condition}),
         // A batch lookup leaves out the offers, which Product Detail then fetches.
         staleTime: query =>
           query.state.data?.offerSummary ? CACHE_DURATION_MS : 0,
       }),
 
-    fees: (asin: string, price: string) =>
+    getFeesQuery: (asin: string, price: string) =>
       queryOptions({
         queryKey: [...getFeesKey(asin), price],
         queryFn: () =>
@@ -77,7 +100,7 @@ export function createCatalogQueries(
       }),
 
     /** `refresh` bypasses the server's cache. */
-    restriction: (asin: string, condition: Condition, refresh?: true) =>
+    getRestrictionQuery: (asin: string, condition: Condition, refresh?: true) =>
       queryOptions({
         queryKey: [
           ...persistedRoot,
@@ -93,27 +116,27 @@ export function createCatalogQueries(
           }),
       }),
 
-    eligibility: (asin: string) =>
+    getEligibilityQuery: (asin: string) =>
       queryOptions({
         queryKey: [...persistedRoot, 'eligibility', asin],
         queryFn: () =>
           fetchJson<FbaEligibility>(`/products/${asin}/eligibility`),
       }),
 
-    rankHistory: (asin: string) =>
+    getRankHistoryQuery: (asin: string) =>
       queryOptions({
         queryKey: [marketplaceId, 'rankHistory', asin],
         queryFn: () => fetchJson<RankHistory>(`/products/${asin}/rank-history`),
       }),
 
-    ebay: (asin: string, condition: Condition) =>
+    getEbayQuery: (asin: string, condition: Condition) =>
       queryOptions({
         queryKey: [marketplaceId, 'ebay', asin, condition],
         queryFn: () =>
           fetchJson<EbaySummary>(`/products/${asin}/ebay`, {condition}),
       }),
 
-    categories: () =>
+    getCategoriesQuery: () =>
       queryOptions({
         queryKey: [...persistedRoot, 'categories'],
         queryFn: () => fetchJson<CategoryList>('/categories'),

@@ -3,6 +3,7 @@ import {StorageWriteError} from './userStorage';
 
 const API_ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   offline: "Can't reach Aisleworth. Check your connection and try again.",
+  marketplace_changed: 'Your marketplace has changed. Try again in a moment.',
   rate_limited: 'Busy, try again',
   upstream_unavailable: "Amazon isn't answering. Try again in a moment.",
   not_found: "That isn't available any more.",

@@ -26,7 +26,7 @@ export async function fetchMatches(
   gtins: string[],
 ): Promise<Product[]> {
   const results = await Promise.all(
-    gtins.map(gtin => queryClient.fetchQuery(queries.matches(gtin))),
+    gtins.map(gtin => queryClient.fetchQuery(queries.getMatchesQuery(gtin))),
   );
   return mergeMatches(results);
 }
@@ -37,7 +37,9 @@ export function getCachedMatches(
   gtins: string[],
 ): Product[] | null {
   const results = gtins
-    .map(gtin => queryClient.getQueryData(queries.matches(gtin).queryKey))
+    .map(gtin =>
+      queryClient.getQueryData(queries.getMatchesQuery(gtin).queryKey),
+    )
     .filter(result => result !== undefined);
   return results.length === gtins.length ? mergeMatches(results) : null;
 }
@@ -62,14 +64,14 @@ export function hasFreshLookup(
   function isProductFresh(product: Product): boolean {
     const condition = getDefaultCondition(product, bookCondition);
     return (
-      isFresh(queries.detail(product.asin, condition)) &&
-      isFresh(queries.restriction(product.asin, condition))
+      isFresh(queries.getDetailQuery(product.asin, condition)) &&
+      isFresh(queries.getRestrictionQuery(product.asin, condition))
     );
   }
 
   const products = getCachedMatches(catalog, gtins) ?? [];
   return (
-    gtins.every(gtin => isFresh(queries.matches(gtin))) &&
+    gtins.every(gtin => isFresh(queries.getMatchesQuery(gtin))) &&
     products.every(isProductFresh)
   );
 }
@@ -86,19 +88,21 @@ export async function fetchBatchIntoCache(
     {timeout: BATCH_TIMEOUT_MS},
   );
   for (const {code, matches} of data.results) {
+    const products = matches.map(match => match.product);
+    queries.assertMarketplace(products);
     for (const {product, restriction} of matches) {
       const {asin, condition} = product;
       queryClient.setQueryData(
-        queries.detail(asin, condition).queryKey,
+        queries.getDetailQuery(asin, condition).queryKey,
         product,
       );
       queryClient.setQueryData(
-        queries.restriction(asin, condition).queryKey,
+        queries.getRestrictionQuery(asin, condition).queryKey,
         restriction,
       );
     }
-    queryClient.setQueryData(queries.matches(code).queryKey, {
-      products: matches.map(match => match.product),
+    queryClient.setQueryData(queries.getMatchesQuery(code).queryKey, {
+      products,
     });
   }
 }

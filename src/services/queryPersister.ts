@@ -6,7 +6,7 @@ import type {UserStorage} from './userStorage';
 export const PERSISTED_QUERY_ROOT = 'persisted';
 
 /** Four queries for each of the 500 products in the scan history. */
-export const MAX_PERSISTED_QUERIES = 2000;
+const MAX_PERSISTED_QUERIES = 2000;
 
 /** Keeps the most recently fetched persisted queries in `storage`. */
 export function createQueryPersister(

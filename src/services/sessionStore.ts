@@ -47,7 +47,8 @@ export function createSessionStore(
 
   async function restoreSession(): Promise<void> {
     const [secret, storedValues] = await Promise.all([
-      keychain.getSecret(),
+      // An unreadable secret is replaced by signing in, which keeps the outbox.
+      keychain.getSecret().catch(() => null),
       storage.getMany([USER_ID_KEY]),
     ]);
     const restored =

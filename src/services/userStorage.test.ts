@@ -1,6 +1,8 @@
 import {createFakeStorage} from '../testing/fakePlatform';
 import {createUserStorage, StorageWriteError} from './userStorage';
 
+const CURSORS = {items: {revision: 5, hasReachedEnd: true}};
+
 async function createFilledStorage() {
   const deviceStorage = createFakeStorage();
   await deviceStorage.setMany({
@@ -25,7 +27,7 @@ it('makes room for a failed write by evicting only the query cache', async () =>
     .mocked(deviceStorage.setMany)
     .mockRejectedValueOnce(new Error('Disk is full'));
 
-  await storage.writeValues('cursors', {items: 5});
+  await storage.writeValues('cursors', CURSORS);
 
   await expect(deviceStorage.getAllKeys()).resolves.toEqual([
     'v1:user-1:outbox:1',
@@ -40,7 +42,7 @@ it('rejects a write that fails again after the eviction', async () => {
     .mocked(deviceStorage.setMany)
     .mockRejectedValue(new Error('Disk is full'));
 
-  await expect(storage.writeValues('cursors', {items: 5})).rejects.toThrow(
+  await expect(storage.writeValues('cursors', CURSORS)).rejects.toThrow(
     StorageWriteError,
   );
 });
@@ -59,7 +61,7 @@ it('stores nothing once it has been cleared', async () => {
   const {storage, deviceStorage} = await createFilledStorage();
   await storage.clearAll();
 
-  await storage.writeValues('cursors', {items: 5});
+  await storage.writeValues('cursors', CURSORS);
 
   await expect(deviceStorage.getAllKeys()).resolves.toEqual([
     'v1:user-2:outbox:7',

@@ -1,5 +1,6 @@
 import type {QueryKey} from '@tanstack/react-query';
 
+import {splitIntoChunks} from '../models/collections';
 import type {OutboxEntry} from '../models/outbox';
 import type {Preferences} from '../models/preferences';
 import type {PendingLookup, ScanRecord} from '../models/scan';
@@ -10,6 +11,16 @@ import {getUserKeyPrefix} from './storageKeys';
 /** The id of the one value in `account`, `parameters` and `preferences`. */
 export const SINGLETON_ID = 'current';
 
+/** Taps and camera frames are handled between two reads. */
+const MAX_KEYS_PER_READ = 500;
+
+export interface Cursor {
+  /** The highest revision pulled so far. */
+  revision: number;
+  /** False until a pull has reached the last page once. */
+  hasReachedEnd: boolean;
+}
+
 /** The value type of each collection. Every value has a storage key of its own. */
 interface Collections {
   account: Account;
@@ -17,7 +28,7 @@ interface Collections {
   preferences: Preferences;
   lists: BuyList;
   items: BuyItem;
-  cursors: number;
+  cursors: Cursor;
   outbox: OutboxEntry;
   pendingLookups: PendingLookup;
   scanHistory: ScanRecord;
@@ -58,9 +69,12 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
       const prefix = buildKey(collection, '');
       const keys = userKeys.filter(key => key.startsWith(prefix));
       const values: ValuesById<Name> = {};
-      for (const [key, json] of Object.entries(await storage.getMany(keys))) {
-        if (json !== null) {
-          values[key.slice(prefix.length)] = JSON.parse(json);
+      for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
+        const jsonByKey = await storage.getMany(chunk);
+        for (const [key, json] of Object.entries(jsonByKey)) {
+          if (json !== null) {
+            values[key.slice(prefix.length)] = JSON.parse(json);
+          }
         }
       }
       return values;

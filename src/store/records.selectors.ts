@@ -105,7 +105,8 @@ export const selectItemsInCurrency = createSelector(
 );
 
 export function selectHasPulledLists({records}: RootState): boolean {
-  return 'lists' in records.cursors && 'items' in records.cursors;
+  const {lists, items} = records.cursors;
+  return Boolean(lists?.hasReachedEnd && items?.hasReachedEnd);
 }
 
 /** Counts what signing out would erase: outbox entries and pending purchases. */

@@ -2,12 +2,13 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {indexById} from '../models/collections';
 import type {RecordBatch} from '../services/records.service';
+import type {Cursor} from '../services/userStorage';
 import type {BuyItem, BuyList, UserParameters} from '../types/api';
 
 export type PagedCollection = 'lists' | 'items';
 
-/** The highest revision pulled so far. Absent before the first pull. */
-type Cursors = Partial<Record<PagedCollection, number>>;
+/** A cursor is absent before the first pull. */
+type Cursors = Partial<Record<PagedCollection, Cursor>>;
 
 type LoadStatus = 'loading' | 'loaded' | 'failed';
 

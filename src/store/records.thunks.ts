@@ -1,6 +1,6 @@
 import {indexById} from '../models/collections';
 import type {RecordBatch} from '../services/records.service';
-import {SINGLETON_ID} from '../services/userStorage';
+import {type Cursor, SINGLETON_ID} from '../services/userStorage';
 import {
   cursorsAdvanced,
   itemLoadStatusChanged,
@@ -40,12 +40,12 @@ export function saveServerRecords(batch: RecordBatch): AppThunk {
 
 export function saveCursor(
   collection: PagedCollection,
-  revision: number,
+  cursor: Cursor,
 ): AppThunk {
   return (dispatch, _getState, {storage}) =>
     storage.runExclusive(async () => {
-      await storage.writeValues('cursors', {[collection]: revision});
-      dispatch(cursorsAdvanced({[collection]: revision}));
+      await storage.writeValues('cursors', {[collection]: cursor});
+      dispatch(cursorsAdvanced({[collection]: cursor}));
     });
 }
 

@@ -52,6 +52,9 @@ export function openLiveConnection({
   return function closeConnection() {
     clearTimeout(reconnectTimer);
     currentSocket.onclose = null;
+    currentSocket.onmessage = null;
+    // Android ignores close() on a socket that is still connecting.
+    currentSocket.onopen = () => currentSocket.close();
     currentSocket.close();
   };
 }

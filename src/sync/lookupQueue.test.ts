@@ -159,3 +159,18 @@ describe('a lookup with a purchase', () => {
     ]);
   });
 });
+
+it('resolves a cached code although the request for another one fails', async () => {
+  const {store, server, syncAndSettle} = await startSyncedStore();
+  await store.dispatch(savePendingLookup(createLookup([TEST_GTIN])));
+  await syncAndSettle();
+  server.setReachable(false);
+  await queueCodes(store, 1);
+  await store.dispatch(savePendingLookup(createLookup([TEST_GTIN])));
+
+  await syncAndSettle();
+
+  expect(selectPendingLookups(store.getState())).toMatchObject([
+    {id: 'code-0'},
+  ]);
+});

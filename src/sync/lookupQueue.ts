@@ -1,7 +1,9 @@
+import {groupBy} from '../models/collections';
 import type {PendingLookup} from '../models/scan';
 import {hasErrorCode} from '../services/apiError';
 import {getErrorMessage} from '../services/errorMessage';
 import {
+  type Catalog,
   fetchBatchIntoCache,
   getCachedMatches,
   hasFreshLookup,
@@ -76,29 +78,44 @@ function runBatch(lookups: PendingLookup[]): AppThunk {
   return async (dispatch, getState) => {
     const catalog = dispatch(getCatalog());
     const {bookCondition} = selectPreferences(getState());
-    const uncachedGtins = listGtins(
-      lookups.filter(
-        ({gtins}) => !hasFreshLookup(catalog, gtins, bookCondition),
-      ),
+    const lookupsByFreshness = groupBy(lookups, ({gtins}) =>
+      hasFreshLookup(catalog, gtins, bookCondition),
     );
+    const uncachedLookups = lookupsByFreshness.get(false);
 
     dispatch(lookupErrorChanged(null));
     try {
-      if (uncachedGtins.length > 0) {
-        await fetchBatchIntoCache(catalog, uncachedGtins, bookCondition);
-      }
-      for (const lookup of lookups) {
-        const products = getCachedMatches(catalog, lookup.gtins);
-        if (products === null) {
-          throw new Error('Batch response has no result for a requested code');
-        }
-        await dispatch(resolveLookup(lookup, products));
+      await dispatch(
+        resolveFromCache(catalog, lookupsByFreshness.get(true) ?? []),
+      );
+      if (uncachedLookups) {
+        await fetchBatchIntoCache(
+          catalog,
+          listGtins(uncachedLookups),
+          bookCondition,
+        );
+        await dispatch(resolveFromCache(catalog, uncachedLookups));
       }
     } catch (error) {
       if (!hasErrorCode(error, 'offline')) {
         dispatch(lookupErrorChanged(getErrorMessage(error)));
       }
       throw error;
+    }
+  };
+}
+
+function resolveFromCache(
+  catalog: Catalog,
+  lookups: PendingLookup[],
+): AppThunk {
+  return async dispatch => {
+    for (const lookup of lookups) {
+      const products = getCachedMatches(catalog, lookup.gtins);
+      if (products === null) {
+        throw new Error('Batch response has no result for a requested code');
+      }
+      await dispatch(resolveLookup(lookup, products));
     }
   };
 }

@@ -1,5 +1,9 @@
 import {getDefaultCondition} from '../models/condition';
-import {getOnlyMatch, type PendingLookup} from '../models/scan';
+import {
+  getOnlyMatch,
+  getTodaysShelfPrice,
+  type PendingLookup,
+} from '../models/scan';
 import {createItem} from '../store/edits.thunks';
 import {
   removePendingLookup,
@@ -7,6 +11,7 @@ import {
 } from '../store/pendingLookups.thunks';
 import {selectPreferences} from '../store/profile.slice';
 import {saveScan} from '../store/scanHistory.thunks';
+import {selectProductScan} from '../store/scans.selectors';
 import type {AppThunk} from '../store/store';
 import type {Product} from '../types/api';
 
@@ -23,7 +28,12 @@ export function resolveLookup(
     const product = getOnlyMatch(products);
     const {bookCondition} = selectPreferences(getState());
     const condition = getDefaultCondition(product, bookCondition);
-    await dispatch(saveScan({gtin: id, products, scannedAt, condition}));
+    const shelfPrice = getTodaysShelfPrice(
+      product && selectProductScan(getState(), product.asin),
+    );
+    await dispatch(
+      saveScan({gtin: id, products, scannedAt, condition, shelfPrice}),
+    );
 
     const queuedLookup = getState().scans.pendingLookups[id];
     if (!queuedLookup) {

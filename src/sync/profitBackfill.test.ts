@@ -1,5 +1,7 @@
+import {updateItem} from '../store/edits.thunks';
 import {selectItemRecord} from '../store/records.selectors';
 import {buildFeeEstimate, buildItem, buildList} from '../testing/factories';
+import {FakeErrorResponse} from '../testing/fakeApi';
 import {startSyncedStore} from '../testing/testSession';
 
 const UNPRICED_FIELDS = {
@@ -85,4 +87,47 @@ it('continues past an item whose listing is gone', async () => {
   expect(selectItemRecord(store.getState(), 'item-2')?.profitPerUnit).toBe(
     '7.00',
   );
+});
+
+it('continues past an item that Amazon fails to serve', async () => {
+  const {store, server, syncAndSettle} = await startSyncedStore({
+    lists: [buildList()],
+  });
+  server.setHandler(
+    'GET /products/B0BROKEN01',
+    () => new FakeErrorResponse(502, 'upstream_unavailable'),
+  );
+  server.data.items.push(
+    buildItem({...UNPRICED_FIELDS, asin: 'B0BROKEN01'}),
+    buildItem({...UNPRICED_FIELDS, id: 'item-2', revision: 2}),
+  );
+
+  await syncAndSettle();
+
+  expect(selectItemRecord(store.getState(), 'item-2')?.profitPerUnit).toBe(
+    '7.00',
+  );
+});
+
+it('leaves a list price empty that the user cleared', async () => {
+  const {store} = await startWithUnpricedItem({
+    item: {listPrice: null, feeEstimate: buildFeeEstimate()},
+  });
+
+  expect(selectItemRecord(store.getState(), 'item-1')?.listPrice).toBeNull();
+});
+
+it('keeps a cost that the user edits while the fees load', async () => {
+  const {store, server, syncAndSettle} = await startSyncedStore({
+    lists: [buildList()],
+  });
+  const resumeLookup = server.suspendRoute('GET /products/*');
+  server.data.items.push(buildItem(UNPRICED_FIELDS));
+  await syncAndSettle();
+  await store.dispatch(updateItem('item-1', {buyCost: '4.00'}));
+
+  resumeLookup();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectItemRecord(store.getState(), 'item-1')?.buyCost).toBe('4.00');
 });

@@ -14,6 +14,7 @@ import {selectCurrency} from '../store/profile.slice';
 import {getCatalog} from '../store/profile.thunks';
 import {
   selectIsItemSynced,
+  selectItemRecord,
   selectItems,
   selectListRecord,
   selectParameters,
@@ -32,8 +33,11 @@ export function backfillProfits(): AppThunk {
       try {
         await dispatch(backfillProfit(item));
       } catch (error) {
-        // A listing that Amazon has removed must not hold up the other items.
-        if (!hasErrorCode(error, 'not_found')) {
+        // One listing that Amazon cannot serve must not block the other items.
+        if (
+          !hasErrorCode(error, 'not_found') &&
+          !hasErrorCode(error, 'upstream_unavailable')
+        ) {
           throw error;
         }
       }
@@ -53,7 +57,8 @@ function backfillProfit(item: BuyItem): AppThunk {
       item,
       parameters,
     );
-    if (changes.profitPerUnit === null) {
+    const wasEdited = selectItemRecord(getState(), item.id) !== item;
+    if (changes.profitPerUnit === null || wasEdited) {
       return;
     }
     // The lowest stamp that beats the stored pricing. Any edit or deletion that
@@ -75,10 +80,12 @@ async function fetchPricing(
   parameters: UserParameters,
 ): Promise<ItemPricing> {
   const product = await queryClient.fetchQuery({
-    ...queries.detail(item.asin, item.condition),
+    ...queries.getDetailQuery(item.asin, item.condition),
     staleTime: CACHE_DURATION_MS,
   });
-  const listPrice = toBigOrNull(item.listPrice ?? product.price);
+  // An item with fees and no list price had that price cleared by the user.
+  const defaultPrice = item.feeEstimate === null ? product.price : null;
+  const listPrice = toBigOrNull(item.listPrice ?? defaultPrice);
   const unitCosts =
     item.unitCosts ??
     calculateUnitCosts(parameters, toBigOrNull(product.weightLb));
@@ -89,7 +96,7 @@ async function fetchPricing(
     !(feeEstimate && coversPrice(feeEstimate, listPrice))
   ) {
     ({feeEstimate} = await queryClient.fetchQuery(
-      queries.fees(item.asin, serializeMoney(listPrice)),
+      queries.getFeesQuery(item.asin, serializeMoney(listPrice)),
     ));
   }
   const buyCost = new Big(item.buyCost);

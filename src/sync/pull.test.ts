@@ -83,7 +83,7 @@ it('does not advance the cursor past a page that storage refused', async () => {
 
   await engine.syncBuyLists();
 
-  expect(store.getState().records.cursors.items).toBe(0);
+  expect(store.getState().records.cursors.items?.revision).toBe(0);
 });
 
 it.each([

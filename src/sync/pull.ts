@@ -46,14 +46,20 @@ function pullCollection(collection: PagedCollection): AppThunk {
   return async (dispatch, getState, {apiClient}) => {
     let hasMore = true;
     while (hasMore) {
-      const after = getState().records.cursors[collection] ?? 0;
+      const cursor = getState().records.cursors[collection];
+      const after = cursor?.revision ?? 0;
       const {data: page} = await apiClient.get<BuyListPage | BuyItemPage>(
         `/${collection}`,
         {params: {after}},
       );
       const records = 'lists' in page ? page.lists : page.items;
       await dispatch(saveServerRecords(page));
-      await dispatch(saveCursor(collection, records.at(-1)?.revision ?? after));
+      await dispatch(
+        saveCursor(collection, {
+          revision: records.at(-1)?.revision ?? after,
+          hasReachedEnd: cursor?.hasReachedEnd || !page.hasMore,
+        }),
+      );
       hasMore = page.hasMore;
     }
   };

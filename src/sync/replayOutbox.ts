@@ -42,9 +42,13 @@ function replayEntry(entry: OutboxEntry): AppThunk {
   };
 }
 
-/** Returns null for an error that a later attempt may not meet. */
+/** Returns null for a transient error. */
 function getRejectionCode(error: unknown): ErrorCode | null {
-  if (!(error instanceof ApiError) || error.code === 'offline') {
+  if (
+    !(error instanceof ApiError) ||
+    error.code === 'offline' ||
+    error.code === 'marketplace_changed'
+  ) {
     return null;
   }
   const isRejection =

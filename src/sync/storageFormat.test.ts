@@ -51,8 +51,8 @@ const VERSION_1_ENTRIES = {
     "expirationDate": null, "notes": null, "exportedAt": null,
     "createdAt": "2027-01-02T10:00:00.000Z", "updatedAt": "2027-01-02T10:00:00.000Z",
     "pricingUpdatedAt": "2027-01-02T10:00:00.000Z", "deleted": false, "revision": 3}`,
-  'v1:user-1:cursors:lists': '2',
-  'v1:user-1:cursors:items': '3',
+  'v1:user-1:cursors:lists': '{"revision":2,"hasReachedEnd":true}',
+  'v1:user-1:cursors:items': '{"revision":3,"hasReachedEnd":true}',
   'v1:user-1:outbox:1': `{
     "sequence": 1, "stamp": {"updatedAt": "2027-01-03T10:00:00.000Z", "writeId": "write-1"},
     "mutation": {"type": "updateItem", "itemId": "item-1", "changes": {"quantity": 5}},

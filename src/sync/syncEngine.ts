@@ -9,8 +9,6 @@ import {pullAccount, pullBuyLists, pullParameters} from './pull';
 import {replayOutbox} from './replayOutbox';
 import {createSerialTask} from './serialTask';
 
-export type SyncEngine = ReturnType<typeof createSyncEngine>;
-
 /**
  * Creates the tasks that keep `store` and the server equal. A task passes its
  * failure to `onError` and never rejects.

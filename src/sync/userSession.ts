@@ -12,7 +12,7 @@ import {createSerialTask} from './serialTask';
 import {createSyncScheduler} from './syncScheduler';
 
 interface UserSessionOptions {
-  platform: Pick<Platform, 'storage' | 'crashReporter'>;
+  platform: Pick<Platform, 'storage' | 'crashReporter' | 'removeSharedFiles'>;
   apiUrl: string;
   sessionStore: SessionStore;
   userId: string;
@@ -60,6 +60,7 @@ export async function openUserSession({
 
   /** Erases the user's data from the phone, unsynced edits included. */
   async function signOut(): Promise<void> {
+    await platform.removeSharedFiles().catch(reportError);
     await storage.clearAll();
     await sessionStore.endSession();
   }

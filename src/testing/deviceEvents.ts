@@ -58,6 +58,13 @@ export async function showKeyboard(): Promise<void> {
   await act(async () => DeviceEventEmitter.emit(eventName, {endCoordinates}));
 }
 
+export async function hideKeyboard(): Promise<void> {
+  const eventName =
+    Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+  act(() => DeviceEventEmitter.emit(eventName, {}));
+  await advanceTime();
+}
+
 /** Makes a storage `method` reject until the returned function is called. */
 export function failStorage(
   {platform: {storage}}: RenderedApp,

@@ -27,6 +27,7 @@ export function createFakePlatform(cameraOverrides: Partial<CameraState> = {}) {
     useCameraState: () => cameraState,
     BarcodeCamera: props => <View testID="camera" {...props} />,
     DatePicker: props => <View testID="date-picker" {...props} />,
+    KeepAwake: () => <View testID="keep-awake" />,
     keychain: createFakeKeychain(),
     storage: createFakeStorage(),
     authBrowser: {
@@ -40,7 +41,8 @@ export function createFakePlatform(cameraOverrides: Partial<CameraState> = {}) {
     },
     openUrl: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
-    shareFiles: jest.fn(async () => true),
+    shareFiles: jest.fn(async () => 'shared' as const),
+    removeSharedFiles: jest.fn(async () => {}),
     pickSpreadsheet: jest.fn(async () => null),
     triggerHaptic: jest.fn(),
   };

@@ -18,7 +18,7 @@ import {
   type ServerData,
 } from './fakeServer';
 
-export const TEST_API_URL = 'https://api.test';
+const TEST_API_URL = 'https://api.test';
 /** Longer than a sheet's transition, and shorter than any debounce or retry. */
 const SETTLE_DURATION_MS = 300;
 
@@ -57,7 +57,7 @@ export async function renderApp({
   return {platform, server, restartApp};
 }
 
-export async function storeSession(
+async function storeSession(
   {keychain, storage}: Platform,
   userId: string,
 ): Promise<void> {

@@ -77,7 +77,7 @@ export async function searchByTitle(text: string): Promise<void> {
 export async function selectExpirationDate(date: Date): Promise<void> {
   await pressControl(/^Expiration date/);
   await act(async () =>
-    fireEvent(screen.getByTestId('date-picker'), 'select', date),
+    fireEvent(screen.getByTestId('date-picker'), 'change', date),
   );
   await advanceTime();
 }

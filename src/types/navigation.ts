@@ -14,7 +14,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export interface ProductDetailParams {
+interface ProductDetailParams {
   asin: string;
   /** Catalog data to show while the price and fees load. */
   catalogProduct?: Product;

@@ -12,6 +12,7 @@ import {
   quantitySchema,
   supplierSchema,
 } from './fields.validation';
+import {weightSchema} from './profit.validation';
 
 const MAX_LIST_NAME_LENGTH = 60;
 const MAX_SKU_LENGTH = 40;
@@ -44,6 +45,7 @@ export function createPurchaseFormSchema(adjustment: CostAdjustment) {
       v.transform(serializeMoney),
     ),
     listPrice: allowBlank(v.pipe(priceSchema, v.transform(serializeMoney))),
+    weightLb: allowBlank(weightSchema),
     supplier: supplierSchema,
     condition: v.picklist(CONDITIONS),
     purchaseDate: calendarDateSchema,

@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {radius, size, spacing} from '../../theme/layout';
 import {AppText} from '../AppText';
 
@@ -55,13 +56,14 @@ export function Field({
 }
 
 export function FieldError({error}: {error: string | undefined}) {
+  useAnnouncement(error);
   if (!error) {
     return null;
   }
   return (
     <AppText
       role="alert"
-      aria-live="polite"
+
       variant="footnoteStrong"
       color="danger">
       {error}

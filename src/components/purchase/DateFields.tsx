@@ -37,9 +37,9 @@ export function DateFields({form}: {form: PurchaseForm}) {
     setOpenFieldName(name === openFieldName ? null : name);
   }
 
-  function selectDate(name: DateFieldName, date: string | null): void {
+  function removeExpirationDate(): void {
     setOpenFieldName(null);
-    form.setValues({[name]: date});
+    form.setValues({expirationDate: null});
   }
 
   return (
@@ -67,8 +67,10 @@ export function DateFields({form}: {form: PurchaseForm}) {
             value={toLocalDate(form.values[openFieldName] ?? getToday())}
             colorScheme={colorScheme}
             accentColor={colors.accent}
-            onSelect={date => selectDate(openFieldName, toCalendarDate(date))}
-            onCancel={() => setOpenFieldName(null)}
+            onChange={date =>
+              form.setValues({[openFieldName]: toCalendarDate(date)})
+            }
+            onClose={() => setOpenFieldName(null)}
           />
         </ScrollTarget>
       )}
@@ -76,7 +78,7 @@ export function DateFields({form}: {form: PurchaseForm}) {
         <View style={styles.removeButton}>
           <TextButton
             label="Remove expiration date"
-            onPress={() => selectDate('expirationDate', null)}
+            onPress={removeExpirationDate}
           />
         </View>
       )}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {useAppSelector} from '../../store/hooks';
 import {selectListItems, selectLists} from '../../store/records.selectors';
+import {spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
 import {ChipGroup} from '../ChipGroup';
 import {TextField} from '../fields/TextField';
@@ -44,6 +45,7 @@ export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
         <ChipGroup
           label="Buy list"
           isScrollable
+          overhang={spacing.sheetGutter}
           // The preselected list and "New list" are in view without scrolling.
           options={[
             ...listOptions.filter(option => option.value === initialListId),

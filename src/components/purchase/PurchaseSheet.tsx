@@ -26,7 +26,7 @@ export function PurchaseSheet({
   children,
   ...formOptions
 }: PurchaseSheetProps) {
-  const {asin, currency, costAdjustment} = formOptions;
+  const {asin, currency, costAdjustment, unitCosts} = formOptions;
   const {form, totals, isLoadingFees} = usePurchaseForm(formOptions);
 
   return (
@@ -65,6 +65,15 @@ export function PurchaseSheet({
         currency={currency}
         adjustment={costAdjustment}
       />
+      {asin !== null && unitCosts === null && (
+        <TextField
+          label="Weight in lb"
+          placeholder="Needed for a profit figure"
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          {...form.getFieldProps('weightLb')}
+        />
+      )}
       <SourceFields form={form} asin={asin} />
       <DateFields form={form} />
       <TextField

@@ -9,10 +9,12 @@ import {
   type Purchase,
 } from '../../models/buyItem';
 import {toBigOrNull} from '../../models/number';
+import {calculateUnitCosts} from '../../models/profit';
 import type {CostAdjustment} from '../../models/shelfPrice';
 import {calculateTotals} from '../../models/totals';
 import {createList} from '../../store/edits.thunks';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectParameters} from '../../store/records.selectors';
 import type {
   Condition,
   Currency,
@@ -41,19 +43,25 @@ export interface PurchaseFormOptions {
 }
 
 export function usePurchaseForm(options: PurchaseFormOptions) {
-  const {initialValues, currency, asin, unitCosts} = options;
+  const {initialValues, currency, asin} = options;
+  const parameters = useAppSelector(selectParameters);
   const dispatch = useAppDispatch();
   const schema = createPurchaseFormSchema(options.costAdjustment);
 
   const form: PurchaseForm = useForm({
     schema,
     initialValues,
-    onSubmit: async ({listId: chosenListId, newListName, ...fields}) => {
+    onSubmit: async ({
+      listId: chosenListId,
+      newListName,
+      weightLb,
+      ...fields
+    }) => {
       const listId =
         chosenListId ?? (await createChosenList(newListName ?? ''));
       await options.onSave(
         {...fields, listId},
-        calculatePricing(fields.buyCost),
+        calculatePricing(fields.buyCost, weightLb),
       );
     },
   });
@@ -64,6 +72,7 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
   const listPrice = toBigOrNull(
     parseField(schema.entries.listPrice, values.listPrice),
   );
+  const typedWeightLb = parseField(schema.entries.weightLb, values.weightLb);
   const feeState = useFees({
     asin,
     sellPrice: listPrice,
@@ -84,18 +93,20 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
     return listId;
   }
 
-  function calculatePricing(cost: string): ItemPricing {
+  function calculatePricing(cost: string, weightLb: Big | null): ItemPricing {
     return calculateItemPricing({
       buyCost: new Big(cost),
       listPrice,
       feeEstimate: feeState.estimate,
-      unitCosts,
+      unitCosts: options.unitCosts ?? calculateUnitCosts(parameters, weightLb),
     });
   }
 
   const totals =
     quantity !== null && buyCost !== null
-      ? calculateTotals([{quantity, ...calculatePricing(buyCost)}])
+      ? calculateTotals([
+          {quantity, ...calculatePricing(buyCost, typedWeightLb)},
+        ])
       : null;
   return {form, totals, isLoadingFees: feeState.isLoading};
 }

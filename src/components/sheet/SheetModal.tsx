@@ -16,6 +16,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useColors} from '../../context/appearance.context';
 import {useRequiredContext} from '../../context/useRequiredContext';
+import {useChangeEffect} from '../../hooks/useChangeEffect';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {usePresence} from '../../hooks/usePresence';
 import {fixedColors} from '../../theme/colors';
 import {radius, spacing} from '../../theme/layout';
@@ -44,8 +46,8 @@ interface SheetModalProps extends PropsWithChildren {
 }
 
 /**
- * Slides a `Sheet` up over the screen. A screen has one of these and changes
- * its children, because iOS cannot present a modal while another one closes.
+ * Slides a `Sheet` up over the screen. To go from one sheet to another, change
+ * the children: iOS cannot present a modal while another one closes.
  */
 export function SheetModal({isOpen, onClose, children}: SheetModalProps) {
   const {visibleValue: content, progress} = usePresence(
@@ -73,6 +75,14 @@ function VisibleSheetModal({
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const {dragOffset, dragHandlers} = useDragToDismiss(requestClose);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // Typing again answers the prompt.
+  useChangeEffect(isKeyboardVisible, isVisible => {
+    if (isVisible) {
+      setIsDiscardPromptVisible(false);
+    }
+  });
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -118,7 +128,7 @@ function VisibleSheetModal({
           <Pressable
             role="button"
             aria-label="Dismiss"
-            onPress={requestClose}
+            onPress={isKeyboardVisible ? Keyboard.dismiss : requestClose}
             style={styles.scrim}
           />
         </Animated.View>

@@ -12,8 +12,8 @@ const props: DatePickerProps = {
   value: new Date(2027, 0, 8),
   colorScheme: 'light',
   accentColor: '#4F46E5',
-  onSelect: jest.fn(),
-  onCancel: jest.fn(),
+  onChange: jest.fn(),
+  onClose: jest.fn(),
 };
 
 function getDialogOptions() {
@@ -21,18 +21,18 @@ function getDialogOptions() {
 }
 
 describe('DatePicker', () => {
-  it('passes the confirmed date to the latest onSelect', () => {
+  it('passes the confirmed date to the latest onChange', () => {
     const date = new Date(2027, 2, 1);
-    const onSelect = jest.fn();
+    const onChange = jest.fn();
     const {rerender} = render(<DatePicker {...props} />);
-    rerender(<DatePicker {...props} onSelect={onSelect} />);
+    rerender(<DatePicker {...props} onChange={onChange} />);
 
     getDialogOptions()?.onValueChange?.(
       {nativeEvent: {timestamp: date.getTime(), utcOffset: 0}},
       date,
     );
 
-    expect(onSelect).toHaveBeenCalledWith(date);
+    expect(onChange).toHaveBeenCalledWith(date);
   });
 
   it('reports a dismissed dialog', () => {
@@ -40,7 +40,7 @@ describe('DatePicker', () => {
 
     getDialogOptions()?.onDismiss?.();
 
-    expect(props.onCancel).toHaveBeenCalledTimes(1);
+    expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
   it('does not reopen the dialog when its parent renders again', () => {
@@ -50,7 +50,7 @@ describe('DatePicker', () => {
       <DatePicker
         {...props}
         value={new Date(2027, 0, 8)}
-        onSelect={jest.fn()}
+        onChange={jest.fn()}
       />,
     );
 

@@ -2,8 +2,8 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import {DatePicker} from './DatePicker';
 
-const onSelect = jest.fn();
-const onCancel = jest.fn();
+const onChange = jest.fn();
+const onClose = jest.fn();
 
 function changeCalendarDate(date: Date) {
   fireEvent(screen.getByTestId('calendar'), 'change', {
@@ -18,8 +18,8 @@ describe('DatePicker', () => {
         value={new Date(2027, 0, 8)}
         colorScheme="dark"
         accentColor="#A5B4FC"
-        onSelect={onSelect}
-        onCancel={onCancel}
+        onChange={onChange}
+        onClose={onClose}
       />,
     );
   });
@@ -32,23 +32,27 @@ describe('DatePicker', () => {
     });
   });
 
-  it('reports no date before Done', () => {
+  it('reports a tapped day at once', () => {
     changeCalendarDate(new Date(2027, 2, 1));
 
-    expect(onSelect).not.toHaveBeenCalled();
+    expect(onChange).toHaveBeenCalledWith(new Date(2027, 2, 1));
   });
 
-  it('reports the chosen date on Done', () => {
+  it('stays open after a change', () => {
     changeCalendarDate(new Date(2027, 2, 1));
 
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('reports the preselected day on Done', () => {
     fireEvent.press(screen.getByRole('button', {name: 'Done'}));
 
-    expect(onSelect).toHaveBeenCalledWith(new Date(2027, 2, 1));
+    expect(onChange).toHaveBeenCalledWith(new Date(2027, 0, 8));
   });
 
-  it('reports Cancel', () => {
-    fireEvent.press(screen.getByRole('button', {name: 'Cancel'}));
+  it('closes on Done', () => {
+    fireEvent.press(screen.getByRole('button', {name: 'Done'}));
 
-    expect(onCancel).toHaveBeenCalledTimes(1);
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,22 +1,24 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {useState} from 'react';
 import {StyleSheet, Text, TouchableOpacity, View} from 'react-native';
 
 import type {DatePickerProps} from '../platform';
 
 /**
  * The inline calendar also reports a date when the user only changes its month
- * or year, so the date is a draft until Done.
+ * or year, so it stays open until Done.
  */
 export function DatePicker({
   value,
   colorScheme,
   accentColor,
-  onSelect,
-  onCancel,
+  onChange,
+  onClose,
 }: DatePickerProps) {
-  const [draftDate, setDraftDate] = useState(value);
-  const labelStyle = [styles.buttonLabel, {color: accentColor}];
+  // A tap on the day that is already selected reports nothing.
+  function confirmDate() {
+    onChange(value);
+    onClose();
+  }
 
   return (
     <View>
@@ -24,33 +26,29 @@ export function DatePicker({
         testID="calendar"
         mode="date"
         display="inline"
-        value={draftDate}
+        value={value}
         themeVariant={colorScheme}
         accentColor={accentColor}
-        onValueChange={(_event, date) => setDraftDate(date)}
+        onValueChange={(_event, date) => onChange(date)}
         style={styles.calendar}
       />
-      <View style={styles.buttons}>
-        <TouchableOpacity
-          accessibilityRole="button"
-          onPress={() => onCancel()}
-          style={styles.button}>
-          <Text style={labelStyle}>Cancel</Text>
-        </TouchableOpacity>
-        <TouchableOpacity
-          accessibilityRole="button"
-          onPress={() => onSelect(draftDate)}
-          style={styles.button}>
-          <Text style={labelStyle}>Done</Text>
-        </TouchableOpacity>
-      </View>
+      <TouchableOpacity
+        accessibilityRole="button"
+        onPress={confirmDate}
+        style={styles.button}>
+        <Text style={[styles.buttonLabel, {color: accentColor}]}>Done</Text>
+      </TouchableOpacity>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   calendar: {alignSelf: 'center'},
-  buttons: {flexDirection: 'row', justifyContent: 'flex-end'},
-  button: {minHeight: 44, justifyContent: 'center', paddingHorizontal: 16},
+  button: {
+    alignSelf: 'flex-end',
+    minHeight: 44,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+  },
   buttonLabel: {fontSize: 17, fontWeight: '600'},
 });

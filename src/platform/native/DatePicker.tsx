@@ -7,9 +7,12 @@ import type {DatePickerProps} from '../platform';
  * Android's date dialog. iOS resolves DatePicker.ios.tsx. The library's own
  * component resets the user's selection whenever a callback prop changes.
  */
-export function DatePicker({value, onSelect, onCancel}: DatePickerProps) {
-  const selectDate = useEffectEvent(onSelect);
-  const cancelSelection = useEffectEvent(onCancel);
+export function DatePicker({value, onChange, onClose}: DatePickerProps) {
+  const selectDate = useEffectEvent((date: Date) => {
+    onClose();
+    onChange(date);
+  });
+  const closePicker = useEffectEvent(onClose);
   const valueMs = value.getTime();
 
   useEffect(() => {
@@ -17,7 +20,7 @@ export function DatePicker({value, onSelect, onCancel}: DatePickerProps) {
       mode: 'date',
       value: new Date(valueMs),
       onValueChange: (_event, date) => selectDate(date),
-      onDismiss: () => cancelSelection(),
+      onDismiss: () => closePicker(),
     });
     return () => {
       void DateTimePickerAndroid.dismiss('date');

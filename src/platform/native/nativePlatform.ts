@@ -1,3 +1,4 @@
+import KeepAwake from '@sayem314/react-native-keep-awake';
 import {Linking} from 'react-native';
 
 import type {Platform} from '../platform';
@@ -9,7 +10,7 @@ import {triggerHaptic} from './haptics';
 import {keychain} from './keychain';
 import {subscribeToNetwork} from './network';
 import {pickSpreadsheet} from './pickSpreadsheet';
-import {shareFiles} from './shareFiles';
+import {removeSharedFiles, shareFiles} from './shareFiles';
 import {storage} from './storage';
 import {useCameraState} from './useCameraState';
 
@@ -19,6 +20,7 @@ export function createNativePlatform(sentryDsn: string | undefined): Platform {
     useCameraState,
     BarcodeCamera,
     DatePicker,
+    KeepAwake,
     keychain,
     storage,
     authBrowser,
@@ -26,6 +28,7 @@ export function createNativePlatform(sentryDsn: string | undefined): Platform {
     openUrl: url => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
     shareFiles,
+    removeSharedFiles,
     pickSpreadsheet,
     triggerHaptic,
   };

@@ -51,8 +51,8 @@ describe('shareFiles', () => {
     expect(unlink).toHaveBeenCalledWith('/caches/exports');
   });
 
-  it('returns true after a share', async () => {
-    await expect(shareFiles([FILE])).resolves.toBe(true);
+  it('reports a completed share', async () => {
+    await expect(shareFiles([FILE])).resolves.toBe('shared');
   });
 
   it('trusts a reported dismissal only on iOS', async () => {
@@ -61,7 +61,7 @@ describe('shareFiles', () => {
       .mockResolvedValue({success: false, dismissedAction: true, message: ''});
 
     await expect(shareFiles([FILE])).resolves.toBe(
-      Platform.select({ios: false, android: true}),
+      Platform.select({ios: 'dismissed', android: 'unknown'}),
     );
   });
 });

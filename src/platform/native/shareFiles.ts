@@ -8,20 +8,19 @@ import {
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
-import type {CsvFile} from '../platform';
+import type {CsvFile, ShareResult} from '../platform';
 
 // Android shares files only from the caches directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
 /**
  * A receiving app can read a file after the share sheet closes, so an export's
- * files remain until the next export.
+ * files remain until the next export or sign-out.
  */
-async function resetExportDirectory() {
+export async function removeSharedFiles() {
   if (await exists(EXPORT_DIRECTORY)) {
     await unlink(EXPORT_DIRECTORY);
   }
-  await mkdir(EXPORT_DIRECTORY);
 }
 
 async function writeExportFile({name, content}: CsvFile) {
@@ -29,13 +28,17 @@ async function writeExportFile({name, content}: CsvFile) {
   return `file://${EXPORT_DIRECTORY}/${encodeURIComponent(name)}`;
 }
 
-export async function shareFiles(files: CsvFile[]) {
-  await resetExportDirectory();
+export async function shareFiles(files: CsvFile[]): Promise<ShareResult> {
+  await removeSharedFiles();
+  await mkdir(EXPORT_DIRECTORY);
   const {success} = await Share.open({
     urls: await Promise.all(files.map(writeExportFile)),
     type: 'text/csv',
     failOnCancel: false,
   });
+  if (success) {
+    return 'shared';
+  }
   // On Android a share to Gmail and many other apps is reported as dismissed.
-  return success || Platform.OS === 'android';
+  return Platform.OS === 'android' ? 'unknown' : 'dismissed';
 }

@@ -28,6 +28,7 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
   const dispatch = useAppDispatch();
   const lists = useAppSelector(selectLists);
   const currency = useAppSelector(selectCurrency);
+  const hasLocalEdits = useAppSelector(state => state.outbox.length > 0);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const openCreateSheet = () => setSheet({name: 'create'});
@@ -48,7 +49,7 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
           onPress: () => navigation.navigate('SpendingReport'),
         },
       ]}>
-      <RecordsGate>
+      <RecordsGate isPartialCopyAllowed={hasLocalEdits}>
         {lists.length === 0 ? (
           <ScreenScrollView>
             <SyncNotices />

@@ -26,12 +26,11 @@ async function shareRecords({platform}: RenderedApp) {
 }
 
 describe('Standard CSV', () => {
-  it('has a header and one row for each item, offline too', async () => {
+  it('has a header and one row for each item', async () => {
     const app = await renderExportSheet([
       buildItem({sku: 'TILES-01', quantity: 3, expirationDate: '2027-03-01'}),
       buildItem({id: 'item-2', asin: 'B0TEST0002', title: 'Coffee Creamer'}),
     ]);
-    await setOnline(app, false);
 
     const records = await shareRecords(app);
 
@@ -40,6 +39,13 @@ describe('Standard CSV', () => {
       'B0TEST0001,TILES-01,3,10.00,2027-01-02,2027-03-01,Northgate Mart,Magnetic Tiles,25.00,New,7.00,',
       'B0TEST0002,,1,10.00,2027-01-02,,Northgate Mart,Coffee Creamer,25.00,New,7.00,',
     ]);
+  });
+
+  it('is shared offline', async () => {
+    const app = await renderExportSheet();
+    await setOnline(app, false);
+
+    expect(await shareRecords(app)).toHaveLength(2);
   });
 
   it.each<[Partial<BuyItem>, string]>([
@@ -94,12 +100,30 @@ describe('the export date', () => {
 
   it('is not stored when the share sheet is dismissed', async () => {
     const {platform, server} = await renderExportSheet();
-    jest.mocked(platform.shareFiles).mockResolvedValue(false);
+    jest.mocked(platform.shareFiles).mockResolvedValue('dismissed');
 
     await pressControl('Share');
 
     expect(server.data.items).toMatchObject([{exportedAt: null}]);
   });
+
+  it.each([
+    ['Yes', 1],
+    ['Not yet', 0],
+  ])(
+    'follows the answer "%s" when the share result is unknown',
+    async (answer, expectedWriteCount) => {
+      const {platform, server} = await renderExportSheet();
+      jest.mocked(platform.shareFiles).mockResolvedValue('unknown');
+      await pressControl('Share');
+
+      await pressControl(answer);
+
+      expect(server.listRequests('POST /items/exported')).toHaveLength(
+        expectedWriteCount,
+      );
+    },
+  );
 
   it('is not stored when the file cannot be written', async () => {
     const {platform, server} = await renderExportSheet();
@@ -159,7 +183,7 @@ describe('"New since last export"', () => {
 });
 
 describe('"Email to me"', () => {
-  it('sends the file and names the address', async () => {
+  it('sends the file', async () => {
     const {server} = await renderExportSheet();
     server.setHandler('POST /exports/email', () => null);
 
@@ -168,6 +192,14 @@ describe('"Email to me"', () => {
     expect(server.listRequests('POST /exports/email')).toMatchObject([
       {body: {files: [{name: 'friday-clearance-2027-01-08.csv'}]}},
     ]);
+  });
+
+  it('names the address', async () => {
+    const {server} = await renderExportSheet();
+    server.setHandler('POST /exports/email', () => null);
+
+    await pressControl('Email to me');
+
     expect(screen.getByText('Sent to reseller@example.com')).toBeOnTheScreen();
   });
 

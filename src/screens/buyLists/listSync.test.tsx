@@ -5,8 +5,14 @@ import {
   setAppState,
   setOnline,
 } from '../../testing/deviceEvents';
-import {buildFeeEstimate, buildItem, buildList} from '../../testing/factories';
+import {
+  buildFeeEstimate,
+  buildItem,
+  buildList,
+  buildProductDetail,
+} from '../../testing/factories';
 import {FakeErrorResponse} from '../../testing/fakeApi';
+import {installFakeServer} from '../../testing/fakeServer';
 import {
   getField,
   pressControl,
@@ -17,6 +23,7 @@ import {
   editItemField,
   openDefaultList,
   renderListDetail,
+  renderTab,
 } from '../../testing/userFlows';
 
 const UPDATE_ROUTE = 'PATCH /items/*';
@@ -187,4 +194,29 @@ describe('an edit that the server refuses', () => {
     expect(screen.queryByText("1 change couldn't sync")).toBeNull();
     expect(app.server.data.items).toMatchObject([{quantity: 1}]);
   });
+});
+
+it('gives an item its profit once the missing weight is typed', async () => {
+  const {server} = await renderListDetail({
+    items: [buildItem({unitCosts: null, profitPerUnit: null})],
+    products: [buildProductDetail({weightLb: null})],
+  });
+
+  await editItemField('Weight in lb', '2');
+
+  expect(server.data.items).toMatchObject([{profitPerUnit: '7.00'}]);
+});
+
+it('shows no spending report until the first pull has reached its last page', async () => {
+  const server = installFakeServer({lists: [buildList()]});
+  server.setHandler('GET /items', ({params}) =>
+    params.after === 0
+      ? {items: [buildItem()], hasMore: true}
+      : new FakeErrorResponse(500, 'internal_error'),
+  );
+  await renderTab('Buy Lists', {server});
+
+  await pressControl('Spending report');
+
+  expect(screen.queryByText('Export 2027 purchases')).toBeNull();
 });

@@ -144,3 +144,18 @@ describe('a product that was opened at 9:41', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('does not show a price from another marketplace', async () => {
+  const {server} = await renderApp();
+  server.setHandler('GET /products/*', () =>
+    buildProductDetail({
+      marketplaceId: 'A2EUQ1WTGCTBG2',
+      currency: 'CAD',
+      price: '34.00',
+    }),
+  );
+
+  await enterBarcode();
+
+  expect(getField('Sell price')).toHaveDisplayValue('');
+});

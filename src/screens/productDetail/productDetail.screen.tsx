@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {ErrorState} from '../../components/ErrorState';
 import {Screen} from '../../components/Screen';
 import {useCatalog} from '../../hooks/useCatalog';
+import {getTodaysShelfPrice} from '../../models/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {selectProductScan} from '../../store/scans.selectors';
@@ -20,7 +21,7 @@ export function ProductDetailScreen({
   const {marketplaceId} = useAppSelector(selectSellerLink);
   const scan = useAppSelector(state => selectProductScan(state, asin));
   const [condition, setCondition] = useState(route.params.condition ?? 'new');
-  const detailQuery = useQuery(queries.detail(asin, condition));
+  const detailQuery = useQuery(queries.getDetailQuery(asin, condition));
 
   // Catalog data paints the screen while the offers and fees load.
   const product = [detailQuery.data, catalogProduct, scan?.products[0]].find(
@@ -49,7 +50,7 @@ export function ProductDetailScreen({
       product={product}
       detailQuery={detailQuery}
       condition={condition}
-      initialShelfPrice={shelfPrice ?? scan?.shelfPrice ?? null}
+      initialShelfPrice={shelfPrice ?? getTodaysShelfPrice(scan)}
       initialUnitsPerListing={scan?.unitsPerListing ?? null}
       onConditionChange={setCondition}
     />

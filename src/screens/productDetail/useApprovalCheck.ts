@@ -33,7 +33,7 @@ export function useApprovalCheck(
       if (isFocused) {
         queryClient
           .fetchQuery({
-            ...queries.restriction(awaitedAsin, condition, true),
+            ...queries.getRestrictionQuery(awaitedAsin, condition, true),
             staleTime: 0,
           })
           .catch(showError);

@@ -15,6 +15,7 @@ import {createFakePlatform} from '../../testing/fakePlatform';
 import {
   advanceTime,
   enterBarcode,
+  openTab,
   pressControl,
   renderApp,
   type RenderOptions,
@@ -197,3 +198,19 @@ it('stays on after a restart', async () => {
 
   expect(screen.getByRole('switch', {name: 'Rapid scan'})).toBeChecked();
 });
+
+it.each([
+  ['Scan', 1],
+  ['Search', 0],
+])(
+  'on the %s tab holds %i screen wake lock',
+  async (tabName, expectedCount) => {
+    await renderContinuousScan();
+
+    await openTab(tabName);
+
+    expect(
+      screen.queryAllByTestId('keep-awake', {includeHiddenElements: true}),
+    ).toHaveLength(expectedCount);
+  },
+);

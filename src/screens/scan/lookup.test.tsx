@@ -114,12 +114,19 @@ describe('while a lookup runs', () => {
 });
 
 describe('no match', () => {
-  it('names the code and plays a warning haptic', async () => {
-    const {platform} = await renderApp();
+  it('names the code', async () => {
+    await renderApp();
 
     await enterBarcode(UNKNOWN_UPC);
 
     expect(screen.getByText('No listing for 012345678905')).toBeOnTheScreen();
+  });
+
+  it('plays a warning haptic', async () => {
+    const {platform} = await renderApp();
+
+    await enterBarcode(UNKNOWN_UPC);
+
     expect(platform.triggerHaptic).toHaveBeenLastCalledWith('warning');
   });
 

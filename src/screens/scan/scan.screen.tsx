@@ -5,14 +5,11 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenContent';
 import {SheetModal} from '../../components/sheet/SheetModal';
-import {useIsOnline} from '../../hooks/useIsOnline';
+import {usePlatform} from '../../context/platform.context';
 import type {PendingLookup} from '../../models/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/profile.slice';
-import {
-  selectPendingLookups,
-  selectScanHistory,
-} from '../../store/scans.selectors';
+import {selectScanHistory} from '../../store/scans.selectors';
 import type {TabScreenProps} from '../../types/navigation';
 import {BarcodeField} from './components/BarcodeField';
 import {CameraPanel} from './components/CameraPanel';
@@ -23,19 +20,24 @@ import {PendingLookupsHeader} from './components/PendingLookupsHeader';
 import {PendingPurchaseSheet} from './components/PendingPurchaseSheet';
 import {RecentScans} from './components/RecentScans';
 import {useBarcodeLookup} from './useBarcodeLookup';
+import {usePendingLookups} from './usePendingLookups';
 import {useVerdictHaptic} from './useVerdictHaptic';
 
 export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
+  const {KeepAwake} = usePlatform();
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
   const scans = useAppSelector(selectScanHistory);
-  const {lookupState, submitCode, clearLookupState} = useBarcodeLookup();
   const {listedLookups, runningCount} = usePendingLookups(
     isContinuousScanEnabled,
   );
   const [purchaseLookup, setPurchaseLookup] = useState<PendingLookup | null>(
     null,
   );
-  useVerdictHaptic(scans[0], useIsFocused() && isContinuousScanEnabled);
+  const isSheetOpen = purchaseLookup !== null;
+  const {lookupState, submitCode, deferLookup, clearLookupState} =
+    useBarcodeLookup({isSheetOpen});
+  const isScanningContinuously = useIsFocused() && isContinuousScanEnabled;
+  useVerdictHaptic(scans[0], isScanningContinuously);
 
   const featuredScan = isContinuousScanEnabled ? scans[0] : undefined;
   const isLookingUp = lookupState.status === 'loading';
@@ -48,12 +50,13 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
       actions={[
         {icon: 'time-outline', label: 'Scan history', onPress: openHistory},
       ]}>
+      {isScanningContinuously && <KeepAwake />}
       <ScreenList
         header={
           <>
             <OfflineNotice consequence="Scans are saved for later." />
             <CameraPanel
-              isPaused={purchaseLookup !== null}
+              isPaused={isSheetOpen}
               lookupCount={runningCount + Number(isLookingUp)}
               onCode={submitCode}
             />
@@ -63,7 +66,11 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
               onEdit={clearLookupState}
               onCode={submitCode}
             />
-            <LookupNotice state={lookupState} onRetry={submitCode} />
+            <LookupNotice
+              state={lookupState}
+              onRetry={submitCode}
+              onDefer={deferLookup}
+            />
             {featuredScan && <LatestScanCard scan={featuredScan} />}
             <PendingLookupsHeader lookupCount={listedLookups.length} />
           </>
@@ -83,28 +90,11 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
           />
         }
       />
-      <SheetModal isOpen={purchaseLookup !== null} onClose={closeSheet}>
+      <SheetModal isOpen={isSheetOpen} onClose={closeSheet}>
         {purchaseLookup && (
           <PendingPurchaseSheet lookup={purchaseLookup} onClose={closeSheet} />
         )}
       </SheetModal>
     </Screen>
   );
-}
-
-/**
- * During a continuous scan, lookups that are about to finish are only counted,
- * so that rows do not appear and vanish under the result card.
- */
-function usePendingLookups(isContinuousScanEnabled: boolean) {
-  const lookups = useAppSelector(selectPendingLookups);
-  const hasFailed = useAppSelector(
-    state => state.scans.lookupErrorMessage !== null,
-  );
-  const isQueueRunning = useIsOnline() && !hasFailed;
-  const listedLookups =
-    isContinuousScanEnabled && isQueueRunning
-      ? lookups.filter(lookup => lookup.purchase !== null)
-      : lookups;
-  return {listedLookups, runningCount: lookups.length - listedLookups.length};
 }

@@ -98,3 +98,24 @@ describe('with two scans', () => {
     expect(row.getByText('+$7.00')).toBeOnTheScreen();
   });
 });
+
+describe('a cost typed on an earlier day', () => {
+  beforeEach(async () => {
+    await renderProductDetail();
+    await fillField('Buy cost', '10');
+    await pressControl('Scan next');
+    jest.setSystemTime(new Date(2027, 0, 9, 10));
+  });
+
+  it('is shown when the old scan is opened', async () => {
+    await pressControl('Magnetic Tiles');
+
+    expect(getField('Buy cost')).toHaveDisplayValue('$10.00');
+  });
+
+  it('is not applied to a new scan', async () => {
+    await enterBarcode();
+
+    expect(getField('Buy cost')).toHaveDisplayValue('');
+  });
+});

@@ -1,5 +1,5 @@
 import {onlineManager} from '@tanstack/react-query';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {usePlatform} from '../../context/platform.context';
 import {useCatalog} from '../../hooks/useCatalog';
@@ -22,12 +22,12 @@ import type {Product} from '../../types/api';
 export type LookupState =
   | {status: 'idle' | 'loading' | 'unreadable'}
   | {status: 'noMatch'; gtin: string}
-  | {status: 'failed'; gtins: string[]; error: unknown};
+  | {status: 'failed'; lookup: PendingLookup; error: unknown};
 
 const IDLE_STATE: LookupState = {status: 'idle'};
 
 /** Handles each scanned or typed code: opens its listing, or queues it. */
-export function useBarcodeLookup() {
+export function useBarcodeLookup({isSheetOpen}: {isSheetOpen: boolean}) {
   const {triggerHaptic} = usePlatform();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
@@ -38,11 +38,22 @@ export function useBarcodeLookup() {
   const [lookupState, setLookupState] = useState(IDLE_STATE);
   // A ref, because a hardware scanner can submit again before the next render.
   const isLookupRunning = useRef(false);
+  // Read when a slow lookup ends, which must not navigate under an open form.
+  const isSheetOpenRef = useRef(isSheetOpen);
+  useEffect(() => {
+    isSheetOpenRef.current = isSheetOpen;
+  }, [isSheetOpen]);
 
   /** `gtins` are the code's candidates. None means that it is unreadable. */
   function submitCode(gtins: string[]): void {
     const lookup = createLookup(gtins);
     triggerHaptic(lookup ? 'light' : 'error');
+    if (
+      lookupState.status === 'failed' &&
+      lookupState.lookup.id !== lookup?.id
+    ) {
+      deferLookup(lookupState.lookup);
+    }
     if (lookup === null) {
       setLookupState({status: 'unreadable'});
     } else if (isContinuousScanEnabled || isLookupRunning.current) {
@@ -57,6 +68,12 @@ export function useBarcodeLookup() {
     dispatch(savePendingLookup(lookup)).catch(showError);
   }
 
+  /** Moves a failed lookup to the queue, where a purchase can be recorded for it. */
+  function deferLookup(lookup: PendingLookup): void {
+    setLookupState(IDLE_STATE);
+    queueLookup(lookup);
+  }
+
   async function runLookup(lookup: PendingLookup): Promise<void> {
     isLookupRunning.current = true;
     setLookupState({status: 'loading'});
@@ -68,7 +85,7 @@ export function useBarcodeLookup() {
       }
     } catch (error) {
       triggerHaptic('warning');
-      setLookupState({status: 'failed', gtins: lookup.gtins, error});
+      setLookupState({status: 'failed', lookup, error});
     } finally {
       isLookupRunning.current = false;
     }
@@ -102,7 +119,7 @@ export function useBarcodeLookup() {
     triggerHaptic(products.length > 0 ? 'success' : 'warning');
     if (products.length === 0) {
       setLookupState({status: 'noMatch', gtin: lookup.id});
-    } else if (navigation.isFocused()) {
+    } else if (navigation.isFocused() && !isSheetOpenRef.current) {
       openMatches(lookup.id, products);
     }
   }
@@ -126,5 +143,5 @@ export function useBarcodeLookup() {
     }
   }
 
-  return {lookupState, submitCode, clearLookupState};
+  return {lookupState, submitCode, deferLookup, clearLookupState};
 }

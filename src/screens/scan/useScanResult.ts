@@ -18,11 +18,11 @@ export function useScanResult(scan: ScanRecord, catalogProduct: Product) {
   const {asin} = catalogProduct;
   const {condition} = scan;
   const {data: detail} = useQuery({
-    ...queries.detail(asin, condition),
+    ...queries.getDetailQuery(asin, condition),
     enabled: false,
   });
   const {data: restriction} = useQuery({
-    ...queries.restriction(asin, condition),
+    ...queries.getRestrictionQuery(asin, condition),
     enabled: false,
   });
 
@@ -33,6 +33,11 @@ export function useScanResult(scan: ScanRecord, catalogProduct: Product) {
     detail,
     restriction,
     openProduct: () =>
-      navigation.navigate('ProductDetail', {asin, catalogProduct, condition}),
+      navigation.navigate('ProductDetail', {
+        asin,
+        catalogProduct,
+        condition,
+        shelfPrice: scan.shelfPrice ?? undefined,
+      }),
   };
 }

@@ -28,8 +28,11 @@ export function useVerdictHaptic(
       // Several matches have no verdict, and must not feel like "Skip".
       return scan.products.length === 0 ? 'warning' : 'light';
     }
-    const detailKey = queries.detail(product.asin, scan.condition).queryKey;
-    const restrictionKey = queries.restriction(
+    const detailKey = queries.getDetailQuery(
+      product.asin,
+      scan.condition,
+    ).queryKey;
+    const restrictionKey = queries.getRestrictionQuery(
       product.asin,
       scan.condition,
     ).queryKey;

@@ -32,12 +32,23 @@ describe.each([
     expect(app.server.listRequests(route)).toEqual([]);
   });
 
-  it(`sends ${route} and returns to sign-in`, async () => {
+  it(`sends ${route}`, async () => {
     await pressControl(confirmLabel);
 
     expect(app.server.listRequests(route)).toHaveLength(1);
+  });
+
+  it('returns to sign-in with no expiry notice', async () => {
+    await pressControl(confirmLabel);
+
     expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
     expect(screen.queryByText(/^Your sign-in expired/)).toBeNull();
+  });
+
+  it('removes the last shared export', async () => {
+    await pressControl(confirmLabel);
+
+    expect(app.platform.removeSharedFiles).toHaveBeenCalledTimes(1);
   });
 
   it("erases the user's data from the phone", async () => {

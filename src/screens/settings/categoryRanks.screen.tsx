@@ -24,7 +24,7 @@ export function CategoryRanksScreen({
   const dispatch = useAppDispatch();
   const {queries} = useCatalog();
   const {maxRank, maxRankByCategory} = useAppSelector(selectParameters);
-  const {data, error, refetch} = useQuery(queries.categories());
+  const {data, error, refetch} = useQuery(queries.getCategoriesQuery());
   const categories = data && [
     ...new Set([...data.categories, ...Object.keys(maxRankByCategory)]),
   ];

@@ -2,8 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {
   failStorage,
+  hideKeyboard,
   sendLiveUpdate,
   setOnline,
+  showKeyboard,
 } from '../../testing/deviceEvents';
 import {buildParameters, buildProductDetail} from '../../testing/factories';
 import {
@@ -187,4 +189,14 @@ describe('the theme', () => {
 
     expect(screen.getByText('Signed in')).toHaveStyle({color: '#F1F5F9'});
   });
+});
+
+it('saves a setting when the keyboard is hidden without a blur', async () => {
+  const {server} = await renderTab('Settings');
+  await showKeyboard();
+  await typeText('Minimum profit', '5');
+
+  await hideKeyboard();
+
+  expect(server.data.parameters.minProfit).toBe('5.00');
 });

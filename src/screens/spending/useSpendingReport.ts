@@ -10,13 +10,17 @@ import {
 } from '../../models/spending';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrency} from '../../store/profile.slice';
-import {selectItemsInCurrency} from '../../store/records.selectors';
+import {
+  selectHasPulledLists,
+  selectItemsInCurrency,
+} from '../../store/records.selectors';
 import type {RootState} from '../../store/store';
 
-/** Empty until the stored items are read, so that no partial year is exported. */
+/** Empty until every item is on the phone, so that no partial year is exported. */
 const selectAnnualPurchases = createSelector(
   [
-    (state: RootState) => state.records.itemLoadStatus === 'loaded',
+    (state: RootState) =>
+      state.records.itemLoadStatus === 'loaded' && selectHasPulledLists(state),
     (state: RootState) => selectItemsInCurrency(state, 'USD'),
     (state: RootState) => selectItemsInCurrency(state, 'CAD'),
   ],

@@ -38,7 +38,7 @@ export function ColumnConfirmation({sheet}: {sheet: PriceSheet}) {
     ...usePriceSheetApi().getPreviewQuery(sheet.id, columnMapping),
     placeholderData: keepPreviousData,
   });
-  const start = usePriceSheetMutation(api =>
+  const startMutation = usePriceSheetMutation(api =>
     api.startSheet(sheet.id, columnMapping),
   );
 
@@ -58,8 +58,8 @@ export function ColumnConfirmation({sheet}: {sheet: PriceSheet}) {
           label={`Check ${formatCount(sheet.rowCount, 'row')}`}
           isWide
           isDisabled={!isLinked || listMissingColumns(columnMapping).length > 0}
-          isLoading={start.isPending}
-          onPress={() => start.mutate(undefined, {onError: showError})}
+          isLoading={startMutation.isPending}
+          onPress={() => startMutation.mutate(undefined, {onError: showError})}
         />
       }>
       <ScreenScrollView>

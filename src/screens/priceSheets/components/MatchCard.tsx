@@ -6,6 +6,7 @@ import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {LabeledFigure} from '../../../components/LabeledFigure';
+import {PackBadge} from '../../../components/PackBadge';
 import {ProductImage} from '../../../components/ProductImage';
 import {ProfitFigure} from '../../../components/ProfitFigure';
 import {RestrictionBadge} from '../../../components/RestrictionBadge';
@@ -66,13 +67,7 @@ function MatchCardContent({match}: {match: EvaluatedMatch}) {
         <Row gap={6} style={styles.badges}>
           <RestrictionBadge status={restriction.status} />
           <ThresholdBadge match={match} />
-          {packSize !== null && (
-            <Badge
-              label={`Pack of ${packSize}`}
-              tone="warning"
-              icon="copy-outline"
-            />
-          )}
+          <PackBadge packSize={packSize} />
           {row.matches.length > 1 && (
             <Badge
               label={`One of ${row.matches.length} listings`}

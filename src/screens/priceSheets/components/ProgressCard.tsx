@@ -21,7 +21,7 @@ export function ProgressCard({sheet}: {sheet: PriceSheet}) {
   const isActive = isSheetActive(sheet);
   const canResume =
     sellerLink.status === 'linked' && sellerLink.currency === sheet.currency;
-  const toggle = usePriceSheetMutation(api =>
+  const statusMutation = usePriceSheetMutation(api =>
     isActive ? api.cancelSheet(sheet.id) : api.resumeSheet(sheet.id),
   );
 
@@ -42,8 +42,8 @@ export function ProgressCard({sheet}: {sheet: PriceSheet}) {
           variant={isActive ? 'secondary' : 'primary'}
           isCompact
           isDisabled={!isActive && !canResume}
-          isLoading={toggle.isPending}
-          onPress={() => toggle.mutate(undefined, {onError: showError})}
+          isLoading={statusMutation.isPending}
+          onPress={() => statusMutation.mutate(undefined, {onError: showError})}
         />
       </Row>
       <ProgressBar sheet={sheet} />

@@ -1,5 +1,5 @@
 import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
-import {usePurchaseDefaults} from '../../../components/purchase/purchaseValues';
+import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefaults';
 import {usePlatform} from '../../../context/platform.context';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';

@@ -15,7 +15,9 @@ interface MarketCardProps {
 
 export function MarketCard(props: MarketCardProps) {
   const {queries} = useCatalog();
-  const {data: history} = useQuery(queries.rankHistory(props.product.asin));
+  const {data: history} = useQuery(
+    queries.getRankHistoryQuery(props.product.asin),
+  );
   const averageCaption =
     history && history.dayCount >= MIN_HISTORY_DAYS
       ? `${history.spanDays}-day ${formatRank(history.averageRank)}`

@@ -14,7 +14,7 @@ export function EligibilityAlert({asin}: {asin: string}) {
     data: eligibility,
     error,
     refetch,
-  } = useQuery(queries.eligibility(asin));
+  } = useQuery(queries.getEligibilityQuery(asin));
 
   if (eligibility?.isEligible === false) {
     return (
@@ -44,7 +44,7 @@ interface MarketAlertsProps {
 
 export function MarketAlerts({product, detail}: MarketAlertsProps) {
   const {queries} = useCatalog();
-  const {data: history} = useQuery(queries.rankHistory(product.asin));
+  const {data: history} = useQuery(queries.getRankHistoryQuery(product.asin));
   // The history holds New prices, which say nothing of a used one.
   const newPrice = detail?.condition === 'new' ? detail.price : null;
   const spikePercent =

@@ -4,6 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Placeholder} from '../../../components/Placeholder';
 import {Row} from '../../../components/Row';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {formatMoney} from '../../../models/money';
 import {formatPercent} from '../../../models/number';
 import {spacing} from '../../../theme/layout';
@@ -23,12 +24,13 @@ const MAX_FULL_SIZE_LENGTH = 7;
 export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
   const {profit, failedThresholds} = calculator.evaluation;
   const {tone, icon, text} = getHeadline(calculator);
+  useAnnouncement(profit ? text : undefined);
 
   return (
     <View style={styles.summary}>
       <Row gap={6}>
         <Icon name={icon} size={17} color={tone} />
-        <AppText aria-live="polite" variant="bodyStrong" color={tone}>
+        <AppText variant="bodyStrong" color={tone}>
           {text}
         </AppText>
       </Row>

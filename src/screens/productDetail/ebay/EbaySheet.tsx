@@ -25,7 +25,7 @@ export function EbaySheet({asin, condition}: EbaySheetProps) {
     data: summary,
     error,
     refetch,
-  } = useQuery(queries.ebay(asin, condition));
+  } = useQuery(queries.getEbayQuery(asin, condition));
   // The failure is shown in the sheet, which would cover a toast.
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
   const openLink = useOpenLink(() => setHasLinkFailed(true));

@@ -35,7 +35,7 @@ export function RankHistorySheet({product}: {product: Product}) {
     data: history,
     error,
     refetch,
-  } = useQuery(queries.rankHistory(product.asin));
+  } = useQuery(queries.getRankHistoryQuery(product.asin));
   const [metric, setMetric] = useState<HistoryMetric>('rank');
   const series = useMemo(
     () => history && buildHistorySeries(history, metric),

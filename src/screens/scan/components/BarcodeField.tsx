@@ -1,6 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import {ActivityIndicator, Keyboard, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import {FieldIcon} from '../../../components/fields/FieldIcon';
 import {
@@ -11,6 +17,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {TextButton} from '../../../components/TextButton';
 import {useColors} from '../../../context/appearance.context';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {parseBarcode} from '../../../models/barcode';
 import {size, spacing} from '../../../theme/layout';
 
@@ -31,6 +38,7 @@ export function BarcodeField({
   const colors = useColors();
   const inputRef = useRef<TextInputHandle>(null);
   const isScannerInUse = useRef(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
   const [selection, setSelection] = useState<{start: number; end: number}>();
   // The number pad has no X, which ends some ISBNs.
@@ -51,7 +59,14 @@ export function BarcodeField({
     onEdit();
   }
 
-  function submitText(submittedText: string): void {
+  function submitText(
+    submittedText: string,
+    source: 'enterKey' | 'button',
+  ): void {
+    // Only Android's on-screen number pad has an Enter key.
+    isScannerInUse.current =
+      source === 'enterKey' &&
+      !(Platform.OS === 'android' && isKeyboardVisible);
     if (submittedText.trim() === '') {
       inputRef.current?.focus();
       return;
@@ -59,7 +74,7 @@ export function BarcodeField({
     const gtins = parseBarcode(submittedText);
     if (gtins.length > 0) {
       setText('');
-    } else if (isScannerInUse.current) {
+    } else if (source === 'enterKey') {
       // The scanner's next code then replaces the bad one instead of joining it.
       setSelection({start: 0, end: submittedText.length});
     }
@@ -85,10 +100,9 @@ export function BarcodeField({
         error={isUnreadable ? 'Unreadable code, try again.' : undefined}
         onChange={changeText}
         onPressIn={() => setSelection(undefined)}
-        onSubmitEditing={({nativeEvent}) => {
-          isScannerInUse.current = true;
-          submitText(nativeEvent.text);
-        }}
+        onSubmitEditing={({nativeEvent}) =>
+          submitText(nativeEvent.text, 'enterKey')
+        }
         leading={<FieldIcon name="keypad" />}
         trailing={
           <View style={styles.trailing}>
@@ -113,10 +127,7 @@ export function BarcodeField({
         color="onPrimary"
         fill="primary"
         width={size.input}
-        onPress={() => {
-          isScannerInUse.current = false;
-          submitText(text);
-        }}
+        onPress={() => submitText(text, 'button')}
       />
     </Row>
   );

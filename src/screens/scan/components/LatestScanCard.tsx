@@ -44,6 +44,7 @@ function ProductResultCard({
   const {listing, detail, restriction, evaluation, verdict, openProduct} =
     useScanResult(scan, product);
   const {label, tone, icon} = VERDICT_STYLES[verdict];
+  const isCandidate = verdict === 'candidate';
   const {unitsPerListing} = evaluation.costAdjustment;
 
   return (
@@ -51,15 +52,20 @@ function ProductResultCard({
       <VerdictCard
         tone={tone}
         header={
-          <Row gap={6}>
+          <Row gap={6} style={styles.header}>
             <Icon name={icon} size={18} color={tone} />
-            <AppText variant="bodyStrong" color={tone} style={styles.wide}>
+            <AppText
+              variant={isCandidate ? 'bodyStrong' : 'title'}
+              color={tone}
+              style={styles.wide}>
               {label}
             </AppText>
             <AppText variant="caption" color="textMuted">
               Pay up to
             </AppText>
-            <AppText variant="headline" color={tone}>
+            <AppText
+              variant={isCandidate ? 'headline' : 'bodyStrong'}
+              color={isCandidate ? tone : 'textMuted'}>
               {formatMoney(evaluation.maxShelfPrice, listing.currency)}
             </AppText>
           </Row>
@@ -83,5 +89,6 @@ function ProductResultCard({
 }
 
 const styles = StyleSheet.create({
+  header: {minHeight: 30},
   wide: {flex: 1},
 });

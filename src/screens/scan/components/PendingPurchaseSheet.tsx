@@ -1,8 +1,6 @@
 import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
-import {
-  toFormValues,
-  usePurchaseDefaults,
-} from '../../../components/purchase/purchaseValues';
+import {toFormValues} from '../../../components/purchase/purchaseValues';
+import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefaults';
 import {useShowToast} from '../../../context/toast.context';
 import {formatGtin} from '../../../models/barcode';
 import type {Purchase} from '../../../models/buyItem';

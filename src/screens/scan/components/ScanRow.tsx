@@ -44,6 +44,8 @@ function ProductScanRow({scan, product}: {scan: ScanRecord; product: Product}) {
           </AppText>
           {listing.price &&
             ` · ${formatMoney(listing.price, listing.currency)}`}
+          {listing.packSize !== null &&
+            ` · Pack\u00a0of\u00a0${listing.packSize}`}
           {result.restriction?.status === 'approval_available' && (
             <AppText variant="caption" color="warning">
               {' · Needs\u00a0approval'}

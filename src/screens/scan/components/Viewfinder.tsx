@@ -106,7 +106,7 @@ function useIsScreenVisible(): boolean {
   return useIsFocused() && isInForeground;
 }
 
-/** The camera gives way to the result card, and to the keyboard. */
+/** The camera shrinks while the result card or the keyboard is shown. */
 function useViewfinderHeight(): number {
   const {height: windowHeight} = useWindowDimensions();
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);

@@ -33,6 +33,11 @@ export function PackQuestionSheet({
     return `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)}`;
   }
 
+  const spareUnitCount = purchase.quantity % packSize;
+  const spareUnitsNote =
+    spareUnitCount > 0
+      ? `, which includes ${formatCount(spareUnitCount, 'spare unit')}`
+      : '';
   const options = [
     {value: false, label: 'Whole packs', description: describePacks(purchase)},
   ];
@@ -40,7 +45,7 @@ export function PackQuestionSheet({
     options.unshift({
       value: true,
       label: 'Single units',
-      description: describePacks(groupedPurchase),
+      description: `${describePacks(groupedPurchase)}${spareUnitsNote}`,
     });
   }
 

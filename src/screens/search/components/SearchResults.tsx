@@ -20,7 +20,7 @@ interface SearchResultsProps {
 
 export function SearchResults({searchText, onSelect}: SearchResultsProps) {
   const {queries} = useCatalog();
-  const query = useInfiniteQuery(queries.search(searchText));
+  const query = useInfiniteQuery(queries.getSearchQuery(searchText));
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {

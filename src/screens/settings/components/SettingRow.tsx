@@ -8,7 +8,9 @@ import {FieldError} from '../../../components/fields/Field';
 import {TextField} from '../../../components/fields/TextField';
 import {Row} from '../../../components/Row';
 import {useShowToast} from '../../../context/toast.context';
+import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useForm} from '../../../hooks/useForm';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {FieldSchema} from '../../../validations/fields.validation';
 
@@ -48,6 +50,13 @@ export function SettingRow<Value>({
     },
   });
   const {error, ...fieldProps} = form.getFieldProps('text');
+
+  // Android's back button hides the keyboard without a blur event.
+  useChangeEffect(useIsKeyboardVisible(), isVisible => {
+    if (!isVisible && form.isDirty) {
+      form.submitForm();
+    }
+  });
 
   // Leaving the screen unmounts the field without a blur event.
   useEffect(

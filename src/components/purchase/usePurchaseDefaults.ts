@@ -1,0 +1,46 @@
+import {usePlatform} from '../../context/platform.context';
+import type {Purchase} from '../../models/buyItem';
+import {getToday} from '../../models/calendarDate';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectCurrency, selectPreferences} from '../../store/profile.slice';
+import {savePreferences} from '../../store/profile.thunks';
+import {selectLists, selectParameters} from '../../store/records.selectors';
+import type {PurchaseFormValues} from '../../validations/buyList.validation';
+import {getDefaultListName} from './purchaseValues';
+
+/** Returns the form values for a new purchase, and a way to update their source. */
+export function usePurchaseDefaults() {
+  const {crashReporter} = usePlatform();
+  const dispatch = useAppDispatch();
+  const currency = useAppSelector(selectCurrency);
+  const {lastListId, lastSupplier} = useAppSelector(selectPreferences);
+  const {defaultSupplier} = useAppSelector(selectParameters);
+  const lists = useAppSelector(selectLists).filter(
+    list => list.currency === currency,
+  );
+  const defaultList = lists.find(list => list.id === lastListId) ?? lists[0];
+
+  const defaultValues: PurchaseFormValues = {
+    listId: defaultList?.id ?? null,
+    newListName: defaultList ? null : getDefaultListName(),
+    quantity: '1',
+    buyCost: '',
+    listPrice: '',
+    weightLb: '',
+    supplier: defaultSupplier || lastSupplier,
+    condition: 'new',
+    purchaseDate: getToday(),
+    expirationDate: null,
+    sku: '',
+    notes: '',
+  };
+
+  /** The purchase is already saved, so a failure here is only reported. */
+  function rememberChoices({listId, supplier}: Purchase): void {
+    dispatch(
+      savePreferences({lastListId: listId, lastSupplier: supplier}),
+    ).catch(crashReporter.reportError);
+  }
+
+  return {defaultValues, rememberChoices};
+}
