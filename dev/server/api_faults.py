@@ -23,12 +23,12 @@ class ApiFaultMiddleware:
             return self._app
         if self._state.switches.api_offline:
             return drop_connection
-        if self._state.switches.api_401 and carries_token(HTTPConnection(scope)):
+        if self._state.switches.api_401 and has_token(HTTPConnection(scope)):
             return JSONResponse(UNAUTHORIZED_BODY.model_dump(), 401)
         return self._app
 
 
-def carries_token(connection: HTTPConnection) -> bool:
+def has_token(connection: HTTPConnection) -> bool:
     return "authorization" in connection.headers or connection.url.path == "/auth/refresh"
 
 

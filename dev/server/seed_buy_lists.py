@@ -8,13 +8,14 @@ from aisleworth.buy_lists.item_service import create_item, mark_items_exported
 from aisleworth.buy_lists.list_service import create_list
 from aisleworth.buy_lists.schemas import BuyItemCreate, BuyItemsExport, BuyListCreate, UnitCosts
 from aisleworth.core.context import AppContext
+from aisleworth.core.money import round_to_cents
 from aisleworth.core.schemas import FeeEstimate, FeeLine
 from aisleworth.parameters.schemas import Parameters
 from dev.server.samples.buy_lists import SampleBuyList, SamplePurchase
 from dev.server.samples.catalog import SAMPLE_PRODUCTS
 from dev.server.samples.fees import calculate_fees
 from dev.server.samples.marketplaces import UNITED_STATES
-from dev.server.samples.product import SampleProduct, round_to_cents
+from dev.server.samples.product import SampleProduct
 
 
 async def seed_buy_list(

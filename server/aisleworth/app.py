@@ -14,6 +14,7 @@ from aisleworth.auth import jobs as auth_jobs
 from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
+from aisleworth.core import jobs as core_jobs
 from aisleworth.core.body_limit import BodyLimit, BodyLimitMiddleware
 from aisleworth.core.context import AppContext
 from aisleworth.core.deadline import UPSTREAM_DEADLINE
@@ -25,6 +26,7 @@ from aisleworth.core.request_logging import RequestLoggingMiddleware
 from aisleworth.core.settings import Settings
 from aisleworth.ebay_listings.router import router as ebay_listings_router
 from aisleworth.exports.router import router as exports_router
+from aisleworth.exports.service import MAX_EXPORT_MB
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.live_updates.listener import ChangeListener
@@ -33,6 +35,7 @@ from aisleworth.lookups.router import router as lookups_router
 from aisleworth.parameters.router import router as parameters_router
 from aisleworth.price_sheets import jobs as price_sheet_jobs
 from aisleworth.price_sheets.router import router as price_sheets_router
+from aisleworth.price_sheets.uploads import MAX_UPLOAD_MB
 from aisleworth.products import jobs as product_jobs
 from aisleworth.products.router import router as products_router
 from aisleworth.rank_history import jobs as rank_history_jobs
@@ -61,8 +64,8 @@ UPSTREAM_ROUTERS = [
     ebay_listings_router,
 ]
 BODY_LIMITS_BY_PATH = {
-    "/price-sheets": BodyLimit(stated_mb=10, encoding_allowance_mb=1),
-    "/exports/email": BodyLimit(stated_mb=10, encoding_allowance_mb=2),
+    "/price-sheets": BodyLimit(MAX_UPLOAD_MB, encoding_overhead_mb=1),
+    "/exports/email": BodyLimit(MAX_EXPORT_MB, encoding_overhead_mb=2),
 }
 # Pages of items and of price sheet rows are compressed; a product is not.
 MIN_COMPRESSED_RESPONSE_BYTES = 10_000
@@ -108,6 +111,7 @@ def create_api() -> FastAPI:
 
 def create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    core_jobs.schedule_jobs(scheduler, app.state.context)
     auth_jobs.schedule_jobs(scheduler, app.state.context)
     seller_link_jobs.schedule_jobs(scheduler, app.state.context)
     product_jobs.schedule_jobs(scheduler, app.state.context)

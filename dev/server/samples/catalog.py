@@ -1,4 +1,4 @@
-"""Look-ups over the sample and generated listings."""
+"""Lookups over the sample and generated listings."""
 
 import re
 import tomllib

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from dev.server.samples.product import SampleProduct, round_to_cents
+from aisleworth.core.money import round_to_cents
+from dev.server.samples.product import SampleProduct
 
 # Multiples of the Amazon price.
 LOW_PRICE_FACTOR = Decimal("0.78")

@@ -2,8 +2,9 @@
 
 from decimal import Decimal
 
+from aisleworth.core.money import round_to_cents
 from dev.server.samples.marketplaces import SampleMarketplace
-from dev.server.samples.product import CATEGORIES, SampleProduct, round_to_cents
+from dev.server.samples.product import CATEGORIES, SampleProduct
 
 REDUCED_REFERRAL_RATE = Decimal("0.08")
 MIN_REFERRAL_FEE = Decimal("0.30")

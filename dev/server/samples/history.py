@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from random import Random
 
-from dev.server.samples.product import SampleProduct, round_to_cents
+from aisleworth.core.money import round_to_cents
+from dev.server.samples.product import SampleProduct
 
 GAP_AGES_DAYS = {*range(18, 27), 44, *range(58, 64)}
 RANK_CYCLE_DAYS = 75

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from math import ceil
 
-from dev.server.samples.product import round_to_cents
+from aisleworth.core.money import round_to_cents
 
 
 @dataclass(frozen=True)

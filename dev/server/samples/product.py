@@ -1,7 +1,7 @@
 """What the fake services know about a listing. All amounts are in US dollars."""
 
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import Literal
 
 from pydantic import BaseModel, ConfigDict
@@ -96,7 +96,3 @@ class SampleProduct(SampleModel):
         if self.image is None:
             return None
         return f"{public_url}/dev/images/{self.image.shape}/{self.image.color}.png"
-
-
-def round_to_cents(amount: Decimal) -> Decimal:
-    return amount.quantize(Decimal("0.01"), ROUND_HALF_UP)

@@ -6,7 +6,6 @@ from datetime import UTC, datetime, timedelta
 import structlog
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi.responses import RedirectResponse
-from sqlalchemy import delete
 
 from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, IdentityProvider
 from aisleworth.auth.providers import OidcClientsByProvider
@@ -17,6 +16,7 @@ from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
 from aisleworth.core.errors import InvalidInputError, UnauthorizedError
 from aisleworth.core.redirects import build_app_redirect, check_redirect_uri
+from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.oidc import OidcClient, OidcError
 
 AUTHORIZATION_REQUEST_LIFETIME = timedelta(minutes=30)
@@ -56,11 +56,7 @@ async def complete_authorization(
     context: AppContext, clients: OidcClientsByProvider, *, callback: ProviderCallback
 ) -> RedirectResponse:
     async with context.database.begin() as session:
-        request = await session.scalar(
-            delete(AuthorizationRequest)
-            .where(AuthorizationRequest.state_hash == hash_token(callback.state))
-            .returning(AuthorizationRequest)
-        )
+        request = await consume_token(session, AuthorizationRequest, callback.state)
     if request is None:
         raise InvalidInputError("state: Value is unknown, expired or already used")
     if callback.error in CANCELLATION_ERRORS:
@@ -79,11 +75,7 @@ async def redeem_authorization_code(
     context: AppContext, *, request: SessionCreate
 ) -> SessionTokens:
     async with context.database.begin() as session:
-        code = await session.scalar(
-            delete(AuthorizationCode)
-            .where(AuthorizationCode.code_hash == hash_token(request.code))
-            .returning(AuthorizationCode)
-        )
+        code = await consume_token(session, AuthorizationCode, request.code)
     if code is None or code.expires_at <= datetime.now(UTC):
         raise UnauthorizedError("code is unknown, expired or already used")
     code_challenge = create_s256_code_challenge(request.code_verifier)

@@ -24,7 +24,7 @@ async def upsert_user(
 
 
 async def lock_user(session: AsyncSession, *, user_id: UUID) -> User:
-    """Serialize the user's writes until `session` ends, so that revisions commit in order."""
+    """Block the user's other writes, and their deletion, until `session` ends."""
     # FOR NO KEY UPDATE, which does not block inserts that reference the user.
     user = await session.get(User, user_id, with_for_update={"key_share": True})
     if user is None:

@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 from aisleworth.core.schemas import (
     ApiModel,
     Asin,
+    CalendarDate,
     Condition,
     Currency,
     FeeEstimate,
@@ -24,7 +25,6 @@ ImageUrl = Annotated[Text, Field(max_length=2000)]
 Sku = Annotated[Text, Field(min_length=1, max_length=40)]
 Notes = Annotated[Text, Field(max_length=1000)]
 Quantity = Annotated[int, Field(strict=True, ge=1, le=9999)]
-CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
 
 
 class UnitCosts(ApiModel):

@@ -13,19 +13,20 @@ BYTES_PER_MB = 1024 * 1024
 
 @dataclass(frozen=True)
 class BodyLimit:
-    stated_mb: int
-    # Room for the multipart or JSON encoding of a file of `stated_mb`. The route checks the file.
-    encoding_allowance_mb: int = 0
+    max_content_mb: int
+    # For the multipart or JSON encoding of files. The route checks the size of the files.
+    encoding_overhead_mb: int = 0
 
     def check_size(self, byte_count: int) -> None:
-        if byte_count > (self.stated_mb + self.encoding_allowance_mb) * BYTES_PER_MB:
+        if byte_count > (self.max_content_mb + self.encoding_overhead_mb) * BYTES_PER_MB:
             # FastAPI turns any other exception raised while it reads a body into a 400.
             raise HTTPException(
-                HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The request body exceeds {self.stated_mb} MB"
+                HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+                f"The request body exceeds {self.max_content_mb} MB",
             )
 
 
-DEFAULT_LIMIT = BodyLimit(stated_mb=1)
+DEFAULT_LIMIT = BodyLimit(max_content_mb=1)
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,4 @@
-"""Short locks between server processes that, unlike advisory locks, hold no connection."""
+"""Expiring locks between server processes that, unlike advisory locks, hold no connection."""
 
 import asyncio
 from collections.abc import AsyncIterator

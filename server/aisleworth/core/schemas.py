@@ -1,6 +1,7 @@
 """Schema types that several domains share."""
 
-from datetime import UTC, datetime
+import re
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
@@ -9,6 +10,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     PlainSerializer,
@@ -17,12 +19,14 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-CENT = Decimal("0.01")
+from aisleworth.core.money import round_to_cents
+
 MAX_MONEY = Decimal("999999999.99")
 MAX_MONEY_INPUT = Decimal("99999.99")
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 ASIN_PATTERN = r"^[A-Z0-9]{10}$"
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 NUL_FREE_PATTERN = r"^[^\x00]*$"
 
 
@@ -39,11 +43,18 @@ class ApiModel(BaseModel):
 
 def _normalize_money(amount: Decimal) -> Decimal:
     # Adding zero turns -0.00 into 0.00.
-    return amount.quantize(CENT) + 0
+    return round_to_cents(amount) + 0
 
 
 def _normalize_timestamp(value: datetime) -> datetime:
     return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
+
+
+def _reject_unix_time(value: object) -> object:
+    """Pydantic would read a number, also one in a string, as seconds since the epoch."""
+    if isinstance(value, date) or (isinstance(value, str) and ISO_DATE_PATTERN.match(value)):
+        return value
+    raise ValueError("expected an ISO 8601 string that starts with YYYY-MM-DD")
 
 
 def format_timestamp(value: datetime) -> str:
@@ -76,9 +87,13 @@ DecimalString = Annotated[
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=EPOCH, le=MAX_TIMESTAMP),
+    BeforeValidator(_reject_unix_time),
     AfterValidator(_normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+CalendarDate = Annotated[
+    date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31)), BeforeValidator(_reject_unix_time)
 ]
 # What PostgreSQL can store: the pattern excludes NUL, and matching it rejects lone surrogates.
 # Bound each use: Annotated[Text, Field(max_length=60)].

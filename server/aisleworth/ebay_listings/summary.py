@@ -2,12 +2,13 @@
 
 import asyncio
 from dataclasses import asdict
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from statistics import median
 
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.gtin import remove_gtin_padding
-from aisleworth.core.schemas import CENT, MarketplaceId
+from aisleworth.core.money import round_to_cents
+from aisleworth.core.schemas import MarketplaceId
 from aisleworth.ebay_listings.schemas import EbayListing, EbayMatchType, EbaySummary
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.integrations.ebay.listings import (
@@ -50,7 +51,7 @@ async def fetch_summary(client: EbayClient, product: Product, *, is_used: bool) 
         listing_count=result.total_count,
         sampled_listing_count=len(total_prices),
         low_price=min(total_prices, default=None),
-        median_price=median(total_prices).quantize(CENT, ROUND_HALF_UP) if total_prices else None,
+        median_price=round_to_cents(median(total_prices)) if total_prices else None,
         high_price=max(total_prices, default=None),
         cheapest_listings=cheapest_listings,
         sold_listings_url=build_sold_listings_url(search),

@@ -3,6 +3,7 @@
 from http import HTTPStatus
 
 from aisleworth.auth.models import User
+from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import ApiError, ErrorCode, PayloadTooLargeError, UpstreamRateLimitError
 from aisleworth.core.mail import CsvAttachment, Mail
@@ -10,7 +11,7 @@ from aisleworth.core.rate_limiter import TokenBucket
 from aisleworth.exports.schemas import ExportEmail
 from aisleworth.integrations.mail.rendering import render_template
 
-MAX_EXPORT_MEGABYTES = 10
+MAX_EXPORT_MB = 10
 MAX_EMAILS_PER_HOUR = 20
 
 
@@ -24,8 +25,8 @@ async def email_export(context: AppContext, *, user: User, export: ExportEmail) 
         raise MailUnavailableError("The server has no SMTP settings")
     if not user.is_email_verified:
         raise MailUnavailableError("The account's email address is not verified")
-    if sum(len(file.content.encode()) for file in export.files) > MAX_EXPORT_MEGABYTES * 1024**2:
-        raise PayloadTooLargeError(f"files: must be at most {MAX_EXPORT_MEGABYTES} MB in total")
+    if sum(len(file.content.encode()) for file in export.files) > MAX_EXPORT_MB * BYTES_PER_MB:
+        raise PayloadTooLargeError(f"files: must be at most {MAX_EXPORT_MB} MB in total")
 
     email_bucket = TokenBucket(
         context.database,

@@ -1,7 +1,8 @@
 """Leases give each active price sheet to one server process at a time.
 
 A process that dies or fails stops renewing its lease, and the sheet is then claimed again. Every
-write of the job goes through `update_leased_sheet`, so a former holder can store nothing.
+write of the job goes through `update_leased_sheet`, so a former holder can store nothing. The
+leases of `core.leases` give no such guarantee, and cannot be renewed.
 """
 
 import asyncio

@@ -11,6 +11,8 @@ from sqlalchemy import Integer, column, delete, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aisleworth.auth.users import lock_user
+from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import PayloadTooLargeError
 from aisleworth.core.notifications import Topic, publish_change
@@ -19,8 +21,7 @@ from aisleworth.price_sheets.reader.layout import SheetLayout, read_sheet_layout
 from aisleworth.price_sheets.reader.tables import Row, normalize_text
 from aisleworth.price_sheets.schemas import PriceSheet, PriceSheetStatus
 
-MEGABYTE = 1024 * 1024
-MAX_FILE_MEGABYTES = 10
+MAX_UPLOAD_MB = 10
 MAX_DRAFT_COUNT = 5
 DEFAULT_FILE_NAME = "Price sheet"
 
@@ -38,6 +39,7 @@ async def create_price_sheet(
         row_count=len(layout.rows),
     )
     async with context.database.begin() as session:
+        await lock_user(session, user_id=user_id)
         session.add(sheet)
         await session.flush()
         await _insert_rows(session, sheet_id=sheet.id, rows=layout.rows)
@@ -51,10 +53,10 @@ async def _read_upload(upload: UploadFile) -> SheetLayout:
         path = Path(directory) / "upload"
         byte_count = 0
         async with aiofiles.open(path, "wb") as temporary_file:
-            while chunk := await upload.read(MEGABYTE):
+            while chunk := await upload.read(BYTES_PER_MB):
                 byte_count += await temporary_file.write(chunk)
-                if byte_count > MAX_FILE_MEGABYTES * MEGABYTE:
-                    raise PayloadTooLargeError(f"file: must be at most {MAX_FILE_MEGABYTES} MB")
+                if byte_count > MAX_UPLOAD_MB * BYTES_PER_MB:
+                    raise PayloadTooLargeError(f"file: must be at most {MAX_UPLOAD_MB} MB")
         return await asyncio.to_thread(read_sheet_layout, path)
 
 

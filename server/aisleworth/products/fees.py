@@ -8,7 +8,8 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 
 from aisleworth.core.concurrency import map_concurrently
-from aisleworth.core.schemas import CENT, FeeEstimate
+from aisleworth.core.money import round_to_cents
+from aisleworth.core.schemas import FeeEstimate
 from aisleworth.integrations.amazon.fees import Fees, FeesQuery, fetch_fees, fetch_fees_batch
 from aisleworth.integrations.amazon.operations import (
     GET_FEES_ESTIMATE,
@@ -75,7 +76,7 @@ def _build_fee_estimate(fees: Fees, price: Decimal, bands: Sequence[FeePriceBand
     exact_rate = (referral_fee / price).quantize(EXACT_RATE_PRECISION)
     rounded_rate = exact_rate.quantize(WHOLE_PERCENT, ROUND_HALF_UP)
     # False for a minimum fee or a tiered rate.
-    is_proportional = (price * rounded_rate).quantize(CENT, ROUND_HALF_UP) == referral_fee
+    is_proportional = round_to_cents(price * rounded_rate) == referral_fee
 
     band = None
     if is_proportional and not fees.has_promotion:

@@ -4,8 +4,6 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from aisleworth.core.context import AppContext
-from aisleworth.core.leases import purge_expired_leases
-from aisleworth.core.rate_limiter import purge_full_buckets
 from aisleworth.products.models import CachedResponse, CodeMatch, ProductRow, get_cache_cutoff
 
 # A lookup that found a fresh code match must still find its products when it gets to them.
@@ -14,8 +12,6 @@ PURGE_GRACE_PERIOD = timedelta(minutes=15)
 
 def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
     scheduler.add_job(purge_stale_caches, "cron", minute=0, args=[context])
-    scheduler.add_job(purge_full_buckets, "cron", minute=0, args=[context.database])
-    scheduler.add_job(purge_expired_leases, "cron", minute=0, args=[context.database])
 
 
 async def purge_stale_caches(context: AppContext) -> None:

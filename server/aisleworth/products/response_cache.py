@@ -1,4 +1,4 @@
-"""The one-hour cache for Amazon's answers that belong to one credential and marketplace."""
+"""The one-hour cache for upstream responses that belong to one credential and marketplace."""
 
 from collections.abc import Awaitable, Callable, Iterable, Mapping, Sequence
 from contextlib import suppress
@@ -10,8 +10,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from aisleworth.core.leases import hold_lease
-from aisleworth.core.single_flight import SingleFlight
+from aisleworth.core.single_flight import LeasedSingleFlight
 from aisleworth.integrations.amazon.operations import split_into_batches
 from aisleworth.products.models import CachedResponse, get_cache_cutoff
 from aisleworth.products.upsert import upsert_rows
@@ -33,7 +32,7 @@ class ResponseCache(Generic[Query, Value]):
     def __init__(self, name: str, value_adapter: TypeAdapter[Value]) -> None:
         self._name = name
         self._value_adapter = value_adapter
-        self._flights = SingleFlight[CacheEntry[Value]]()
+        self._single_flight = LeasedSingleFlight[CacheEntry[Value]]()
 
     async def get_entry(
         self,
@@ -42,17 +41,17 @@ class ResponseCache(Generic[Query, Value]):
         fetch_value: Callable[[AmazonAccess, Query], Awaitable[Value]],
     ) -> CacheEntry[Value]:
         """Fetch on a miss. Concurrent callers, in any process, share one fetch."""
-        key = self.build_key(access, query)
 
-        async def get_under_lease() -> CacheEntry[Value]:
-            async with hold_lease(access.context.autocommit_database, key):
-                entry = (await self.read_entries(access, [query])).get(query)
-                if entry is None:
-                    entry = CacheEntry(await fetch_value(access, query))
-                    await self.write_entries(access, {query: entry})
-                return entry
+        async def read_or_fetch_entry() -> CacheEntry[Value]:
+            entry = (await self.read_entries(access, [query])).get(query)
+            if entry is None:
+                entry = CacheEntry(await fetch_value(access, query))
+                await self.write_entries(access, {query: entry})
+            return entry
 
-        return await self._flights.run(key, get_under_lease)
+        return await self._single_flight.run(
+            access.context.autocommit_database, self.build_key(access, query), read_or_fetch_entry
+        )
 
     async def get_entries(
         self,

@@ -7,8 +7,7 @@ from sqlalchemy import select
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import InvalidInputError, NotFoundError
-from aisleworth.core.leases import hold_lease
-from aisleworth.core.single_flight import SingleFlight
+from aisleworth.core.single_flight import LeasedSingleFlight
 from aisleworth.integrations.amazon.catalog import fetch_items, search_by_keywords
 from aisleworth.integrations.amazon.errors import RequestRejectedError
 from aisleworth.products.catalog_cache import (
@@ -24,7 +23,7 @@ from aisleworth.seller_links.access import AmazonAccess
 # Bounds the work for a placeholder barcode that hundreds of listings claim.
 MAX_MATCHES_PER_CODE = 20
 
-_code_flights = SingleFlight[list[Product]]()
+_single_flight = LeasedSingleFlight[dict[str, list[Product]]]()
 
 
 async def get_product(access: AmazonAccess, *, asin: str) -> Product:
@@ -43,13 +42,12 @@ async def find_cached_product(access: AmazonAccess, *, asin: str) -> Product | N
 
 async def match_code(access: AmazonAccess, *, code: str) -> list[Product]:
     """Match one code. Concurrent callers, in any process, share one call to Amazon."""
-    key = f"catalog:{access.marketplace_id}:{code}"
-
-    async def match_under_lease() -> list[Product]:
-        async with hold_lease(access.context.autocommit_database, key):
-            return (await match_codes(access, codes=[code]))[code]
-
-    return await _code_flights.run(key, match_under_lease)
+    products_by_code = await _single_flight.run(
+        access.context.autocommit_database,
+        key=f"catalog:{access.marketplace_id}:{code}",
+        load=lambda: match_codes(access, codes=[code]),
+    )
+    return products_by_code[code]
 
 
 async def match_codes(access: AmazonAccess, *, codes: Sequence[str]) -> dict[str, list[Product]]:

@@ -2,14 +2,15 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import UTC, date, datetime, time, timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from statistics import mean
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.core.schemas import CENT, MarketplaceId
+from aisleworth.core.money import round_to_cents
+from aisleworth.core.schemas import MarketplaceId
 from aisleworth.products.schemas import Product
 from aisleworth.products.service import find_cached_product
 from aisleworth.rank_history.models import RankSnapshotRow, TrackedProduct
@@ -108,7 +109,7 @@ async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
         min_rank=min(ranks, default=None),
         max_rank=max(ranks, default=None),
         price_day_count=len(prices),
-        average_price=mean(prices).quantize(CENT, ROUND_HALF_UP) if prices else None,
+        average_price=round_to_cents(mean(prices)) if prices else None,
         min_price=min(prices, default=None),
         max_price=max(prices, default=None),
         snapshots=snapshots,

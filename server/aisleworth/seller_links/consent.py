@@ -8,12 +8,12 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from fastapi.responses import RedirectResponse
-from sqlalchemy import delete
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
 from aisleworth.core.errors import InvalidInputError, NotFoundError
 from aisleworth.core.redirects import build_app_redirect, check_redirect_uri
+from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.amazon.authorization import build_consent_url
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.seller_links.models import ConsentGrant, ConsentRequest
@@ -60,11 +60,7 @@ async def request_consent(
 async def record_consent(context: AppContext, *, callback: ConsentCallback) -> RedirectResponse:
     now = datetime.now(UTC)
     async with context.database.begin() as session:
-        request = await session.scalar(
-            delete(ConsentRequest)
-            .where(ConsentRequest.state_hash == hash_token(callback.state))
-            .returning(ConsentRequest)
-        )
+        request = await consume_token(session, ConsentRequest, callback.state)
         if request is None:
             raise InvalidInputError("state: Value is unknown or was already used")
         if callback.error == "access_denied":
@@ -94,11 +90,7 @@ async def redeem_consent(
     context = amazon_client.context
     # The code is consumed even if the wrong user presents it.
     async with context.database.begin() as session:
-        grant = await session.scalar(
-            delete(ConsentGrant)
-            .where(ConsentGrant.completion_code_hash == hash_token(completion_code))
-            .returning(ConsentGrant)
-        )
+        grant = await consume_token(session, ConsentGrant, completion_code)
     if grant is None or grant.user_id != user_id or grant.expires_at <= datetime.now(UTC):
         raise NotFoundError("The completion code is unknown, expired or another user's")
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.auth.models import User
+from aisleworth.auth.users import lock_user
 from aisleworth.core.encryption import Cipher
 from aisleworth.core.notifications import Topic, publish_change
 from aisleworth.core.schemas import MarketplaceId
@@ -52,8 +52,7 @@ async def save_seller_link(
     refresh_token: str,
 ) -> SellerLink:
     """Replace the user's link, if there is one."""
-    # The lock serializes concurrent replacements.
-    await session.get(User, user_id, with_for_update=True)
+    await lock_user(session, user_id=user_id)
     await delete_seller_link(session, user_id=user_id)
     row = SellerLinkRow(
         user_id=user_id,

@@ -46,6 +46,7 @@ async def begin_write(
 ) -> AsyncIterator[WriteTransaction]:
     """Open a transaction under the user's row lock, and publish `topic` if a row changed."""
     async with context.database.begin() as session:
+        # The lock makes revisions commit in order, so a pull cannot skip one.
         user = await lock_user(session, user_id=user_id)
         initial_revision = user.last_revision
         yield WriteTransaction(session, user, write)

@@ -1,6 +1,5 @@
 import asyncio
 import re
-from datetime import UTC, datetime, timedelta
 from unittest.mock import AsyncMock
 
 import httpx
@@ -36,9 +35,9 @@ async def test_requests_share_one_access_token(upstream, send_request):
     assert upstream["token"].call_count == 1
 
 
-async def test_access_token_is_refreshed_before_it_expires(upstream, send_request, time_machine):
+async def test_access_token_is_refreshed_before_it_expires(upstream, send_request, advance_time):
     await send_request()
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=59))
+    advance_time(minutes=59)
 
     await send_request()
 

@@ -1,8 +1,8 @@
 import pytest
-from sqlalchemy import func, select
 
 from aisleworth.auth.jobs import purge_expired_sign_ins
 from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, RefreshToken, SignIn
+from tests.queries import count_rows
 
 
 @pytest.mark.parametrize(
@@ -22,10 +22,5 @@ async def test_purge_keeps_only_unexpired_rows(context, google, advance_time, ag
 
     await purge_expired_sign_ins(context)
 
-    async with context.database() as session:
-        models_with_rows = [
-            model
-            for model in (AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken)
-            if await session.scalar(select(func.count()).select_from(model))
-        ]
-    assert models_with_rows == expected_models
+    models = (AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken)
+    assert [model for model in models if await count_rows(context, model)] == expected_models

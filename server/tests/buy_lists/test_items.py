@@ -73,7 +73,7 @@ async def test_update_ignores_an_older_write(update_item):
     assert item["quantity"] == 5
 
 
-async def test_older_write_to_another_field_survives(update_item):
+async def test_older_write_to_another_field_is_applied(update_item):
     await update_item(quantity=5, updatedAt=LATER)
 
     item = await update_item(notes="Dented box", updatedAt=EARLIER)

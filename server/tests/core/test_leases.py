@@ -1,10 +1,10 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select
 
 from aisleworth.core.leases import Lease, hold_lease, purge_expired_leases
 from aisleworth.core.schemas import EPOCH
+from tests.queries import read_rows
 
 
 @pytest.fixture
@@ -13,18 +13,13 @@ async def abandoned_lease(context):
         session.add(Lease(key="abandoned", expires_at=EPOCH))
 
 
-async def read_leases(context):
-    async with context.database() as session:
-        return list(await session.scalars(select(Lease)))
-
-
 async def test_holders_of_one_key_run_one_at_a_time(context):
     events = []
 
     async def run_under_lease():
         async with hold_lease(context.database, "key"):
             events.append("enter")
-            await read_leases(context)
+            await read_rows(context, Lease)
             events.append("exit")
 
     await asyncio.gather(*(run_under_lease() for _ in range(3)))
@@ -37,13 +32,13 @@ async def test_error_releases_the_lease(context):
         async with hold_lease(context.database, "key"):
             raise TimeoutError
 
-    assert await read_leases(context) == []
+    assert await read_rows(context, Lease) == []
 
 
 @pytest.mark.usefixtures("abandoned_lease")
 async def test_expired_lease_is_taken_over(context):
     async with hold_lease(context.database, "abandoned"):
-        [lease] = await read_leases(context)
+        [lease] = await read_rows(context, Lease)
 
     assert lease.expires_at > EPOCH
 
@@ -53,4 +48,4 @@ async def test_purge_deletes_only_expired_leases(context):
     async with hold_lease(context.database, "held"):
         await purge_expired_leases(context.database)
 
-        assert [lease.key for lease in await read_leases(context)] == ["held"]
+        assert [lease.key for lease in await read_rows(context, Lease)] == ["held"]

@@ -3,10 +3,11 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from aisleworth.core.errors import UpstreamRateLimitError
 from aisleworth.core.rate_limiter import TokenBucket, TokenBucketRow, purge_full_buckets
+from tests.queries import count_rows
 
 REFILL_SECONDS = 1000
 
@@ -40,7 +41,7 @@ async def count_granted_tokens(bucket):
     return sum(await asyncio.gather(*(bucket.try_acquire() for _ in range(8))))
 
 
-async def advance_time(bucket, *, refill_count):
+async def refill_bucket(bucket, *, refill_count):
     elapsed_time = timedelta(seconds=refill_count * REFILL_SECONDS)
     async with bucket.database.begin() as session:
         await session.execute(
@@ -58,7 +59,7 @@ async def test_keys_are_independent(empty_bucket):
 
 @pytest.mark.parametrize(("refill_count", "expected"), [(1, 1), (50, 2)])
 async def test_bucket_refills_up_to_its_burst(empty_bucket, refill_count, expected):
-    await advance_time(empty_bucket, refill_count=refill_count)
+    await refill_bucket(empty_bucket, refill_count=refill_count)
 
     assert await count_granted_tokens(empty_bucket) == expected
 
@@ -102,11 +103,11 @@ async def test_estimate_counts_the_tokens_beyond_the_burst(bucket):
 
 
 @pytest.mark.parametrize(("refill_count", "expected_row_count"), [(1, 1), (3, 0)])
-async def test_purge_deletes_only_full_buckets(empty_bucket, refill_count, expected_row_count):
-    await advance_time(empty_bucket, refill_count=refill_count)
+async def test_purge_deletes_only_full_buckets(
+    context, empty_bucket, refill_count, expected_row_count
+):
+    await refill_bucket(empty_bucket, refill_count=refill_count)
 
     await purge_full_buckets(empty_bucket.database)
 
-    async with empty_bucket.database() as session:
-        row_count = await session.scalar(select(func.count()).select_from(TokenBucketRow))
-    assert row_count == expected_row_count
+    assert await count_rows(context, TokenBucketRow) == expected_row_count

@@ -15,7 +15,7 @@ async def test_concurrent_callers_share_one_call_per_key():
     assert results == [1, 1, 2]
 
 
-async def test_failure_is_not_remembered():
+async def test_failure_is_not_cached():
     flights = SingleFlight()
     load = AsyncMock(side_effect=[TimeoutError, "value"])
     with pytest.raises(TimeoutError):

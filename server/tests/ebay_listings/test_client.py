@@ -1,9 +1,7 @@
-from datetime import UTC, datetime, timedelta
 from urllib.parse import parse_qsl
 
 import httpx
 import pytest
-import time_machine
 
 from tests.ebay_listings.factories import build_page
 
@@ -27,13 +25,13 @@ async def test_sends_the_token_as_bearer(get_summary, search_route):
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_token_count"), [(200, 1), (300, 2)])
 async def test_reuses_the_token_until_it_expires(
-    get_summary, token_route, elapsed_seconds, expected_token_count
+    get_summary, token_route, advance_time, elapsed_seconds, expected_token_count
 ):
     token_route.respond(json={"access_token": "ebay-token", "expires_in": 300})
     await get_summary(condition="new")
+    advance_time(seconds=elapsed_seconds)
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(seconds=elapsed_seconds)):
-        await get_summary(condition="used_good")
+    await get_summary(condition="used_good")
 
     assert token_route.call_count == expected_token_count
 

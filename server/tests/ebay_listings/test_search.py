@@ -63,7 +63,7 @@ async def test_multipack_is_searched_by_title(get_summary, search_route):
         ("a" * 95 + " overflow", "a" * 95),
     ],
 )
-def test_convert_to_keywords(title, expected_keywords):
+def test_keywords_are_the_whole_words_without_search_operators(title, expected_keywords):
     assert convert_to_keywords(title) == expected_keywords
 
 

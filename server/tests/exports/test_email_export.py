@@ -65,9 +65,16 @@ async def test_refuses_files_above_10_mb(client):
     assert response.json()["message"] == "files: must be at most 10 MB in total"
 
 
-async def test_limits_each_account_to_20_emails_an_hour(client, other_client):
+async def test_refuses_the_21st_email_in_an_hour(client):
     responses = [await client.post("/exports/email", json=build_export()) for _ in range(21)]
-    other_response = await other_client.post("/exports/email", json=build_export())
 
     assert [response.status_code for response in responses] == [204] * 20 + [429]
-    assert other_response.status_code == 204
+
+
+async def test_each_account_has_its_own_hourly_limit(client, other_client):
+    for _ in range(20):
+        await client.post("/exports/email", json=build_export())
+
+    response = await other_client.post("/exports/email", json=build_export())
+
+    assert response.status_code == 204

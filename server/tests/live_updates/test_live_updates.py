@@ -19,7 +19,7 @@ async def test_write_reaches_every_device_of_the_user(client, subscribe_client, 
     assert [await receive_topic(websocket) for websocket in websockets] == ["buy_lists"] * 2
 
 
-async def test_write_of_another_user_is_not_announced(client, other_client, subscribe_client):
+async def test_write_of_another_user_is_not_published(client, other_client, subscribe_client):
     websocket = await subscribe_client(client)
 
     await other_client.post("/lists", json=build_list_body())
@@ -28,7 +28,7 @@ async def test_write_of_another_user_is_not_announced(client, other_client, subs
     assert await receive_topic(websocket) == "parameters"
 
 
-async def test_repeated_write_is_not_announced(client, subscribe_client, buy_list, create_list):
+async def test_repeated_write_is_not_published(client, subscribe_client, buy_list, create_list):
     websocket = await subscribe_client(client)
 
     await create_list(id=buy_list["id"])

@@ -2,13 +2,14 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.single_flight import SingleFlight
 from aisleworth.products.jobs import purge_stale_caches
 from aisleworth.products.models import CachedResponse, CodeMatch, ProductRow
 from tests.amazon.bodies import ASIN, UPC, build_item, build_offer
+from tests.queries import count_rows
 
 CACHE_MODELS = (CodeMatch, ProductRow, CachedResponse)
 
@@ -28,11 +29,6 @@ async def age_caches(context, *, minutes):
         for model in CACHE_MODELS:
             fetched_at = model.fetched_at - timedelta(minutes=minutes)
             await session.execute(update(model).values(fetched_at=fetched_at))
-
-
-async def count_rows(context, model):
-    async with context.database() as session:
-        return await session.scalar(select(func.count()).select_from(model))
 
 
 async def test_cached_detail_equals_the_fetched_one(client):

@@ -1,6 +1,5 @@
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.price_sheets.jobs import process_next_sheet
-from tests.fixtures.servers import receive_topic
 from tests.price_sheets.api import build_csv, list_results, post_action, reload_sheet, start_sheet
 
 
@@ -55,15 +54,6 @@ async def test_results_continue_after_a_row_number(linked_client, amazon, amazon
     await process_next_sheet(amazon_client)
 
     assert [row["rowNumber"] for row in await list_results(linked_client, sheet, after=2)] == [3, 4]
-
-
-async def test_publishes_progress(linked_client, amazon_client, subscribe_client):
-    await start_sheet(linked_client, build_csv(["TBD"]))
-    websocket = await subscribe_client(linked_client)
-
-    await process_next_sheet(amazon_client)
-
-    assert await receive_topic(websocket) == "price_sheets"
 
 
 async def test_expired_link_pauses_without_storing_results(linked_client, amazon, amazon_client):

@@ -12,6 +12,7 @@ from aisleworth.price_sheets.jobs import process_next_sheet
 from aisleworth.price_sheets.models import PriceSheetRecord
 from aisleworth.products.models import CachedResponse
 from tests.amazon.bodies import build_asin
+from tests.fixtures.servers import receive_topic
 from tests.price_sheets.api import build_csv, list_results, post_action, reload_sheet, start_sheet
 
 # One chunk of 60 rows, and a second chunk of one.
@@ -71,6 +72,18 @@ async def get_progress(client, sheet):
 
 async def test_results_are_readable_while_the_job_runs(linked_client, job):
     assert await get_progress(linked_client, job.sheet) == ("running", 60, 60)
+
+
+async def test_remaining_time_is_known_after_the_first_chunk(linked_client, job):
+    assert (await reload_sheet(linked_client, job.sheet))["remainingSeconds"] is not None
+
+
+async def test_stored_chunk_is_published(linked_client, job, subscribe_client):
+    websocket = await subscribe_client(linked_client)
+
+    await job.finish_task()
+
+    assert await receive_topic(websocket) == "price_sheets"
 
 
 async def test_cancel_keeps_stored_results_and_adds_none(linked_client, job):

@@ -1,18 +1,13 @@
 import tempfile
 
 import pytest
-from sqlalchemy import func, select
 
 from aisleworth.price_sheets import service
 from aisleworth.price_sheets.models import PriceSheetRowRecord
 from tests.price_sheets.api import list_sheets, post_action, upload_sheet
+from tests.queries import count_rows
 
 AMBIGUOUS_CSV = "UPC,Cost\n012345678905,1.250\n"
-
-
-async def count_stored_rows(context):
-    async with context.database() as session:
-        return await session.scalar(select(func.count()).select_from(PriceSheetRowRecord))
 
 
 async def test_upload_answers_with_headers_and_a_proposed_mapping(client):
@@ -129,7 +124,7 @@ async def test_deleting_a_sheet_removes_its_rows(client, context):
 
     await client.delete(f"/price-sheets/{sheet['id']}")
 
-    assert await count_stored_rows(context) == 0
+    assert await count_rows(context, PriceSheetRowRecord) == 0
 
 
 async def test_deleting_the_account_removes_its_rows(client, context):
@@ -137,7 +132,7 @@ async def test_deleting_the_account_removes_its_rows(client, context):
 
     await client.delete("/account")
 
-    assert await count_stored_rows(context) == 0
+    assert await count_rows(context, PriceSheetRowRecord) == 0
 
 
 async def test_list_excludes_another_users_sheet(client, other_client):

@@ -1,6 +1,6 @@
 import asyncio
 from collections import Counter
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from unittest.mock import AsyncMock, patch
 
@@ -54,12 +54,12 @@ def run_job(amazon_client, context):
     ],
 )
 async def test_looked_up_product_gets_a_snapshot_at_once_and_the_next_day(
-    amazon, client, run_job, time_machine, method, path, body
+    amazon, client, run_job, advance_time, method, path, body
 ):
     amazon.add_product(build_item(rank=100))
     await client.request(method, path, json=body)
     amazon.add_product(build_item(rank=200))
-    time_machine.shift(timedelta(days=1))
+    advance_time(days=1)
 
     snapshots = await run_job()
 
@@ -69,31 +69,31 @@ async def test_looked_up_product_gets_a_snapshot_at_once_and_the_next_day(
     ]
 
 
-async def test_search_hit_is_not_tracked(amazon, client, run_job, time_machine):
+async def test_search_hit_is_not_tracked(amazon, client, run_job, advance_time):
     amazon.add_product()
     await client.get("/products/search?q=tiles")
-    time_machine.shift(timedelta(days=1))
+    advance_time(days=1)
 
     assert await run_job() == []
 
 
 async def test_price_sheet_row_gets_one_snapshot_but_is_not_tracked(
-    amazon, amazon_client, user, run_job, time_machine
+    amazon, amazon_client, user, run_job, advance_time
 ):
     access = await load_amazon_access(amazon_client, user_id=user.id, priority=Priority.BACKGROUND)
     await look_up_chunk(access, codes=amazon.add_products(1), next_codes=[])
-    time_machine.shift(timedelta(days=1))
+    advance_time(days=1)
 
     assert [snapshot.date for snapshot in await run_job()] == [date(2027, 3, 31)]
 
 
 async def test_job_uses_the_operator_token_in_the_marketplace_of_the_lookup(
-    amazon, client, user, link_seller, run_job, time_machine
+    amazon, client, user, link_seller, run_job, advance_time
 ):
     amazon.add_product()
     await link_seller(user, marketplace_id=MarketplaceId.CA)
     await client.get(f"/products/{ASIN}")
-    time_machine.shift(timedelta(days=1))
+    advance_time(days=1)
 
     await run_job()
 
@@ -119,13 +119,13 @@ async def test_concurrent_jobs_share_batches_of_20(amazon, add_due_products, run
 
 
 async def test_later_run_on_the_same_day_makes_no_call(
-    amazon, add_due_products, run_job, time_machine
+    amazon, add_due_products, run_job, advance_time
 ):
     await add_due_products(3)
     del amazon.products[build_asin(0)]
     await run_job()
     amazon.calls.clear()
-    time_machine.shift(timedelta(hours=11))
+    advance_time(hours=11)
 
     await run_job()
 
@@ -164,18 +164,18 @@ async def test_outage_ends_the_run(
     assert len(amazon.calls) == expected_call_count
 
 
-async def test_job_catches_up_after_an_outage(amazon, add_due_products, run_job, time_machine):
+async def test_job_catches_up_after_an_outage(amazon, add_due_products, run_job, advance_time):
     await add_due_products(25)
     amazon.intercept_call = AsyncMock(return_value=httpx.Response(503))
     await run_job()
     amazon.intercept_call = None
-    time_machine.shift(timedelta(hours=2))
+    advance_time(hours=2)
 
     assert len(await run_job()) == 25
 
 
 async def test_killed_job_resumes_without_repeating_finished_batches(
-    amazon, add_due_products, run_job, time_machine
+    amazon, add_due_products, run_job, advance_time
 ):
     async def kill_during_second_batch(_operation, _request):
         if len(amazon.get_requests("getCompetitivePricing")) == 2:
@@ -187,7 +187,7 @@ async def test_killed_job_resumes_without_repeating_finished_batches(
         await run_job()
     amazon.intercept_call = None
     amazon.calls.clear()
-    time_machine.shift(timedelta(minutes=6))
+    advance_time(minutes=6)
 
     snapshots = await run_job()
 
@@ -196,7 +196,7 @@ async def test_killed_job_resumes_without_repeating_finished_batches(
 
 
 async def test_batch_lost_with_its_connection_is_taken_again(
-    add_due_products, run_job, drop_connections, time_machine
+    add_due_products, run_job, drop_connections, advance_time
 ):
     async def drop_before_commit(*args, **kwargs):
         await write_snapshots(*args, **kwargs)
@@ -208,6 +208,6 @@ async def test_batch_lost_with_its_connection_is_taken_again(
         pytest.raises(OperationalError),
     ):
         await run_job()
-    time_machine.shift(timedelta(minutes=6))
+    advance_time(minutes=6)
 
     assert len(await run_job()) == 25

@@ -1,13 +1,12 @@
-from datetime import UTC, datetime, timedelta
-
 import httpx
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import text
 
 from aisleworth.seller_links.jobs import purge_expired_consents
 from aisleworth.seller_links.models import ConsentGrant, ConsentRequest, SellerLinkRow
 from tests.amazon.bodies import UPC
 from tests.assertions import assert_field_error
+from tests.queries import read_rows
 
 CANADA = "A2EUQ1WTGCTBG2"
 CONSENT = {"selling_partner_id": "SELLER9", "spapi_oauth_code": "amazon-code"}
@@ -32,11 +31,6 @@ async def get_completion_code(client, **body):
 
 async def complete_link(client, code):
     return await client.post("/seller-link/complete", json={"code": code})
-
-
-async def read_rows(context, model):
-    async with context.database() as session:
-        return list(await session.scalars(select(model)))
 
 
 async def test_start_opens_the_consent_page_of_the_marketplace(client):
@@ -107,11 +101,24 @@ async def test_completion_code_is_single_use(client):
     assert (await complete_link(client, code)).status_code == 404
 
 
-async def test_completion_code_expires_after_five_minutes(client, time_machine):
+async def test_completion_code_expires_after_five_minutes(client, advance_time):
     code = await get_completion_code(client)
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=6))
+    advance_time(minutes=6)
 
     assert (await complete_link(client, code)).status_code == 404
+
+
+async def test_completion_for_a_user_deleted_meanwhile_is_401(client, upstream):
+    async def delete_account(_request):
+        await client.delete("/account")
+        tokens = {"access_token": "access", "refresh_token": "refresh", "expires_in": 3600}
+        return httpx.Response(200, json=tokens)
+
+    upstream["token"].side_effect = delete_account
+
+    response = await complete_link(client, await get_completion_code(client))
+
+    assert response.status_code == 401
 
 
 async def test_state_is_single_use(client):
@@ -121,9 +128,9 @@ async def test_state_is_single_use(client):
     assert_field_error(await send_callback(client, consent_url), "state")
 
 
-async def test_late_callback_returns_to_the_app_with_an_error(client, time_machine):
+async def test_late_callback_returns_to_the_app_with_an_error(client, advance_time):
     consent_url = await start_link(client)
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=31))
+    advance_time(minutes=31)
 
     response = await send_callback(client, consent_url)
 
@@ -171,11 +178,11 @@ async def test_unlinking_returns_to_the_operator_token(amazon, linked_client):
 @pytest.mark.parametrize("model", [ConsentRequest, ConsentGrant])
 @pytest.mark.parametrize(("age_minutes", "expected_row_count"), [(1, 1), (31, 0)])
 async def test_purge_deletes_only_expired_consents(
-    client, context, time_machine, model, age_minutes, expected_row_count
+    client, context, advance_time, model, age_minutes, expected_row_count
 ):
     await start_link(client)
     await get_completion_code(client)
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=age_minutes))
+    advance_time(minutes=age_minutes)
 
     await purge_expired_consents(context)
 

@@ -1,5 +1,4 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
 from unittest.mock import patch
 
 import pytest
@@ -82,11 +81,11 @@ async def test_revoked_operator_token_is_an_upstream_failure(amazon, client):
     assert (await client.get(f"/products/{ASIN}")).status_code == 502
 
 
-async def test_expiry_sends_one_notice(context, user, expire_link, sent_mail, time_machine):
+async def test_expiry_sends_one_notice(context, user, expire_link, sent_mail, advance_time):
     await expire_link(user)
 
     await asyncio.gather(send_expiry_notices(context), send_expiry_notices(context))
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=1))
+    advance_time(days=1)
     await send_expiry_notices(context)
 
     assert [(mail.recipient, mail.subject) for mail in sent_mail] == [
@@ -110,11 +109,11 @@ async def test_unverified_address_gets_no_notice(context, create_user, expire_li
     assert sent_mail == []
 
 
-async def test_undelivered_notice_is_retried(context, user, expire_link, sent_mail, time_machine):
+async def test_undelivered_notice_is_retried(context, user, expire_link, sent_mail, advance_time):
     await expire_link(user)
     with patch.object(context.mail_sender, "send_mail", side_effect=MailDeliveryError("Refused")):
         await send_expiry_notices(context)
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=16))
+    advance_time(minutes=16)
 
     await send_expiry_notices(context)
 

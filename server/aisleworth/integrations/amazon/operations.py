@@ -18,7 +18,7 @@ class Operation:
     name: str
     rate_per_second: float
     burst: int
-    # The answer describes the calling seller, so no other credential can stand in.
+    # The answer describes the calling seller, so the operator's credential is no fallback.
     is_seller_specific: bool = False
 
 

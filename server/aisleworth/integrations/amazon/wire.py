@@ -1,12 +1,12 @@
 """Building blocks of the response models."""
 
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import Annotated, Generic, TypeVar
 
 from pydantic import AfterValidator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel, to_pascal
 
-from aisleworth.core.schemas import CENT
+from aisleworth.core.money import round_to_cents
 
 Payload = TypeVar("Payload")
 
@@ -24,4 +24,4 @@ class Envelope(BaseModel, Generic[Payload]):
 
 
 class MoneyAmount(PascalCaseModel):
-    amount: Annotated[Decimal, AfterValidator(lambda amount: amount.quantize(CENT, ROUND_HALF_UP))]
+    amount: Annotated[Decimal, AfterValidator(round_to_cents)]

@@ -10,7 +10,7 @@ from aisleworth.price_sheets.reader.schemas import DecimalSeparator, RowErrorCod
 # Punctuation that suppliers add for legibility, or to stop a spreadsheet from seeing a number.
 CODE_PUNCTUATION_PATTERN = re.compile(r"""[\s#*'"=\u2010-\u2015-]|[.,]0{1,2}$""")
 PLACEHOLDER_CODE_PATTERN = re.compile(r"0*|N/?A|NONE|NULL|TB[AD]")
-ASIN_PATTERN = re.compile(r"B0[0-9A-Z]{8}")
+NON_BOOK_ASIN_PATTERN = re.compile(r"B0[0-9A-Z]{8}")
 EXPONENT_CODE_PATTERN = re.compile(r"([1-9])[.,]?([0-9]*)E\+?([0-9]{1,2})")
 # What 8.12345E+11 becomes when it is saved again as a number.
 ROUNDED_CODE_PATTERN = re.compile(r"[1-9][0-9]{5}0{6,8}")
@@ -46,7 +46,7 @@ def parse_code(cell: str, *, header: str = "") -> str:
     text = CODE_PUNCTUATION_PATTERN.sub("", cell).upper()
     if PLACEHOLDER_CODE_PATTERN.fullmatch(text):
         raise UnreadableCellError(RowErrorCode.MISSING_CODE, cell)
-    if ASIN_PATTERN.fullmatch(text):
+    if NON_BOOK_ASIN_PATTERN.fullmatch(text):
         return text
     if match := EXPONENT_CODE_PATTERN.fullmatch(text):
         first_digit, other_digits, exponent = match.groups()

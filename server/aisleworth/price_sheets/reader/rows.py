@@ -2,9 +2,10 @@
 
 import re
 from collections.abc import Sequence
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
-from aisleworth.core.schemas import CENT, MAX_MONEY_INPUT
+from aisleworth.core.money import round_to_cents
+from aisleworth.core.schemas import MAX_MONEY_INPUT
 from aisleworth.price_sheets.reader.cells import (
     UnreadableCellError,
     parse_case_pack,
@@ -55,7 +56,7 @@ class RowParser:
 
     def _parse_unit_cost(self, row: Row) -> Decimal | None:
         cell = row.get_cell(self._mapping.cost_index)
-        self._check_cost_is_whole(row)
+        self._reject_split_cost(row)
         cost = parse_cost(cell, self._mapping.decimal_separator)
         if cost is None:
             return None
@@ -63,9 +64,9 @@ class RowParser:
             raise UnreadableCellError(RowErrorCode.INVALID_COST, cell)
         if self._mapping.is_cost_per_case:
             cost /= parse_case_pack(row.get_cell(self._mapping.case_pack_index))
-        return cost.quantize(CENT, ROUND_HALF_UP)
+        return round_to_cents(cost)
 
-    def _check_cost_is_whole(self, row: Row) -> None:
+    def _reject_split_cost(self, row: Row) -> None:
         """An unquoted 1,204.50 becomes two cells, and pushes the row past its last header."""
         index = self._mapping.cost_index
         if index is None or not self._headers[index] or self._headers[len(row.cells) - 1]:

@@ -2,7 +2,6 @@
 
 import csv
 import io
-import re
 import unicodedata
 import zipfile
 from collections.abc import Generator, Iterable, Iterator, Sequence
@@ -15,18 +14,18 @@ from typing import BinaryIO
 import charset_normalizer
 import openpyxl
 
+from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.errors import ApiError, PayloadTooLargeError
 from aisleworth.price_sheets.errors import (
     TooManyColumnsError,
     UnreadableSheetError,
     UnsupportedFormatError,
 )
-from aisleworth.price_sheets.reader.cells import is_code
+from aisleworth.price_sheets.reader.delimiters import sniff_delimiter
 
 MAX_COLUMN_COUNT = 200
 MAX_CELL_LENGTH = 200
-MAX_UNPACKED_MEGABYTES = 64
-MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024
+MAX_UNPACKED_MB = 64
 # Excel's own limit. It bounds the blank rows that are scanned.
 MAX_WORKSHEET_ROW_NUMBER = 1_048_576
 
@@ -35,12 +34,6 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\xff")
 # What spreadsheet programs write in the US and Canada.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-# The comma comes last because it also occurs inside names and numbers.
-DELIMITERS = "\t;|,"
-DELIMITER_PATTERN = re.compile(f"[{DELIMITERS}]")
-MAX_HEADER_LINE_NUMBER = 200
-CODE_HEADER_PATTERN = re.compile(r"(?<![a-z])(upc|ean|gtin|isbn|asin|barcode)", re.IGNORECASE)
-QUOTED_TEXT_PATTERN = re.compile(r"\"[^\"]*\"|[\"']")
 
 
 @dataclass(frozen=True, slots=True)
@@ -81,7 +74,7 @@ def _read_delimited_text(content: bytes, max_row_count: int) -> Table:
     text = str(decoded)
     records = csv.reader(
         io.StringIO(text, newline=None),
-        delimiter=_sniff_delimiter(text),
+        delimiter=sniff_delimiter(text),
         skipinitialspace=True,
         # Otherwise an unclosed quote would silently merge the following rows into one cell.
         strict=True,
@@ -92,33 +85,6 @@ def _read_delimited_text(content: bytes, max_row_count: int) -> Table:
         raise UnreadableSheetError(
             f"file: invalid quoting at or before line {records.line_num}: {error}"
         ) from error
-
-
-def _sniff_delimiter(text: str) -> str:
-    """Sniff the table's first line alone: title rows make a longer sample inconsistent."""
-    # csv.Sniffer's time grows polynomially with the number of quotes in its sample.
-    sample = QUOTED_TEXT_PATTERN.sub("", _find_first_table_line(text))
-    if not DELIMITER_PATTERN.search(sample):
-        return csv.excel.delimiter
-    sniffer = csv.Sniffer()
-    sniffer.preferred = list(DELIMITERS)
-    return sniffer.sniff(sample, DELIMITERS).delimiter
-
-
-def _find_first_table_line(text: str) -> str:
-    """Return the header line or, in a file without one, the first line with a code."""
-    header_lines: list[str] = []
-    for line in islice(io.StringIO(text, newline=None), MAX_HEADER_LINE_NUMBER):
-        if any(map(is_code, DELIMITER_PATTERN.split(line, MAX_COLUMN_COUNT))):
-            if not header_lines:
-                return line
-            break
-        if CODE_HEADER_PATTERN.search(line) and DELIMITER_PATTERN.search(line):
-            header_lines.append(line)
-    # A title such as "Acme, Inc. UPC list" matches too, but precedes the header or has fewer cells.
-    return max(
-        reversed(header_lines), key=lambda line: sum(map(line.count, DELIMITERS)), default=""
-    )
 
 
 def _read_workbook(file: BinaryIO, max_row_count: int) -> Iterator[Table]:
@@ -178,5 +144,5 @@ def normalize_text(text: str) -> str:
 
 
 def _check_unpacked_size(byte_count: int) -> None:
-    if byte_count > MAX_UNPACKED_BYTES:
-        raise PayloadTooLargeError(f"file: must be at most {MAX_UNPACKED_MEGABYTES} MB unpacked")
+    if byte_count > MAX_UNPACKED_MB * BYTES_PER_MB:
+        raise PayloadTooLargeError(f"file: must be at most {MAX_UNPACKED_MB} MB unpacked")
