@@ -5,7 +5,7 @@ import type {BuyItemChanges, ItemPricing, Purchase} from '../models/buyItem';
 import {splitIntoChunks} from '../models/collections';
 import type {ParameterChanges, WriteStamp} from '../models/outbox';
 import type {Currency, Product} from '../types/api';
-import {enqueueMutation} from './outbox.thunks';
+import {enqueueMutation, enqueueMutations} from './outbox.thunks';
 import {selectParameters} from './records.selectors';
 import type {AppThunk} from './store';
 
@@ -31,14 +31,13 @@ export function renameList(listId: string, name: string): AppThunk {
 
 /** Deletes only `itemIds`, so that a purchase that the user never saw survives. */
 export function deleteList(listId: string, itemIds: string[]): AppThunk {
-  return async dispatch => {
-    const chunks = splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE);
-    for (const chunk of chunks.length > 0 ? chunks : [[]]) {
-      await dispatch(
-        enqueueMutation({type: 'deleteList', listId, itemIds: chunk}),
-      );
-    }
-  };
+  const chunks =
+    itemIds.length > 0
+      ? splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE)
+      : [[]];
+  return enqueueMutations(
+    chunks.map(chunk => ({type: 'deleteList', listId, itemIds: chunk})),
+  );
 }
 
 export function createItem(
@@ -71,18 +70,14 @@ export function restoreItem(itemId: string): AppThunk {
 }
 
 export function markItemsExported(itemIds: string[]): AppThunk {
-  return async dispatch => {
-    const exportedAt = new Date().toISOString();
-    for (const chunk of splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE)) {
-      await dispatch(
-        enqueueMutation({
-          type: 'markItemsExported',
-          itemIds: chunk,
-          exportedAt,
-        }),
-      );
-    }
-  };
+  const exportedAt = new Date().toISOString();
+  return enqueueMutations(
+    splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE).map(chunk => ({
+      type: 'markItemsExported',
+      itemIds: chunk,
+      exportedAt,
+    })),
+  );
 }
 
 export function updateParameters(changes: ParameterChanges): AppThunk {

@@ -26,17 +26,29 @@ export function enqueueMutation(
   mutation: Mutation,
   stamp?: WriteStamp,
 ): AppThunk {
+  return enqueueMutations([mutation], stamp);
+}
+
+/** Like `enqueueMutation`, with one storage write and one render for all. */
+export function enqueueMutations(
+  mutations: Mutation[],
+  stamp?: WriteStamp,
+): AppThunk {
   return (dispatch, getState, {storage}) =>
     storage.runExclusive(async () => {
       const state = getState();
-      const entry: OutboxEntry = {
-        sequence: (state.outbox.at(-1)?.sequence ?? 0) + 1,
+      const firstSequence = (state.outbox.at(-1)?.sequence ?? 0) + 1;
+      const entries = mutations.map<OutboxEntry>((mutation, index) => ({
+        sequence: firstSequence + index,
         stamp: stamp ?? createWriteStamp(listMutatedRecords(state, mutation)),
         mutation,
         rejectionCode: null,
-      };
-      await storage.writeValues('outbox', {[entry.sequence]: entry});
-      dispatch(outboxEntriesAdded([entry]));
+      }));
+      await storage.writeValues(
+        'outbox',
+        Object.fromEntries(entries.map(entry => [entry.sequence, entry])),
+      );
+      dispatch(outboxEntriesAdded(entries));
     });
 }
 
