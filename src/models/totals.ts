@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import Big from 'big.js';
 
 import type {BuyItem} from '../types/api';
@@ -16,6 +17,15 @@ export interface Totals {
 
 type ItemAmounts = Pick<BuyItem, 'quantity' | 'buyCost' | 'profitPerUnit'>;
 
+// Memoized, because one edit makes every item of its list be summed again.
+const calculateItemAmounts = weakMapMemoize(
+  ({quantity, buyCost, profitPerUnit}: ItemAmounts) => ({
+    itemCost: new Big(buyCost).times(quantity),
+    itemProfit:
+      profitPerUnit === null ? null : new Big(profitPerUnit).times(quantity),
+  }),
+);
+
 export function calculateTotals(items: readonly ItemAmounts[]): Totals {
   let unitCount = 0;
   let missingProfitCount = 0;
@@ -23,14 +33,14 @@ export function calculateTotals(items: readonly ItemAmounts[]): Totals {
   let costWithProfit = new Big(0);
   let costWithoutProfit = new Big(0);
 
-  for (const {quantity, buyCost, profitPerUnit} of items) {
-    const itemCost = new Big(buyCost).times(quantity);
-    unitCount += quantity;
-    if (profitPerUnit === null) {
+  for (const item of items) {
+    const {itemCost, itemProfit} = calculateItemAmounts(item);
+    unitCount += item.quantity;
+    if (itemProfit === null) {
       missingProfitCount += 1;
       costWithoutProfit = costWithoutProfit.plus(itemCost);
     } else {
-      profit = profit.plus(new Big(profitPerUnit).times(quantity));
+      profit = profit.plus(itemProfit);
       costWithProfit = costWithProfit.plus(itemCost);
     }
   }
