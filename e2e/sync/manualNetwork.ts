@@ -33,10 +33,11 @@ export class ManualNetwork {
     await flushMicrotasks();
   }
 
+  /** The newest goes first, so the oldest response is stale when it arrives. */
   async deliverAllMessages() {
     await flushMicrotasks();
     while (this.heldMessages.length > 0) {
-      await this.releaseMessage(0, 'deliver');
+      await this.releaseMessage(this.heldMessages.length - 1, 'deliver');
     }
   }
 

@@ -78,8 +78,11 @@ async function runStep(
       // Not awaited, because an edit that a crash interrupts never settles.
       void action.edit({...store, ...context, targetIndex});
       break;
-    case 'sync':
-      void engine.syncAll();
+    case 'liveUpdate':
+      void engine.syncBuyLists();
+      break;
+    case 'deliverAll':
+      await network.deliverAllMessages();
       break;
     case 'crash':
       storage.writeCountUntilCrash = action.writeCountUntilCrash;
