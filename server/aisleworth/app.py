@@ -16,6 +16,7 @@ from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
 from aisleworth.core import jobs as core_jobs
 from aisleworth.core.body_limit import BodyLimit, BodyLimitMiddleware
+from aisleworth.core.cache_control import NoStoreMiddleware
 from aisleworth.core.context import AppContext
 from aisleworth.core.deadline import UPSTREAM_DEADLINE
 from aisleworth.core.error_handlers import register_error_handlers
@@ -106,6 +107,7 @@ def create_api() -> FastAPI:
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_RESPONSE_BYTES, compresslevel=3)
     app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_BY_PATH)
     app.add_middleware(RequestLoggingMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 

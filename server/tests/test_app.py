@@ -42,6 +42,11 @@ async def test_unsupported_method_is_an_error_response(anonymous_client):
     assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
 
 
+@pytest.mark.parametrize("path", ["/items", "/missing"])
+async def test_response_must_not_be_stored(client, path):
+    assert (await client.get(path)).headers["Cache-Control"] == "no-store"
+
+
 async def test_large_response_is_compressed(client, create_item):
     for _ in range(3):
         await create_item(notes="📦" * 1000)

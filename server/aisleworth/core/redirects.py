@@ -19,5 +19,5 @@ def build_app_redirect(redirect_uri: str, **query: str) -> RedirectResponse:
         f"{redirect_uri}?{urlencode(query)}",
         # 303 also turns a provider's form POST into a GET.
         status_code=HTTPStatus.SEE_OTHER,
-        headers={"Referrer-Policy": "no-referrer", "Cache-Control": "no-store"},
+        headers={"Referrer-Policy": "no-referrer"},
     )

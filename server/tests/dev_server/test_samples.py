@@ -26,3 +26,9 @@ async def test_repeated_seed_keeps_the_users_lists(settings, dev_client, sign_in
 
     assert len(seeded_lists) == 5
     assert (await dev_client.get("/lists")).json()["lists"] == seeded_lists
+
+
+async def test_product_image_can_be_cached(dev_client):
+    response = await dev_client.get("/dev/images/box/2563EB.png")
+
+    assert response.headers["Cache-Control"] == "max-age=86400"
