@@ -58,6 +58,10 @@ export function FormScrollView({
 
   function handleLayout({nativeEvent}: LayoutChangeEvent): void {
     viewport.current.height = nativeEvent.layout.height;
+    revealKeyboardTarget();
+  }
+
+  function revealKeyboardTarget(): void {
     if (isKeyboardVisible) {
       revealView(
         keyboardTargetRef?.current ?? TextInput.State.currentlyFocusedInput(),
@@ -71,6 +75,7 @@ export function FormScrollView({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onLayout={handleLayout}
+      onContentSizeChange={revealKeyboardTarget}
       onScroll={({nativeEvent}) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
       }}

@@ -21,6 +21,11 @@ export function getCostLabel(adjustment: CostAdjustment): string {
   return isCostAdjusted(adjustment) ? 'Shelf price' : 'Buy cost';
 }
 
+/** The quantity counts listings, which the user must not take for shelf units. */
+export function getQuantityLabel({unitsPerListing}: CostAdjustment): string {
+  return unitsPerListing > 1 ? 'Packs' : 'Quantity';
+}
+
 export function calculateBuyCost(
   shelfPrice: Big,
   adjustment: CostAdjustment,

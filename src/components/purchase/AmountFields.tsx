@@ -1,5 +1,9 @@
 import {parseMoney} from '../../models/money';
-import {type CostAdjustment, getCostLabel} from '../../models/shelfPrice';
+import {
+  type CostAdjustment,
+  getCostLabel,
+  getQuantityLabel,
+} from '../../models/shelfPrice';
 import type {Currency} from '../../types/api';
 import {MAX_QUANTITY} from '../../validations/fields.validation';
 import {CostDerivation} from '../CostDerivation';
@@ -19,7 +23,7 @@ export function AmountFields({form, currency, adjustment}: AmountFieldsProps) {
     <>
       <Row align="flex-start">
         <StepperField
-          label="Quantity"
+          label={getQuantityLabel(adjustment)}
           isWide
           maxValue={MAX_QUANTITY}
           {...form.getFieldProps('quantity')}

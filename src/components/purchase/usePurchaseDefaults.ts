@@ -1,17 +1,15 @@
-import {usePlatform} from '../../context/platform.context';
+import {useSavePreferences} from '../../hooks/useSavePreferences';
 import type {Purchase} from '../../models/buyItem';
 import {getToday} from '../../models/calendarDate';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectCurrency, selectPreferences} from '../../store/profile.slice';
-import {savePreferences} from '../../store/profile.thunks';
 import {selectLists, selectParameters} from '../../store/records.selectors';
 import type {PurchaseFormValues} from '../../validations/buyList.validation';
 import {getDefaultListName} from './purchaseValues';
 
 /** Returns the form values for a new purchase, and a way to update their source. */
 export function usePurchaseDefaults() {
-  const {crashReporter} = usePlatform();
-  const dispatch = useAppDispatch();
+  const savePreferences = useSavePreferences();
   const currency = useAppSelector(selectCurrency);
   const {lastListId, lastSupplier} = useAppSelector(selectPreferences);
   const {defaultSupplier} = useAppSelector(selectParameters);
@@ -35,11 +33,8 @@ export function usePurchaseDefaults() {
     notes: '',
   };
 
-  /** The purchase is already saved, so a failure here is only reported. */
   function rememberChoices({listId, supplier}: Purchase): void {
-    dispatch(
-      savePreferences({lastListId: listId, lastSupplier: supplier}),
-    ).catch(crashReporter.reportError);
+    savePreferences({lastListId: listId, lastSupplier: supplier});
   }
 
   return {defaultValues, rememberChoices};

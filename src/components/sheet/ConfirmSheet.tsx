@@ -4,6 +4,7 @@ import type {PropsWithChildren} from 'react';
 import {AppText} from '../AppText';
 import {Sheet} from './Sheet';
 import {SheetActions} from './SheetActions';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface ConfirmSheetProps extends PropsWithChildren {
   title: string;
@@ -20,6 +21,7 @@ export function ConfirmSheet({
   onConfirm,
   children,
 }: ConfirmSheetProps) {
+  const isGuarded = useDoubleTapGuard();
   const confirmation = useMutation({mutationFn: onConfirm});
   return (
     <Sheet
@@ -28,6 +30,7 @@ export function ConfirmSheet({
         <SheetActions
           label={confirmLabel}
           isDestructive
+          isDisabled={isGuarded}
           isLoading={confirmation.isPending}
           error={confirmation.error}
           onPress={confirmation.mutate}

@@ -11,6 +11,7 @@ import {IconButton} from '../IconButton';
 import {Notice} from '../Notice';
 import {Row} from '../Row';
 import {useSheetControls} from './SheetModal';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -84,6 +85,7 @@ export function Sheet({
 
 function DiscardPrompt() {
   const {confirmDiscard, cancelDiscard} = useSheetControls();
+  const isGuarded = useDoubleTapGuard();
   return (
     <>
       <Notice tone="warning" text="Discard what you entered?" />
@@ -92,6 +94,7 @@ function DiscardPrompt() {
           label="Discard"
           variant="secondaryDestructive"
           isWide
+          isDisabled={isGuarded}
           onPress={confirmDiscard}
         />
         <Button label="Keep editing" isWide onPress={cancelDiscard} />

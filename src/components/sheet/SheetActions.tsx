@@ -10,6 +10,7 @@ interface SheetActionsProps {
   onPress: () => void;
   isLoading: boolean;
   error: Error | null;
+  isDisabled?: boolean;
   isDestructive?: boolean;
 }
 

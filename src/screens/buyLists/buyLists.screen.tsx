@@ -11,6 +11,7 @@ import {ScreenList, ScreenScrollView} from '../../components/ScreenContent';
 import {SectionTitle} from '../../components/SectionTitle';
 import {SheetModal} from '../../components/sheet/SheetModal';
 import {SyncNotices} from '../../components/SyncNotices';
+import {useSavePreferences} from '../../hooks/useSavePreferences';
 import {createList} from '../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectCurrency} from '../../store/profile.slice';
@@ -26,6 +27,7 @@ type OpenSheet = {name: 'create'} | {name: 'menu'; list: BuyList};
 
 export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
   const dispatch = useAppDispatch();
+  const savePreferences = useSavePreferences();
   const lists = useAppSelector(selectLists);
   const currency = useAppSelector(selectCurrency);
   const hasLocalEdits = useAppSelector(state => state.outbox.length > 0);
@@ -35,7 +37,8 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
   const closeSheet = () => setSheet(null);
 
   async function saveNewList(name: string): Promise<void> {
-    await dispatch(createList(name, currency));
+    const listId = await dispatch(createList(name, currency));
+    savePreferences({lastListId: listId});
     closeSheet();
   }
 

@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {setOnline} from '../../testing/deviceEvents';
 import {
@@ -8,8 +8,13 @@ import {
   CANADIAN_SELLER,
 } from '../../testing/factories';
 import {type FakeServer, installFakeServer} from '../../testing/fakeServer';
-import {openTab, pressControl, typeText} from '../../testing/renderApp';
-import {renderTab} from '../../testing/userFlows';
+import {
+  getSheet,
+  openTab,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
+import {renderListDetail, renderTab} from '../../testing/userFlows';
 import {type BuyItem} from '../../types/api';
 
 function renderLists(items: BuyItem[]) {
@@ -172,4 +177,14 @@ describe("a list's options", () => {
     expect(screen.getByText('No buy lists yet')).toBeOnTheScreen();
     expect(server.data.items).toMatchObject([{deleted: true}]);
   });
+});
+
+it('does not delete a list on a double tap of Delete', async () => {
+  const {server} = await renderListDetail();
+  await pressControl('List options');
+  fireEvent.press(getSheet().getByLabelText('Delete'));
+
+  await pressControl('Delete list');
+
+  expect(server.listRequests('DELETE /lists/*')).toEqual([]);
 });

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenContent';
 import {SheetModal} from '../../components/sheet/SheetModal';
 import {SyncNotices} from '../../components/SyncNotices';
+import {useSavePreferences} from '../../hooks/useSavePreferences';
 import {useAppSelector} from '../../store/hooks';
 import {selectListRecord} from '../../store/records.selectors';
 import type {BuyItem} from '../../types/api';
@@ -25,6 +26,7 @@ export function ListDetailScreen({
   route,
 }: RootScreenProps<'ListDetail'>) {
   const {listId} = route.params;
+  const savePreferences = useSavePreferences();
   const list = useAppSelector(state => selectListRecord(state, listId));
   const {items, totals} = useListItems(listId);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -33,7 +35,11 @@ export function ListDetailScreen({
 
   const hasItems = items.length > 0;
   const closeSheet = () => setSheet(null);
-  const openScanTab = () => navigation.popTo('Tabs', {screen: 'Scan'});
+
+  function scanIntoList(): void {
+    savePreferences({lastListId: listId});
+    navigation.popTo('Tabs', {screen: 'Scan'});
+  }
 
   if (!list || (list.deleted && !hasItems && sheet === null)) {
     return <DeletedListScreen onBack={navigation.goBack} />;
@@ -69,7 +75,7 @@ export function ListDetailScreen({
               label="Scan"
               icon="barcode-outline"
               variant="secondary"
-              onPress={openScanTab}
+              onPress={scanIntoList}
             />
             <Button
               label="Export"
@@ -97,7 +103,7 @@ export function ListDetailScreen({
             icon="barcode-outline"
             title="Nothing here yet"
             text="Scan a product to add it."
-            action={{label: 'Start scanning', onPress: openScanTab}}
+            action={{label: 'Start scanning', onPress: scanIntoList}}
           />
         </ScreenScrollView>
       )}

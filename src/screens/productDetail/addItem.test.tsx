@@ -8,13 +8,19 @@ import {
   buildProductDetail,
 } from '../../testing/factories';
 import {
+  enterBarcode,
+  fillField,
   getField,
   getSheet,
   openTab,
   pressControl,
   typeText,
 } from '../../testing/renderApp';
-import {renderAddSheet, renderProductDetail} from '../../testing/userFlows';
+import {
+  renderAddSheet,
+  renderListDetail,
+  renderProductDetail,
+} from '../../testing/userFlows';
 
 describe('saving', () => {
   it("takes two taps and stores the profit card's figures", async () => {
@@ -189,3 +195,41 @@ it.each([
     expect(getField('Supplier')).toHaveDisplayValue(expectedSupplier);
   },
 );
+
+it('adds to the list from which the user started scanning', async () => {
+  const {server} = await renderListDetail({
+    lists: [
+      buildList(),
+      buildList({
+        id: 'list-2',
+        name: 'Newer list',
+        createdAt: '2027-01-07T10:00:00.000Z',
+      }),
+    ],
+    items: [],
+  });
+  await pressControl('Start scanning');
+  await enterBarcode();
+  await fillField('Buy cost', '10');
+  await pressControl('Add to buy list');
+
+  await pressControl('Save');
+
+  expect(server.data.items).toMatchObject([{listId: 'list-1'}]);
+});
+
+it('preselects a list that was created after the last purchase', async () => {
+  await renderAddSheet();
+  await pressControl('Save');
+  await pressControl('Scan next');
+  await openTab('Buy Lists');
+  await pressControl('New list');
+  await fillField('List name', 'Second shop');
+  await pressControl('Create');
+  await openTab('Scan');
+  await enterBarcode();
+
+  await pressControl('Add to buy list');
+
+  expect(screen.getByRole('radio', {name: 'Second shop'})).toBeChecked();
+});

@@ -50,15 +50,20 @@ export function getHeadline(calculator: ProfitCalculator): Headline {
   return {tone: 'neutral', icon: 'help-circle', text: 'No profit figure'};
 }
 
+export function getUnitName({figures}: ProfitCalculator): string {
+  return figures.unitsPerListing > 1 ? 'pack' : 'unit';
+}
+
 export function getFigureCaption(calculator: ProfitCalculator): string {
   const {evaluation, feeState, quantity, product} = calculator;
   const {profit} = evaluation;
   const approximation = feeState.fees?.isExact === false && 'approx.';
 
   if (profit) {
+    const unitName = getUnitName(calculator);
     const total = profit.profitPerUnit.times(quantity ?? 1);
     return joinDetails([
-      profit.profitPerUnit.lt(0) ? 'loss per unit' : 'per unit',
+      profit.profitPerUnit.lt(0) ? `loss per ${unitName}` : `per ${unitName}`,
       quantity !== null &&
         quantity > 1 &&
         `${formatMoney(total, product.currency)} for ${formatNumber(quantity)}`,

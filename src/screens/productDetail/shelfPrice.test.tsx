@@ -6,7 +6,7 @@ import {
   buildProductDetail,
 } from '../../testing/factories';
 import {type FakeServer} from '../../testing/fakeServer';
-import {pressControl, typeText} from '../../testing/renderApp';
+import {fillField, pressControl, typeText} from '../../testing/renderApp';
 import {
   editItemField,
   openDefaultList,
@@ -119,4 +119,13 @@ describe('a saved item', () => {
       expect(server.data.items).toMatchObject([expectedFields]);
     },
   );
+});
+
+it('counts a multipack in packs', async () => {
+  await renderProductDetail({products: [buildProductDetail({packSize: 2})]});
+  await fillField('Shelf price', '5');
+
+  await fillField('Packs', '3');
+
+  expect(screen.getByText('per pack · $21.00 for 3')).toBeOnTheScreen();
 });

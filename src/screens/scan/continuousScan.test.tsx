@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 
-import {getCamera, reportFrames} from '../../testing/deviceEvents';
+import {getCamera, reportFrames, setOnline} from '../../testing/deviceEvents';
 import {
   buildAmbiguousMatches,
   buildParameters,
@@ -214,3 +214,25 @@ it.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+it('withdraws the last verdict when the next code has to wait offline', async () => {
+  const app = await renderContinuousScan();
+  await enterBarcode();
+  await setOnline(app, false);
+
+  await enterBarcode(UNKNOWN_UPC);
+
+  expect(screen.queryByText('Worth a look')).toBeNull();
+});
+
+it('says when only a missing weight makes a product a "Skip"', async () => {
+  await renderContinuousScan({
+    products: [buildProductDetail({weightLb: null})],
+  });
+
+  await enterBarcode();
+
+  expect(
+    screen.getByText('Amazon lists no weight. Tap to enter it.'),
+  ).toBeOnTheScreen();
+});

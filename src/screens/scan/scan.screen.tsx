@@ -1,15 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenContent';
 import {SheetModal} from '../../components/sheet/SheetModal';
 import {usePlatform} from '../../context/platform.context';
-import type {PendingLookup} from '../../models/scan';
+import type {PendingLookup, ScanRecord} from '../../models/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/profile.slice';
 import {selectScanHistory} from '../../store/scans.selectors';
+import {opacity} from '../../theme/layout';
 import type {TabScreenProps} from '../../types/navigation';
 import {BarcodeField} from './components/BarcodeField';
 import {CameraPanel} from './components/CameraPanel';
@@ -39,7 +41,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   const isScanningContinuously = useIsFocused() && isContinuousScanEnabled;
   useVerdictHaptic(scans[0], isScanningContinuously);
 
-  const featuredScan = isContinuousScanEnabled ? scans[0] : undefined;
+  const featuredScan = isContinuousScanEnabled
+    ? getFeaturedScan(scans, listedLookups)
+    : undefined;
   const isLookingUp = lookupState.status === 'loading';
   const closeSheet = () => setPurchaseLookup(null);
   const openHistory = () => navigation.navigate('ScanHistory');
@@ -71,7 +75,11 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
               onRetry={submitCode}
               onDefer={deferLookup}
             />
-            {featuredScan && <LatestScanCard scan={featuredScan} />}
+            {featuredScan && (
+              <View style={runningCount > 0 && styles.superseded}>
+                <LatestScanCard scan={featuredScan} />
+              </View>
+            )}
             <PendingLookupsHeader lookupCount={listedLookups.length} />
           </>
         }
@@ -98,3 +106,17 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
     </Screen>
   );
 }
+
+/** A card would be read as the verdict of a newer code that is still waiting. */
+function getFeaturedScan(
+  [latestScan]: ScanRecord[],
+  [latestLookup]: PendingLookup[],
+): ScanRecord | undefined {
+  const isSuperseded =
+    latestScan && latestLookup && latestLookup.scannedAt > latestScan.scannedAt;
+  return isSuperseded ? undefined : latestScan;
+}
+
+const styles = StyleSheet.create({
+  superseded: {opacity: opacity.disabled},
+});

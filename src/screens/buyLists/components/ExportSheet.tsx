@@ -6,7 +6,7 @@ import {Notice} from '../../../components/Notice';
 import {OptionList} from '../../../components/OptionList';
 import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
 import {Sheet} from '../../../components/sheet/Sheet';
-import {useShowError} from '../../../hooks/useShowError';
+import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {
   buildBuyListFiles,
   type ExportFormat,
@@ -19,7 +19,6 @@ import {formatCount} from '../../../models/number';
 import {markItemsExported} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
-import {savePreferences} from '../../../store/profile.thunks';
 import type {BuyItem, BuyList} from '../../../types/api';
 
 const FORMAT_OPTIONS = [
@@ -47,7 +46,7 @@ export function ExportSheet({
   onClose,
 }: ExportSheetProps) {
   const dispatch = useAppDispatch();
-  const showError = useShowError();
+  const savePreferences = useSavePreferences();
   const {exportFormat} = useAppSelector(selectPreferences);
   // A snapshot, so that exactly the items in the file are marked as exported.
   const [items] = useState(() =>
@@ -66,7 +65,7 @@ export function ExportSheet({
       : [];
 
   function selectFormat(format: ExportFormat): void {
-    dispatch(savePreferences({exportFormat: format})).catch(showError);
+    savePreferences({exportFormat: format});
   }
 
   async function finishExport(): Promise<void> {

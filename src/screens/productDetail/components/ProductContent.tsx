@@ -10,10 +10,8 @@ import {SheetModal} from '../../../components/sheet/SheetModal';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {useRestriction} from '../../../hooks/useRestriction';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {useShowError} from '../../../hooks/useShowError';
+import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {isBook} from '../../../models/condition';
-import {useAppDispatch} from '../../../store/hooks';
-import {savePreferences} from '../../../store/profile.thunks';
 import type {Condition, Product, ProductDetail} from '../../../types/api';
 import {useApprovalCheck} from '../useApprovalCheck';
 import {type InitialInputs, useProfitCalculator} from '../useProfitCalculator';
@@ -44,9 +42,8 @@ export function ProductContent({
 }: ProductContentProps) {
   const {data: detail, isPending: isLoadingDetail} = detailQuery;
   const navigation = useRootNavigation();
-  const dispatch = useAppDispatch();
+  const savePreferences = useSavePreferences();
   const openLink = useOpenLink();
-  const showError = useShowError();
   const restrictionState = useRestriction(product.asin, condition);
   const openApprovalPage = useApprovalCheck(
     restrictionState.restriction,
@@ -77,7 +74,7 @@ export function ProductContent({
       calculator.setSellPrice(null);
     }
     if (isBook(product)) {
-      dispatch(savePreferences({bookCondition: newCondition})).catch(showError);
+      savePreferences({bookCondition: newCondition});
     }
   }
 

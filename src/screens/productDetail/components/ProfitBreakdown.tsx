@@ -12,7 +12,7 @@ import {getFeeLabel} from '../../../models/fees';
 import {formatMoney} from '../../../models/money';
 import {sumUnitCosts} from '../../../models/profit';
 import {size, spacing} from '../../../theme/layout';
-import {isMaxPriceFeatured} from '../profitVerdict';
+import {getUnitName, isMaxPriceFeatured} from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';
 
 interface Deduction {
@@ -74,7 +74,7 @@ export function ProfitBreakdown({calculator}: {calculator: ProfitCalculator}) {
           ))}
           <Divider />
           <AmountLine
-            label="Profit per unit"
+            label={`Profit per ${getUnitName(calculator)}`}
             value={formatAmount(evaluation.profit?.profitPerUnit ?? null)}
             isTotal
           />

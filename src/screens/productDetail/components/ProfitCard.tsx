@@ -8,7 +8,7 @@ import type {ViewHandle} from '../../../components/FormScrollView';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {VerdictCard} from '../../../components/VerdictCard';
-import {getCostLabel} from '../../../models/shelfPrice';
+import {getCostLabel, getQuantityLabel} from '../../../models/shelfPrice';
 import {MAX_QUANTITY} from '../../../validations/fields.validation';
 import {getHeadline} from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';
@@ -49,7 +49,7 @@ export function ProfitCard({ref, calculator}: ProfitCardProps) {
           value={calculator.sellPriceText}
         />
         <StepperField
-          label="Quantity"
+          label={getQuantityLabel(evaluation.costAdjustment)}
           maxValue={MAX_QUANTITY}
           {...SHARED_FIELD_PROPS}
           {...form.getFieldProps('quantity')}

@@ -4,10 +4,9 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {useColors} from '../../../context/appearance.context';
-import {useShowError} from '../../../hooks/useShowError';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useSavePreferences} from '../../../hooks/useSavePreferences';
+import {useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
-import {savePreferences} from '../../../store/profile.thunks';
 import type {ColorName} from '../../../theme/colors';
 import {radius, size} from '../../../theme/layout';
 
@@ -21,17 +20,14 @@ export function ContinuousScanSwitch({
   idleColor,
 }: ContinuousScanSwitchProps) {
   const colors = useColors();
-  const dispatch = useAppDispatch();
-  const showError = useShowError();
+  const savePreferences = useSavePreferences();
   const {isContinuousScanEnabled: isEnabled} =
     useAppSelector(selectPreferences);
   const contentColor = isEnabled ? 'onPrimary' : idleColor;
   const backgroundColor = colors[isEnabled ? 'primary' : idleFill];
 
   function toggleContinuousScan(): void {
-    dispatch(savePreferences({isContinuousScanEnabled: !isEnabled})).catch(
-      showError,
-    );
+    savePreferences({isContinuousScanEnabled: !isEnabled});
   }
 
   return (

@@ -12,7 +12,7 @@ import {formatMoney} from '../../../models/money';
 import {getOnlyMatch, type ScanRecord} from '../../../models/scan';
 import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
-import {useScanResult} from '../useScanResult';
+import {type ScanResult, useScanResult} from '../useScanResult';
 import {NoMatchNotice} from './LookupNotice';
 import {ScanRow} from './ScanRow';
 
@@ -78,6 +78,11 @@ function ProductResultCard({
           <RestrictionBadge status={restriction?.status ?? 'unknown'} />
         </Row>
         <ProductMetrics product={listing} detail={detail} />
+        {verdict === 'skip' && (
+          <AppText variant="captionStrong" color="warning">
+            {describeSkipReason({listing, evaluation})}
+          </AppText>
+        )}
         {unitsPerListing > 1 && (
           <AppText variant="caption" color="warning">
             {`Pack of ${unitsPerListing}: “Pay up to” is for one shelf unit.`}
@@ -86,6 +91,26 @@ function ProductResultCard({
       </VerdictCard>
     </Touchable>
   );
+}
+
+function describeSkipReason({
+  listing,
+  evaluation,
+}: Pick<ScanResult, 'listing' | 'evaluation'>): string {
+  if (evaluation.failedThresholds.includes('maxRank')) {
+    return listing.currentRank === null
+      ? 'It has no sales rank.'
+      : 'Its rank is over your maximum.';
+  }
+  if (listing.price === null) {
+    return 'Nobody sells it now. Tap to enter a price.';
+  }
+  if (listing.feeEstimate === null) {
+    return 'Amazon gave no fees for it.';
+  }
+  return evaluation.unitCosts === null
+    ? 'Amazon lists no weight. Tap to enter it.'
+    : 'No cost meets your targets.';
 }
 
 const styles = StyleSheet.create({
