@@ -1,8 +1,6 @@
 """Many codes at once: the catalog, then prices and fees in parallel with restrictions."""
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
-from functools import partial
+from collections.abc import Sequence
 
 from aisleworth.core.concurrency import create_task_group, map_concurrently
 from aisleworth.core.errors import UpstreamUnavailableError
@@ -25,6 +23,8 @@ from aisleworth.seller_links.throttling import Priority
 RESTRICTION_CONCURRENCY = 2
 # Its restriction calls take 12 s, which covers the 10 s between getItemOffersBatch calls.
 BACKGROUND_CHUNK_SIZE = 60
+# More failed restriction calls than this share of a chunk is an outage, which a job waits out.
+MAX_ISOLATED_FAILURE_RATIO = 0.1
 
 
 async def look_up_codes(
@@ -71,9 +71,7 @@ async def _build_matches(
     listings = list(products_by_listing)
     async with create_task_group() as task_group:
         quotes_task = task_group.create_task(_get_quotes(access, listings))
-        restrictions = await map_concurrently(
-            partial(_get_restriction, access), listings, max_concurrency=RESTRICTION_CONCURRENCY
-        )
+        restrictions = await _get_restrictions(access, listings)
     quotes = quotes_task.result()
     return {
         listing.asin: ProductMatch(
@@ -94,26 +92,35 @@ async def _get_quotes(
         if price.value
     }
     fee_estimates = {}
-    with _tolerate_outage(access):
+    try:
         entries = await get_fee_estimates(access, list(fees_queries.values()))
         fee_estimates = {listing: entries.get(query) for listing, query in fees_queries.items()}
+    except UpstreamUnavailableError:
+        # A user who is waiting gets the parts that worked. A job retries the whole chunk.
+        if access.priority is Priority.BACKGROUND:
+            raise
     return {
         listing: build_quote(listing.condition, prices[listing], fee_estimates.get(listing))
         for listing in listings
     }
 
 
-async def _get_restriction(access: AmazonAccess, listing: Listing) -> Restriction:
-    with _tolerate_outage(access):
-        return await get_restriction(access, listing)
-    return build_unknown_restriction(listing.asin, access.link_status)
+async def _get_restrictions(
+    access: AmazonAccess, listings: Sequence[Listing]
+) -> dict[Listing, Restriction]:
+    """A failed call gives an unknown restriction, so that one product cannot block a job."""
+    errors: list[UpstreamUnavailableError] = []
 
+    async def get_or_mark_unknown(listing: Listing) -> Restriction:
+        try:
+            return await get_restriction(access, listing)
+        except UpstreamUnavailableError as error:
+            errors.append(error)
+            is_outage = len(errors) > len(listings) * MAX_ISOLATED_FAILURE_RATIO
+            if is_outage and access.priority is Priority.BACKGROUND:
+                raise
+            return build_unknown_restriction(listing.asin, access.link_status)
 
-@contextmanager
-def _tolerate_outage(access: AmazonAccess) -> Iterator[None]:
-    """A user who is waiting gets the parts that worked. A job fails, to retry the whole chunk."""
-    try:
-        yield
-    except UpstreamUnavailableError:
-        if access.priority is Priority.BACKGROUND:
-            raise
+    return await map_concurrently(
+        get_or_mark_unknown, listings, max_concurrency=RESTRICTION_CONCURRENCY
+    )

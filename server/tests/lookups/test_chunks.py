@@ -64,3 +64,15 @@ async def test_partial_outage_fails_a_chunk(amazon, background_access, operation
 
     with pytest.raises(UpstreamUnavailableError):
         await look_up_chunk(background_access, codes=amazon.add_products(1), next_codes=[])
+
+
+async def test_one_failing_restriction_does_not_fail_a_chunk(amazon, background_access):
+    async def fail_first_product(_operation, request):
+        return httpx.Response(500) if request.url.params.get("asin") == build_asin(0) else None
+
+    amazon.intercept_call = fail_first_product
+
+    results = await look_up_chunk(background_access, codes=amazon.add_products(10), next_codes=[])
+
+    statuses = [result.matches[0].restriction.status for result in results]
+    assert statuses == ["unknown"] + ["allowed"] * 9
