@@ -63,7 +63,8 @@ test('a wrong check digit shows "Unreadable code" and makes no request', async (
 }) => {
   const lookedUpCodes: string[] = [];
   page.on('request', request => {
-    lookedUpCodes.push(...request.url().split('/by-upc/').slice(1));
+    const {pathname} = new URL(request.url());
+    lookedUpCodes.push(...pathname.split('/by-upc/').slice(1));
   });
 
   await enterBarcode(page, '036000291453');
@@ -207,7 +208,9 @@ test('a quantity edited in airplane mode reaches a second device on reconnect', 
   await openList(page, 'Clearance');
   await getButton(page, /Magnetic Tiles/).click();
   await saveSheet(page, {Quantity: '5'});
-  await expect(getVisibleText(page, '1 change waiting to sync')).toBeVisible();
+  await expect(
+    getVisibleText(page, '1 change saved on this phone, waiting to sync'),
+  ).toBeVisible();
 
   await device.goOnline();
 

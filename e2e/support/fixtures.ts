@@ -1,4 +1,4 @@
-import {test as baseTest} from '@playwright/test';
+import {expect, test as baseTest} from '@playwright/test';
 
 import type {MarketplaceId} from '../../src/types/api.generated';
 import {Device} from './device';
@@ -39,6 +39,7 @@ export const test = baseTest.extend<Options & Fixtures>({
       await provide(device);
       await page.unrouteAll({behavior: 'ignoreErrors'});
       await resetSwitches();
+      expect(await page.pageErrors(), 'uncaught errors').toEqual([]);
     },
     {auto: true},
   ],
@@ -52,4 +53,4 @@ export const test = baseTest.extend<Options & Fixtures>({
   },
 });
 
-export {expect} from '@playwright/test';
+export {expect};

@@ -36,18 +36,13 @@ export async function runSimulation(seed: number) {
   }
 
   const startTimeMs = Date.now();
-  for (const [stepIndex, step] of generateSteps(
-    seed,
-    devices.length,
-  ).entries()) {
+  const steps = generateSteps(seed, devices.length);
+  for (const [stepIndex, step] of steps.entries()) {
     const device = devices[step.deviceIndex];
     assert(device);
     // Only one device runs at a time, so the global clock can be its own.
-    mock.method(
-      Date,
-      'now',
-      () => startTimeMs + stepIndex + device.clockOffsetMs,
-    );
+    const nowMs = startTimeMs + stepIndex + device.clockOffsetMs;
+    mock.method(Date, 'now', () => nowMs);
     await runStep(device, step, {log, stepIndex}).finally(() => mock.reset());
   }
 
