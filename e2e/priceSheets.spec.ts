@@ -31,7 +31,9 @@ test('a row of an uploaded sheet reaches a buy list at its cost', async ({
   await getButton(page, 'Add to buy list').click();
   await page.getByLabel('List name').fill('Acme order');
   await getButton(page, 'Save').click();
-  await getButton(page, 'Scan next').click();
+  await getButton(page, 'Results').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await openTab(page, 'Buy Lists');
 
   await expect(

@@ -102,7 +102,7 @@ test.describe('with lists', () => {
 
   test('lists and items', async ({page, device}) => {
     await device.signIn(await createSession({email: 'linked@example.com'}));
-    await loadProduct(page, '071234000128');
+    await loadProduct(page, '071234000265');
     await fillField(page, 'Buy cost', '10');
     await fillField(page, 'Quantity', '3');
     await pressButton(page, 'Add to buy list');
@@ -130,6 +130,8 @@ test.describe('with lists', () => {
     await pressButton(page, 'Search items');
     await fillField(page, 'Search this list', 'tiles');
     await captureScreen(page, 'list-search');
+    await fillField(page, 'Search this list', 'kettle');
+    await captureScreen(page, 'list-search-no-match');
     await pressButton(page, 'Close search');
 
     await swipeRowOpen(page, /^Solenne/);
@@ -139,5 +141,7 @@ test.describe('with lists', () => {
     await pressButton(page, 'Delete');
     await waitForText(page, 'Undo');
     await captureScreen(page, 'list-undo-waiting-to-sync');
+    await pressButton(page, 'Back');
+    await captureScreen(page, 'lists-offline');
   });
 });

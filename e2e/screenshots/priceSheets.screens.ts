@@ -69,6 +69,8 @@ test.describe('with a seller link', () => {
     await pressButton(page, 'Export');
     await captureScreen(page, 'sheet-export');
     await closeSheet(page);
+    await page.getByRole('tab', {name: 'No listing'}).click();
+    await captureScreen(page, 'sheet-no-listing');
     await page.getByRole('tab', {name: 'Unreadable'}).click();
     await captureScreen(page, 'sheet-unreadable');
     await pressButton(page, 'Delete sheet');
@@ -109,6 +111,10 @@ test.describe('with a seller link', () => {
     await captureScreen(page, 'sheet-starting');
     await waitForText(page, 'min left');
     await captureScreen(page, 'sheet-running');
+    await pressButton(page, 'Cancel');
+    await waitForText(page, 'Resume');
+    await captureScreen(page, 'sheet-cancelled');
+    await pressButton(page, 'Resume');
     await pressButton(page, 'Back');
     await captureScreen(page, 'sheets-list');
 

@@ -23,6 +23,7 @@ const PRODUCT_STATES = [
   {name: 'no-fees', code: '071234000180', cost: '5'},
   {name: 'long-title', code: '071234000197', cost: '30'},
   {name: 'ineligible', code: '071234000210', cost: '5'},
+  {name: 'amazon-sells', code: '071234000203', cost: '4'},
   {name: 'variation', code: '071234000227', cost: '5'},
   {name: 'price-spike', code: '071234000234', cost: '15'},
   {name: 'no-rank', code: '9781999123413', cost: '2'},
@@ -44,7 +45,7 @@ test('profit card', async ({page, device}) => {
   await openTab(page, 'Settings');
   await fillField(page, 'Prep per unit', '1');
   await fillField(page, 'Maximum rank', '100000');
-  await waitForText(page, 'Maximum rank saved');
+  await waitForText(page, 'Saved: Maximum rank');
   await device.launchApp();
 
   await loadProduct(page, '071234000074');

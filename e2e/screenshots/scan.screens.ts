@@ -1,4 +1,4 @@
-import {enterBarcode} from '../support/actions';
+import {enableContinuousScan, enterBarcode} from '../support/actions';
 import {test} from '../support/fixtures';
 import {
   captureScreen,
@@ -79,6 +79,24 @@ test('rapid scan and history', async ({page, device}) => {
   await captureScreen(page, 'scan-history');
   await fillField(page, 'Search your scans', 'kettle');
   await captureScreen(page, 'scan-history-no-match');
+});
+
+test('rapid scan without a verdict', async ({page, device}) => {
+  await enableContinuousScan(page);
+  await device.scanBarcode('071234000173');
+  await waitForText(page, 'no weight');
+  await captureScreen(page, 'rapid-scan-no-weight');
+
+  const releaseRequests = await holdRequests(page, '/products/batch');
+  await device.scanBarcode('071234999996');
+  await captureScreen(page, 'rapid-scan-looking-up');
+  releaseRequests();
+  await waitForText(page, 'No listing for');
+  await captureScreen(page, 'rapid-scan-no-listing');
+
+  await device.goOffline();
+  await device.scanBarcode('036000291452');
+  await captureScreen(page, 'rapid-scan-offline');
 });
 
 test('pending lookups', async ({page, device}) => {

@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {useColors} from '../context/appearance.context';
 import type {ColorName} from '../theme/colors';
@@ -21,6 +21,9 @@ const VARIANT_COLORS: Record<
   secondaryDestructive: {content: 'danger'},
   contrast: {content: 'background', fill: 'text'},
 };
+
+/** Above this text size, the label needs the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.15;
 
 interface ButtonProps {
   label: string;
@@ -45,6 +48,7 @@ export function Button({
   isLoading,
 }: ButtonProps) {
   const colors = useColors();
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const {content, fill} = VARIANT_COLORS[variant];
   const colorStyle = {
     backgroundColor: fill && colors[fill],
@@ -64,7 +68,9 @@ export function Button({
         colorStyle,
       ]}>
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} color={content} />}
+      {icon && hasRoomForIcon && !isLoading && (
+        <Icon name={icon} color={content} />
+      )}
       <AppText
         variant={isCompact ? 'bodyStrong' : 'control'}
         color={content}

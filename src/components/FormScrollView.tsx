@@ -25,7 +25,7 @@ type RevealView = (view: Pick<ViewHandle, 'measureLayout'> | null) => void;
 const RevealViewContext = createContext<RevealView | null>(null);
 
 export interface FormScrollViewProps extends ScrollViewProps {
-  /** The view to keep visible instead of the focused field. */
+  /** The view to keep visible instead of the focused field, if it fits. */
   keyboardTargetRef?: RefObject<ViewHandle | null>;
 }
 
@@ -62,10 +62,17 @@ export function FormScrollView({
   }
 
   function revealKeyboardTarget(): void {
-    if (isKeyboardVisible) {
-      revealView(
-        keyboardTargetRef?.current ?? TextInput.State.currentlyFocusedInput(),
+    if (!isKeyboardVisible) {
+      return;
+    }
+    const focusedInput = TextInput.State.currentlyFocusedInput();
+    const target = keyboardTargetRef?.current;
+    if (target) {
+      target.measure((_left, _top, _width, height) =>
+        revealView(height <= viewport.current.height ? target : focusedInput),
       );
+    } else {
+      revealView(focusedInput);
     }
   }
 

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsTextLong} from '../hooks/useIsTextLong';
 import type {ColorName} from '../theme/colors';
 import {typography} from '../theme/typography';
 import {AppText} from './AppText';
@@ -31,6 +32,7 @@ export function Metric({
   captionColor = color ?? 'textMuted',
   icon,
 }: MetricProps) {
+  const isLong = useIsTextLong(value ?? '', MAX_FULL_SIZE_LENGTH);
   return (
     <View accessible style={styles.metric}>
       <AppText variant="label" color="textMuted">
@@ -44,7 +46,7 @@ export function Metric({
           <AppText
             variant="value"
             color={color}
-            style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}>
+            style={isLong && styles.longValue}>
             {value}
           </AppText>
         </Row>

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../context/appearance.context';
+import {useChangeEffect} from '../hooks/useChangeEffect';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {radius} from '../theme/layout';
 import {Icon} from './Icon';
 
@@ -14,6 +16,7 @@ export function ProductImage({url, size = 48}: ProductImageProps) {
   const colors = useColors();
   // A URL and not a flag, because FlashList reuses this component for other rows.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  useChangeEffect(useIsOnline(), () => setFailedUrl(null));
   const hasImage = url !== null && url !== failedUrl;
   const frameStyle = {
     width: size,

@@ -66,7 +66,7 @@ function getPriceCaption(detail: ProductDetail | undefined): string {
     return 'Not loaded';
   }
   if (detail.price === null) {
-    return 'No offers';
+    return detail.condition === 'new' ? 'No new offers' : 'No used offers';
   }
   if (detail.offerSummary?.isSoldByAmazon) {
     return 'Amazon sells';

@@ -2,10 +2,12 @@ import {StyleSheet} from 'react-native';
 
 import {useShowError} from '../hooks/useShowError';
 import {formatTimestamp} from '../models/calendarDate';
+import {formatMoney} from '../models/money';
 import {formatCount} from '../models/number';
 import type {Mutation, OutboxEntry} from '../models/outbox';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {removeOutboxEntry, setRejectionCode} from '../store/outbox.thunks';
+import {selectCurrency} from '../store/profile.slice';
 import {selectItemRecord, selectListRecord} from '../store/records.selectors';
 import type {RootState} from '../store/store';
 import {spacing} from '../theme/layout';
@@ -74,8 +76,10 @@ function describeMutation(state: RootState, mutation: Mutation): string {
     case 'deleteList':
       return `Delete ${selectListRecord(state, mutation.listId)?.name ?? 'a list'}`;
     case 'createItem': {
-      const {quantity, title, buyCost} = mutation.item;
-      return `Add ${quantity} × ${title} at ${buyCost}`;
+      const {listId, quantity, title, buyCost} = mutation.item;
+      const currency =
+        selectListRecord(state, listId)?.currency ?? selectCurrency(state);
+      return `Add ${quantity} × ${title} at ${formatMoney(buyCost, currency)}`;
     }
     case 'updateItem':
       return `Edit ${getItemTitle(mutation.itemId)}`;

@@ -1,17 +1,17 @@
+import {RESTRICTION_LABELS} from '../models/restriction';
 import type {Restriction} from '../types/api';
 import {Badge, type BadgeProps} from './Badge';
 
-const BADGES: Record<Restriction['status'], BadgeProps> = {
-  allowed: {label: 'Allowed', tone: 'success', icon: 'lock-open'},
-  restricted: {label: 'Restricted', tone: 'danger', icon: 'lock-closed'},
+const BADGE_STYLES: Record<Restriction['status'], Omit<BadgeProps, 'label'>> = {
+  allowed: {tone: 'success', icon: 'lock-open'},
+  restricted: {tone: 'danger', icon: 'lock-closed'},
   approval_available: {
-    label: 'Approval available',
     tone: 'warning',
     icon: 'key',
   },
-  unknown: {label: 'Unknown', tone: 'neutral', icon: 'help-circle'},
+  unknown: {tone: 'neutral', icon: 'help-circle'},
 };
 
 export function RestrictionBadge({status}: Pick<Restriction, 'status'>) {
-  return <Badge {...BADGES[status]} />;
+  return <Badge label={RESTRICTION_LABELS[status]} {...BADGE_STYLES[status]} />;
 }

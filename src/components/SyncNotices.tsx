@@ -20,7 +20,6 @@ const SLOW_SYNC_DELAY_MS = 2000;
 export function SyncNotices() {
   return (
     <>
-      <OfflineNotice consequence="Changes are saved on this phone." />
       <PendingChangesNotice />
       <RejectedChangesNotice />
     </>
@@ -38,13 +37,13 @@ function PendingChangesNotice() {
   );
 
   if (pendingMutationCount === 0 || (isOnline && !isSyncSlow)) {
-    return null;
+    return <OfflineNotice consequence="Changes are saved on this phone." />;
   }
   return (
     <Notice
       tone="accent"
-      icon="sync-outline"
-      text={`${formatCount(pendingMutationCount, 'change')} waiting to sync`}
+      icon={isOnline ? 'sync-outline' : 'cloud-offline-outline'}
+      text={`${formatCount(pendingMutationCount, 'change')} saved on this phone, waiting to sync`}
     />
   );
 }

@@ -26,9 +26,10 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: TouchableProps) {
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   const pressOpacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? opacity.disabled : pressOpacity.get(),
+    opacity: isDimmed ? opacity.disabled : pressOpacity.get(),
   }));
 
   return (

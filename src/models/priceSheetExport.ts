@@ -8,6 +8,7 @@ import {
   formatRowCode,
   ROW_OUTCOME_LABELS,
 } from './priceSheetText';
+import {RESTRICTION_LABELS} from './restriction';
 
 type ExportLine = Partial<EvaluatedMatch> & {row: RowResult};
 
@@ -30,7 +31,8 @@ const COLUMNS: CsvColumn<ExportLine>[] = [
   },
   {
     header: 'Restriction',
-    getValue: ({restriction}) => restriction?.status ?? null,
+    getValue: ({restriction}) =>
+      restriction ? RESTRICTION_LABELS[restriction.status] : null,
   },
   {header: 'Currency', getValue: ({product}) => product?.currency ?? null},
   {header: 'Price', getValue: ({product}) => product?.price ?? null},

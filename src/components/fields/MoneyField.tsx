@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useIsTextLong} from '../../hooks/useIsTextLong';
 import {formatMoney, parseMoney} from '../../models/money';
 import {spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
@@ -15,6 +16,7 @@ interface MoneyFieldProps extends TextFieldProps {
 /** On blur, rewrites the text as the amount that it was read as. */
 export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
   const {value, onChange} = fieldProps;
+  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
 
   function handleBlur(): void {
     const amount = parseMoney(value);
@@ -29,9 +31,10 @@ export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
     <TextField
       keyboardType="decimal-pad"
       selectTextOnFocus
+      allowFontScaling={!isLong}
       placeholder={formatMoney('0', currency)}
       onBlur={handleBlur}
-      style={[styles.input, value.length > MAX_FULL_SIZE_LENGTH && styles.long]}
+      style={[styles.input, isLong && styles.long]}
       {...fieldProps}
     />
   );

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useIsTextLong} from '../../hooks/useIsTextLong';
 import {parseDecimal} from '../../models/number';
 import {Icon} from '../Icon';
 import type {IconAction} from '../IconButton';
@@ -16,6 +17,7 @@ interface StepperFieldProps extends TextFieldProps {
 /** A whole number from 1 to `maxValue`, typed or stepped. */
 export function StepperField({maxValue, ...fieldProps}: StepperFieldProps) {
   const {label, value, onChange} = fieldProps;
+  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
 
   function stepValue(step: number): void {
     const count = parseDecimal(value, 0)?.toNumber() ?? 0;
@@ -26,7 +28,8 @@ export function StepperField({maxValue, ...fieldProps}: StepperFieldProps) {
     <TextField
       keyboardType="number-pad"
       selectTextOnFocus
-      style={[styles.input, value.length > MAX_FULL_SIZE_LENGTH && styles.long]}
+      allowFontScaling={!isLong}
+      style={[styles.input, isLong && styles.long]}
       leading={
         <StepButton
           icon="remove"
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
   input: {paddingHorizontal: 0, textAlign: 'center'},
   long: {fontSize: 12},
   button: {
-    width: 30,
+    width: '28%',
+    minWidth: 30,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

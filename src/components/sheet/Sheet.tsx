@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {radius, spacing} from '../../theme/layout';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -30,6 +31,7 @@ export function Sheet({
   children,
 }: SheetProps) {
   const colors = useColors();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const paddingBottom = useBottomPadding();
   const {
     dragHandlers,
@@ -54,7 +56,7 @@ export function Sheet({
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
             </AppText>
-            {subtitle !== undefined && (
+            {subtitle !== undefined && !isKeyboardVisible && (
               <AppText variant="caption" color="textMuted" numberOfLines={2}>
                 {subtitle}
               </AppText>

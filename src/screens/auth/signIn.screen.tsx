@@ -4,23 +4,42 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
+import {type Feature, FeatureList} from '../../components/FeatureList';
 import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import {PlainScreen} from '../../components/PlainScreen';
-import {SummaryRow} from '../../components/SummaryRow';
 import {usePlatform} from '../../context/platform.context';
 import {hasErrorCode} from '../../services/apiError';
 import {requestSessionTokens} from '../../services/auth.service';
 import {getErrorMessage} from '../../services/errorMessage';
-import {radius, spacing} from '../../theme/layout';
+import {spacing} from '../../theme/layout';
 import type {IdentityProvider, SessionTokens} from '../../types/api';
 
 const PROVIDERS = [
   {provider: 'apple', name: 'Apple', icon: 'logo-apple'},
   {provider: 'google', name: 'Google', icon: 'logo-google'},
 ] as const;
+
+const FEATURES: Feature[] = [
+  {
+    icon: 'barcode-outline',
+    tone: 'accent',
+    title: 'Scan any barcode',
+    subtitle: 'Rank, price and sales at a glance',
+  },
+  {
+    icon: 'trending-up',
+    tone: 'success',
+    title: 'See your real profit',
+    subtitle: 'After fees, shipping and prep',
+  },
+  {
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    title: 'Keep going without signal',
+    subtitle: 'Scans and lists sync later',
+  },
+];
 
 interface SignInScreenProps {
   authClient: AxiosInstance;
@@ -71,7 +90,9 @@ export function SignInScreen({
           Know what it's worth before you buy it.
         </AppText>
       </View>
-      <FeatureList />
+      {errorMessage === undefined && !hasSessionExpired && (
+        <FeatureList features={FEATURES} />
+      )}
       {errorMessage !== undefined && (
         <Notice tone="danger" text={errorMessage} />
       )}
@@ -79,7 +100,7 @@ export function SignInScreen({
         <Notice
           tone="warning"
           icon="time-outline"
-          text="Your sign-in expired. Sign in again: your changes are still on this phone."
+          text="Your sign-in expired. Sign in again to continue."
         />
       )}
       {PROVIDERS.map(({provider, name, icon}) => (
@@ -101,28 +122,6 @@ export function SignInScreen({
   );
 }
 
-function FeatureList() {
-  return (
-    <Card style={styles.features}>
-      <SummaryRow
-        leading={<IconTile icon="barcode-outline" />}
-        title="Scan any barcode"
-        subtitle="Rank, price and sales at a glance"
-      />
-      <SummaryRow
-        leading={<IconTile icon="trending-up" tone="success" />}
-        title="See your real profit"
-        subtitle="After fees, shipping and prep"
-      />
-      <SummaryRow
-        leading={<IconTile icon="cloud-offline-outline" tone="warning" />}
-        title="Keep going without signal"
-        subtitle="Scans and lists sync later"
-      />
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   brand: {
     flexGrow: 1,
@@ -132,10 +131,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   name: {marginTop: spacing.small},
-  features: {
-    gap: spacing.gutter,
-    padding: spacing.gutter,
-    marginBottom: spacing.small,
-    borderRadius: radius.largeCard,
-  },
 });

@@ -22,6 +22,7 @@ import {ListCard} from './components/ListCard';
 import {ListMenuSheet} from './components/ListMenuSheet';
 import {ListNameSheet} from './components/ListNameSheet';
 import {MonthSummary} from './components/MonthSummary';
+import {BuyListsSkeleton} from './skeleton';
 
 type OpenSheet = {name: 'create'} | {name: 'menu'; list: BuyList};
 
@@ -52,7 +53,9 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
           onPress: () => navigation.navigate('SpendingReport'),
         },
       ]}>
-      <RecordsGate isPartialCopyAllowed={hasLocalEdits}>
+      <RecordsGate
+        placeholder={<BuyListsSkeleton />}
+        isPartialCopyAllowed={hasLocalEdits}>
         {lists.length === 0 ? (
           <ScreenScrollView>
             <SyncNotices />

@@ -48,7 +48,9 @@ describe('an offline edit', () => {
   });
 
   it('is shown as waiting to sync', () => {
-    expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 change saved on this phone, waiting to sync'),
+    ).toBeOnTheScreen();
   });
 
   it('survives a restart', async () => {

@@ -40,7 +40,7 @@ it.each<[Partial<ProductDetail>, string]>([
   [{currentRank: null}, 'No rank'],
   [{currentRank: 12_345_678}, '#12,345,678'],
   [{salesEstimate: null}, 'No estimate'],
-  [{price: null, priceSource: null}, 'No offers'],
+  [{price: null, priceSource: null}, 'No new offers'],
   [{priceSource: 'lowest'}, 'Lowest'],
   [{price: '1299.99'}, '$1,299.99'],
 ])('shows %j as "%s"', async (fields, expectedText) => {

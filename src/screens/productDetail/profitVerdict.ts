@@ -82,7 +82,7 @@ export function getFigureCaption(calculator: ProfitCalculator): string {
 /** Says what the profit is waiting for. */
 export function describeMissingFigure({figures, evaluation}: ProfitCalculator) {
   if (figures.sellPrice === null) {
-    return {text: 'Enter a sell price', caption: 'to work out the fees'};
+    return {text: 'Enter a sell price', caption: 'or choose another condition'};
   }
   if (figures.totalFees === null) {
     return {

@@ -1,14 +1,18 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
 import {SearchField} from '../../components/fields/SearchField';
 import {Screen} from '../../components/Screen';
 import {ScreenList} from '../../components/ScreenContent';
+import {SectionTitle} from '../../components/SectionTitle';
+import {formatShortDate} from '../../models/calendarDate';
 import type {ScanRecord} from '../../models/scan';
 import {matchesQuery} from '../../models/text';
 import {useAppSelector} from '../../store/hooks';
 import {MAX_SCAN_HISTORY_LENGTH} from '../../store/scanHistory.thunks';
 import {selectScanHistory} from '../../store/scans.selectors';
+import {spacing} from '../../theme/layout';
 import type {RootScreenProps} from '../../types/navigation';
 import {ScanRow} from './components/ScanRow';
 
@@ -17,6 +21,9 @@ export function ScanHistoryScreen({
 }: RootScreenProps<'ScanHistory'>) {
   const scans = useAppSelector(selectScanHistory);
   const [searchText, setSearchText] = useState('');
+  const visibleScans = scans.filter(scan =>
+    matchesQuery(searchText, listSearchFields(scan)),
+  );
 
   return (
     <Screen title="Scan history" onBack={navigation.goBack}>
@@ -36,11 +43,11 @@ export function ScanHistoryScreen({
               onChange={setSearchText}
             />
           }
-          data={scans.filter(scan =>
-            matchesQuery(searchText, listSearchFields(scan)),
-          )}
+          data={visibleScans}
           keyExtractor={scan => scan.id}
-          renderItem={({item}) => <ScanRow scan={item} />}
+          renderItem={({item, index}) => (
+            <DatedScanRow scan={item} previousScan={visibleScans[index - 1]} />
+          )}
           keyboardDismissMode="on-drag"
           ListEmptyComponent={
             <EmptyState
@@ -55,9 +62,30 @@ export function ScanHistoryScreen({
   );
 }
 
+interface DatedScanRowProps {
+  scan: ScanRecord;
+  previousScan: ScanRecord | undefined;
+}
+
+function DatedScanRow({scan, previousScan}: DatedScanRowProps) {
+  const day = formatShortDate(scan.scannedAt);
+  const isFirstOfDay =
+    !previousScan || formatShortDate(previousScan.scannedAt) !== day;
+  return (
+    <View style={styles.row}>
+      {isFirstOfDay && <SectionTitle title={day} />}
+      <ScanRow scan={scan} />
+    </View>
+  );
+}
+
 function listSearchFields({gtin, products}: ScanRecord): (string | null)[] {
   return [
     gtin,
     ...products.flatMap(({title, brand, asin}) => [title, brand, asin]),
   ];
 }
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.gap},
+});

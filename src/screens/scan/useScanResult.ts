@@ -5,6 +5,7 @@ import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {ScanRecord} from '../../models/scan';
 import {evaluateScan} from '../../models/scanVerdict';
 import {useAppSelector} from '../../store/hooks';
+import {selectSellerLink} from '../../store/profile.slice';
 import {selectParameters} from '../../store/records.selectors';
 import type {Product} from '../../types/api';
 
@@ -15,6 +16,7 @@ export function useScanResult(scan: ScanRecord, catalogProduct: Product) {
   const navigation = useRootNavigation();
   const {queries} = useCatalog();
   const parameters = useAppSelector(selectParameters);
+  const isLinked = useAppSelector(selectSellerLink).status === 'linked';
   const {asin} = catalogProduct;
   const {condition} = scan;
   const {data: detail} = useQuery({
@@ -32,6 +34,7 @@ export function useScanResult(scan: ScanRecord, catalogProduct: Product) {
     ...evaluateScan(scan, parts, parameters),
     detail,
     restriction,
+    isRestrictionMissing: isLinked && restriction === undefined,
     openProduct: () =>
       navigation.navigate('ProductDetail', {
         asin,

@@ -56,7 +56,7 @@ describe('a parameter', () => {
 
     await fillField('Minimum profit', '5');
 
-    expect(screen.getByText('Minimum profit saved')).toBeOnTheScreen();
+    expect(screen.getByText('Saved: Minimum profit')).toBeOnTheScreen();
   });
 
   it('applies at once to a product that was already looked up', async () => {

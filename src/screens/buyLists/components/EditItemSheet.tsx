@@ -1,4 +1,5 @@
 import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
 import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
 import {toFormValues} from '../../../components/purchase/purchaseValues';
 import {Row} from '../../../components/Row';
@@ -70,6 +71,13 @@ export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
       feeEstimate={item.feeEstimate}
       unitCosts={item.unitCosts}
       onSave={saveItem}>
+      {item.exportedAt !== null && (
+        <Notice
+          tone="neutral"
+          icon="information-circle"
+          text="Already exported. Make any change in your shipment tool too."
+        />
+      )}
       <Row>
         <Button
           label="View product"

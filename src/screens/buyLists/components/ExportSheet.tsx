@@ -76,7 +76,7 @@ export function ExportSheet({
   return (
     <Sheet
       title="Export"
-      subtitle={`${list.name} · ${formatCount(exportedItems.length, 'item')}`}
+      subtitle={`${list.name} · ${formatCount(items.length, 'item')}`}
       footer={
         <ExportButtons
           title={list.name}

@@ -74,7 +74,7 @@ function ItemDetail({item}: {item: BuyItem}) {
     const verb = expirationDate < today ? 'Expired' : 'Expires';
     return (
       <AppText variant="caption" color="warning">
-        {` · ${verb} ${formatShortDate(expirationDate)}`}
+        {` · ${verb} ${expirationDate === today ? 'today' : formatShortDate(expirationDate)}`}
       </AppText>
     );
   }

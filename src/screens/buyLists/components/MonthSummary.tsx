@@ -8,6 +8,7 @@ import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {MissingProfitNotice} from '../../../components/MissingProfitNotice';
 import {Row} from '../../../components/Row';
+import {useIsTextLong} from '../../../hooks/useIsTextLong';
 import {formatMoney} from '../../../models/money';
 import {calculateTotals} from '../../../models/totals';
 import {useAppSelector} from '../../../store/hooks';
@@ -60,6 +61,7 @@ interface TotalCardProps {
 }
 
 function TotalCard({icon, tone, label, value}: TotalCardProps) {
+  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
   return (
     <Card accessible style={styles.card}>
       <Row>
@@ -68,10 +70,7 @@ function TotalCard({icon, tone, label, value}: TotalCardProps) {
           {label}
         </AppText>
       </Row>
-      <AppText
-        variant={value.length > MAX_FULL_SIZE_LENGTH ? 'value' : 'headline'}>
-        {value}
-      </AppText>
+      <AppText variant={isLong ? 'value' : 'headline'}>{value}</AppText>
     </Card>
   );
 }

@@ -35,6 +35,7 @@ function MatchCardContent({match}: {match: EvaluatedMatch}) {
   const accountCurrency = useAppSelector(selectCurrency);
   const {row, product, restriction, evaluation} = match;
   const {currency, packSize, salesEstimate} = product;
+  const isTaxed = Number(evaluation.costAdjustment.salesTaxPercent) > 0;
 
   function openProduct(): void {
     const {asin, condition} = product;
@@ -79,7 +80,7 @@ function MatchCardContent({match}: {match: EvaluatedMatch}) {
         <Row style={styles.figures}>
           {evaluation.buyCost && (
             <LabeledFigure
-              label="Cost"
+              label={isTaxed ? 'Cost + tax' : 'Cost'}
               value={formatMoney(evaluation.buyCost, currency)}
             />
           )}

@@ -9,6 +9,7 @@ import {createItem} from '../../../store/edits.thunks';
 import {selectListRecord} from '../../../store/records.selectors';
 import type {Condition} from '../../../types/api';
 import type {ProfitCalculator} from '../useProfitCalculator';
+import {EligibilityAlert} from './ProductAlerts';
 
 interface AddItemSheetProps {
   calculator: ProfitCalculator;
@@ -60,7 +61,8 @@ export function AddItemSheet({
       feeEstimate={calculator.feeState.estimate}
       unitCosts={evaluation.unitCosts}
       onConditionChange={onConditionChange}
-      onSave={addItem}
-    />
+      onSave={addItem}>
+      <EligibilityAlert asin={product.asin} isFailureHidden />
+    </PurchaseSheet>
   );
 }

@@ -47,6 +47,9 @@ export function formatOfferCounts({
   offerCount,
   fbaOfferCount,
 }: OfferSummary): string {
+  if (offerCount === 0) {
+    return 'No other sellers';
+  }
   return `${formatCount(offerCount, 'offer')} · ${formatNumber(fbaOfferCount)} FBA`;
 }
 

@@ -8,7 +8,7 @@ import {SummaryRow} from '../../../components/SummaryRow';
 import {Touchable} from '../../../components/Touchable';
 import {CONDITION_LABELS} from '../../../models/condition';
 import {formatMoney} from '../../../models/money';
-import {formatCount} from '../../../models/number';
+import {formatNumber} from '../../../models/number';
 import {joinDetails} from '../../../models/text';
 import type {Currency, Offer, OfferSummary} from '../../../types/api';
 import {formatOfferCounts} from './OffersRow';
@@ -91,5 +91,5 @@ function describeFeedback({
   if (!feedbackCount || positiveFeedbackPercent === null) {
     return null;
   }
-  return `${positiveFeedbackPercent}% of ${formatCount(feedbackCount, 'rating')}`;
+  return `${positiveFeedbackPercent}% (${formatNumber(feedbackCount)})`;
 }

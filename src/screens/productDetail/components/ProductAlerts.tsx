@@ -8,7 +8,15 @@ import {formatPercent} from '../../../models/number';
 import {hasErrorCode} from '../../../services/apiError';
 import type {Product, ProductDetail} from '../../../types/api';
 
-export function EligibilityAlert({asin}: {asin: string}) {
+interface EligibilityAlertProps {
+  asin: string;
+  isFailureHidden: boolean;
+}
+
+export function EligibilityAlert({
+  asin,
+  isFailureHidden,
+}: EligibilityAlertProps) {
   const {queries} = useCatalog();
   const {
     data: eligibility,
@@ -25,7 +33,12 @@ export function EligibilityAlert({asin}: {asin: string}) {
       />
     );
   }
-  if (!eligibility && error && !hasErrorCode(error, 'offline')) {
+  if (
+    !eligibility &&
+    error &&
+    !isFailureHidden &&
+    !hasErrorCode(error, 'offline')
+  ) {
     return (
       <Notice
         tone="neutral"

@@ -105,7 +105,10 @@ export function ProductContent({
         />
         <DetailNotice detailQuery={detailQuery} />
         <RestrictionNotice restriction={restrictionState.restriction} />
-        <EligibilityAlert asin={product.asin} />
+        <EligibilityAlert
+          asin={product.asin}
+          isFailureHidden={detailQuery.isError}
+        />
         <ProfitCard calculator={calculator} ref={profitCardRef} />
         <MarketAlerts product={product} detail={detail} />
         <ResearchButtons

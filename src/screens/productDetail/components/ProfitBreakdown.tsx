@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Divider} from '../../../components/Divider';
+import {ScrollTarget} from '../../../components/FormScrollView';
 import {Icon} from '../../../components/Icon';
 import {LabeledFigure} from '../../../components/LabeledFigure';
 import {Row} from '../../../components/Row';
@@ -57,28 +58,30 @@ export function ProfitBreakdown({calculator}: {calculator: ProfitCalculator}) {
         </Row>
       </Touchable>
       {isExpanded && (
-        <View style={styles.lines}>
-          <Divider />
-          <AmountLine
-            label="Sell price"
-            value={formatAmount(calculator.figures.sellPrice)}
-          />
-          {listDeductions(calculator).map(({label, amount}) => (
+        <ScrollTarget>
+          <View style={styles.lines}>
+            <Divider />
             <AmountLine
-              key={label}
-              label={label}
-              value={formatAmount(
-                amount === null ? null : new Big(amount).neg(),
-              )}
+              label="Sell price"
+              value={formatAmount(calculator.figures.sellPrice)}
             />
-          ))}
-          <Divider />
-          <AmountLine
-            label={`Profit per ${getUnitName(calculator)}`}
-            value={formatAmount(evaluation.profit?.profitPerUnit ?? null)}
-            isTotal
-          />
-        </View>
+            {listDeductions(calculator).map(({label, amount}) => (
+              <AmountLine
+                key={label}
+                label={label}
+                value={formatAmount(
+                  amount === null ? null : new Big(amount).neg(),
+                )}
+              />
+            ))}
+            <Divider />
+            <AmountLine
+              label={`Profit per ${getUnitName(calculator)}`}
+              value={formatAmount(evaluation.profit?.profitPerUnit ?? null)}
+              isTotal
+            />
+          </View>
+        </ScrollTarget>
       )}
     </>
   );

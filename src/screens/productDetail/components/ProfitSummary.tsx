@@ -34,7 +34,7 @@ export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
           {text}
         </AppText>
       </Row>
-      <Row gap={spacing.gutter} align="flex-end" style={styles.figures}>
+      <Row align="flex-end">
         <View accessible style={styles.mainFigure}>
           <MainFigure calculator={calculator} />
           <AppText variant="caption" color="textMuted">
@@ -83,6 +83,8 @@ function MainFigure({calculator}: {calculator: ProfitCalculator}) {
     <AppText
       variant="display"
       color={figure.lt(0) ? 'danger' : getHeadline(calculator).tone}
+      numberOfLines={1}
+      adjustsFontSizeToFit
       style={text.length > MAX_FULL_SIZE_LENGTH && styles.longFigure}>
       {text}
     </AppText>
@@ -102,8 +104,7 @@ function Ratio({label, value}: {label: string; value: string}) {
 
 const styles = StyleSheet.create({
   summary: {gap: 2},
-  figures: {flexWrap: 'wrap', rowGap: spacing.tiny},
-  mainFigure: {flexGrow: 1},
+  mainFigure: {flex: 1},
   longFigure: {fontSize: 26},
   missingFigure: {lineHeight: typography.display.lineHeight},
   ratio: {alignItems: 'flex-end'},

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
@@ -72,10 +72,14 @@ function ProductResultCard({
         }>
         <Row gap={spacing.gap}>
           <ProductImage url={listing.imageUrl} size={46} />
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.wide}>
-            {listing.title}
-          </AppText>
-          <RestrictionBadge status={restriction?.status ?? 'unknown'} />
+          <View style={styles.titleColumn}>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {listing.title}
+            </AppText>
+            <Row>
+              <RestrictionBadge status={restriction?.status ?? 'unknown'} />
+            </Row>
+          </View>
         </Row>
         <ProductMetrics product={listing} detail={detail} />
         {verdict === 'skip' && (
@@ -103,7 +107,7 @@ function describeSkipReason({
       : 'Its rank is over your maximum.';
   }
   if (listing.price === null) {
-    return 'Nobody sells it now. Tap to enter a price.';
+    return 'No offers in this condition. Tap for more.';
   }
   if (listing.feeEstimate === null) {
     return 'Amazon gave no fees for it.';
@@ -115,5 +119,6 @@ function describeSkipReason({
 
 const styles = StyleSheet.create({
   header: {minHeight: 30},
+  titleColumn: {flex: 1, gap: 3},
   wide: {flex: 1},
 });

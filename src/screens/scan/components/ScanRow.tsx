@@ -46,6 +46,7 @@ function ProductScanRow({scan, product}: {scan: ScanRecord; product: Product}) {
             ` · ${formatMoney(listing.price, listing.currency)}`}
           {listing.packSize !== null &&
             ` · Pack\u00a0of\u00a0${listing.packSize}`}
+          {result.isRestrictionMissing && ' · Not\u00a0checked'}
           {result.restriction?.status === 'approval_available' && (
             <AppText variant="caption" color="warning">
               {' · Needs\u00a0approval'}
@@ -71,7 +72,9 @@ function ScanOutcome({result}: {result: ScanResult}) {
         profit={profit.profitPerUnit}
         roiPercent={profit.roiPercent}
         currency={listing.currency}
-        meetsThresholds={meetsThresholds(evaluation)}
+        meetsThresholds={
+          meetsThresholds(evaluation) && !result.isRestrictionMissing
+        }
       />
     );
   }
@@ -112,7 +115,8 @@ function UnresolvedScanRow({
     <SummaryCard
       leading={<IconTile icon="copy-outline" size={46} />}
       title={`${products.length} listings match`}
-      subtitle={`${formatGtin(gtin)} · Choose yours`}
+      subtitle={`Choose yours: ${products[0]?.title}`}
+      maxSubtitleLines={1}
       onPress={() => navigation.navigate('ProductResults', {gtin, products})}
     />
   );

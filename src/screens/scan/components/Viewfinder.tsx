@@ -94,7 +94,7 @@ export function Viewfinder({
 
 function getHint(lookupCount: number): string {
   if (lookupCount === 0) {
-    return 'Line up the barcode in the frame';
+    return 'Line up the barcode';
   }
   return lookupCount === 1 ? 'Looking up…' : `Looking up ${lookupCount} codes…`;
 }

@@ -51,12 +51,19 @@ export function SignOutSheet() {
 
 export function DeleteAccountSheet() {
   const {deleteAccount} = useSession();
+  const showToast = useShowToast();
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteAccount();
+    showToast({text: 'Account deleted'});
+  }
+
   return (
     <ConfirmSheet
       title="Delete your account?"
       text="Your lists, price sheets, settings and seller link are deleted for good, and every phone is signed out. Export anything you need first."
       confirmLabel="Delete everything"
-      onConfirm={deleteAccount}
+      onConfirm={confirmDeletion}
     />
   );
 }

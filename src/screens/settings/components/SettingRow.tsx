@@ -44,7 +44,7 @@ export function SettingRow<Value>({
     onSubmit: async ({text: newValue}) => {
       if (newValue !== value) {
         await onSave(newValue);
-        showToast({text: `${label} saved`});
+        showToast({text: `Saved: ${label}`});
       }
       form.setValues({text: formatValue(newValue)});
     },
@@ -97,7 +97,7 @@ export function SettingRow<Value>({
 const styles = StyleSheet.create({
   setting: {gap: 2},
   label: {flex: 1, fontWeight: '600'},
-  numberField: {width: 128},
+  numberField: {width: 118},
   textField: {width: '55%'},
   input: {textAlign: 'right'},
 });

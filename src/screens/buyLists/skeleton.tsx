@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+
+import {Placeholder} from '../../components/Placeholder';
+import {PlaceholderRows} from '../../components/PlaceholderRows';
+import {Row} from '../../components/Row';
+
+export function BuyListsSkeleton() {
+  return (
+    <>
+      <Row style={styles.summary}>
+        <Placeholder width="48%" height={96} />
+        <Placeholder width="48%" height={96} />
+      </Row>
+      <Placeholder width={96} height={20} />
+      <PlaceholderRows rowCount={3} imageSize={79} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {justifyContent: 'space-between'},
+});
