@@ -1,5 +1,6 @@
 """Assembles the server from its domains."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import UTC
@@ -132,5 +133,7 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
             scheduler = create_scheduler(app)
             scheduler.start()
             stack.callback(scheduler.shutdown)
+        # Each full collection would otherwise pause all requests to scan the imported modules.
+        gc.freeze()
         logger.info("server_started")
         yield
