@@ -9,6 +9,8 @@ import type {
   UserParameters,
 } from '../types/api';
 
+type Page = (BuyListPage | BuyItemPage) & {lastRevision: number};
+
 export function pullAccount(): AppThunk {
   return async (dispatch, _getState, {apiClient}) => {
     const {data} = await apiClient.get<Account>('/account');
@@ -38,29 +40,48 @@ export function pullBuyLists(): AppThunk {
   };
 }
 
+/** Requests each next page while the previous one is being stored. */
+function pullCollection(collection: PagedCollection): AppThunk {
+  return async (dispatch, getState) => {
+    const after = getState().records.cursors[collection]?.revision ?? 0;
+    let page = await dispatch(fetchPage(collection, after));
+    while (page.hasMore) {
+      [page] = await Promise.all([
+        dispatch(fetchPage(collection, page.lastRevision)),
+        dispatch(savePage(collection, page)),
+      ]);
+    }
+    await dispatch(savePage(collection, page));
+  };
+}
+
+function fetchPage(
+  collection: PagedCollection,
+  after: number,
+): AppThunk<Promise<Page>> {
+  return async (_dispatch, _getState, {apiClient}) => {
+    const {data} = await apiClient.get<BuyListPage | BuyItemPage>(
+      `/${collection}`,
+      {params: {after}},
+    );
+    const records = 'lists' in data ? data.lists : data.items;
+    return {...data, lastRevision: records.at(-1)?.revision ?? after};
+  };
+}
+
 /**
  * The cursor advances only here, after its page is stored. A write's response
  * must not advance it, because another phone's edit may have a lower revision.
  */
-function pullCollection(collection: PagedCollection): AppThunk {
-  return async (dispatch, getState, {apiClient}) => {
-    let hasMore = true;
-    while (hasMore) {
-      const cursor = getState().records.cursors[collection];
-      const after = cursor?.revision ?? 0;
-      const {data: page} = await apiClient.get<BuyListPage | BuyItemPage>(
-        `/${collection}`,
-        {params: {after}},
-      );
-      const records = 'lists' in page ? page.lists : page.items;
-      await dispatch(saveServerRecords(page));
-      await dispatch(
-        saveCursor(collection, {
-          revision: records.at(-1)?.revision ?? after,
-          hasReachedEnd: cursor?.hasReachedEnd || !page.hasMore,
-        }),
-      );
-      hasMore = page.hasMore;
-    }
+function savePage(collection: PagedCollection, page: Page): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(saveServerRecords(page));
+    const cursor = getState().records.cursors[collection];
+    await dispatch(
+      saveCursor(collection, {
+        revision: page.lastRevision,
+        hasReachedEnd: cursor?.hasReachedEnd || !page.hasMore,
+      }),
+    );
   };
 }
