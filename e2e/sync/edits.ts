@@ -38,12 +38,12 @@ export class EditLog {
   readonly attemptedUpdates: Sku[] = [];
   readonly attemptedDeletions: Sku[] = [];
   readonly confirmedDeletions: Sku[] = [];
-  /** Field values that a user saw and replaced with a confirmed edit. */
-  readonly replacedValues: (string | null)[] = [];
 }
 
 interface EditContext extends Pick<AppStore, 'dispatch' | 'getState'> {
   log: EditLog;
+  /** The values that this device showed and a confirmed edit replaced. */
+  replacedValues: Set<string | null>;
   /** Makes each written value unique. */
   stepIndex: number;
   /** Selects the record to edit, modulo the number of records. */
@@ -64,6 +64,14 @@ function createRecordEdit<Target>(
       await editRecord(context, record);
     }
   };
+}
+
+/** So few that the devices often update the same item concurrently. */
+function selectNewestItems(state: RootState) {
+  const {compare} = new Intl.Collator('en', {numeric: true});
+  return selectItems(state)
+    .toSorted((first, second) => compare(`${first.sku}`, `${second.sku}`))
+    .slice(-2);
 }
 
 function buildPurchase(list: BuyList, stepIndex: number): Purchase {
@@ -88,9 +96,9 @@ export const EDITS = {
 
   renameList: createRecordEdit(
     selectLists,
-    async ({dispatch, log, stepIndex}, list) => {
+    async ({dispatch, replacedValues, stepIndex}, list) => {
       await dispatch(renameList(list.id, `list ${stepIndex}`));
-      log.replacedValues.push(list.name);
+      replacedValues.add(list.name);
     },
   ),
 
@@ -133,12 +141,12 @@ export const EDITS = {
   ),
 
   updateItem: createRecordEdit(
-    selectItems,
-    async ({dispatch, log, stepIndex}, item) => {
+    selectNewestItems,
+    async ({dispatch, log, replacedValues, stepIndex}, item) => {
       const field = stepIndex % 2 === 0 ? 'notes' : 'supplier';
       log.attemptedUpdates.push(item.sku);
       await dispatch(updateItem(item.id, {[field]: `${field} ${stepIndex}`}));
-      log.replacedValues.push(item[field]);
+      replacedValues.add(item[field]);
     },
   ),
 
@@ -172,9 +180,9 @@ export const EDITS = {
     },
   ),
 
-  updateParameters: async ({dispatch, getState, log, stepIndex}) => {
+  updateParameters: async ({dispatch, getState, replacedValues, stepIndex}) => {
     const {defaultSupplier} = selectParameters(getState());
     await dispatch(updateParameters({defaultSupplier: `default ${stepIndex}`}));
-    log.replacedValues.push(defaultSupplier);
+    replacedValues.add(defaultSupplier);
   },
 } satisfies Record<string, Edit>;

@@ -58,16 +58,8 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       expect(returnedSkus).toEqual([]);
     });
 
-    test('no value remains after a user saw and replaced it', () => {
-      const {lists, items, parameters} = result.serverState;
-
-      const staleValues = [
-        parameters.defaultSupplier,
-        ...Object.values(lists).map(list => list.name),
-        ...Object.values(items).flatMap(item => [item.notes, item.supplier]),
-      ].filter(value => result.log.replacedValues.includes(value));
-
-      expect(staleValues).toEqual([]);
+    test('no device ever shows a value again that its user replaced', () => {
+      expect(result.revertedValues).toEqual([]);
     });
   });
 }

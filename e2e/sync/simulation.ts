@@ -22,6 +22,7 @@ const CLOCK_OFFSETS_MS = [0, -MS_PER_HOUR, 70 * 365 * 24 * MS_PER_HOUR];
 interface SimulatedDevice {
   app: AppProcess;
   clockOffsetMs: number;
+  replacedValues: Set<string | null>;
 }
 
 export type SimulationResult = Awaited<ReturnType<typeof runSimulation>>;
@@ -32,9 +33,11 @@ export async function runSimulation(seed: number) {
   const log = new EditLog();
   const devices: SimulatedDevice[] = [];
   for (const clockOffsetMs of CLOCK_OFFSETS_MS) {
-    devices.push({app: await installApp(email), clockOffsetMs});
+    const app = await installApp(email);
+    devices.push({app, clockOffsetMs, replacedValues: new Set()});
   }
 
+  const revertedValues = [];
   const startTimeMs = Date.now();
   const steps = generateSteps(seed, devices.length);
   for (const [stepIndex, step] of steps.entries()) {
@@ -44,14 +47,17 @@ export async function runSimulation(seed: number) {
     const nowMs = startTimeMs + stepIndex + device.clockOffsetMs;
     mock.method(Date, 'now', () => nowMs);
     await runStep(device, step, {log, stepIndex}).finally(() => mock.reset());
+    revertedValues.push(...listRevertedValues(device));
   }
 
   await syncWithoutFaults(devices);
+  revertedValues.push(...devices.flatMap(listRevertedValues));
   // A new installation holds exactly what the server holds.
   const newApp = await installApp(email);
   await newApp.network.deliverAllMessages();
   return {
     log,
+    revertedValues: [...new Set(revertedValues)],
     deviceStates: devices.map(device => getVisibleState(device.app)),
     serverState: getVisibleState(newApp),
   };
@@ -67,11 +73,12 @@ async function runStep(
   {action, targetIndex}: Step,
   context: {log: EditLog; stepIndex: number},
 ) {
-  const {store, storage, network, engine} = device.app;
+  const {app, replacedValues} = device;
+  const {store, storage, network, engine} = app;
   switch (action.type) {
     case 'edit':
       // Not awaited, because an edit that a crash interrupts never settles.
-      void action.edit({...store, ...context, targetIndex});
+      void action.edit({...store, ...context, replacedValues, targetIndex});
       break;
     case 'liveUpdate':
       void engine.syncBuyLists();
@@ -108,4 +115,14 @@ function getVisibleState({store}: AppProcess) {
     parameters: selectParameters(state),
     unsyncedCount: selectUnsyncedCount(state),
   };
+}
+
+/** Returns the values that `device` shows again after its user replaced them. */
+function listRevertedValues(device: SimulatedDevice) {
+  const {lists, items, parameters} = getVisibleState(device.app);
+  return [
+    parameters.defaultSupplier,
+    ...Object.values(lists).map(list => list.name),
+    ...Object.values(items).flatMap(item => [item.notes, item.supplier]),
+  ].filter(value => device.replacedValues.has(value));
 }
