@@ -13,7 +13,7 @@ async function openOffersSheet(offers: Offer[]) {
     offers,
   };
   await renderProductDetail({products: [buildProductDetail({offerSummary})]});
-  await pressControl(/^Your share/);
+  await pressControl(/Your share/);
 }
 
 it('counts all offers and the FBA offers', async () => {
