@@ -6,7 +6,8 @@ import {expect, test} from '@playwright/test';
 
 import {runSimulation, type SimulationResult} from './simulation';
 
-const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 6);
+// After a change to sync, run many more: SYNC_SEED_COUNT=200 npm run test:e2e -- sync
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 8);
 
 /** Returns the SKU of each item that a user can reach through a list. */
 function listVisibleSkus({serverState: {lists, items}}: SimulationResult) {
