@@ -54,6 +54,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a test file transforms React Native's lazy modules.
   testTimeout: 60_000,
+  // A worker's heap grows with each screen test file, so it is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...baseProject,
