@@ -58,16 +58,17 @@ export function ExportButtons({
     return completeExport('Export shared');
   }
 
-  const steps = {sendEmail, openShareSheet, confirmShare};
   const delivery = useMutation({
-    mutationFn: (stepName: keyof typeof steps) => steps[stepName](),
+    mutationFn: (channel: 'email' | 'share') =>
+      channel === 'email' ? sendEmail() : openShareSheet(),
   });
-  const runningStep = delivery.isPending ? delivery.variables : null;
+  const confirmation = useMutation({mutationFn: confirmShare});
+  const activeChannel = delivery.isPending ? delivery.variables : null;
 
   if (isOutcomeUnknown) {
     return (
       <>
-        <ErrorNotice error={delivery.error} />
+        <ErrorNotice error={confirmation.error} />
         <Notice
           tone="accent"
           icon="help-circle"
@@ -83,8 +84,8 @@ export function ExportButtons({
           <Button
             label="Yes"
             isWide
-            isLoading={delivery.isPending}
-            onPress={() => delivery.mutate('confirmShare')}
+            isLoading={confirmation.isPending}
+            onPress={confirmation.mutate}
           />
         </Row>
       </>
@@ -101,8 +102,8 @@ export function ExportButtons({
             variant="secondary"
             isWide
             isDisabled={isDisabled || delivery.isPending}
-            isLoading={runningStep === 'sendEmail'}
-            onPress={() => delivery.mutate('sendEmail')}
+            isLoading={activeChannel === 'email'}
+            onPress={() => delivery.mutate('email')}
           />
         )}
         <Button
@@ -110,8 +111,8 @@ export function ExportButtons({
           icon="share-outline"
           isWide
           isDisabled={isDisabled || delivery.isPending}
-          isLoading={runningStep === 'openShareSheet'}
-          onPress={() => delivery.mutate('openShareSheet')}
+          isLoading={activeChannel === 'share'}
+          onPress={() => delivery.mutate('share')}
         />
       </Row>
     </>

@@ -6,11 +6,10 @@ import {ApiError} from '../services/apiError';
 import {useAppSelector} from '../store/hooks';
 import {selectHasPulledLists} from '../store/records.selectors';
 import {ErrorState} from './ErrorState';
-import {PlaceholderRows} from './PlaceholderRows';
 import {ScreenScrollView} from './ScreenContent';
 
 interface RecordsGateProps extends PropsWithChildren {
-  placeholder?: ReactNode;
+  placeholder: ReactNode;
   /** Does not wait for the first pull. */
   isPartialCopyAllowed?: boolean;
 }
@@ -20,7 +19,7 @@ interface RecordsGateProps extends PropsWithChildren {
  * still loading, or failed to load, never look like an empty account.
  */
 export function RecordsGate({
-  placeholder = <PlaceholderRows rowCount={4} imageSize={64} />,
+  placeholder,
   isPartialCopyAllowed,
   children,
 }: RecordsGateProps) {

@@ -80,9 +80,18 @@ export function getFigureCaption(calculator: ProfitCalculator): string {
 }
 
 /** Says what the profit is waiting for. */
-export function describeMissingFigure({figures, evaluation}: ProfitCalculator) {
+export function describeMissingFigure({
+  figures,
+  evaluation,
+  hasNoOffers,
+}: ProfitCalculator) {
   if (figures.sellPrice === null) {
-    return {text: 'Enter a sell price', caption: 'or choose another condition'};
+    return {
+      text: 'Enter a sell price',
+      caption: hasNoOffers
+        ? 'or choose another condition'
+        : 'to see your profit',
+    };
   }
   if (figures.totalFees === null) {
     return {

@@ -82,6 +82,7 @@ export function useProfitCalculator({
     parameters,
     form,
     sellPriceText,
+    hasNoOffers: detail?.price === null,
     quantity: parseField(quantitySchema, values.quantity),
     figures,
     feeState,

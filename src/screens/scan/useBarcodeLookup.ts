@@ -133,7 +133,7 @@ export function useBarcodeLookup({isSheetOpen}: {isSheetOpen: boolean}) {
     }
   }
 
-  /** Keeps a failure, whose Retry is the only way back to its code. */
+  /** Keeps a failed lookup, so that the next `submitCode` can queue it. */
   function clearLookupState(): void {
     if (
       lookupState.status === 'unreadable' ||

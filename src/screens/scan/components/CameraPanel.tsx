@@ -80,5 +80,5 @@ function CameraMessage(props: Omit<EmptyStateProps, 'icon'>) {
 }
 
 const styles = StyleSheet.create({
-  message: {paddingBottom: 0, borderRadius: radius.largeCard},
+  message: {borderRadius: radius.largeCard},
 });
