@@ -4,8 +4,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import {ErrorBoundary} from './components/ErrorBoundary';
-import {ToastHost} from './components/ToastHost';
+import {ToastHost} from './components/ui/feedback/ToastHost';
+import {ErrorBoundary} from './components/ui/screen/ErrorBoundary';
 import {AppearanceProvider} from './context/appearance.context';
 import {PlatformProvider} from './context/platform.context';
 import {ToastProvider} from './context/toast.context';

@@ -6,13 +6,13 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from aisleworth.buy_lists.list_service import get_lists
+from aisleworth.catalog.rank_history.models import RankSnapshotRow
+from aisleworth.catalog.rank_history.service import get_utc_today
 from aisleworth.core.context import AppContext
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.settings import Settings
 from aisleworth.parameters.schemas import ParametersUpdate
 from aisleworth.parameters.service import update_parameters
-from aisleworth.rank_history.models import RankSnapshotRow
-from aisleworth.rank_history.service import get_utc_today
 from dev.server.credentials import LINKED_USER_EMAIL
 from dev.server.samples.buy_lists import load_sample_buy_lists
 from dev.server.samples.catalog import SAMPLE_PRODUCTS

@@ -1,7 +1,7 @@
 /** Products of the fake Amazon, which dev/server/samples defines. */
 import assert from 'node:assert';
 
-import {parseBarcode} from '../../src/models/barcode';
+import {parseBarcode} from '../../src/models/barcode/barcode';
 
 /** Allowed. Rank 18,420, price 25.00, fees 6.00 and weight 2 lb. */
 export const DEFAULT_PRODUCT = {

@@ -1,12 +1,12 @@
 import assert from 'node:assert';
 import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 
-import {createApiClient} from '../../src/services/apiClient';
-import {hasErrorCode} from '../../src/services/apiError';
-import {createAuthClient} from '../../src/services/httpClient';
-import {createQueryClient} from '../../src/services/queryClient';
-import {createSessionStore} from '../../src/services/sessionStore';
-import {createUserStorage} from '../../src/services/userStorage';
+import {createApiClient} from '../../src/services/api/apiClient';
+import {hasErrorCode} from '../../src/services/api/apiError';
+import {createAuthClient} from '../../src/services/api/httpClient';
+import {createQueryClient} from '../../src/services/api/queryClient';
+import {createSessionStore} from '../../src/services/auth/sessionStore';
+import {createUserStorage} from '../../src/services/storage/userStorage';
 import {loadStore} from '../../src/sync/loadStore';
 import {createSyncEngine} from '../../src/sync/syncEngine';
 import type {SessionTokens} from '../../src/types/api';

@@ -1,9 +1,9 @@
 /** The edits that a user can make, through the thunks that the screens call. */
 import assert from 'node:assert';
 
-import {parseBarcode} from '../../src/models/barcode';
-import type {Purchase} from '../../src/models/buyItem';
-import {createLookup} from '../../src/models/scan';
+import {parseBarcode} from '../../src/models/barcode/barcode';
+import type {Purchase} from '../../src/models/buyLists/buyItem';
+import {createLookup} from '../../src/models/scans/scan';
 import {
   createItem,
   createList,

@@ -2,13 +2,13 @@ import assert from 'node:assert';
 import {mock} from 'node:test';
 import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 
-import {indexById} from '../../src/models/collections';
 import {
   selectItems,
   selectLists,
   selectParameters,
   selectUnsyncedCount,
 } from '../../src/store/records.selectors';
+import {indexById} from '../../src/utils/collections';
 import {createSession} from '../support/devServer';
 import {type AppProcess, startAppProcess} from './appProcess';
 import {CrashingStorage} from './crashingStorage';

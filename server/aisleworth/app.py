@@ -15,34 +15,34 @@ from aisleworth.auth import jobs as auth_jobs
 from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
-from aisleworth.core import jobs as core_jobs
-from aisleworth.core.body_limit import BodyLimit, BodyLimitMiddleware
-from aisleworth.core.cache_control import NoStoreMiddleware
+from aisleworth.catalog.ebay.router import router as ebay_listings_router
+from aisleworth.catalog.lookups.router import router as lookups_router
+from aisleworth.catalog.products import jobs as product_jobs
+from aisleworth.catalog.products.router import router as products_router
+from aisleworth.catalog.rank_history import jobs as rank_history_jobs
+from aisleworth.catalog.rank_history.router import router as rank_history_router
+from aisleworth.catalog.restrictions.router import router as restrictions_router
 from aisleworth.core.context import AppContext
-from aisleworth.core.deadline import UPSTREAM_DEADLINE
-from aisleworth.core.error_handlers import register_error_handlers
 from aisleworth.core.errors import ErrorResponse
-from aisleworth.core.health import router as health_router
+from aisleworth.core.http.body_limit import BodyLimit, BodyLimitMiddleware
+from aisleworth.core.http.cache_control import NoStoreMiddleware
+from aisleworth.core.http.deadline import UPSTREAM_DEADLINE
+from aisleworth.core.http.error_handlers import register_error_handlers
+from aisleworth.core.http.health import router as health_router
+from aisleworth.core.http.request_logging import RequestLoggingMiddleware
+from aisleworth.core.jobs import cleanup as core_jobs
 from aisleworth.core.mail import MailSender
-from aisleworth.core.request_logging import RequestLoggingMiddleware
 from aisleworth.core.settings import Settings
-from aisleworth.ebay_listings.router import router as ebay_listings_router
 from aisleworth.exports.router import router as exports_router
 from aisleworth.exports.service import MAX_EXPORT_MB
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.live_updates.listener import ChangeListener
 from aisleworth.live_updates.router import router as live_updates_router
-from aisleworth.lookups.router import router as lookups_router
 from aisleworth.parameters.router import router as parameters_router
 from aisleworth.price_sheets import jobs as price_sheet_jobs
 from aisleworth.price_sheets.router import router as price_sheets_router
 from aisleworth.price_sheets.uploads import MAX_UPLOAD_MB
-from aisleworth.products import jobs as product_jobs
-from aisleworth.products.router import router as products_router
-from aisleworth.rank_history import jobs as rank_history_jobs
-from aisleworth.rank_history.router import router as rank_history_router
-from aisleworth.restrictions.router import router as restrictions_router
 from aisleworth.seller_links import jobs as seller_link_jobs
 from aisleworth.seller_links.router import router as seller_links_router
 

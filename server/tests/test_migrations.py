@@ -4,7 +4,7 @@ from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 from aisleworth.migrations.runner import (
     build_alembic_config,
     create_migration_engine,

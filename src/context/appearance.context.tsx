@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {useColorScheme} from 'react-native';
 
-import {THEME_KEY} from '../services/storageKeys';
+import {THEME_KEY} from '../services/storage/storageKeys';
 import {type Colors, colorsByScheme, type ColorScheme} from '../theme/colors';
 import {usePlatform} from './platform.context';
 import {useRequiredContext} from './useRequiredContext';

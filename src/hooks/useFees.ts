@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import type Big from 'big.js';
 
-import {calculateFees, coversPrice, type Fees} from '../models/fees';
-import {serializeMoney} from '../models/money';
+import {calculateFees, coversPrice, type Fees} from '../models/pricing/fees';
+import {serializeMoney} from '../models/pricing/money';
 import type {FeeEstimate, FeeEstimateResult} from '../types/api';
 import {useCatalog} from './useCatalog';
 import {useDebouncedValue} from './useDebouncedValue';

@@ -1,4 +1,4 @@
-import {getDefaultCondition} from '../models/condition';
+import {getDefaultCondition} from '../models/product/condition';
 import {useAppSelector} from '../store/hooks';
 import {selectPreferences} from '../store/profile.slice';
 import type {Product} from '../types/api';

@@ -2,8 +2,8 @@ import {useCallback} from 'react';
 
 import {usePlatform} from '../context/platform.context';
 import {useShowToast} from '../context/toast.context';
-import {ApiError} from '../services/apiError';
-import {getErrorMessage} from '../services/errorMessage';
+import {ApiError} from '../services/api/apiError';
+import {getErrorMessage} from '../services/api/errorMessage';
 
 /** Returns a rejection handler that shows the failure as a toast. */
 export function useShowError(): (error: unknown) => void {

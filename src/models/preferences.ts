@@ -1,5 +1,5 @@
 import type {Condition} from '../types/api';
-import type {ExportFormat} from './buyListExport';
+import type {ExportFormat} from './buyLists/buyListExport';
 
 /** Choices that this phone remembers. They are not synced. */
 export interface Preferences {

@@ -1,9 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {AppText} from '../components/AppText';
-import {Icon} from '../components/Icon';
-import {Touchable} from '../components/Touchable';
+import {AppText} from '../components/ui/AppText';
+import {Icon} from '../components/ui/Icon';
+import {Touchable} from '../components/ui/Touchable';
 import {useColors} from '../context/appearance.context';
 import {radius, shadow, spacing} from '../theme/layout';
 

@@ -5,8 +5,11 @@ import {SessionProvider} from '../context/session.context';
 import {useAsyncResult} from '../hooks/useAsyncResult';
 import {LaunchErrorScreen, LaunchScreen} from '../screens/auth/launch.screen';
 import {SignInScreen} from '../screens/auth/signIn.screen';
-import {createAuthClient} from '../services/httpClient';
-import {createSessionStore, type SessionStore} from '../services/sessionStore';
+import {createAuthClient} from '../services/api/httpClient';
+import {
+  createSessionStore,
+  type SessionStore,
+} from '../services/auth/sessionStore';
 import {openUserSession} from '../sync/userSession';
 import {StackNavigator} from './stack.navigator';
 

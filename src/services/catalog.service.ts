@@ -14,10 +14,10 @@ import type {
   Restriction,
   SellerLink,
 } from '../types/api';
-import type {ApiClient} from './apiClient';
-import {ApiError} from './apiError';
-import {CACHE_DURATION_MS} from './queryClient';
-import {PERSISTED_QUERY_ROOT} from './queryPersister';
+import type {ApiClient} from './api/apiClient';
+import {ApiError} from './api/apiError';
+import {CACHE_DURATION_MS} from './api/queryClient';
+import {PERSISTED_QUERY_ROOT} from './storage/queryPersister';
 
 export type CatalogQueries = ReturnType<typeof createCatalogQueries>;
 

@@ -1,5 +1,5 @@
 import type {ExportEmail} from '../types/api';
-import type {ApiClient} from './apiClient';
+import type {ApiClient} from './api/apiClient';
 
 const EMAIL_TIMEOUT_MS = 60_000;
 

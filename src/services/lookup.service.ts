@@ -1,15 +1,15 @@
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
-import {getDefaultCondition} from '../models/condition';
+import {getDefaultCondition} from '../models/product/condition';
 import type {
   BatchLookup,
   Condition,
   Product,
   ProductMatches,
 } from '../types/api';
-import type {ApiClient} from './apiClient';
+import type {ApiClient} from './api/apiClient';
+import {CACHE_DURATION_MS} from './api/queryClient';
 import type {CatalogQueries} from './catalog.service';
-import {CACHE_DURATION_MS} from './queryClient';
 
 export const MAX_BATCH_CODES = 20;
 const BATCH_TIMEOUT_MS = 60_000;

@@ -8,9 +8,9 @@ import type {
   PriceSheetPreview,
   RowResultPage,
 } from '../types/api';
-import type {ApiClient} from './apiClient';
-import {ApiError} from './apiError';
-import {PRICE_SHEETS_QUERY_ROOT} from './queryClient';
+import type {ApiClient} from './api/apiClient';
+import {ApiError} from './api/apiError';
+import {PRICE_SHEETS_QUERY_ROOT} from './api/queryClient';
 
 const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 const UPLOAD_TIMEOUT_MS = 180_000;

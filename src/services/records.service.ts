@@ -1,11 +1,11 @@
-import type {OutboxEntry} from '../models/outbox';
+import type {OutboxEntry} from '../models/sync/outbox';
 import type {
   BuyItem,
   BuyList,
   DeletedBuyList,
   UserParameters,
 } from '../types/api';
-import type {ApiClient} from './apiClient';
+import type {ApiClient} from './api/apiClient';
 
 /** Records as the server returned them. */
 export interface RecordBatch {

@@ -4,8 +4,8 @@ import type {
   SellerLink,
   SellerLinkAuthorization,
 } from '../types/api';
-import type {ApiClient} from './apiClient';
-import {runAuthorization} from './auth.service';
+import type {ApiClient} from './api/apiClient';
+import {runAuthorization} from './auth/auth.service';
 
 /** Runs Amazon's consent flow. Resolves to null if the user cancels. */
 export async function createSellerLink(

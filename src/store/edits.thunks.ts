@@ -1,10 +1,14 @@
 // The user's edits to synced records. Each resolves once it is in the outbox.
 import {v4 as createUuid} from 'uuid';
 
-import type {BuyItemChanges, ItemPricing, Purchase} from '../models/buyItem';
-import {splitIntoChunks} from '../models/collections';
-import type {ParameterChanges, WriteStamp} from '../models/outbox';
+import type {
+  BuyItemChanges,
+  ItemPricing,
+  Purchase,
+} from '../models/buyLists/buyItem';
+import type {ParameterChanges, WriteStamp} from '../models/sync/outbox';
 import type {Currency, Product} from '../types/api';
+import {splitIntoChunks} from '../utils/collections';
 import {enqueueMutation, enqueueMutations} from './outbox.thunks';
 import {selectParameters} from './records.selectors';
 import type {AppThunk} from './store';

@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import type {OutboxEntry} from '../models/outbox';
+import type {OutboxEntry} from '../models/sync/outbox';
 
 const initialState: OutboxEntry[] = [];
 

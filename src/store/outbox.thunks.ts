@@ -7,7 +7,7 @@ import {
   type OutboxEntry,
   type Timestamped,
   type WriteStamp,
-} from '../models/outbox';
+} from '../models/sync/outbox';
 import type {ErrorCode} from '../types/api';
 import {
   outboxEntriesAdded,

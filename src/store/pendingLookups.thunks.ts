@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
-import type {Purchase} from '../models/buyItem';
-import type {PendingLookup} from '../models/scan';
+import type {Purchase} from '../models/buyLists/buyItem';
+import type {PendingLookup} from '../models/scans/scan';
 import {createWriteStamp} from './outbox.thunks';
 import {pendingLookupRemoved, pendingLookupsSaved} from './scans.slice';
 import type {AppThunk} from './store';

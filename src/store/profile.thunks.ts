@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import type {Preferences} from '../models/preferences';
 import {createCatalogQueries} from '../services/catalog.service';
 import type {Catalog} from '../services/lookup.service';
-import {SINGLETON_ID} from '../services/userStorage';
+import {SINGLETON_ID} from '../services/storage/userStorage';
 import type {Account, SellerLink} from '../types/api';
 import {
   accountChanged,

@@ -1,9 +1,9 @@
 // Screens show the server's copy of each record with the outbox applied over it.
 import {createSelector} from '@reduxjs/toolkit';
 
-import {compareNewestFirst, groupBy} from '../models/collections';
-import {applyWrites} from '../models/outbox';
+import {applyWrites} from '../models/sync/outbox';
 import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
+import {compareNewestFirst, groupBy} from '../utils/collections';
 import {selectPendingEntries} from './outbox.slice';
 import type {RootState} from './store';
 

@@ -1,9 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {indexById} from '../models/collections';
 import type {RecordBatch} from '../services/records.service';
-import type {Cursor} from '../services/userStorage';
+import type {Cursor} from '../services/storage/userStorage';
 import type {BuyItem, BuyList, UserParameters} from '../types/api';
+import {indexById} from '../utils/collections';
 
 export type PagedCollection = 'lists' | 'items';
 

@@ -1,6 +1,6 @@
-import {indexById} from '../models/collections';
 import type {RecordBatch} from '../services/records.service';
-import {type Cursor, SINGLETON_ID} from '../services/userStorage';
+import {type Cursor, SINGLETON_ID} from '../services/storage/userStorage';
+import {indexById} from '../utils/collections';
 import {
   cursorsAdvanced,
   itemLoadStatusChanged,

@@ -1,5 +1,5 @@
-import {getDefaultCondition} from '../models/condition';
-import {buildScanId, getOnlyMatch, type ScanRecord} from '../models/scan';
+import {getDefaultCondition} from '../models/product/condition';
+import {buildScanId, getOnlyMatch, type ScanRecord} from '../models/scans/scan';
 import {selectPreferences, selectSellerLink} from './profile.slice';
 import {selectAllScans} from './scans.selectors';
 import {scansRemoved, scansSaved} from './scans.slice';

@@ -1,12 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {compareNewestFirst} from '../models/collections';
 import {
   buildScanId,
   type PendingPurchase,
   type ScanRecord,
-} from '../models/scan';
+} from '../models/scans/scan';
 import type {Currency} from '../types/api';
+import {compareNewestFirst} from '../utils/collections';
 import {selectCurrency, selectSellerLink} from './profile.slice';
 import {selectListRecord} from './records.selectors';
 import type {RootState} from './store';

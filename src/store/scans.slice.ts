@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {indexById} from '../models/collections';
-import type {PendingLookup, ScanRecord} from '../models/scan';
+import type {PendingLookup, ScanRecord} from '../models/scans/scan';
+import {indexById} from '../utils/collections';
 
 interface ScansState {
   history: Record<string, ScanRecord>;

@@ -6,8 +6,8 @@ import {
 } from '@reduxjs/toolkit';
 import type {QueryClient} from '@tanstack/react-query';
 
-import type {ApiClient} from '../services/apiClient';
-import type {UserStorage} from '../services/userStorage';
+import type {ApiClient} from '../services/api/apiClient';
+import type {UserStorage} from '../services/storage/userStorage';
 import {outboxSlice} from './outbox.slice';
 import {profileSlice} from './profile.slice';
 import {recordsSlice} from './records.slice';

@@ -1,4 +1,4 @@
-import {SINGLETON_ID} from '../services/userStorage';
+import {SINGLETON_ID} from '../services/storage/userStorage';
 import {outboxEntriesAdded} from '../store/outbox.slice';
 import {accountChanged, preferencesChanged} from '../store/profile.slice';
 import {cursorsAdvanced, recordsReceived} from '../store/records.slice';

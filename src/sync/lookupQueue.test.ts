@@ -1,4 +1,4 @@
-import {createLookup} from '../models/scan';
+import {createLookup} from '../models/scans/scan';
 import {
   savePendingLookup,
   savePendingPurchase,

@@ -1,7 +1,6 @@
-import {groupBy} from '../models/collections';
-import type {PendingLookup} from '../models/scan';
-import {hasErrorCode} from '../services/apiError';
-import {getErrorMessage} from '../services/errorMessage';
+import type {PendingLookup} from '../models/scans/scan';
+import {hasErrorCode} from '../services/api/apiError';
+import {getErrorMessage} from '../services/api/errorMessage';
 import {
   type Catalog,
   fetchBatchIntoCache,
@@ -14,6 +13,7 @@ import {getCatalog} from '../store/profile.thunks';
 import {selectPendingLookups} from '../store/scans.selectors';
 import {lookupErrorChanged} from '../store/scans.slice';
 import type {AppStore, AppThunk} from '../store/store';
+import {groupBy} from '../utils/collections';
 import {resolveLookup} from './lookupResolution';
 
 const MAX_CONCURRENT_BATCHES = 3;

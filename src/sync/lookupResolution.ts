@@ -1,9 +1,9 @@
-import {getDefaultCondition} from '../models/condition';
+import {getDefaultCondition} from '../models/product/condition';
 import {
   getOnlyMatch,
   getTodaysShelfPrice,
   type PendingLookup,
-} from '../models/scan';
+} from '../models/scans/scan';
 import {createItem} from '../store/edits.thunks';
 import {
   removePendingLookup,

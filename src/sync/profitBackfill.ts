@@ -1,14 +1,16 @@
 import Big from 'big.js';
 import {NIL as NIL_UUID} from 'uuid';
 
-import {calculateItemPricing, type ItemPricing} from '../models/buyItem';
-import {coversPrice} from '../models/fees';
-import {serializeMoney} from '../models/money';
-import {toBigOrNull} from '../models/number';
-import {calculateUnitCosts} from '../models/profit';
-import {hasErrorCode} from '../services/apiError';
+import {
+  calculateItemPricing,
+  type ItemPricing,
+} from '../models/buyLists/buyItem';
+import {coversPrice} from '../models/pricing/fees';
+import {serializeMoney} from '../models/pricing/money';
+import {calculateUnitCosts} from '../models/pricing/profit';
+import {hasErrorCode} from '../services/api/apiError';
+import {CACHE_DURATION_MS} from '../services/api/queryClient';
 import type {Catalog} from '../services/lookup.service';
-import {CACHE_DURATION_MS} from '../services/queryClient';
 import {enqueueMutation} from '../store/outbox.thunks';
 import {selectCurrency} from '../store/profile.slice';
 import {getCatalog} from '../store/profile.thunks';
@@ -21,6 +23,7 @@ import {
 } from '../store/records.selectors';
 import type {AppThunk} from '../store/store';
 import type {BuyItem, UserParameters} from '../types/api';
+import {toBigOrNull} from '../utils/number';
 
 /** Fetches fees for the synced items that have no profit figure. */
 export function backfillProfits(): AppThunk {

@@ -1,7 +1,7 @@
 import {HttpStatusCode} from 'axios';
 
-import type {OutboxEntry} from '../models/outbox';
-import {ApiError} from '../services/apiError';
+import type {OutboxEntry} from '../models/sync/outbox';
+import {ApiError} from '../services/api/apiError';
 import {sendOutboxEntry} from '../services/records.service';
 import {selectPendingEntries} from '../store/outbox.slice';
 import {removeOutboxEntry, setRejectionCode} from '../store/outbox.thunks';

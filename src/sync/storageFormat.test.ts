@@ -1,8 +1,8 @@
 // What phones in use have stored. If a change breaks this test, add a migration
 // to a new format version, and leave these values as they are.
 import {getCachedMatches} from '../services/lookup.service';
-import {createQueryPersister} from '../services/queryPersister';
-import {createUserStorage} from '../services/userStorage';
+import {createQueryPersister} from '../services/storage/queryPersister';
+import {createUserStorage} from '../services/storage/userStorage';
 import {selectAccount, selectPreferences} from '../store/profile.slice';
 import {getCatalog} from '../store/profile.thunks';
 import {

@@ -1,6 +1,6 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
-import {ApiError} from '../services/apiError';
+import {ApiError} from '../services/api/apiError';
 import type {AppStore} from '../store/store';
 import {type LiveTopic, openLiveConnection} from './liveConnection';
 import {createSyncEngine} from './syncEngine';

@@ -1,12 +1,12 @@
 import type {Platform} from '../platform/platform';
-import {createApiClient} from '../services/apiClient';
+import {createApiClient} from '../services/api/apiClient';
 import {
   createQueryClient,
   PRICE_SHEETS_QUERY_ROOT,
-} from '../services/queryClient';
-import {createQueryPersister} from '../services/queryPersister';
-import type {SessionStore} from '../services/sessionStore';
-import {createUserStorage} from '../services/userStorage';
+} from '../services/api/queryClient';
+import type {SessionStore} from '../services/auth/sessionStore';
+import {createQueryPersister} from '../services/storage/queryPersister';
+import {createUserStorage} from '../services/storage/userStorage';
 import {loadStore} from './loadStore';
 import {createSerialTask} from './serialTask';
 import {createSyncScheduler} from './syncScheduler';

@@ -1,6 +1,6 @@
 // The defaults describe one product: price 25.00, fees 6.00 and weight 2 lb. With
 // the default parameters and a buy cost of 10.00, its profit is 7.00.
-import type {Purchase} from '../models/buyItem';
+import type {Purchase} from '../models/buyLists/buyItem';
 import type {
   Account,
   BuyItem,

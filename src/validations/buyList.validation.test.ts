@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {NO_COST_ADJUSTMENT} from '../models/shelfPrice';
+import {NO_COST_ADJUSTMENT} from '../models/pricing/shelfPrice';
 import {createPurchaseFormSchema} from './buyList.validation';
 
 const fieldSchemas = createPurchaseFormSchema(NO_COST_ADJUSTMENT).entries;

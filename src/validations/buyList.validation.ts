@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 
-import {CONDITIONS} from '../models/condition';
-import {serializeMoney} from '../models/money';
-import {calculateBuyCost, type CostAdjustment} from '../models/shelfPrice';
+import {serializeMoney} from '../models/pricing/money';
+import {
+  calculateBuyCost,
+  type CostAdjustment,
+} from '../models/pricing/shelfPrice';
+import {CONDITIONS} from '../models/product/condition';
 import {
   allowBlank,
   createTextSchema,

@@ -2,8 +2,8 @@
 import type Big from 'big.js';
 import * as v from 'valibot';
 
-import {parseMoney} from '../models/money';
-import {formatNumber, parseDecimal, parsePercent} from '../models/number';
+import {parseMoney} from '../models/pricing/money';
+import {formatNumber, parseDecimal, parsePercent} from '../utils/number';
 
 export const MAX_MONEY = 99_999.99;
 export const MAX_QUANTITY = 9999;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {serializeMoney} from '../models/money';
+import {serializeMoney} from '../models/pricing/money';
 import {
   allowBlank,
   createIntegerSchema,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {parseDecimal} from '../models/number';
+import {parseDecimal} from '../utils/number';
 import {
   allowBlank,
   createIntegerSchema,

@@ -5,7 +5,7 @@ from aisleworth.accounts.schemas import Account
 from aisleworth.auth.models import IdentityProvider, User
 from aisleworth.auth.providers import OidcClientsByProvider
 from aisleworth.core.context import AppContext
-from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.integrations.oidc import OidcError
 from aisleworth.seller_links.service import get_seller_link
 

@@ -15,7 +15,7 @@ from aisleworth.auth.users import upsert_user
 from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
 from aisleworth.core.errors import InvalidInputError, UnauthorizedError
-from aisleworth.core.redirects import build_app_redirect, check_redirect_uri
+from aisleworth.core.http.redirects import build_app_redirect, check_redirect_uri
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.oidc import OidcClient, OidcError
 

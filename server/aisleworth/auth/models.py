@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 
 
 class IdentityProvider(StrEnum):

@@ -11,8 +11,8 @@ from aisleworth.buy_lists.schemas import (
     ExportedBuyItems,
 )
 from aisleworth.core.context import AppContext
+from aisleworth.core.database.notifications import Topic
 from aisleworth.core.errors import InvalidInputError
-from aisleworth.core.notifications import Topic
 from aisleworth.sync.schemas import Write
 from aisleworth.sync.service import WriteTransaction, begin_write
 

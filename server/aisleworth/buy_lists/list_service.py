@@ -11,7 +11,7 @@ from aisleworth.buy_lists.schemas import (
     DeletedBuyList,
 )
 from aisleworth.core.context import AppContext
-from aisleworth.core.notifications import Topic
+from aisleworth.core.database.notifications import Topic
 from aisleworth.sync.service import begin_write
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aisleworth.buy_lists.schemas import UnitCosts
-from aisleworth.core.columns import MoneyColumn, PydanticJson
+from aisleworth.core.database.columns import MoneyColumn, PydanticJson
 from aisleworth.core.schemas import Condition, Currency, FeeEstimate
 from aisleworth.sync.models import SyncedRow
 

@@ -6,7 +6,7 @@ import httpx
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
-from aisleworth.core.database import Database, create_database_engine
+from aisleworth.core.database.engine import Database, create_database_engine
 from aisleworth.core.encryption import Cipher
 from aisleworth.core.mail import MailSender
 from aisleworth.core.settings import Settings

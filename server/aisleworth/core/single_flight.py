@@ -4,8 +4,8 @@ import asyncio
 from collections.abc import Awaitable, Callable, Hashable
 from typing import Generic, TypeVar
 
-from aisleworth.core.database import Database
-from aisleworth.core.leases import hold_lease
+from aisleworth.core.database.engine import Database
+from aisleworth.core.database.leases import hold_lease
 
 Result = TypeVar("Result")
 

@@ -5,7 +5,7 @@ from typing import TypeVar
 from sqlalchemy import delete, inspect
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 from aisleworth.core.encryption import hash_token
 
 Model = TypeVar("Model", bound=Base)

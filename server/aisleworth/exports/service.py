@@ -3,11 +3,11 @@
 from http import HTTPStatus
 
 from aisleworth.auth.models import User
-from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.context import AppContext
+from aisleworth.core.database.rate_limiter import TokenBucket
 from aisleworth.core.errors import ApiError, ErrorCode, PayloadTooLargeError, UpstreamRateLimitError
+from aisleworth.core.http.body_limit import BYTES_PER_MB
 from aisleworth.core.mail import CsvAttachment, Mail
-from aisleworth.core.rate_limiter import TokenBucket
 from aisleworth.exports.schemas import ExportEmail
 from aisleworth.integrations.mail.rendering import render_template
 

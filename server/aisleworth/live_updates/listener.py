@@ -11,8 +11,8 @@ import psycopg
 import structlog
 from psycopg.sql import SQL, Identifier
 
-from aisleworth.core.database import CONNECTION_OPTIONS
-from aisleworth.core.notifications import CHANGE_CHANNEL, Change
+from aisleworth.core.database.engine import CONNECTION_OPTIONS
+from aisleworth.core.database.notifications import CHANGE_CHANNEL, Change
 
 READY_TOPIC = "ready"
 RECONNECT_DELAY_SECONDS = 0.5

@@ -10,9 +10,9 @@ from pydantic import ValidationError
 from aisleworth.auth.access_tokens import AccessTokenClaims, decode_access_token
 from aisleworth.auth.sign_ins import get_signed_in_user
 from aisleworth.core.context import AppContext, Context
-from aisleworth.core.database import DATABASE_OUTAGE_ERRORS
+from aisleworth.core.database.engine import DATABASE_OUTAGE_ERRORS
+from aisleworth.core.database.notifications import Topic
 from aisleworth.core.errors import UnauthorizedError
-from aisleworth.core.notifications import Topic
 from aisleworth.core.schemas import ApiModel, Text
 from aisleworth.live_updates.listener import READY_TOPIC, ChangeListener
 

@@ -4,7 +4,7 @@ from importlib import import_module
 
 from alembic import context
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 from aisleworth.core.settings import DatabaseSettings
 from aisleworth.migrations.runner import create_migration_engine
 

@@ -6,7 +6,7 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, NullPool, create_engine
 
-from aisleworth.core.database import CONNECTION_OPTIONS, build_driver_url
+from aisleworth.core.database.engine import CONNECTION_OPTIONS, build_driver_url
 
 
 def build_alembic_config(database_url: str) -> Config:

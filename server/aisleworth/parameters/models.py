@@ -4,7 +4,7 @@ from sqlalchemy import Numeric
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.columns import MoneyColumn
+from aisleworth.core.database.columns import MoneyColumn
 from aisleworth.sync.models import SyncedRow
 
 

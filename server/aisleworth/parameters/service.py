@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.context import AppContext
-from aisleworth.core.notifications import Topic
+from aisleworth.core.database.notifications import Topic
 from aisleworth.parameters.models import ParametersRow
 from aisleworth.parameters.schemas import Parameters, ParametersUpdate
 from aisleworth.sync.service import begin_write

@@ -7,12 +7,12 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import update
 
+from aisleworth.catalog.lookups.batch import BACKGROUND_CHUNK_SIZE, look_up_chunk
 from aisleworth.core.concurrency import create_task_group
-from aisleworth.core.database import Database
+from aisleworth.core.database.engine import Database
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
-from aisleworth.core.notifications import Topic, publish_change
 from aisleworth.integrations.amazon.client import AmazonClient
-from aisleworth.lookups.batch import BACKGROUND_CHUNK_SIZE, look_up_chunk
 from aisleworth.price_sheets.leases import (
     LeaseLostError,
     claim_sheet,

@@ -13,8 +13,8 @@ from sqlalchemy import exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from aisleworth.core.database import Database
-from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.core.database.engine import Database
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.price_sheets.models import ACTIVE_STATUSES, PriceSheetRecord
 from aisleworth.price_sheets.schemas import PriceSheetStatus
 

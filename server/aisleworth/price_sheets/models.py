@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.columns import PydanticJson
-from aisleworth.core.database import Base
+from aisleworth.core.database.columns import PydanticJson
+from aisleworth.core.database.engine import Base
 from aisleworth.core.schemas import Currency, MarketplaceId
 from aisleworth.price_sheets.reader.schemas import ColumnMapping
 from aisleworth.price_sheets.schemas import PriceSheetStatus, RowResult

@@ -1,8 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
+from aisleworth.catalog.lookups.schemas import ProductMatch
 from aisleworth.core.schemas import ApiModel, Currency, Timestamp
-from aisleworth.lookups.schemas import ProductMatch
 from aisleworth.price_sheets.reader.schemas import ColumnMapping, ParsedRow
 
 

@@ -9,8 +9,8 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.context import AppContext
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.errors import InvalidInputError, NotFoundError, SellerLinkRequiredError
-from aisleworth.core.notifications import Topic, publish_change
 from aisleworth.price_sheets.errors import SheetConflictError, SheetLimitError
 from aisleworth.price_sheets.models import ACTIVE_STATUSES, PriceSheetRecord, PriceSheetRowRecord
 from aisleworth.price_sheets.reader.preview import build_preview, resolve_decimal_separator

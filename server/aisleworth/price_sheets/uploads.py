@@ -12,10 +12,10 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.users import lock_user
-from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.context import AppContext
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.errors import PayloadTooLargeError
-from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.core.http.body_limit import BYTES_PER_MB
 from aisleworth.price_sheets.models import PriceSheetRecord, PriceSheetRowRecord
 from aisleworth.price_sheets.reader.layout import SheetLayout, read_sheet_layout
 from aisleworth.price_sheets.reader.tables import Row, normalize_text

@@ -12,7 +12,7 @@ from fastapi.responses import RedirectResponse
 from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
 from aisleworth.core.errors import InvalidInputError, NotFoundError
-from aisleworth.core.redirects import build_app_redirect, check_redirect_uri
+from aisleworth.core.http.redirects import build_app_redirect, check_redirect_uri
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.amazon.authorization import build_consent_url
 from aisleworth.integrations.amazon.client import AmazonClient

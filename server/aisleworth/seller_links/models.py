@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 from aisleworth.core.schemas import MarketplaceId
 
 

@@ -7,8 +7,8 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.users import lock_user
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.encryption import Cipher
-from aisleworth.core.notifications import Topic, publish_change
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.seller_links.models import SellerLinkRow
 from aisleworth.seller_links.schemas import SellerLink, SellerLinkStatus

@@ -5,7 +5,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from aisleworth.core.context import AppContext
-from aisleworth.core.rate_limiter import TokenBucket
+from aisleworth.core.database.rate_limiter import TokenBucket
 from aisleworth.integrations.amazon.operations import Operation
 
 # The fraction of the operator's rate that one user may reserve.

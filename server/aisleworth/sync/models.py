@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.database import Base
+from aisleworth.core.database.engine import Base
 from aisleworth.core.schemas import EPOCH, format_timestamp
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aisleworth.auth.models import User
 from aisleworth.auth.users import lock_user
 from aisleworth.core.context import AppContext
-from aisleworth.core.notifications import Topic, publish_change
+from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.sync.models import SyncedRow, build_field_version
 from aisleworth.sync.schemas import Write
 

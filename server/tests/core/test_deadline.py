@@ -3,7 +3,7 @@ import asyncio
 import httpx
 import pytest
 
-from aisleworth.core import deadline
+from aisleworth.core.http import deadline
 from tests.amazon.bodies import ASIN, UPC
 
 DEADLINE_ERROR = {

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from aisleworth.core.leases import Lease, hold_lease, purge_expired_leases
+from aisleworth.core.database.leases import Lease, hold_lease, purge_expired_leases
 from aisleworth.core.schemas import EPOCH
 from tests.queries import read_rows
 

@@ -5,8 +5,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
+from aisleworth.core.database.rate_limiter import TokenBucket, TokenBucketRow, purge_full_buckets
 from aisleworth.core.errors import UpstreamRateLimitError
-from aisleworth.core.rate_limiter import TokenBucket, TokenBucketRow, purge_full_buckets
 from tests.queries import count_rows
 
 REFILL_SECONDS = 1000

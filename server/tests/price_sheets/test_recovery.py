@@ -7,10 +7,10 @@ import pytest
 from sqlalchemy import delete, func, update
 from sqlalchemy.exc import OperationalError
 
+from aisleworth.catalog.products.models import CachedResponse
 from aisleworth.price_sheets import leases
 from aisleworth.price_sheets.jobs import process_next_sheet
 from aisleworth.price_sheets.models import PriceSheetRecord
-from aisleworth.products.models import CachedResponse
 from tests.amazon.bodies import build_asin
 from tests.fixtures.servers import receive_topic
 from tests.price_sheets.api import build_csv, list_results, post_action, reload_sheet, start_sheet

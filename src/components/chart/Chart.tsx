@@ -3,17 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 
 import {useColors} from '../../context/appearance.context';
+import {spacing} from '../../theme/layout';
+import {MAX_FONT_SCALE, typography} from '../../theme/typography';
+import {AppText} from '../ui/AppText';
+import {Placeholder} from '../ui/feedback/Placeholder';
+import {Row} from '../ui/Row';
 import {
   calculateTicks,
   createLinearScale,
   formatTick,
   type Scale,
-} from '../../models/chartScale';
-import {spacing} from '../../theme/layout';
-import {MAX_FONT_SCALE, typography} from '../../theme/typography';
-import {AppText} from '../AppText';
-import {Placeholder} from '../Placeholder';
-import {Row} from '../Row';
+} from './chartScale';
 import {type ChartPoint, ChartTooltip} from './ChartTooltip';
 import {useChartSelection} from './useChartSelection';
 

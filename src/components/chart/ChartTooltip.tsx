@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
 import {radius, spacing} from '../../theme/layout';
-import {AppText} from '../AppText';
-import {Row} from '../Row';
+import {AppText} from '../ui/AppText';
+import {Row} from '../ui/Row';
 
 export interface ChartPoint {
   /** From 0 at the plot's left edge to 1 at its right edge. */

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import type {GestureResponderEvent, ViewProps} from 'react-native';
 
-import {findNearestIndex} from '../../models/chartScale';
+import {findNearestIndex} from './chartScale';
 
 /**
  * Selects one of the points at `xCoordinates`, by touch or by a screen reader's

@@ -1,15 +1,15 @@
-import {parseMoney} from '../../models/money';
+import {parseMoney} from '../../models/pricing/money';
 import {
   type CostAdjustment,
   getCostLabel,
   getQuantityLabel,
-} from '../../models/shelfPrice';
+} from '../../models/pricing/shelfPrice';
 import type {Currency} from '../../types/api';
 import {MAX_QUANTITY} from '../../validations/fields.validation';
-import {CostDerivation} from '../CostDerivation';
-import {MoneyField} from '../fields/MoneyField';
-import {StepperField} from '../fields/StepperField';
-import {Row} from '../Row';
+import {MoneyField} from '../forms/MoneyField';
+import {StepperField} from '../forms/StepperField';
+import {CostDerivation} from '../product/CostDerivation';
+import {Row} from '../ui/Row';
 import type {PurchaseForm} from './usePurchaseForm';
 
 interface AmountFieldsProps {

@@ -3,18 +3,21 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {useAppearance} from '../../context/appearance.context';
 import {usePlatform} from '../../context/platform.context';
-import {hasShortShelfLife, MIN_SHELF_LIFE_DAYS} from '../../models/buyItem';
+import {
+  hasShortShelfLife,
+  MIN_SHELF_LIFE_DAYS,
+} from '../../models/buyLists/buyItem';
 import {
   formatShortDate,
   getToday,
   toCalendarDate,
   toLocalDate,
-} from '../../models/calendarDate';
-import {SelectField} from '../fields/SelectField';
-import {ScrollTarget} from '../FormScrollView';
-import {Notice} from '../Notice';
-import {Row} from '../Row';
-import {TextButton} from '../TextButton';
+} from '../../utils/calendarDate';
+import {ScrollTarget} from '../forms/FormScrollView';
+import {SelectField} from '../forms/SelectField';
+import {Notice} from '../ui/feedback/Notice';
+import {Row} from '../ui/Row';
+import {TextButton} from '../ui/TextButton';
 import type {PurchaseForm} from './usePurchaseForm';
 
 const DATE_FIELDS = [

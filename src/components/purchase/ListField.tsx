@@ -4,9 +4,9 @@ import {useAppSelector} from '../../store/hooks';
 import {selectListItems, selectLists} from '../../store/records.selectors';
 import {spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
-import {ChipGroup} from '../ChipGroup';
-import {TextField} from '../fields/TextField';
-import {Notice} from '../Notice';
+import {ChipGroup} from '../forms/ChipGroup';
+import {TextField} from '../forms/TextField';
+import {Notice} from '../ui/feedback/Notice';
 import {getDefaultListName} from './purchaseValues';
 import type {PurchaseForm} from './usePurchaseForm';
 

@@ -1,9 +1,9 @@
 import type {PropsWithChildren} from 'react';
 
-import {TextField} from '../fields/TextField';
-import {Notice} from '../Notice';
-import {Sheet} from '../sheet/Sheet';
-import {SheetActions} from '../sheet/SheetActions';
+import {Sheet} from '../bottomSheet/BottomSheet';
+import {SheetActions} from '../bottomSheet/BottomSheetActions';
+import {TextField} from '../forms/TextField';
+import {Notice} from '../ui/feedback/Notice';
 import {AmountFields} from './AmountFields';
 import {DateFields} from './DateFields';
 import {ListField} from './ListField';

@@ -1,14 +1,14 @@
 import {StyleSheet} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
-import {formatMoney} from '../../models/money';
-import type {Totals} from '../../models/totals';
+import type {Totals} from '../../models/buyLists/totals';
+import {formatMoney} from '../../models/pricing/money';
 import {radius, spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
-import {AppText} from '../AppText';
-import {Icon} from '../Icon';
-import {getProfitTone} from '../profitTone';
-import {Row} from '../Row';
+import {AppText} from '../ui/AppText';
+import {Icon} from '../ui/Icon';
+import {Row} from '../ui/Row';
+import {getProfitTone} from './profitTone';
 
 interface PurchaseTotalsProps {
   /** Null while the quantity or the cost is missing or invalid. */

@@ -2,14 +2,17 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useRestriction} from '../../hooks/useRestriction';
-import {CONDITION_LABELS, CONDITION_OPTIONS} from '../../models/condition';
+import {
+  CONDITION_LABELS,
+  CONDITION_OPTIONS,
+} from '../../models/product/condition';
 import type {Condition} from '../../types/api';
-import {ChipGroup} from '../ChipGroup';
-import {SelectField} from '../fields/SelectField';
-import {TextField} from '../fields/TextField';
-import {Notice} from '../Notice';
-import {RestrictionNotice} from '../RestrictionNotice';
-import {Row} from '../Row';
+import {ChipGroup} from '../forms/ChipGroup';
+import {SelectField} from '../forms/SelectField';
+import {TextField} from '../forms/TextField';
+import {RestrictionNotice} from '../product/RestrictionNotice';
+import {Notice} from '../ui/feedback/Notice';
+import {Row} from '../ui/Row';
 import type {PurchaseForm} from './usePurchaseForm';
 
 interface SourceFieldsProps {

@@ -1,7 +1,7 @@
-import type {Purchase} from '../../models/buyItem';
-import {formatFullDate, getToday} from '../../models/calendarDate';
-import {formatMoneyInput} from '../../models/money';
+import type {Purchase} from '../../models/buyLists/buyItem';
+import {formatMoneyInput} from '../../models/pricing/money';
 import type {Currency} from '../../types/api';
+import {formatFullDate, getToday} from '../../utils/calendarDate';
 import type {PurchaseFormValues} from '../../validations/buyList.validation';
 
 export function getDefaultListName(): string {

@@ -1,9 +1,9 @@
 import {useSavePreferences} from '../../hooks/useSavePreferences';
-import type {Purchase} from '../../models/buyItem';
-import {getToday} from '../../models/calendarDate';
+import type {Purchase} from '../../models/buyLists/buyItem';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrency, selectPreferences} from '../../store/profile.slice';
 import {selectLists, selectParameters} from '../../store/records.selectors';
+import {getToday} from '../../utils/calendarDate';
 import type {PurchaseFormValues} from '../../validations/buyList.validation';
 import {getDefaultListName} from './purchaseValues';
 

@@ -7,11 +7,10 @@ import {
   calculateItemPricing,
   type ItemPricing,
   type Purchase,
-} from '../../models/buyItem';
-import {toBigOrNull} from '../../models/number';
-import {calculateUnitCosts} from '../../models/profit';
-import type {CostAdjustment} from '../../models/shelfPrice';
-import {calculateTotals} from '../../models/totals';
+} from '../../models/buyLists/buyItem';
+import {calculateTotals} from '../../models/buyLists/totals';
+import {calculateUnitCosts} from '../../models/pricing/profit';
+import type {CostAdjustment} from '../../models/pricing/shelfPrice';
 import {createList} from '../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectParameters} from '../../store/records.selectors';
@@ -21,6 +20,7 @@ import type {
   FeeEstimate,
   UnitCosts,
 } from '../../types/api';
+import {toBigOrNull} from '../../utils/number';
 import {
   createPurchaseFormSchema,
   type PurchaseFormValues,

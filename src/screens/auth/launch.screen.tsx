@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {ErrorState} from '../../components/ErrorState';
-import {Logo} from '../../components/Logo';
-import {PlainScreen} from '../../components/PlainScreen';
+import {ErrorState} from '../../components/sync/ErrorState';
+import {Logo} from '../../components/ui/Logo';
+import {PlainScreen} from '../../components/ui/screen/PlainScreen';
 
 /** Continues the native launch screen while stored data is read. */
 export function LaunchScreen() {

@@ -2,16 +2,16 @@ import type {AxiosInstance} from 'axios';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {type Feature, FeatureList} from '../../components/FeatureList';
-import {Logo} from '../../components/Logo';
-import {Notice} from '../../components/Notice';
-import {PlainScreen} from '../../components/PlainScreen';
+import {AppText} from '../../components/ui/AppText';
+import {Button} from '../../components/ui/Button';
+import {type Feature, FeatureList} from '../../components/ui/FeatureList';
+import {Notice} from '../../components/ui/feedback/Notice';
+import {Logo} from '../../components/ui/Logo';
+import {PlainScreen} from '../../components/ui/screen/PlainScreen';
 import {usePlatform} from '../../context/platform.context';
-import {hasErrorCode} from '../../services/apiError';
-import {requestSessionTokens} from '../../services/auth.service';
-import {getErrorMessage} from '../../services/errorMessage';
+import {hasErrorCode} from '../../services/api/apiError';
+import {getErrorMessage} from '../../services/api/errorMessage';
+import {requestSessionTokens} from '../../services/auth/auth.service';
 import {spacing} from '../../theme/layout';
 import type {IdentityProvider, SessionTokens} from '../../types/api';
 

@@ -1,16 +1,19 @@
 import {useState} from 'react';
 
-import {EmptyState} from '../../components/EmptyState';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {RecordsGate} from '../../components/sync/RecordsGate';
+import {SyncNotices} from '../../components/sync/SyncNotices';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {
   FloatingButton,
   FloatingButtonSpacer,
-} from '../../components/FloatingButton';
-import {RecordsGate} from '../../components/RecordsGate';
-import {Screen} from '../../components/Screen';
-import {ScreenList, ScreenScrollView} from '../../components/ScreenContent';
-import {SectionTitle} from '../../components/SectionTitle';
-import {SheetModal} from '../../components/sheet/SheetModal';
-import {SyncNotices} from '../../components/SyncNotices';
+} from '../../components/ui/FloatingButton';
+import {Screen} from '../../components/ui/screen/Screen';
+import {
+  ScreenList,
+  ScreenScrollView,
+} from '../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../components/ui/SectionTitle';
 import {useSavePreferences} from '../../hooks/useSavePreferences';
 import {createList} from '../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';

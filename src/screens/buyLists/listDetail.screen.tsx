@@ -1,13 +1,13 @@
 import {useState} from 'react';
 
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import type {IconAction} from '../../components/IconButton';
-import {PendingPurchasesNotice} from '../../components/PendingPurchasesNotice';
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
-import {SheetModal} from '../../components/sheet/SheetModal';
-import {SyncNotices} from '../../components/SyncNotices';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {PendingPurchasesNotice} from '../../components/purchase/PendingPurchasesNotice';
+import {SyncNotices} from '../../components/sync/SyncNotices';
+import {Button} from '../../components/ui/Button';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import type {IconAction} from '../../components/ui/IconButton';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import {useSavePreferences} from '../../hooks/useSavePreferences';
 import {useAppSelector} from '../../store/hooks';
 import {selectListRecord} from '../../store/records.selectors';

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {Placeholder} from '../../components/Placeholder';
-import {PlaceholderRows} from '../../components/PlaceholderRows';
-import {Row} from '../../components/Row';
+import {Placeholder} from '../../components/ui/feedback/Placeholder';
+import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
+import {Row} from '../../components/ui/Row';
 
 export function BuyListsSkeleton() {
   return (

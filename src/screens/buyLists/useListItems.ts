@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 
-import {calculateTotals} from '../../models/totals';
+import {calculateTotals} from '../../models/buyLists/totals';
 import {useAppSelector} from '../../store/hooks';
 import {selectListItems} from '../../store/records.selectors';
 

@@ -1,10 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
-import {PlaceholderRows} from '../../components/PlaceholderRows';
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
+import {ErrorState} from '../../components/sync/ErrorState';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import type {RootScreenProps} from '../../types/navigation';
 import {ColumnConfirmation} from './components/ColumnConfirmation';
 import {Results} from './components/Results';

@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {ErrorState} from '../../components/ErrorState';
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {PlaceholderRows} from '../../components/PlaceholderRows';
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
-import {SectionTitle} from '../../components/SectionTitle';
+import {ErrorState} from '../../components/sync/ErrorState';
+import {OfflineNotice} from '../../components/sync/OfflineNotice';
+import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../components/ui/SectionTitle';
 import type {RootScreenProps} from '../../types/navigation';
 import {Introduction} from './components/Introduction';
 import {LinkRequiredNotice} from './components/LinkRequiredNotice';

@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {screen} from '@testing-library/react-native';
 
-import type {EvaluatedMatch} from '../../models/priceSheetResults';
+import type {EvaluatedMatch} from '../../models/priceSheets/priceSheetResults';
 import {
   buildMatch,
   buildRowResult,

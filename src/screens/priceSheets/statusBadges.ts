@@ -1,4 +1,4 @@
-import type {BadgeProps} from '../../components/Badge';
+import type {BadgeProps} from '../../components/ui/Badge';
 import type {PriceSheetStatus} from '../../types/api';
 
 export const STATUS_BADGES: Record<PriceSheetStatus, BadgeProps> = {

@@ -1,10 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {ErrorState} from '../../components/ErrorState';
-import {Screen} from '../../components/Screen';
+import {ErrorState} from '../../components/sync/ErrorState';
+import {Screen} from '../../components/ui/screen/Screen';
 import {useCatalog} from '../../hooks/useCatalog';
-import {getTodaysShelfPrice} from '../../models/scan';
+import {getTodaysShelfPrice} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {selectProductScan} from '../../store/scans.selectors';

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 
-import type {IconName} from '../../components/Icon';
-import {formatMoney} from '../../models/money';
-import {formatNumber, formatPercent} from '../../models/number';
-import {joinDetails} from '../../models/text';
-import {getMaxRank, type Threshold} from '../../models/thresholds';
+import type {IconName} from '../../components/ui/Icon';
+import {formatMoney} from '../../models/pricing/money';
+import {getMaxRank, type Threshold} from '../../models/pricing/thresholds';
 import type {Tone} from '../../theme/colors';
+import {formatNumber, formatPercent} from '../../utils/number';
+import {joinDetails} from '../../utils/text';
 import type {ProfitCalculator} from './useProfitCalculator';
 
 interface Headline {

@@ -1,6 +1,6 @@
-import {Placeholder} from '../../components/Placeholder';
-import {PlaceholderRows} from '../../components/PlaceholderRows';
-import {ScreenScrollView} from '../../components/ScreenContent';
+import {Placeholder} from '../../components/ui/feedback/Placeholder';
+import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 
 export function ProductDetailSkeleton() {
   return (

@@ -5,12 +5,12 @@ import {useForm} from '../../hooks/useForm';
 import {
   evaluatePurchase,
   getDefaultUnitsPerListing,
-} from '../../models/evaluation';
-import {formatMoneyInput} from '../../models/money';
-import {toBigOrNull} from '../../models/number';
+} from '../../models/pricing/evaluation';
+import {formatMoneyInput} from '../../models/pricing/money';
 import {useAppSelector} from '../../store/hooks';
 import {selectParameters} from '../../store/records.selectors';
 import type {Product, ProductDetail} from '../../types/api';
+import {toBigOrNull} from '../../utils/number';
 import {
   moneySchema,
   parseField,

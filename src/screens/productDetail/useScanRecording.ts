@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
 import {usePlatform} from '../../context/platform.context';
-import {serializeMoney} from '../../models/money';
+import {serializeMoney} from '../../models/pricing/money';
 import {useAppDispatch} from '../../store/hooks';
 import {saveScan} from '../../store/scanHistory.thunks';
 import type {Condition} from '../../types/api';

@@ -1,10 +1,10 @@
-import {EmptyState} from '../../components/EmptyState';
-import {Notice} from '../../components/Notice';
-import {ProductCard} from '../../components/ProductCard';
-import {Screen} from '../../components/Screen';
-import {ScreenList} from '../../components/ScreenContent';
+import {ProductCard} from '../../components/product/ProductCard';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import {Notice} from '../../components/ui/feedback/Notice';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {useOpenProduct} from '../../hooks/useOpenProduct';
-import {formatGtin} from '../../models/barcode';
+import {formatGtin} from '../../models/barcode/barcode';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import type {RootScreenProps} from '../../types/navigation';

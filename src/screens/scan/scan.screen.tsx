@@ -2,12 +2,12 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {Screen} from '../../components/Screen';
-import {ScreenList} from '../../components/ScreenContent';
-import {SheetModal} from '../../components/sheet/SheetModal';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {OfflineNotice} from '../../components/sync/OfflineNotice';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {usePlatform} from '../../context/platform.context';
-import type {PendingLookup, ScanRecord} from '../../models/scan';
+import type {PendingLookup, ScanRecord} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/profile.slice';
 import {selectScanHistory} from '../../store/scans.selectors';

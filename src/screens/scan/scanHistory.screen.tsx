@@ -1,19 +1,19 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {EmptyState} from '../../components/EmptyState';
-import {SearchField} from '../../components/fields/SearchField';
-import {Screen} from '../../components/Screen';
-import {ScreenList} from '../../components/ScreenContent';
-import {SectionTitle} from '../../components/SectionTitle';
-import {formatShortDate} from '../../models/calendarDate';
-import type {ScanRecord} from '../../models/scan';
-import {matchesQuery} from '../../models/text';
+import {SearchField} from '../../components/forms/SearchField';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenList} from '../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../components/ui/SectionTitle';
+import type {ScanRecord} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
 import {MAX_SCAN_HISTORY_LENGTH} from '../../store/scanHistory.thunks';
 import {selectScanHistory} from '../../store/scans.selectors';
 import {spacing} from '../../theme/layout';
 import type {RootScreenProps} from '../../types/navigation';
+import {formatShortDate} from '../../utils/calendarDate';
+import {matchesQuery} from '../../utils/text';
 import {ScanRow} from './components/ScanRow';
 
 export function ScanHistoryScreen({

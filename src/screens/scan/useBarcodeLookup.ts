@@ -10,8 +10,8 @@ import {
   createLookup,
   getOnlyMatch,
   type PendingLookup,
-} from '../../models/scan';
-import {hasErrorCode} from '../../services/apiError';
+} from '../../models/scans/scan';
+import {hasErrorCode} from '../../services/api/apiError';
 import {fetchMatches, getCachedMatches} from '../../services/lookup.service';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {savePendingLookup} from '../../store/pendingLookups.thunks';

@@ -2,8 +2,8 @@ import {useQuery} from '@tanstack/react-query';
 
 import {useCatalog} from '../../hooks/useCatalog';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import type {ScanRecord} from '../../models/scan';
-import {evaluateScan} from '../../models/scanVerdict';
+import type {ScanRecord} from '../../models/scans/scan';
+import {evaluateScan} from '../../models/verdict/scanVerdict';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {selectParameters} from '../../store/records.selectors';

@@ -1,8 +1,8 @@
 import {usePlatform} from '../../context/platform.context';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useChangeEffect} from '../../hooks/useChangeEffect';
-import {getOnlyMatch, type ScanRecord} from '../../models/scan';
-import {evaluateScan, type ScanVerdict} from '../../models/scanVerdict';
+import {getOnlyMatch, type ScanRecord} from '../../models/scans/scan';
+import {evaluateScan, type ScanVerdict} from '../../models/verdict/scanVerdict';
 import type {HapticType} from '../../platform/platform';
 import {useAppSelector} from '../../store/hooks';
 import {selectParameters} from '../../store/records.selectors';

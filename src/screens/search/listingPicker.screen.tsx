@@ -1,14 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {Notice} from '../../components/Notice';
-import {ProductCard} from '../../components/ProductCard';
-import {Screen} from '../../components/Screen';
-import {SheetModal} from '../../components/sheet/SheetModal';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {ProductCard} from '../../components/product/ProductCard';
+import {Notice} from '../../components/ui/feedback/Notice';
+import {Screen} from '../../components/ui/screen/Screen';
 import {useShowToast} from '../../context/toast.context';
 import {useShowError} from '../../hooks/useShowError';
-import {formatGtin} from '../../models/barcode';
-import type {PendingPurchase} from '../../models/scan';
+import {formatGtin} from '../../models/barcode/barcode';
+import type {PendingPurchase} from '../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {selectPurchaseCurrency} from '../../store/scans.selectors';

@@ -1,7 +1,7 @@
-import {EmptyState} from '../../components/EmptyState';
-import {IconTile} from '../../components/IconTile';
-import {Screen} from '../../components/Screen';
-import {SummaryCard} from '../../components/SummaryRow';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import {IconTile} from '../../components/ui/IconTile';
+import {Screen} from '../../components/ui/screen/Screen';
+import {SummaryCard} from '../../components/ui/SummaryRow';
 import {useOpenProduct} from '../../hooks/useOpenProduct';
 import type {TabScreenProps} from '../../types/navigation';
 import {TitleSearch} from './components/TitleSearch';

@@ -1,17 +1,17 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {AppText} from '../../components/AppText';
-import {ErrorState} from '../../components/ErrorState';
-import {Placeholder} from '../../components/Placeholder';
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
+import {ErrorState} from '../../components/sync/ErrorState';
+import {AppText} from '../../components/ui/AppText';
+import {Placeholder} from '../../components/ui/feedback/Placeholder';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import {useCatalog} from '../../hooks/useCatalog';
-import {formatNumber} from '../../models/number';
 import {setCategoryMaxRank} from '../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectParameters} from '../../store/records.selectors';
 import {size} from '../../theme/layout';
 import type {RootScreenProps} from '../../types/navigation';
+import {formatNumber} from '../../utils/number';
 import {categoryRankSchema} from '../../validations/parameters.validation';
 import {SettingRow} from './components/SettingRow';
 import {SettingsSection} from './components/SettingsSection';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
-import {SellerLinkSheet} from '../../components/SellerLinkSheet';
-import {SheetModal} from '../../components/sheet/SheetModal';
-import {SyncNotices} from '../../components/SyncNotices';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {SellerLinkSheet} from '../../components/sellerLink/SellerLinkSheet';
+import {SyncNotices} from '../../components/sync/SyncNotices';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import {AccountSection} from './components/AccountSection';
 import {
   DeleteAccountSheet,

@@ -1,7 +1,7 @@
-import {Card} from '../../components/Card';
 import {ChartPlaceholder} from '../../components/chart/Chart';
-import {Metric, MetricRow} from '../../components/Metric';
-import {Placeholder} from '../../components/Placeholder';
+import {Card} from '../../components/ui/Card';
+import {Placeholder} from '../../components/ui/feedback/Placeholder';
+import {Metric, MetricRow} from '../../components/ui/Metric';
 import {size} from '../../theme/layout';
 
 export function SpendingReportSkeleton() {

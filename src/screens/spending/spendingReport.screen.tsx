@@ -1,12 +1,12 @@
 import {useState} from 'react';
 
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {PendingPurchasesNotice} from '../../components/PendingPurchasesNotice';
-import {RecordsGate} from '../../components/RecordsGate';
-import {Screen} from '../../components/Screen';
-import {ScreenScrollView} from '../../components/ScreenContent';
-import {SheetModal} from '../../components/sheet/SheetModal';
+import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {PendingPurchasesNotice} from '../../components/purchase/PendingPurchasesNotice';
+import {RecordsGate} from '../../components/sync/RecordsGate';
+import {Button} from '../../components/ui/Button';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
+import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import type {RootScreenProps} from '../../types/navigation';
 import {PurchasesExportSheet} from './components/PurchasesExportSheet';
 import {ReportList} from './components/ReportList';

@@ -7,7 +7,7 @@ import {
   findClosestScope,
   type ReportScope,
   splitByYear,
-} from '../../models/spending';
+} from '../../models/buyLists/spending';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrency} from '../../store/profile.slice';
 import {

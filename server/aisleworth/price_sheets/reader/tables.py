@@ -14,8 +14,8 @@ from typing import BinaryIO
 import charset_normalizer
 import openpyxl
 
-from aisleworth.core.body_limit import BYTES_PER_MB
 from aisleworth.core.errors import ApiError, PayloadTooLargeError
+from aisleworth.core.http.body_limit import BYTES_PER_MB
 from aisleworth.price_sheets.errors import (
     TooManyColumnsError,
     UnreadableSheetError,

@@ -1,17 +1,17 @@
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
+import {useSheetControls} from '../../../components/bottomSheet/BottomSheetModal';
 import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
 import {toFormValues} from '../../../components/purchase/purchaseValues';
-import {Row} from '../../../components/Row';
-import {useSheetControls} from '../../../components/sheet/SheetModal';
+import {Button} from '../../../components/ui/Button';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {Row} from '../../../components/ui/Row';
 import {useShowToast} from '../../../context/toast.context';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {
   type ItemPricing,
   pickItemChanges,
   type Purchase,
-} from '../../../models/buyItem';
-import {NO_COST_ADJUSTMENT} from '../../../models/shelfPrice';
+} from '../../../models/buyLists/buyItem';
+import {NO_COST_ADJUSTMENT} from '../../../models/pricing/shelfPrice';
 import {updateItem} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';

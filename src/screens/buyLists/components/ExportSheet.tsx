@@ -1,25 +1,25 @@
 import {useState} from 'react';
 
-import {AppText} from '../../../components/AppText';
-import {ExportButtons} from '../../../components/ExportButtons';
-import {Notice} from '../../../components/Notice';
-import {OptionList} from '../../../components/OptionList';
-import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ExportButtons} from '../../../components/export/ExportButtons';
+import {OptionList} from '../../../components/forms/OptionList';
+import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
+import {AppText} from '../../../components/ui/AppText';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {
   buildBuyListFiles,
   type ExportFormat,
   INVENTORY_LAB_ROWS_PER_FILE,
   isValidForInventoryLab,
-} from '../../../models/buyListExport';
-import {getToday} from '../../../models/calendarDate';
-import {compareNewestFirst} from '../../../models/collections';
-import {formatCount} from '../../../models/number';
+} from '../../../models/buyLists/buyListExport';
 import {markItemsExported} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import type {BuyItem, BuyList} from '../../../types/api';
+import {getToday} from '../../../utils/calendarDate';
+import {compareNewestFirst} from '../../../utils/collections';
+import {formatCount} from '../../../utils/number';
 
 const FORMAT_OPTIONS = [
   {

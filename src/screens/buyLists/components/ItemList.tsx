@@ -1,17 +1,17 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {EmptyState} from '../../../components/EmptyState';
-import {SearchField} from '../../../components/fields/SearchField';
-import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
-import {ScreenList} from '../../../components/ScreenContent';
-import {SyncNotices} from '../../../components/SyncNotices';
-import {TotalsCard} from '../../../components/TotalsCard';
-import {compareNewestFirst} from '../../../models/collections';
-import {matchesQuery} from '../../../models/text';
-import type {Totals} from '../../../models/totals';
+import {SearchField} from '../../../components/forms/SearchField';
+import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
+import {TotalsCard} from '../../../components/purchase/TotalsCard';
+import {SyncNotices} from '../../../components/sync/SyncNotices';
+import {EmptyState} from '../../../components/ui/feedback/EmptyState';
+import {ScreenList} from '../../../components/ui/screen/ScreenContent';
+import type {Totals} from '../../../models/buyLists/totals';
 import {spacing} from '../../../theme/layout';
 import type {BuyItem, BuyList} from '../../../types/api';
+import {compareNewestFirst} from '../../../utils/collections';
+import {matchesQuery} from '../../../utils/text';
 import {ItemRow} from './ItemRow';
 
 interface ItemListProps {

@@ -1,20 +1,20 @@
 import Big from 'big.js';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {ProductImage} from '../../../components/ProductImage';
-import {ProfitFigure} from '../../../components/ProfitFigure';
-import {SummaryRow, TrailingFigure} from '../../../components/SummaryRow';
-import {hasShortShelfLife} from '../../../models/buyItem';
-import {formatShortDate, getToday} from '../../../models/calendarDate';
-import {CONDITION_LABELS} from '../../../models/condition';
-import {formatMoney} from '../../../models/money';
-import {formatNumber} from '../../../models/number';
-import {listFailedProfitThresholds} from '../../../models/thresholds';
-import {calculateTotals} from '../../../models/totals';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {SummaryRow, TrailingFigure} from '../../../components/ui/SummaryRow';
+import {hasShortShelfLife} from '../../../models/buyLists/buyItem';
+import {calculateTotals} from '../../../models/buyLists/totals';
+import {formatMoney} from '../../../models/pricing/money';
+import {listFailedProfitThresholds} from '../../../models/pricing/thresholds';
+import {CONDITION_LABELS} from '../../../models/product/condition';
 import {useAppSelector} from '../../../store/hooks';
 import {selectParameters} from '../../../store/records.selectors';
 import type {BuyItem, Currency} from '../../../types/api';
+import {formatShortDate, getToday} from '../../../utils/calendarDate';
+import {formatNumber} from '../../../utils/number';
 import {useDeleteItem} from '../useDeleteItem';
 import {SwipeRow} from './SwipeRow';
 

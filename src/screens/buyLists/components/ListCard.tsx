@@ -1,22 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Badge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {Divider} from '../../../components/Divider';
-import {IconButton} from '../../../components/IconButton';
-import {IconTile} from '../../../components/IconTile';
-import {LabeledFigure} from '../../../components/LabeledFigure';
-import {MissingProfitCaption} from '../../../components/MissingProfitCaption';
-import {getProfitTone} from '../../../components/profitTone';
-import {Row} from '../../../components/Row';
-import {SummaryRow} from '../../../components/SummaryRow';
-import {Touchable} from '../../../components/Touchable';
-import {formatShortDate} from '../../../models/calendarDate';
-import {formatMoney} from '../../../models/money';
-import {formatCount, formatPercent} from '../../../models/number';
-import {joinDetails} from '../../../models/text';
+import {MissingProfitCaption} from '../../../components/purchase/MissingProfitCaption';
+import {getProfitTone} from '../../../components/purchase/profitTone';
+import {Badge} from '../../../components/ui/Badge';
+import {Card} from '../../../components/ui/Card';
+import {Divider} from '../../../components/ui/Divider';
+import {IconButton} from '../../../components/ui/IconButton';
+import {IconTile} from '../../../components/ui/IconTile';
+import {LabeledFigure} from '../../../components/ui/LabeledFigure';
+import {Row} from '../../../components/ui/Row';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
+import {Touchable} from '../../../components/ui/Touchable';
+import {formatMoney} from '../../../models/pricing/money';
 import {spacing} from '../../../theme/layout';
 import type {BuyList} from '../../../types/api';
+import {formatShortDate} from '../../../utils/calendarDate';
+import {formatCount, formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 import {useListItems} from '../useListItems';
 
 interface ListCardProps {

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 
-import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/sheet/ConfirmSheet';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
+import {Button} from '../../../components/ui/Button';
 import {useShowToast} from '../../../context/toast.context';
-import {formatCount} from '../../../models/number';
 import {deleteList, renameList} from '../../../store/edits.thunks';
 import {useAppDispatch} from '../../../store/hooks';
 import type {BuyList} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
 import {useListItems} from '../useListItems';
 import {ListNameSheet} from './ListNameSheet';
 

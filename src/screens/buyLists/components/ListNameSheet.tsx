@@ -1,6 +1,6 @@
-import {TextField} from '../../../components/fields/TextField';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {SheetActions} from '../../../components/sheet/SheetActions';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {SheetActions} from '../../../components/bottomSheet/BottomSheetActions';
+import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {listFormSchema} from '../../../validations/buyList.validation';
 

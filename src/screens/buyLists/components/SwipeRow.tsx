@@ -5,10 +5,10 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import type {IconAction} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
+import {AppText} from '../../../components/ui/AppText';
+import {Icon} from '../../../components/ui/Icon';
+import type {IconAction} from '../../../components/ui/IconButton';
+import {Row} from '../../../components/ui/Row';
 import {useColors} from '../../../context/appearance.context';
 import type {ColorName} from '../../../theme/colors';
 import {opacity, radius, spacing} from '../../../theme/layout';

@@ -1,23 +1,23 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {Button} from '../../../components/Button';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {Screen} from '../../../components/Screen';
-import {ScreenScrollView} from '../../../components/ScreenContent';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {SheetModal} from '../../../components/sheet/SheetModal';
+import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {Button} from '../../../components/ui/Button';
+import {Screen} from '../../../components/ui/screen/Screen';
+import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useShowError} from '../../../hooks/useShowError';
-import {formatCount} from '../../../models/number';
 import {
   assignColumn,
   type ColumnField,
   listMissingColumns,
-} from '../../../models/priceSheetColumns';
+} from '../../../models/priceSheets/priceSheetColumns';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
 import type {PriceSheet} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
 import {
   usePriceSheetApi,
   usePriceSheetMutation,

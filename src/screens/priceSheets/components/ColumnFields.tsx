@@ -1,22 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {ChipGroup} from '../../../components/ChipGroup';
-import {SelectField} from '../../../components/fields/SelectField';
-import {IconTile} from '../../../components/IconTile';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
-import {SummaryRow} from '../../../components/SummaryRow';
-import {formatCount} from '../../../models/number';
+import {ChipGroup} from '../../../components/forms/ChipGroup';
+import {SelectField} from '../../../components/forms/SelectField';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {IconTile} from '../../../components/ui/IconTile';
+import {Row} from '../../../components/ui/Row';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {
   type ColumnField,
   getColumnName,
   listMissingColumns,
-} from '../../../models/priceSheetColumns';
-import {joinDetails} from '../../../models/text';
+} from '../../../models/priceSheets/priceSheetColumns';
 import {spacing} from '../../../theme/layout';
 import type {ColumnMapping, PriceSheet} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 import {COLUMN_FIELD_LABELS} from './ColumnPicker';
 
 const COST_BASIS_OPTIONS = [

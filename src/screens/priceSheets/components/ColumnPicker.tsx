@@ -1,9 +1,9 @@
-import {OptionList} from '../../../components/OptionList';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {OptionList} from '../../../components/forms/OptionList';
 import {
   type ColumnField,
   getColumnName,
-} from '../../../models/priceSheetColumns';
+} from '../../../models/priceSheets/priceSheetColumns';
 
 export const COLUMN_FIELD_LABELS: Record<ColumnField, string> = {
   codeIndex: 'Barcode or ASIN',

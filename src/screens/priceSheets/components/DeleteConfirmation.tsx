@@ -1,4 +1,4 @@
-import {ConfirmSheet} from '../../../components/sheet/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {PriceSheet} from '../../../types/api';
 import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';

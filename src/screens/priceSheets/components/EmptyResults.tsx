@@ -1,10 +1,13 @@
-import {EmptyState, type EmptyStateProps} from '../../../components/EmptyState';
-import {ErrorState} from '../../../components/ErrorState';
-import {PlaceholderRows} from '../../../components/PlaceholderRows';
+import {ErrorState} from '../../../components/sync/ErrorState';
+import {
+  EmptyState,
+  type EmptyStateProps,
+} from '../../../components/ui/feedback/EmptyState';
+import {PlaceholderRows} from '../../../components/ui/feedback/PlaceholderRows';
 import {
   isSheetActive,
   type RowOutcome,
-} from '../../../models/priceSheetResults';
+} from '../../../models/priceSheets/priceSheetResults';
 import type {PriceSheet} from '../../../types/api';
 import type {RowResults} from '../hooks/useRowResults';
 

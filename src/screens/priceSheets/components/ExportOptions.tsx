@@ -1,13 +1,13 @@
 import {useState} from 'react';
 
-import {ExportButtons} from '../../../components/ExportButtons';
-import {OptionList} from '../../../components/OptionList';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {formatCount} from '../../../models/number';
-import {buildPriceSheetCsv} from '../../../models/priceSheetExport';
-import type {EvaluatedMatch} from '../../../models/priceSheetResults';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ExportButtons} from '../../../components/export/ExportButtons';
+import {OptionList} from '../../../components/forms/OptionList';
+import {buildPriceSheetCsv} from '../../../models/priceSheets/priceSheetExport';
+import type {EvaluatedMatch} from '../../../models/priceSheets/priceSheetResults';
 import type {CsvFile} from '../../../platform/platform';
 import type {PriceSheet} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
 import type {RowResults} from '../hooks/useRowResults';
 
 // With its suffix, the title stays within the limit of an email's subject.

@@ -1,5 +1,5 @@
-import {type Feature, FeatureList} from '../../../components/FeatureList';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {type Feature, FeatureList} from '../../../components/ui/FeatureList';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
 
 const STEPS: Feature[] = [
   {

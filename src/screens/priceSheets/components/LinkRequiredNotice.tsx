@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
-import {Notice} from '../../../components/Notice';
-import {SellerLinkSheet} from '../../../components/SellerLinkSheet';
-import {SheetModal} from '../../../components/sheet/SheetModal';
+import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {SellerLinkSheet} from '../../../components/sellerLink/SellerLinkSheet';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
 

@@ -1,28 +1,28 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Badge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {Divider} from '../../../components/Divider';
-import {LabeledFigure} from '../../../components/LabeledFigure';
-import {PackBadge} from '../../../components/PackBadge';
-import {ProductImage} from '../../../components/ProductImage';
-import {ProfitFigure} from '../../../components/ProfitFigure';
-import {RestrictionBadge} from '../../../components/RestrictionBadge';
-import {Row} from '../../../components/Row';
-import {TrailingFigure} from '../../../components/SummaryRow';
-import {Touchable} from '../../../components/Touchable';
+import {PackBadge} from '../../../components/product/PackBadge';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {RestrictionBadge} from '../../../components/product/RestrictionBadge';
+import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
+import {AppText} from '../../../components/ui/AppText';
+import {Badge} from '../../../components/ui/Badge';
+import {Card} from '../../../components/ui/Card';
+import {Divider} from '../../../components/ui/Divider';
+import {LabeledFigure} from '../../../components/ui/LabeledFigure';
+import {Row} from '../../../components/ui/Row';
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {meetsThresholds} from '../../../models/evaluation';
-import {formatMoney} from '../../../models/money';
-import {formatNumber, formatRank} from '../../../models/number';
-import type {EvaluatedMatch} from '../../../models/priceSheetResults';
-import {joinDetails} from '../../../models/text';
-import type {Threshold} from '../../../models/thresholds';
+import type {EvaluatedMatch} from '../../../models/priceSheets/priceSheetResults';
+import {meetsThresholds} from '../../../models/pricing/evaluation';
+import {formatMoney} from '../../../models/pricing/money';
+import type {Threshold} from '../../../models/pricing/thresholds';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {spacing} from '../../../theme/layout';
+import {formatNumber, formatRank} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 
 const FAILED_THRESHOLD_LABELS: Record<Threshold, string> = {
   minProfit: 'Low profit',

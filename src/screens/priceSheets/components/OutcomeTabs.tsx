@@ -1,14 +1,14 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
-import {formatNumber} from '../../../models/number';
-import type {RowOutcome} from '../../../models/priceSheetResults';
-import {ROW_OUTCOME_LABELS} from '../../../models/priceSheetText';
+import type {RowOutcome} from '../../../models/priceSheets/priceSheetResults';
+import {ROW_OUTCOME_LABELS} from '../../../models/priceSheets/priceSheetText';
 import {radius, spacing} from '../../../theme/layout';
 import type {RowResult} from '../../../types/api';
+import {formatNumber} from '../../../utils/number';
 
 const OUTCOMES: RowOutcome[] = ['matched', 'unmatched', 'unreadable'];
 

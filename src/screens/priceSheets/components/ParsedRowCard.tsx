@@ -1,15 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
-import {Row} from '../../../components/Row';
-import {TrailingFigure} from '../../../components/SummaryRow';
-import {formatMoney} from '../../../models/money';
-import {describeRowError, formatRowCode} from '../../../models/priceSheetText';
-import {joinDetails} from '../../../models/text';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {IconTile} from '../../../components/ui/IconTile';
+import {Row} from '../../../components/ui/Row';
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {
+  describeRowError,
+  formatRowCode,
+} from '../../../models/priceSheets/priceSheetText';
+import {formatMoney} from '../../../models/pricing/money';
 import {spacing} from '../../../theme/layout';
 import type {Currency, ParsedRow} from '../../../types/api';
+import {joinDetails} from '../../../utils/text';
 
 interface ParsedRowCardProps {
   row: ParsedRow;

@@ -1,16 +1,16 @@
 import {StyleSheet} from 'react-native';
 
-import {Badge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
-import {SummaryRow} from '../../../components/SummaryRow';
-import {Touchable} from '../../../components/Touchable';
-import {formatShortDate} from '../../../models/calendarDate';
-import {formatCount} from '../../../models/number';
-import {isSheetActive} from '../../../models/priceSheetResults';
-import {joinDetails} from '../../../models/text';
+import {Badge} from '../../../components/ui/Badge';
+import {Card} from '../../../components/ui/Card';
+import {IconTile} from '../../../components/ui/IconTile';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
+import {Touchable} from '../../../components/ui/Touchable';
+import {isSheetActive} from '../../../models/priceSheets/priceSheetResults';
 import {spacing} from '../../../theme/layout';
 import type {PriceSheet} from '../../../types/api';
+import {formatShortDate} from '../../../utils/calendarDate';
+import {formatCount} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 import {STATUS_BADGES} from '../statusBadges';
 import {ProgressBar} from './ProgressBar';
 

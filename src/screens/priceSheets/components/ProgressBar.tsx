@@ -1,4 +1,4 @@
-import {PercentBar} from '../../../components/PercentBar';
+import {PercentBar} from '../../../components/ui/PercentBar';
 import type {PriceSheet} from '../../../types/api';
 import {STATUS_BADGES} from '../statusBadges';
 

@@ -1,17 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Row';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {Card} from '../../../components/ui/Card';
+import {Row} from '../../../components/ui/Row';
 import {useShowError} from '../../../hooks/useShowError';
-import {formatCount, formatNumber} from '../../../models/number';
-import {isSheetActive} from '../../../models/priceSheetResults';
-import {describeProgress} from '../../../models/priceSheetText';
+import {isSheetActive} from '../../../models/priceSheets/priceSheetResults';
+import {describeProgress} from '../../../models/priceSheets/priceSheetText';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
 import {spacing} from '../../../theme/layout';
 import type {PriceSheet} from '../../../types/api';
+import {formatCount, formatNumber} from '../../../utils/number';
 import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';
 import {ProgressBar} from './ProgressBar';
 

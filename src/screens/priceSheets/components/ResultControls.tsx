@@ -1,13 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Chip} from '../../../components/ChipGroup';
-import {OptionList} from '../../../components/OptionList';
-import {Row} from '../../../components/Row';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {formatCount} from '../../../models/number';
-import type {ResultView, SortKey} from '../../../models/priceSheetResults';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {Chip} from '../../../components/forms/ChipGroup';
+import {OptionList} from '../../../components/forms/OptionList';
+import {Row} from '../../../components/ui/Row';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import type {
+  ResultView,
+  SortKey,
+} from '../../../models/priceSheets/priceSheetResults';
 import {spacing} from '../../../theme/layout';
+import {formatCount} from '../../../utils/number';
 
 const SORT_LABELS: Record<SortKey, string> = {
   profit: 'Profit',

@@ -1,16 +1,16 @@
 import {useMemo, useState} from 'react';
 
-import {Button} from '../../../components/Button';
-import {Screen} from '../../../components/Screen';
-import {ScreenList} from '../../../components/ScreenContent';
-import {SheetModal} from '../../../components/sheet/SheetModal';
+import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {Button} from '../../../components/ui/Button';
+import {Screen} from '../../../components/ui/screen/Screen';
+import {ScreenList} from '../../../components/ui/screen/ScreenContent';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {
   applyResultView,
   type EvaluatedMatch,
   type ResultView,
   type RowOutcome,
-} from '../../../models/priceSheetResults';
+} from '../../../models/priceSheets/priceSheetResults';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import type {PriceSheet, RowResult} from '../../../types/api';

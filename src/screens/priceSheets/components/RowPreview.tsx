@@ -1,13 +1,13 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {Notice} from '../../../components/Notice';
-import {PlaceholderRows} from '../../../components/PlaceholderRows';
-import {formatCount, formatNumber} from '../../../models/number';
-import {findForeignCurrency} from '../../../models/priceSheetColumns';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {PlaceholderRows} from '../../../components/ui/feedback/PlaceholderRows';
+import {findForeignCurrency} from '../../../models/priceSheets/priceSheetColumns';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import type {PriceSheet, PriceSheetPreview} from '../../../types/api';
+import {formatCount, formatNumber} from '../../../utils/number';
 import {ParsedRowCard} from './ParsedRowCard';
 
 interface RowPreviewProps {

@@ -1,8 +1,8 @@
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {Notice} from '../../../components/Notice';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {formatNumber} from '../../../models/number';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import type {PriceSheet} from '../../../types/api';
+import {formatNumber} from '../../../utils/number';
 import type {RowResults} from '../hooks/useRowResults';
 import {LinkRequiredNotice} from './LinkRequiredNotice';
 import {ProgressCard} from './ProgressCard';

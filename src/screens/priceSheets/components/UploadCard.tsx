@@ -1,16 +1,16 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
-import {Notice} from '../../../components/Notice';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {IconTile} from '../../../components/ui/IconTile';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
 import {usePlatform} from '../../../context/platform.context';
 import {useShowError} from '../../../hooks/useShowError';
 import type {PickedDocument} from '../../../platform/platform';
-import {ApiError, type ApiErrorCode} from '../../../services/apiError';
-import {getErrorMessage} from '../../../services/errorMessage';
+import {ApiError, type ApiErrorCode} from '../../../services/api/apiError';
+import {getErrorMessage} from '../../../services/api/errorMessage';
 import {radius, spacing} from '../../../theme/layout';
 import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';
 

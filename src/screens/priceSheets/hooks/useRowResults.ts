@@ -3,8 +3,11 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {evaluateRows, getRowOutcome} from '../../../models/priceSheetResults';
-import {hasErrorCode} from '../../../services/apiError';
+import {
+  evaluateRows,
+  getRowOutcome,
+} from '../../../models/priceSheets/priceSheetResults';
+import {hasErrorCode} from '../../../services/api/apiError';
 import {useAppSelector} from '../../../store/hooks';
 import {selectParameters} from '../../../store/records.selectors';
 import type {PriceSheet} from '../../../types/api';

@@ -3,8 +3,8 @@ import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefau
 import {usePlatform} from '../../../context/platform.context';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';
-import type {ItemPricing, Purchase} from '../../../models/buyItem';
-import {formatMoney} from '../../../models/money';
+import type {ItemPricing, Purchase} from '../../../models/buyLists/buyItem';
+import {formatMoney} from '../../../models/pricing/money';
 import {createItem} from '../../../store/edits.thunks';
 import {selectListRecord} from '../../../store/records.selectors';
 import type {Condition} from '../../../types/api';

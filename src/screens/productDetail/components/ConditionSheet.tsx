@@ -1,6 +1,6 @@
-import {OptionList} from '../../../components/OptionList';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {CONDITION_OPTIONS, isBook} from '../../../models/condition';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {OptionList} from '../../../components/forms/OptionList';
+import {CONDITION_OPTIONS, isBook} from '../../../models/product/condition';
 import type {Condition, Product} from '../../../types/api';
 
 interface ConditionSheetProps {

@@ -1,10 +1,10 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {Notice} from '../../../components/Notice';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {formatTimestamp} from '../../../models/calendarDate';
 import type {ProductDetail} from '../../../types/api';
+import {formatTimestamp} from '../../../utils/calendarDate';
 
 /** Says when the price and fees are missing, or are an older copy. */
 export function DetailNotice({

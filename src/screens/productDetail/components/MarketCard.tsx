@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {Card} from '../../../components/Card';
-import {ProductMetrics} from '../../../components/ProductMetrics';
+import {ProductMetrics} from '../../../components/product/ProductMetrics';
+import {Card} from '../../../components/ui/Card';
 import {useCatalog} from '../../../hooks/useCatalog';
-import {MIN_HISTORY_DAYS} from '../../../models/marketSignals';
-import {formatRank} from '../../../models/number';
+import {MIN_HISTORY_DAYS} from '../../../models/verdict/marketSignals';
 import type {Product, ProductDetail} from '../../../types/api';
+import {formatRank} from '../../../utils/number';
 
 interface MarketCardProps {
   product: Product;

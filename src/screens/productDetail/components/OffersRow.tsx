@@ -1,10 +1,10 @@
-import {AppText} from '../../../components/AppText';
-import {IconTile} from '../../../components/IconTile';
-import {PlaceholderRows} from '../../../components/PlaceholderRows';
-import {SummaryCard} from '../../../components/SummaryRow';
-import {calculateMonthlyShare} from '../../../models/marketSignals';
-import {formatCount, formatNumber} from '../../../models/number';
+import {AppText} from '../../../components/ui/AppText';
+import {PlaceholderRows} from '../../../components/ui/feedback/PlaceholderRows';
+import {IconTile} from '../../../components/ui/IconTile';
+import {SummaryCard} from '../../../components/ui/SummaryRow';
+import {calculateMonthlyShare} from '../../../models/verdict/marketSignals';
 import type {OfferSummary, ProductDetail} from '../../../types/api';
+import {formatCount, formatNumber} from '../../../utils/number';
 
 interface OffersRowProps {
   detail: ProductDetail | undefined;

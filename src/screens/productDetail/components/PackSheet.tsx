@@ -1,7 +1,7 @@
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {StepperField} from '../../../components/fields/StepperField';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {StepperField} from '../../../components/forms/StepperField';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
 import {useForm} from '../../../hooks/useForm';
 import {
   MAX_UNITS_PER_LISTING,

@@ -1,12 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {Notice} from '../../../components/Notice';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useCatalog} from '../../../hooks/useCatalog';
-import {calculatePriceSpikePercent} from '../../../models/marketSignals';
-import {formatMoney} from '../../../models/money';
-import {formatPercent} from '../../../models/number';
-import {hasErrorCode} from '../../../services/apiError';
+import {formatMoney} from '../../../models/pricing/money';
+import {calculatePriceSpikePercent} from '../../../models/verdict/marketSignals';
+import {hasErrorCode} from '../../../services/api/apiError';
 import type {Product, ProductDetail} from '../../../types/api';
+import {formatPercent} from '../../../utils/number';
 
 interface EligibilityAlertProps {
   asin: string;

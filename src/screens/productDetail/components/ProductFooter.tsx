@@ -1,6 +1,6 @@
 import {Keyboard} from 'react-native';
 
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/ui/Button';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 

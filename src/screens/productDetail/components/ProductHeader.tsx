@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Badge, type BadgeProps} from '../../../components/Badge';
-import {ProductImage} from '../../../components/ProductImage';
-import {RestrictionBadge} from '../../../components/RestrictionBadge';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {RestrictionBadge} from '../../../components/product/RestrictionBadge';
+import {AppText} from '../../../components/ui/AppText';
+import {Badge, type BadgeProps} from '../../../components/ui/Badge';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
 import type {RestrictionState} from '../../../hooks/useRestriction';
-import {CONDITION_LABELS} from '../../../models/condition';
-import {joinDetails} from '../../../models/text';
+import {CONDITION_LABELS} from '../../../models/product/condition';
 import {size, spacing} from '../../../theme/layout';
 import type {Condition, Product} from '../../../types/api';
+import {joinDetails} from '../../../utils/text';
 import type {ProductSheetName} from './ProductSheet';
 
 interface ProductHeaderProps {

@@ -1,4 +1,4 @@
-import {SellerLinkSheet} from '../../../components/SellerLinkSheet';
+import {SellerLinkSheet} from '../../../components/sellerLink/SellerLinkSheet';
 import type {Condition, ProductDetail} from '../../../types/api';
 import {EbaySheet} from '../ebay/EbaySheet';
 import {RankHistorySheet} from '../rankHistory/RankHistorySheet';

@@ -1,14 +1,17 @@
 import type {Ref} from 'react';
 
-import {CostDerivation} from '../../../components/CostDerivation';
-import {MoneyField} from '../../../components/fields/MoneyField';
-import {StepperField} from '../../../components/fields/StepperField';
-import {TextField} from '../../../components/fields/TextField';
-import type {ViewHandle} from '../../../components/FormScrollView';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
-import {VerdictCard} from '../../../components/VerdictCard';
-import {getCostLabel, getQuantityLabel} from '../../../models/shelfPrice';
+import type {ViewHandle} from '../../../components/forms/FormScrollView';
+import {MoneyField} from '../../../components/forms/MoneyField';
+import {StepperField} from '../../../components/forms/StepperField';
+import {TextField} from '../../../components/forms/TextField';
+import {CostDerivation} from '../../../components/product/CostDerivation';
+import {VerdictCard} from '../../../components/product/VerdictCard';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {Row} from '../../../components/ui/Row';
+import {
+  getCostLabel,
+  getQuantityLabel,
+} from '../../../models/pricing/shelfPrice';
 import {MAX_QUANTITY} from '../../../validations/fields.validation';
 import {getHeadline} from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';

@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {Placeholder} from '../../../components/Placeholder';
-import {Row} from '../../../components/Row';
+import {AppText} from '../../../components/ui/AppText';
+import {Placeholder} from '../../../components/ui/feedback/Placeholder';
+import {Icon} from '../../../components/ui/Icon';
+import {Row} from '../../../components/ui/Row';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {formatMoney} from '../../../models/money';
-import {formatPercent} from '../../../models/number';
+import {formatMoney} from '../../../models/pricing/money';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
+import {formatPercent} from '../../../utils/number';
 import {
   describeFailure,
   describeMissingFigure,

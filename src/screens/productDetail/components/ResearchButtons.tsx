@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Icon, type IconName} from '../../../components/Icon';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Icon, type IconName} from '../../../components/ui/Icon';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
 import {spacing} from '../../../theme/layout';
 
 interface ResearchButtonsProps {

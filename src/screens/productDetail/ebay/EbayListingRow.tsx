@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {Placeholder} from '../../../components/Placeholder';
-import {ProductImage} from '../../../components/ProductImage';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {AppText} from '../../../components/ui/AppText';
+import {Placeholder} from '../../../components/ui/feedback/Placeholder';
+import {Icon} from '../../../components/ui/Icon';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
 import {spacing} from '../../../theme/layout';
 import type {Currency, EbayListing} from '../../../types/api';
 import {describeListing, formatTotalPrice} from './ebayText';

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {Metric, MetricRow} from '../../../components/Metric';
-import {Notice} from '../../../components/Notice';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {formatMoney} from '../../../models/money';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {EmptyState} from '../../../components/ui/feedback/EmptyState';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {Metric, MetricRow} from '../../../components/ui/Metric';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import {formatMoney} from '../../../models/pricing/money';
 import {spacing} from '../../../theme/layout';
 import type {EbaySummary} from '../../../types/api';
 import {EbayListingPlaceholder, EbayListingRow} from './EbayListingRow';

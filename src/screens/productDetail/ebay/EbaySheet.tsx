@@ -1,13 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {Button} from '../../../components/Button';
-import {ErrorState} from '../../../components/ErrorState';
-import {Notice} from '../../../components/Notice';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ErrorState} from '../../../components/sync/ErrorState';
+import {Button} from '../../../components/ui/Button';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {useOpenLink} from '../../../hooks/useOpenLink';
-import {hasErrorCode} from '../../../services/apiError';
+import {hasErrorCode} from '../../../services/api/apiError';
 import type {Condition} from '../../../types/api';
 import {EbayResults, EbayResultsPlaceholder} from './EbayResults';
 import {describeSearch} from './ebayText';

@@ -1,12 +1,12 @@
-import {formatMoney} from '../../../models/money';
-import {formatCount, formatNumber} from '../../../models/number';
-import {joinDetails} from '../../../models/text';
+import {formatMoney} from '../../../models/pricing/money';
 import type {
   Condition,
   Currency,
   EbayListing,
   EbaySummary,
 } from '../../../types/api';
+import {formatCount, formatNumber} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 
 const COUNT_WORDS = new Map([
   [2, 'Two'],

@@ -1,12 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
 import {Chart, ChartPlaceholder} from '../../../components/chart/Chart';
-import {Metric, MetricRow} from '../../../components/Metric';
-import {Placeholder} from '../../../components/Placeholder';
-import {Row} from '../../../components/Row';
-import type {HistoryMetric, HistorySeries} from '../../../models/historySeries';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Placeholder} from '../../../components/ui/feedback/Placeholder';
+import {Metric, MetricRow} from '../../../components/ui/Metric';
+import {Row} from '../../../components/ui/Row';
+import type {
+  HistoryMetric,
+  HistorySeries,
+} from '../../../models/product/historySeries';
 import {typography} from '../../../theme/typography';
 import {HistoryPlot} from './HistoryPlot';
 import {METRIC_TEXT} from './metricText';

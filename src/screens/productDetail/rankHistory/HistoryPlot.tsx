@@ -11,8 +11,11 @@ import {
 
 import type {Plot} from '../../../components/chart/Chart';
 import {useColors} from '../../../context/appearance.context';
-import {type HistoryPoint, splitAtGaps} from '../../../models/historySeries';
-import {MIN_HISTORY_DAYS} from '../../../models/marketSignals';
+import {
+  type HistoryPoint,
+  splitAtGaps,
+} from '../../../models/product/historySeries';
+import {MIN_HISTORY_DAYS} from '../../../models/verdict/marketSignals';
 
 const AREA_GRADIENT_ID = 'historyArea';
 

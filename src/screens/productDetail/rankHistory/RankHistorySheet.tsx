@@ -2,22 +2,22 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Badge} from '../../../components/Badge';
-import {ChipGroup} from '../../../components/ChipGroup';
-import {EmptyState} from '../../../components/EmptyState';
-import {ErrorState} from '../../../components/ErrorState';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {Row} from '../../../components/Row';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ChipGroup} from '../../../components/forms/ChipGroup';
+import {ErrorState} from '../../../components/sync/ErrorState';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {Badge} from '../../../components/ui/Badge';
+import {EmptyState} from '../../../components/ui/feedback/EmptyState';
+import {Row} from '../../../components/ui/Row';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {
   buildHistorySeries,
   type HistoryMetric,
   type HistorySeries,
-} from '../../../models/historySeries';
-import {formatCount} from '../../../models/number';
+} from '../../../models/product/historySeries';
 import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
 import {HistoryFigures} from './HistoryFigures';
 import {METRIC_TEXT} from './metricText';
 

@@ -1,4 +1,4 @@
-import type {HistoryMetric} from '../../../models/historySeries';
+import type {HistoryMetric} from '../../../models/product/historySeries';
 
 export const METRIC_TEXT = {
   rank: {

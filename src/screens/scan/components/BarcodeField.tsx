@@ -8,17 +8,17 @@ import {
   View,
 } from 'react-native';
 
-import {FieldIcon} from '../../../components/fields/FieldIcon';
+import {FieldIcon} from '../../../components/forms/FieldIcon';
 import {
   TextField,
   type TextInputHandle,
-} from '../../../components/fields/TextField';
-import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
-import {TextButton} from '../../../components/TextButton';
+} from '../../../components/forms/TextField';
+import {IconButton} from '../../../components/ui/IconButton';
+import {Row} from '../../../components/ui/Row';
+import {TextButton} from '../../../components/ui/TextButton';
 import {useColors} from '../../../context/appearance.context';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
-import {parseBarcode} from '../../../models/barcode';
+import {parseBarcode} from '../../../models/barcode/barcode';
 import {size, spacing} from '../../../theme/layout';
 
 interface BarcodeFieldProps {

@@ -1,8 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Card} from '../../../components/Card';
-import {EmptyState, type EmptyStateProps} from '../../../components/EmptyState';
+import {Card} from '../../../components/ui/Card';
+import {
+  EmptyState,
+  type EmptyStateProps,
+} from '../../../components/ui/feedback/EmptyState';
 import {usePlatform} from '../../../context/platform.context';
 import {useShowError} from '../../../hooks/useShowError';
 import {radius} from '../../../theme/layout';

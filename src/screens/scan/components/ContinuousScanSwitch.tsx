@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Icon} from '../../../components/ui/Icon';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {useAppSelector} from '../../../store/hooks';

@@ -1,15 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {ProductImage} from '../../../components/ProductImage';
-import {ProductMetrics} from '../../../components/ProductMetrics';
-import {RestrictionBadge} from '../../../components/RestrictionBadge';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
-import {VerdictCard} from '../../../components/VerdictCard';
-import {formatMoney} from '../../../models/money';
-import {getOnlyMatch, type ScanRecord} from '../../../models/scan';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {ProductMetrics} from '../../../components/product/ProductMetrics';
+import {RestrictionBadge} from '../../../components/product/RestrictionBadge';
+import {VerdictCard} from '../../../components/product/VerdictCard';
+import {AppText} from '../../../components/ui/AppText';
+import {Icon} from '../../../components/ui/Icon';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
+import {formatMoney} from '../../../models/pricing/money';
+import {getOnlyMatch, type ScanRecord} from '../../../models/scans/scan';
 import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
 import {type ScanResult, useScanResult} from '../useScanResult';

@@ -1,9 +1,9 @@
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
+import {Button} from '../../../components/ui/Button';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {formatGtin, isStoreOrCouponCode} from '../../../models/barcode';
-import type {PendingLookup} from '../../../models/scan';
-import {getErrorMessage} from '../../../services/errorMessage';
+import {formatGtin, isStoreOrCouponCode} from '../../../models/barcode/barcode';
+import type {PendingLookup} from '../../../models/scans/scan';
+import {getErrorMessage} from '../../../services/api/errorMessage';
 import type {LookupState} from '../useBarcodeLookup';
 
 interface LookupNoticeProps {

@@ -1,20 +1,19 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {IconButton} from '../../../components/IconButton';
-import {IconTile} from '../../../components/IconTile';
-import {Row} from '../../../components/Row';
-import {SummaryRow, TrailingFigure} from '../../../components/SummaryRow';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {Card} from '../../../components/ui/Card';
+import {IconButton} from '../../../components/ui/IconButton';
+import {IconTile} from '../../../components/ui/IconTile';
+import {Row} from '../../../components/ui/Row';
+import {SummaryRow, TrailingFigure} from '../../../components/ui/SummaryRow';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useShowToast} from '../../../context/toast.context';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useShowError} from '../../../hooks/useShowError';
-import {formatGtin} from '../../../models/barcode';
-import {formatTimestamp} from '../../../models/calendarDate';
-import {formatMoney} from '../../../models/money';
-import type {PendingLookup} from '../../../models/scan';
+import {formatGtin} from '../../../models/barcode/barcode';
+import {formatMoney} from '../../../models/pricing/money';
+import type {PendingLookup} from '../../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {
   removePendingLookup,
@@ -22,6 +21,7 @@ import {
 } from '../../../store/pendingLookups.thunks';
 import {selectPurchaseCurrency} from '../../../store/scans.selectors';
 import {spacing} from '../../../theme/layout';
+import {formatTimestamp} from '../../../utils/calendarDate';
 
 interface PendingLookupRowProps {
   lookup: PendingLookup;

@@ -1,5 +1,5 @@
-import {Notice} from '../../../components/Notice';
-import {SectionTitle} from '../../../components/SectionTitle';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {useSession} from '../../../context/session.context';
 import {useAppSelector} from '../../../store/hooks';
 

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
-import {SectionTitle} from '../../../components/SectionTitle';
-import {SummaryRow} from '../../../components/SummaryRow';
-import type {ScanRecord} from '../../../models/scan';
+import {Card} from '../../../components/ui/Card';
+import {IconTile} from '../../../components/ui/IconTile';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
+import type {ScanRecord} from '../../../models/scans/scan';
 import {spacing} from '../../../theme/layout';
 import {ScanRow} from './ScanRow';
 

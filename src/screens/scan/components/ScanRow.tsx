@@ -1,20 +1,20 @@
 import {memo} from 'react';
 
-import {AppText} from '../../../components/AppText';
-import {Badge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
-import {ProductImage} from '../../../components/ProductImage';
-import {ProfitFigure} from '../../../components/ProfitFigure';
-import {RestrictionBadge} from '../../../components/RestrictionBadge';
-import {SummaryCard, TrailingFigure} from '../../../components/SummaryRow';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {RestrictionBadge} from '../../../components/product/RestrictionBadge';
+import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
+import {AppText} from '../../../components/ui/AppText';
+import {Badge} from '../../../components/ui/Badge';
+import {Icon} from '../../../components/ui/Icon';
+import {IconTile} from '../../../components/ui/IconTile';
+import {SummaryCard, TrailingFigure} from '../../../components/ui/SummaryRow';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {formatGtin} from '../../../models/barcode';
-import {meetsThresholds} from '../../../models/evaluation';
-import {formatMoney} from '../../../models/money';
-import {formatRank} from '../../../models/number';
-import {getOnlyMatch, type ScanRecord} from '../../../models/scan';
+import {formatGtin} from '../../../models/barcode/barcode';
+import {meetsThresholds} from '../../../models/pricing/evaluation';
+import {formatMoney} from '../../../models/pricing/money';
+import {getOnlyMatch, type ScanRecord} from '../../../models/scans/scan';
 import type {Product} from '../../../types/api';
+import {formatRank} from '../../../utils/number';
 import {type ScanResult, useScanResult} from '../useScanResult';
 
 export const ScanRow = memo(({scan}: {scan: ScanRecord}) => {

@@ -3,13 +3,13 @@ import {focusManager} from '@tanstack/react-query';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Icon} from '../../../components/ui/Icon';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
 import {usePlatform} from '../../../context/platform.context';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
-import {createFrameFilter} from '../../../models/frameFilter';
+import {createFrameFilter} from '../../../models/barcode/frameFilter';
 import type {BarcodeRead} from '../../../platform/platform';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {OptionList} from '../../../components/OptionList';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {groupIntoPacks} from '../../../models/buyItem';
-import {formatMoney} from '../../../models/money';
-import {formatCount} from '../../../models/number';
-import type {PendingPurchase} from '../../../models/scan';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {OptionList} from '../../../components/forms/OptionList';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {groupIntoPacks} from '../../../models/buyLists/buyItem';
+import {formatMoney} from '../../../models/pricing/money';
+import type {PendingPurchase} from '../../../models/scans/scan';
 import type {Currency} from '../../../types/api';
+import {formatCount} from '../../../utils/number';
 
 interface PackQuestionSheetProps {
   purchase: PendingPurchase;

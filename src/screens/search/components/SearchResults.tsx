@@ -1,14 +1,17 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 
-import {EmptyState} from '../../../components/EmptyState';
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {ErrorState} from '../../../components/ErrorState';
-import {PlaceholderRows} from '../../../components/PlaceholderRows';
 import {
   PRODUCT_CARD_IMAGE_SIZE,
   ProductCard,
-} from '../../../components/ProductCard';
-import {ScreenList, ScreenScrollView} from '../../../components/ScreenContent';
+} from '../../../components/product/ProductCard';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
+import {ErrorState} from '../../../components/sync/ErrorState';
+import {EmptyState} from '../../../components/ui/feedback/EmptyState';
+import {PlaceholderRows} from '../../../components/ui/feedback/PlaceholderRows';
+import {
+  ScreenList,
+  ScreenScrollView,
+} from '../../../components/ui/screen/ScreenContent';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {listUniqueProducts} from '../../../services/lookup.service';
 import type {Product} from '../../../types/api';

@@ -1,12 +1,12 @@
 import {type PropsWithChildren, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {SearchField} from '../../../components/fields/SearchField';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {Row} from '../../../components/Row';
-import {ScreenScrollView} from '../../../components/ScreenContent';
+import {SearchField} from '../../../components/forms/SearchField';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {AppText} from '../../../components/ui/AppText';
+import {Button} from '../../../components/ui/Button';
+import {Row} from '../../../components/ui/Row';
+import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
 import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
 import {SearchResults} from './SearchResults';

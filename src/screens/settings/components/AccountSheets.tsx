@@ -1,12 +1,12 @@
-import {Notice} from '../../../components/Notice';
-import {ConfirmSheet} from '../../../components/sheet/ConfirmSheet';
+import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';
-import {formatCount} from '../../../models/number';
 import {deleteSellerLink} from '../../../services/sellerLink.service';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {saveSellerLink} from '../../../store/profile.thunks';
 import {selectUnsyncedCount} from '../../../store/records.selectors';
+import {formatCount} from '../../../utils/number';
 
 export function UnlinkSheet({onClose}: {onClose: () => void}) {
   const {apiClient} = useSession();

@@ -1,4 +1,4 @@
-import {ChipGroup} from '../../../components/ChipGroup';
+import {ChipGroup} from '../../../components/forms/ChipGroup';
 import {useAppearance} from '../../../context/appearance.context';
 import {useShowError} from '../../../hooks/useShowError';
 import {SettingsSection} from './SettingsSection';

@@ -1,17 +1,17 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {Touchable} from '../../../components/Touchable';
+import {AppText} from '../../../components/ui/AppText';
+import {Icon} from '../../../components/ui/Icon';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {formatMoney} from '../../../models/money';
-import {formatNumber} from '../../../models/number';
+import {formatMoney} from '../../../models/pricing/money';
 import {updateParameters} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {selectParameters} from '../../../store/records.selectors';
 import {size, spacing} from '../../../theme/layout';
 import type {UserParameters} from '../../../types/api';
+import {formatNumber} from '../../../utils/number';
 import {
   amountSchema,
   defaultSupplierSchema,

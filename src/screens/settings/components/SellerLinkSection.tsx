@@ -1,12 +1,12 @@
-import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
-import {IconTile} from '../../../components/IconTile';
-import {Row} from '../../../components/Row';
-import {SummaryRow} from '../../../components/SummaryRow';
-import {formatFullDate} from '../../../models/calendarDate';
+import {Badge} from '../../../components/ui/Badge';
+import {Button} from '../../../components/ui/Button';
+import {IconTile} from '../../../components/ui/IconTile';
+import {Row} from '../../../components/ui/Row';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {MARKETPLACES} from '../../../models/marketplace';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
+import {formatFullDate} from '../../../utils/calendarDate';
 import {SettingsSection} from './SettingsSection';
 
 const TITLE = 'Amazon seller account';

@@ -2,11 +2,11 @@ import {useEffect} from 'react';
 import {StyleSheet, type TextInputProps, View} from 'react-native';
 import * as v from 'valibot';
 
-import {AppText} from '../../../components/AppText';
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {FieldError} from '../../../components/fields/Field';
-import {TextField} from '../../../components/fields/TextField';
-import {Row} from '../../../components/Row';
+import {FieldError} from '../../../components/forms/Field';
+import {TextField} from '../../../components/forms/TextField';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
+import {AppText} from '../../../components/ui/AppText';
+import {Row} from '../../../components/ui/Row';
 import {useShowToast} from '../../../context/toast.context';
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useForm} from '../../../hooks/useForm';

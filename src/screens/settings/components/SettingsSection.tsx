@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
 import {spacing} from '../../../theme/layout';
 
 export function SettingsSection({

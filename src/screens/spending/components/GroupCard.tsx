@@ -1,18 +1,21 @@
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {LabeledFigure} from '../../../components/LabeledFigure';
-import {MissingProfitCaption} from '../../../components/MissingProfitCaption';
-import {PercentBar} from '../../../components/PercentBar';
-import {getProfitTone} from '../../../components/profitTone';
-import {Row} from '../../../components/Row';
-import {formatMoney} from '../../../models/money';
-import {formatCount, formatPercent} from '../../../models/number';
-import {calculatePercent} from '../../../models/profit';
-import type {SpendingGroup, SpendingReport} from '../../../models/spending';
-import {joinDetails} from '../../../models/text';
+import {MissingProfitCaption} from '../../../components/purchase/MissingProfitCaption';
+import {getProfitTone} from '../../../components/purchase/profitTone';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {LabeledFigure} from '../../../components/ui/LabeledFigure';
+import {PercentBar} from '../../../components/ui/PercentBar';
+import {Row} from '../../../components/ui/Row';
+import type {
+  SpendingGroup,
+  SpendingReport,
+} from '../../../models/buyLists/spending';
+import {formatMoney} from '../../../models/pricing/money';
+import {calculatePercent} from '../../../models/pricing/profit';
 import {spacing} from '../../../theme/layout';
+import {formatCount, formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 import {BAR_COLORS} from './MonthBars';
 
 interface GroupCardProps {

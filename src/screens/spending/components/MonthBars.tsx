@@ -1,9 +1,9 @@
 import {G, Line, Rect} from 'react-native-svg';
 
 import type {Plot} from '../../../components/chart/Chart';
+import type {Scale} from '../../../components/chart/chartScale';
 import type {ChartPoint} from '../../../components/chart/ChartTooltip';
 import {useColors} from '../../../context/appearance.context';
-import type {Scale} from '../../../models/chartScale';
 import type {ColorName} from '../../../theme/colors';
 
 const BAR_WIDTH_RATIO = 0.34;

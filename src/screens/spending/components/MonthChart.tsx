@@ -1,16 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
 import {Chart} from '../../../components/chart/Chart';
-import {Row} from '../../../components/Row';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Row} from '../../../components/ui/Row';
 import {useColors} from '../../../context/appearance.context';
-import {CURRENCY_SYMBOLS, formatMoney} from '../../../models/money';
-import type {SpendingGroup, SpendingReport} from '../../../models/spending';
-import {joinDetails} from '../../../models/text';
+import type {
+  SpendingGroup,
+  SpendingReport,
+} from '../../../models/buyLists/spending';
+import {CURRENCY_SYMBOLS, formatMoney} from '../../../models/pricing/money';
 import type {ColorName} from '../../../theme/colors';
 import {spacing} from '../../../theme/layout';
 import type {Currency} from '../../../types/api';
+import {joinDetails} from '../../../utils/text';
 import {BAR_COLORS, MonthBars, type MonthPoint} from './MonthBars';
 
 const SHORT_MONTH_LENGTH = 3;

@@ -1,20 +1,20 @@
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {ExportButtons} from '../../../components/ExportButtons';
-import {IconTile} from '../../../components/IconTile';
-import {Notice} from '../../../components/Notice';
-import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
-import {Sheet} from '../../../components/sheet/Sheet';
-import {SummaryRow} from '../../../components/SummaryRow';
-import {formatMoney} from '../../../models/money';
-import {formatCount} from '../../../models/number';
+import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {ExportButtons} from '../../../components/export/ExportButtons';
+import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {IconTile} from '../../../components/ui/IconTile';
+import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {
   buildPurchasesFile,
   formatExportTitle,
   type ReportScope,
   type SpendingReport,
-} from '../../../models/spending';
-import {joinDetails} from '../../../models/text';
+} from '../../../models/buyLists/spending';
+import {formatMoney} from '../../../models/pricing/money';
+import {formatCount} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 
 interface PurchasesExportSheetProps {
   report: SpendingReport;

@@ -1,11 +1,14 @@
 import {useState} from 'react';
 
-import {ChipGroup} from '../../../components/ChipGroup';
-import {OfflineNotice} from '../../../components/OfflineNotice';
-import {PendingPurchasesNotice} from '../../../components/PendingPurchasesNotice';
-import {ScreenList} from '../../../components/ScreenContent';
-import {TotalsCard} from '../../../components/TotalsCard';
-import type {ReportScope, SpendingReport} from '../../../models/spending';
+import {ChipGroup} from '../../../components/forms/ChipGroup';
+import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
+import {TotalsCard} from '../../../components/purchase/TotalsCard';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {ScreenList} from '../../../components/ui/screen/ScreenContent';
+import type {
+  ReportScope,
+  SpendingReport,
+} from '../../../models/buyLists/spending';
 import {GroupCard} from './GroupCard';
 import {MonthChart} from './MonthChart';
 import {ScopePicker} from './ScopePicker';

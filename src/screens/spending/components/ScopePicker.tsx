@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {ChipGroup} from '../../../components/ChipGroup';
-import {Row} from '../../../components/Row';
-import type {ReportScope} from '../../../models/spending';
+import {ChipGroup} from '../../../components/forms/ChipGroup';
+import {Row} from '../../../components/ui/Row';
+import type {ReportScope} from '../../../models/buyLists/spending';
 import {spacing} from '../../../theme/layout';
 
 interface ScopePickerProps {

@@ -1,0 +1,91 @@
+"""Searches eBay for a product and reduces the listings to the figures that the app shows."""
+
+import asyncio
+from dataclasses import asdict
+from decimal import Decimal
+from statistics import median
+
+from aisleworth.catalog.ebay.schemas import EbayListing, EbayMatchType, EbaySummary
+from aisleworth.catalog.products.schemas import Product
+from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.core.gtin import remove_gtin_padding
+from aisleworth.core.money import round_to_cents
+from aisleworth.core.schemas import MarketplaceId
+from aisleworth.integrations.ebay.client import EbayClient
+from aisleworth.integrations.ebay.listings import (
+    MAX_PAGE_COUNT,
+    Listing,
+    ListingSearch,
+    SearchResult,
+    build_sold_listings_url,
+    convert_to_keywords,
+    fetch_sold_quantity,
+    search_listings,
+)
+
+CHEAPEST_LISTING_COUNT = 5
+# A barcode search that finds nothing, a title search, and getItem for each of the cheapest.
+MAX_CALLS_PER_SUMMARY = 1 + MAX_PAGE_COUNT + CHEAPEST_LISTING_COUNT
+
+
+async def fetch_summary(client: EbayClient, product: Product, *, is_used: bool) -> EbaySummary:
+    search, result = await _search_by_barcode_then_title(client, product, is_used=is_used)
+    total_prices = [
+        _calculate_total_price(listing)
+        for listing in result.listings
+        if listing.shipping_cost is not None
+    ]
+    listings_by_price = sorted(
+        result.listings,
+        key=lambda listing: (listing.shipping_cost is None, _calculate_total_price(listing)),
+    )
+    cheapest_listings = await asyncio.gather(
+        *(
+            _add_sold_quantity(client, listing, product.marketplace_id)
+            for listing in listings_by_price[:CHEAPEST_LISTING_COUNT]
+        )
+    )
+    return EbaySummary(
+        match_type=EbayMatchType.BARCODE if search.parameter == "gtin" else EbayMatchType.TITLE,
+        currency=product.currency,
+        listing_count=result.total_count,
+        sampled_listing_count=len(total_prices),
+        low_price=min(total_prices, default=None),
+        median_price=round_to_cents(median(total_prices)) if total_prices else None,
+        high_price=max(total_prices, default=None),
+        cheapest_listings=cheapest_listings,
+        sold_listings_url=build_sold_listings_url(search),
+    )
+
+
+async def _search_by_barcode_then_title(
+    client: EbayClient, product: Product, *, is_used: bool
+) -> tuple[ListingSearch, SearchResult]:
+    # A multipack usually carries the barcode of a single unit, which would match the wrong prices.
+    if product.upc and product.pack_size is None:
+        barcode = remove_gtin_padding(product.upc[0])
+        search = ListingSearch(product.marketplace_id, is_used, "gtin", barcode)
+        result = await search_listings(client, search)
+        if result.listings:
+            return search, result
+    search = ListingSearch(product.marketplace_id, is_used, "q", convert_to_keywords(product.title))
+    return search, await search_listings(client, search)
+
+
+def _calculate_total_price(listing: Listing) -> Decimal:
+    return listing.item_price + (listing.shipping_cost or 0)
+
+
+async def _add_sold_quantity(
+    client: EbayClient, listing: Listing, marketplace_id: MarketplaceId
+) -> EbayListing:
+    try:
+        sold_quantity = await fetch_sold_quantity(
+            client, listing_id=listing.id, marketplace_id=marketplace_id
+        )
+    except (UpstreamRateLimitError, UpstreamUnavailableError):
+        # The prices are useful without it, and a listing can end between the two calls.
+        sold_quantity = None
+    return EbayListing(
+        **asdict(listing), total_price=_calculate_total_price(listing), sold_quantity=sold_quantity
+    )

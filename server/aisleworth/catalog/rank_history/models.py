@@ -1,0 +1,31 @@
+import datetime
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aisleworth.core.database.columns import MoneyColumn
+from aisleworth.core.database.engine import Base
+from aisleworth.core.schemas import MarketplaceId
+
+
+class RankSnapshotRow(Base):
+    """A product's rank and new buy box price on one UTC day, shared by all users."""
+
+    __tablename__ = "rank_snapshots"
+
+    marketplace_id: Mapped[MarketplaceId] = mapped_column(primary_key=True)
+    asin: Mapped[str] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    rank: Mapped[int]
+    price: Mapped[MoneyColumn | None]
+
+
+class TrackedProduct(Base):
+    """A product that some user has looked up. These rows are the daily job's work queue."""
+
+    __tablename__ = "tracked_products"
+    __table_args__ = (Index(None, "marketplace_id", "next_snapshot_at"),)
+
+    marketplace_id: Mapped[MarketplaceId] = mapped_column(primary_key=True)
+    asin: Mapped[str] = mapped_column(primary_key=True)
+    next_snapshot_at: Mapped[datetime.datetime]

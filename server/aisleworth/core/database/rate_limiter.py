@@ -1,0 +1,104 @@
+"""Token buckets that all server processes share, each held in one PostgreSQL row.
+
+A row stores only the time at which its bucket is full again (the generic cell rate algorithm).
+Taking a token moves that time forward by one refill interval, in one statement, and the caller
+then sleeps without a connection. All times come from the database's clock.
+"""
+
+import asyncio
+import time
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import Interval, delete, func, select, type_coerce
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aisleworth.core.database.engine import Base, Database
+from aisleworth.core.encryption import hash_token
+from aisleworth.core.errors import UpstreamRateLimitError
+
+
+class TokenBucketRow(Base):
+    __tablename__ = "token_buckets"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    # Hashed because keys contain user and seller ids, which must not outlive an account.
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    full_at: Mapped[datetime]
+
+
+_TIME_UNTIL_FULL = type_coerce(TokenBucketRow.full_at - func.now(), Interval)
+
+
+class RateLimitExceededError(UpstreamRateLimitError):
+    def __init__(self, max_wait_seconds: float) -> None:
+        super().__init__(f"The upstream rate limit allows no call within {max_wait_seconds:g} s")
+
+
+@dataclass(frozen=True)
+class TokenBucket:
+    database: Database
+    key: str
+    rate_per_second: float
+    burst: int
+
+    async def try_acquire(self) -> bool:
+        """Take a token if one is available now."""
+        return await self._reserve_token(max_wait_seconds=0) is not None
+
+    async def acquire(self, *, max_wait_seconds: float) -> None:
+        """Reserve the next token and wait for it. A longer wait is refused at once."""
+        wait_seconds = await self._reserve_token(max_wait_seconds=max_wait_seconds)
+        if wait_seconds is None:
+            raise RateLimitExceededError(max_wait_seconds)
+        await asyncio.sleep(wait_seconds)
+
+    async def acquire_at_low_priority(self, *, max_wait_seconds: float) -> None:
+        """Wait for a token without reserving it, so that callers of `acquire` go first."""
+        deadline = time.monotonic() + max_wait_seconds
+        while not await self.try_acquire():
+            wait_seconds = await self.estimate_wait_seconds()
+            if time.monotonic() + wait_seconds > deadline:
+                raise RateLimitExceededError(max_wait_seconds)
+            await asyncio.sleep(wait_seconds)
+
+    async def estimate_wait_seconds(self, token_count: int = 1) -> float:
+        """Return the wait for the last of `token_count` tokens, without taking any."""
+        statement = select(_TIME_UNTIL_FULL).where(TokenBucketRow.key_hash == hash_token(self.key))
+        async with self.database() as session:
+            time_until_full = await session.scalar(statement) or timedelta()
+        return self._calculate_wait_seconds(
+            max(time_until_full, timedelta()) + token_count * self._refill_interval
+        )
+
+    @property
+    def _refill_interval(self) -> timedelta:
+        return timedelta(seconds=1 / self.rate_per_second)
+
+    def _calculate_wait_seconds(self, time_until_full: timedelta) -> float:
+        return max(0, (time_until_full - self.burst * self._refill_interval).total_seconds())
+
+    async def _reserve_token(self, *, max_wait_seconds: float) -> float | None:
+        """Return the seconds until the reserved token is usable, or None if none was reserved."""
+        interval = self._refill_interval
+        max_time_until_full = (self.burst - 1) * interval + timedelta(seconds=max_wait_seconds)
+        statement = (
+            insert(TokenBucketRow)
+            .values(key_hash=hash_token(self.key), full_at=func.now() + interval)
+            .on_conflict_do_update(
+                index_elements=[TokenBucketRow.key_hash],
+                set_={"full_at": func.greatest(TokenBucketRow.full_at, func.now()) + interval},
+                where=max_time_until_full >= _TIME_UNTIL_FULL,
+            )
+            .returning(_TIME_UNTIL_FULL)
+        )
+        async with self.database.begin() as session:
+            time_until_full = await session.scalar(statement)
+        return None if time_until_full is None else self._calculate_wait_seconds(time_until_full)
+
+
+async def purge_full_buckets(database: Database) -> None:
+    """Delete the rows of full buckets, which behave exactly like missing rows."""
+    async with database.begin() as session:
+        await session.execute(delete(TokenBucketRow).where(TokenBucketRow.full_at <= func.now()))

@@ -1,0 +1,124 @@
+import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import {useBottomPadding} from '../../hooks/useBottomPadding';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {radius, spacing} from '../../theme/layout';
+import {FormScrollView} from '../forms/FormScrollView';
+import {AppText} from '../ui/AppText';
+import {Button} from '../ui/Button';
+import {Notice} from '../ui/feedback/Notice';
+import {IconButton} from '../ui/IconButton';
+import {Row} from '../ui/Row';
+import {useSheetControls} from './BottomSheetModal';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Stays in view below the scrolling body. */
+  footer?: ReactNode;
+  hasUnsavedInput?: boolean;
+}
+
+/** The content of a `SheetModal`. */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps) {
+  const colors = useColors();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const paddingBottom = useBottomPadding();
+  const {
+    dragHandlers,
+    isDiscardPromptVisible,
+    requestClose,
+    setHasUnsavedInput,
+  } = useSheetControls();
+
+  useEffect(
+    () => setHasUnsavedInput(hasUnsavedInput),
+    [hasUnsavedInput, setHasUnsavedInput],
+  );
+
+  return (
+    <View style={styles.sheet}>
+      <View style={styles.header} {...dragHandlers}>
+        <View
+          style={[styles.handle, {backgroundColor: colors.neutralOutline}]}
+        />
+        <Row gap={spacing.gap}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && !isKeyboardVisible && (
+              <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label="Close"
+            fill="surfaceRaised"
+            onPress={requestClose}
+          />
+        </Row>
+      </View>
+      <FormScrollView
+        alwaysBounceVertical={false}
+
+        contentContainerStyle={[styles.body, !footer && {paddingBottom}]}>
+        {children}
+      </FormScrollView>
+      {footer && (
+        <View style={[styles.footer, {paddingBottom}]}>
+          {isDiscardPromptVisible ? <DiscardPrompt /> : footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function DiscardPrompt() {
+  const {confirmDiscard, cancelDiscard} = useSheetControls();
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <>
+      <Notice tone="warning" text="Discard what you entered?" />
+      <Row>
+        <Button
+          label="Discard"
+          variant="secondaryDestructive"
+          isWide
+          isDisabled={isGuarded}
+          onPress={confirmDiscard}
+        />
+        <Button label="Keep editing" isWide onPress={cancelDiscard} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {flexShrink: 1, gap: spacing.gap},
+  header: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.sheetGutter,
+    paddingTop: 10,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    borderRadius: radius.pill,
+  },
+  titles: {flex: 1, gap: 2},
+  body: {gap: spacing.gap, paddingHorizontal: spacing.sheetGutter},
+  footer: {gap: spacing.gap, paddingHorizontal: spacing.sheetGutter},
+});

@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+
+import {ErrorNotice} from '../sync/ErrorNotice';
+import {Button} from '../ui/Button';
+import {Row} from '../ui/Row';
+import {useSheetControls} from './BottomSheetModal';
+
+interface SheetActionsProps {
+  label: string;
+  onPress: () => void;
+  isLoading: boolean;
+  error: Error | null;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
+}
+
+/** Cancel and a sheet's main action, below that action's last failure. */
+export function SheetActions({
+  error,
+  isDestructive,
+  ...buttonProps
+}: SheetActionsProps) {
+  const {requestClose} = useSheetControls();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Row>
+        <View style={styles.cancel}>
+          <Button label="Cancel" variant="secondary" onPress={requestClose} />
+        </View>
+        <Button
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isWide
+          {...buttonProps}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: {minWidth: '34%'},
+});

@@ -1,0 +1,107 @@
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import {radius, size, spacing} from '../../theme/layout';
+import {AppText} from '../ui/AppText';
+import {Icon, type IconName} from '../ui/Icon';
+import {Row} from '../ui/Row';
+import {Touchable} from '../ui/Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
+  const colors = useColors();
+  const contentColor = isSelected ? 'onPrimary' : 'text';
+  const colorStyle = isSelected
+    ? {backgroundColor: colors.primary, borderColor: colors.primary}
+    : {
+        backgroundColor: colors.surfaceRaised,
+        borderColor: colors.controlBorder,
+      };
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}>
+      <Row gap={spacing.tiny} style={[styles.chip, colorStyle]}>
+        {icon && <Icon name={icon} size={16} color={contentColor} />}
+        <AppText variant="captionStrong" color={contentColor} numberOfLines={1}>
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly {value: Value; label: string; icon?: IconName}[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Keeps the chips on one line that scrolls, instead of wrapping them. */
+  isScrollable?: boolean;
+  /** Extends the line over this much side padding, so that the next chip shows. */
+  overhang?: number;
+}
+
+/** A single choice among chips. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable,
+  overhang = 0,
+}: ChipGroupProps<Value>) {
+  const chips = (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      style={!isScrollable && styles.wrap}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  if (!isScrollable) {
+    return chips;
+  }
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.scrollView, {marginHorizontal: -overhang}]}
+      contentContainerStyle={{paddingHorizontal: overhang}}>
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {minHeight: size.touchTarget, justifyContent: 'center'},
+  chip: {
+    minHeight: 38,
+    maxWidth: 240,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  wrap: {flexWrap: 'wrap', rowGap: 0},
+  scrollView: {flexGrow: 0},
+});

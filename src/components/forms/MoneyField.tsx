@@ -1,0 +1,46 @@
+import {StyleSheet} from 'react-native';
+
+import {useIsTextLong} from '../../hooks/useIsTextLong';
+import {formatMoney, parseMoney} from '../../models/pricing/money';
+import {spacing} from '../../theme/layout';
+import type {Currency} from '../../types/api';
+import {TextField, type TextFieldProps} from './TextField';
+
+/** Longer text is set smaller, to fit a third of a small phone's width. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
+interface MoneyFieldProps extends TextFieldProps {
+  currency: Currency;
+}
+
+/** On blur, rewrites the text as the amount that it was read as. */
+export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
+  const {value, onChange} = fieldProps;
+  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
+
+  function handleBlur(): void {
+    const amount = parseMoney(value);
+    const formattedText = amount ? formatMoney(amount, currency) : value;
+    if (formattedText !== value) {
+      onChange(formattedText);
+    }
+    onBlur?.();
+  }
+
+  return (
+    <TextField
+      keyboardType="decimal-pad"
+      selectTextOnFocus
+      allowFontScaling={!isLong}
+      placeholder={formatMoney('0', currency)}
+      onBlur={handleBlur}
+      style={[styles.input, isLong && styles.long]}
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {paddingRight: 0},
+  long: {fontSize: 13, paddingLeft: spacing.small},
+});

@@ -1,0 +1,75 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+
+import {usePlatform} from '../../context/platform.context';
+import {useSession} from '../../context/session.context';
+import {useShowToast} from '../../context/toast.context';
+import {MARKETPLACE_IDS, MARKETPLACES} from '../../models/marketplace';
+import {createSellerLink} from '../../services/sellerLink.service';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectSellerLink} from '../../store/profile.slice';
+import {saveSellerLink} from '../../store/profile.thunks';
+import {Sheet} from '../bottomSheet/BottomSheet';
+import {OptionList} from '../forms/OptionList';
+import {ErrorNotice} from '../sync/ErrorNotice';
+import {AppText} from '../ui/AppText';
+import {Button} from '../ui/Button';
+
+const MARKETPLACE_OPTIONS = MARKETPLACE_IDS.map(marketplaceId => ({
+  value: marketplaceId,
+  label: MARKETPLACES[marketplaceId].name,
+  description: MARKETPLACES[marketplaceId].description,
+}));
+
+export function SellerLinkSheet({onClose}: {onClose: () => void}) {
+  const {authBrowser} = usePlatform();
+  const {apiClient} = useSession();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const currentLink = useAppSelector(selectSellerLink);
+  const [marketplaceId, setMarketplaceId] = useState(currentLink.marketplaceId);
+
+  const linking = useMutation({
+    mutationFn: async () => {
+      const link = await createSellerLink(
+        apiClient,
+        authBrowser,
+        marketplaceId,
+      );
+      if (link) {
+        await dispatch(saveSellerLink(link));
+        onClose();
+        showToast({text: 'Seller account linked'});
+      }
+    },
+  });
+
+  return (
+    <Sheet
+      title="Link your seller account"
+      subtitle="Where do you sell?"
+      footer={
+        <>
+          <ErrorNotice error={linking.error} />
+          <Button
+            label={
+              linking.isPending ? 'Waiting for Amazon…' : 'Continue to Amazon'
+            }
+            isLoading={linking.isPending}
+            onPress={linking.mutate}
+          />
+        </>
+      }>
+      <OptionList
+        label="Marketplace"
+        options={MARKETPLACE_OPTIONS}
+        value={marketplaceId}
+        onChange={setMarketplaceId}
+      />
+      <AppText variant="caption" color="textMuted">
+        Aisleworth uses the link to check prices, fees and what you may sell. It
+        never changes your listings or reads your orders.
+      </AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import {Text, type TextProps, type TextStyle} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import type {ColorName} from '../../theme/colors';
+import {
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

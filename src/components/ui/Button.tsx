@@ -1,0 +1,99 @@
+import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import type {ColorName} from '../../theme/colors';
+import {radius, size, spacing} from '../../theme/layout';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
+
+type ButtonVariant =
+  'primary' | 'secondary' | 'destructive' | 'secondaryDestructive' | 'contrast';
+
+/** A variant without a fill is outlined. */
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  {content: ColorName; fill?: ColorName}
+> = {
+  primary: {content: 'onPrimary', fill: 'primary'},
+  secondary: {content: 'accent'},
+  destructive: {content: 'onPrimary', fill: 'destructive'},
+  secondaryDestructive: {content: 'danger'},
+  contrast: {content: 'background', fill: 'text'},
+};
+
+/** Above this text size, the label needs the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.15;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Takes the free width of its row. */
+  isWide?: boolean;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isWide,
+  isCompact,
+  isDisabled,
+  isLoading,
+}: ButtonProps) {
+  const colors = useColors();
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  const {content, fill} = VARIANT_COLORS[variant];
+  const colorStyle = {
+    backgroundColor: fill && colors[fill],
+    borderColor: colors[fill ?? 'controlBorder'],
+  };
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isWide && styles.wide,
+        isCompact && styles.compact,
+        colorStyle,
+      ]}>
+      {isLoading && <ActivityIndicator color={colors[content]} />}
+      {icon && hasRoomForIcon && !isLoading && (
+        <Icon name={icon} color={content} />
+      )}
+      <AppText
+        variant={isCompact ? 'bodyStrong' : 'control'}
+        color={content}
+        align="center"
+        style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  wide: {flex: 1, paddingHorizontal: spacing.small},
+  compact: {minHeight: size.touchTarget, borderRadius: radius.input},
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,48 @@
+import {StyleSheet} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import type {ColorName} from '../../theme/colors';
+import {radius, size} from '../../theme/layout';
+import {Icon, type IconName} from './Icon';
+import type {Action} from './TextButton';
+import {Touchable} from './Touchable';
+
+export interface IconAction extends Action {
+  icon: IconName;
+}
+
+interface IconButtonProps extends IconAction {
+  color?: ColorName;
+  fill?: ColorName;
+  width?: number;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  fill,
+  width = size.touchTarget,
+}: IconButtonProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        {width, height: width, backgroundColor: fill && colors[fill]},
+      ]}>
+      <Icon name={icon} size={23} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
+});

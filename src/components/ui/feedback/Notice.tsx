@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+
+import {useColors} from '../../../context/appearance.context';
+import type {Tone} from '../../../theme/colors';
+import {radius, size, spacing} from '../../../theme/layout';
+import {AppText} from '../AppText';
+import {Icon, type IconName} from '../Icon';
+import {Row} from '../Row';
+import {type Action, TextButton} from '../TextButton';
+
+interface NoticeProps {
+  text: string;
+  tone: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({
+  text,
+  tone,
+  icon = 'alert-circle',
+  action,
+}: NoticeProps) {
+  const colors = useColors();
+  return (
+    <Row
+      aria-live="polite"
+      style={[
+        styles.notice,
+        action && styles.withAction,
+        {backgroundColor: colors[`${tone}Tint`]},
+      ]}>
+      <Icon name={icon} size={18} color={tone} />
+      <AppText variant="caption" color={tone} style={styles.text}>
+        {text}
+      </AppText>
+      {action && <TextButton {...action} color="text" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 10,
+    borderRadius: radius.input,
+  },
+  withAction: {minHeight: size.touchTarget},
+  text: {flex: 1, fontWeight: '600'},
+});

@@ -1,0 +1,139 @@
+import Big from 'big.js';
+import dayjs from 'dayjs';
+
+import type {CsvFile} from '../../platform/platform';
+import type {BuyItem, Currency} from '../../types/api';
+import {compareNewestFirst, groupBy} from '../../utils/collections';
+import {buildCsvFile, type CsvColumn} from '../../utils/csv';
+import {serializeMoney} from '../pricing/money';
+import {STANDARD_COLUMNS} from './buyListExport';
+import {calculateTotals, type Totals} from './totals';
+
+const MONTHS_PER_YEAR = 12;
+
+/** A report covers one year and one currency, so currencies are never added. */
+export interface ReportScope {
+  year: string;
+  currency: Currency;
+}
+
+export interface AnnualPurchases extends ReportScope {
+  items: BuyItem[];
+}
+
+/** The purchases of one month or one supplier. */
+export interface SpendingGroup {
+  id: string;
+  name: string;
+  totals: Totals;
+}
+
+export interface SpendingReport extends AnnualPurchases {
+  totals: Totals;
+  /** All twelve, from January. */
+  months: SpendingGroup[];
+  /** The highest cost first. */
+  suppliers: SpendingGroup[];
+}
+
+/** Splits `items`, which are all in `currency`, by year. The latest is first. */
+export function splitByYear(
+  items: readonly BuyItem[],
+  currency: Currency,
+): AnnualPurchases[] {
+  const itemsByYear = groupBy(items, item =>
+    item.purchaseDate.slice(0, 'YYYY'.length),
+  );
+  return [...itemsByYear]
+    .map(([year, yearItems]) => ({year, currency, items: yearItems}))
+    .sort((first, second) => compareNewestFirst(first.year, second.year));
+}
+
+/** Prefers the currency of `preferredScope`, then its year, then the first scope. */
+export function findClosestScope<Scope extends ReportScope>(
+  scopes: readonly Scope[],
+  preferredScope: ReportScope,
+): Scope | undefined {
+  const scopesInCurrency = scopes.filter(
+    scope => scope.currency === preferredScope.currency,
+  );
+  const candidates = scopesInCurrency.length > 0 ? scopesInCurrency : scopes;
+  return (
+    candidates.find(scope => scope.year === preferredScope.year) ??
+    candidates[0]
+  );
+}
+
+export function buildSpendingReport(
+  purchases: AnnualPurchases,
+): SpendingReport {
+  return {
+    ...purchases,
+    totals: calculateTotals(purchases.items),
+    months: groupByMonth(purchases),
+    suppliers: groupBySupplier(purchases.items),
+  };
+}
+
+export function formatExportTitle({year, currency}: ReportScope): string {
+  return `Purchases ${year} ${currency}`;
+}
+
+/** Builds the standard export with each row's total, the oldest purchase first. */
+export function buildPurchasesFile(purchases: AnnualPurchases): CsvFile {
+  const columns: CsvColumn<BuyItem>[] = [
+    ...STANDARD_COLUMNS,
+    {
+      header: 'Total Cost',
+      getValue: item =>
+        serializeMoney(new Big(item.buyCost).times(item.quantity)),
+    },
+    {header: 'Currency', getValue: () => purchases.currency},
+  ];
+  const sortedItems = [...purchases.items].sort((first, second) =>
+    compareNewestFirst(second.purchaseDate, first.purchaseDate),
+  );
+  return buildCsvFile(formatExportTitle(purchases), columns, sortedItems);
+}
+
+function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {
+  const itemsByMonth = groupBy(items, item =>
+    item.purchaseDate.slice(0, 'YYYY-MM'.length),
+  );
+  return Array.from({length: MONTHS_PER_YEAR}, (_, monthIndex) => {
+    const month = dayjs(`${year}-01-01`).month(monthIndex);
+    const id = month.format('YYYY-MM');
+    return {
+      id,
+      name: month.format('MMMM'),
+      totals: calculateTotals(itemsByMonth.get(id) ?? []),
+    };
+  });
+}
+
+/** Names that differ only in case or spaces are one supplier. */
+function groupBySupplier(items: readonly BuyItem[]): SpendingGroup[] {
+  const itemsBySupplier = groupBy(items, item =>
+    item.supplier.replace(/\s/g, '').toLowerCase(),
+  );
+  return [...itemsBySupplier]
+    .map(([id, supplierItems]) => ({
+      id,
+      name: findMostUsedSpelling(supplierItems) || 'No supplier',
+      totals: calculateTotals(supplierItems),
+    }))
+    .sort((first, second) => second.totals.cost.cmp(first.totals.cost));
+}
+
+function findMostUsedSpelling(supplierItems: readonly BuyItem[]): string {
+  const itemsBySpelling = groupBy(supplierItems, item =>
+    item.supplier.trim().replace(/\s+/g, ' '),
+  );
+  const spellings = [...itemsBySpelling].map(([text, items]) => ({
+    text,
+    useCount: items.length,
+  }));
+  return spellings.reduce((mostUsed, spelling) =>
+    spelling.useCount > mostUsed.useCount ? spelling : mostUsed,
+  ).text;
+}

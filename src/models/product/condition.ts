@@ -1,0 +1,33 @@
+import type {Condition, Product} from '../../types/api';
+
+export const CONDITIONS = [
+  'new',
+  'used_like_new',
+  'used_very_good',
+  'used_good',
+  'used_acceptable',
+] as const satisfies Condition[];
+
+export const CONDITION_LABELS: Record<Condition, string> = {
+  new: 'New',
+  used_like_new: 'Used, like new',
+  used_very_good: 'Used, very good',
+  used_good: 'Used, good',
+  used_acceptable: 'Used, acceptable',
+};
+
+export const CONDITION_OPTIONS = CONDITIONS.map(condition => ({
+  value: condition,
+  label: CONDITION_LABELS[condition],
+}));
+
+export function isBook(product: Product): boolean {
+  return product.category === 'Books';
+}
+
+export function getDefaultCondition(
+  product: Product | undefined,
+  bookCondition: Condition,
+): Condition {
+  return product && isBook(product) ? bookCondition : 'new';
+}

@@ -1,0 +1,134 @@
+import type {QueryKey} from '@tanstack/react-query';
+
+import type {Preferences} from '../../models/preferences';
+import type {PendingLookup, ScanRecord} from '../../models/scans/scan';
+import type {OutboxEntry} from '../../models/sync/outbox';
+import type {KeyValueStorage} from '../../platform/platform';
+import type {Account, BuyItem, BuyList, UserParameters} from '../../types/api';
+import {splitIntoChunks} from '../../utils/collections';
+import {getUserKeyPrefix} from './storageKeys';
+
+/** The id of the one value in `account`, `parameters` and `preferences`. */
+export const SINGLETON_ID = 'current';
+
+/** Taps and camera frames are handled between two reads. */
+const MAX_KEYS_PER_READ = 500;
+
+export interface Cursor {
+  /** The highest revision pulled so far. */
+  revision: number;
+  /** False until a pull has reached the last page once. */
+  hasReachedEnd: boolean;
+}
+
+/** The value type of each collection. Every value has a storage key of its own. */
+interface Collections {
+  account: Account;
+  parameters: UserParameters;
+  preferences: Preferences;
+  lists: BuyList;
+  items: BuyItem;
+  cursors: Cursor;
+  outbox: OutboxEntry;
+  pendingLookups: PendingLookup;
+  scanHistory: ScanRecord;
+  queryCache: {queryKey: QueryKey; data: unknown; updatedAtMs: number};
+}
+
+type CollectionName = keyof Collections;
+type ValuesById<Name extends CollectionName> = Record<
+  string,
+  Collections[Name]
+>;
+
+export class StorageWriteError extends Error {}
+
+export type UserStorage = ReturnType<typeof createUserStorage>;
+
+/** Gives typed access to the part of `storage` that belongs to `userId`. */
+export function createUserStorage(storage: KeyValueStorage, userId: string) {
+  const userPrefix = getUserKeyPrefix(userId);
+  let lastTask: Promise<unknown> = Promise.resolve();
+  let isCleared = false;
+
+  function buildKey(collection: CollectionName, id: string): string {
+    return `${userPrefix}${collection}:${id}`;
+  }
+
+  async function listKeys(prefix: string): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    return keys.filter(key => key.startsWith(prefix));
+  }
+
+  /** Lists the stored keys once, and returns a function that reads a collection. */
+  async function openReader() {
+    const userKeys = await listKeys(userPrefix);
+    return async function readCollection<Name extends CollectionName>(
+      collection: Name,
+    ): Promise<ValuesById<Name>> {
+      const prefix = buildKey(collection, '');
+      const keys = userKeys.filter(key => key.startsWith(prefix));
+      const values: ValuesById<Name> = {};
+      for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
+        const jsonByKey = await storage.getMany(chunk);
+        for (const [key, json] of Object.entries(jsonByKey)) {
+          if (json !== null) {
+            values[key.slice(prefix.length)] = JSON.parse(json);
+          }
+        }
+      }
+      return values;
+    };
+  }
+
+  async function writeValues<Name extends CollectionName>(
+    collection: Name,
+    values: ValuesById<Name>,
+  ): Promise<void> {
+    const entries = Object.entries(values).map(
+      ([id, value]) =>
+        [buildKey(collection, id), JSON.stringify(value)] as const,
+    );
+    // A response that arrives after sign-out must leave nothing on the phone.
+    if (isCleared || entries.length === 0) {
+      return;
+    }
+    const jsonByKey = Object.fromEntries(entries);
+    try {
+      await storage.setMany(jsonByKey).catch(() => evictAndRetry(jsonByKey));
+    } catch {
+      throw new StorageWriteError(`Write failed: collection=${collection}`);
+    }
+  }
+
+  /** The storage may be full, and the query cache is the only expendable data. */
+  async function evictAndRetry(jsonByKey: Record<string, string>) {
+    await storage.removeMany(await listKeys(buildKey('queryCache', '')));
+    await storage.setMany(jsonByKey);
+  }
+
+  async function removeValues(
+    collection: CollectionName,
+    ids: string[],
+  ): Promise<void> {
+    if (ids.length > 0) {
+      await storage.removeMany(ids.map(id => buildKey(collection, id)));
+    }
+  }
+
+  /** Runs `task` after all earlier tasks, so that its read and write are atomic. */
+  function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  }
+
+  function clearAll(): Promise<void> {
+    return runExclusive(async () => {
+      await storage.removeMany(await listKeys(userPrefix));
+      isCleared = true;
+    });
+  }
+
+  return {openReader, writeValues, removeValues, runExclusive, clearAll};
+}
