@@ -11,6 +11,7 @@ const LAYERS = [
   'services',
   'validations',
   'models',
+  'utils',
   'platform',
   'theme',
   'types',

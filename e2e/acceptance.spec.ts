@@ -1,11 +1,11 @@
 import {
   addItem,
   enterBarcode,
+  getBottomSheet,
   getButton,
   getField,
   getMetric,
   getProfitCard,
-  getSheet,
   getVisibleText,
   openList,
   openProduct,
@@ -222,5 +222,5 @@ test('3 days of snapshots show "Limited history (3 days)"', async ({page}) => {
 
   await getButton(page, '90-day rank').click();
 
-  await expect(getSheet(page)).toContainText('Limited history (3 days)');
+  await expect(getBottomSheet(page)).toContainText('Limited history (3 days)');
 });

@@ -1,7 +1,7 @@
 import {
   addItem,
+  getBottomSheet,
   getButton,
-  getSheet,
   openList,
   openProduct,
   saveSheet,
@@ -25,7 +25,7 @@ test('"Email to me" sends the CSV to the address of the account', async ({
 
   await getButton(page, 'Email to me').click();
 
-  await expect(getSheet(page)).toBeHidden();
+  await expect(getBottomSheet(page)).toBeHidden();
   const {data: sentMail} = await devClient.get<unknown[]>('/mail');
   expect(sentMail[0]).toMatchObject({
     recipient: session.email,

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
 
 import {
+  getBottomSheet,
   getButton,
   getField,
   getMetric,
   getProfitCard,
-  getSheet,
   openProduct,
   saveSettings,
   saveSheet,
@@ -21,7 +21,7 @@ import {
 async function selectUsedGoodCondition(page: Page) {
   await getButton(page, 'Condition: New').click();
   await page.getByRole('radio', {name: 'Used, good'}).click();
-  await expect(getSheet(page)).toBeHidden();
+  await expect(getBottomSheet(page)).toBeHidden();
 }
 
 test('"Pay up to" is 13.07 with prep 1.00 and the default thresholds', async ({

@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
 
 import {
+  getBottomSheet,
   getButton,
   getMetric,
-  getSheet,
   getVisibleText,
   openAuthBrowser,
   openProduct,
@@ -21,7 +21,7 @@ import {
 async function authorizeSellerLink(page: Page) {
   const authBrowser = await openAuthBrowser(page, 'Continue to Amazon');
   await getButton(authBrowser, 'Authorize').click();
-  await expect(getSheet(page)).toBeHidden();
+  await expect(getBottomSheet(page)).toBeHidden();
 }
 
 test("linking from a product's badge returns to that product with its restriction", async ({

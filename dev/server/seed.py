@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from aisleworth.buy_lists.list_service import get_lists
-from aisleworth.catalog.rank_history.models import RankSnapshotRow
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord
 from aisleworth.catalog.rank_history.service import get_utc_today
 from aisleworth.core.context import AppContext
 from aisleworth.core.schemas import MarketplaceId
@@ -55,11 +55,11 @@ async def replace_snapshots(context: AppContext) -> None:
     ]
     async with context.database.begin() as session:
         await session.execute(
-            delete(RankSnapshotRow)
+            delete(RankSnapshotRecord)
             .filter_by(marketplace_id=MarketplaceId.US)
-            .where(RankSnapshotRow.asin.in_(SAMPLE_PRODUCTS))
+            .where(RankSnapshotRecord.asin.in_(SAMPLE_PRODUCTS))
         )
-        await session.execute(insert(RankSnapshotRow).on_conflict_do_nothing(), rows)
+        await session.execute(insert(RankSnapshotRecord).on_conflict_do_nothing(), rows)
 
 
 async def seed_linked_user(context: AppContext, issuer: str) -> None:

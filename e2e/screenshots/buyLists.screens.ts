@@ -5,7 +5,7 @@ import {createSession} from '../support/devServer';
 import {test} from '../support/fixtures';
 import {
   captureScreen,
-  closeSheet,
+  closeBottomSheet,
   failRequests,
   fillField,
   holdRequests,
@@ -80,7 +80,7 @@ test('list management', async ({page}) => {
   await captureScreen(page, 'list-menu');
   await pressButton(page, 'Rename');
   await captureScreen(page, 'list-rename');
-  await closeSheet(page);
+  await closeBottomSheet(page);
   await pressButton(page, 'List options');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'list-confirm-delete');
@@ -107,7 +107,7 @@ test.describe('with lists', () => {
     await fillField(page, 'Quantity', '3');
     await pressButton(page, 'Add to buy list');
     await captureScreen(page, 'add');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await pressButton(page, 'Scan next');
 
     await openTab(page, 'Buy Lists');
@@ -116,17 +116,17 @@ test.describe('with lists', () => {
     await pressButton(page, /^Grocery run/);
     await pressButton(page, 'Export');
     await captureScreen(page, 'export-again');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await pressButton(page, 'Back');
 
     await pressButton(page, /^Friday clearance/);
     await captureScreen(page, 'list');
     await pressButton(page, 'Export');
     await captureScreen(page, 'export');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await pressButton(page, /^Brightbuild/);
     await captureScreen(page, 'edit-item');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await pressButton(page, 'Search items');
     await fillField(page, 'Search this list', 'tiles');
     await captureScreen(page, 'list-search');

@@ -4,7 +4,7 @@ import {openPriceSheets, uploadFile} from '../support/priceSheets';
 import {getGeneratedProduct} from '../support/samples';
 import {
   captureScreen,
-  closeSheet,
+  closeBottomSheet,
   failRequests,
   holdRequests,
   pressButton,
@@ -58,17 +58,17 @@ test.describe('with a seller link', () => {
     await captureScreen(page, 'sheet-columns');
     await pressButton(page, /^Cost: /);
     await captureScreen(page, 'sheet-column-picker');
-    await closeSheet(page);
+    await closeBottomSheet(page);
 
     await pressButton(page, 'Check 8 rows');
     await waitForText(page, '6 listings');
     await captureScreen(page, 'sheet-results');
     await pressButton(page, 'Sort: Profit');
     await captureScreen(page, 'sheet-sort');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await pressButton(page, 'Export');
     await captureScreen(page, 'sheet-export');
-    await closeSheet(page);
+    await closeBottomSheet(page);
     await page.getByRole('tab', {name: 'No listing'}).click();
     await captureScreen(page, 'sheet-no-listing');
     await page.getByRole('tab', {name: 'Unreadable'}).click();

@@ -3,7 +3,7 @@ import {createSession, setSwitches} from '../support/devServer';
 import {test} from '../support/fixtures';
 import {
   captureScreen,
-  closeSheet,
+  closeBottomSheet,
   failRequests,
   fillField,
   holdRequests,
@@ -87,7 +87,7 @@ test('pack, tax, condition and offers', async ({page, device}) => {
   await captureScreen(page, 'product-multipack-tax');
   await pressButton(page, /^Pack size/);
   await captureScreen(page, 'pack-sheet');
-  await closeSheet(page);
+  await closeBottomSheet(page);
   await pressButton(page, 'Scan next');
 
   await loadProduct(page, '9781999123406');

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
 
-import {getSheet} from '../support/actions';
+import {getBottomSheet} from '../support/actions';
 import {test} from '../support/fixtures';
 import {DEFAULT_PRODUCT, THREE_SNAPSHOTS_CODE} from '../support/samples';
 import {
   captureScreen,
-  closeSheet,
+  closeBottomSheet,
   failRequests,
   holdRequests,
   loadProduct,
@@ -42,8 +42,10 @@ const SHEETS = [
 
 async function loadSheet(page: Page, buttonName: string) {
   await pressButton(page, buttonName);
-  await getSheet(page).waitFor();
-  await getSheet(page).getByRole('progressbar').waitFor({state: 'hidden'});
+  await getBottomSheet(page).waitFor();
+  await getBottomSheet(page)
+    .getByRole('progressbar')
+    .waitFor({state: 'hidden'});
 }
 
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
@@ -54,7 +56,7 @@ for (const {name, buttonName, pathPattern, codesByState} of SHEETS) {
       await loadProduct(page, code);
       await loadSheet(page, buttonName);
       await captureScreen(page, `${name}-${state}`);
-      await closeSheet(page);
+      await closeBottomSheet(page);
       await pressButton(page, 'Scan next');
     }
   });

@@ -2,7 +2,7 @@ import {openTab} from '../support/actions';
 import {test} from '../support/fixtures';
 import {
   captureScreen,
-  closeSheet,
+  closeBottomSheet,
   fillField,
   pressButton,
   waitForText,
@@ -40,7 +40,7 @@ test('parameters and account', async ({page, device}) => {
 
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-confirm-sign-out');
-  await closeSheet(page);
+  await closeBottomSheet(page);
   await captureScreen(page, 'settings-account');
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'settings-confirm-deletion');

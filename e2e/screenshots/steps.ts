@@ -2,7 +2,12 @@ import path from 'node:path';
 
 import {type Page, test} from '@playwright/test';
 
-import {enterBarcode, getButton, getField, getSheet} from '../support/actions';
+import {
+  enterBarcode,
+  getBottomSheet,
+  getButton,
+  getField,
+} from '../support/actions';
 import {API_URL} from '../support/addresses';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -36,9 +41,9 @@ export async function fillField(page: Page, name: string, text: string) {
   await field.blur();
 }
 
-export async function closeSheet(page: Page) {
+export async function closeBottomSheet(page: Page) {
   await pressButton(page, 'Close');
-  await getSheet(page).waitFor({state: 'hidden'});
+  await getBottomSheet(page).waitFor({state: 'hidden'});
 }
 
 /** Opens Product Detail and waits for its last row, with or without a price. */

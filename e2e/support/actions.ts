@@ -18,7 +18,7 @@ export function getField(scope: Scope, name: string) {
   return scope.getByRole('textbox', {name, exact: true});
 }
 
-export function getSheet(page: Page) {
+export function getBottomSheet(page: Page) {
   return page.getByRole('dialog');
 }
 
@@ -68,7 +68,7 @@ export async function saveSheet(
   page: Page,
   valuesByLabel: Record<string, string>,
 ) {
-  const sheet = getSheet(page);
+  const sheet = getBottomSheet(page);
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(sheet, label).fill(value);
   }

@@ -95,7 +95,7 @@ export function getField(label: string) {
 }
 
 /** Returns queries that see only the open sheet, and not the screen behind it. */
-export function getSheet() {
+export function getBottomSheet() {
   return within(screen.UNSAFE_getByType(Modal));
 }
 

@@ -22,7 +22,7 @@ export async function renderProductDetail(options?: RenderOptions) {
 }
 
 /** Renders the app and opens the Add sheet with a cost of 10.00. */
-export async function renderAddSheet(options?: RenderOptions) {
+export async function renderAddBottomSheet(options?: RenderOptions) {
   const app = await renderProductDetail({lists: [buildList()], ...options});
   await fillField('Buy cost', '10');
   await pressControl('Add to buy list');

@@ -6,7 +6,7 @@ from uuid import UUID
 import jwt
 from pydantic import BaseModel, Field, SecretStr, ValidationError
 
-from aisleworth.auth.models import SignIn
+from aisleworth.auth.models import SignInRecord
 from aisleworth.core.errors import UnauthorizedError
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -19,7 +19,7 @@ class AccessTokenClaims(BaseModel):
     expires_at: datetime = Field(alias="exp")
 
 
-def encode_access_token(sign_in: SignIn, secret: SecretStr) -> str:
+def encode_access_token(sign_in: SignInRecord, secret: SecretStr) -> str:
     claims = {
         "sub": str(sign_in.user_id),
         "sid": str(sign_in.id),

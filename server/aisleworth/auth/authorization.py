@@ -7,7 +7,11 @@ import structlog
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi.responses import RedirectResponse
 
-from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, IdentityProvider
+from aisleworth.auth.models import (
+    AuthorizationCodeRecord,
+    AuthorizationRequestRecord,
+    IdentityProvider,
+)
 from aisleworth.auth.providers import OidcClientsByProvider
 from aisleworth.auth.schemas import ProviderCallback, SessionCreate, SessionTokens, SignInStart
 from aisleworth.auth.sign_ins import create_sign_in
@@ -31,7 +35,7 @@ async def start_authorization(
 ) -> RedirectResponse:
     check_redirect_uri(context.settings, start.redirect_uri)
     state = generate_token()
-    request = AuthorizationRequest(
+    request = AuthorizationRequestRecord(
         state_hash=hash_token(state),
         provider=start.provider,
         nonce=generate_token(),
@@ -56,7 +60,7 @@ async def complete_authorization(
     context: AppContext, clients: OidcClientsByProvider, *, callback: ProviderCallback
 ) -> RedirectResponse:
     async with context.database.begin() as session:
-        request = await consume_token(session, AuthorizationRequest, callback.state)
+        request = await consume_token(session, AuthorizationRequestRecord, callback.state)
     if request is None:
         raise InvalidInputError("state: Value is unknown, expired or already used")
     if callback.error in CANCELLATION_ERRORS:
@@ -75,7 +79,7 @@ async def redeem_authorization_code(
     context: AppContext, *, request: SessionCreate
 ) -> SessionTokens:
     async with context.database.begin() as session:
-        code = await consume_token(session, AuthorizationCode, request.code)
+        code = await consume_token(session, AuthorizationCodeRecord, request.code)
     if code is None or code.expires_at <= datetime.now(UTC):
         raise UnauthorizedError("code is unknown, expired or already used")
     code_challenge = create_s256_code_challenge(request.code_verifier)
@@ -85,7 +89,7 @@ async def redeem_authorization_code(
 
 
 async def _issue_authorization_code(
-    context: AppContext, client: OidcClient, request: AuthorizationRequest, provider_code: str
+    context: AppContext, client: OidcClient, request: AuthorizationRequestRecord, provider_code: str
 ) -> str:
     claims, refresh_token = await client.exchange_code(
         code=provider_code, nonce=request.nonce, code_verifier=request.code_verifier
@@ -102,7 +106,7 @@ async def _issue_authorization_code(
         if request.provider is IdentityProvider.APPLE and refresh_token:
             user.encrypted_apple_refresh_token = context.cipher.encrypt(refresh_token)
         session.add(
-            AuthorizationCode(
+            AuthorizationCodeRecord(
                 code_hash=hash_token(code),
                 user_id=user.id,
                 code_challenge=request.app_code_challenge,
@@ -118,10 +122,10 @@ def _get_client(clients: OidcClientsByProvider, provider: IdentityProvider) -> O
     return clients[provider]
 
 
-def _report_failure(request: AuthorizationRequest, error: OidcError) -> RedirectResponse:
+def _report_failure(request: AuthorizationRequestRecord, error: OidcError) -> RedirectResponse:
     logger.warning("sign_in_failed", provider=request.provider, reason=error.message)
     return _redirect_to_app(request, error="sign_in_failed")
 
 
-def _redirect_to_app(request: AuthorizationRequest, **query: str) -> RedirectResponse:
+def _redirect_to_app(request: AuthorizationRequestRecord, **query: str) -> RedirectResponse:
     return build_app_redirect(request.app_redirect_uri, state=request.app_state, **query)

@@ -4,7 +4,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from aisleworth.auth.access_tokens import AccessTokenClaims, decode_access_token
-from aisleworth.auth.models import User
+from aisleworth.auth.models import UserRecord
 from aisleworth.auth.sign_ins import get_signed_in_user
 from aisleworth.core.context import Context
 
@@ -19,9 +19,9 @@ async def get_claims(
 Claims = Annotated[AccessTokenClaims, Depends(get_claims)]
 
 
-async def get_current_user(context: Context, claims: Claims) -> User:
+async def get_current_user(context: Context, claims: Claims) -> UserRecord:
     return await get_signed_in_user(context, claims=claims)
 
 
 # The row is detached: its connection is back in the pool before the route runs.
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentUser = Annotated[UserRecord, Depends(get_current_user)]

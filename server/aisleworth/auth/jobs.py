@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
-from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, SignIn
+from aisleworth.auth.models import AuthorizationCodeRecord, AuthorizationRequestRecord, SignInRecord
 from aisleworth.core.context import AppContext
 
 
@@ -14,5 +14,5 @@ def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
 async def purge_expired_sign_ins(context: AppContext) -> None:
     now = datetime.now(UTC)
     async with context.database.begin() as session:
-        for model in (AuthorizationRequest, AuthorizationCode, SignIn):
+        for model in (AuthorizationRequestRecord, AuthorizationCodeRecord, SignInRecord):
             await session.execute(delete(model).where(model.expires_at <= now))

@@ -13,7 +13,7 @@ class IdentityProvider(StrEnum):
     APPLE = "apple"
 
 
-class User(Base):
+class UserRecord(Base):
     __tablename__ = "users"
     __table_args__ = (UniqueConstraint("auth_issuer", "auth_subject"),)
 
@@ -29,7 +29,7 @@ class User(Base):
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
-class AuthorizationRequest(Base):
+class AuthorizationRequestRecord(Base):
     """A browser that was sent to an identity provider and has not returned yet."""
 
     __tablename__ = "authorization_requests"
@@ -44,7 +44,7 @@ class AuthorizationRequest(Base):
     expires_at: Mapped[datetime]
 
 
-class AuthorizationCode(Base):
+class AuthorizationCodeRecord(Base):
     """A single-use code that the app exchanges for its first tokens."""
 
     __tablename__ = "authorization_codes"
@@ -55,7 +55,7 @@ class AuthorizationCode(Base):
     expires_at: Mapped[datetime]
 
 
-class SignIn(Base):
+class SignInRecord(Base):
     """One device's chain of refresh tokens. Deleting the row revokes its access tokens too."""
 
     __tablename__ = "sign_ins"
@@ -69,7 +69,7 @@ class SignIn(Base):
     expires_at: Mapped[datetime]
 
 
-class RefreshToken(Base):
+class RefreshTokenRecord(Base):
     """An unused direct successor of its sign-in's last used token."""
 
     __tablename__ = "refresh_tokens"

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from aisleworth.buy_lists.models import BuyItemRow
+from aisleworth.buy_lists.models import BuyItemRecord
 from aisleworth.buy_lists.queries import load_item, load_items, load_list, load_page
 from aisleworth.buy_lists.schemas import (
     BuyItem,
@@ -21,7 +21,7 @@ PRICING_COLUMNS = {"buy_cost", "list_price", "profit_per_unit", "fee_estimate", 
 
 
 async def get_items(context: AppContext, *, user_id: UUID, after: int) -> BuyItemPage:
-    rows, has_more = await load_page(context, BuyItemRow, user_id=user_id, after=after)
+    rows, has_more = await load_page(context, BuyItemRecord, user_id=user_id, after=after)
     return BuyItemPage(items=rows, has_more=has_more)
 
 
@@ -29,8 +29,8 @@ async def create_item(context: AppContext, *, user_id: UUID, request: BuyItemCre
     async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
         # A deleted list is accepted: the app shows it again while it has an undeleted item.
         await load_list(transaction, request.list_id)
-        stored_row = await transaction.session.get(BuyItemRow, (user_id, request.id))
-        row = stored_row or BuyItemRow(user_id=user_id)
+        stored_row = await transaction.session.get(BuyItemRecord, (user_id, request.id))
+        row = stored_row or BuyItemRecord(user_id=user_id)
         transaction.merge_values(row, request.get_values(exclude_unset=False) | {"deleted": False})
     return BuyItem.model_validate(row)
 

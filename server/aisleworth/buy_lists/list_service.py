@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from aisleworth.buy_lists.models import BuyListRow
+from aisleworth.buy_lists.models import BuyListRecord
 from aisleworth.buy_lists.queries import load_items, load_list, load_list_items, load_page
 from aisleworth.buy_lists.schemas import (
     BuyList,
@@ -16,14 +16,14 @@ from aisleworth.sync.service import begin_write
 
 
 async def get_lists(context: AppContext, *, user_id: UUID, after: int) -> BuyListPage:
-    rows, has_more = await load_page(context, BuyListRow, user_id=user_id, after=after)
+    rows, has_more = await load_page(context, BuyListRecord, user_id=user_id, after=after)
     return BuyListPage(lists=rows, has_more=has_more)
 
 
 async def create_list(context: AppContext, *, user_id: UUID, request: BuyListCreate) -> BuyList:
     async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
-        stored_row = await transaction.session.get(BuyListRow, (user_id, request.id))
-        row = stored_row or BuyListRow(user_id=user_id)
+        stored_row = await transaction.session.get(BuyListRecord, (user_id, request.id))
+        row = stored_row or BuyListRecord(user_id=user_id)
         transaction.merge_values(row, request.get_values(exclude_unset=False) | {"deleted": False})
     return BuyList.model_validate(row)
 

@@ -7,10 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from aisleworth.buy_lists.schemas import UnitCosts
 from aisleworth.core.database.columns import MoneyColumn, PydanticJson
 from aisleworth.core.schemas import Condition, Currency, FeeEstimate
-from aisleworth.sync.models import SyncedRow
+from aisleworth.sync.models import SyncedRecord
 
 
-class BuyListRow(SyncedRow):
+class BuyListRecord(SyncedRecord):
     __tablename__ = "buy_lists"
     __table_args__ = (Index(None, "user_id", "revision"),)
 
@@ -21,7 +21,7 @@ class BuyListRow(SyncedRow):
     deleted: Mapped[bool]
 
 
-class BuyItemRow(SyncedRow):
+class BuyItemRecord(SyncedRecord):
     __tablename__ = "buy_items"
     __table_args__ = (
         ForeignKeyConstraint(

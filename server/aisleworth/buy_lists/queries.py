@@ -6,15 +6,15 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
-from aisleworth.buy_lists.models import BuyItemRow, BuyListRow
+from aisleworth.buy_lists.models import BuyItemRecord, BuyListRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import NotFoundError
-from aisleworth.sync.models import SyncedRow
+from aisleworth.sync.models import SyncedRecord
 from aisleworth.sync.service import WriteTransaction
 
 PAGE_SIZE = 1000
 
-RowT = TypeVar("RowT", bound=SyncedRow)
+RowT = TypeVar("RowT", bound=SyncedRecord)
 
 
 async def load_page(
@@ -32,33 +32,35 @@ async def load_page(
     return rows[:PAGE_SIZE], len(rows) > PAGE_SIZE
 
 
-async def load_list(transaction: WriteTransaction, list_id: UUID) -> BuyListRow:
-    row = await transaction.session.get(BuyListRow, (transaction.user.id, list_id))
+async def load_list(transaction: WriteTransaction, list_id: UUID) -> BuyListRecord:
+    row = await transaction.session.get(BuyListRecord, (transaction.user.id, list_id))
     if row is None:
         raise NotFoundError(f"No buy list has the id {list_id}")
     return row
 
 
-async def load_item(transaction: WriteTransaction, item_id: UUID) -> BuyItemRow:
-    row = await transaction.session.get(BuyItemRow, (transaction.user.id, item_id))
+async def load_item(transaction: WriteTransaction, item_id: UUID) -> BuyItemRecord:
+    row = await transaction.session.get(BuyItemRecord, (transaction.user.id, item_id))
     if row is None:
         raise NotFoundError(f"No item has the id {item_id}")
     return row
 
 
-async def load_items(transaction: WriteTransaction, item_ids: list[UUID]) -> Sequence[BuyItemRow]:
+async def load_items(
+    transaction: WriteTransaction, item_ids: list[UUID]
+) -> Sequence[BuyItemRecord]:
     """Skip unknown ids: one item that the server refused must not fail a write to many."""
     result = await transaction.session.scalars(
-        select(BuyItemRow).where(
-            BuyItemRow.user_id == transaction.user.id,
-            BuyItemRow.id == any_(literal(item_ids, ARRAY(Uuid))),
+        select(BuyItemRecord).where(
+            BuyItemRecord.user_id == transaction.user.id,
+            BuyItemRecord.id == any_(literal(item_ids, ARRAY(Uuid))),
         )
     )
     return result.all()
 
 
-async def load_list_items(transaction: WriteTransaction, list_id: UUID) -> Sequence[BuyItemRow]:
+async def load_list_items(transaction: WriteTransaction, list_id: UUID) -> Sequence[BuyItemRecord]:
     result = await transaction.session.scalars(
-        select(BuyItemRow).filter_by(user_id=transaction.user.id, list_id=list_id)
+        select(BuyItemRecord).filter_by(user_id=transaction.user.id, list_id=list_id)
     )
     return result.all()

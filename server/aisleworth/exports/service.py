@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 
-from aisleworth.auth.models import User
+from aisleworth.auth.models import UserRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.rate_limiter import TokenBucket
 from aisleworth.core.errors import ApiError, ErrorCode, PayloadTooLargeError, UpstreamRateLimitError
@@ -20,7 +20,7 @@ class MailUnavailableError(ApiError):
     code = ErrorCode.MAIL_UNAVAILABLE
 
 
-async def email_export(context: AppContext, *, user: User, export: ExportEmail) -> None:
+async def email_export(context: AppContext, *, user: UserRecord, export: ExportEmail) -> None:
     if context.mail_sender is None:
         raise MailUnavailableError("The server has no SMTP settings")
     if not user.is_email_verified:

@@ -5,10 +5,10 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aisleworth.core.database.columns import MoneyColumn
-from aisleworth.sync.models import SyncedRow
+from aisleworth.sync.models import SyncedRecord
 
 
-class ParametersRow(SyncedRow):
+class ParametersRecord(SyncedRecord):
     """Absent until the user first changes a default."""
 
     __tablename__ = "parameters"

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.notifications import Topic
-from aisleworth.parameters.models import ParametersRow
+from aisleworth.parameters.models import ParametersRecord
 from aisleworth.parameters.schemas import Parameters, ParametersUpdate
 from aisleworth.sync.service import begin_write
 
@@ -24,8 +24,8 @@ async def update_parameters(
     return Parameters.model_validate(row)
 
 
-async def _load_row(session: AsyncSession, user_id: UUID) -> ParametersRow:
-    return await session.get(ParametersRow, user_id) or ParametersRow(
+async def _load_row(session: AsyncSession, user_id: UUID) -> ParametersRecord:
+    return await session.get(ParametersRecord, user_id) or ParametersRecord(
         user_id=user_id,
         inbound_shipping_per_lb=Decimal("0.50"),
         prep_cost_per_unit=Decimal("0.00"),

@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.access_tokens import AccessTokenClaims
-from aisleworth.auth.models import SignIn
+from aisleworth.auth.models import SignInRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import (
     SellerLinkRequiredError,
@@ -19,7 +19,7 @@ from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.errors import InvalidGrantError
 from aisleworth.integrations.amazon.operations import ApiRequest, Operation
-from aisleworth.seller_links.models import SellerLinkRow
+from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.schemas import SellerLinkStatus
 from aisleworth.seller_links.service import (
     build_seller_link,
@@ -30,9 +30,9 @@ from aisleworth.seller_links.throttling import Priority, Throttle
 
 # Authenticates and finds the link in one query, because every product route needs both.
 _SIGN_IN_WITH_LINK = (
-    select(SignIn.user_id, SellerLinkRow)
-    .outerjoin(SellerLinkRow, SellerLinkRow.user_id == SignIn.user_id)
-    .where(SignIn.id == bindparam("sign_in_id"))
+    select(SignInRecord.user_id, SellerLinkRecord)
+    .outerjoin(SellerLinkRecord, SellerLinkRecord.user_id == SignInRecord.user_id)
+    .where(SignInRecord.id == bindparam("sign_in_id"))
 )
 
 
@@ -134,7 +134,7 @@ async def load_amazon_access(
 
 
 def _build_access(
-    client: AmazonClient, *, user_id: UUID, row: SellerLinkRow | None, priority: Priority
+    client: AmazonClient, *, user_id: UUID, row: SellerLinkRecord | None, priority: Priority
 ) -> AmazonAccess:
     link = build_seller_link(row)
     seller = None

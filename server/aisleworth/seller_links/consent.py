@@ -16,7 +16,7 @@ from aisleworth.core.http.redirects import build_app_redirect, check_redirect_ur
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.amazon.authorization import build_consent_url
 from aisleworth.integrations.amazon.client import AmazonClient
-from aisleworth.seller_links.models import ConsentGrant, ConsentRequest
+from aisleworth.seller_links.models import ConsentGrantRecord, ConsentRequestRecord
 from aisleworth.seller_links.schemas import (
     ConsentCallback,
     SellerLink,
@@ -40,7 +40,7 @@ async def request_consent(
     state = generate_token()
     async with context.database.begin() as session:
         session.add(
-            ConsentRequest(
+            ConsentRequestRecord(
                 state_hash=hash_token(state),
                 user_id=user_id,
                 marketplace_id=request.marketplace_id,
@@ -60,7 +60,7 @@ async def request_consent(
 async def record_consent(context: AppContext, *, callback: ConsentCallback) -> RedirectResponse:
     now = datetime.now(UTC)
     async with context.database.begin() as session:
-        request = await consume_token(session, ConsentRequest, callback.state)
+        request = await consume_token(session, ConsentRequestRecord, callback.state)
         if request is None:
             raise InvalidInputError("state: Value is unknown or was already used")
         if callback.error == "access_denied":
@@ -72,7 +72,7 @@ async def record_consent(context: AppContext, *, callback: ConsentCallback) -> R
 
         completion_code = generate_token()
         session.add(
-            ConsentGrant(
+            ConsentGrantRecord(
                 completion_code_hash=hash_token(completion_code),
                 user_id=request.user_id,
                 marketplace_id=request.marketplace_id,
@@ -90,7 +90,7 @@ async def redeem_consent(
     context = amazon_client.context
     # The code is consumed even if the wrong user presents it.
     async with context.database.begin() as session:
-        grant = await consume_token(session, ConsentGrant, completion_code)
+        grant = await consume_token(session, ConsentGrantRecord, completion_code)
     if grant is None or grant.user_id != user_id or grant.expires_at <= datetime.now(UTC):
         raise NotFoundError("The completion code is unknown, expired or another user's")
 

@@ -4,11 +4,15 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete, select, update
 
-from aisleworth.auth.models import User
+from aisleworth.auth.models import UserRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.mail import Mail, MailDeliveryError
 from aisleworth.integrations.mail.rendering import render_template
-from aisleworth.seller_links.models import ConsentGrant, ConsentRequest, SellerLinkRow
+from aisleworth.seller_links.models import (
+    ConsentGrantRecord,
+    ConsentRequestRecord,
+    SellerLinkRecord,
+)
 
 NOTICE_RETRY_DELAY = timedelta(minutes=15)
 
@@ -30,34 +34,38 @@ async def send_expiry_notices(context: AppContext) -> None:
             continue
         async with context.database.begin() as session:
             await session.execute(
-                update(SellerLinkRow).filter_by(id=link.id).values(expiry_notice_due_at=None)
+                update(SellerLinkRecord).filter_by(id=link.id).values(expiry_notice_due_at=None)
             )
 
 
 async def purge_expired_consents(context: AppContext) -> None:
     now = datetime.now(UTC)
     async with context.database.begin() as session:
-        await session.execute(delete(ConsentRequest).where(ConsentRequest.expires_at <= now))
-        await session.execute(delete(ConsentGrant).where(ConsentGrant.expires_at <= now))
+        await session.execute(
+            delete(ConsentRequestRecord).where(ConsentRequestRecord.expires_at <= now)
+        )
+        await session.execute(
+            delete(ConsentGrantRecord).where(ConsentGrantRecord.expires_at <= now)
+        )
 
 
-async def _claim_expiry_notice(context: AppContext) -> tuple[SellerLinkRow, User] | None:
+async def _claim_expiry_notice(context: AppContext) -> tuple[SellerLinkRecord, UserRecord] | None:
     """Postpone one due notice, which hides it from other processes until a retry is needed."""
     now = datetime.now(UTC)
     async with context.database.begin() as session:
         link = await session.scalar(
-            select(SellerLinkRow)
-            .where(SellerLinkRow.expiry_notice_due_at <= now)
+            select(SellerLinkRecord)
+            .where(SellerLinkRecord.expiry_notice_due_at <= now)
             .limit(1)
             .with_for_update(skip_locked=True)
         )
         if link is None:
             return None
         link.expiry_notice_due_at = now + NOTICE_RETRY_DELAY
-        return link, await session.get_one(User, link.user_id)
+        return link, await session.get_one(UserRecord, link.user_id)
 
 
-async def _send_expiry_notice(context: AppContext, user: User) -> None:
+async def _send_expiry_notice(context: AppContext, user: UserRecord) -> None:
     if context.mail_sender is None or not user.is_email_verified:
         return
     body = await render_template("seller_link_expired")

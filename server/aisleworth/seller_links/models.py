@@ -8,7 +8,7 @@ from aisleworth.core.database.engine import Base
 from aisleworth.core.schemas import MarketplaceId
 
 
-class SellerLinkRow(Base):
+class SellerLinkRecord(Base):
     """Relinking replaces the row, so whatever was cached for the old link is deleted with it."""
 
     __tablename__ = "seller_links"
@@ -24,7 +24,7 @@ class SellerLinkRow(Base):
     expiry_notice_due_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
-class ConsentRequest(Base):
+class ConsentRequestRecord(Base):
     """A browser that was sent to Amazon's consent page and has not returned yet."""
 
     __tablename__ = "consent_requests"
@@ -36,7 +36,7 @@ class ConsentRequest(Base):
     expires_at: Mapped[datetime]
 
 
-class ConsentGrant(Base):
+class ConsentGrantRecord(Base):
     """A seller's consent, waiting for the user who requested it to complete the link."""
 
     __tablename__ = "consent_grants"

@@ -10,7 +10,7 @@ from aisleworth.auth.users import lock_user
 from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.encryption import Cipher
 from aisleworth.core.schemas import MarketplaceId
-from aisleworth.seller_links.models import SellerLinkRow
+from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.schemas import SellerLink, SellerLinkStatus
 
 NO_SELLER_LINK = SellerLink(
@@ -22,7 +22,7 @@ NO_SELLER_LINK = SellerLink(
 )
 
 
-def build_seller_link(row: SellerLinkRow | None) -> SellerLink:
+def build_seller_link(row: SellerLinkRecord | None) -> SellerLink:
     if row is None:
         return NO_SELLER_LINK
     return SellerLink(
@@ -34,8 +34,8 @@ def build_seller_link(row: SellerLinkRow | None) -> SellerLink:
     )
 
 
-async def find_seller_link_row(session: AsyncSession, *, user_id: UUID) -> SellerLinkRow | None:
-    return await session.scalar(select(SellerLinkRow).where(SellerLinkRow.user_id == user_id))
+async def find_seller_link_row(session: AsyncSession, *, user_id: UUID) -> SellerLinkRecord | None:
+    return await session.scalar(select(SellerLinkRecord).where(SellerLinkRecord.user_id == user_id))
 
 
 async def get_seller_link(session: AsyncSession, *, user_id: UUID) -> SellerLink:
@@ -54,7 +54,7 @@ async def save_seller_link(
     """Replace the user's link, if there is one."""
     await lock_user(session, user_id=user_id)
     await delete_seller_link(session, user_id=user_id)
-    row = SellerLinkRow(
+    row = SellerLinkRecord(
         user_id=user_id,
         seller_id=seller_id,
         marketplace_id=marketplace_id,
@@ -66,17 +66,19 @@ async def save_seller_link(
 
 
 async def delete_seller_link(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(delete(SellerLinkRow).where(SellerLinkRow.user_id == user_id))
+    await session.execute(delete(SellerLinkRecord).where(SellerLinkRecord.user_id == user_id))
     await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)
 
 
 async def expire_seller_link(session: AsyncSession, *, link_id: UUID) -> None:
     """Discard the revoked token and queue one notice, however many calls find the revocation."""
     user_id = await session.scalar(
-        update(SellerLinkRow)
-        .where(SellerLinkRow.id == link_id, SellerLinkRow.encrypted_refresh_token.is_not(None))
+        update(SellerLinkRecord)
+        .where(
+            SellerLinkRecord.id == link_id, SellerLinkRecord.encrypted_refresh_token.is_not(None)
+        )
         .values(encrypted_refresh_token=None, expiry_notice_due_at=datetime.now(UTC))
-        .returning(SellerLinkRow.user_id)
+        .returning(SellerLinkRecord.user_id)
     )
     if user_id:
         await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)

@@ -14,7 +14,7 @@ def build_field_version(updated_at: datetime, write_id: UUID) -> str:
     return f"{format_timestamp(updated_at)} {write_id}"
 
 
-class SyncedRow(Base):
+class SyncedRecord(Base):
     __abstract__ = True
 
     # Leads the primary key, so that an id chosen by one user cannot address another user's row.

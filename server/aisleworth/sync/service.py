@@ -6,11 +6,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.auth.models import User
+from aisleworth.auth.models import UserRecord
 from aisleworth.auth.users import lock_user
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.notifications import Topic, publish_change
-from aisleworth.sync.models import SyncedRow, build_field_version
+from aisleworth.sync.models import SyncedRecord, build_field_version
 from aisleworth.sync.schemas import Write
 
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
@@ -19,10 +19,10 @@ TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
 @dataclass(frozen=True)
 class WriteTransaction:
     session: AsyncSession
-    user: User
+    user: UserRecord
     write: Write
 
-    def merge_values(self, row: SyncedRow, values: Mapping[str, object]) -> None:
+    def merge_values(self, row: SyncedRecord, values: Mapping[str, object]) -> None:
         """Set each column in `values` whose stored version is older than this write."""
         updated_at = self.write.updated_at or max(
             datetime.now(UTC), row.updated_at + TIMESTAMP_RESOLUTION

@@ -1,7 +1,7 @@
 import jwt
 from sqlalchemy import select
 
-from aisleworth.auth.models import User
+from aisleworth.auth.models import UserRecord
 from tests.fixtures.identity_providers import (
     APPLE_CLIENT_KEY,
     enable_apple,
@@ -51,5 +51,5 @@ async def test_refresh_token_is_stored_encrypted(apple, context):
     await apple.sign_in()
 
     async with context.database() as session:
-        ciphertext = await session.scalar(select(User.encrypted_apple_refresh_token))
+        ciphertext = await session.scalar(select(UserRecord.encrypted_apple_refresh_token))
     assert context.cipher.decrypt(ciphertext) == "provider-refresh-token"

@@ -1,16 +1,24 @@
 import pytest
 
 from aisleworth.auth.jobs import purge_expired_sign_ins
-from aisleworth.auth.models import AuthorizationCode, AuthorizationRequest, RefreshToken, SignIn
+from aisleworth.auth.models import (
+    AuthorizationCodeRecord,
+    AuthorizationRequestRecord,
+    RefreshTokenRecord,
+    SignInRecord,
+)
 from tests.queries import count_rows
 
 
 @pytest.mark.parametrize(
     ("age", "expected_models"),
     [
-        ({"seconds": 0}, [AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken]),
-        ({"minutes": 2}, [AuthorizationRequest, SignIn, RefreshToken]),
-        ({"minutes": 31}, [SignIn, RefreshToken]),
+        (
+            {"seconds": 0},
+            [AuthorizationCodeRecord, AuthorizationRequestRecord, SignInRecord, RefreshTokenRecord],
+        ),
+        ({"minutes": 2}, [AuthorizationRequestRecord, SignInRecord, RefreshTokenRecord]),
+        ({"minutes": 31}, [SignInRecord, RefreshTokenRecord]),
         ({"days": 91}, []),
     ],
 )
@@ -22,5 +30,5 @@ async def test_purge_keeps_only_unexpired_rows(context, google, advance_time, ag
 
     await purge_expired_sign_ins(context)
 
-    models = (AuthorizationCode, AuthorizationRequest, SignIn, RefreshToken)
+    models = (AuthorizationCodeRecord, AuthorizationRequestRecord, SignInRecord, RefreshTokenRecord)
     assert [model for model in models if await count_rows(context, model)] == expected_models

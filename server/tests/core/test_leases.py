@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from aisleworth.core.database.leases import Lease, hold_lease, purge_expired_leases
+from aisleworth.core.database.leases import LeaseRecord, hold_lease, purge_expired_leases
 from aisleworth.core.schemas import EPOCH
 from tests.queries import read_rows
 
@@ -10,7 +10,7 @@ from tests.queries import read_rows
 @pytest.fixture
 async def abandoned_lease(context):
     async with context.database.begin() as session:
-        session.add(Lease(key="abandoned", expires_at=EPOCH))
+        session.add(LeaseRecord(key="abandoned", expires_at=EPOCH))
 
 
 async def test_holders_of_one_key_run_one_at_a_time(context):
@@ -19,7 +19,7 @@ async def test_holders_of_one_key_run_one_at_a_time(context):
     async def run_under_lease():
         async with hold_lease(context.database, "key"):
             events.append("enter")
-            await read_rows(context, Lease)
+            await read_rows(context, LeaseRecord)
             events.append("exit")
 
     await asyncio.gather(*(run_under_lease() for _ in range(3)))
@@ -32,13 +32,13 @@ async def test_error_releases_the_lease(context):
         async with hold_lease(context.database, "key"):
             raise TimeoutError
 
-    assert await read_rows(context, Lease) == []
+    assert await read_rows(context, LeaseRecord) == []
 
 
 @pytest.mark.usefixtures("abandoned_lease")
 async def test_expired_lease_is_taken_over(context):
     async with hold_lease(context.database, "abandoned"):
-        [lease] = await read_rows(context, Lease)
+        [lease] = await read_rows(context, LeaseRecord)
 
     assert lease.expires_at > EPOCH
 
@@ -48,4 +48,4 @@ async def test_purge_deletes_only_expired_leases(context):
     async with hold_lease(context.database, "held"):
         await purge_expired_leases(context.database)
 
-        assert [lease.key for lease in await read_rows(context, Lease)] == ["held"]
+        assert [lease.key for lease in await read_rows(context, LeaseRecord)] == ["held"]

@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from aisleworth.core.database.rate_limiter import TokenBucket, TokenBucketRow, purge_full_buckets
+from aisleworth.core.database.rate_limiter import TokenBucket, TokenBucketRecord, purge_full_buckets
 from aisleworth.core.errors import UpstreamRateLimitError
 from tests.queries import count_rows
 
@@ -45,7 +45,7 @@ async def refill_bucket(bucket, *, refill_count):
     elapsed_time = timedelta(seconds=refill_count * REFILL_SECONDS)
     async with bucket.database.begin() as session:
         await session.execute(
-            update(TokenBucketRow).values(full_at=TokenBucketRow.full_at - elapsed_time)
+            update(TokenBucketRecord).values(full_at=TokenBucketRecord.full_at - elapsed_time)
         )
 
 
@@ -110,4 +110,4 @@ async def test_purge_deletes_only_full_buckets(
 
     await purge_full_buckets(empty_bucket.database)
 
-    assert await count_rows(context, TokenBucketRow) == expected_row_count
+    assert await count_rows(context, TokenBucketRecord) == expected_row_count

@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import delete, func, update
 from sqlalchemy.exc import OperationalError
 
-from aisleworth.catalog.products.models import CachedResponse
+from aisleworth.catalog.products.models import CachedResponseRecord
 from aisleworth.price_sheets import leases
 from aisleworth.price_sheets.jobs import process_next_sheet
 from aisleworth.price_sheets.models import PriceSheetRecord
@@ -105,7 +105,7 @@ async def test_resumed_job_does_not_look_up_stored_rows(amazon, context, job, re
     await job.kill_task()
     # The cache would hide a repeated lookup.
     async with context.database.begin() as session:
-        await session.execute(delete(CachedResponse))
+        await session.execute(delete(CachedResponseRecord))
 
     await retry_after_lease()
 

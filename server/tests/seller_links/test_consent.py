@@ -3,7 +3,11 @@ import pytest
 from sqlalchemy import text
 
 from aisleworth.seller_links.jobs import purge_expired_consents
-from aisleworth.seller_links.models import ConsentGrant, ConsentRequest, SellerLinkRow
+from aisleworth.seller_links.models import (
+    ConsentGrantRecord,
+    ConsentRequestRecord,
+    SellerLinkRecord,
+)
 from tests.amazon.bodies import UPC
 from tests.assertions import assert_field_error
 from tests.queries import read_rows
@@ -84,7 +88,7 @@ async def test_forwarded_consent_link_links_nothing(client, other_client, contex
     response = await complete_link(other_client, code)
 
     assert response.status_code == 404
-    assert await read_rows(context, SellerLinkRow) == []
+    assert await read_rows(context, SellerLinkRecord) == []
 
 
 async def test_state_is_not_a_completion_code(client, anonymous_client):
@@ -175,7 +179,7 @@ async def test_unlinking_returns_to_the_operator_token(amazon, linked_client):
     assert request.headers["x-amz-access-token"] == "access-operator-refresh-token"
 
 
-@pytest.mark.parametrize("model", [ConsentRequest, ConsentGrant])
+@pytest.mark.parametrize("model", [ConsentRequestRecord, ConsentGrantRecord])
 @pytest.mark.parametrize(("age_minutes", "expected_row_count"), [(1, 1), (31, 0)])
 async def test_purge_deletes_only_expired_consents(
     client, context, advance_time, model, age_minutes, expected_row_count

@@ -11,10 +11,10 @@ import {Button} from '../ui/Button';
 import {Notice} from '../ui/feedback/Notice';
 import {IconButton} from '../ui/IconButton';
 import {Row} from '../ui/Row';
-import {useSheetControls} from './BottomSheetModal';
+import {useBottomSheetControls} from './BottomSheetModal';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
 
-interface SheetProps extends PropsWithChildren {
+interface BottomSheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   /** Stays in view below the scrolling body. */
@@ -22,14 +22,14 @@ interface SheetProps extends PropsWithChildren {
   hasUnsavedInput?: boolean;
 }
 
-/** The content of a `SheetModal`. */
-export function Sheet({
+/** The content of a `BottomSheetModal`. */
+export function BottomSheet({
   title,
   subtitle,
   footer,
   hasUnsavedInput = false,
   children,
-}: SheetProps) {
+}: BottomSheetProps) {
   const colors = useColors();
   const isKeyboardVisible = useIsKeyboardVisible();
   const paddingBottom = useBottomPadding();
@@ -38,7 +38,7 @@ export function Sheet({
     isDiscardPromptVisible,
     requestClose,
     setHasUnsavedInput,
-  } = useSheetControls();
+  } = useBottomSheetControls();
 
   useEffect(
     () => setHasUnsavedInput(hasUnsavedInput),
@@ -86,7 +86,7 @@ export function Sheet({
 }
 
 function DiscardPrompt() {
-  const {confirmDiscard, cancelDiscard} = useSheetControls();
+  const {confirmDiscard, cancelDiscard} = useBottomSheetControls();
   const isGuarded = useDoubleTapGuard();
   return (
     <>

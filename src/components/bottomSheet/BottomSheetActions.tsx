@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {ErrorNotice} from '../sync/ErrorNotice';
 import {Button} from '../ui/Button';
 import {Row} from '../ui/Row';
-import {useSheetControls} from './BottomSheetModal';
+import {useBottomSheetControls} from './BottomSheetModal';
 
-interface SheetActionsProps {
+interface BottomSheetActionsProps {
   label: string;
   onPress: () => void;
   isLoading: boolean;
@@ -15,12 +15,12 @@ interface SheetActionsProps {
 }
 
 /** Cancel and a sheet's main action, below that action's last failure. */
-export function SheetActions({
+export function BottomSheetActions({
   error,
   isDestructive,
   ...buttonProps
-}: SheetActionsProps) {
-  const {requestClose} = useSheetControls();
+}: BottomSheetActionsProps) {
+  const {requestClose} = useBottomSheetControls();
   return (
     <>
       <ErrorNotice error={error} />

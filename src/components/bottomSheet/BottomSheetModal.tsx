@@ -23,7 +23,7 @@ import {fixedColors} from '../../theme/colors';
 import {radius, spacing} from '../../theme/layout';
 import {useDragToDismiss} from './useDragToDismiss';
 
-interface SheetControls {
+interface BottomSheetControls {
   dragHandlers: GestureResponderHandlers;
   hasUnsavedInput: boolean;
   isDiscardPromptVisible: boolean;
@@ -34,13 +34,15 @@ interface SheetControls {
   cancelDiscard: () => void;
 }
 
-const SheetControlsContext = createContext<SheetControls | null>(null);
+const BottomSheetControlsContext = createContext<BottomSheetControls | null>(
+  null,
+);
 
-export function useSheetControls(): SheetControls {
-  return useRequiredContext(SheetControlsContext, 'SheetModal');
+export function useBottomSheetControls(): BottomSheetControls {
+  return useRequiredContext(BottomSheetControlsContext, 'BottomSheetModal');
 }
 
-interface SheetModalProps extends PropsWithChildren {
+interface BottomSheetModalProps extends PropsWithChildren {
   isOpen: boolean;
   onClose: () => void;
 }
@@ -49,7 +51,11 @@ interface SheetModalProps extends PropsWithChildren {
  * Slides a `Sheet` up over the screen. To go from one sheet to another, change
  * the children: iOS cannot present a modal while another one closes.
  */
-export function SheetModal({isOpen, onClose, children}: SheetModalProps) {
+export function BottomSheetModal({
+  isOpen,
+  onClose,
+  children,
+}: BottomSheetModalProps) {
   const {visibleValue: content, progress} = usePresence(
     isOpen ? children : null,
   );
@@ -57,18 +63,21 @@ export function SheetModal({isOpen, onClose, children}: SheetModalProps) {
     return null;
   }
   return (
-    <VisibleSheetModal isOpen={isOpen} onClose={onClose} progress={progress}>
+    <VisibleBottomSheetModal
+      isOpen={isOpen}
+      onClose={onClose}
+      progress={progress}>
       {content}
-    </VisibleSheetModal>
+    </VisibleBottomSheetModal>
   );
 }
 
-function VisibleSheetModal({
+function VisibleBottomSheetModal({
   isOpen,
   onClose,
   progress,
   children,
-}: SheetModalProps & {progress: SharedValue<number>}) {
+}: BottomSheetModalProps & {progress: SharedValue<number>}) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
@@ -93,7 +102,7 @@ function VisibleSheetModal({
     }
   }
 
-  const controls: SheetControls = {
+  const controls: BottomSheetControls = {
     dragHandlers,
     hasUnsavedInput,
     isDiscardPromptVisible,
@@ -135,9 +144,9 @@ function VisibleSheetModal({
         <Animated.View
           onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle, slideStyle]}>
-          <SheetControlsContext value={controls}>
+          <BottomSheetControlsContext value={controls}>
             {children}
-          </SheetControlsContext>
+          </BottomSheetControlsContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -8,10 +8,10 @@ import {
   selectRejectedEntries,
 } from '../../store/outbox.slice';
 import {formatCount} from '../../utils/number';
-import {SheetModal} from '../bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../bottomSheet/BottomSheetModal';
 import {Notice} from '../ui/feedback/Notice';
 import {OfflineNotice} from './OfflineNotice';
-import {RejectedChangesSheet} from './RejectedChangesSheet';
+import {RejectedChangesBottomSheet} from './RejectedChangesBottomSheet';
 
 /** An edit that syncs sooner than this never shows as waiting. */
 const SLOW_SYNC_DELAY_MS = 2000;
@@ -50,9 +50,9 @@ function PendingChangesNotice() {
 
 function RejectedChangesNotice() {
   const entries = useAppSelector(selectRejectedEntries);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (isSheetOpen && entries.length === 0) {
-    setIsSheetOpen(false);
+  const [isBottomSheetOpen, setIsBottomSheetOpen] = useState(false);
+  if (isBottomSheetOpen && entries.length === 0) {
+    setIsBottomSheetOpen(false);
   }
 
   return (
@@ -61,12 +61,14 @@ function RejectedChangesNotice() {
         <Notice
           tone="danger"
           text={`${formatCount(entries.length, 'change')} couldn't sync`}
-          action={{label: 'Review', onPress: () => setIsSheetOpen(true)}}
+          action={{label: 'Review', onPress: () => setIsBottomSheetOpen(true)}}
         />
       )}
-      <SheetModal isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <RejectedChangesSheet entries={entries} />
-      </SheetModal>
+      <BottomSheetModal
+        isOpen={isBottomSheetOpen}
+        onClose={() => setIsBottomSheetOpen(false)}>
+        <RejectedChangesBottomSheet entries={entries} />
+      </BottomSheetModal>
     </>
   );
 }

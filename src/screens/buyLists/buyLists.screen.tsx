@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {RecordsGate} from '../../components/sync/RecordsGate';
 import {SyncNotices} from '../../components/sync/SyncNotices';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
@@ -22,12 +22,12 @@ import {selectLists} from '../../store/records.selectors';
 import type {BuyList} from '../../types/api';
 import type {TabScreenProps} from '../../types/navigation';
 import {ListCard} from './components/ListCard';
-import {ListMenuSheet} from './components/ListMenuSheet';
-import {ListNameSheet} from './components/ListNameSheet';
+import {ListMenuBottomSheet} from './components/ListMenuBottomSheet';
+import {ListNameBottomSheet} from './components/ListNameBottomSheet';
 import {MonthSummary} from './components/MonthSummary';
 import {BuyListsSkeleton} from './skeleton';
 
-type OpenSheet = {name: 'create'} | {name: 'menu'; list: BuyList};
+type OpenBottomSheet = {name: 'create'} | {name: 'menu'; list: BuyList};
 
 export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
   const dispatch = useAppDispatch();
@@ -35,15 +35,15 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
   const lists = useAppSelector(selectLists);
   const currency = useAppSelector(selectCurrency);
   const hasLocalEdits = useAppSelector(state => state.outbox.length > 0);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useState<OpenBottomSheet | null>(null);
 
-  const openCreateSheet = () => setSheet({name: 'create'});
-  const closeSheet = () => setSheet(null);
+  const openCreateBottomSheet = () => setSheet({name: 'create'});
+  const closeBottomSheet = () => setSheet(null);
 
   async function saveNewList(name: string): Promise<void> {
     const listId = await dispatch(createList(name, currency));
     savePreferences({lastListId: listId});
-    closeSheet();
+    closeBottomSheet();
   }
 
   return (
@@ -66,7 +66,7 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
               icon="bag-handle-outline"
               title="No buy lists yet"
               text="Record what you buy, then export it for your shipment."
-              action={{label: 'Create a list', onPress: openCreateSheet}}
+              action={{label: 'Create a list', onPress: openCreateBottomSheet}}
             />
           </ScreenScrollView>
         ) : (
@@ -95,14 +95,14 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
             <FloatingButton
               icon="add"
               label="New list"
-              onPress={openCreateSheet}
+              onPress={openCreateBottomSheet}
             />
           </>
         )}
       </RecordsGate>
-      <SheetModal isOpen={sheet !== null} onClose={closeSheet}>
+      <BottomSheetModal isOpen={sheet !== null} onClose={closeBottomSheet}>
         {sheet?.name === 'create' && (
-          <ListNameSheet
+          <ListNameBottomSheet
             title="New list"
             submitLabel="Create"
             initialName=""
@@ -110,9 +110,9 @@ export function BuyListsScreen({navigation}: TabScreenProps<'BuyLists'>) {
           />
         )}
         {sheet?.name === 'menu' && (
-          <ListMenuSheet list={sheet.list} onClose={closeSheet} />
+          <ListMenuBottomSheet list={sheet.list} onClose={closeBottomSheet} />
         )}
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

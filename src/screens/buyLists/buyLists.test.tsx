@@ -9,7 +9,7 @@ import {
 } from '../../testing/factories';
 import {type FakeServer, installFakeServer} from '../../testing/fakeServer';
 import {
-  getSheet,
+  getBottomSheet,
   openTab,
   pressControl,
   typeText,
@@ -182,7 +182,7 @@ describe("a list's options", () => {
 it('does not delete a list on a double tap of Delete', async () => {
   const {server} = await renderListDetail();
   await pressControl('List options');
-  fireEvent.press(getSheet().getByLabelText('Delete'));
+  fireEvent.press(getBottomSheet().getByLabelText('Delete'));
 
   await pressControl('Delete list');
 

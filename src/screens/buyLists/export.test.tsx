@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {setOnline} from '../../testing/deviceEvents';
 import {buildAccount, buildItem} from '../../testing/factories';
 import {
-  getSheet,
+  getBottomSheet,
   pressControl,
   type RenderedApp,
 } from '../../testing/renderApp';
@@ -12,7 +12,7 @@ import {type BuyItem} from '../../types/api';
 
 const EXPORTED_AT = '2027-01-03T10:00:00.000Z';
 
-async function renderExportSheet(items = [buildItem()]) {
+async function renderExportBottomSheet(items = [buildItem()]) {
   const app = await renderListDetail({items});
   await pressControl('Export');
   return app;
@@ -27,7 +27,7 @@ async function shareRecords({platform}: RenderedApp) {
 
 describe('Standard CSV', () => {
   it('has a header and one row for each item', async () => {
-    const app = await renderExportSheet([
+    const app = await renderExportBottomSheet([
       buildItem({sku: 'TILES-01', quantity: 3, expirationDate: '2027-03-01'}),
       buildItem({id: 'item-2', asin: 'B0TEST0002', title: 'Coffee Creamer'}),
     ]);
@@ -42,7 +42,7 @@ describe('Standard CSV', () => {
   });
 
   it('is shared offline', async () => {
-    const app = await renderExportSheet();
+    const app = await renderExportBottomSheet();
     await setOnline(app, false);
 
     expect(await shareRecords(app)).toHaveLength(2);
@@ -55,7 +55,7 @@ describe('Standard CSV', () => {
     [{asin: '0007269706'}, '0007269706,'],
     [{title: 'Café "Deluxe", 2nd'}, ',"Café ""Deluxe"", 2nd",'],
   ])('writes %j as %j', async (fields, expectedText) => {
-    const app = await renderExportSheet([buildItem(fields)]);
+    const app = await renderExportBottomSheet([buildItem(fields)]);
 
     const [, row] = await shareRecords(app);
 
@@ -65,7 +65,7 @@ describe('Standard CSV', () => {
 
 describe('InventoryLab', () => {
   it('has US dates and no private notes', async () => {
-    const app = await renderExportSheet([
+    const app = await renderExportBottomSheet([
       buildItem({expirationDate: '2027-03-01', notes: 'Dented box'}),
     ]);
     await pressControl('InventoryLab', 'radio');
@@ -78,7 +78,7 @@ describe('InventoryLab', () => {
   });
 
   it('is refused while an item has no list price', async () => {
-    await renderExportSheet([buildItem({listPrice: null})]);
+    await renderExportBottomSheet([buildItem({listPrice: null})]);
 
     await pressControl('InventoryLab', 'radio');
 
@@ -91,7 +91,7 @@ describe('InventoryLab', () => {
 
 describe('the export date', () => {
   it('is stored after a share', async () => {
-    const {server} = await renderExportSheet();
+    const {server} = await renderExportBottomSheet();
 
     await pressControl('Share');
 
@@ -99,7 +99,7 @@ describe('the export date', () => {
   });
 
   it('is not stored when the share sheet is dismissed', async () => {
-    const {platform, server} = await renderExportSheet();
+    const {platform, server} = await renderExportBottomSheet();
     jest.mocked(platform.shareFiles).mockResolvedValue('dismissed');
 
     await pressControl('Share');
@@ -113,7 +113,7 @@ describe('the export date', () => {
   ])(
     'follows the answer "%s" when the share result is unknown',
     async (answer, expectedWriteCount) => {
-      const {platform, server} = await renderExportSheet();
+      const {platform, server} = await renderExportBottomSheet();
       jest.mocked(platform.shareFiles).mockResolvedValue('unknown');
       await pressControl('Share');
 
@@ -126,7 +126,7 @@ describe('the export date', () => {
   );
 
   it('is not stored when the file cannot be written', async () => {
-    const {platform, server} = await renderExportSheet();
+    const {platform, server} = await renderExportBottomSheet();
     jest
       .mocked(platform.shareFiles)
       .mockRejectedValue(new Error('Disk is full'));
@@ -134,7 +134,7 @@ describe('the export date', () => {
     await pressControl('Share');
 
     expect(
-      getSheet().getByText('Something went wrong. Try again.'),
+      getBottomSheet().getByText('Something went wrong. Try again.'),
     ).toBeOnTheScreen();
     expect(server.data.items).toMatchObject([{exportedAt: null}]);
   });
@@ -147,13 +147,13 @@ describe('"New since last export"', () => {
   ];
 
   it('is not offered before a first export', async () => {
-    await renderExportSheet();
+    await renderExportBottomSheet();
 
-    expect(getSheet().queryByText('New since last export')).toBeNull();
+    expect(getBottomSheet().queryByText('New since last export')).toBeNull();
   });
 
   it('is the default after a first export', async () => {
-    await renderExportSheet(items);
+    await renderExportBottomSheet(items);
 
     expect(
       screen.getByRole('radio', {name: 'New since last export'}),
@@ -164,7 +164,7 @@ describe('"New since last export"', () => {
     ['New since last export', ['ASIN', 'B0TEST0002']],
     ['All items', ['ASIN', 'B0TEST0001', 'B0TEST0002']],
   ])('the choice "%s" exports %j', async (choice, expectedColumn) => {
-    const app = await renderExportSheet(items);
+    const app = await renderExportBottomSheet(items);
     await pressControl(choice, 'radio');
 
     const records = await shareRecords(app);
@@ -173,7 +173,7 @@ describe('"New since last export"', () => {
   });
 
   it('has nothing to share straight after an export', async () => {
-    await renderExportSheet();
+    await renderExportBottomSheet();
     await pressControl('Share');
 
     await pressControl('Export');
@@ -184,7 +184,7 @@ describe('"New since last export"', () => {
 
 describe('"Email to me"', () => {
   it('sends the file', async () => {
-    const {server} = await renderExportSheet();
+    const {server} = await renderExportBottomSheet();
     server.setHandler('POST /exports/email', () => null);
 
     await pressControl('Email to me');
@@ -195,7 +195,7 @@ describe('"Email to me"', () => {
   });
 
   it('names the address', async () => {
-    const {server} = await renderExportSheet();
+    const {server} = await renderExportBottomSheet();
     server.setHandler('POST /exports/email', () => null);
 
     await pressControl('Email to me');
@@ -208,6 +208,6 @@ describe('"Email to me"', () => {
 
     await pressControl('Export');
 
-    expect(getSheet().queryByText('Email to me')).toBeNull();
+    expect(getBottomSheet().queryByText('Email to me')).toBeNull();
   });
 });

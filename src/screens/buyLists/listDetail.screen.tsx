@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {PendingPurchasesNotice} from '../../components/purchase/PendingPurchasesNotice';
 import {SyncNotices} from '../../components/sync/SyncNotices';
 import {Button} from '../../components/ui/Button';
@@ -13,13 +13,14 @@ import {useAppSelector} from '../../store/hooks';
 import {selectListRecord} from '../../store/records.selectors';
 import type {BuyItem} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
-import {EditItemSheet} from './components/EditItemSheet';
-import {ExportSheet} from './components/ExportSheet';
+import {EditItemBottomSheet} from './components/EditItemBottomSheet';
+import {ExportBottomSheet} from './components/ExportBottomSheet';
 import {ItemList} from './components/ItemList';
-import {ListMenuSheet} from './components/ListMenuSheet';
+import {ListMenuBottomSheet} from './components/ListMenuBottomSheet';
 import {useListItems} from './useListItems';
 
-type OpenSheet = {name: 'menu' | 'export'} | {name: 'edit'; item: BuyItem};
+type OpenBottomSheet =
+  {name: 'menu' | 'export'} | {name: 'edit'; item: BuyItem};
 
 export function ListDetailScreen({
   navigation,
@@ -29,12 +30,12 @@ export function ListDetailScreen({
   const savePreferences = useSavePreferences();
   const list = useAppSelector(state => selectListRecord(state, listId));
   const {items, totals} = useListItems(listId);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useState<OpenBottomSheet | null>(null);
   /** Null while the search field is hidden. */
   const [searchText, setSearchText] = useState<string | null>(null);
 
   const hasItems = items.length > 0;
-  const closeSheet = () => setSheet(null);
+  const closeBottomSheet = () => setSheet(null);
 
   function scanIntoList(): void {
     savePreferences({lastListId: listId});
@@ -107,25 +108,29 @@ export function ListDetailScreen({
           />
         </ScreenScrollView>
       )}
-      <SheetModal isOpen={sheet !== null} onClose={closeSheet}>
+      <BottomSheetModal isOpen={sheet !== null} onClose={closeBottomSheet}>
         {sheet?.name === 'menu' && (
-          <ListMenuSheet
+          <ListMenuBottomSheet
             list={list}
-            onClose={closeSheet}
+            onClose={closeBottomSheet}
             onDeleted={navigation.goBack}
           />
         )}
         {sheet?.name === 'export' && (
-          <ExportSheet list={list} items={items} onClose={closeSheet} />
-        )}
-        {sheet?.name === 'edit' && (
-          <EditItemSheet
-            item={sheet.item}
-            currency={list.currency}
-            onClose={closeSheet}
+          <ExportBottomSheet
+            list={list}
+            items={items}
+            onClose={closeBottomSheet}
           />
         )}
-      </SheetModal>
+        {sheet?.name === 'edit' && (
+          <EditItemBottomSheet
+            item={sheet.item}
+            currency={list.currency}
+            onClose={closeBottomSheet}
+          />
+        )}
+      </BottomSheetModal>
     </Screen>
   );
 }

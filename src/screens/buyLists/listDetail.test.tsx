@@ -6,8 +6,8 @@ import {buildItem, buildList, buildParameters} from '../../testing/factories';
 import {
   advanceTime,
   fillField,
+  getBottomSheet,
   getField,
-  getSheet,
   pressControl,
   type RenderedApp,
   typeText,
@@ -102,7 +102,7 @@ describe('editing', () => {
 
     await pressControl('Magnetic Tiles');
 
-    expect(getSheet().queryByText(/^Already in this list/)).toBeNull();
+    expect(getBottomSheet().queryByText(/^Already in this list/)).toBeNull();
   });
 
   it('sends only the changed field', async () => {

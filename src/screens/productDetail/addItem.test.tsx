@@ -10,14 +10,14 @@ import {
 import {
   enterBarcode,
   fillField,
+  getBottomSheet,
   getField,
-  getSheet,
   openTab,
   pressControl,
   typeText,
 } from '../../testing/renderApp';
 import {
-  renderAddSheet,
+  renderAddBottomSheet,
   renderListDetail,
   renderProductDetail,
 } from '../../testing/userFlows';
@@ -52,7 +52,7 @@ describe('saving', () => {
   });
 
   it('closes the sheet with a toast', async () => {
-    await renderAddSheet();
+    await renderAddBottomSheet();
 
     await pressControl('Save');
 
@@ -61,7 +61,7 @@ describe('saving', () => {
   });
 
   it('stores the supplier, condition, SKU and notes', async () => {
-    const {server} = await renderAddSheet();
+    const {server} = await renderAddBottomSheet();
     await typeText('Supplier', 'Corner Outlet');
     await typeText('SKU', 'TILES-01');
     await typeText('Notes', 'Dented box');
@@ -81,7 +81,7 @@ describe('saving', () => {
   });
 
   it('makes one item for a double tap', async () => {
-    const {server} = await renderAddSheet();
+    const {server} = await renderAddBottomSheet();
 
     fireEvent.press(screen.getByLabelText('Save'));
     await pressControl('Save');
@@ -90,7 +90,7 @@ describe('saving', () => {
   });
 
   it('stores no profit figure without exact fees', async () => {
-    const {server} = await renderAddSheet();
+    const {server} = await renderAddBottomSheet();
     server.failRoute('GET /products/*/fees');
     await typeText('List price', '60');
 
@@ -102,20 +102,20 @@ describe('saving', () => {
   });
 
   it('reports a failed storage write and keeps the input', async () => {
-    const app = await renderAddSheet();
+    const app = await renderAddBottomSheet();
     await typeText('Notes', 'Dented box');
     failStorage(app, 'setMany');
 
     await pressControl('Save');
 
     expect(
-      getSheet().getByText(/^Couldn't save on this phone/),
+      getBottomSheet().getByText(/^Couldn't save on this phone/),
     ).toBeOnTheScreen();
     expect(getField('Notes')).toHaveDisplayValue('Dented box');
   });
 
   it('works offline and syncs after a restart', async () => {
-    const app = await renderAddSheet({lists: []});
+    const app = await renderAddBottomSheet({lists: []});
     await setOnline(app, false);
     await pressControl('Save');
     await app.restartApp();
@@ -130,7 +130,7 @@ describe('saving', () => {
 
 describe('the list', () => {
   it('is created with the first item', async () => {
-    await renderAddSheet({lists: []});
+    await renderAddBottomSheet({lists: []});
     await typeText('List name', 'Saturday run');
     await typeText('Quantity', '3');
 
@@ -149,7 +149,7 @@ describe('the list', () => {
       name: 'Newer list',
       createdAt: '2027-01-05T10:00:00.000Z',
     });
-    await renderAddSheet({lists: [buildList(), newerList]});
+    await renderAddBottomSheet({lists: [buildList(), newerList]});
     await pressControl('Friday clearance', 'radio');
     await pressControl('Save');
 
@@ -159,20 +159,22 @@ describe('the list', () => {
   });
 
   it('cannot be one in another currency', async () => {
-    await renderAddSheet({lists: [buildList({currency: 'CAD'})]});
+    await renderAddBottomSheet({lists: [buildList({currency: 'CAD'})]});
 
     expect(screen.queryByText('Friday clearance')).toBeNull();
     expect(getField('List name')).toBeOnTheScreen();
   });
 
   it('says when it already has the product', async () => {
-    await renderAddSheet({items: [buildItem()]});
+    await renderAddBottomSheet({items: [buildItem()]});
 
     expect(screen.getByText(/^Already in this list/)).toBeOnTheScreen();
   });
 
   it('gets a new row for a product that it already has', async () => {
-    const {server} = await renderAddSheet({items: [buildItem({quantity: 4})]});
+    const {server} = await renderAddBottomSheet({
+      items: [buildItem({quantity: 4})],
+    });
 
     await pressControl('Save');
 
@@ -186,7 +188,9 @@ it.each([
 ])(
   'with defaultSupplier=%s prefills "%s" after a purchase at Corner Outlet',
   async (defaultSupplier, expectedSupplier) => {
-    await renderAddSheet({parameters: buildParameters({defaultSupplier})});
+    await renderAddBottomSheet({
+      parameters: buildParameters({defaultSupplier}),
+    });
     await typeText('Supplier', 'Corner Outlet');
     await pressControl('Save');
 
@@ -219,7 +223,7 @@ it('adds to the list from which the user started scanning', async () => {
 });
 
 it('preselects a list that was created after the last purchase', async () => {
-  await renderAddSheet();
+  await renderAddBottomSheet();
   await pressControl('Save');
   await pressControl('Scan next');
   await openTab('Buy Lists');

@@ -4,12 +4,15 @@ import {Modal} from 'react-native';
 import {type FakeServer} from '../../testing/fakeServer';
 import {
   advanceTime,
+  getBottomSheet,
   getField,
-  getSheet,
   pressControl,
   typeText,
 } from '../../testing/renderApp';
-import {renderAddSheet, selectExpirationDate} from '../../testing/userFlows';
+import {
+  renderAddBottomSheet,
+  selectExpirationDate,
+} from '../../testing/userFlows';
 
 describe('limits', () => {
   it.each([
@@ -23,19 +26,21 @@ describe('limits', () => {
   ])(
     'refuses %s with "%s" and keeps its text',
     async (label, expectedError, text) => {
-      const {server} = await renderAddSheet();
+      const {server} = await renderAddBottomSheet();
       await typeText(label, text);
 
       await pressControl('Save');
 
-      expect(getSheet().getByRole('alert')).toHaveTextContent(expectedError);
+      expect(getBottomSheet().getByRole('alert')).toHaveTextContent(
+        expectedError,
+      );
       expect(getField(label)).toHaveDisplayValue(text);
       expect(server.data.items).toEqual([]);
     },
   );
 
   it('accepts values at the limits', async () => {
-    const {server} = await renderAddSheet();
+    const {server} = await renderAddBottomSheet();
     await typeText('Quantity', '9999');
     await typeText('Buy cost', '99999.99');
     await typeText('SKU', 'a'.repeat(40));
@@ -54,7 +59,7 @@ describe('at 11 pm on January 8 in Honolulu', () => {
 
   beforeEach(async () => {
     jest.setSystemTime(new Date('2027-01-08T23:00:00-10:00'));
-    ({server} = await renderAddSheet());
+    ({server} = await renderAddBottomSheet());
   });
 
   it('shows the local dates in the form', async () => {
@@ -104,21 +109,21 @@ describe('closing', () => {
   }
 
   async function dragHandleDown() {
-    const title = getSheet().getByRole('heading');
+    const title = getBottomSheet().getByRole('heading');
     fireEvent(title, 'responderGrant', {nativeEvent: {pageY: 200}});
     fireEvent(title, 'responderRelease', {nativeEvent: {pageY: 400}});
     await advanceTime();
   }
 
-  beforeEach(() => renderAddSheet());
+  beforeEach(() => renderAddBottomSheet());
 
   it.each([
     ['its button', () => pressControl('Close')],
     ['its scrim', () => pressControl('Dismiss')],
     ['its handle', dragHandleDown],
     ["Android's back button", pressAndroidBack],
-  ])('returns to the product by %s', async (_control, closeSheet) => {
-    await closeSheet();
+  ])('returns to the product by %s', async (_control, closeBottomSheet) => {
+    await closeBottomSheet();
 
     expect(screen.queryByLabelText('Save')).toBeNull();
     expect(screen.getByRole('heading', {name: 'Product'})).toBeOnTheScreen();

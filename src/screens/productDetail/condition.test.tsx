@@ -11,8 +11,8 @@ import {
 import {type FakeServer} from '../../testing/fakeServer';
 import {
   enterBarcode,
+  getBottomSheet,
   getField,
-  getSheet,
   pressControl,
   renderApp,
   typeText,
@@ -73,7 +73,7 @@ describe('a used grade on Product Detail', () => {
     await pressControl('Add to buy list');
 
     expect(
-      getSheet().getByLabelText('Condition: Used, good'),
+      getBottomSheet().getByLabelText('Condition: Used, good'),
     ).toBeOnTheScreen();
     expect(getField('List price')).toHaveDisplayValue('$22.00');
   });
@@ -100,7 +100,9 @@ describe('a used grade in the Add sheet', () => {
   });
 
   it('checks the restriction again', () => {
-    expect(getSheet().getByText('Used copies are gated.')).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText('Used copies are gated.'),
+    ).toBeOnTheScreen();
   });
 
   it('saves the item at the used price', async () => {

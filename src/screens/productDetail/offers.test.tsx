@@ -5,7 +5,7 @@ import {getField, pressControl} from '../../testing/renderApp';
 import {renderProductDetail} from '../../testing/userFlows';
 import {type Offer} from '../../types/api';
 
-async function openOffersSheet(offers: Offer[]) {
+async function openOffersBottomSheet(offers: Offer[]) {
   const offerSummary = {
     offerCount: offers.length,
     fbaOfferCount: offers.filter(offer => offer.isFba).length,
@@ -37,13 +37,13 @@ it('shows no share without a sales estimate', async () => {
 });
 
 it('warns when Amazon itself sells', async () => {
-  await openOffersSheet([buildOffer({isAmazon: true})]);
+  await openOffersBottomSheet([buildOffer({isAmazon: true})]);
 
   expect(screen.getByText('Amazon sells this too')).toBeOnTheScreen();
 });
 
 it('lists each offer with its price and seller type', async () => {
-  await openOffersSheet([
+  await openOffersBottomSheet([
     buildOffer({price: '23.50', isFba: false}),
     buildOffer({price: '24.00', isAmazon: true}),
     buildOffer({price: '25.00'}),
@@ -55,7 +55,7 @@ it('lists each offer with its price and seller type', async () => {
 });
 
 it('uses the price of a tapped offer', async () => {
-  await openOffersSheet([buildOffer({price: '23.50'})]);
+  await openOffersBottomSheet([buildOffer({price: '23.50'})]);
 
   await pressControl('$23.50 · FBA');
 
@@ -63,7 +63,7 @@ it('uses the price of a tapped offer', async () => {
 });
 
 it('says when there are no offers', async () => {
-  await openOffersSheet([]);
+  await openOffersBottomSheet([]);
 
   expect(screen.getByText('No offers to show')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {OfflineNotice} from '../../components/sync/OfflineNotice';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
@@ -19,7 +19,7 @@ import {LatestScanCard} from './components/LatestScanCard';
 import {LookupNotice} from './components/LookupNotice';
 import {PendingLookupRow} from './components/PendingLookupRow';
 import {PendingLookupsHeader} from './components/PendingLookupsHeader';
-import {PendingPurchaseSheet} from './components/PendingPurchaseSheet';
+import {PendingPurchaseBottomSheet} from './components/PendingPurchaseBottomSheet';
 import {RecentScans} from './components/RecentScans';
 import {useBarcodeLookup} from './useBarcodeLookup';
 import {usePendingLookups} from './usePendingLookups';
@@ -35,9 +35,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   const [purchaseLookup, setPurchaseLookup] = useState<PendingLookup | null>(
     null,
   );
-  const isSheetOpen = purchaseLookup !== null;
+  const isBottomSheetOpen = purchaseLookup !== null;
   const {lookupState, submitCode, deferLookup, clearLookupState} =
-    useBarcodeLookup({isSheetOpen});
+    useBarcodeLookup({isBottomSheetOpen});
   const isScanningContinuously = useIsFocused() && isContinuousScanEnabled;
   useVerdictHaptic(scans[0], isScanningContinuously);
 
@@ -45,7 +45,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
     ? getFeaturedScan(scans, listedLookups)
     : undefined;
   const isLookingUp = lookupState.status === 'loading';
-  const closeSheet = () => setPurchaseLookup(null);
+  const closeBottomSheet = () => setPurchaseLookup(null);
   const openHistory = () => navigation.navigate('ScanHistory');
 
   return (
@@ -60,7 +60,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
           <>
             <OfflineNotice consequence="Scans are saved for later." />
             <CameraPanel
-              isPaused={isSheetOpen}
+              isPaused={isBottomSheetOpen}
               lookupCount={runningCount + Number(isLookingUp)}
               onCode={submitCode}
             />
@@ -98,11 +98,14 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
           />
         }
       />
-      <SheetModal isOpen={isSheetOpen} onClose={closeSheet}>
+      <BottomSheetModal isOpen={isBottomSheetOpen} onClose={closeBottomSheet}>
         {purchaseLookup && (
-          <PendingPurchaseSheet lookup={purchaseLookup} onClose={closeSheet} />
+          <PendingPurchaseBottomSheet
+            lookup={purchaseLookup}
+            onClose={closeBottomSheet}
+          />
         )}
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -27,7 +27,11 @@ export type LookupState =
 const IDLE_STATE: LookupState = {status: 'idle'};
 
 /** Handles each scanned or typed code: opens its listing, or queues it. */
-export function useBarcodeLookup({isSheetOpen}: {isSheetOpen: boolean}) {
+export function useBarcodeLookup({
+  isBottomSheetOpen,
+}: {
+  isBottomSheetOpen: boolean;
+}) {
   const {triggerHaptic} = usePlatform();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
@@ -39,10 +43,10 @@ export function useBarcodeLookup({isSheetOpen}: {isSheetOpen: boolean}) {
   // A ref, because a hardware scanner can submit again before the next render.
   const isLookupRunning = useRef(false);
   // Read when a slow lookup ends, which must not navigate under an open form.
-  const isSheetOpenRef = useRef(isSheetOpen);
+  const isBottomSheetOpenRef = useRef(isBottomSheetOpen);
   useEffect(() => {
-    isSheetOpenRef.current = isSheetOpen;
-  }, [isSheetOpen]);
+    isBottomSheetOpenRef.current = isBottomSheetOpen;
+  }, [isBottomSheetOpen]);
 
   /** `gtins` are the code's candidates. None means that it is unreadable. */
   function submitCode(gtins: string[]): void {
@@ -119,7 +123,7 @@ export function useBarcodeLookup({isSheetOpen}: {isSheetOpen: boolean}) {
     triggerHaptic(products.length > 0 ? 'success' : 'warning');
     if (products.length === 0) {
       setLookupState({status: 'noMatch', gtin: lookup.id});
-    } else if (navigation.isFocused() && !isSheetOpenRef.current) {
+    } else if (navigation.isFocused() && !isBottomSheetOpenRef.current) {
       openMatches(lookup.id, products);
     }
   }

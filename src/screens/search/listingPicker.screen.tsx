@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {ProductCard} from '../../components/product/ProductCard';
 import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
@@ -15,7 +15,7 @@ import {selectPurchaseCurrency} from '../../store/scans.selectors';
 import {convertPurchaseToItem} from '../../sync/lookupResolution';
 import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
-import {PackQuestionSheet} from './components/PackQuestionSheet';
+import {PackQuestionBottomSheet} from './components/PackQuestionBottomSheet';
 import {TitleSearch} from './components/TitleSearch';
 
 interface Choice {
@@ -81,11 +81,11 @@ export function ListingPickerScreen({
           />
         ))}
       </TitleSearch>
-      <SheetModal
+      <BottomSheetModal
         isOpen={multipack !== null}
         onClose={() => setMultipack(null)}>
         {multipack?.packSize && lookup?.purchase && (
-          <PackQuestionSheet
+          <PackQuestionBottomSheet
             purchase={lookup.purchase}
             packSize={multipack.packSize}
             currency={currency}
@@ -94,7 +94,7 @@ export function ListingPickerScreen({
             }
           />
         )}
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {setOnline} from '../../testing/deviceEvents';
 import {buildItem, buildList} from '../../testing/factories';
 import {
   fillField,
-  getSheet,
+  getBottomSheet,
   pressControl,
   type RenderedApp,
 } from '../../testing/renderApp';
@@ -85,7 +85,9 @@ describe('offline', () => {
 
     await pressControl('Delete everything');
 
-    expect(getSheet().getByText(/^Can't reach Aisleworth/)).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText(/^Can't reach Aisleworth/),
+    ).toBeOnTheScreen();
     expect(screen.getByText('reseller@example.com')).toBeOnTheScreen();
   });
 });

@@ -14,8 +14,8 @@ import {
   advanceTime,
   enterBarcode,
   fillField,
+  getBottomSheet,
   getField,
-  getSheet,
   openTab,
   pressControl,
   type RenderedApp,
@@ -68,7 +68,7 @@ describe('linking', () => {
   it('shows a retry message when it fails', async () => {
     await continueToAmazon(Promise.resolve({error: 'link_failed'}));
 
-    expect(getSheet().getByText(/Try again/)).toBeOnTheScreen();
+    expect(getBottomSheet().getByText(/Try again/)).toBeOnTheScreen();
   });
 });
 

@@ -1,47 +1,53 @@
 import {useState} from 'react';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
-import {SellerLinkSheet} from '../../components/sellerLink/SellerLinkSheet';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {SellerLinkBottomSheet} from '../../components/sellerLink/SellerLinkBottomSheet';
 import {SyncNotices} from '../../components/sync/SyncNotices';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
-import {AccountSection} from './components/AccountSection';
 import {
-  DeleteAccountSheet,
-  SignOutSheet,
-  UnlinkSheet,
-} from './components/AccountSheets';
+  DeleteAccountBottomSheet,
+  SignOutBottomSheet,
+  UnlinkBottomSheet,
+} from './components/AccountBottomSheets';
+import {AccountSection} from './components/AccountSection';
 import {AppearanceSection} from './components/AppearanceSection';
 import {ParameterSections} from './components/ParameterSections';
 import {SellerLinkSection} from './components/SellerLinkSection';
 
-type SheetName = 'link' | 'unlink' | 'signOut' | 'deleteAccount';
+type BottomSheetName = 'link' | 'unlink' | 'signOut' | 'deleteAccount';
 
 export function SettingsScreen() {
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const closeSheet = () => setSheetName(null);
+  const [sheetName, setBottomSheetName] = useState<BottomSheetName | null>(
+    null,
+  );
+  const closeBottomSheet = () => setBottomSheetName(null);
 
   return (
     <Screen title="Settings">
       <ScreenScrollView>
         <SyncNotices />
         <SellerLinkSection
-          onLink={() => setSheetName('link')}
-          onUnlink={() => setSheetName('unlink')}
+          onLink={() => setBottomSheetName('link')}
+          onUnlink={() => setBottomSheetName('unlink')}
         />
         <ParameterSections />
         <AppearanceSection />
         <AccountSection
-          onSignOut={() => setSheetName('signOut')}
-          onDeleteAccount={() => setSheetName('deleteAccount')}
+          onSignOut={() => setBottomSheetName('signOut')}
+          onDeleteAccount={() => setBottomSheetName('deleteAccount')}
         />
       </ScreenScrollView>
-      <SheetModal isOpen={sheetName !== null} onClose={closeSheet}>
-        {sheetName === 'link' && <SellerLinkSheet onClose={closeSheet} />}
-        {sheetName === 'unlink' && <UnlinkSheet onClose={closeSheet} />}
-        {sheetName === 'signOut' && <SignOutSheet />}
-        {sheetName === 'deleteAccount' && <DeleteAccountSheet />}
-      </SheetModal>
+      <BottomSheetModal isOpen={sheetName !== null} onClose={closeBottomSheet}>
+        {sheetName === 'link' && (
+          <SellerLinkBottomSheet onClose={closeBottomSheet} />
+        )}
+        {sheetName === 'unlink' && (
+          <UnlinkBottomSheet onClose={closeBottomSheet} />
+        )}
+        {sheetName === 'signOut' && <SignOutBottomSheet />}
+        {sheetName === 'deleteAccount' && <DeleteAccountBottomSheet />}
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -10,13 +10,13 @@ import {
 } from '../../testing/factories';
 import {installFakeServer} from '../../testing/fakeServer';
 import {
-  getSheet,
+  getBottomSheet,
   openTab,
   pressControl,
   renderApp,
   type RenderOptions,
 } from '../../testing/renderApp';
-import {renderAddSheet} from '../../testing/userFlows';
+import {renderAddBottomSheet} from '../../testing/userFlows';
 
 const LISTS = [
   buildList(),
@@ -222,7 +222,7 @@ describe('export', () => {
     await pressControl('Export 2027 purchases');
 
     expect(
-      getSheet().getByText(/You also bought in CAD in 2027/),
+      getBottomSheet().getByText(/You also bought in CAD in 2027/),
     ).toBeOnTheScreen();
   });
 });
@@ -248,7 +248,7 @@ describe('states', () => {
   });
 
   it('offers no partial export when the stored items cannot be read', async () => {
-    const app = await renderAddSheet({items: [JANUARY_ITEM]});
+    const app = await renderAddBottomSheet({items: [JANUARY_ITEM]});
     await setOnline(app, false);
     await pressControl('Save');
     const {storage} = app.platform;

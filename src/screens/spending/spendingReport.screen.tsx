@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {SheetModal} from '../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {PendingPurchasesNotice} from '../../components/purchase/PendingPurchasesNotice';
 import {RecordsGate} from '../../components/sync/RecordsGate';
 import {Button} from '../../components/ui/Button';
@@ -8,7 +8,7 @@ import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import type {RootScreenProps} from '../../types/navigation';
-import {PurchasesExportSheet} from './components/PurchasesExportSheet';
+import {PurchasesExportBottomSheet} from './components/PurchasesExportBottomSheet';
 import {ReportList} from './components/ReportList';
 import {SpendingReportSkeleton} from './skeleton';
 import {useSpendingReport} from './useSpendingReport';
@@ -55,13 +55,13 @@ export function SpendingReportScreen({
         )}
       </RecordsGate>
       {report && (
-        <SheetModal isOpen={isExportOpen} onClose={closeExport}>
-          <PurchasesExportSheet
+        <BottomSheetModal isOpen={isExportOpen} onClose={closeExport}>
+          <PurchasesExportBottomSheet
             report={report}
             scopes={scopes}
             onClose={closeExport}
           />
-        </SheetModal>
+        </BottomSheetModal>
       )}
     </Screen>
   );

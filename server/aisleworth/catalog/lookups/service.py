@@ -11,7 +11,7 @@ from aisleworth.catalog.lookups.details import build_product_detail, build_quote
 from aisleworth.catalog.lookups.schemas import ProductDetail, Quote
 from aisleworth.catalog.products.catalog_cache import PRODUCTS_WITH_CURVES, build_product
 from aisleworth.catalog.products.fees import get_fee_estimate
-from aisleworth.catalog.products.models import CachedResponse, ProductRow, get_cache_cutoff
+from aisleworth.catalog.products.models import CachedResponseRecord, ProductRecord, get_cache_cutoff
 from aisleworth.catalog.products.pricing import Listing, get_offers, select_price, summarize_offers
 from aisleworth.catalog.products.response_cache import CacheEntry, ResponseCache
 from aisleworth.catalog.products.schemas import Product
@@ -26,12 +26,14 @@ from aisleworth.seller_links.access import AmazonAccess, authenticate_access
 # Offers and fees have caches of their own. This one lets a repeated lookup take a single query.
 _quote_cache = ResponseCache[Listing, Quote]("quotes", TypeAdapter(Quote))
 _CACHED_DETAIL = (
-    PRODUCTS_WITH_CURVES.add_columns(CachedResponse)
-    .join_from(ProductRow, CachedResponse, CachedResponse.key == bindparam("quote_key"))
+    PRODUCTS_WITH_CURVES.add_columns(CachedResponseRecord)
+    .join_from(
+        ProductRecord, CachedResponseRecord, CachedResponseRecord.key == bindparam("quote_key")
+    )
     .where(
-        ProductRow.asin == bindparam("asin"),
-        ProductRow.fetched_at > bindparam("cutoff"),
-        CachedResponse.fetched_at > bindparam("cutoff"),
+        ProductRecord.asin == bindparam("asin"),
+        ProductRecord.fetched_at > bindparam("cutoff"),
+        CachedResponseRecord.fetched_at > bindparam("cutoff"),
     )
 )
 

@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from aisleworth.catalog.products.models import (
-    CategoryCurve,
-    CodeMatch,
-    ProductRow,
+    CategoryCurveRecord,
+    CodeMatchRecord,
+    ProductRecord,
     get_cache_cutoff,
 )
 from aisleworth.catalog.products.pack_size import detect_pack_size
@@ -25,27 +25,28 @@ STORE_URLS = {MarketplaceId.US: "https://www.amazon.com", MarketplaceId.CA: "htt
 
 # Another marketplace's curve gives no estimate, but it still names the category.
 _curve = aliased(
-    CategoryCurve,
-    select(CategoryCurve)
+    CategoryCurveRecord,
+    select(CategoryCurveRecord)
     .where(
-        CategoryCurve.website_display_group == ProductRow.display_group,
-        CategoryCurve.min_rank <= func.coalesce(ProductRow.rank, 1),
+        CategoryCurveRecord.website_display_group == ProductRecord.display_group,
+        CategoryCurveRecord.min_rank <= func.coalesce(ProductRecord.rank, 1),
     )
     .order_by(
-        CategoryCurve.marketplace_id != ProductRow.marketplace_id, CategoryCurve.min_rank.desc()
+        CategoryCurveRecord.marketplace_id != ProductRecord.marketplace_id,
+        CategoryCurveRecord.min_rank.desc(),
     )
     .limit(1)
     .lateral(),
 )
 # Each result row holds the arguments of `build_product`.
 PRODUCTS_WITH_CURVES = (
-    select(ProductRow, _curve)
-    .outerjoin_from(ProductRow, _curve, true())
-    .where(ProductRow.marketplace_id == bindparam("marketplace_id"))
+    select(ProductRecord, _curve)
+    .outerjoin_from(ProductRecord, _curve, true())
+    .where(ProductRecord.marketplace_id == bindparam("marketplace_id"))
 )
 
 
-def build_product(row: ProductRow, curve: CategoryCurve | None) -> Product:
+def build_product(row: ProductRecord, curve: CategoryCurveRecord | None) -> Product:
     return Product(
         asin=row.asin,
         marketplace_id=row.marketplace_id,
@@ -70,7 +71,8 @@ async def read_products(
 ) -> dict[str, Product]:
     """Return the stored products by ASIN, including stale ones."""
     rows = await session.execute(
-        PRODUCTS_WITH_CURVES.where(ProductRow.asin.in_(asins)), {"marketplace_id": marketplace_id}
+        PRODUCTS_WITH_CURVES.where(ProductRecord.asin.in_(asins)),
+        {"marketplace_id": marketplace_id},
     )
     return {row.asin: build_product(row, curve) for row, curve in rows}
 
@@ -79,7 +81,7 @@ async def write_products(
     session: AsyncSession, marketplace_id: MarketplaceId, items: Sequence[CatalogItem]
 ) -> None:
     common_values = {"marketplace_id": marketplace_id, "fetched_at": datetime.now(UTC)}
-    await upsert_rows(session, ProductRow, [asdict(item) | common_values for item in items])
+    await upsert_rows(session, ProductRecord, [asdict(item) | common_values for item in items])
 
 
 async def read_code_matches(
@@ -87,10 +89,10 @@ async def read_code_matches(
 ) -> dict[str, list[str]]:
     """Return the ASINs of each code that has a fresh match."""
     rows = await session.scalars(
-        select(CodeMatch).where(
-            CodeMatch.marketplace_id == marketplace_id,
-            CodeMatch.code.in_(codes),
-            CodeMatch.fetched_at > get_cache_cutoff(),
+        select(CodeMatchRecord).where(
+            CodeMatchRecord.marketplace_id == marketplace_id,
+            CodeMatchRecord.code.in_(codes),
+            CodeMatchRecord.fetched_at > get_cache_cutoff(),
         )
     )
     return {row.code: row.asins for row in rows}
@@ -104,10 +106,10 @@ async def write_code_matches(
         {"marketplace_id": marketplace_id, "code": code, "asins": asins, "fetched_at": now}
         for code, asins in asins_by_code.items()
     ]
-    await upsert_rows(session, CodeMatch, rows)
+    await upsert_rows(session, CodeMatchRecord, rows)
 
 
-def _estimate_monthly_sales(row: ProductRow, curve: CategoryCurve | None) -> int | None:
+def _estimate_monthly_sales(row: ProductRecord, curve: CategoryCurveRecord | None) -> int | None:
     if row.rank is None or curve is None or curve.marketplace_id != row.marketplace_id:
         return None
     return round(curve.a * math.pow(row.rank, -curve.b))

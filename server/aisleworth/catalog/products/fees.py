@@ -7,7 +7,7 @@ from functools import partial
 from pydantic import TypeAdapter
 from sqlalchemy import select
 
-from aisleworth.catalog.products.models import FeePriceBand
+from aisleworth.catalog.products.models import FeePriceBandRecord
 from aisleworth.catalog.products.response_cache import CacheEntry, ResponseCache
 from aisleworth.core.concurrency import map_concurrently
 from aisleworth.core.money import round_to_cents
@@ -65,13 +65,17 @@ async def _fetch_fee_estimates(
     )
 
 
-async def _read_price_bands(access: AmazonAccess) -> list[FeePriceBand]:
-    statement = select(FeePriceBand).where(FeePriceBand.marketplace_id == access.marketplace_id)
+async def _read_price_bands(access: AmazonAccess) -> list[FeePriceBandRecord]:
+    statement = select(FeePriceBandRecord).where(
+        FeePriceBandRecord.marketplace_id == access.marketplace_id
+    )
     async with access.context.autocommit_database() as session:
         return list(await session.scalars(statement))
 
 
-def _build_fee_estimate(fees: Fees, price: Decimal, bands: Sequence[FeePriceBand]) -> FeeEstimate:
+def _build_fee_estimate(
+    fees: Fees, price: Decimal, bands: Sequence[FeePriceBandRecord]
+) -> FeeEstimate:
     referral_fee = sum(line.amount for line in fees.lines if line.type == "ReferralFee")
     exact_rate = (referral_fee / price).quantize(EXACT_RATE_PRECISION)
     rounded_rate = exact_rate.quantize(WHOLE_PERCENT, ROUND_HALF_UP)

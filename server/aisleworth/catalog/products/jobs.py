@@ -4,9 +4,9 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from aisleworth.catalog.products.models import (
-    CachedResponse,
-    CodeMatch,
-    ProductRow,
+    CachedResponseRecord,
+    CodeMatchRecord,
+    ProductRecord,
     get_cache_cutoff,
 )
 from aisleworth.core.context import AppContext
@@ -22,5 +22,5 @@ def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
 async def purge_stale_caches(context: AppContext) -> None:
     cutoff = get_cache_cutoff() - PURGE_GRACE_PERIOD
     async with context.autocommit_database() as session:
-        for model in (CachedResponse, CodeMatch, ProductRow):
+        for model in (CachedResponseRecord, CodeMatchRecord, ProductRecord):
             await session.execute(delete(model).where(model.fetched_at <= cutoff))

@@ -19,7 +19,7 @@ def get_cache_cutoff() -> datetime:
     return datetime.now(UTC) - CACHE_LIFETIME
 
 
-class ProductRow(Base):
+class ProductRecord(Base):
     """Cached catalog data, shared by all users."""
 
     __tablename__ = "products"
@@ -39,7 +39,7 @@ class ProductRow(Base):
     fetched_at: Mapped[datetime]
 
 
-class CodeMatch(Base):
+class CodeMatchRecord(Base):
     """The cached listings of a GTIN-14 or an ASIN. An empty `asins` caches "no listing"."""
 
     __tablename__ = "code_matches"
@@ -50,7 +50,7 @@ class CodeMatch(Base):
     fetched_at: Mapped[datetime]
 
 
-class CachedResponse(Base):
+class CachedResponseRecord(Base):
     """An entry of a `ResponseCache`. The operator's entries have no `seller_link_id`."""
 
     __tablename__ = "cached_responses"
@@ -63,7 +63,7 @@ class CachedResponse(Base):
     fetched_at: Mapped[datetime]
 
 
-class CategoryCurve(Base):
+class CategoryCurveRecord(Base):
     """Monthly units = a * rank ** -b, from `min_rank` up to the category's next row."""
 
     __tablename__ = "category_curves"
@@ -79,7 +79,7 @@ class CategoryCurve(Base):
     observation_count: Mapped[int | None]
 
 
-class FeePriceBand(Base):
+class FeePriceBandRecord(Base):
     """An inclusive price range in which only the referral fee depends on the price."""
 
     __tablename__ = "fee_price_bands"

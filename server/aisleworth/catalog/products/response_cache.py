@@ -10,7 +10,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from aisleworth.catalog.products.models import CachedResponse, get_cache_cutoff
+from aisleworth.catalog.products.models import CachedResponseRecord, get_cache_cutoff
 from aisleworth.catalog.products.upsert import upsert_rows
 from aisleworth.core.single_flight import LeasedSingleFlight
 from aisleworth.integrations.amazon.operations import split_into_batches
@@ -73,8 +73,9 @@ class ResponseCache(Generic[Query, Value]):
         self, access: AmazonAccess, queries: Iterable[Query]
     ) -> dict[Query, CacheEntry[Value]]:
         queries_by_key = {self.build_key(access, query): query for query in queries}
-        statement = select(CachedResponse).where(
-            CachedResponse.key.in_(queries_by_key), CachedResponse.fetched_at > get_cache_cutoff()
+        statement = select(CachedResponseRecord).where(
+            CachedResponseRecord.key.in_(queries_by_key),
+            CachedResponseRecord.fetched_at > get_cache_cutoff(),
         )
         async with access.context.autocommit_database() as session:
             rows = await session.scalars(statement)
@@ -95,12 +96,12 @@ class ResponseCache(Generic[Query, Value]):
         # The foreign key fails if the user unlinked during the fetch; then nothing may be kept.
         with suppress(IntegrityError):
             async with access.context.autocommit_database() as session:
-                await upsert_rows(session, CachedResponse, rows)
+                await upsert_rows(session, CachedResponseRecord, rows)
 
     def build_key(self, access: AmazonAccess, query: Query) -> str:
         credential = access.seller.link_id if access.seller else "operator"
         query_parts = query if isinstance(query, tuple) else (query,)
         return ":".join(map(str, (self._name, credential, access.marketplace_id, *query_parts)))
 
-    def parse_row(self, row: CachedResponse) -> CacheEntry[Value]:
+    def parse_row(self, row: CachedResponseRecord) -> CacheEntry[Value]:
         return CacheEntry(self._value_adapter.validate_python(row.value), row.fetched_at)

@@ -11,7 +11,7 @@ from aisleworth.catalog.products.catalog_cache import (
     write_code_matches,
     write_products,
 )
-from aisleworth.catalog.products.models import CategoryCurve, get_cache_cutoff
+from aisleworth.catalog.products.models import CategoryCurveRecord, get_cache_cutoff
 from aisleworth.catalog.products.schemas import Product, ProductSearch, ProductSearchPage
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import InvalidInputError, NotFoundError
@@ -82,7 +82,9 @@ async def search_products(access: AmazonAccess, *, search: ProductSearch) -> Pro
 
 
 async def list_categories(context: AppContext) -> list[str]:
-    statement = select(CategoryCurve.category).distinct().order_by(CategoryCurve.category)
+    statement = (
+        select(CategoryCurveRecord.category).distinct().order_by(CategoryCurveRecord.category)
+    )
     async with context.autocommit_database() as session:
         return list(await session.scalars(statement))
 

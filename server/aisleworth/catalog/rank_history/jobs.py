@@ -12,7 +12,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.catalog.rank_history.models import TrackedProduct
+from aisleworth.catalog.rank_history.models import TrackedProductRecord
 from aisleworth.catalog.rank_history.service import get_next_utc_midnight, write_snapshots
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.schemas import Condition, MarketplaceId
@@ -49,12 +49,12 @@ async def take_due_snapshots(amazon_client: AmazonClient) -> None:
 async def _claim_due_batch(access: AmazonAccess) -> list[str]:
     now = datetime.now(UTC)
     statement = (
-        select(TrackedProduct.asin)
+        select(TrackedProductRecord.asin)
         .where(
-            TrackedProduct.marketplace_id == access.marketplace_id,
-            TrackedProduct.next_snapshot_at <= now,
+            TrackedProductRecord.marketplace_id == access.marketplace_id,
+            TrackedProductRecord.next_snapshot_at <= now,
         )
-        .order_by(TrackedProduct.next_snapshot_at)
+        .order_by(TrackedProductRecord.next_snapshot_at)
         .limit(MAX_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
@@ -104,7 +104,10 @@ async def _reschedule_products(
     session: AsyncSession, marketplace_id: MarketplaceId, asins: Sequence[str], due_at: datetime
 ) -> None:
     await session.execute(
-        update(TrackedProduct)
-        .where(TrackedProduct.marketplace_id == marketplace_id, TrackedProduct.asin.in_(asins))
+        update(TrackedProductRecord)
+        .where(
+            TrackedProductRecord.marketplace_id == marketplace_id,
+            TrackedProductRecord.asin.in_(asins),
+        )
         .values(next_snapshot_at=due_at)
     )

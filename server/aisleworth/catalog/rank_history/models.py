@@ -8,7 +8,7 @@ from aisleworth.core.database.engine import Base
 from aisleworth.core.schemas import MarketplaceId
 
 
-class RankSnapshotRow(Base):
+class RankSnapshotRecord(Base):
     """A product's rank and new buy box price on one UTC day, shared by all users."""
 
     __tablename__ = "rank_snapshots"
@@ -20,7 +20,7 @@ class RankSnapshotRow(Base):
     price: Mapped[MoneyColumn | None]
 
 
-class TrackedProduct(Base):
+class TrackedProductRecord(Base):
     """A product that some user has looked up. These rows are the daily job's work queue."""
 
     __tablename__ = "tracked_products"

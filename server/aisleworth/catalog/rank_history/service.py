@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.catalog.products.schemas import Product
 from aisleworth.catalog.products.service import find_cached_product
-from aisleworth.catalog.rank_history.models import RankSnapshotRow, TrackedProduct
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
 from aisleworth.catalog.rank_history.schemas import RankHistory, RankSnapshot
 from aisleworth.core.money import round_to_cents
 from aisleworth.core.schemas import MarketplaceId
@@ -45,13 +45,13 @@ async def write_snapshots(
     ]
     if not rows:
         return
-    statement = insert(RankSnapshotRow).values(rows)
+    statement = insert(RankSnapshotRecord).values(rows)
     await session.execute(
         statement.on_conflict_do_update(
             index_elements=["marketplace_id", "asin", "date"],
             set_={
                 "rank": statement.excluded.rank,
-                "price": func.coalesce(statement.excluded.price, RankSnapshotRow.price),
+                "price": func.coalesce(statement.excluded.price, RankSnapshotRecord.price),
             },
         )
     )
@@ -89,10 +89,10 @@ async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
     start_date = end_date - timedelta(days=HISTORY_DAY_COUNT - 1)
     async with access.context.autocommit_database() as session:
         rows = await session.scalars(
-            select(RankSnapshotRow)
+            select(RankSnapshotRecord)
             .filter_by(marketplace_id=access.marketplace_id, asin=asin)
-            .where(RankSnapshotRow.date.between(start_date, end_date))
-            .order_by(RankSnapshotRow.date)
+            .where(RankSnapshotRecord.date.between(start_date, end_date))
+            .order_by(RankSnapshotRecord.date)
         )
         snapshots = [RankSnapshot.model_validate(row) for row in rows]
 
@@ -121,4 +121,4 @@ async def _track_products(
 ) -> None:
     common_values = {"marketplace_id": marketplace_id, "next_snapshot_at": get_next_utc_midnight()}
     rows = [{**common_values, "asin": asin} for asin in asins]
-    await session.execute(insert(TrackedProduct).values(rows).on_conflict_do_nothing())
+    await session.execute(insert(TrackedProductRecord).values(rows).on_conflict_do_nothing())

@@ -16,7 +16,7 @@ LEASE_DURATION = timedelta(seconds=5)
 POLL_INTERVAL_SECONDS = 0.05
 
 
-class Lease(Base):
+class LeaseRecord(Base):
     __tablename__ = "leases"
     __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
@@ -32,23 +32,25 @@ async def hold_lease(database: Database, key: str) -> AsyncIterator[None]:
         yield
     finally:
         async with database.begin() as session:
-            await session.execute(delete(Lease).filter_by(key=key, expires_at=expires_at))
+            await session.execute(delete(LeaseRecord).filter_by(key=key, expires_at=expires_at))
 
 
 async def purge_expired_leases(database: Database) -> None:
     async with database.begin() as session:
-        await session.execute(delete(Lease).where(Lease.expires_at <= func.now()))
+        await session.execute(delete(LeaseRecord).where(LeaseRecord.expires_at <= func.now()))
 
 
 async def _acquire_lease(database: Database, key: str) -> datetime:
     values = {"expires_at": func.now() + LEASE_DURATION}
     statement = (
-        insert(Lease)
+        insert(LeaseRecord)
         .values(key=key, **values)
         .on_conflict_do_update(
-            index_elements=[Lease.key], set_=values, where=Lease.expires_at <= func.now()
+            index_elements=[LeaseRecord.key],
+            set_=values,
+            where=LeaseRecord.expires_at <= func.now(),
         )
-        .returning(Lease.expires_at)
+        .returning(LeaseRecord.expires_at)
     )
     while True:
         async with database.begin() as session:

@@ -19,7 +19,7 @@ from aisleworth.core.encryption import hash_token
 from aisleworth.core.errors import UpstreamRateLimitError
 
 
-class TokenBucketRow(Base):
+class TokenBucketRecord(Base):
     __tablename__ = "token_buckets"
     __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
@@ -28,7 +28,7 @@ class TokenBucketRow(Base):
     full_at: Mapped[datetime]
 
 
-_TIME_UNTIL_FULL = type_coerce(TokenBucketRow.full_at - func.now(), Interval)
+_TIME_UNTIL_FULL = type_coerce(TokenBucketRecord.full_at - func.now(), Interval)
 
 
 class RateLimitExceededError(UpstreamRateLimitError):
@@ -65,7 +65,9 @@ class TokenBucket:
 
     async def estimate_wait_seconds(self, token_count: int = 1) -> float:
         """Return the wait for the last of `token_count` tokens, without taking any."""
-        statement = select(_TIME_UNTIL_FULL).where(TokenBucketRow.key_hash == hash_token(self.key))
+        statement = select(_TIME_UNTIL_FULL).where(
+            TokenBucketRecord.key_hash == hash_token(self.key)
+        )
         async with self.database() as session:
             time_until_full = await session.scalar(statement) or timedelta()
         return self._calculate_wait_seconds(
@@ -84,11 +86,11 @@ class TokenBucket:
         interval = self._refill_interval
         max_time_until_full = (self.burst - 1) * interval + timedelta(seconds=max_wait_seconds)
         statement = (
-            insert(TokenBucketRow)
+            insert(TokenBucketRecord)
             .values(key_hash=hash_token(self.key), full_at=func.now() + interval)
             .on_conflict_do_update(
-                index_elements=[TokenBucketRow.key_hash],
-                set_={"full_at": func.greatest(TokenBucketRow.full_at, func.now()) + interval},
+                index_elements=[TokenBucketRecord.key_hash],
+                set_={"full_at": func.greatest(TokenBucketRecord.full_at, func.now()) + interval},
                 where=max_time_until_full >= _TIME_UNTIL_FULL,
             )
             .returning(_TIME_UNTIL_FULL)
@@ -101,4 +103,6 @@ class TokenBucket:
 async def purge_full_buckets(database: Database) -> None:
     """Delete the rows of full buckets, which behave exactly like missing rows."""
     async with database.begin() as session:
-        await session.execute(delete(TokenBucketRow).where(TokenBucketRow.full_at <= func.now()))
+        await session.execute(
+            delete(TokenBucketRecord).where(TokenBucketRecord.full_at <= func.now())
+        )

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from aisleworth.catalog.products.models import ProductRow
+from aisleworth.catalog.products.models import ProductRecord
 from aisleworth.core.schemas import MarketplaceId
 from tests.catalog.ebay.factories import ASIN, build_page
 
@@ -40,7 +40,7 @@ def get_summary(context, client):
             "fetched_at": datetime.now(UTC),
         } | product_overrides
         async with context.database.begin() as session:
-            await session.merge(ProductRow(**product))
+            await session.merge(ProductRecord(**product))
         return await client.get(f"/products/{product['asin']}/ebay?condition={condition}")
 
     return get

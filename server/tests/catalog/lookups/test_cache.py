@@ -5,13 +5,13 @@ import pytest
 from sqlalchemy import update
 
 from aisleworth.catalog.products.jobs import purge_stale_caches
-from aisleworth.catalog.products.models import CachedResponse, CodeMatch, ProductRow
+from aisleworth.catalog.products.models import CachedResponseRecord, CodeMatchRecord, ProductRecord
 from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.single_flight import SingleFlight
 from tests.amazon.bodies import ASIN, UPC, build_item, build_offer
 from tests.queries import count_rows
 
-CACHE_MODELS = (CodeMatch, ProductRow, CachedResponse)
+CACHE_MODELS = (CodeMatchRecord, ProductRecord, CachedResponseRecord)
 
 
 @pytest.fixture(autouse=True)
@@ -115,7 +115,7 @@ async def test_unlinking_deletes_the_cached_responses(linked_client, context):
 
     await linked_client.delete("/seller-link")
 
-    assert await count_rows(context, CachedResponse) == 0
+    assert await count_rows(context, CachedResponseRecord) == 0
 
 
 async def test_unlinking_during_a_lookup_caches_nothing(amazon, linked_client, context):
@@ -127,7 +127,7 @@ async def test_unlinking_during_a_lookup_caches_nothing(amazon, linked_client, c
     response = await linked_client.get(f"/products/{ASIN}")
 
     assert response.status_code == 200
-    assert await count_rows(context, CachedResponse) == 0
+    assert await count_rows(context, CachedResponseRecord) == 0
 
 
 @pytest.mark.parametrize(("age_minutes", "expected"), [(59, [1, 1, 3]), (120, [0, 0, 0])])

@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import update
 
-from aisleworth.catalog.products.models import CategoryCurve
+from aisleworth.catalog.products.models import CategoryCurveRecord
 from aisleworth.core.schemas import MarketplaceId
 from tests.amazon.bodies import ASIN, BOOKS_GROUP, build_item
 
@@ -19,7 +19,7 @@ def read_item(amazon, client):
 
 async def scale_curves(context, factor):
     async with context.database.begin() as session:
-        await session.execute(update(CategoryCurve).values(a=CategoryCurve.a * factor))
+        await session.execute(update(CategoryCurveRecord).values(a=CategoryCurveRecord.a * factor))
 
 
 async def test_item_with_only_an_asin_has_null_fields(read_item):

@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 
 from aisleworth.catalog.lookups.batch import look_up_chunk
 from aisleworth.catalog.rank_history.jobs import take_due_snapshots
-from aisleworth.catalog.rank_history.models import RankSnapshotRow, TrackedProduct
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
 from aisleworth.catalog.rank_history.service import write_snapshots
 from aisleworth.core.schemas import EPOCH, MarketplaceId
 from aisleworth.seller_links.access import load_amazon_access
@@ -25,7 +25,9 @@ def add_due_products(amazon, context):
         amazon.add_products(count)
         async with context.database.begin() as session:
             session.add_all(
-                TrackedProduct(marketplace_id=MarketplaceId.US, asin=asin, next_snapshot_at=EPOCH)
+                TrackedProductRecord(
+                    marketplace_id=MarketplaceId.US, asin=asin, next_snapshot_at=EPOCH
+                )
                 for asin in amazon.products
             )
 
@@ -39,7 +41,7 @@ def run_job(amazon_client, context):
     async def run():
         await take_due_snapshots(amazon_client)
         async with context.database() as session:
-            statement = select(RankSnapshotRow).order_by(RankSnapshotRow.date)
+            statement = select(RankSnapshotRecord).order_by(RankSnapshotRecord.date)
             return list(await session.scalars(statement))
 
     return run

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from aisleworth.catalog.rank_history.models import RankSnapshotRow
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord
 from aisleworth.core.schemas import MarketplaceId
 from tests.amazon.bodies import ASIN, build_item, build_offer
 
@@ -12,7 +12,7 @@ def add_snapshot(context):
     async def add(day, *, rank=100, price=None, marketplace_id=MarketplaceId.US):
         key = {"marketplace_id": marketplace_id, "asin": ASIN, "date": date.fromisoformat(day)}
         async with context.database.begin() as session:
-            session.add(RankSnapshotRow(**key, rank=rank, price=price))
+            session.add(RankSnapshotRecord(**key, rank=rank, price=price))
 
     return add
 

@@ -1,7 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
 import {OfflineNotice} from '../../../components/sync/OfflineNotice';
 import {Button} from '../../../components/ui/Button';
 import {Screen} from '../../../components/ui/screen/Screen';
@@ -80,7 +80,7 @@ export function ColumnConfirmation({sheet}: {sheet: PriceSheet}) {
           preview={preview}
         />
       </ScreenScrollView>
-      <SheetModal isOpen={modal !== null} onClose={() => setModal(null)}>
+      <BottomSheetModal isOpen={modal !== null} onClose={() => setModal(null)}>
         {modal === 'delete' && <DeleteConfirmation sheet={sheet} />}
         {modal !== 'delete' && modal !== null && (
           <ColumnPicker
@@ -94,7 +94,7 @@ export function ColumnConfirmation({sheet}: {sheet: PriceSheet}) {
             }}
           />
         )}
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {OptionList} from '../../../components/forms/OptionList';
 import {
   type ColumnField,
@@ -38,7 +38,7 @@ export function ColumnPicker({
     description: sampleCells[index] || undefined,
   }));
   return (
-    <Sheet
+    <BottomSheet
       title={COLUMN_FIELD_LABELS[field]}
       subtitle="Choose the column that holds it">
       <OptionList
@@ -47,6 +47,6 @@ export function ColumnPicker({
         value={selectedIndex}
         onChange={onSelect}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

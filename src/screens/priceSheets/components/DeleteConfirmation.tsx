@@ -1,4 +1,4 @@
-import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
+import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {PriceSheet} from '../../../types/api';
 import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';
@@ -10,7 +10,7 @@ export function DeleteConfirmation({sheet}: {sheet: PriceSheet}) {
     navigation.goBack();
   });
   return (
-    <ConfirmSheet
+    <ConfirmBottomSheet
       title="Delete this sheet?"
       text={`${sheet.fileName} and its results will be removed. Your buy lists won't change.`}
       confirmLabel="Delete"

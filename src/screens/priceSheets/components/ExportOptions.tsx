@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {OptionList} from '../../../components/forms/OptionList';
 import {buildPriceSheetCsv} from '../../../models/priceSheets/priceSheetExport';
@@ -44,7 +44,7 @@ export function ExportOptions({
   }
 
   return (
-    <Sheet
+    <BottomSheet
       title="Export results"
       subtitle={sheet.fileName}
       footer={
@@ -72,6 +72,6 @@ export function ExportOptions({
         value={scope}
         onChange={setScope}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
-import {SellerLinkSheet} from '../../../components/sellerLink/SellerLinkSheet';
+import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBottomSheet';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
@@ -33,9 +33,9 @@ export function LinkRequiredNotice() {
           }}
         />
       )}
-      <SheetModal isOpen={isLinking} onClose={() => setIsLinking(false)}>
-        <SellerLinkSheet onClose={() => setIsLinking(false)} />
-      </SheetModal>
+      <BottomSheetModal isOpen={isLinking} onClose={() => setIsLinking(false)}>
+        <SellerLinkBottomSheet onClose={() => setIsLinking(false)} />
+      </BottomSheetModal>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {Chip} from '../../../components/forms/ChipGroup';
 import {OptionList} from '../../../components/forms/OptionList';
 import {Row} from '../../../components/ui/Row';
@@ -71,14 +71,14 @@ export function SortPicker({view, hasCostColumn, onChange}: ViewControlProps) {
     ? ['profit', 'roi', 'sales']
     : ['maxShelfPrice', 'sales'];
   return (
-    <Sheet title="Sort by" subtitle="Highest first">
+    <BottomSheet title="Sort by" subtitle="Highest first">
       <OptionList
         label="Sort by"
         options={sortKeys.map(value => ({value, label: SORT_LABELS[value]}))}
         value={view.sortKey}
         onChange={sortKey => onChange({...view, sortKey})}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 
-import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
 import {Button} from '../../../components/ui/Button';
 import {Screen} from '../../../components/ui/screen/Screen';
 import {ScreenList} from '../../../components/ui/screen/ScreenContent';
@@ -112,7 +112,7 @@ export function Results({sheet}: {sheet: PriceSheet}) {
           />
         }
       />
-      <SheetModal isOpen={modal !== null} onClose={() => setModal(null)}>
+      <BottomSheetModal isOpen={modal !== null} onClose={() => setModal(null)}>
         {modal === 'sort' && (
           <SortPicker
             view={view}
@@ -132,7 +132,7 @@ export function Results({sheet}: {sheet: PriceSheet}) {
           />
         )}
         {modal === 'delete' && <DeleteConfirmation sheet={sheet} />}
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
-import {SheetModal} from '../../../components/bottomSheet/BottomSheetModal';
+import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
 import type {ViewHandle} from '../../../components/forms/FormScrollView';
 import {RestrictionNotice} from '../../../components/product/RestrictionNotice';
 import {Screen} from '../../../components/ui/screen/Screen';
@@ -20,9 +20,12 @@ import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
 import {OffersRow} from './OffersRow';
 import {EligibilityAlert, MarketAlerts} from './ProductAlerts';
+import {
+  ProductBottomSheet,
+  type ProductBottomSheetName,
+} from './ProductBottomSheet';
 import {ProductFooter} from './ProductFooter';
 import {ProductHeader} from './ProductHeader';
-import {ProductSheet, type ProductSheetName} from './ProductSheet';
 import {ProfitCard} from './ProfitCard';
 import {ResearchButtons} from './ResearchButtons';
 
@@ -56,16 +59,17 @@ export function ProductContent({
     ...initialInputs,
   });
   const profitCardRef = useRef<ViewHandle>(null);
-  const [sheetName, setSheetName] = useState<ProductSheetName | null>(null);
+  const [sheetName, setBottomSheetName] =
+    useState<ProductBottomSheetName | null>(null);
   useScanRecording(calculator, condition);
 
-  function openSheet(name: ProductSheetName): void {
+  function openSheet(name: ProductBottomSheetName): void {
     Keyboard.dismiss();
-    setSheetName(name);
+    setBottomSheetName(name);
   }
 
-  function closeSheet(): void {
-    setSheetName(null);
+  function closeBottomSheet(): void {
+    setBottomSheetName(null);
   }
 
   function changeCondition(newCondition: Condition): void {
@@ -96,7 +100,7 @@ export function ProductContent({
           restrictionState={restrictionState}
           condition={condition}
           unitsPerListing={calculator.figures.unitsPerListing}
-          onOpenSheet={openSheet}
+          onOpenBottomSheet={openSheet}
         />
         <MarketCard
           product={product}
@@ -122,16 +126,16 @@ export function ProductContent({
           onPress={() => openSheet('offers')}
         />
       </ScreenScrollView>
-      <SheetModal isOpen={sheetName !== null} onClose={closeSheet}>
-        <ProductSheet
+      <BottomSheetModal isOpen={sheetName !== null} onClose={closeBottomSheet}>
+        <ProductBottomSheet
           name={sheetName}
           calculator={calculator}
           detail={detail}
           condition={condition}
           onConditionChange={changeCondition}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
-      </SheetModal>
+      </BottomSheetModal>
     </Screen>
   );
 }

@@ -12,14 +12,14 @@ import {CONDITION_LABELS} from '../../../models/product/condition';
 import {size, spacing} from '../../../theme/layout';
 import type {Condition, Product} from '../../../types/api';
 import {joinDetails} from '../../../utils/text';
-import type {ProductSheetName} from './ProductSheet';
+import type {ProductBottomSheetName} from './ProductBottomSheet';
 
 interface ProductHeaderProps {
   product: Product;
   restrictionState: RestrictionState;
   condition: Condition;
   unitsPerListing: number;
-  onOpenSheet: (name: ProductSheetName) => void;
+  onOpenBottomSheet: (name: ProductBottomSheetName) => void;
 }
 
 export function ProductHeader({
@@ -27,7 +27,7 @@ export function ProductHeader({
   restrictionState,
   condition,
   unitsPerListing,
-  onOpenSheet,
+  onOpenBottomSheet,
 }: ProductHeaderProps) {
   const [isTitleExpanded, setIsTitleExpanded] = useState(false);
 
@@ -54,7 +54,7 @@ export function ProductHeader({
       <Row gap={6} style={styles.badges}>
         <RestrictionStatus
           state={restrictionState}
-          onLink={() => onOpenSheet('sellerLink')}
+          onLink={() => onOpenBottomSheet('sellerLink')}
         />
         <Row gap={6}>
           <BadgeButton
@@ -62,14 +62,14 @@ export function ProductHeader({
             purpose="Condition"
             tone="accent"
             trailingIcon="chevron-down"
-            onPress={() => onOpenSheet('condition')}
+            onPress={() => onOpenBottomSheet('condition')}
           />
           <BadgeButton
             label={getPackLabel(product, unitsPerListing)}
             purpose="Pack size"
             tone="accent"
             trailingIcon="chevron-down"
-            onPress={() => onOpenSheet('pack')}
+            onPress={() => onOpenBottomSheet('pack')}
           />
         </Row>
       </Row>

@@ -1,4 +1,4 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {AppText} from '../../../components/ui/AppText';
 import {Badge} from '../../../components/ui/Badge';
 import {Card} from '../../../components/ui/Card';
@@ -23,27 +23,31 @@ const SELLER_TYPES = {
   },
 } as const;
 
-interface OffersSheetProps {
+interface OffersBottomSheetProps {
   summary: OfferSummary;
   currency: Currency;
   onSelect: (offer: Offer) => void;
 }
 
-export function OffersSheet({summary, currency, onSelect}: OffersSheetProps) {
+export function OffersBottomSheet({
+  summary,
+  currency,
+  onSelect,
+}: OffersBottomSheetProps) {
   const {offers, offerCount} = summary;
   if (offers.length === 0) {
     return (
-      <Sheet title="Offers">
+      <BottomSheet title="Offers">
         <EmptyState
           icon="people-outline"
           title="No offers to show"
           text="Amazon lists none in this condition. Enter your own sell price."
         />
-      </Sheet>
+      </BottomSheet>
     );
   }
   return (
-    <Sheet
+    <BottomSheet
       title="Offers"
       subtitle={`${formatOfferCounts(summary)} · Tap one to use its price`}>
       {offers.map((offer, index) => (
@@ -56,7 +60,7 @@ export function OffersSheet({summary, currency, onSelect}: OffersSheetProps) {
           `Amazon shows ${offers.length} of the ${offerCount} offers. `}
         Prices include shipping. Amazon's own offer isn't always listed.
       </AppText>
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -1,7 +1,11 @@
 import {setOnline} from '../../../testing/deviceEvents';
 import {buildProductDetail} from '../../../testing/factories';
 import {RATE_LIMITED} from '../../../testing/fakeApi';
-import {advanceTime, getSheet, pressControl} from '../../../testing/renderApp';
+import {
+  advanceTime,
+  getBottomSheet,
+  pressControl,
+} from '../../../testing/renderApp';
 import {
   buildEbayListing,
   buildEbaySummary,
@@ -48,18 +52,18 @@ describe('results', () => {
     });
 
     expect(
-      getSheet().getByText('34 active listings · New condition'),
+      getBottomSheet().getByText('34 active listings · New condition'),
     ).toBeOnTheScreen();
-    expect(getSheet().getByText('$18.00')).toBeOnTheScreen();
-    expect(getSheet().getByText('$26.99')).toBeOnTheScreen();
-    expect(getSheet().getByText('$44.00')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('$18.00')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('$26.99')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('$44.00')).toBeOnTheScreen();
   });
 
   it('says how many listings the figures cover', async () => {
     await renderSheet({listingCount: 1250, sampledListingCount: 600});
 
     expect(
-      getSheet().getByText(/from 600 of 1,250 listings/),
+      getBottomSheet().getByText(/from 600 of 1,250 listings/),
     ).toBeOnTheScreen();
   });
 
@@ -68,7 +72,7 @@ describe('results', () => {
       cheapestListings: [buildEbayListing({shippingCost: null})],
     });
 
-    expect(getSheet().getByRole('link')).toHaveTextContent(
+    expect(getBottomSheet().getByRole('link')).toHaveTextContent(
       /Shipping unknown\$19\.50\+/,
     );
   });
@@ -76,13 +80,13 @@ describe('results', () => {
   it('labels a title match', async () => {
     await renderSheet({matchType: 'title'});
 
-    expect(getSheet().getByText(/Matched by title/)).toBeOnTheScreen();
+    expect(getBottomSheet().getByText(/Matched by title/)).toBeOnTheScreen();
   });
 
   it('does not label a barcode match', async () => {
     await renderSheet({matchType: 'barcode'});
 
-    expect(getSheet().queryByText(/Matched by title/)).toBeNull();
+    expect(getBottomSheet().queryByText(/Matched by title/)).toBeNull();
   });
 
   it('follows the chosen condition', async () => {
@@ -95,15 +99,15 @@ describe('results', () => {
     expect(server.listRequests(EBAY_ROUTE)).toMatchObject([
       {params: {condition: 'used_good'}},
     ]);
-    expect(getSheet().getByText(/Used, any grade/)).toBeOnTheScreen();
+    expect(getBottomSheet().getByText(/Used, any grade/)).toBeOnTheScreen();
   });
 
   it('offers sold listings when there are no active ones', async () => {
     await renderSheet({listingCount: 0, cheapestListings: []});
 
-    expect(getSheet().getByText('No listings on eBay')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('No listings on eBay')).toBeOnTheScreen();
     expect(
-      getSheet().getByRole('button', {name: 'See sold listings on eBay'}),
+      getBottomSheet().getByRole('button', {name: 'See sold listings on eBay'}),
     ).toBeEnabled();
   });
 });
@@ -135,7 +139,9 @@ describe('links', () => {
     await pressControl(/Tiles 60 pc/, 'link');
 
     expect(platform.openUrl).not.toHaveBeenCalled();
-    expect(getSheet().getByText("Couldn't open that link.")).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText("Couldn't open that link."),
+    ).toBeOnTheScreen();
   });
 
   it('clears the failure when another link opens', async () => {
@@ -144,7 +150,7 @@ describe('links', () => {
 
     await pressControl(/Tiles 60 pc/, 'link');
 
-    expect(getSheet().queryByText("Couldn't open that link.")).toBeNull();
+    expect(getBottomSheet().queryByText("Couldn't open that link.")).toBeNull();
   });
 });
 
@@ -155,7 +161,7 @@ describe('loading and failures', () => {
 
     await openSheet();
 
-    expect(getSheet().getByRole('progressbar')).toBeOnTheScreen();
+    expect(getBottomSheet().getByRole('progressbar')).toBeOnTheScreen();
   });
 
   it('names eBay in an outage', async () => {
@@ -165,7 +171,9 @@ describe('loading and failures', () => {
     await openSheet();
 
     expect(
-      getSheet().getByText("eBay isn't answering. Try again in a moment."),
+      getBottomSheet().getByText(
+        "eBay isn't answering. Try again in a moment.",
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -176,7 +184,7 @@ describe('loading and failures', () => {
     await openSheet();
     await advanceTime(2000);
 
-    expect(getSheet().getByText('Busy, try again')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('Busy, try again')).toBeOnTheScreen();
   });
 
   it('loads the listings on Retry', async () => {
@@ -187,7 +195,7 @@ describe('loading and failures', () => {
 
     await pressControl('Retry');
 
-    expect(getSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
   });
 
   it('says that the phone is offline', async () => {
@@ -195,13 +203,15 @@ describe('loading and failures', () => {
 
     await openSheet();
 
-    expect(getSheet().getByText("You're offline")).toBeOnTheScreen();
+    expect(getBottomSheet().getByText("You're offline")).toBeOnTheScreen();
   });
 
   it('keeps loaded listings offline, with a warning', async () => {
     await setOnline(await renderSheet(), false);
 
-    expect(getSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
-    expect(getSheet().getByText(/Prices may have changed/)).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText(/Prices may have changed/),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {PurchaseBottomSheet} from '../../../components/purchase/PurchaseBottomSheet';
 import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefaults';
 import {usePlatform} from '../../../context/platform.context';
 import {useSession} from '../../../context/session.context';
@@ -11,19 +11,19 @@ import type {Condition} from '../../../types/api';
 import type {ProfitCalculator} from '../useProfitCalculator';
 import {EligibilityAlert} from './ProductAlerts';
 
-interface AddItemSheetProps {
+interface AddItemBottomSheetProps {
   calculator: ProfitCalculator;
   condition: Condition;
   onConditionChange: (condition: Condition) => void;
   onClose: () => void;
 }
 
-export function AddItemSheet({
+export function AddItemBottomSheet({
   calculator,
   condition,
   onConditionChange,
   onClose,
-}: AddItemSheetProps) {
+}: AddItemBottomSheetProps) {
   const {product, form, figures, evaluation} = calculator;
   const {triggerHaptic} = usePlatform();
   const {store} = useSession();
@@ -43,7 +43,7 @@ export function AddItemSheet({
   }
 
   return (
-    <PurchaseSheet
+    <PurchaseBottomSheet
       title="Add to buy list"
       subtitle={product.title}
       initialValues={{
@@ -63,6 +63,6 @@ export function AddItemSheet({
       onConditionChange={onConditionChange}
       onSave={addItem}>
       <EligibilityAlert asin={product.asin} isFailureHidden />
-    </PurchaseSheet>
+    </PurchaseBottomSheet>
   );
 }

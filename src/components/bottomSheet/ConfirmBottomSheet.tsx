@@ -2,11 +2,11 @@ import {useMutation} from '@tanstack/react-query';
 import type {PropsWithChildren} from 'react';
 
 import {AppText} from '../ui/AppText';
-import {Sheet} from './BottomSheet';
-import {SheetActions} from './BottomSheetActions';
+import {BottomSheet} from './BottomSheet';
+import {BottomSheetActions} from './BottomSheetActions';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
 
-interface ConfirmSheetProps extends PropsWithChildren {
+interface ConfirmBottomSheetProps extends PropsWithChildren {
   title: string;
   text: string;
   confirmLabel: string;
@@ -14,20 +14,20 @@ interface ConfirmSheetProps extends PropsWithChildren {
 }
 
 /** Asks before a destructive action, and shows the failure if it fails. */
-export function ConfirmSheet({
+export function ConfirmBottomSheet({
   title,
   text,
   confirmLabel,
   onConfirm,
   children,
-}: ConfirmSheetProps) {
+}: ConfirmBottomSheetProps) {
   const isGuarded = useDoubleTapGuard();
   const confirmation = useMutation({mutationFn: onConfirm});
   return (
-    <Sheet
+    <BottomSheet
       title={title}
       footer={
-        <SheetActions
+        <BottomSheetActions
           label={confirmLabel}
           isDestructive
           isDisabled={isGuarded}
@@ -38,6 +38,6 @@ export function ConfirmSheet({
       }>
       <AppText color="textMuted">{text}</AppText>
       {children}
-    </Sheet>
+    </BottomSheet>
   );
 }

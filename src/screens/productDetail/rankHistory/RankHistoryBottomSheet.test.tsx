@@ -9,7 +9,11 @@ import {
 import {setOnline} from '../../../testing/deviceEvents';
 import {buildRankHistory} from '../../../testing/factories';
 import {type FakeServer, installFakeServer} from '../../../testing/fakeServer';
-import {advanceTime, getSheet, pressControl} from '../../../testing/renderApp';
+import {
+  advanceTime,
+  getBottomSheet,
+  pressControl,
+} from '../../../testing/renderApp';
 import {
   buildDailyHistory,
   buildFlatHistory,
@@ -49,7 +53,7 @@ async function showPrices(): Promise<void> {
 
 /** Returns how far the second marker is drawn above the first. */
 function measureMarkerRise(): number {
-  const [first, second] = getSheet().getAllByTestId('history-marker');
+  const [first, second] = getBottomSheet().getAllByTestId('history-marker');
   return first?.props.cy - second?.props.cy;
 }
 
@@ -63,10 +67,10 @@ describe('figures', () => {
       }),
     );
 
-    expect(getSheet().getByText('#21,305')).toBeOnTheScreen();
-    expect(getSheet().getByText('#12,480')).toBeOnTheScreen();
-    expect(getSheet().getByText('#31,112')).toBeOnTheScreen();
-    expect(getSheet().getByText('90')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('#21,305')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('#12,480')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('#31,112')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('90')).toBeOnTheScreen();
   });
 
   it.each([
@@ -75,13 +79,13 @@ describe('figures', () => {
   ])('labels a day count of %d as "%s"', async (dayCount, expected) => {
     await renderChart(buildFlatHistory(dayCount));
 
-    expect(getSheet().getByText(expected)).toBeOnTheScreen();
+    expect(getBottomSheet().getByText(expected)).toBeOnTheScreen();
   });
 
   it('does not label 7 days as limited', async () => {
     await renderChart(WEEK_HISTORY);
 
-    expect(getSheet().queryByText(/Limited history/)).toBeNull();
+    expect(getBottomSheet().queryByText(/Limited history/)).toBeNull();
   });
 
   it('switches to the price figures', async () => {
@@ -89,7 +93,7 @@ describe('figures', () => {
 
     await showPrices();
 
-    expect(getSheet().getByText('$25.90')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('$25.90')).toBeOnTheScreen();
   });
 });
 
@@ -111,7 +115,7 @@ describe('chart', () => {
   it('breaks the line at a gap', async () => {
     await renderChart(buildDailyHistory([{}, {}, null, {}, {}]));
 
-    expect(getSheet().getAllByTestId('history-line')).toHaveLength(2);
+    expect(getBottomSheet().getAllByTestId('history-line')).toHaveLength(2);
   });
 
   it('marks an isolated day', async () => {
@@ -119,7 +123,7 @@ describe('chart', () => {
       buildDailyHistory([{}, {}, {}, null, {}, null, {}, {}, {}]),
     );
 
-    expect(getSheet().getAllByTestId('history-marker')).toHaveLength(1);
+    expect(getBottomSheet().getAllByTestId('history-marker')).toHaveLength(1);
   });
 
   it('shows the touched day in a tooltip', async () => {
@@ -128,7 +132,9 @@ describe('chart', () => {
     touchChart(CHART_WIDTH / 2);
 
     expect(
-      getSheet().getByText('Jan 5 · #1,500', {includeHiddenElements: true}),
+      getBottomSheet().getByText('Jan 5 · #1,500', {
+        includeHiddenElements: true,
+      }),
     ).toBeOnTheScreen();
   });
 
@@ -163,7 +169,7 @@ describe('states without a chart', () => {
   it('says that there is no rank history', async () => {
     await renderSheet(installHistory(buildRankHistory()));
 
-    expect(getSheet().getByText('No rank history yet')).toBeOnTheScreen();
+    expect(getBottomSheet().getByText('No rank history yet')).toBeOnTheScreen();
   });
 
   it('says that there is no price history', async () => {
@@ -171,7 +177,9 @@ describe('states without a chart', () => {
 
     await pressControl('Price', 'radio');
 
-    expect(getSheet().getByText('No price history yet')).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText('No price history yet'),
+    ).toBeOnTheScreen();
   });
 
   it('shows a placeholder while loading', async () => {
@@ -180,7 +188,7 @@ describe('states without a chart', () => {
 
     await renderSheet(server);
 
-    expect(getSheet().getByRole('progressbar')).toBeOnTheScreen();
+    expect(getBottomSheet().getByRole('progressbar')).toBeOnTheScreen();
   });
 
   it('loads the chart on Retry', async () => {
@@ -205,13 +213,15 @@ describe('offline', () => {
     resumeRoute();
     await advanceTime();
 
-    expect(getSheet().getByText("You're offline")).toBeOnTheScreen();
+    expect(getBottomSheet().getByText("You're offline")).toBeOnTheScreen();
   });
 
   it('keeps a loaded chart, with a warning', async () => {
     await setOnline(await renderChart(WEEK_HISTORY), false);
 
     expect(getChart()).toBeOnTheScreen();
-    expect(getSheet().getByText(/This may be out of date/)).toBeOnTheScreen();
+    expect(
+      getBottomSheet().getByText(/This may be out of date/),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,14 +1,14 @@
-import {SellerLinkSheet} from '../../../components/sellerLink/SellerLinkSheet';
+import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBottomSheet';
 import type {Condition, ProductDetail} from '../../../types/api';
-import {EbaySheet} from '../ebay/EbaySheet';
-import {RankHistorySheet} from '../rankHistory/RankHistorySheet';
+import {EbayBottomSheet} from '../ebay/EbayBottomSheet';
+import {RankHistoryBottomSheet} from '../rankHistory/RankHistoryBottomSheet';
 import type {ProfitCalculator} from '../useProfitCalculator';
-import {AddItemSheet} from './AddItemSheet';
-import {ConditionSheet} from './ConditionSheet';
-import {OffersSheet} from './OffersSheet';
-import {PackSheet} from './PackSheet';
+import {AddItemBottomSheet} from './AddItemBottomSheet';
+import {ConditionBottomSheet} from './ConditionBottomSheet';
+import {OffersBottomSheet} from './OffersBottomSheet';
+import {PackBottomSheet} from './PackBottomSheet';
 
-export type ProductSheetName =
+export type ProductBottomSheetName =
   | 'addItem'
   | 'condition'
   | 'ebay'
@@ -17,8 +17,8 @@ export type ProductSheetName =
   | 'rankHistory'
   | 'sellerLink';
 
-interface ProductSheetProps {
-  name: ProductSheetName | null;
+interface ProductBottomSheetProps {
+  name: ProductBottomSheetName | null;
   calculator: ProfitCalculator;
   detail: ProductDetail | undefined;
   condition: Condition;
@@ -26,19 +26,19 @@ interface ProductSheetProps {
   onClose: () => void;
 }
 
-export function ProductSheet({
+export function ProductBottomSheet({
   name,
   calculator,
   detail,
   condition,
   onConditionChange,
   onClose,
-}: ProductSheetProps) {
+}: ProductBottomSheetProps) {
   const {product} = calculator;
   switch (name) {
     case 'addItem':
       return (
-        <AddItemSheet
+        <AddItemBottomSheet
           calculator={calculator}
           condition={condition}
           onConditionChange={onConditionChange}
@@ -47,7 +47,7 @@ export function ProductSheet({
       );
     case 'condition':
       return (
-        <ConditionSheet
+        <ConditionBottomSheet
           product={product}
           condition={condition}
           onSelect={selectedCondition => {
@@ -57,11 +57,11 @@ export function ProductSheet({
         />
       );
     case 'ebay':
-      return <EbaySheet asin={product.asin} condition={condition} />;
+      return <EbayBottomSheet asin={product.asin} condition={condition} />;
     case 'offers':
       return (
         detail?.offerSummary && (
-          <OffersSheet
+          <OffersBottomSheet
             summary={detail.offerSummary}
             currency={product.currency}
             onSelect={offer => {
@@ -72,11 +72,11 @@ export function ProductSheet({
         )
       );
     case 'pack':
-      return <PackSheet calculator={calculator} onClose={onClose} />;
+      return <PackBottomSheet calculator={calculator} onClose={onClose} />;
     case 'rankHistory':
-      return <RankHistorySheet product={product} />;
+      return <RankHistoryBottomSheet product={product} />;
     case 'sellerLink':
-      return <SellerLinkSheet onClose={onClose} />;
+      return <SellerLinkBottomSheet onClose={onClose} />;
     default:
       return null;
   }

@@ -1,4 +1,4 @@
-import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
+import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';
@@ -8,7 +8,7 @@ import {saveSellerLink} from '../../../store/profile.thunks';
 import {selectUnsyncedCount} from '../../../store/records.selectors';
 import {formatCount} from '../../../utils/number';
 
-export function UnlinkSheet({onClose}: {onClose: () => void}) {
+export function UnlinkBottomSheet({onClose}: {onClose: () => void}) {
   const {apiClient} = useSession();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -20,7 +20,7 @@ export function UnlinkSheet({onClose}: {onClose: () => void}) {
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmBottomSheet
       title="Unlink your seller account?"
       text="Restrictions will show as unknown, and lookups will use Amazon.com. Your lists stay as they are."
       confirmLabel="Unlink account"
@@ -29,12 +29,12 @@ export function UnlinkSheet({onClose}: {onClose: () => void}) {
   );
 }
 
-export function SignOutSheet() {
+export function SignOutBottomSheet() {
   const {signOut} = useSession();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
 
   return (
-    <ConfirmSheet
+    <ConfirmBottomSheet
       title="Sign out?"
       text="Your scan history is removed from this phone. Synced lists and settings stay in your account."
       confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out'}
@@ -45,11 +45,11 @@ export function SignOutSheet() {
           text={`You'll lose ${formatCount(unsyncedCount, 'unsynced change')}. To keep everything, connect and finish any pending purchases first.`}
         />
       )}
-    </ConfirmSheet>
+    </ConfirmBottomSheet>
   );
 }
 
-export function DeleteAccountSheet() {
+export function DeleteAccountBottomSheet() {
   const {deleteAccount} = useSession();
   const showToast = useShowToast();
 
@@ -59,7 +59,7 @@ export function DeleteAccountSheet() {
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmBottomSheet
       title="Delete your account?"
       text="Your lists, price sheets, settings and seller link are deleted for good, and every phone is signed out. Export anything you need first."
       confirmLabel="Delete everything"

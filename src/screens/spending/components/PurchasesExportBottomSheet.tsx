@@ -1,4 +1,4 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
 import {AppText} from '../../../components/ui/AppText';
@@ -16,17 +16,17 @@ import {formatMoney} from '../../../models/pricing/money';
 import {formatCount} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
 
-interface PurchasesExportSheetProps {
+interface PurchasesExportBottomSheetProps {
   report: SpendingReport;
   scopes: readonly ReportScope[];
   onClose: () => void;
 }
 
-export function PurchasesExportSheet({
+export function PurchasesExportBottomSheet({
   report,
   scopes,
   onClose,
-}: PurchasesExportSheetProps) {
+}: PurchasesExportBottomSheetProps) {
   const {year, currency, totals} = report;
   const title = formatExportTitle(report);
   const otherCurrencyScope = scopes.find(
@@ -34,7 +34,7 @@ export function PurchasesExportSheet({
   );
 
   return (
-    <Sheet
+    <BottomSheet
       title={`Export ${year}`}
       subtitle="One CSV of the year, for tax time"
       footer={
@@ -66,6 +66,6 @@ export function PurchasesExportSheet({
           text={`You also bought in ${otherCurrencyScope.currency} in ${year}. Switch the report's currency to export those.`}
         />
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 
-import {Sheet} from '../bottomSheet/BottomSheet';
-import {SheetActions} from '../bottomSheet/BottomSheetActions';
+import {BottomSheet} from '../bottomSheet/BottomSheet';
+import {BottomSheetActions} from '../bottomSheet/BottomSheetActions';
 import {TextField} from '../forms/TextField';
 import {Notice} from '../ui/feedback/Notice';
 import {AmountFields} from './AmountFields';
@@ -11,7 +11,8 @@ import {PurchaseTotals} from './PurchaseTotals';
 import {SourceFields} from './SourceFields';
 import {type PurchaseFormOptions, usePurchaseForm} from './usePurchaseForm';
 
-interface PurchaseSheetProps extends PurchaseFormOptions, PropsWithChildren {
+interface PurchaseBottomSheetProps
+  extends PurchaseFormOptions, PropsWithChildren {
   title: string;
   subtitle: string;
   /** An item that is being edited is no duplicate of itself. */
@@ -19,18 +20,18 @@ interface PurchaseSheetProps extends PurchaseFormOptions, PropsWithChildren {
 }
 
 /** The form that adds an item, edits one, or records an offline purchase. */
-export function PurchaseSheet({
+export function PurchaseBottomSheet({
   title,
   subtitle,
   isEditing = false,
   children,
   ...formOptions
-}: PurchaseSheetProps) {
+}: PurchaseBottomSheetProps) {
   const {asin, currency, costAdjustment, unitCosts} = formOptions;
   const {form, totals, isLoadingFees} = usePurchaseForm(formOptions);
 
   return (
-    <Sheet
+    <BottomSheet
       title={title}
       subtitle={subtitle}
       hasUnsavedInput={form.isDirty}
@@ -45,7 +46,7 @@ export function PurchaseSheet({
               isLoadingFees={isLoadingFees}
             />
           )}
-          <SheetActions
+          <BottomSheetActions
             label="Save"
             isLoading={form.isSubmitting}
             error={form.submitError}
@@ -91,6 +92,6 @@ export function PurchaseSheet({
         textAlignVertical="top"
         {...form.getFieldProps('notes')}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

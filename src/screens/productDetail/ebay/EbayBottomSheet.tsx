@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ErrorState} from '../../../components/sync/ErrorState';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/feedback/Notice';
@@ -14,12 +14,12 @@ import {describeSearch} from './ebayText';
 
 const OUTAGE_TEXT = "eBay isn't answering. Try again in a moment.";
 
-interface EbaySheetProps {
+interface EbayBottomSheetProps {
   asin: string;
   condition: Condition;
 }
 
-export function EbaySheet({asin, condition}: EbaySheetProps) {
+export function EbayBottomSheet({asin, condition}: EbayBottomSheetProps) {
   const {queries} = useCatalog();
   const {
     data: summary,
@@ -42,7 +42,7 @@ export function EbaySheet({asin, condition}: EbaySheetProps) {
   if (error && !summary) {
     const isOutage = hasErrorCode(error, 'upstream_unavailable');
     return (
-      <Sheet {...heading}>
+      <BottomSheet {...heading}>
         <ErrorState
           title="Couldn't check eBay"
           error={error}
@@ -51,11 +51,11 @@ export function EbaySheet({asin, condition}: EbaySheetProps) {
             void refetch();
           }}
         />
-      </Sheet>
+      </BottomSheet>
     );
   }
   return (
-    <Sheet
+    <BottomSheet
       {...heading}
       footer={
         <>
@@ -75,6 +75,6 @@ export function EbaySheet({asin, condition}: EbaySheetProps) {
       ) : (
         <EbayResultsPlaceholder />
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ChipGroup} from '../../../components/forms/ChipGroup';
 import {ErrorState} from '../../../components/sync/ErrorState';
 import {OfflineNotice} from '../../../components/sync/OfflineNotice';
@@ -29,7 +29,7 @@ const METRIC_OPTIONS = [
   {value: 'price', label: 'Price'},
 ] as const;
 
-export function RankHistorySheet({product}: {product: Product}) {
+export function RankHistoryBottomSheet({product}: {product: Product}) {
   const {queries} = useCatalog();
   const {
     data: history,
@@ -43,7 +43,7 @@ export function RankHistorySheet({product}: {product: Product}) {
   );
 
   return (
-    <Sheet title="90-day rank" subtitle={describeMetric(metric, product)}>
+    <BottomSheet title="90-day rank" subtitle={describeMetric(metric, product)}>
       <Row style={styles.controls}>
         <ChipGroup
           label="Chart"
@@ -70,7 +70,7 @@ export function RankHistorySheet({product}: {product: Product}) {
           }}
         />
       </View>
-    </Sheet>
+    </BottomSheet>
   );
 }
 

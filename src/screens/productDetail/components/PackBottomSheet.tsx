@@ -1,4 +1,4 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {StepperField} from '../../../components/forms/StepperField';
 import {AppText} from '../../../components/ui/AppText';
 import {Button} from '../../../components/ui/Button';
@@ -9,12 +9,12 @@ import {
 } from '../../../validations/profit.validation';
 import type {ProfitCalculator} from '../useProfitCalculator';
 
-interface PackSheetProps {
+interface PackBottomSheetProps {
   calculator: ProfitCalculator;
   onClose: () => void;
 }
 
-export function PackSheet({calculator, onClose}: PackSheetProps) {
+export function PackBottomSheet({calculator, onClose}: PackBottomSheetProps) {
   const {packSize} = calculator.product;
   const form = useForm({
     schema: packFormSchema,
@@ -28,7 +28,7 @@ export function PackSheet({calculator, onClose}: PackSheetProps) {
   });
 
   return (
-    <Sheet
+    <BottomSheet
       title="Pack size"
       subtitle={
         packSize === null
@@ -46,6 +46,6 @@ export function PackSheet({calculator, onClose}: PackSheetProps) {
         How many of the item in your hand does one Amazon customer get? Use 1 if
         the shop already sells the whole pack.
       </AppText>
-    </Sheet>
+    </BottomSheet>
   );
 }

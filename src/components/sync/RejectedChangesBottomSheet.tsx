@@ -14,21 +14,25 @@ import type {RootState} from '../../store/store';
 import {spacing} from '../../theme/layout';
 import {formatTimestamp} from '../../utils/calendarDate';
 import {formatCount} from '../../utils/number';
-import {Sheet} from '../bottomSheet/BottomSheet';
+import {BottomSheet} from '../bottomSheet/BottomSheet';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Row} from '../ui/Row';
 
-export function RejectedChangesSheet({entries}: {entries: OutboxEntry[]}) {
+export function RejectedChangesBottomSheet({
+  entries,
+}: {
+  entries: OutboxEntry[];
+}) {
   return (
-    <Sheet
+    <BottomSheet
       title="Changes that didn't sync"
       subtitle="Aisleworth refused these. They stay on this phone until you discard them.">
       {entries.map(entry => (
         <RejectedChange key={entry.sequence} entry={entry} />
       ))}
-    </Sheet>
+    </BottomSheet>
   );
 }
 

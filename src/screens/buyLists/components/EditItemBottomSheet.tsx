@@ -1,5 +1,5 @@
-import {useSheetControls} from '../../../components/bottomSheet/BottomSheetModal';
-import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {useBottomSheetControls} from '../../../components/bottomSheet/BottomSheetModal';
+import {PurchaseBottomSheet} from '../../../components/purchase/PurchaseBottomSheet';
 import {toFormValues} from '../../../components/purchase/purchaseValues';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/feedback/Notice';
@@ -18,18 +18,22 @@ import {selectCurrency} from '../../../store/profile.slice';
 import type {BuyItem, Currency} from '../../../types/api';
 import {useDeleteItem} from '../useDeleteItem';
 
-interface EditItemSheetProps {
+interface EditItemBottomSheetProps {
   /** The item as it was when the sheet opened. */
   item: BuyItem;
   currency: Currency;
   onClose: () => void;
 }
 
-export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
+export function EditItemBottomSheet({
+  item,
+  currency,
+  onClose,
+}: EditItemBottomSheetProps) {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const {hasUnsavedInput} = useSheetControls();
+  const {hasUnsavedInput} = useBottomSheetControls();
   const deleteWithUndo = useDeleteItem(item.id);
   const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
 
@@ -59,7 +63,7 @@ export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
   }
 
   return (
-    <PurchaseSheet
+    <PurchaseBottomSheet
       title="Edit item"
       subtitle={item.title}
       isEditing
@@ -97,6 +101,6 @@ export function EditItemSheet({item, currency, onClose}: EditItemSheetProps) {
           onPress={deleteAndClose}
         />
       </Row>
-    </PurchaseSheet>
+    </PurchaseBottomSheet>
   );
 }

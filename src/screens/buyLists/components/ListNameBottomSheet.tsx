@@ -1,22 +1,22 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
-import {SheetActions} from '../../../components/bottomSheet/BottomSheetActions';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheetActions} from '../../../components/bottomSheet/BottomSheetActions';
 import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {listFormSchema} from '../../../validations/buyList.validation';
 
-interface ListNameSheetProps {
+interface ListNameBottomSheetProps {
   title: string;
   submitLabel: string;
   initialName: string;
   onSave: (name: string) => Promise<void>;
 }
 
-export function ListNameSheet({
+export function ListNameBottomSheet({
   title,
   submitLabel,
   initialName,
   onSave,
-}: ListNameSheetProps) {
+}: ListNameBottomSheetProps) {
   const form = useForm({
     schema: listFormSchema,
     initialValues: {name: initialName},
@@ -24,11 +24,11 @@ export function ListNameSheet({
   });
 
   return (
-    <Sheet
+    <BottomSheet
       title={title}
       hasUnsavedInput={form.isDirty}
       footer={
-        <SheetActions
+        <BottomSheetActions
           label={submitLabel}
           isLoading={form.isSubmitting}
           error={form.submitError}
@@ -45,6 +45,6 @@ export function ListNameSheet({
         // Closing the sheet blurs the field, which is no reason for an error.
         onBlur={undefined}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {OptionList} from '../../../components/forms/OptionList';
 import {AppText} from '../../../components/ui/AppText';
 import {Button} from '../../../components/ui/Button';
@@ -10,7 +10,7 @@ import type {PendingPurchase} from '../../../models/scans/scan';
 import type {Currency} from '../../../types/api';
 import {formatCount} from '../../../utils/number';
 
-interface PackQuestionSheetProps {
+interface PackQuestionBottomSheetProps {
   purchase: PendingPurchase;
   packSize: number;
   currency: Currency;
@@ -18,12 +18,12 @@ interface PackQuestionSheetProps {
 }
 
 /** A purchase recorded offline does not say whether it counted units or packs. */
-export function PackQuestionSheet({
+export function PackQuestionBottomSheet({
   purchase,
   packSize,
   currency,
   onConfirm,
-}: PackQuestionSheetProps) {
+}: PackQuestionBottomSheetProps) {
   const groupedPurchase = groupIntoPacks(purchase, packSize);
   const [isGrouped, setIsGrouped] = useState(groupedPurchase !== null);
   const chosenPurchase =
@@ -50,7 +50,7 @@ export function PackQuestionSheet({
   }
 
   return (
-    <Sheet
+    <BottomSheet
       title="What did you buy?"
       subtitle={`You recorded ${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}. This listing is a pack of ${packSize}.`}
       footer={
@@ -71,6 +71,6 @@ export function PackQuestionSheet({
           single listing instead.
         </AppText>
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
-import {ConfirmSheet} from '../../../components/bottomSheet/ConfirmSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
+import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
 import {Button} from '../../../components/ui/Button';
 import {useShowToast} from '../../../context/toast.context';
 import {deleteList, renameList} from '../../../store/edits.thunks';
@@ -9,15 +9,19 @@ import {useAppDispatch} from '../../../store/hooks';
 import type {BuyList} from '../../../types/api';
 import {formatCount} from '../../../utils/number';
 import {useListItems} from '../useListItems';
-import {ListNameSheet} from './ListNameSheet';
+import {ListNameBottomSheet} from './ListNameBottomSheet';
 
-interface ListMenuSheetProps {
+interface ListMenuBottomSheetProps {
   list: BuyList;
   onClose: () => void;
   onDeleted?: () => void;
 }
 
-export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
+export function ListMenuBottomSheet({
+  list,
+  onClose,
+  onDeleted,
+}: ListMenuBottomSheetProps) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {items} = useListItems(list.id);
@@ -39,7 +43,7 @@ export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
 
   if (isRenaming) {
     return (
-      <ListNameSheet
+      <ListNameBottomSheet
         title="Rename list"
         submitLabel="Save"
         initialName={list.name}
@@ -52,7 +56,7 @@ export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
     const contents =
       itemCount > 0 ? ` and its ${formatCount(itemCount, 'item')}` : '';
     return (
-      <ConfirmSheet
+      <ConfirmBottomSheet
         title="Delete this list?"
         text={`“${list.name}”${contents} will be deleted from all your phones and from your spending report. This can't be undone.`}
         confirmLabel="Delete list"
@@ -61,7 +65,7 @@ export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
     );
   }
   return (
-    <Sheet title={list.name} subtitle={formatCount(items.length, 'item')}>
+    <BottomSheet title={list.name} subtitle={formatCount(items.length, 'item')}>
       <Button
         label="Rename"
         icon="create-outline"
@@ -74,6 +78,6 @@ export function ListMenuSheet({list, onClose, onDeleted}: ListMenuSheetProps) {
         variant="secondaryDestructive"
         onPress={() => setItemIdsToDelete(items.map(item => item.id))}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

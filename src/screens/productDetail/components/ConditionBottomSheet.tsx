@@ -1,21 +1,21 @@
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {OptionList} from '../../../components/forms/OptionList';
 import {CONDITION_OPTIONS, isBook} from '../../../models/product/condition';
 import type {Condition, Product} from '../../../types/api';
 
-interface ConditionSheetProps {
+interface ConditionBottomSheetProps {
   product: Product;
   condition: Condition;
   onSelect: (condition: Condition) => void;
 }
 
-export function ConditionSheet({
+export function ConditionBottomSheet({
   product,
   condition,
   onSelect,
-}: ConditionSheetProps) {
+}: ConditionBottomSheetProps) {
   return (
-    <Sheet
+    <BottomSheet
       title="Condition"
       subtitle={
         isBook(product)
@@ -28,6 +28,6 @@ export function ConditionSheet({
         value={condition}
         onChange={onSelect}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -1,4 +1,4 @@
-import {PurchaseSheet} from '../../../components/purchase/PurchaseSheet';
+import {PurchaseBottomSheet} from '../../../components/purchase/PurchaseBottomSheet';
 import {toFormValues} from '../../../components/purchase/purchaseValues';
 import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefaults';
 import {useShowToast} from '../../../context/toast.context';
@@ -11,15 +11,15 @@ import {savePendingPurchase} from '../../../store/pendingLookups.thunks';
 import {selectParameters} from '../../../store/records.selectors';
 import {selectPurchaseCurrency} from '../../../store/scans.selectors';
 
-interface PendingPurchaseSheetProps {
+interface PendingPurchaseBottomSheetProps {
   lookup: PendingLookup;
   onClose: () => void;
 }
 
-export function PendingPurchaseSheet({
+export function PendingPurchaseBottomSheet({
   lookup,
   onClose,
-}: PendingPurchaseSheetProps) {
+}: PendingPurchaseBottomSheetProps) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const currency = useAppSelector(state =>
@@ -39,7 +39,7 @@ export function PendingPurchaseSheet({
   }
 
   return (
-    <PurchaseSheet
+    <PurchaseBottomSheet
       title="Record purchase"
       subtitle={`Barcode ${formatGtin(lookup.id)}`}
       initialValues={

@@ -9,7 +9,7 @@ import {createSellerLink} from '../../services/sellerLink.service';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {saveSellerLink} from '../../store/profile.thunks';
-import {Sheet} from '../bottomSheet/BottomSheet';
+import {BottomSheet} from '../bottomSheet/BottomSheet';
 import {OptionList} from '../forms/OptionList';
 import {ErrorNotice} from '../sync/ErrorNotice';
 import {AppText} from '../ui/AppText';
@@ -21,7 +21,7 @@ const MARKETPLACE_OPTIONS = MARKETPLACE_IDS.map(marketplaceId => ({
   description: MARKETPLACES[marketplaceId].description,
 }));
 
-export function SellerLinkSheet({onClose}: {onClose: () => void}) {
+export function SellerLinkBottomSheet({onClose}: {onClose: () => void}) {
   const {authBrowser} = usePlatform();
   const {apiClient} = useSession();
   const dispatch = useAppDispatch();
@@ -45,7 +45,7 @@ export function SellerLinkSheet({onClose}: {onClose: () => void}) {
   });
 
   return (
-    <Sheet
+    <BottomSheet
       title="Link your seller account"
       subtitle="Where do you sell?"
       footer={
@@ -70,6 +70,6 @@ export function SellerLinkSheet({onClose}: {onClose: () => void}) {
         Aisleworth uses the link to check prices, fees and what you may sell. It
         never changes your listings or reads your orders.
       </AppText>
-    </Sheet>
+    </BottomSheet>
   );
 }

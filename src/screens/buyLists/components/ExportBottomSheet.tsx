@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {Sheet} from '../../../components/bottomSheet/BottomSheet';
+import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {OptionList} from '../../../components/forms/OptionList';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
@@ -34,17 +34,17 @@ const FORMAT_OPTIONS = [
   },
 ] as const;
 
-interface ExportSheetProps {
+interface ExportBottomSheetProps {
   list: BuyList;
   items: BuyItem[];
   onClose: () => void;
 }
 
-export function ExportSheet({
+export function ExportBottomSheet({
   list,
   items: currentItems,
   onClose,
-}: ExportSheetProps) {
+}: ExportBottomSheetProps) {
   const dispatch = useAppDispatch();
   const savePreferences = useSavePreferences();
   const {exportFormat} = useAppSelector(selectPreferences);
@@ -74,7 +74,7 @@ export function ExportSheet({
   }
 
   return (
-    <Sheet
+    <BottomSheet
       title="Export"
       subtitle={`${list.name} · ${formatCount(items.length, 'item')}`}
       footer={
@@ -134,6 +134,6 @@ export function ExportSheet({
           />
         </>
       )}
-    </Sheet>
+    </BottomSheet>
   );
 }
