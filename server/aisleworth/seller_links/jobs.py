@@ -6,6 +6,7 @@ from sqlalchemy import delete, select, update
 
 from aisleworth.auth.models import UserRecord
 from aisleworth.core.context import AppContext
+from aisleworth.core.jobs.claims import claim_due_records
 from aisleworth.core.mail import Mail, MailDeliveryError
 from aisleworth.integrations.mail.rendering import render_template
 from aisleworth.seller_links.models import (
@@ -25,6 +26,7 @@ def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
 
 
 async def send_expiry_notices(context: AppContext) -> None:
+    """Email each user whose seller link expired. A failure is retried after NOTICE_RETRY_DELAY."""
     while claim := await _claim_expiry_notice(context):
         link, user = claim
         try:
@@ -39,6 +41,7 @@ async def send_expiry_notices(context: AppContext) -> None:
 
 
 async def purge_expired_consents(context: AppContext) -> None:
+    """Delete the consent requests and grants that were never completed."""
     now = datetime.now(UTC)
     async with context.database.begin() as session:
         await session.execute(
@@ -50,18 +53,17 @@ async def purge_expired_consents(context: AppContext) -> None:
 
 
 async def _claim_expiry_notice(context: AppContext) -> tuple[SellerLinkRecord, UserRecord] | None:
-    """Postpone one due notice, which hides it from other processes until a retry is needed."""
-    now = datetime.now(UTC)
+    """Claim one link whose notice is due, and return it with its user."""
     async with context.database.begin() as session:
-        link = await session.scalar(
-            select(SellerLinkRecord)
-            .where(SellerLinkRecord.expiry_notice_due_at <= now)
-            .limit(1)
-            .with_for_update(skip_locked=True)
+        links = await claim_due_records(
+            session,
+            select(SellerLinkRecord),
+            due_at_column=SellerLinkRecord.expiry_notice_due_at,
+            claim_duration=NOTICE_RETRY_DELAY,
         )
-        if link is None:
+        if not links:
             return None
-        link.expiry_notice_due_at = now + NOTICE_RETRY_DELAY
+        [link] = links
         return link, await session.get_one(UserRecord, link.user_id)
 
 

@@ -4,17 +4,20 @@ The job polls for products whose `next_snapshot_at` has passed instead of firing
 catches up after downtime, and any number of processes can share the work.
 """
 
+from collections import deque
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.catalog.rank_history.models import TrackedProductRecord
 from aisleworth.catalog.rank_history.service import get_next_utc_midnight, write_snapshots
+from aisleworth.core.database.engine import Database
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.core.jobs.claims import claim_due_records
 from aisleworth.core.schemas import Condition, MarketplaceId
 from aisleworth.integrations.amazon.buy_boxes import fetch_buy_box_prices
 from aisleworth.integrations.amazon.catalog import fetch_items
@@ -34,34 +37,62 @@ logger = structlog.get_logger()
 
 def schedule_jobs(scheduler: AsyncIOScheduler, amazon_client: AmazonClient) -> None:
     scheduler.add_job(take_due_snapshots, "interval", minutes=1, args=[amazon_client])
+    scheduler.add_job(log_backlog, "cron", minute=55, args=[amazon_client.context.database])
 
 
 async def take_due_snapshots(amazon_client: AmazonClient) -> None:
-    for marketplace_id in MarketplaceId:
-        access = AmazonAccess(amazon_client, marketplace_id, Priority.BACKGROUND)
+    """Snapshot every due product, taking one batch from each marketplace in turn.
+
+    A marketplace leaves the rotation when it has no due product, or when Amazon fails for it.
+    """
+    rotation = deque(MarketplaceId)
+    while rotation:
+        marketplace_id = rotation.popleft()
+        asins = await _claim_due_batch(amazon_client.context.database, marketplace_id)
+        if not asins:
+            continue
         try:
-            while asins := await _claim_due_batch(access):
-                await _process_batch(access, asins)
+            await _process_batch(
+                AmazonAccess(amazon_client, marketplace_id, Priority.BACKGROUND), asins
+            )
         except (UpstreamRateLimitError, UpstreamUnavailableError) as error:
             logger.warning("snapshots_interrupted", marketplace_id=marketplace_id, exc_info=error)
+        else:
+            rotation.append(marketplace_id)
 
 
-async def _claim_due_batch(access: AmazonAccess) -> list[str]:
+async def log_backlog(database: Database) -> None:
+    """Log how many products are due in each marketplace, and how many of them missed a day."""
     now = datetime.now(UTC)
+    due_at = TrackedProductRecord.next_snapshot_at
     statement = (
-        select(TrackedProductRecord.asin)
-        .where(
-            TrackedProductRecord.marketplace_id == access.marketplace_id,
-            TrackedProductRecord.next_snapshot_at <= now,
+        select(
+            TrackedProductRecord.marketplace_id,
+            func.count().label("due_count"),
+            func.count().filter(due_at <= now - timedelta(days=1)).label("overdue_count"),
         )
-        .order_by(TrackedProductRecord.next_snapshot_at)
-        .limit(MAX_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
+        .where(due_at <= now)
+        .group_by(TrackedProductRecord.marketplace_id)
     )
-    async with access.context.database.begin() as session:
-        asins = list(await session.scalars(statement))
-        await _reschedule_products(session, access.marketplace_id, asins, now + CLAIM_DURATION)
-    return asins
+    async with database() as session:
+        for backlog in (await session.execute(statement)).mappings():
+            log_event = logger.warning if backlog["overdue_count"] else logger.info
+            log_event("snapshot_backlog", **backlog)
+
+
+async def _claim_due_batch(database: Database, marketplace_id: MarketplaceId) -> list[str]:
+    """Claim the due products that were looked up most recently, and return their ASINs."""
+    async with database.begin() as session:
+        products = await claim_due_records(
+            session,
+            select(TrackedProductRecord)
+            .filter_by(marketplace_id=marketplace_id)
+            .order_by(TrackedProductRecord.last_lookup_date.desc()),
+            due_at_column=TrackedProductRecord.next_snapshot_at,
+            claim_duration=CLAIM_DURATION,
+            limit=MAX_BATCH_SIZE,
+        )
+    return [product.asin for product in products]
 
 
 async def _process_batch(access: AmazonAccess, asins: Sequence[str]) -> None:
@@ -72,7 +103,7 @@ async def _process_batch(access: AmazonAccess, asins: Sequence[str]) -> None:
 
 
 async def _take_snapshots_individually(access: AmazonAccess, asins: Sequence[str]) -> None:
-    """Isolate the products that made their batch fail."""
+    """Snapshot `asins` one at a time, so that a failing product delays only itself."""
     consecutive_failure_count = 0
     for asin in asins:
         try:

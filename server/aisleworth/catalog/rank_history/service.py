@@ -119,6 +119,11 @@ async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
 async def _track_products(
     session: AsyncSession, marketplace_id: MarketplaceId, asins: Sequence[str]
 ) -> None:
+    lookup_values = {"last_lookup_date": get_utc_today()}
     common_values = {"marketplace_id": marketplace_id, "next_snapshot_at": get_next_utc_midnight()}
-    rows = [{**common_values, "asin": asin} for asin in asins]
-    await session.execute(insert(TrackedProductRecord).values(rows).on_conflict_do_nothing())
+    rows = [{**common_values, **lookup_values, "asin": asin} for asin in asins]
+    await session.execute(
+        insert(TrackedProductRecord)
+        .values(rows)
+        .on_conflict_do_update(index_elements=["marketplace_id", "asin"], set_=lookup_values)
+    )
