@@ -2,13 +2,14 @@ import assert from 'node:assert';
 import {mock} from 'node:test';
 import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 
+import {keyBy} from 'es-toolkit';
+
 import {
   selectItems,
   selectLists,
   selectParameters,
   selectUnsyncedCount,
 } from '../../src/store/records.selectors';
-import {indexById} from '../../src/utils/collections';
 import {createSession} from '../support/devServer';
 import {type AppProcess, startAppProcess} from './appProcess';
 import {CrashingStorage} from './crashingStorage';
@@ -110,8 +111,8 @@ async function syncWithoutFaults(devices: SimulatedDevice[]) {
 function getVisibleState({store}: AppProcess) {
   const state = store.getState();
   return {
-    lists: indexById(selectLists(state)),
-    items: indexById(selectItems(state)),
+    lists: keyBy(selectLists(state), list => list.id),
+    items: keyBy(selectItems(state), item => item.id),
     parameters: selectParameters(state),
     unsyncedCount: selectUnsyncedCount(state),
   };

@@ -1,4 +1,5 @@
 // The user's edits to synced records. Each resolves once it is in the outbox.
+import {chunk} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import type {
@@ -8,7 +9,6 @@ import type {
 } from '../models/buyLists/buyItem';
 import type {ParameterChanges, WriteStamp} from '../models/sync/outbox';
 import type {Currency, Product} from '../types/api';
-import {splitIntoChunks} from '../utils/collections';
 import {enqueueMutation, enqueueMutations} from './outbox.thunks';
 import {selectParameters} from './records.selectors';
 import type {AppThunk} from './store';
@@ -35,12 +35,10 @@ export function renameList(listId: string, name: string): AppThunk {
 
 /** Deletes only `itemIds`, so that a purchase that the user never saw survives. */
 export function deleteList(listId: string, itemIds: string[]): AppThunk {
-  const chunks =
-    itemIds.length > 0
-      ? splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE)
-      : [[]];
+  const idBatches =
+    itemIds.length > 0 ? chunk(itemIds, MAX_ITEM_IDS_PER_WRITE) : [[]];
   return enqueueMutations(
-    chunks.map(chunk => ({type: 'deleteList', listId, itemIds: chunk})),
+    idBatches.map(idBatch => ({type: 'deleteList', listId, itemIds: idBatch})),
   );
 }
 
@@ -76,9 +74,9 @@ export function restoreItem(itemId: string): AppThunk {
 export function markItemsExported(itemIds: string[]): AppThunk {
   const exportedAt = new Date().toISOString();
   return enqueueMutations(
-    splitIntoChunks(itemIds, MAX_ITEM_IDS_PER_WRITE).map(chunk => ({
+    chunk(itemIds, MAX_ITEM_IDS_PER_WRITE).map(idBatch => ({
       type: 'markItemsExported',
-      itemIds: chunk,
+      itemIds: idBatch,
       exportedAt,
     })),
   );

@@ -1,9 +1,9 @@
 // Screens show the server's copy of each record with the outbox applied over it.
 import {createSelector} from '@reduxjs/toolkit';
+import {groupBy, orderBy} from 'es-toolkit';
 
 import {applyWrites} from '../models/sync/outbox';
 import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
-import {compareNewestFirst, groupBy} from '../utils/collections';
 import {selectPendingEntries} from './outbox.slice';
 import type {RootState} from './store';
 
@@ -74,7 +74,7 @@ const selectItemsByListId = createSelector(selectItems, items =>
 
 /** A new array after any edit: select it with `shallowEqual`. */
 export function selectListItems(state: RootState, listId: string): BuyItem[] {
-  return selectItemsByListId(state).get(listId) ?? NO_ITEMS;
+  return selectItemsByListId(state)[listId] ?? NO_ITEMS;
 }
 
 /**
@@ -84,11 +84,13 @@ export function selectListItems(state: RootState, listId: string): BuyItem[] {
 export const selectLists = createSelector(
   [selectServerLists, selectChangedRecords, selectItemsByListId],
   (serverLists, changed, itemsByListId) =>
-    Object.values({...serverLists, ...changed.lists})
-      .filter(list => !list.deleted || itemsByListId.has(list.id))
-      .sort((first, second) =>
-        compareNewestFirst(first.createdAt, second.createdAt),
+    orderBy(
+      Object.values({...serverLists, ...changed.lists}).filter(
+        list => !list.deleted || list.id in itemsByListId,
       ),
+      ['createdAt'],
+      ['desc'],
+    ),
 );
 
 /** The undeleted items of all lists in `currency`. */
@@ -101,7 +103,7 @@ export const selectItemsInCurrency = createSelector(
   (lists, itemsByListId, currency) =>
     lists
       .filter(list => list.currency === currency)
-      .flatMap(list => itemsByListId.get(list.id) ?? []),
+      .flatMap(list => itemsByListId[list.id] ?? []),
 );
 
 export function selectHasPulledLists({records}: RootState): boolean {

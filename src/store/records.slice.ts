@@ -1,9 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {keyBy} from 'es-toolkit';
 
 import type {RecordBatch} from '../services/records.service';
 import type {Cursor} from '../services/storage/userStorage';
 import type {BuyItem, BuyList, UserParameters} from '../types/api';
-import {indexById} from '../utils/collections';
 
 export type PagedCollection = 'lists' | 'items';
 
@@ -38,8 +38,14 @@ export const recordsSlice = createSlice({
   initialState,
   reducers: {
     recordsReceived(state, {payload}: PayloadAction<RecordBatch>) {
-      Object.assign(state.lists, indexById(payload.lists ?? []));
-      Object.assign(state.items, indexById(payload.items ?? []));
+      Object.assign(
+        state.lists,
+        keyBy(payload.lists ?? [], list => list.id),
+      );
+      Object.assign(
+        state.items,
+        keyBy(payload.items ?? [], item => item.id),
+      );
       state.parameters = payload.parameters ?? state.parameters;
     },
     cursorsAdvanced(state, {payload}: PayloadAction<Cursors>) {

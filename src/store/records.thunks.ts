@@ -1,6 +1,7 @@
+import {keyBy} from 'es-toolkit';
+
 import type {RecordBatch} from '../services/records.service';
 import {type Cursor, SINGLETON_ID} from '../services/storage/userStorage';
-import {indexById} from '../utils/collections';
 import {
   cursorsAdvanced,
   itemLoadStatusChanged,
@@ -29,8 +30,14 @@ export function saveServerRecords(batch: RecordBatch): AppThunk {
           ? batch.parameters
           : undefined;
 
-      await storage.writeValues('lists', indexById(lists));
-      await storage.writeValues('items', indexById(items));
+      await storage.writeValues(
+        'lists',
+        keyBy(lists, list => list.id),
+      );
+      await storage.writeValues(
+        'items',
+        keyBy(items, item => item.id),
+      );
       if (parameters) {
         await storage.writeValues('parameters', {[SINGLETON_ID]: parameters});
       }

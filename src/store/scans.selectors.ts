@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {orderBy} from 'es-toolkit';
 
 import {
   buildScanId,
@@ -6,7 +7,6 @@ import {
   type ScanRecord,
 } from '../models/scans/scan';
 import type {Currency} from '../types/api';
-import {compareNewestFirst} from '../utils/collections';
 import {selectCurrency, selectSellerLink} from './profile.slice';
 import {selectListRecord} from './records.selectors';
 import type {RootState} from './store';
@@ -50,7 +50,5 @@ export function selectPurchaseCurrency(
 function sortByScanTime<Scan extends {scannedAt: string}>(
   scansById: Record<string, Scan>,
 ): Scan[] {
-  return Object.values(scansById).sort((first, second) =>
-    compareNewestFirst(first.scannedAt, second.scannedAt),
-  );
+  return orderBy(Object.values(scansById), ['scannedAt'], ['desc']);
 }

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {keyBy} from 'es-toolkit';
 
 import type {PendingLookup, ScanRecord} from '../models/scans/scan';
-import {indexById} from '../utils/collections';
 
 interface ScansState {
   history: Record<string, ScanRecord>;
@@ -21,13 +21,19 @@ export const scansSlice = createSlice({
   initialState,
   reducers: {
     scansSaved(state, {payload}: PayloadAction<ScanRecord[]>) {
-      Object.assign(state.history, indexById(payload));
+      Object.assign(
+        state.history,
+        keyBy(payload, scan => scan.id),
+      );
     },
     scansRemoved(state, {payload: scanIds}: PayloadAction<string[]>) {
       scanIds.forEach(scanId => delete state.history[scanId]);
     },
     pendingLookupsSaved(state, {payload}: PayloadAction<PendingLookup[]>) {
-      Object.assign(state.pendingLookups, indexById(payload));
+      Object.assign(
+        state.pendingLookups,
+        keyBy(payload, lookup => lookup.id),
+      );
     },
     pendingLookupRemoved(state, {payload: lookupId}: PayloadAction<string>) {
       delete state.pendingLookups[lookupId];

@@ -1,3 +1,5 @@
+import {partition} from 'es-toolkit';
+
 import type {PendingLookup} from '../models/scans/scan';
 import {hasErrorCode} from '../services/api/apiError';
 import {getErrorMessage} from '../services/api/errorMessage';
@@ -13,7 +15,6 @@ import {getCatalog} from '../store/profile.thunks';
 import {selectPendingLookups} from '../store/scans.selectors';
 import {lookupErrorChanged} from '../store/scans.slice';
 import type {AppStore, AppThunk} from '../store/store';
-import {groupBy} from '../utils/collections';
 import {resolveLookup} from './lookupResolution';
 
 const MAX_CONCURRENT_BATCHES = 3;
@@ -78,17 +79,14 @@ function runBatch(lookups: PendingLookup[]): AppThunk {
   return async (dispatch, getState) => {
     const catalog = dispatch(getCatalog());
     const {bookCondition} = selectPreferences(getState());
-    const lookupsByFreshness = groupBy(lookups, ({gtins}) =>
+    const [cachedLookups, uncachedLookups] = partition(lookups, ({gtins}) =>
       hasFreshLookup(catalog, gtins, bookCondition),
     );
-    const uncachedLookups = lookupsByFreshness.get(false);
 
     dispatch(lookupErrorChanged(null));
     try {
-      await dispatch(
-        resolveFromCache(catalog, lookupsByFreshness.get(true) ?? []),
-      );
-      if (uncachedLookups) {
+      await dispatch(resolveFromCache(catalog, cachedLookups));
+      if (uncachedLookups.length > 0) {
         await fetchBatchIntoCache(
           catalog,
           listGtins(uncachedLookups),

@@ -1,8 +1,8 @@
 import Big from 'big.js';
+import {pickBy} from 'es-toolkit';
 
 import type {BuyItem, FeeEstimate, UnitCosts} from '../../types/api';
 import {countDaysBetween} from '../../utils/calendarDate';
-import {pickChangedFields} from '../../utils/collections';
 import {calculateFees} from '../pricing/fees';
 import {serializeMoney} from '../pricing/money';
 import {calculateProfit} from '../pricing/profit';
@@ -74,7 +74,7 @@ export function pickItemChanges(
   purchase: Purchase,
   pricing: ItemPricing,
 ): BuyItemChanges {
-  const changes = pickChangedFields(item, purchase);
+  const changes = pickBy(purchase, (value, field) => value !== item[field]);
   const hasGainedUnitCosts =
     item.unitCosts === null && pricing.unitCosts !== null;
   const hasPricingChanged =

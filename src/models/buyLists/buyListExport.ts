@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
+import {chunk} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
-import {splitIntoChunks} from '../../utils/collections';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
 import {CONDITION_LABELS} from '../product/condition';
@@ -70,7 +70,7 @@ export function buildBuyListFiles(
   if (format === 'standard') {
     return [buildCsvFile(title, STANDARD_COLUMNS, items)];
   }
-  const parts = splitIntoChunks(items, INVENTORY_LAB_ROWS_PER_FILE);
+  const parts = chunk(items, INVENTORY_LAB_ROWS_PER_FILE);
   return parts.map((partItems, index) => {
     const partSuffix = parts.length > 1 ? ` part ${index + 1}` : '';
     return buildCsvFile(

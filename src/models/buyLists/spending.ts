@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import dayjs from 'dayjs';
+import {groupBy, orderBy, sortBy} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Currency} from '../../types/api';
-import {compareNewestFirst, groupBy} from '../../utils/collections';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {serializeMoney} from '../pricing/money';
 import {STANDARD_COLUMNS} from './buyListExport';
@@ -44,9 +44,12 @@ export function splitByYear(
   const itemsByYear = groupBy(items, item =>
     item.purchaseDate.slice(0, 'YYYY'.length),
   );
-  return [...itemsByYear]
-    .map(([year, yearItems]) => ({year, currency, items: yearItems}))
-    .sort((first, second) => compareNewestFirst(first.year, second.year));
+  const years = Object.entries(itemsByYear).map(([year, yearItems]) => ({
+    year,
+    currency,
+    items: yearItems,
+  }));
+  return orderBy(years, ['year'], ['desc']);
 }
 
 /** Prefers the currency of `preferredScope`, then its year, then the first scope. */
@@ -90,9 +93,7 @@ export function buildPurchasesFile(purchases: AnnualPurchases): CsvFile {
     },
     {header: 'Currency', getValue: () => purchases.currency},
   ];
-  const sortedItems = [...purchases.items].sort((first, second) =>
-    compareNewestFirst(second.purchaseDate, first.purchaseDate),
-  );
+  const sortedItems = sortBy(purchases.items, ['purchaseDate']);
   return buildCsvFile(formatExportTitle(purchases), columns, sortedItems);
 }
 
@@ -106,7 +107,7 @@ function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {
     return {
       id,
       name: month.format('MMMM'),
-      totals: calculateTotals(itemsByMonth.get(id) ?? []),
+      totals: calculateTotals(itemsByMonth[id] ?? []),
     };
   });
 }
@@ -116,7 +117,7 @@ function groupBySupplier(items: readonly BuyItem[]): SpendingGroup[] {
   const itemsBySupplier = groupBy(items, item =>
     item.supplier.replace(/\s/g, '').toLowerCase(),
   );
-  return [...itemsBySupplier]
+  return Object.entries(itemsBySupplier)
     .map(([id, supplierItems]) => ({
       id,
       name: findMostUsedSpelling(supplierItems) || 'No supplier',
@@ -129,7 +130,7 @@ function findMostUsedSpelling(supplierItems: readonly BuyItem[]): string {
   const itemsBySpelling = groupBy(supplierItems, item =>
     item.supplier.trim().replace(/\s+/g, ' '),
   );
-  const spellings = [...itemsBySpelling].map(([text, items]) => ({
+  const spellings = Object.entries(itemsBySpelling).map(([text, items]) => ({
     text,
     useCount: items.length,
   }));

@@ -1,11 +1,11 @@
 import type {QueryKey} from '@tanstack/react-query';
+import {chunk} from 'es-toolkit';
 
 import type {Preferences} from '../../models/preferences';
 import type {PendingLookup, ScanRecord} from '../../models/scans/scan';
 import type {OutboxEntry} from '../../models/sync/outbox';
 import type {KeyValueStorage} from '../../platform/platform';
 import type {Account, BuyItem, BuyList, UserParameters} from '../../types/api';
-import {splitIntoChunks} from '../../utils/collections';
 import {getUserKeyPrefix} from './storageKeys';
 
 /** The id of the one value in `account`, `parameters` and `preferences`. */
@@ -69,8 +69,8 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
       const prefix = buildKey(collection, '');
       const keys = userKeys.filter(key => key.startsWith(prefix));
       const values: ValuesById<Name> = {};
-      for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
-        const jsonByKey = await storage.getMany(chunk);
+      for (const keyBatch of chunk(keys, MAX_KEYS_PER_READ)) {
+        const jsonByKey = await storage.getMany(keyBatch);
         for (const [key, json] of Object.entries(jsonByKey)) {
           if (json !== null) {
             values[key.slice(prefix.length)] = JSON.parse(json);

@@ -1,3 +1,4 @@
+import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
@@ -18,7 +19,6 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import type {BuyItem, BuyList} from '../../../types/api';
 import {getToday} from '../../../utils/calendarDate';
-import {compareNewestFirst} from '../../../utils/collections';
 import {formatCount} from '../../../utils/number';
 
 const FORMAT_OPTIONS = [
@@ -49,11 +49,7 @@ export function ExportBottomSheet({
   const savePreferences = useSavePreferences();
   const {exportFormat} = useAppSelector(selectPreferences);
   // A snapshot, so that exactly the items in the file are marked as exported.
-  const [items] = useState(() =>
-    [...currentItems].sort((first, second) =>
-      compareNewestFirst(second.createdAt, first.createdAt),
-    ),
-  );
+  const [items] = useState(() => sortBy(currentItems, ['createdAt']));
   const newItems = items.filter(item => item.exportedAt === null);
   const wasExportedBefore = newItems.length < items.length;
   const [isNewOnly, setIsNewOnly] = useState(wasExportedBefore);

@@ -1,3 +1,4 @@
+import {orderBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,7 +11,6 @@ import {ScreenList} from '../../../components/ui/screen/ScreenContent';
 import type {Totals} from '../../../models/buyLists/totals';
 import {spacing} from '../../../theme/layout';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {compareNewestFirst} from '../../../utils/collections';
 import {matchesQuery} from '../../../utils/text';
 import {ItemRow} from './ItemRow';
 
@@ -34,15 +34,11 @@ export function ItemList({
 }: ItemListProps) {
   const visibleItems = useMemo(
     () =>
-      items
-        .filter(
-          ({title, asin, sku, supplier, notes}) =>
-            !searchText ||
-            matchesQuery(searchText, [title, asin, sku, supplier, notes]),
-        )
-        .sort((first, second) =>
-          compareNewestFirst(first.createdAt, second.createdAt),
-        ),
+      orderBy(items, ['createdAt'], ['desc']).filter(
+        ({title, asin, sku, supplier, notes}) =>
+          !searchText ||
+          matchesQuery(searchText, [title, asin, sku, supplier, notes]),
+      ),
     [items, searchText],
   );
 
