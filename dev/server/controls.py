@@ -8,7 +8,8 @@ from pydantic import Field
 from aisleworth.auth.schemas import SessionTokens
 from aisleworth.auth.sign_ins import create_sign_in
 from aisleworth.core.context import Context
-from aisleworth.core.schemas import ApiModel, MarketplaceId, Text
+from aisleworth.core.schemas import ApiModel, Text
+from aisleworth.marketplaces import MarketplaceId
 from dev.server.samples.images import render_product_png
 from dev.server.samples.product import ImageShape
 from dev.server.samples.scans import SAMPLE_SCANS, SampleScan

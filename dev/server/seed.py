@@ -9,8 +9,8 @@ from aisleworth.buy_lists.list_service import get_lists
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord
 from aisleworth.catalog.rank_history.service import get_utc_today
 from aisleworth.core.context import AppContext
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.settings import Settings
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.parameters.schemas import ParametersUpdate
 from aisleworth.parameters.service import update_parameters
 from dev.server.credentials import LINKED_USER_EMAIL

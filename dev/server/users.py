@@ -4,7 +4,7 @@ from uuid import UUID
 
 from aisleworth.auth.users import upsert_user
 from aisleworth.core.context import AppContext
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.service import save_seller_link
 from dev.server.credentials import AMAZON_REFRESH_TOKEN_PREFIX, generate_seller_id
 

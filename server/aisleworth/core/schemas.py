@@ -115,15 +115,6 @@ class Currency(StrEnum):
     CAD = "CAD"
 
 
-class MarketplaceId(StrEnum):
-    US = "ATVPDKIKX0DER"
-    CA = "A2EUQ1WTGCTBG2"
-
-    @property
-    def currency(self) -> Currency:
-        return {MarketplaceId.US: Currency.USD, MarketplaceId.CA: Currency.CAD}[self]
-
-
 class FeeLine(ApiModel):
     type: Annotated[Text, Field(min_length=1, max_length=100)]
     amount: Money

@@ -7,7 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from aisleworth.core.database.columns import PydanticJson
 from aisleworth.core.database.engine import Base
-from aisleworth.core.schemas import Currency, MarketplaceId
+from aisleworth.core.schemas import Currency
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.price_sheets.reader.schemas import ColumnMapping
 from aisleworth.price_sheets.schemas import PriceSheetStatus, RowResult
 

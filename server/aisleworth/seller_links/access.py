@@ -15,10 +15,10 @@ from aisleworth.core.errors import (
     UnauthorizedError,
     UpstreamRateLimitError,
 )
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.errors import InvalidGrantError
 from aisleworth.integrations.amazon.operations import ApiRequest, Operation
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.schemas import SellerLinkStatus
 from aisleworth.seller_links.service import (

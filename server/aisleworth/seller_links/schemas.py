@@ -3,7 +3,8 @@ from typing import Annotated
 
 from pydantic import BaseModel, Field
 
-from aisleworth.core.schemas import ApiModel, Currency, MarketplaceId, Text, Timestamp
+from aisleworth.core.schemas import ApiModel, Currency, Text, Timestamp
+from aisleworth.marketplaces import MarketplaceId
 
 OAuthParameter = Annotated[Text, Field(max_length=2000)]
 

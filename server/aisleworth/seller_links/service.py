@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aisleworth.auth.users import lock_user
 from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.encryption import Cipher
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.schemas import SellerLink, SellerLinkStatus
 

@@ -1,4 +1,4 @@
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.price_sheets.jobs import process_next_sheet
 from tests.price_sheets.api import build_csv, list_results, post_action, reload_sheet, start_sheet
 

@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from aisleworth.core.mail import MailDeliveryError
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.jobs import send_expiry_notices
 from tests.amazon.bodies import ASIN, build_denial
 

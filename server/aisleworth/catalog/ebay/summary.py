@@ -10,7 +10,6 @@ from aisleworth.catalog.products.schemas import Product
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.gtin import remove_gtin_padding
 from aisleworth.core.money import round_to_cents
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.integrations.ebay.listings import (
     MAX_PAGE_COUNT,
@@ -22,6 +21,7 @@ from aisleworth.integrations.ebay.listings import (
     fetch_sold_quantity,
     search_listings,
 )
+from aisleworth.marketplaces import MarketplaceId
 
 CHEAPEST_LISTING_COUNT = 5
 # A barcode search that finds nothing, a title search, and getItem for each of the cheapest.

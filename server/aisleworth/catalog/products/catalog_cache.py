@@ -18,10 +18,8 @@ from aisleworth.catalog.products.models import (
 from aisleworth.catalog.products.pack_size import detect_pack_size
 from aisleworth.catalog.products.schemas import Product
 from aisleworth.catalog.products.upsert import upsert_rows
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.amazon.catalog_items import CatalogItem
-
-STORE_URLS = {MarketplaceId.US: "https://www.amazon.com", MarketplaceId.CA: "https://www.amazon.ca"}
+from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 # Another marketplace's curve gives no estimate, but it still names the category.
 _curve = aliased(
@@ -61,7 +59,7 @@ def build_product(row: ProductRecord, curve: CategoryCurveRecord | None) -> Prod
         sales_estimate=_estimate_monthly_sales(row, curve),
         pack_size=detect_pack_size(title=row.title, package_quantity=row.package_quantity),
         is_rank_shared=row.is_variation,
-        listing_url=f"{STORE_URLS[row.marketplace_id]}/dp/{row.asin}",
+        listing_url=f"{MARKETPLACES[row.marketplace_id].store_url}/dp/{row.asin}",
         fetched_at=row.fetched_at,
     )
 

@@ -10,11 +10,11 @@ from aisleworth.core.schemas import (
     Currency,
     DecimalString,
     FeeEstimate,
-    MarketplaceId,
     Money,
     Text,
     Timestamp,
 )
+from aisleworth.marketplaces import MarketplaceId
 
 
 def _normalize_gtin(code: str) -> str:

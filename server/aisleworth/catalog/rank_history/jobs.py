@@ -18,11 +18,12 @@ from aisleworth.catalog.rank_history.service import get_next_utc_midnight, write
 from aisleworth.core.database.engine import Database
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.jobs.claims import claim_due_records
-from aisleworth.core.schemas import Condition, MarketplaceId
+from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.buy_boxes import fetch_buy_box_prices
 from aisleworth.integrations.amazon.catalog import fetch_items
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.operations import MAX_BATCH_SIZE
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.throttling import Priority
 

@@ -14,7 +14,7 @@ from aisleworth.catalog.products.service import find_cached_product
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
 from aisleworth.catalog.rank_history.schemas import RankHistory, RankSnapshot
 from aisleworth.core.money import round_to_cents
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.throttling import Priority
 

@@ -9,11 +9,11 @@ from pydantic import BaseModel
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import UpstreamUnavailableError
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.settings import Settings
 from aisleworth.core.single_flight import SingleFlight
 from aisleworth.integrations.amazon.errors import InvalidGrantError
 from aisleworth.integrations.transport import parse_response, send_http_request
+from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 # Longer than any rate limiter wait between obtaining a token and sending it.
 TOKEN_EXPIRY_MARGIN = timedelta(minutes=2)
@@ -47,10 +47,7 @@ class _AccessToken:
 def build_consent_url(
     settings: Settings, *, marketplace_id: MarketplaceId, state: str, callback_url: str
 ) -> str:
-    seller_central_url = {
-        MarketplaceId.US: settings.amazon_seller_central_us_url,
-        MarketplaceId.CA: settings.amazon_seller_central_ca_url,
-    }[marketplace_id]
+    seller_central_url = MARKETPLACES[marketplace_id].get_seller_central_url(settings)
     query = {
         "application_id": settings.amazon_application_id,
         "state": state,

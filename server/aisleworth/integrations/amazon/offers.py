@@ -7,7 +7,7 @@ from typing import Literal, NamedTuple
 
 from pydantic import BaseModel, Field, JsonValue, OnErrorOmit
 
-from aisleworth.core.schemas import Condition, MarketplaceId
+from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.errors import RequestRejectedError
 from aisleworth.integrations.amazon.operations import (
     GET_ITEM_OFFERS,
@@ -18,9 +18,9 @@ from aisleworth.integrations.amazon.operations import (
 from aisleworth.integrations.amazon.prices import PriceFields, parse_used_grade
 from aisleworth.integrations.amazon.wire import Envelope, PascalCaseModel
 from aisleworth.integrations.transport import parse_response
+from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 BATCH_PATH = "/batches/products/pricing/v0/itemOffers"
-AMAZON_SELLER_IDS = {MarketplaceId.US: "ATVPDKIKX0DER", MarketplaceId.CA: "A3DWYIK6Y9EEQB"}
 
 
 class OffersQuery(NamedTuple):
@@ -182,7 +182,7 @@ def _read_offer(
         shipping=offer.shipping_amount,
         condition=condition,
         is_fba=offer.is_fulfilled_by_amazon,
-        is_amazon=offer.seller_id == AMAZON_SELLER_IDS[marketplace_id],
+        is_amazon=offer.seller_id == MARKETPLACES[marketplace_id].amazon_seller_id,
         is_buy_box_winner=offer.is_buy_box_winner,
         feedback_count=offer.seller_feedback_rating.feedback_count,
         positive_feedback_percent=offer.seller_feedback_rating.positive_percent,

@@ -6,7 +6,7 @@ from typing import Protocol, TypeVar
 
 from pydantic import JsonValue
 
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 
 MAX_BATCH_SIZE = 20
 

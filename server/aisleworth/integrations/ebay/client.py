@@ -1,7 +1,6 @@
 """Requests to eBay's Browse API, authenticated with the operator's application token."""
 
 from base64 import b64encode
-from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from urllib.parse import quote
@@ -12,29 +11,15 @@ from pydantic import BaseModel
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import UpstreamUnavailableError
-from aisleworth.core.schemas import EPOCH, MarketplaceId
+from aisleworth.core.schemas import EPOCH
 from aisleworth.core.single_flight import SingleFlight
 from aisleworth.integrations.transport import parse_response, send_http_request
+from aisleworth.marketplaces import MARKETPLACES, EbaySite, MarketplaceId
 
 OAUTH_SCOPE = "https://api.ebay.com/oauth/api_scope"
 TOKEN_EXPIRY_MARGIN = timedelta(minutes=1)
 
 logger = structlog.get_logger()
-
-
-@dataclass(frozen=True)
-class EbaySite:
-    id: str
-    url: str
-    # eBay omits calculated shipping without a destination. The user's is unknown, so each site
-    # has a central one.
-    delivery_location: str
-
-
-SITES = {
-    MarketplaceId.US: EbaySite("EBAY_US", "https://www.ebay.com", "country=US,zip=64106"),
-    MarketplaceId.CA: EbaySite("EBAY_CA", "https://www.ebay.ca", "country=CA,zip=M5H2N2"),
-}
 
 
 class _TokenResponse(BaseModel):
@@ -53,12 +38,13 @@ class EbayClient:
         self, path: str, *, params: dict[str, str], marketplace_id: MarketplaceId
     ) -> bytes:
         """GET `path`. A rejected token is replaced once; any other failure raises."""
+        site = MARKETPLACES[marketplace_id].ebay_site
         if datetime.now(UTC) >= self._refresh_at:
             await self._refresh_token()
-        response = await self._send_get(path, params, SITES[marketplace_id])
+        response = await self._send_get(path, params, site)
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             await self._refresh_token()
-            response = await self._send_get(path, params, SITES[marketplace_id])
+            response = await self._send_get(path, params, site)
         return _read_successful_body(response)
 
     async def _send_get(self, path: str, params: dict[str, str], site: EbaySite) -> httpx.Response:

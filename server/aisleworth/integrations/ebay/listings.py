@@ -11,9 +11,10 @@ import structlog
 from pydantic import Field, OnErrorOmit
 
 from aisleworth.core.errors import UpstreamUnavailableError
-from aisleworth.core.schemas import ApiModel, Currency, MarketplaceId, Money
-from aisleworth.integrations.ebay.client import SITES, EbayClient
+from aisleworth.core.schemas import ApiModel, Currency, Money
+from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.integrations.transport import parse_response
+from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 PAGE_SIZE = 200
 # Results come cheapest first, so a single page would understate the median and the high.
@@ -101,7 +102,7 @@ def convert_to_keywords(title: str) -> str:
 def build_sold_listings_url(search: ListingSearch) -> str:
     """Return eBay's own page of sold listings, since no open API gives sold prices."""
     query = urlencode({"_nkw": search.term, "LH_Sold": 1, "LH_Complete": 1})
-    return f"{SITES[search.marketplace_id].url}/sch/i.html?{query}"
+    return f"{MARKETPLACES[search.marketplace_id].ebay_site.url}/sch/i.html?{query}"
 
 
 async def search_listings(client: EbayClient, search: ListingSearch) -> SearchResult:

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from aisleworth.catalog.products.models import ProductRecord
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from tests.catalog.ebay.factories import ASIN, build_page
 
 BROWSE_URL = "https://ebay.test/buy/browse/v1"

@@ -1,8 +1,8 @@
 import pytest
 from httpx import Response
 
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.integrations.ebay.listings import convert_to_keywords
+from aisleworth.marketplaces import MarketplaceId
 from tests.catalog.ebay.factories import build_listing, build_page
 
 NEXT_URL = "https://ebay.test/next"

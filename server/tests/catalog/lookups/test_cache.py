@@ -6,8 +6,8 @@ from sqlalchemy import update
 
 from aisleworth.catalog.products.jobs import purge_stale_caches
 from aisleworth.catalog.products.models import CachedResponseRecord, CodeMatchRecord, ProductRecord
-from aisleworth.core.schemas import MarketplaceId
 from aisleworth.core.single_flight import SingleFlight
+from aisleworth.marketplaces import MarketplaceId
 from tests.amazon.bodies import ASIN, UPC, build_item, build_offer
 from tests.queries import count_rows
 

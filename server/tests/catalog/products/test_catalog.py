@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from aisleworth.catalog.products.models import CategoryCurveRecord
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from tests.amazon.bodies import ASIN, BOOKS_GROUP, build_item
 
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from tests.amazon.bodies import ASIN, build_fee_detail, build_fees_result, build_money
 from tests.assertions import assert_field_error
 

@@ -13,7 +13,8 @@ from aisleworth.catalog.lookups.batch import look_up_chunk
 from aisleworth.catalog.rank_history.jobs import take_due_snapshots
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
 from aisleworth.catalog.rank_history.service import write_snapshots
-from aisleworth.core.schemas import EPOCH, MarketplaceId
+from aisleworth.core.schemas import EPOCH
+from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import load_amazon_access
 from aisleworth.seller_links.throttling import Priority
 from tests.amazon.bodies import ASIN, UPC, build_asin, build_item

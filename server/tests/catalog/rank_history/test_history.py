@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord
-from aisleworth.core.schemas import MarketplaceId
+from aisleworth.marketplaces import MarketplaceId
 from tests.amazon.bodies import ASIN, build_item, build_offer
 
 
