@@ -3,7 +3,7 @@ export const spacing = {
   small: 8,
   gap: 12,
   gutter: 16,
-  sheetGutter: 20,
+  bottomSheetGutter: 20,
   section: 24,
 };
 
@@ -13,7 +13,7 @@ export const radius = {
   button: 14,
   card: 16,
   largeCard: 20,
-  sheet: 30,
+  bottomSheet: 30,
   pill: 999,
 };
 

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   sheet: {flexShrink: 1, gap: spacing.gap},
   header: {
     gap: spacing.gap,
-    paddingHorizontal: spacing.sheetGutter,
+    paddingHorizontal: spacing.bottomSheetGutter,
     paddingTop: 10,
   },
   handle: {
@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   titles: {flex: 1, gap: 2},
-  body: {gap: spacing.gap, paddingHorizontal: spacing.sheetGutter},
-  footer: {gap: spacing.gap, paddingHorizontal: spacing.sheetGutter},
+  body: {gap: spacing.gap, paddingHorizontal: spacing.bottomSheetGutter},
+  footer: {gap: spacing.gap, paddingHorizontal: spacing.bottomSheetGutter},
 });

@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: fixedColors.scrim},
   panel: {
     flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopLeftRadius: radius.bottomSheet,
+    borderTopRightRadius: radius.bottomSheet,
   },
 });

@@ -49,7 +49,7 @@ interface ChipGroupProps<Value> {
   /** Keeps the chips on one line that scrolls, instead of wrapping them. */
   isScrollable?: boolean;
   /** Extends the line over this much side padding, so that the next chip shows. */
-  overhang?: number;
+  parentPadding?: number;
 }
 
 /** A single choice among chips. */
@@ -59,7 +59,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
-  overhang = 0,
+  parentPadding = 0,
 }: ChipGroupProps<Value>) {
   const chips = (
     <Row
@@ -86,8 +86,8 @@ export function ChipGroup<Value>({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.scrollView, {marginHorizontal: -overhang}]}
-      contentContainerStyle={{paddingHorizontal: overhang}}>
+      style={[styles.scrollView, {marginHorizontal: -parentPadding}]}
+      contentContainerStyle={{paddingHorizontal: parentPadding}}>
       {chips}
     </ScrollView>
   );

@@ -35,7 +35,7 @@ export function VerdictCard({
 }
 
 const styles = StyleSheet.create({
-  card: {borderRadius: radius.largeCard, borderWidth: 1.5, overflow: 'hidden'},
+  card: {borderRadius: radius.card, borderWidth: 1.5, overflow: 'hidden'},
   section: {paddingHorizontal: spacing.gap, paddingVertical: 10},
   body: {gap: spacing.small},
 });

@@ -45,7 +45,7 @@ export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
         <ChipGroup
           label="Buy list"
           isScrollable
-          overhang={spacing.sheetGutter}
+          parentPadding={spacing.bottomSheetGutter}
           // The preselected list and "New list" are in view without scrolling.
           options={[
             ...listOptions.filter(option => option.value === initialListId),

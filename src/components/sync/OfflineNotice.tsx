@@ -1,8 +1,8 @@
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Notice} from '../ui/feedback/Notice';
 
-/** `consequence` says what being offline means on this screen. */
-export function OfflineNotice({consequence}: {consequence: string}) {
+/** `detail` says what being offline means on this screen. */
+export function OfflineNotice({detail}: {detail: string}) {
   if (useIsOnline()) {
     return null;
   }
@@ -10,7 +10,7 @@ export function OfflineNotice({consequence}: {consequence: string}) {
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      text={`You're offline. ${consequence}`}
+      text={`You're offline. ${detail}`}
     />
   );
 }

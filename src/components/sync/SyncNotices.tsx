@@ -37,7 +37,7 @@ function PendingChangesNotice() {
   );
 
   if (pendingMutationCount === 0 || (isOnline && !isSyncSlow)) {
-    return <OfflineNotice consequence="Changes are saved on this phone." />;
+    return <OfflineNotice detail="Changes are saved on this phone." />;
   }
   return (
     <Notice

@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
   card: {
     gap: spacing.gutter,
     padding: spacing.gutter,
-    borderRadius: radius.largeCard,
+    borderRadius: radius.card,
   },
 });

@@ -54,7 +54,7 @@ function SheetList({onOpen}: {onOpen: (priceSheetId: string) => void}) {
   return (
     <>
       <SectionTitle title="Your sheets" />
-      <OfflineNotice consequence="Started sheets keep running." />
+      <OfflineNotice detail="Started sheets keep running." />
       {sheets.map(sheet => (
         <PriceSheetCard
           key={sheet.id}

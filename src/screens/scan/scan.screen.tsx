@@ -58,7 +58,7 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
       <ScreenList
         header={
           <>
-            <OfflineNotice consequence="Scans are saved for later." />
+            <OfflineNotice detail="Scans are saved for later." />
             <CameraPanel
               isPaused={isBottomSheetOpen}
               lookupCount={runningCount + Number(isLookingUp)}

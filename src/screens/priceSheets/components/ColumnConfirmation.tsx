@@ -63,7 +63,7 @@ export function ColumnConfirmation({sheet}: {sheet: PriceSheet}) {
         />
       }>
       <ScreenScrollView>
-        <OfflineNotice consequence="Connect to start this sheet." />
+        <OfflineNotice detail="Connect to start this sheet." />
         <LinkRequiredNotice />
         <ColumnFields
           sheet={sheet}

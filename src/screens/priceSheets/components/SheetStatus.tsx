@@ -21,7 +21,7 @@ export function SheetStatus({sheet, results}: SheetStatusProps) {
   const backlogRowCount = sheet.processedRowCount - loadedRowCount;
   return (
     <>
-      <OfflineNotice consequence="Results won't update." />
+      <OfflineNotice detail="Results won't update." />
       {sheet.status !== 'completed' && (
         <>
           <LinkRequiredNotice />

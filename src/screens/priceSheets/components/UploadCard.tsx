@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.section,
-    borderRadius: radius.largeCard,
+    borderRadius: radius.card,
     borderWidth: 1.5,
   },
   dashed: {borderStyle: 'dashed'},

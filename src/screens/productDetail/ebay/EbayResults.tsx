@@ -33,7 +33,7 @@ export function EbayResults({summary, onOpenLink}: EbayResultsProps) {
   }
   return (
     <>
-      <OfflineNotice consequence="Prices may have changed." />
+      <OfflineNotice detail="Prices may have changed." />
       {matchType === 'title' && (
         <Notice
           tone="warning"

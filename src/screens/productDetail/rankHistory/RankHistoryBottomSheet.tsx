@@ -59,7 +59,7 @@ export function RankHistoryBottomSheet({product}: {product: Product}) {
           />
         )}
       </Row>
-      {series && <OfflineNotice consequence="This may be out of date." />}
+      {series && <OfflineNotice detail="This may be out of date." />}
       <View style={styles.body}>
         <HistoryBody
           metric={metric}

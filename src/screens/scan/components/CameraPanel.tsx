@@ -83,5 +83,5 @@ function CameraMessage(props: Omit<EmptyStateProps, 'icon'>) {
 }
 
 const styles = StyleSheet.create({
-  message: {borderRadius: radius.largeCard},
+  message: {borderRadius: radius.card},
 });

@@ -118,7 +118,7 @@ function useViewfinderHeight(): number {
 
 const styles = StyleSheet.create({
   viewfinder: {
-    borderRadius: radius.largeCard,
+    borderRadius: radius.card,
     backgroundColor: fixedColors.cameraBackground,
     overflow: 'hidden',
   },

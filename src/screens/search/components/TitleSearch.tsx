@@ -65,7 +65,7 @@ export function TitleSearch({onSelect, children}: TitleSearchProps) {
       </View>
       {search.text === '' ? (
         <ScreenScrollView>
-          <OfflineNotice consequence="Searching needs a connection." />
+          <OfflineNotice detail="Searching needs a connection." />
           {children}
         </ScreenScrollView>
       ) : (

@@ -40,7 +40,7 @@ export function ReportList({report, scopes, onScopeChange}: ReportListProps) {
             value={report}
             onChange={onScopeChange}
           />
-          <OfflineNotice consequence="Showing saved purchases." />
+          <OfflineNotice detail="Showing saved purchases." />
           <TotalsCard totals={report.totals} currency={report.currency} />
           <PendingPurchasesNotice />
           <MonthChart report={report} />
