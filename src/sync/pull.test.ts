@@ -76,7 +76,7 @@ it('does not advance the cursor past a page that storage refused', async () => {
   const {store, server, platform, engine} = await startSyncedStore();
   server.data.items.push(buildItem({revision: 7}));
   jest.mocked(platform.storage.setMany).mockImplementation(async entries => {
-    if ('v1:user-1:items:item-1' in entries) {
+    if ('v2:user-1:items:item-1' in entries) {
       throw new Error('Disk is full');
     }
   });

@@ -1,6 +1,7 @@
 // What phones in use have stored. If a change breaks this test, add a migration
 // to a new format version, and leave these values as they are.
 import {getCachedMatches} from '../services/lookup.service';
+import {migrateStorage} from '../services/storage/migration/migrateStorage';
 import {createQueryPersister} from '../services/storage/queryPersister';
 import {createUserStorage} from '../services/storage/userStorage';
 import {selectAccount, selectPreferences} from '../store/profile.slice';
@@ -77,6 +78,7 @@ const VERSION_1_ENTRIES = {
 async function launchFromVersion1() {
   const {server, platform, launchStore} = await startTestSession();
   await platform.storage.setMany(VERSION_1_ENTRIES);
+  await migrateStorage(platform.storage, 'user-1');
   const {store, engine} = await launchStore();
   await store.dispatch(loadStoredItems());
   return {server, platform, store, engine, state: store.getState()};

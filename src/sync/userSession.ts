@@ -5,6 +5,7 @@ import {
   PRICE_SHEETS_QUERY_ROOT,
 } from '../services/api/queryClient';
 import type {SessionStore} from '../services/auth/sessionStore';
+import {migrateStorage} from '../services/storage/migration/migrateStorage';
 import {createQueryPersister} from '../services/storage/queryPersister';
 import {createUserStorage} from '../services/storage/userStorage';
 import {loadStore} from './loadStore';
@@ -32,6 +33,7 @@ export async function openUserSession({
 }: UserSessionOptions) {
   const {reportError} = platform.crashReporter;
   const apiClient = createApiClient(apiUrl, sessionStore, userId);
+  await migrateStorage(platform.storage, userId);
   const storage = createUserStorage(platform.storage, userId);
   const queryClient = createQueryClient();
   const persister = createQueryPersister(queryClient, storage);

@@ -1,9 +1,14 @@
 /** Changing a stored shape needs a new version and a migration from this one. */
-const FORMAT_VERSION = 'v1';
+const FORMAT_VERSION = 2;
 
-export const USER_ID_KEY = `${FORMAT_VERSION}:userId`;
-export const THEME_KEY = `${FORMAT_VERSION}:theme`;
+// These two values have the same shape in every version.
+export const USER_ID_KEY = 'v1:userId';
+export const THEME_KEY = 'v1:theme';
 
-export function getUserKeyPrefix(userId: string): string {
-  return `${FORMAT_VERSION}:${userId}:`;
+/** Returns the start of a user's keys. A key continues with `<collection>:<id>`. */
+export function getUserKeyPrefix(
+  userId: string,
+  formatVersion = FORMAT_VERSION,
+): string {
+  return `v${formatVersion}:${userId}:`;
 }

@@ -6,9 +6,9 @@ const CURSORS = {items: {revision: 5, hasReachedEnd: true}};
 async function createFilledStorage() {
   const deviceStorage = createFakeStorage();
   await deviceStorage.setMany({
-    'v1:user-1:outbox:1': '{}',
-    'v1:user-1:queryCache:product': '{}',
-    'v1:user-2:outbox:7': '{}',
+    'v2:user-1:outbox:1': '{}',
+    'v2:user-1:queryCache:product': '{}',
+    'v2:user-2:outbox:7': '{}',
   });
   return {deviceStorage, storage: createUserStorage(deviceStorage, 'user-1')};
 }
@@ -21,6 +21,18 @@ it("reads only its own user's values", async () => {
   await expect(readCollection('outbox')).resolves.toEqual({1: {}});
 });
 
+it('skips and reports a value that is invalid JSON', async () => {
+  const {storage, deviceStorage} = await createFilledStorage();
+  await deviceStorage.setMany({'v2:user-1:outbox:2': '{"sequ'});
+  const onInvalidValue = jest.fn();
+  const readCollection = await storage.openReader();
+
+  const values = await readCollection('outbox', onInvalidValue);
+
+  expect(values).toEqual({1: {}});
+  expect(onInvalidValue.mock.calls).toEqual([['2']]);
+});
+
 it('makes room for a failed write by evicting only the query cache', async () => {
   const {storage, deviceStorage} = await createFilledStorage();
   jest
@@ -30,9 +42,9 @@ it('makes room for a failed write by evicting only the query cache', async () =>
   await storage.writeValues('cursors', CURSORS);
 
   await expect(deviceStorage.getAllKeys()).resolves.toEqual([
-    'v1:user-1:outbox:1',
-    'v1:user-2:outbox:7',
-    'v1:user-1:cursors:items',
+    'v2:user-1:outbox:1',
+    'v2:user-2:outbox:7',
+    'v2:user-1:cursors:items',
   ]);
 });
 
@@ -53,7 +65,7 @@ it("clears only its own user's values", async () => {
   await storage.clearAll();
 
   await expect(deviceStorage.getAllKeys()).resolves.toEqual([
-    'v1:user-2:outbox:7',
+    'v2:user-2:outbox:7',
   ]);
 });
 
@@ -64,7 +76,7 @@ it('stores nothing once it has been cleared', async () => {
   await storage.writeValues('cursors', CURSORS);
 
   await expect(deviceStorage.getAllKeys()).resolves.toEqual([
-    'v1:user-2:outbox:7',
+    'v2:user-2:outbox:7',
   ]);
 });
 

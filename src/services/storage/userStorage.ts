@@ -11,8 +11,8 @@ import {getUserKeyPrefix} from './storageKeys';
 /** The id of the one value in `account`, `parameters` and `preferences`. */
 export const SINGLETON_ID = 'current';
 
-/** Taps and camera frames are handled between two reads. */
-const MAX_KEYS_PER_READ = 500;
+/** Limits how long parsing one read's values blocks the JavaScript thread. */
+export const MAX_KEYS_PER_READ = 500;
 
 export interface Cursor {
   /** The highest revision pulled so far. */
@@ -41,9 +41,26 @@ type ValuesById<Name extends CollectionName> = Record<
   Collections[Name]
 >;
 
+/** Values by collection and id. */
+export type StoredValues = {[Name in CollectionName]?: ValuesById<Name>};
+
 export class StorageWriteError extends Error {}
 
 export type UserStorage = ReturnType<typeof createUserStorage>;
+
+/** Returns the JSON of each of `values` by its storage key. */
+export function serializeValues(
+  userPrefix: string,
+  values: StoredValues,
+): Record<string, string> {
+  const entries = Object.entries(values).flatMap(([collection, valuesById]) =>
+    Object.entries(valuesById).map(([id, value]) => [
+      `${userPrefix}${collection}:${id}`,
+      JSON.stringify(value),
+    ]),
+  );
+  return Object.fromEntries(entries);
+}
 
 /** Gives typed access to the part of `storage` that belongs to `userId`. */
 export function createUserStorage(storage: KeyValueStorage, userId: string) {
@@ -60,20 +77,29 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     return keys.filter(key => key.startsWith(prefix));
   }
 
-  /** Lists the stored keys once, and returns a function that reads a collection. */
+  /**
+   * Lists the stored keys once, and returns a function that reads a collection.
+   * It skips a value that is invalid JSON and passes its id to `onInvalidValue`.
+   */
   async function openReader() {
     const userKeys = await listKeys(userPrefix);
     return async function readCollection<Name extends CollectionName>(
       collection: Name,
+      onInvalidValue?: (id: string) => void,
     ): Promise<ValuesById<Name>> {
       const prefix = buildKey(collection, '');
       const keys = userKeys.filter(key => key.startsWith(prefix));
       const values: ValuesById<Name> = {};
-      for (const keyBatch of chunk(keys, MAX_KEYS_PER_READ)) {
-        const jsonByKey = await storage.getMany(keyBatch);
+      for (const keysToRead of chunk(keys, MAX_KEYS_PER_READ)) {
+        const jsonByKey = await storage.getMany(keysToRead);
         for (const [key, json] of Object.entries(jsonByKey)) {
-          if (json !== null) {
-            values[key.slice(prefix.length)] = JSON.parse(json);
+          const id = key.slice(prefix.length);
+          try {
+            if (json !== null) {
+              values[id] = JSON.parse(json);
+            }
+          } catch {
+            onInvalidValue?.(id);
           }
         }
       }
@@ -81,23 +107,24 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     };
   }
 
-  async function writeValues<Name extends CollectionName>(
+  function writeValues<Name extends CollectionName>(
     collection: Name,
     values: ValuesById<Name>,
   ): Promise<void> {
-    const entries = Object.entries(values).map(
-      ([id, value]) =>
-        [buildKey(collection, id), JSON.stringify(value)] as const,
-    );
+    return writeCollections({[collection]: values});
+  }
+
+  /** Writes values of several collections in one storage call. */
+  async function writeCollections(values: StoredValues): Promise<void> {
+    const jsonByKey = serializeValues(userPrefix, values);
     // A response that arrives after sign-out must leave nothing on the phone.
-    if (isCleared || entries.length === 0) {
+    if (isCleared || Object.keys(jsonByKey).length === 0) {
       return;
     }
-    const jsonByKey = Object.fromEntries(entries);
     try {
       await storage.setMany(jsonByKey).catch(() => evictAndRetry(jsonByKey));
     } catch {
-      throw new StorageWriteError(`Write failed: collection=${collection}`);
+      throw new StorageWriteError(`Write failed: collections=${Object.keys(values).join()}`);
     }
   }
 
@@ -130,5 +157,5 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     });
   }
 
-  return {openReader, writeValues, removeValues, runExclusive, clearAll};
+  return {openReader, writeValues, writeCollections, removeValues, runExclusive, clearAll};
 }

@@ -1,0 +1,4 @@
+import type {MigrationStep} from './migrationStep';
+
+/** The step of each version 1 collection. One with no step is copied unchanged. */
+export const MIGRATION_STEPS: Partial<Record<string, MigrationStep>> = {};
