@@ -36,7 +36,8 @@ export async function startAppProcess(
   assert(session.status === 'signedIn');
 
   const apiClient = createApiClient(API_URL, sessionStore, session.userId);
-  apiClient.defaults.proxy = authClient.defaults.proxy = false;
+  apiClient.axiosInstance.defaults.proxy =
+    authClient.axiosInstance.defaults.proxy = false;
   const store = await loadStore({
     apiClient,
     queryClient: createQueryClient(),
@@ -44,7 +45,8 @@ export async function startAppProcess(
   });
 
   const network = new ManualNetwork();
-  apiClient.defaults.adapter = authClient.defaults.adapter = network.adapter;
+  apiClient.axiosInstance.defaults.adapter =
+    authClient.axiosInstance.defaults.adapter = network.adapter;
   const engine = createSyncEngine(store, error => {
     // The resulting unhandled rejection fails the test.
     if (!hasErrorCode(error, 'offline')) {

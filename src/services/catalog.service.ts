@@ -1,19 +1,6 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
 
-import type {
-  CategoryList,
-  Condition,
-  EbaySummary,
-  FbaEligibility,
-  FeeEstimateResult,
-  Product,
-  ProductDetail,
-  ProductMatches,
-  ProductSearchPage,
-  RankHistory,
-  Restriction,
-  SellerLink,
-} from '../types/api';
+import type {Condition, Product, SellerLink} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {ApiError} from './api/apiError';
 import {CACHE_DURATION_MS} from './api/queryClient';
@@ -31,11 +18,6 @@ export function createCatalogQueries(
 ) {
   const persistedRoot = [PERSISTED_QUERY_ROOT, marketplaceId];
 
-  async function fetchJson<Body>(path: string, params?: object): Promise<Body> {
-    const response = await apiClient.get<Body>(path, {params});
-    return response.data;
-  }
-
   /** Another phone can change the marketplace before this one is told. */
   function assertMarketplace(products: Product[]): void {
     if (products.some(product => product.marketplaceId !== marketplaceId)) {
@@ -43,12 +25,8 @@ export function createCatalogQueries(
     }
   }
 
-  async function fetchProducts<Body extends ProductMatches | ProductDetail>(
-    path: string,
-    params: object,
-  ): Promise<Body> {
-    const body = await fetchJson<Body>(path, params);
-    assertMarketplace('products' in body ? body.products : [body]);
+  function checkMatches<Body extends {products: Product[]}>(body: Body): Body {
+    assertMarketplace(body.products);
     return body;
   }
 
@@ -65,19 +43,23 @@ export function createCatalogQueries(
         queryKey: [...persistedRoot, 'matches', gtin],
         // The server then fetches offers and fees while its response travels.
         queryFn: () =>
-          fetchProducts<ProductMatches>(`/products/by-upc/${gtin}`, {
-            prefetch: true,
-          }),
+          apiClient
+            .get('/products/by-upc/{upc}', {
+              path: {upc: gtin},
+              query: {prefetch: true},
+            })
+            .then(checkMatches),
       }),
 
     getSearchQuery: (searchText: string) =>
       infiniteQueryOptions({
         queryKey: [marketplaceId, 'search', searchText],
         queryFn: ({pageParam}: {pageParam: string | null}) =>
-          fetchProducts<ProductSearchPage>('/products/search', {
-            q: searchText,
-            pageToken: pageParam,
-          }),
+          apiClient
+            .get('/products/search', {
+              query: {q: searchText, pageToken: pageParam},
+            })
+            .then(checkMatches),
         initialPageParam: null,
         getNextPageParam: page => page.nextPageToken,
       }),
@@ -85,8 +67,14 @@ export function createCatalogQueries(
     getDetailQuery: (asin: string, condition: Condition) =>
       queryOptions({
         queryKey: [...persistedRoot, 'detail', asin, condition],
-        queryFn: () =>
-          fetchProducts<ProductDetail>(`/products/${asin}`, {condition}),
+        queryFn: async () => {
+          const product = await apiClient.get('/products/{asin}', {
+            path: {asin},
+            query: {condition},
+          });
+          assertMarketplace([product]);
+          return product;
+        },
         // A batch lookup leaves out the offers, which Product Detail then fetches.
         staleTime: query =>
           query.state.data?.offerSummary ? CACHE_DURATION_MS : 0,
@@ -96,7 +84,10 @@ export function createCatalogQueries(
       queryOptions({
         queryKey: [...getFeesKey(asin), price],
         queryFn: () =>
-          fetchJson<FeeEstimateResult>(`/products/${asin}/fees`, {price}),
+          apiClient.get('/products/{asin}/fees', {
+            path: {asin},
+            query: {price},
+          }),
       }),
 
     /** `refresh` bypasses the server's cache. */
@@ -110,9 +101,9 @@ export function createCatalogQueries(
           condition,
         ],
         queryFn: () =>
-          fetchJson<Restriction>(`/products/${asin}/restriction`, {
-            condition,
-            refresh,
+          apiClient.get('/products/{asin}/restriction', {
+            path: {asin},
+            query: {condition, refresh},
           }),
       }),
 
@@ -120,26 +111,30 @@ export function createCatalogQueries(
       queryOptions({
         queryKey: [...persistedRoot, 'eligibility', asin],
         queryFn: () =>
-          fetchJson<FbaEligibility>(`/products/${asin}/eligibility`),
+          apiClient.get('/products/{asin}/eligibility', {path: {asin}}),
       }),
 
     getRankHistoryQuery: (asin: string) =>
       queryOptions({
         queryKey: [marketplaceId, 'rankHistory', asin],
-        queryFn: () => fetchJson<RankHistory>(`/products/${asin}/rank-history`),
+        queryFn: () =>
+          apiClient.get('/products/{asin}/rank-history', {path: {asin}}),
       }),
 
     getEbayQuery: (asin: string, condition: Condition) =>
       queryOptions({
         queryKey: [marketplaceId, 'ebay', asin, condition],
         queryFn: () =>
-          fetchJson<EbaySummary>(`/products/${asin}/ebay`, {condition}),
+          apiClient.get('/products/{asin}/ebay', {
+            path: {asin},
+            query: {condition},
+          }),
       }),
 
     getCategoriesQuery: () =>
       queryOptions({
         queryKey: [...persistedRoot, 'categories'],
-        queryFn: () => fetchJson<CategoryList>('/categories'),
+        queryFn: () => apiClient.get('/categories'),
       }),
   };
 }

@@ -7,5 +7,8 @@ export async function emailExport(
   apiClient: ApiClient,
   email: ExportEmail,
 ): Promise<void> {
-  await apiClient.post('/exports/email', email, {timeout: EMAIL_TIMEOUT_MS});
+  await apiClient.post('/exports/email', {
+    body: email,
+    timeoutMs: EMAIL_TIMEOUT_MS,
+  });
 }

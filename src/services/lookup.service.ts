@@ -1,12 +1,7 @@
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
 import {getDefaultCondition} from '../models/product/condition';
-import type {
-  BatchLookup,
-  Condition,
-  Product,
-  ProductMatches,
-} from '../types/api';
+import type {Condition, Product, ProductMatches} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {CACHE_DURATION_MS} from './api/queryClient';
 import type {CatalogQueries} from './catalog.service';
@@ -82,12 +77,11 @@ export async function fetchBatchIntoCache(
   gtins: string[],
   bookCondition: Condition,
 ): Promise<void> {
-  const {data} = await apiClient.post<BatchLookup>(
-    '/products/batch',
-    {codes: gtins, bookCondition},
-    {timeout: BATCH_TIMEOUT_MS},
-  );
-  for (const {code, matches} of data.results) {
+  const {results} = await apiClient.post('/products/batch', {
+    body: {codes: gtins, bookCondition},
+    timeoutMs: BATCH_TIMEOUT_MS,
+  });
+  for (const {code, matches} of results) {
     const products = matches.map(match => match.product);
     queries.assertMarketplace(products);
     for (const {product, restriction} of matches) {

@@ -1,13 +1,7 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
 
 import type {PickedDocument} from '../platform/platform';
-import type {
-  ColumnMapping,
-  PriceSheet,
-  PriceSheetList,
-  PriceSheetPreview,
-  RowResultPage,
-} from '../types/api';
+import type {ColumnMapping, PriceSheet} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {ApiError} from './api/apiError';
 import {PRICE_SHEETS_QUERY_ROOT} from './api/queryClient';
@@ -23,8 +17,8 @@ export function createPriceSheetApi(apiClient: ApiClient) {
     listQuery: queryOptions({
       queryKey: [PRICE_SHEETS_QUERY_ROOT],
       queryFn: async () => {
-        const response = await apiClient.get<PriceSheetList>('/price-sheets');
-        return response.data.priceSheets;
+        const response = await apiClient.get('/price-sheets');
+        return response.priceSheets;
       },
       staleTime: 0,
     }),
@@ -32,14 +26,12 @@ export function createPriceSheetApi(apiClient: ApiClient) {
     getPreviewQuery: (id: string, columnMapping: ColumnMapping) =>
       queryOptions({
         queryKey: ['priceSheetPreview', id, columnMapping],
-        queryFn: async () => {
-          const response = await apiClient.post<PriceSheetPreview>(
-            `/price-sheets/${id}/preview`,
-            columnMapping,
-            {timeout: READ_TIMEOUT_MS},
-          );
-          return response.data;
-        },
+        queryFn: () =>
+          apiClient.post('/price-sheets/{sheet_id}/preview', {
+            path: {sheet_id: id},
+            body: columnMapping,
+            timeoutMs: READ_TIMEOUT_MS,
+          }),
       }),
 
     /** Results never change, so a page is fetched once and later ones are appended. */
@@ -47,11 +39,15 @@ export function createPriceSheetApi(apiClient: ApiClient) {
       infiniteQueryOptions({
         queryKey: ['priceSheetResults', id],
         queryFn: async ({pageParam}) => {
-          const response = await apiClient.get<RowResultPage>(
-            `/price-sheets/${id}/results`,
-            {params: {after: pageParam}, timeout: READ_TIMEOUT_MS},
+          const response = await apiClient.get(
+            '/price-sheets/{sheet_id}/results',
+            {
+              path: {sheet_id: id},
+              query: {after: pageParam},
+              timeoutMs: READ_TIMEOUT_MS,
+            },
           );
-          return response.data.rows;
+          return response.rows;
         },
         initialPageParam: 0,
         getNextPageParam: (rows, _pages, afterRowNumber) =>
@@ -65,18 +61,22 @@ export function createPriceSheetApi(apiClient: ApiClient) {
       }
       const formData = new FormData();
       document.appendTo(formData, 'file');
-      const response = await apiClient.postForm<PriceSheet>(
-        '/price-sheets',
-        formData,
-        {timeout: UPLOAD_TIMEOUT_MS},
-      );
-      return response.data;
+      return apiClient.post('/price-sheets', {
+        body: formData,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+      });
     },
 
     startSheet: (id: string, columnMapping: ColumnMapping) =>
-      apiClient.post(`/price-sheets/${id}/start`, columnMapping),
-    cancelSheet: (id: string) => apiClient.post(`/price-sheets/${id}/cancel`),
-    resumeSheet: (id: string) => apiClient.post(`/price-sheets/${id}/resume`),
-    deleteSheet: (id: string) => apiClient.delete(`/price-sheets/${id}`),
+      apiClient.post('/price-sheets/{sheet_id}/start', {
+        path: {sheet_id: id},
+        body: columnMapping,
+      }),
+    cancelSheet: (id: string) =>
+      apiClient.post('/price-sheets/{sheet_id}/cancel', {path: {sheet_id: id}}),
+    resumeSheet: (id: string) =>
+      apiClient.post('/price-sheets/{sheet_id}/resume', {path: {sheet_id: id}}),
+    deleteSheet: (id: string) =>
+      apiClient.delete('/price-sheets/{sheet_id}', {path: {sheet_id: id}}),
   };
 }

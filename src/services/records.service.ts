@@ -1,10 +1,5 @@
 import type {OutboxEntry} from '../models/sync/outbox';
-import type {
-  BuyItem,
-  BuyList,
-  DeletedBuyList,
-  UserParameters,
-} from '../types/api';
+import type {BuyItem, BuyList, UserParameters} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 
 /** Records as the server returned them. */
@@ -19,49 +14,58 @@ export async function sendOutboxEntry(
   apiClient: ApiClient,
   {mutation, stamp}: OutboxEntry,
 ): Promise<RecordBatch> {
-  async function sendWrite<Body>(
-    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    url: string,
-    fields: object,
-  ): Promise<Body> {
-    const data = {...fields, ...stamp};
-    const response = await apiClient.request<Body>({method, url, data});
-    return response.data;
-  }
-
   switch (mutation.type) {
-    case 'createList':
-      return {lists: [await sendWrite('POST', '/lists', mutation.list)]};
+    case 'createList': {
+      const list = await apiClient.post('/lists', {
+        body: {...mutation.list, ...stamp},
+      });
+      return {lists: [list]};
+    }
     case 'renameList': {
-      const {listId, name} = mutation;
-      return {lists: [await sendWrite('PATCH', `/lists/${listId}`, {name})]};
+      const list = await apiClient.patch('/lists/{list_id}', {
+        path: {list_id: mutation.listId},
+        body: {name: mutation.name, ...stamp},
+      });
+      return {lists: [list]};
     }
     case 'deleteList': {
-      const {listId, itemIds} = mutation;
-      const {items, ...list} = await sendWrite<DeletedBuyList>(
-        'DELETE',
-        `/lists/${listId}`,
-        {itemIds},
-      );
+      const {items, ...list} = await apiClient.delete('/lists/{list_id}', {
+        path: {list_id: mutation.listId},
+        body: {itemIds: mutation.itemIds, ...stamp},
+      });
       return {lists: [list], items};
     }
-    case 'createItem':
-      return {items: [await sendWrite('POST', '/items', mutation.item)]};
-    case 'updateItem': {
-      const {itemId, changes} = mutation;
-      return {items: [await sendWrite('PATCH', `/items/${itemId}`, changes)]};
+    case 'createItem': {
+      const item = await apiClient.post('/items', {
+        body: {...mutation.item, ...stamp},
+      });
+      return {items: [item]};
     }
-    case 'deleteItem':
-      return {
-        items: [await sendWrite('DELETE', `/items/${mutation.itemId}`, {})],
-      };
+    case 'updateItem': {
+      const item = await apiClient.patch('/items/{item_id}', {
+        path: {item_id: mutation.itemId},
+        body: {...mutation.changes, ...stamp},
+      });
+      return {items: [item]};
+    }
+    case 'deleteItem': {
+      const item = await apiClient.delete('/items/{item_id}', {
+        path: {item_id: mutation.itemId},
+        body: stamp,
+      });
+      return {items: [item]};
+    }
     case 'markItemsExported': {
       const {itemIds, exportedAt} = mutation;
-      return sendWrite('POST', '/items/exported', {itemIds, exportedAt});
+      return apiClient.post('/items/exported', {
+        body: {itemIds, exportedAt, ...stamp},
+      });
     }
-    case 'updateParameters':
-      return {
-        parameters: await sendWrite('PUT', '/parameters', mutation.changes),
-      };
+    case 'updateParameters': {
+      const parameters = await apiClient.put('/parameters', {
+        body: {...mutation.changes, ...stamp},
+      });
+      return {parameters};
+    }
   }
 }

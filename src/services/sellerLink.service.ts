@@ -1,9 +1,5 @@
 import type {AuthBrowser} from '../platform/platform';
-import type {
-  MarketplaceId,
-  SellerLink,
-  SellerLinkAuthorization,
-} from '../types/api';
+import type {MarketplaceId, SellerLink} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {runAuthorization} from './auth/auth.service';
 
@@ -13,26 +9,19 @@ export async function createSellerLink(
   authBrowser: AuthBrowser,
   marketplaceId: MarketplaceId,
 ): Promise<SellerLink | null> {
-  const authorization = await apiClient.post<SellerLinkAuthorization>(
-    '/seller-link/start',
-    {marketplaceId, redirectUri: authBrowser.redirectUri},
-  );
+  const authorization = await apiClient.post('/seller-link/start', {
+    body: {marketplaceId, redirectUri: authBrowser.redirectUri},
+  });
   const redirect = await runAuthorization(
     authBrowser,
-    authorization.data.authorizationUrl,
+    authorization.authorizationUrl,
   );
   if (redirect === null) {
     return null;
   }
-  const {data} = await apiClient.post<SellerLink>('/seller-link/complete', {
-    code: redirect.code,
-  });
-  return data;
+  return apiClient.post('/seller-link/complete', {body: {code: redirect.code}});
 }
 
-export async function deleteSellerLink(
-  apiClient: ApiClient,
-): Promise<SellerLink> {
-  const {data} = await apiClient.delete<SellerLink>('/seller-link');
-  return data;
+export function deleteSellerLink(apiClient: ApiClient): Promise<SellerLink> {
+  return apiClient.delete('/seller-link');
 }

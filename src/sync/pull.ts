@@ -2,26 +2,21 @@ import {saveAccount} from '../store/profile.thunks';
 import {type PagedCollection, pullSettled} from '../store/records.slice';
 import {saveCursor, saveServerRecords} from '../store/records.thunks';
 import type {AppThunk} from '../store/store';
-import type {
-  Account,
-  BuyItemPage,
-  BuyListPage,
-  UserParameters,
-} from '../types/api';
+import type {BuyItemPage, BuyListPage} from '../types/api';
 
 type Page = (BuyListPage | BuyItemPage) & {lastRevision: number};
 
 export function pullAccount(): AppThunk {
   return async (dispatch, _getState, {apiClient}) => {
-    const {data} = await apiClient.get<Account>('/account');
-    await dispatch(saveAccount(data));
+    const account = await apiClient.get('/account');
+    await dispatch(saveAccount(account));
   };
 }
 
 export function pullParameters(): AppThunk {
   return async (dispatch, _getState, {apiClient}) => {
-    const {data} = await apiClient.get<UserParameters>('/parameters');
-    await dispatch(saveServerRecords({parameters: data}));
+    const parameters = await apiClient.get('/parameters');
+    await dispatch(saveServerRecords({parameters}));
   };
 }
 
@@ -60,10 +55,7 @@ function fetchPage(
   after: number,
 ): AppThunk<Promise<Page>> {
   return async (_dispatch, _getState, {apiClient}) => {
-    const {data} = await apiClient.get<BuyListPage | BuyItemPage>(
-      `/${collection}`,
-      {params: {after}},
-    );
+    const data = await apiClient.get(`/${collection}`, {query: {after}});
     const records = 'lists' in data ? data.lists : data.items;
     return {...data, lastRevision: records.at(-1)?.revision ?? after};
   };

@@ -1,4 +1,3 @@
-import type {AxiosInstance} from 'axios';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,6 +8,7 @@ import {Notice} from '../../components/ui/feedback/Notice';
 import {Logo} from '../../components/ui/Logo';
 import {PlainScreen} from '../../components/ui/screen/PlainScreen';
 import {usePlatform} from '../../context/platform.context';
+import type {ApiClient} from '../../services/api/apiClient';
 import {hasErrorCode} from '../../services/api/apiError';
 import {getErrorMessage} from '../../services/api/errorMessage';
 import {requestSessionTokens} from '../../services/auth/auth.service';
@@ -42,7 +42,7 @@ const FEATURES: Feature[] = [
 ];
 
 interface SignInScreenProps {
-  authClient: AxiosInstance;
+  authClient: ApiClient;
   hasSessionExpired: boolean;
   onTokens: (tokens: SessionTokens) => Promise<void>;
 }

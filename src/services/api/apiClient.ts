@@ -1,7 +1,8 @@
-import {type AxiosInstance, HttpStatusCode, isAxiosError} from 'axios';
+import {HttpStatusCode, isAxiosError} from 'axios';
 
 import type {SessionStore} from '../auth/sessionStore';
 import {addOutcomeInterceptor, createHttpClient} from './httpClient';
+import {type ApiClient, createTypedClient} from './typedClient';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -12,7 +13,7 @@ declare module 'axios' {
 
 const RATE_LIMIT_RETRY_DELAY_MS = 2000;
 
-export type ApiClient = AxiosInstance;
+export type {ApiClient};
 
 /** Creates a client whose requests only ever carry the token of `userId`. */
 export function createApiClient(
@@ -48,7 +49,7 @@ export function createApiClient(
   });
 
   addOutcomeInterceptor(client);
-  return client;
+  return createTypedClient(client);
 }
 
 function waitForDelay(delayMs: number): Promise<void> {

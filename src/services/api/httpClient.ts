@@ -2,6 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 import axios, {type AxiosInstance} from 'axios';
 
 import {ApiError, convertAxiosError} from './apiError';
+import {type ApiClient, createTypedClient} from './typedClient';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -30,8 +31,8 @@ export function addOutcomeInterceptor(client: AxiosInstance): void {
 }
 
 /** Creates a client for the routes that need no access token. */
-export function createAuthClient(apiUrl: string): AxiosInstance {
+export function createAuthClient(apiUrl: string): ApiClient {
   const client = createHttpClient(apiUrl);
   addOutcomeInterceptor(client);
-  return client;
+  return createTypedClient(client);
 }

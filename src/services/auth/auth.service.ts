@@ -1,15 +1,19 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, randomBytes, utf8ToBytes} from '@noble/hashes/utils.js';
-import type {AxiosInstance} from 'axios';
 
 import type {AuthBrowser} from '../../platform/platform';
-import type {IdentityProvider, SessionTokens} from '../../types/api';
+import type {
+  IdentityProvider,
+  operations,
+  SessionTokens,
+} from '../../types/api';
+import type {ApiClient} from '../api/apiClient';
 
 const RANDOM_VALUE_BYTES = 32;
 
 /** Runs the provider's sign-in. Resolves to null if the user cancels. */
 export async function requestSessionTokens(
-  authClient: AxiosInstance,
+  authClient: ApiClient,
   authBrowser: AuthBrowser,
   provider: IdentityProvider,
 ): Promise<SessionTokens | null> {
@@ -18,14 +22,15 @@ export async function requestSessionTokens(
 
   const codeVerifier = bytesToHex(randomBytes(RANDOM_VALUE_BYTES));
   const state = bytesToHex(randomBytes(RANDOM_VALUE_BYTES));
-  const startUrl = authClient.getUri({
+  const query: operations['start_sign_in']['parameters']['query'] = {
+    provider,
+    state,
+    codeChallenge: createCodeChallenge(codeVerifier),
+    redirectUri: authBrowser.redirectUri,
+  };
+  const startUrl = authClient.axiosInstance.getUri({
     url: '/auth/start',
-    params: {
-      provider,
-      state,
-      codeChallenge: createCodeChallenge(codeVerifier),
-      redirectUri: authBrowser.redirectUri,
-    },
+    params: query,
   });
 
   const redirect = await runAuthorization(authBrowser, startUrl);
@@ -35,11 +40,9 @@ export async function requestSessionTokens(
   if (redirect.state !== state) {
     throw new Error('Sign-in redirect has an unexpected state parameter');
   }
-  const {data} = await authClient.post<SessionTokens>('/auth/session', {
-    code: redirect.code,
-    codeVerifier,
+  return authClient.post('/auth/session', {
+    body: {code: redirect.code, codeVerifier},
   });
-  return data;
 }
 
 /** Opens `url` and waits for its redirect. Null if the user cancels or declines. */

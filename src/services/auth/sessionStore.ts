@@ -1,8 +1,8 @@
-import type {AxiosInstance} from 'axios';
 import {jwtDecode} from 'jwt-decode';
 
 import type {Platform} from '../../platform/platform';
 import type {SessionTokens} from '../../types/api';
+import type {ApiClient} from '../api/apiClient';
 import {ApiError, hasErrorCode} from '../api/apiError';
 import {USER_ID_KEY} from '../storage/storageKeys';
 
@@ -24,7 +24,7 @@ export type SessionStore = ReturnType<typeof createSessionStore>;
 /** Holds the signed-in user's tokens, in memory and in the keychain. */
 export function createSessionStore(
   {keychain, storage}: Pick<Platform, 'keychain' | 'storage'>,
-  authClient: AxiosInstance,
+  authClient: ApiClient,
 ) {
   const listeners = new Set<() => void>();
   let state: SessionState = {status: 'restoring'};
@@ -103,12 +103,12 @@ export function createSessionStore(
   async function requestNewTokens(userId: string): Promise<void> {
     const usedCredentials = getCredentials(userId);
     try {
-      const {data} = await authClient.post<SessionTokens>('/auth/refresh', {
-        refreshToken: usedCredentials.tokens.refreshToken,
+      const tokens = await authClient.post('/auth/refresh', {
+        body: {refreshToken: usedCredentials.tokens.refreshToken},
       });
       // The user may have signed out while the request was in flight.
       if (credentials === usedCredentials) {
-        await saveTokens(data);
+        await saveTokens(tokens);
       }
     } catch (error) {
       if (hasErrorCode(error, 'unauthorized')) {
@@ -128,7 +128,7 @@ export function createSessionStore(
     if (credentials) {
       const {refreshToken} = credentials.tokens;
       // Signing out must work offline. The token is erased either way.
-      authClient.post('/auth/sign-out', {refreshToken}).catch(() => {});
+      authClient.post('/auth/sign-out', {body: {refreshToken}}).catch(() => {});
     }
     await clearSession({hasExpired: false});
   }

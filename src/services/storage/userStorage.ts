@@ -124,7 +124,9 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     try {
       await storage.setMany(jsonByKey).catch(() => evictAndRetry(jsonByKey));
     } catch {
-      throw new StorageWriteError(`Write failed: collections=${Object.keys(values).join()}`);
+      throw new StorageWriteError(
+        `Write failed: collections=${Object.keys(values).join()}`,
+      );
     }
   }
 
@@ -157,5 +159,12 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     });
   }
 
-  return {openReader, writeValues, writeCollections, removeValues, runExclusive, clearAll};
+  return {
+    openReader,
+    writeValues,
+    writeCollections,
+    removeValues,
+    runExclusive,
+    clearAll,
+  };
 }
