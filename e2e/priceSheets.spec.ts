@@ -53,7 +53,7 @@ test('the results are emailed to the account', async ({page, session}) => {
     recipient: session.email,
     attachments: [
       {
-        fileName: 'acme-results.csv',
+        fileName: expect.stringMatching(/^acme-results-[\d-]+\.csv$/),
         content: expect.stringContaining(
           '4,Matched,036000291452,Tile set,10.00',
         ),

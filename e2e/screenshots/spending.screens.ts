@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
+import {buildItem} from '../../src/testing/factories';
 import type {BuyItemCreate, BuyListCreate, Currency} from '../../src/types/api';
 import {openTab} from '../support/actions';
 import {createSession, type Session} from '../support/devServer';
@@ -13,21 +14,21 @@ import {captureScreen, holdRequests, pressButton, waitForText} from './steps';
 
 /** One purchase a month, from January. */
 const PURCHASES = [
-  {supplier: 'Northgate Mart', quantity: 48, profitPerUnit: '5.25'},
-  {supplier: 'Harbor Wholesale', quantity: 71, profitPerUnit: '5.60'},
-  {supplier: 'Northgate Mart', quantity: 75, profitPerUnit: '4.30'},
-  {supplier: '', quantity: 12, profitPerUnit: '5.50'},
-  {supplier: 'Library sale', quantity: 41, profitPerUnit: '9.45'},
-  {supplier: 'NORTHGATE MART', quantity: 50, profitPerUnit: '7.20'},
+  {supplier: 'Northgate Mart', quantity: 48, buyCost: '11.75'},
+  {supplier: 'Harbor Wholesale', quantity: 71, buyCost: '11.40'},
+  {supplier: 'Northgate Mart', quantity: 75, buyCost: '12.70'},
+  {supplier: '', quantity: 12, buyCost: '11.50'},
+  {supplier: 'Library sale', quantity: 41, buyCost: '7.55'},
+  {supplier: 'NORTHGATE MART', quantity: 50, buyCost: '9.80'},
   {
     supplier: 'Lakeshore Liquidation and Closeout Warehouse',
     quantity: 66,
-    profitPerUnit: '-3.80',
+    buyCost: '20.80',
   },
-  {supplier: 'Harbor Wholesale', quantity: 53, profitPerUnit: '5.75'},
-  {supplier: 'Library sale', quantity: 45, profitPerUnit: '10.40'},
-  {supplier: 'Northgate Mart', quantity: 129, profitPerUnit: '4.15'},
-  {supplier: 'Harbor Wholesale', quantity: 112, profitPerUnit: '7.10'},
+  {supplier: 'Harbor Wholesale', quantity: 53, buyCost: '11.25'},
+  {supplier: 'Library sale', quantity: 45, buyCost: '6.60'},
+  {supplier: 'Northgate Mart', quantity: 129, buyCost: '12.85'},
+  {supplier: 'Harbor Wholesale', quantity: 112, buyCost: '9.90'},
 ];
 
 async function createPurchases(session: Session, currency: Currency) {
@@ -38,6 +39,7 @@ async function createPurchases(session: Session, currency: Currency) {
     currency,
   } satisfies BuyListCreate;
   await client.post('/lists', list);
+  const {feeEstimate, unitCosts} = buildItem();
   for (const [monthIndex, purchase] of PURCHASES.entries()) {
     const item: BuyItemCreate = {
       ...purchase,
@@ -46,7 +48,8 @@ async function createPurchases(session: Session, currency: Currency) {
       asin: DEFAULT_PRODUCT.asin,
       title: DEFAULT_PRODUCT.title,
       condition: 'new',
-      buyCost: '12.49',
+      feeEstimate,
+      unitCosts,
       listPrice: '25.00',
       purchaseDate: dayjs('2026-01-10').month(monthIndex).format('YYYY-MM-DD'),
     };

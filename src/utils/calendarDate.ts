@@ -24,12 +24,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return dayjs(endDate).diff(startDate, 'day');
 }
 
-/** For example "Jan 2, 2027". `date` is a calendar date or a timestamp. */
+/** Formats a calendar date or a timestamp as "Jan 2, 2027". */
 export function formatFullDate(date: string): string {
   return dayjs(date).format('MMM D, YYYY');
 }
 
-/** "Today", "Jan 6" within this year, and otherwise the full date. */
+/** Formats `date` as "Today", as "Jan 6" within this year, or else in full. */
 export function formatShortDate(date: string): string {
   const day = dayjs(date);
   if (isToday(date)) {
@@ -40,7 +40,7 @@ export function formatShortDate(date: string): string {
     : formatFullDate(date);
 }
 
-/** "9:38 AM" for today, and otherwise "Jan 6, 9:38 AM". */
+/** Formats `timestamp` as "9:38 AM" if it is today, or else as "Jan 6, 9:38 AM". */
 export function formatTimestamp(timestamp: string): string {
   const time = dayjs(timestamp).format('h:mm A');
   return isToday(timestamp) ? time : `${formatShortDate(timestamp)}, ${time}`;

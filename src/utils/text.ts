@@ -6,7 +6,7 @@ export function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-/** True if every word of `query` occurs in one of `fields`. */
+/** Returns true if every word of `query` occurs in one of `fields`. */
 export function matchesQuery(
   query: string,
   fields: (string | null)[],

@@ -11,6 +11,7 @@ it.each([
   ['buyCost', '$99,999.99', '99999.99'],
   ['listPrice', ' ', null],
   ['sku', '', null],
+  ['sku', 'TEA-1', 'TEA-1'],
   ['supplier', '  Northgate ', 'Northgate'],
   ['newListName', '🛒'.repeat(60), '🛒'.repeat(60)],
 ])('reads the %s %j', (field, text, expectedValue) => {
@@ -27,6 +28,8 @@ it.each([
   ['newListName', 'Enter a name for the list', '   '],
   ['newListName', 'Use 60 characters or fewer', 'a'.repeat(61)],
   ['sku', 'Use 40 characters or fewer', 'a'.repeat(41)],
+  ['sku', "A SKU can't start with -, +, = or @", '-TEA-1'],
+  ['sku', "A SKU can't start with -, +, = or @", ' =TEA'],
   ['supplier', 'Use 100 characters or fewer', 'a'.repeat(101)],
   ['notes', 'Use 1,000 characters or fewer', 'a'.repeat(1001)],
   ['notes', 'Remove the hidden character from this text', 'a\0b'],
@@ -38,8 +41,8 @@ it.each([
 
 it('refuses a shelf price whose pack costs more than the limit', () => {
   const {entries} = createPurchaseFormSchema({
+    ...NO_COST_ADJUSTMENT,
     unitsPerListing: 3,
-    salesTaxPercent: '0',
   });
 
   expect(() => v.parse(entries.buyCost, '50000')).toThrow(

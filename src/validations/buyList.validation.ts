@@ -6,6 +6,7 @@ import {
   type CostAdjustment,
 } from '../models/pricing/shelfPrice';
 import {CONDITIONS} from '../models/product/condition';
+import {needsFormulaEscape} from '../utils/csv';
 import {
   allowBlank,
   createTextSchema,
@@ -24,6 +25,15 @@ const MAX_NOTES_LENGTH = 1000;
 const listNameSchema = v.pipe(
   createTextSchema(MAX_LIST_NAME_LENGTH),
   v.nonEmpty('Enter a name for the list'),
+);
+
+// An export would escape such a SKU, and the shipment tool would then list another.
+const skuSchema = v.pipe(
+  createTextSchema(MAX_SKU_LENGTH),
+  v.check(
+    sku => !needsFormulaEscape(sku),
+    "A SKU can't start with -, +, = or @",
+  ),
 );
 
 const calendarDateSchema = v.pipe(
@@ -53,7 +63,7 @@ export function createPurchaseFormSchema(adjustment: CostAdjustment) {
     condition: v.picklist(CONDITIONS),
     purchaseDate: calendarDateSchema,
     expirationDate: v.nullable(calendarDateSchema),
-    sku: allowBlank(createTextSchema(MAX_SKU_LENGTH)),
+    sku: allowBlank(skuSchema),
     notes: allowBlank(createTextSchema(MAX_NOTES_LENGTH)),
   });
 }

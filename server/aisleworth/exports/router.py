@@ -12,4 +12,5 @@ router = APIRouter(prefix="/exports", tags=["exports"])
 
 @router.post("/email", status_code=HTTPStatus.NO_CONTENT)
 async def email_export(context: Context, user: CurrentUser, export: ExportEmail) -> None:
+    """Email the given CSV files to the signed-in user's verified address."""
     await service.email_export(context, user=user, export=export)

@@ -21,6 +21,7 @@ class MailUnavailableError(ApiError):
 
 
 async def email_export(context: AppContext, *, user: UserRecord, export: ExportEmail) -> None:
+    """Send `export.files` to `user.email` as attachments, within the size and hourly limits."""
     if context.mail_sender is None:
         raise MailUnavailableError("The server has no SMTP settings")
     if not user.is_email_verified:

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {pickBy} from 'es-toolkit';
+import {isEqual, pickBy} from 'es-toolkit';
 
 import type {BuyItem, FeeEstimate, UnitCosts} from '../../types/api';
 import {countDaysBetween} from '../../utils/calendarDate';
@@ -74,12 +74,20 @@ export function pickItemChanges(
   purchase: Purchase,
   pricing: ItemPricing,
 ): BuyItemChanges {
-  const changes = pickBy(purchase, (value, field) => value !== item[field]);
-  const hasGainedUnitCosts =
-    item.unitCosts === null && pricing.unitCosts !== null;
-  const hasPricingChanged =
-    'buyCost' in changes || 'listPrice' in changes || hasGainedUnitCosts;
-  return hasPricingChanged ? {...changes, ...pricing} : changes;
+  const changes: BuyItemChanges = pickBy(
+    purchase,
+    (value, field) => value !== item[field],
+  );
+  if (
+    'listPrice' in changes &&
+    !isEqual(pricing.feeEstimate, item.feeEstimate)
+  ) {
+    changes.feeEstimate = pricing.feeEstimate;
+  }
+  if (!isEqual(pricing.unitCosts, item.unitCosts)) {
+    changes.unitCosts = pricing.unitCosts;
+  }
+  return changes;
 }
 
 /**

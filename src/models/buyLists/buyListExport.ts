@@ -6,6 +6,7 @@ import type {BuyItem, Condition} from '../../types/api';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
 import {CONDITION_LABELS} from '../product/condition';
+import {calculateItemProfit} from './itemProfit';
 
 export type ExportFormat = 'standard' | 'inventoryLab';
 
@@ -30,7 +31,10 @@ export const STANDARD_COLUMNS: CsvColumn<BuyItem>[] = [
   {header: 'Title', getValue: item => item.title},
   {header: 'List Price', getValue: item => item.listPrice},
   {header: 'Condition', getValue: item => CONDITION_LABELS[item.condition]},
-  {header: 'Profit Per Unit', getValue: item => item.profitPerUnit},
+  {
+    header: 'Profit Per Unit',
+    getValue: item => calculateItemProfit(item)?.toFixed(2) ?? null,
+  },
   {header: 'Notes', getValue: item => item.notes},
 ];
 
@@ -77,6 +81,8 @@ export function buildBuyListFiles(
       `${title} InventoryLab${partSuffix}`,
       INVENTORY_LAB_COLUMNS,
       partItems,
+      // An importer can read the mark as part of the first header.
+      {hasByteOrderMark: false},
     );
   });
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import {buildItem} from '../../testing/factories';
+import {buildItem, buildList} from '../../testing/factories';
 import type {BuyItem} from '../../types/api';
 import {
   type AnnualPurchases,
@@ -9,7 +9,7 @@ import {
   findClosestScope,
   type ReportScope,
   type SpendingGroup,
-  splitByYear,
+  splitByScope,
 } from './spending';
 
 function buildPurchases(items: Partial<BuyItem>[]): AnnualPurchases {
@@ -28,12 +28,14 @@ function parseRows(content: string) {
   return Papa.parse<Record<string, string>>(content, {header: true}).data;
 }
 
-describe('splitByYear', () => {
+describe('splitByScope', () => {
   it('splits at the new year, with the latest year first', () => {
     const decemberItem = buildItem({purchaseDate: '2026-12-31'});
     const januaryItem = buildItem({purchaseDate: '2027-01-01'});
 
-    expect(splitByYear([decemberItem, januaryItem], 'CAD')).toEqual([
+    expect(
+      splitByScope([buildList({currency: 'CAD'})], [decemberItem, januaryItem]),
+    ).toEqual([
       {year: '2027', currency: 'CAD', items: [januaryItem]},
       {year: '2026', currency: 'CAD', items: [decemberItem]},
     ]);
@@ -68,20 +70,18 @@ describe('buildSpendingReport', () => {
         purchaseDate: '2027-02-01',
         quantity: 3,
         buyCost: '10.00',
-        profitPerUnit: '7.00',
       },
       {
         purchaseDate: '2027-02-28',
         quantity: 2,
-        buyCost: '0.10',
-        profitPerUnit: '-1.50',
+        buyCost: '18.50',
       },
       {purchaseDate: '2027-03-01'},
     ]);
 
     const [, february] = buildSpendingReport(purchases).months;
 
-    expect(february?.totals.cost.toFixed(2)).toBe('30.20');
+    expect(february?.totals.cost.toFixed(2)).toBe('67.00');
     expect(february?.totals.unitCount).toBe(5);
     expect(february?.totals.profit?.toFixed(2)).toBe('18.00');
   });
@@ -123,11 +123,22 @@ describe('buildSpendingReport', () => {
     },
   );
 
+  it.each(['Kohl’s', 'Kohl‘s', 'Kohlʼs', 'Kohl`s', 'Kohl´s'])(
+    'merges "%s" with the name that has a straight apostrophe',
+    supplier => {
+      const purchases = buildPurchases([{supplier: "Kohl's"}, {supplier}]);
+
+      expect(listCosts(buildSpendingReport(purchases).suppliers)).toEqual([
+        ["Kohl's", '20.00'],
+      ]);
+    },
+  );
+
   it('groups the items that have no supplier', () => {
     const purchases = buildPurchases([{supplier: ''}, {supplier: ' '}]);
 
     expect(listCosts(buildSpendingReport(purchases).suppliers)).toEqual([
-      ['No supplier', '20.00'],
+      ['', '20.00'],
     ]);
   });
 });
@@ -135,7 +146,7 @@ describe('buildSpendingReport', () => {
 describe('buildPurchasesFile', () => {
   it('names the file after the year and the currency', () => {
     expect(buildPurchasesFile(buildPurchases([{}])).name).toBe(
-      'purchases-2027-usd.csv',
+      'purchases-2027-usd-2027-01-08-094100.csv',
     );
   });
 

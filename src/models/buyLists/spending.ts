@@ -3,10 +3,12 @@ import dayjs from 'dayjs';
 import {groupBy, orderBy, sortBy} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
-import type {BuyItem, Currency} from '../../types/api';
+import type {BuyItem, BuyList, Currency} from '../../types/api';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
+import {CURRENCIES} from '../marketplace';
 import {serializeMoney} from '../pricing/money';
 import {STANDARD_COLUMNS} from './buyListExport';
+import {getSupplierKey} from './supplier';
 import {calculateTotals, type Totals} from './totals';
 
 const MONTHS_PER_YEAR = 12;
@@ -24,6 +26,7 @@ export interface AnnualPurchases extends ReportScope {
 /** The purchases of one month or one supplier. */
 export interface SpendingGroup {
   id: string;
+  /** Empty for the purchases that have no supplier. */
   name: string;
   totals: Totals;
 }
@@ -36,8 +39,21 @@ export interface SpendingReport extends AnnualPurchases {
   suppliers: SpendingGroup[];
 }
 
-/** Splits `items`, which are all in `currency`, by year. The latest is first. */
-export function splitByYear(
+/** Splits `items` by their list's currency, and then by year, the latest first. */
+export function splitByScope(
+  lists: readonly BuyList[],
+  items: readonly BuyItem[],
+): AnnualPurchases[] {
+  const currencyByListId = new Map(lists.map(list => [list.id, list.currency]));
+  return CURRENCIES.flatMap(currency =>
+    splitByYear(
+      items.filter(item => currencyByListId.get(item.listId) === currency),
+      currency,
+    ),
+  );
+}
+
+function splitByYear(
   items: readonly BuyItem[],
   currency: Currency,
 ): AnnualPurchases[] {
@@ -52,7 +68,7 @@ export function splitByYear(
   return orderBy(years, ['year'], ['desc']);
 }
 
-/** Prefers the currency of `preferredScope`, then its year, then the first scope. */
+/** Returns the scope nearest to `preferredScope`. Its currency counts before its year. */
 export function findClosestScope<Scope extends ReportScope>(
   scopes: readonly Scope[],
   preferredScope: ReportScope,
@@ -112,15 +128,12 @@ function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {
   });
 }
 
-/** Names that differ only in case or spaces are one supplier. */
 function groupBySupplier(items: readonly BuyItem[]): SpendingGroup[] {
-  const itemsBySupplier = groupBy(items, item =>
-    item.supplier.replace(/\s/g, '').toLowerCase(),
-  );
+  const itemsBySupplier = groupBy(items, item => getSupplierKey(item.supplier));
   return Object.entries(itemsBySupplier)
     .map(([id, supplierItems]) => ({
       id,
-      name: findMostUsedSpelling(supplierItems) || 'No supplier',
+      name: findMostUsedSpelling(supplierItems),
       totals: calculateTotals(supplierItems),
     }))
     .sort((first, second) => second.totals.cost.cmp(first.totals.cost));

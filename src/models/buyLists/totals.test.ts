@@ -4,12 +4,11 @@ import {calculateTotals} from './totals';
 const PRICED_ITEM = buildItem({
   quantity: 3,
   buyCost: '10.00',
-  profitPerUnit: '7.00',
 });
 const UNPRICED_ITEM = buildItem({
   quantity: 3,
   buyCost: '0.10',
-  profitPerUnit: null,
+  feeEstimate: null,
 });
 
 it('sums the cost of every unit exactly', () => {
@@ -27,7 +26,7 @@ it('counts items, units and items without a profit figure', () => {
 });
 
 it('subtracts a loss from the profit', () => {
-  const lossItem = buildItem({quantity: 2, profitPerUnit: '-1.50'});
+  const lossItem = buildItem({quantity: 2, buyCost: '18.50'});
 
   expect(calculateTotals([PRICED_ITEM, lossItem]).profit?.toNumber()).toBe(18);
 });

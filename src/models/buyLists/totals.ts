@@ -3,6 +3,7 @@ import Big from 'big.js';
 
 import type {BuyItem} from '../../types/api';
 import {calculatePercent} from '../pricing/profit';
+import {calculateItemProfit, type ProfitInputs} from './itemProfit';
 
 export interface Totals {
   itemCount: number;
@@ -15,16 +16,13 @@ export interface Totals {
   missingProfitCount: number;
 }
 
-type ItemAmounts = Pick<BuyItem, 'quantity' | 'buyCost' | 'profitPerUnit'>;
+type ItemAmounts = ProfitInputs & Pick<BuyItem, 'quantity'>;
 
 // Memoized, because one edit makes every item of its list be summed again.
-const calculateItemAmounts = weakMapMemoize(
-  ({quantity, buyCost, profitPerUnit}: ItemAmounts) => ({
-    itemCost: new Big(buyCost).times(quantity),
-    itemProfit:
-      profitPerUnit === null ? null : new Big(profitPerUnit).times(quantity),
-  }),
-);
+const calculateItemAmounts = weakMapMemoize((item: ItemAmounts) => ({
+  itemCost: new Big(item.buyCost).times(item.quantity),
+  itemProfit: calculateItemProfit(item)?.times(item.quantity) ?? null,
+}));
 
 export function calculateTotals(items: readonly ItemAmounts[]): Totals {
   let unitCount = 0;

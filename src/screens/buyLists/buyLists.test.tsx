@@ -74,7 +74,7 @@ describe('totals', () => {
   it('shows the item count, total cost and projected profit', async () => {
     await renderLists([
       buildItem({quantity: 3}),
-      buildItem({id: 'item-2', buyCost: '18.00', profitPerUnit: '-1.00'}),
+      buildItem({id: 'item-2', buyCost: '18.00'}),
     ]);
 
     expect(getListCard().getByText(/^2 items/)).toBeOnTheScreen();
@@ -85,7 +85,7 @@ describe('totals', () => {
   it('says how many items have no profit figure', async () => {
     await renderLists([
       buildItem(),
-      buildItem({id: 'item-2', asin: 'B0REMOVED1', profitPerUnit: null}),
+      buildItem({id: 'item-2', asin: 'B0REMOVED1', feeEstimate: null}),
     ]);
 
     expect(

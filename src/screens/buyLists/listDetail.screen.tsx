@@ -17,6 +17,7 @@ import {EditItemBottomSheet} from './components/EditItemBottomSheet';
 import {ExportBottomSheet} from './components/ExportBottomSheet';
 import {ItemList} from './components/ItemList';
 import {ListMenuBottomSheet} from './components/ListMenuBottomSheet';
+import {useDeleteItem} from './useDeleteItem';
 import {useListItems} from './useListItems';
 
 type OpenBottomSheet =
@@ -28,6 +29,7 @@ export function ListDetailScreen({
 }: RootScreenProps<'ListDetail'>) {
   const {listId} = route.params;
   const savePreferences = useSavePreferences();
+  const deleteWithUndo = useDeleteItem();
   const list = useAppSelector(state => selectListRecord(state, listId));
   const {items, totals} = useListItems(listId);
   const [sheet, setSheet] = useState<OpenBottomSheet | null>(null);
@@ -95,6 +97,7 @@ export function ListDetailScreen({
           searchText={searchText}
           onSearchTextChange={setSearchText}
           onEdit={item => setSheet({name: 'edit', item})}
+          onDelete={deleteWithUndo}
         />
       ) : (
         <ScreenScrollView>
@@ -127,6 +130,7 @@ export function ListDetailScreen({
           <EditItemBottomSheet
             item={sheet.item}
             currency={list.currency}
+            onDelete={deleteWithUndo}
             onClose={closeBottomSheet}
           />
         )}

@@ -200,6 +200,20 @@ describe('deleting', () => {
     ]);
   });
 
+  it('offers Undo for each of two deletions', async () => {
+    await deleteBySwipe();
+    swipeRow('Coffee Creamer');
+    await pressControl('Delete');
+
+    await pressControl('Undo');
+    await pressControl('Undo');
+
+    expect(app.server.data.items).toMatchObject([
+      {deleted: false},
+      {deleted: false},
+    ]);
+  });
+
   it('is an accessibility action', async () => {
     fireEvent(getRow('Magnetic Tiles'), 'accessibilityAction', {
       nativeEvent: {actionName: 'Delete'},

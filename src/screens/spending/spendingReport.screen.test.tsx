@@ -25,7 +25,6 @@ const LISTS = [
 const JANUARY_ITEM = buildItem({
   quantity: 3,
   buyCost: '10.00',
-  profitPerUnit: '7.00',
 });
 const LAST_YEAR_ITEM = buildItem({
   id: 'item-2',
@@ -112,7 +111,7 @@ describe('breakdown', () => {
 
   it('shows an unknown profit as a dash and not as zero', async () => {
     await renderReport({
-      items: [buildItem({profitPerUnit: null})],
+      items: [buildItem({feeEstimate: null})],
       // With no listing, the app cannot backfill the profit.
       products: [],
     });
@@ -151,17 +150,17 @@ describe('chart', () => {
 
   it('draws bars in proportion to their amounts', async () => {
     await renderReport({
-      items: [buildItem({buyCost: '10.00', profitPerUnit: '5.00'})],
+      items: [buildItem({buyCost: '10.00'})],
     });
 
     layOutChart();
 
     const [costBar, profitBar] = screen.getAllByTestId('month-bar');
-    expect(profitBar?.props.height / costBar?.props.height).toBeCloseTo(0.5);
+    expect(profitBar?.props.height / costBar?.props.height).toBeCloseTo(0.7);
   });
 
   it("draws a loss downward from the cost bar's base", async () => {
-    await renderReport({items: [buildItem({profitPerUnit: '-5.00'})]});
+    await renderReport({items: [buildItem({buyCost: '22.00'})]});
 
     layOutChart();
 
@@ -181,9 +180,9 @@ describe('export', () => {
 
     expect(platform.shareFiles).toHaveBeenCalledWith([
       {
-        name: 'purchases-2027-usd.csv',
+        name: expect.stringMatching(/^purchases-2027-usd-/),
         content: [
-          'ASIN,SKU,Quantity,Cost,Purchase Date,Expiration Date,Supplier,Title,List Price,Condition,Profit Per Unit,Notes,Total Cost,Currency',
+          '\ufeffASIN,SKU,Quantity,Cost,Purchase Date,Expiration Date,Supplier,Title,List Price,Condition,Profit Per Unit,Notes,Total Cost,Currency',
           'B0TEST0001,,3,10.00,2027-01-02,,Northgate Mart,Magnetic Tiles,25.00,New,7.00,,30.00,USD',
         ].join('\r\n'),
       },
@@ -201,7 +200,7 @@ describe('export', () => {
       {
         body: {
           title: 'Purchases 2027 USD',
-          files: [{name: 'purchases-2027-usd.csv'}],
+          files: [{name: expect.stringMatching(/^purchases-2027-usd-/)}],
         },
       },
     ]);

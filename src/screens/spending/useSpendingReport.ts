@@ -6,31 +6,32 @@ import {
   buildSpendingReport,
   findClosestScope,
   type ReportScope,
-  splitByYear,
+  splitByScope,
 } from '../../models/buyLists/spending';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrency} from '../../store/profile.slice';
 import {
   selectHasPulledLists,
-  selectItemsInCurrency,
+  selectItems,
+  selectLists,
 } from '../../store/records.selectors';
 import type {RootState} from '../../store/store';
 
-/** Empty until every item is on the phone, so that no partial year is exported. */
+/**
+ * Selects the purchases of each year and currency. There are none until every
+ * item is on the phone, so that no partial year is exported.
+ */
 const selectAnnualPurchases = createSelector(
   [
     (state: RootState) =>
       state.records.itemLoadStatus === 'loaded' && selectHasPulledLists(state),
-    (state: RootState) => selectItemsInCurrency(state, 'USD'),
-    (state: RootState) => selectItemsInCurrency(state, 'CAD'),
+    selectLists,
+    selectItems,
   ],
-  (isLoaded, usdItems, cadItems) =>
-    isLoaded
-      ? [...splitByYear(usdItems, 'USD'), ...splitByYear(cadItems, 'CAD')]
-      : [],
+  (isLoaded, lists, items) => (isLoaded ? splitByScope(lists, items) : []),
 );
 
-/** `scopes` are those with purchases. `report` is undefined if there are none. */
+/** Returns the `scopes` that have purchases and, if there is one, the chosen scope's `report`. */
 export function useSpendingReport() {
   const currency = useAppSelector(selectCurrency);
   const scopes = useAppSelector(selectAnnualPurchases);

@@ -16,25 +16,25 @@ import {updateItem} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import type {BuyItem, Currency} from '../../../types/api';
-import {useDeleteItem} from '../useDeleteItem';
 
 interface EditItemBottomSheetProps {
   /** The item as it was when the sheet opened. */
   item: BuyItem;
   currency: Currency;
+  onDelete: (item: BuyItem) => void;
   onClose: () => void;
 }
 
 export function EditItemBottomSheet({
   item,
   currency,
+  onDelete,
   onClose,
 }: EditItemBottomSheetProps) {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {hasUnsavedInput} = useBottomSheetControls();
-  const deleteWithUndo = useDeleteItem(item.id);
   const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
 
   async function saveItem(
@@ -59,7 +59,7 @@ export function EditItemBottomSheet({
 
   function deleteAndClose(): void {
     onClose();
-    deleteWithUndo();
+    onDelete(item);
   }
 
   return (

@@ -18,7 +18,6 @@ import {markItemsExported} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {getToday} from '../../../utils/calendarDate';
 import {formatCount} from '../../../utils/number';
 
 const FORMAT_OPTIONS = [
@@ -77,11 +76,7 @@ export function ExportBottomSheet({
         <ExportButtons
           title={list.name}
           buildFiles={() =>
-            buildBuyListFiles(
-              `${list.name} ${getToday()}`,
-              exportedItems,
-              exportFormat,
-            )
+            buildBuyListFiles(list.name, exportedItems, exportFormat)
           }
           isDisabled={exportedItems.length === 0 || invalidItems.length > 0}
           onExported={finishExport}

@@ -22,6 +22,7 @@ interface ItemListProps {
   searchText: string | null;
   onSearchTextChange: (text: string) => void;
   onEdit: (item: BuyItem) => void;
+  onDelete: (item: BuyItem) => void;
 }
 
 export function ItemList({
@@ -31,6 +32,7 @@ export function ItemList({
   searchText,
   onSearchTextChange,
   onEdit,
+  onDelete,
 }: ItemListProps) {
   const visibleItems = useMemo(
     () =>
@@ -67,7 +69,12 @@ export function ItemList({
         data={visibleItems}
         keyExtractor={item => item.id}
         renderItem={({item}) => (
-          <ItemRow item={item} currency={currency} onEdit={onEdit} />
+          <ItemRow
+            item={item}
+            currency={currency}
+            onEdit={onEdit}
+            onDelete={onDelete}
+          />
         )}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={

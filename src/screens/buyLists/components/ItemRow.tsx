@@ -1,11 +1,10 @@
-import Big from 'big.js';
-
 import {ProductImage} from '../../../components/product/ProductImage';
 import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
 import {AppText} from '../../../components/ui/AppText';
 import {Card} from '../../../components/ui/Card';
 import {SummaryRow, TrailingFigure} from '../../../components/ui/SummaryRow';
 import {hasShortShelfLife} from '../../../models/buyLists/buyItem';
+import {calculateItemProfit} from '../../../models/buyLists/itemProfit';
 import {calculateTotals} from '../../../models/buyLists/totals';
 import {formatMoney} from '../../../models/pricing/money';
 import {listFailedProfitThresholds} from '../../../models/pricing/thresholds';
@@ -15,17 +14,16 @@ import {selectParameters} from '../../../store/records.selectors';
 import type {BuyItem, Currency} from '../../../types/api';
 import {formatShortDate, getToday} from '../../../utils/calendarDate';
 import {formatNumber} from '../../../utils/number';
-import {useDeleteItem} from '../useDeleteItem';
 import {SwipeRow} from './SwipeRow';
 
 interface ItemRowProps {
   item: BuyItem;
   currency: Currency;
   onEdit: (item: BuyItem) => void;
+  onDelete: (item: BuyItem) => void;
 }
 
-export function ItemRow({item, currency, onEdit}: ItemRowProps) {
-  const deleteWithUndo = useDeleteItem(item.id);
+export function ItemRow({item, currency, onEdit, onDelete}: ItemRowProps) {
   const editItem = () => onEdit(item);
 
   return (
@@ -44,7 +42,7 @@ export function ItemRow({item, currency, onEdit}: ItemRowProps) {
           label: 'Delete',
           icon: 'trash-outline',
           fill: 'destructive',
-          onPress: deleteWithUndo,
+          onPress: () => onDelete(item),
         },
       ]}>
       <Card>
@@ -82,14 +80,15 @@ function ItemDetail({item}: {item: BuyItem}) {
   return detail && ` · ${detail}`;
 }
 
-function ItemProfit({item, currency}: Omit<ItemRowProps, 'onEdit'>) {
+function ItemProfit({item, currency}: Pick<ItemRowProps, 'item' | 'currency'>) {
   const parameters = useAppSelector(selectParameters);
   const {profit, roiPercent} = calculateTotals([item]);
-  if (profit === null || item.profitPerUnit === null) {
+  const profitPerUnit = calculateItemProfit(item);
+  if (profit === null || profitPerUnit === null) {
     return <TrailingFigure value="—" caption="No figure" color="textMuted" />;
   }
   const failedThresholds = listFailedProfitThresholds(
-    {profitPerUnit: new Big(item.profitPerUnit), roiPercent},
+    {profitPerUnit, roiPercent},
     parameters,
   );
   return (

@@ -9,6 +9,7 @@ import type {IconName} from '../../../components/ui/Icon';
 import {IconTile} from '../../../components/ui/IconTile';
 import {Row} from '../../../components/ui/Row';
 import {useIsTextLong} from '../../../hooks/useIsTextLong';
+import {useToday} from '../../../hooks/useToday';
 import {calculateTotals} from '../../../models/buyLists/totals';
 import {formatMoney} from '../../../models/pricing/money';
 import {useAppSelector} from '../../../store/hooks';
@@ -23,7 +24,8 @@ const MAX_FULL_SIZE_LENGTH = 9;
 export function MonthSummary() {
   const currency = useAppSelector(selectCurrency);
   const items = useAppSelector(state => selectItemsInCurrency(state, currency));
-  const month = dayjs().format('YYYY-MM');
+  const today = useToday();
+  const month = dayjs(today).format('YYYY-MM');
   const totals = useMemo(
     () =>
       calculateTotals(
@@ -38,7 +40,7 @@ export function MonthSummary() {
         <TotalCard
           icon="wallet-outline"
           tone="accent"
-          label={`Spent in ${dayjs().format('MMM')}`}
+          label={`Spent in ${dayjs(today).format('MMM')}`}
           value={formatMoney(totals.cost, currency)}
         />
         <TotalCard

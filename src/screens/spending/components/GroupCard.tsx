@@ -30,7 +30,7 @@ export function GroupCard({group: {name, totals}, report}: GroupCardProps) {
     <Card accessible role="listitem" style={styles.card}>
       <Row gap={spacing.gap}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {name}
+          {name || 'No supplier'}
         </AppText>
         <AppText variant="bodyStrong">
           {formatMoney(totals.cost, report.currency)}

@@ -1,0 +1,32 @@
+import Big from 'big.js';
+
+import type {BuyItem} from '../../types/api';
+import {calculateFees} from '../pricing/fees';
+import {calculateProfit} from '../pricing/profit';
+
+export type ProfitInputs = Pick<
+  BuyItem,
+  'buyCost' | 'listPrice' | 'feeEstimate' | 'unitCosts'
+>;
+
+/**
+ * Calculates an item's projected profit per unit. Returns null until its unit
+ * costs and the exact fees at its `listPrice` are known.
+ */
+export function calculateItemProfit({
+  buyCost,
+  listPrice,
+  feeEstimate,
+  unitCosts,
+}: ProfitInputs): Big | null {
+  if (listPrice === null || feeEstimate === null || unitCosts === null) {
+    return null;
+  }
+  const sellPrice = new Big(listPrice);
+  const fees = calculateFees(feeEstimate, sellPrice);
+  if (!fees.isExact) {
+    return null;
+  }
+  const sale = {sellPrice, totalFees: fees.total, unitCosts};
+  return calculateProfit(sale, new Big(buyCost)).profitPerUnit;
+}
