@@ -29,7 +29,7 @@ function findChromium() {
  */
 export function createPlaywrightConfig(
   serverSettings: Record<string, string>,
-  {serverModule = 'tests.e2e_server', chromiumArgs = []}: ConfigOptions = {},
+  {serverModule = 'e2e.server', chromiumArgs = []}: ConfigOptions = {},
 ) {
   const env = {
     PORT: String(API_PORT),
