@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 
 import {BottomSheet} from '../bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../bottomSheet/BottomSheetActions';
+import {BottomSheetActions} from '../confirmation/BottomSheetActions';
 import {TextField} from '../forms/TextField';
 import {Notice} from '../ui/feedback/Notice';
 import {AmountFields} from './AmountFields';

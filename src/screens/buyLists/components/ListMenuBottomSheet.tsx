@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
-import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
+import {ConfirmBottomSheet} from '../../../components/confirmation/ConfirmBottomSheet';
 import {Button} from '../../../components/ui/Button';
 import {useShowToast} from '../../../context/toast.context';
 import {deleteList, renameList} from '../../../store/edits.thunks';

@@ -1,5 +1,5 @@
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../../../components/bottomSheet/BottomSheetActions';
+import {BottomSheetActions} from '../../../components/confirmation/BottomSheetActions';
 import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {listFormSchema} from '../../../validations/buyList.validation';

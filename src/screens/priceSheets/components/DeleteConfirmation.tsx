@@ -1,4 +1,4 @@
-import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
+import {ConfirmBottomSheet} from '../../../components/confirmation/ConfirmBottomSheet';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {PriceSheet} from '../../../types/api';
 import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';

@@ -1,4 +1,4 @@
-import {ConfirmBottomSheet} from '../../../components/bottomSheet/ConfirmBottomSheet';
+import {ConfirmBottomSheet} from '../../../components/confirmation/ConfirmBottomSheet';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';

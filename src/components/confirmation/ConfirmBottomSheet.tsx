@@ -1,10 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import type {PropsWithChildren} from 'react';
 
+import {BottomSheet} from '../bottomSheet/BottomSheet';
+import {useDoubleTapGuard} from '../bottomSheet/useDoubleTapGuard';
 import {AppText} from '../ui/AppText';
-import {BottomSheet} from './BottomSheet';
 import {BottomSheetActions} from './BottomSheetActions';
-import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 interface ConfirmBottomSheetProps extends PropsWithChildren {
   title: string;

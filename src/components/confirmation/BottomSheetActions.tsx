@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useBottomSheetControls} from '../bottomSheet/BottomSheetModal';
 import {ErrorNotice} from '../sync/ErrorNotice';
 import {Button} from '../ui/Button';
 import {Row} from '../ui/Row';
-import {useBottomSheetControls} from './BottomSheetModal';
 
 interface BottomSheetActionsProps {
   label: string;
