@@ -83,7 +83,7 @@ test('pack, tax, condition and offers', async ({page, device}) => {
   await device.launchApp();
 
   await loadProduct(page, '071234000050');
-  await fillField(page, 'Shelf price', '4');
+  await fillField(page, 'Tag price', '4');
   await captureScreen(page, 'product-multipack-tax');
   await pressButton(page, /^Pack size/);
   await captureScreen(page, 'pack-sheet');

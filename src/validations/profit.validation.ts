@@ -5,12 +5,14 @@ import {
   allowBlank,
   createIntegerSchema,
   createNumberSchema,
+  createPercentSchema,
   moneySchema,
   priceSchema,
   quantitySchema,
 } from './fields.validation';
 
 const MAX_WEIGHT_LB = 999;
+const MAX_DISCOUNT_PERCENT = 99;
 export const MAX_UNITS_PER_LISTING = 999;
 
 export const weightSchema = v.pipe(
@@ -19,6 +21,12 @@ export const weightSchema = v.pipe(
     weightLb => weightLb.gt(0) && weightLb.lte(MAX_WEIGHT_LB),
     `Enter a weight above zero, up to ${MAX_WEIGHT_LB} lb`,
   ),
+);
+
+/** Reads a discount as a decimal string. Blank text is no discount. */
+export const discountSchema = v.pipe(
+  allowBlank(createPercentSchema(MAX_DISCOUNT_PERCENT, 2)),
+  v.transform(percent => percent?.toString() ?? '0'),
 );
 
 export const profitFormSchema = v.object({

@@ -8,6 +8,7 @@ import {
 } from '../../models/pricing/shelfPrice';
 import type {Currency} from '../../types/api';
 import {AppText} from '../ui/AppText';
+import {formatCostFormula} from './costText';
 
 interface CostDerivationProps {
   shelfPrice: Big | null;
@@ -24,20 +25,16 @@ export function CostDerivation({
   if (!isCostAdjusted(adjustment)) {
     return null;
   }
-  const {unitsPerListing, salesTaxPercent} = adjustment;
-  const units = unitsPerListing > 1 ? `${unitsPerListing} × ` : '';
-  const tax = Number(salesTaxPercent) > 0 ? ` + ${salesTaxPercent}% tax` : '';
-
   if (shelfPrice === null) {
     return (
       <AppText variant="caption" color="textMuted">
-        {`Buy cost = ${units}shelf price${tax}`}
+        {`Buy cost = ${formatCostFormula('tag price', adjustment)}`}
       </AppText>
     );
   }
   return (
     <AppText variant="caption" color="textMuted">
-      {`${units}${formatMoney(shelfPrice, currency)}${tax} = `}
+      {`${formatCostFormula(formatMoney(shelfPrice, currency), adjustment)} = `}
       <AppText variant="captionStrong">
         {formatMoney(calculateBuyCost(shelfPrice, adjustment), currency)}
       </AppText>

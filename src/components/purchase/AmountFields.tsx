@@ -1,14 +1,11 @@
 import {parseMoney} from '../../models/pricing/money';
-import {
-  type CostAdjustment,
-  getCostLabel,
-  getQuantityLabel,
-} from '../../models/pricing/shelfPrice';
+import {type CostAdjustment} from '../../models/pricing/shelfPrice';
 import type {Currency} from '../../types/api';
 import {MAX_QUANTITY} from '../../validations/fields.validation';
 import {MoneyField} from '../forms/MoneyField';
 import {StepperField} from '../forms/StepperField';
 import {CostDerivation} from '../product/CostDerivation';
+import {getCostLabel, getQuantityLabel} from '../product/costText';
 import {Row} from '../ui/Row';
 import type {PurchaseForm} from './usePurchaseForm';
 

@@ -13,6 +13,7 @@ import {
   calculateBuyCost,
   calculateMaxShelfPrice,
   type CostAdjustment,
+  NO_COST_ADJUSTMENT,
 } from './shelfPrice';
 import {
   listFailedThresholds,
@@ -52,7 +53,11 @@ export function evaluatePurchase(
 ): Evaluation {
   const {shelfPrice, unitsPerListing, sellPrice, totalFees, weightLb} = figures;
   const {salesTaxPercent} = parameters;
-  const costAdjustment = {unitsPerListing, salesTaxPercent};
+  const costAdjustment = {
+    ...NO_COST_ADJUSTMENT,
+    unitsPerListing,
+    salesTaxPercent,
+  };
   const unitCosts = calculateUnitCosts(parameters, weightLb);
   const sale =
     sellPrice && totalFees && unitCosts

@@ -6,6 +6,8 @@ import {formatNumber, parseDecimal} from '../../utils/number';
 const CENT_DECIMAL_PLACES = 2;
 const CURRENCY_SIGN_PATTERN = /^(US|CA|C)?\$|\$$/i;
 
+export const CENT = new Big('0.01');
+
 export const CURRENCY_SYMBOLS: Record<Currency, string> = {
   USD: '$',
   CAD: 'CA$',
@@ -23,6 +25,10 @@ export function roundToCent(amount: Big): Big {
 
 export function roundDownToCent(amount: Big): Big {
   return amount.round(CENT_DECIMAL_PLACES, Big.roundDown);
+}
+
+export function roundUpToCent(amount: Big): Big {
+  return amount.round(CENT_DECIMAL_PLACES, Big.roundUp);
 }
 
 export function sumAmounts(amounts: (Big | string)[]): Big {

@@ -47,8 +47,8 @@ export function calculateProfit(sale: Sale, buyCost: Big): Profit {
 }
 
 /**
- * Returns the highest buy cost that meets `minProfit` and `minRoiPercent`, or
- * zero if no cost does.
+ * Returns the highest buy cost that meets `minProfit` and `minRoiPercent`. It is
+ * negative if even a free item misses `minProfit`.
  */
 export function calculateMaxBuyCost(
   sale: Sale,
@@ -57,8 +57,7 @@ export function calculateMaxBuyCost(
   const netProceeds = calculateNetProceeds(sale);
   const profitLimit = netProceeds.minus(minProfit);
   const roiLimit = netProceeds.times(100).div(new Big(minRoiPercent).plus(100));
-  const limit = profitLimit.lt(roiLimit) ? profitLimit : roiLimit;
-  return limit.gt(0) ? roundDownToCent(limit) : new Big(0);
+  return roundDownToCent(profitLimit.lt(roiLimit) ? profitLimit : roiLimit);
 }
 
 export function calculatePercent(part: Big, whole: Big): Big | null {

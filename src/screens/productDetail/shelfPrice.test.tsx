@@ -36,7 +36,7 @@ it("shows the listing's pack size", async () => {
 it('shows how the shelf price becomes the buy cost', async () => {
   await renderTaxedListing(3);
 
-  await typeText('Shelf price', '4');
+  await typeText('Tag price', '4');
 
   expect(
     screen.getByText('3 × $4.00 + 8.25% tax = $12.99 buy cost'),
@@ -46,7 +46,7 @@ it('shows how the shelf price becomes the buy cost', async () => {
 it('calculates the profit from the buy cost', async () => {
   await renderTaxedListing(3);
 
-  await typeText('Shelf price', '4');
+  await typeText('Tag price', '4');
 
   expect(screen.getByText('$4.01')).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ describe('a saved item', () => {
 
   beforeEach(async () => {
     ({server} = await renderTaxedListing(3));
-    await typeText('Shelf price', '4');
+    await typeText('Tag price', '4');
     await pressControl('Add to buy list');
     await pressControl('Save');
   });
@@ -123,7 +123,7 @@ describe('a saved item', () => {
 
 it('counts a multipack in packs', async () => {
   await renderProductDetail({products: [buildProductDetail({packSize: 2})]});
-  await fillField('Shelf price', '5');
+  await fillField('Tag price', '5');
 
   await fillField('Packs', '3');
 

@@ -128,7 +128,7 @@ it('is not taxed again by an edit', async () => {
     parameters: buildParameters({salesTaxPercent: '8.25'}),
   });
   await pressControl('Record purchase');
-  await typeText('Shelf price', '4');
+  await typeText('Tag price', '4');
   await pressControl('Save');
 
   await pressControl('Bought');

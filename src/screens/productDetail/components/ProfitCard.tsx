@@ -5,13 +5,13 @@ import {MoneyField} from '../../../components/forms/MoneyField';
 import {StepperField} from '../../../components/forms/StepperField';
 import {TextField} from '../../../components/forms/TextField';
 import {CostDerivation} from '../../../components/product/CostDerivation';
-import {VerdictCard} from '../../../components/product/VerdictCard';
-import {Notice} from '../../../components/ui/feedback/Notice';
-import {Row} from '../../../components/ui/Row';
 import {
   getCostLabel,
   getQuantityLabel,
-} from '../../../models/pricing/shelfPrice';
+} from '../../../components/product/costText';
+import {VerdictCard} from '../../../components/product/VerdictCard';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {Row} from '../../../components/ui/Row';
 import {MAX_QUANTITY} from '../../../validations/fields.validation';
 import {getHeadline} from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';

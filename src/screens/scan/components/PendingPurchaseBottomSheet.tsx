@@ -49,7 +49,7 @@ export function PendingPurchaseBottomSheet({
       costAdjustment={
         savedPurchase
           ? NO_COST_ADJUSTMENT
-          : {unitsPerListing: 1, salesTaxPercent}
+          : {...NO_COST_ADJUSTMENT, salesTaxPercent}
       }
       currency={currency}
       asin={null}

@@ -1,0 +1,35 @@
+import {
+  type CostAdjustment,
+  isCostAdjusted,
+} from '../../models/pricing/shelfPrice';
+
+export function getCostLabel(adjustment: CostAdjustment): string {
+  return isCostAdjusted(adjustment) ? 'Tag price' : 'Buy cost';
+}
+
+/** Names the quantity field, which counts listings and not shelf units. */
+export function getQuantityLabel({unitsPerListing}: CostAdjustment): string {
+  return unitsPerListing > 1 ? 'Packs' : 'Quantity';
+}
+
+/** Spells out `adjustment`, for example "3 × $20.00 − 50% + 8.25% tax". */
+export function formatCostFormula(
+  priceText: string,
+  adjustment: CostAdjustment,
+): string {
+  const {unitsPerListing, salesTaxPercent} = adjustment;
+  const discounts = [
+    adjustment.discountPercent,
+    adjustment.extraDiscountPercent,
+  ]
+    .map(Number)
+    .filter(percent => percent > 0);
+  return [
+    unitsPerListing > 1 && `${unitsPerListing} ×`,
+    priceText,
+    ...discounts.map(percent => `− ${percent}%`),
+    Number(salesTaxPercent) > 0 && `+ ${Number(salesTaxPercent)}% tax`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
