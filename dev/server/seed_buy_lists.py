@@ -71,7 +71,7 @@ def build_pricing_fields(
     fields: dict[str, object] = {"list_price": list_price, "unit_costs": unit_costs}
     if product.has_fee_estimate:
         fee_estimate = build_fee_estimate(product, list_price)
-        total_cost = purchase.buy_cost + sum(unit_costs.model_dump().values())
+        total_cost = purchase.buy_cost + sum(unit_costs.model_dump(exclude_none=True).values())
         fields["fee_estimate"] = fee_estimate
         fields["profit_per_unit"] = list_price - fee_estimate.total - total_cost
     return fields

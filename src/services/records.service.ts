@@ -21,10 +21,10 @@ export async function sendOutboxEntry(
       });
       return {lists: [list]};
     }
-    case 'renameList': {
+    case 'updateList': {
       const list = await apiClient.patch('/lists/{list_id}', {
         path: {list_id: mutation.listId},
-        body: {name: mutation.name, ...stamp},
+        body: {...mutation.changes, ...stamp},
       });
       return {lists: [list]};
     }
@@ -56,9 +56,9 @@ export async function sendOutboxEntry(
       return {items: [item]};
     }
     case 'markItemsExported': {
-      const {itemIds, exportedAt} = mutation;
+      const {itemIds, exportedAt, snapshots} = mutation;
       return apiClient.post('/items/exported', {
-        body: {itemIds, exportedAt, ...stamp},
+        body: {itemIds, exportedAt, snapshots, ...stamp},
       });
     }
     case 'updateParameters': {

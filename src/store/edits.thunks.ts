@@ -1,20 +1,31 @@
 // The user's edits to synced records. Each resolves once it is in the outbox.
-import {chunk} from 'es-toolkit';
+import {chunk, pick} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import type {
-  BuyItemChanges,
-  ItemPricing,
-  Purchase,
-} from '../models/buyLists/buyItem';
-import type {ParameterChanges, WriteStamp} from '../models/sync/outbox';
-import type {Currency, Product} from '../types/api';
+  EditableItemFields,
+  ParameterChanges,
+  WriteStamp,
+} from '../models/sync/outbox';
+import type {BuyItem, Currency, Product} from '../types/api';
 import {enqueueMutation, enqueueMutations} from './outbox.thunks';
-import {selectParameters} from './records.selectors';
+import {selectItems, selectParameters} from './records.selectors';
 import type {AppThunk} from './store';
 
 const MAX_TITLE_LENGTH = 500;
 const MAX_ITEM_IDS_PER_WRITE = 1000;
+
+const ITEM_DEFAULTS = {
+  costBasis: null,
+  feeEstimate: null,
+  fulfillmentChannel: 'amazon',
+  profitPerUnit: null,
+  unitCosts: null,
+  weightLb: null,
+} satisfies Partial<EditableItemFields>;
+
+type NewItemFields = Omit<EditableItemFields, keyof typeof ITEM_DEFAULTS> &
+  Partial<EditableItemFields & Pick<BuyItem, 'id'>>;
 
 /** Resolves to the new list's id. */
 export function createList(
@@ -30,7 +41,11 @@ export function createList(
 }
 
 export function renameList(listId: string, name: string): AppThunk {
-  return enqueueMutation({type: 'renameList', listId, name});
+  return enqueueMutation({type: 'updateList', listId, changes: {name}});
+}
+
+export function setListArchived(listId: string, archived: boolean): AppThunk {
+  return enqueueMutation({type: 'updateList', listId, changes: {archived}});
 }
 
 /** Deletes only `itemIds`, so that a purchase that the user never saw survives. */
@@ -43,8 +58,8 @@ export function deleteList(listId: string, itemIds: string[]): AppThunk {
 }
 
 export function createItem(
-  {asin, title, imageUrl}: Product,
-  fields: Purchase & ItemPricing & {id?: string},
+  {asin, title, imageUrl}: Pick<Product, 'asin' | 'title' | 'imageUrl'>,
+  fields: NewItemFields,
   stamp?: WriteStamp,
 ): AppThunk {
   const item = {
@@ -53,12 +68,16 @@ export function createItem(
     title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
     imageUrl,
     createdAt: new Date().toISOString(),
+    ...ITEM_DEFAULTS,
     ...fields,
   };
   return enqueueMutation({type: 'createItem', item}, stamp);
 }
 
-export function updateItem(itemId: string, changes: BuyItemChanges): AppThunk {
+export function updateItem(
+  itemId: string,
+  changes: Partial<EditableItemFields>,
+): AppThunk {
   return enqueueMutation({type: 'updateItem', itemId, changes});
 }
 
@@ -71,15 +90,31 @@ export function restoreItem(itemId: string): AppThunk {
   return updateItem(itemId, {});
 }
 
-export function markItemsExported(itemIds: string[]): AppThunk {
+/** Marks `items` as exported, with the values that the exported file holds. */
+export function recordExport(items: BuyItem[]): AppThunk {
   const exportedAt = new Date().toISOString();
   return enqueueMutations(
-    chunk(itemIds, MAX_ITEM_IDS_PER_WRITE).map(idBatch => ({
+    chunk(items, MAX_ITEM_IDS_PER_WRITE).map(itemBatch => ({
       type: 'markItemsExported',
-      itemIds: idBatch,
+      itemIds: itemBatch.map(item => item.id),
       exportedAt,
+      snapshots: Object.fromEntries(
+        itemBatch.map(item => [
+          item.id,
+          pick(item, ['listId', 'quantity', 'buyCost', 'fulfillmentChannel']),
+        ]),
+      ),
     })),
   );
+}
+
+export function markItemsExported(itemIds: string[]): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      recordExport(
+        selectItems(getState()).filter(({id}) => itemIds.includes(id)),
+      ),
+    );
 }
 
 export function updateParameters(changes: ParameterChanges): AppThunk {

@@ -13,6 +13,7 @@ import type {
   Restriction,
   SellerLink,
   SessionTokens,
+  UnitCosts,
   UserParameters,
 } from '../types/api';
 
@@ -70,6 +71,10 @@ export const buildParameters = createFactory<UserParameters>(() => ({
   inboundShippingPerLb: '0.50',
   prepCostPerUnit: '1.00',
   miscCostPerUnit: '0.00',
+  storageMonths: 0,
+  paysPlacementFee: false,
+  postageFirstLb: null,
+  postagePerAdditionalLb: null,
   maxRank: 100_000,
   minRoiPercent: '30',
   minProfit: '3.00',
@@ -90,6 +95,16 @@ export const buildFeeEstimate = createFactory<FeeEstimate>(() => ({
   referralRate: '0.15',
   minPrice: '20.01',
   maxPrice: '50.00',
+  fulfillmentChannel: 'amazon',
+}));
+
+export const buildUnitCosts = createFactory<UnitCosts>(() => ({
+  inboundShipping: '1.00',
+  prep: '1.00',
+  misc: '0.00',
+  storage: '0.00',
+  placement: '0.00',
+  postage: null,
 }));
 
 export const buildProduct = createFactory<Product>(() => ({
@@ -189,6 +204,7 @@ export const buildList = createFactory<BuyList>(() => ({
   id: 'list-1',
   name: 'Friday clearance',
   currency: 'USD',
+  archived: false,
   createdAt: EARLIER_TIMESTAMP,
   updatedAt: EARLIER_TIMESTAMP,
   deleted: false,
@@ -216,8 +232,12 @@ export const buildItem = createFactory<BuyItem>(() => ({
   imageUrl: null,
   profitPerUnit: '7.00',
   feeEstimate: buildFeeEstimate(),
-  unitCosts: {inboundShipping: '1.00', prep: '1.00', misc: '0.00'},
+  unitCosts: buildUnitCosts(),
+  costBasis: null,
+  fulfillmentChannel: 'amazon',
+  weightLb: '2',
   exportedAt: null,
+  exportSnapshot: null,
   createdAt: EARLIER_TIMESTAMP,
   updatedAt: EARLIER_TIMESTAMP,
   pricingUpdatedAt: EARLIER_TIMESTAMP,

@@ -187,8 +187,13 @@ function addRecordHandlers(api: FakeApi, data: ServerData): void {
       unitCosts: null,
     }),
   );
-  api.setHandler('POST /items/exported', request => ({
-    items: writeItems(request, {exportedAt: request.body.exportedAt}),
+  api.setHandler('POST /items/exported', ({body}) => ({
+    items: Object.entries(body.snapshots ?? {}).map(([id, exportSnapshot]) =>
+      writeRecord(
+        data.items.find(item => item.id === id),
+        {exportedAt: body.exportedAt, exportSnapshot},
+      ),
+    ),
   }));
   api.setHandler('GET /parameters', () => data.parameters);
   api.setHandler('PUT /parameters', ({body}) =>

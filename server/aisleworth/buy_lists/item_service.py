@@ -9,6 +9,7 @@ from aisleworth.buy_lists.schemas import (
     BuyItemsExport,
     BuyItemUpdate,
     ExportedBuyItems,
+    ExportSnapshot,
 )
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.notifications import Topic
@@ -17,7 +18,14 @@ from aisleworth.sync.schemas import Write
 from aisleworth.sync.service import WriteTransaction, begin_write
 
 # Always written together, so that a profit never sits beside another write's cost or fees.
-PRICING_COLUMNS = {"buy_cost", "list_price", "profit_per_unit", "fee_estimate", "unit_costs"}
+PRICING_COLUMNS = {
+    "buy_cost",
+    "cost_basis",
+    "list_price",
+    "profit_per_unit",
+    "fee_estimate",
+    "unit_costs",
+}
 
 
 async def get_items(context: AppContext, *, user_id: UUID, after: int) -> BuyItemPage:
@@ -43,6 +51,8 @@ async def update_item(
         if request.list_id is not None:
             await _check_same_currency(transaction, row.list_id, request.list_id)
         values = request.get_values(exclude_unset=True) | {"deleted": False}
+        if request.buy_cost is not None:
+            values["cost_basis"] = request.cost_basis
         if PRICING_COLUMNS & values.keys():
             stored_pricing = {name: getattr(row, name) for name in PRICING_COLUMNS}
             values = stored_pricing | {"profit_per_unit": None} | values
@@ -65,7 +75,10 @@ async def mark_items_exported(
     async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
         rows = await load_items(transaction, request.item_ids)
         for row in rows:
-            transaction.merge_values(row, {"exported_at": request.exported_at})
+            snapshot = request.snapshots.get(row.id) or ExportSnapshot.model_validate(row)
+            transaction.merge_values(
+                row, {"exported_at": request.exported_at, "export_snapshot": snapshot}
+            )
     return ExportedBuyItems(items=rows)
 
 

@@ -1,12 +1,13 @@
 from datetime import date, datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.buy_lists.schemas import UnitCosts
+from aisleworth.buy_lists.schemas import CostBasis, ExportSnapshot, UnitCosts
 from aisleworth.core.database.columns import MoneyColumn, PydanticJson
-from aisleworth.core.schemas import Condition, Currency, FeeEstimate
+from aisleworth.core.schemas import Condition, Currency, FeeEstimate, FulfillmentChannel
 from aisleworth.sync.models import SyncedRecord
 
 
@@ -17,6 +18,7 @@ class BuyListRecord(SyncedRecord):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str]
     currency: Mapped[Currency]
+    archived: Mapped[bool]
     created_at: Mapped[datetime]
     deleted: Mapped[bool]
 
@@ -39,16 +41,20 @@ class BuyItemRecord(SyncedRecord):
     sku: Mapped[str | None]
     quantity: Mapped[int]
     buy_cost: Mapped[MoneyColumn]
+    cost_basis: Mapped[CostBasis | None] = mapped_column(PydanticJson(CostBasis))
     list_price: Mapped[MoneyColumn | None]
     profit_per_unit: Mapped[MoneyColumn | None]
     fee_estimate: Mapped[FeeEstimate | None] = mapped_column(PydanticJson(FeeEstimate))
     unit_costs: Mapped[UnitCosts | None] = mapped_column(PydanticJson(UnitCosts))
+    fulfillment_channel: Mapped[FulfillmentChannel]
+    weight_lb: Mapped[Decimal | None]
     condition: Mapped[Condition]
     supplier: Mapped[str]
     purchase_date: Mapped[date]
     expiration_date: Mapped[date | None]
     notes: Mapped[str | None]
     exported_at: Mapped[datetime | None]
+    export_snapshot: Mapped[ExportSnapshot | None] = mapped_column(PydanticJson(ExportSnapshot))
     created_at: Mapped[datetime]
     deleted: Mapped[bool]
 

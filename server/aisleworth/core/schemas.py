@@ -84,6 +84,9 @@ DecimalString = Annotated[
     PlainSerializer(lambda value: f"{value.normalize():f}", when_used="json"),
     _DECIMAL_SCHEMA,
 ]
+# Turns a zero such as 0e-99999, which PostgreSQL cannot parse, into 0.
+NORMALIZE_DECIMAL = AfterValidator(lambda value: value.normalize())
+TaxPercent = Annotated[DecimalString, Field(ge=0, le=30, decimal_places=3), NORMALIZE_DECIMAL]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=EPOCH, le=MAX_TIMESTAMP),
@@ -110,6 +113,13 @@ class Condition(StrEnum):
     USED_ACCEPTABLE = "used_acceptable"
 
 
+class FulfillmentChannel(StrEnum):
+    """Who ships an order to the buyer: Amazon (FBA) or the seller."""
+
+    AMAZON = "amazon"
+    MERCHANT = "merchant"
+
+
 class Currency(StrEnum):
     USD = "USD"
     CAD = "CAD"
@@ -129,3 +139,4 @@ class FeeEstimate(ApiModel):
     referral_rate: Annotated[DecimalString, Field(ge=0, le=1000, decimal_places=8)]
     min_price: Money
     max_price: Money
+    fulfillment_channel: FulfillmentChannel = FulfillmentChannel.AMAZON

@@ -16,6 +16,10 @@ class ParametersRecord(SyncedRecord):
     inbound_shipping_per_lb: Mapped[MoneyColumn]
     prep_cost_per_unit: Mapped[MoneyColumn]
     misc_cost_per_unit: Mapped[MoneyColumn]
+    storage_months: Mapped[int]
+    pays_placement_fee: Mapped[bool]
+    postage_first_lb: Mapped[MoneyColumn | None]
+    postage_per_additional_lb: Mapped[MoneyColumn | None]
     max_rank: Mapped[int]
     min_roi_percent: Mapped[Decimal] = mapped_column(Numeric(6, 2))
     min_profit: Mapped[MoneyColumn]

@@ -1,16 +1,22 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, WithJsonSchema
+from pydantic import Field, StrictBool, WithJsonSchema
 
-from aisleworth.core.schemas import ApiModel, DecimalString, MoneyInput, Supplier, Text, Timestamp
+from aisleworth.core.schemas import (
+    NORMALIZE_DECIMAL,
+    ApiModel,
+    DecimalString,
+    MoneyInput,
+    Supplier,
+    TaxPercent,
+    Text,
+    Timestamp,
+)
 from aisleworth.sync.schemas import Omittable, Write
 
-# Normalizing turns a zero such as 0e-99999, which PostgreSQL cannot parse, into 0.
-_NORMALIZE = AfterValidator(lambda value: value.normalize())
-
 Rank = Annotated[int, Field(strict=True, ge=1, le=99_999_999)]
-RoiPercent = Annotated[DecimalString, Field(ge=0, le=9999, decimal_places=2), _NORMALIZE]
-TaxPercent = Annotated[DecimalString, Field(ge=0, le=30, decimal_places=3), _NORMALIZE]
+RoiPercent = Annotated[DecimalString, Field(ge=0, le=9999, decimal_places=2), NORMALIZE_DECIMAL]
+StorageMonths = Annotated[int, Field(strict=True, ge=0, le=12)]
 CategoryName = Annotated[Text, Field(min_length=1, max_length=100)]
 RankByCategory = Annotated[
     dict[CategoryName, Rank],
@@ -24,6 +30,10 @@ class Parameters(ApiModel):
     inbound_shipping_per_lb: MoneyInput
     prep_cost_per_unit: MoneyInput
     misc_cost_per_unit: MoneyInput
+    storage_months: int
+    pays_placement_fee: bool
+    postage_first_lb: MoneyInput | None
+    postage_per_additional_lb: MoneyInput | None
     max_rank: int
     min_roi_percent: DecimalString
     min_profit: MoneyInput
@@ -38,6 +48,10 @@ class ParametersUpdate(Write):
     inbound_shipping_per_lb: Omittable[MoneyInput] = None
     prep_cost_per_unit: Omittable[MoneyInput] = None
     misc_cost_per_unit: Omittable[MoneyInput] = None
+    storage_months: Omittable[StorageMonths] = None
+    pays_placement_fee: Omittable[StrictBool] = None
+    postage_first_lb: MoneyInput | None = None
+    postage_per_additional_lb: MoneyInput | None = None
     max_rank: Omittable[Rank] = None
     min_roi_percent: Omittable[RoiPercent] = None
     min_profit: Omittable[MoneyInput] = None

@@ -21,6 +21,12 @@ INITIAL_WRITES = [
     *(("POST", "/lists", build_list_body(id=list_id)) for list_id in LIST_IDS),
     *(("POST", "/items", build_item_body(LIST_IDS[0], id=item_id)) for item_id in SHARED_ITEM_IDS),
 ]
+SNAPSHOT = {
+    "listId": str(UUID(int=1)),
+    "quantity": 3,
+    "buyCost": "10.00",
+    "fulfillmentChannel": "amazon",
+}
 
 
 def generate_id(random):
@@ -46,7 +52,15 @@ def generate_outbox(random):
                 ("PATCH", item_path, {"listId": list_id}),
                 ("PATCH", item_path, {}),
                 ("DELETE", item_path, {}),
-                ("POST", "/items/exported", {"itemIds": list(item_ids), "exportedAt": timestamp}),
+                (
+                    "POST",
+                    "/items/exported",
+                    {
+                        "itemIds": list(item_ids),
+                        "exportedAt": timestamp,
+                        "snapshots": dict.fromkeys(item_ids, SNAPSHOT),
+                    },
+                ),
                 ("PATCH", f"/lists/{list_id}", {"name": f"List {number}"}),
                 ("DELETE", f"/lists/{list_id}", {"itemIds": random.sample(item_ids, 2)}),
                 ("PUT", "/parameters", {"maxRank": number}),

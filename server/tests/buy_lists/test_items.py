@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from tests.fixtures.buy_lists import (
+    COST_BASIS,
     CREATED_AT,
     EARLIER,
     LATER,
@@ -20,6 +21,9 @@ async def test_created_item_is_read_back_with_every_field(client, buy_list, crea
         "imageUrl": "https://images.test/1.png",
         "sku": "SKU-1",
         "quantity": 4,
+        "costBasis": COST_BASIS,
+        "fulfillmentChannel": "merchant",
+        "weightLb": "1.25",
         "condition": "used_very_good",
         "supplier": "=SUM(1,2)",
         "purchaseDate": "2027-01-01",
@@ -35,6 +39,7 @@ async def test_created_item_is_read_back_with_every_field(client, buy_list, crea
             **PRICING,
             "listId": buy_list["id"],
             "exportedAt": None,
+            "exportSnapshot": None,
             "createdAt": CREATED_AT,
             "updatedAt": CREATED_AT,
             "pricingUpdatedAt": CREATED_AT,
@@ -137,6 +142,26 @@ async def test_pricing_updated_at_ignores_other_fields(update_item):
     assert item["pricingUpdatedAt"] == EARLIER
 
 
+async def test_buy_cost_without_a_cost_basis_clears_the_stored_one(update_item):
+    await update_item(buyCost="10.00", costBasis=COST_BASIS, updatedAt=EARLIER)
+
+    item = await update_item(buyCost="7.00", updatedAt=LATER)
+
+    assert item["costBasis"] is None
+
+
+async def test_cost_basis_is_refused_without_a_buy_cost(client, item):
+    response = await client.patch(f"/items/{item['id']}", json={"costBasis": COST_BASIS})
+
+    assert "costBasis requires buyCost" in response.json()["message"]
+
+
+async def test_storage_placement_and_postage_are_optional(update_item):
+    item = await update_item(unitCosts={"inboundShipping": "1.00", "prep": "1.00", "misc": "0.00"})
+
+    assert item["unitCosts"] == PRICING["unitCosts"]
+
+
 async def test_item_moves_to_another_list(create_list, update_item):
     target_list = await create_list()
 
@@ -188,6 +213,20 @@ async def test_export_marks_only_the_given_items(client, item, create_item):
 
     exported_at_by_id = {item["id"]: item["exportedAt"] for item in await get_items(client)}
     assert exported_at_by_id == {item["id"]: LATER, other_item["id"]: None}
+
+
+async def test_export_stores_the_values_that_the_client_exported(client, item):
+    snapshot = {
+        "listId": item["listId"],
+        "quantity": 2,
+        "buyCost": "9.00",
+        "fulfillmentChannel": "amazon",
+    }
+
+    body = {"itemIds": [item["id"]], "exportedAt": LATER, "snapshots": {item["id"]: snapshot}}
+    result = await request_json(client, "POST", "/items/exported", body)
+
+    assert result["items"][0]["exportSnapshot"] == snapshot
 
 
 async def test_export_does_not_restore_a_deleted_item(client, item, delete_item):

@@ -20,6 +20,14 @@ def write_list(client, buy_list):
     return write
 
 
+async def test_archiving_merges_with_a_rename(write_list):
+    await write_list("PATCH", name="February", updatedAt=LATER)
+
+    buy_list = await write_list("PATCH", archived=True, updatedAt=EARLIER)
+
+    assert (buy_list["name"], buy_list["archived"]) == ("February", True)
+
+
 async def test_created_list_is_read_back(client, create_list):
     list_id = str(uuid4())
 
@@ -30,6 +38,7 @@ async def test_created_list_is_read_back(client, create_list):
             "id": list_id,
             "name": "Toronto trip",
             "currency": "CAD",
+            "archived": False,
             "createdAt": CREATED_AT,
             "updatedAt": CREATED_AT,
             "deleted": False,

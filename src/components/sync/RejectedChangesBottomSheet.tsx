@@ -75,13 +75,19 @@ function describeMutation(state: RootState, mutation: Mutation): string {
     return selectItemRecord(state, itemId)?.title ?? 'an item';
   }
 
+  function getListName(listId: string): string {
+    return selectListRecord(state, listId)?.name ?? 'a list';
+  }
+
   switch (mutation.type) {
     case 'createList':
       return `Create the list ${mutation.list.name}`;
-    case 'renameList':
-      return `Rename a list to ${mutation.name}`;
+    case 'updateList':
+      return mutation.changes.name
+        ? `Rename a list to ${mutation.changes.name}`
+        : `Change ${getListName(mutation.listId)}`;
     case 'deleteList':
-      return `Delete ${selectListRecord(state, mutation.listId)?.name ?? 'a list'}`;
+      return `Delete ${getListName(mutation.listId)}`;
     case 'createItem': {
       const {listId, quantity, title, buyCost} = mutation.item;
       const currency =

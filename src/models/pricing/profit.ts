@@ -30,6 +30,9 @@ export function calculateUnitCosts(
     inboundShipping: serializeMoney(shippingPerLb.times(weightLb ?? 0)),
     prep: parameters.prepCostPerUnit,
     misc: parameters.miscCostPerUnit,
+    storage: '0.00',
+    placement: '0.00',
+    postage: null,
   };
 }
 

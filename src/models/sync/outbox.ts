@@ -1,15 +1,23 @@
 import type {
   BuyItem,
+  BuyItemUpdate,
   BuyList,
   ErrorCode,
+  ExportSnapshot,
   UserParameters,
 } from '../../types/api';
-import type {BuyItemChanges, ItemPricing, Purchase} from '../buyLists/buyItem';
 
 type NewBuyList = Pick<BuyList, 'id' | 'name' | 'currency' | 'createdAt'>;
 
-type NewBuyItem = Purchase &
-  ItemPricing &
+type ListChanges = Partial<Pick<BuyList, 'name' | 'archived'>>;
+
+/** The fields of an item that an update can change. */
+export type EditableItemFields = Pick<
+  BuyItem,
+  Exclude<keyof BuyItemUpdate, keyof WriteStamp>
+>;
+
+type NewBuyItem = EditableItemFields &
   Pick<BuyItem, 'id' | 'asin' | 'title' | 'imageUrl' | 'createdAt'>;
 
 export type ParameterChanges = Partial<
@@ -18,12 +26,17 @@ export type ParameterChanges = Partial<
 
 export type Mutation =
   | {type: 'createList'; list: NewBuyList}
-  | {type: 'renameList'; listId: string; name: string}
+  | {type: 'updateList'; listId: string; changes: ListChanges}
   | {type: 'deleteList'; listId: string; itemIds: string[]}
   | {type: 'createItem'; item: NewBuyItem}
-  | {type: 'updateItem'; itemId: string; changes: BuyItemChanges}
+  | {type: 'updateItem'; itemId: string; changes: Partial<EditableItemFields>}
   | {type: 'deleteItem'; itemId: string}
-  | {type: 'markItemsExported'; itemIds: string[]; exportedAt: string}
+  | {
+      type: 'markItemsExported';
+      itemIds: string[];
+      exportedAt: string;
+      snapshots: Record<string, ExportSnapshot>;
+    }
   | {type: 'updateParameters'; changes: ParameterChanges};
 
 export interface Timestamped {
@@ -89,11 +102,12 @@ export function applyWrites(
         changed.lists[mutation.list.id] = pickNewer(getList(mutation.list.id), {
           ...mutation.list,
           ...undeleted,
+          archived: false,
           revision: 0,
         });
         break;
-      case 'renameList':
-        updateList(mutation.listId, {name: mutation.name, ...undeleted});
+      case 'updateList':
+        updateList(mutation.listId, {...mutation.changes, ...undeleted});
         break;
       case 'deleteList':
         updateList(mutation.listId, deleted);
@@ -105,6 +119,7 @@ export function applyWrites(
           ...undeleted,
           revision: 0,
           exportedAt: null,
+          exportSnapshot: null,
           pricingUpdatedAt: updatedAt,
         });
         break;
@@ -115,10 +130,13 @@ export function applyWrites(
         updateItems([mutation.itemId], deleted);
         break;
       case 'markItemsExported':
-        updateItems(mutation.itemIds, {
-          exportedAt: mutation.exportedAt,
-          updatedAt,
-        });
+        for (const itemId of mutation.itemIds) {
+          updateItems([itemId], {
+            exportedAt: mutation.exportedAt,
+            exportSnapshot: mutation.snapshots[itemId] ?? null,
+            updatedAt,
+          });
+        }
         break;
       case 'updateParameters':
         changed.parameters = mergeChanges(changed.parameters, {
