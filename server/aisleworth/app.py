@@ -43,6 +43,8 @@ from aisleworth.parameters.router import router as parameters_router
 from aisleworth.price_sheets import jobs as price_sheet_jobs
 from aisleworth.price_sheets.router import router as price_sheets_router
 from aisleworth.price_sheets.uploads import MAX_UPLOAD_MB
+from aisleworth.sales import jobs as sales_jobs
+from aisleworth.sales.router import router as sales_router
 from aisleworth.seller_links import jobs as seller_link_jobs
 from aisleworth.seller_links.router import router as seller_links_router
 
@@ -55,6 +57,7 @@ ROUTERS = [
     live_updates_router,
     rank_history_router,
     price_sheets_router,
+    sales_router,
     exports_router,
 ]
 UPSTREAM_ROUTERS = [
@@ -120,6 +123,7 @@ def create_scheduler(app: FastAPI) -> AsyncIOScheduler:
     product_jobs.schedule_jobs(scheduler, app.state.context)
     rank_history_jobs.schedule_jobs(scheduler, app.state.amazon_client)
     price_sheet_jobs.schedule_jobs(scheduler, app.state.amazon_client)
+    sales_jobs.schedule_jobs(scheduler, app.state.amazon_client)
     return scheduler
 
 

@@ -16,6 +16,7 @@ SAMPLES_BY_NAME = {
     "codeVerifier": "a" * 43,
     "name": "sample.csv",
     "redirectUri": "aisleworth://callback",
+    "timeZone": "America/Chicago",
 }
 SAMPLES_BY_TYPE = {
     "string": "sample",

@@ -59,7 +59,10 @@ async def test_large_response_is_compressed(client, create_item):
 def test_every_job_is_scheduled(app):
     assert {job.name for job in create_scheduler(app).get_jobs()} == {
         "take_due_snapshots",
+        "log_backlog",
         "process_next_sheet",
+        "request_imports_of_new_links",
+        "run_due_imports",
         "send_expiry_notices",
         "purge_expired_sign_ins",
         "purge_expired_consents",

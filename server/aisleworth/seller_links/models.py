@@ -9,7 +9,7 @@ from aisleworth.marketplaces import MarketplaceId
 
 
 class SellerLinkRecord(Base):
-    """Relinking replaces the row, so whatever was cached for the old link is deleted with it."""
+    """Deleting the row deletes whatever was cached or imported for its seller."""
 
     __tablename__ = "seller_links"
 

@@ -51,17 +51,18 @@ async def save_seller_link(
     marketplace_id: MarketplaceId,
     refresh_token: str,
 ) -> SellerLink:
-    """Replace the user's link, if there is one."""
+    """Link the user to `seller_id`. Relinking the same seller keeps their imported sales."""
     await lock_user(session, user_id=user_id)
-    await delete_seller_link(session, user_id=user_id)
-    row = SellerLinkRecord(
-        user_id=user_id,
-        seller_id=seller_id,
-        marketplace_id=marketplace_id,
-        encrypted_refresh_token=cipher.encrypt(refresh_token),
-        linked_at=datetime.now(UTC),
-    )
+    row = await find_seller_link_row(session, user_id=user_id)
+    if row is None or row.seller_id != seller_id:
+        await delete_seller_link(session, user_id=user_id)
+        row = SellerLinkRecord(user_id=user_id, seller_id=seller_id)
+    row.marketplace_id = marketplace_id
+    row.encrypted_refresh_token = cipher.encrypt(refresh_token)
+    row.linked_at = datetime.now(UTC)
+    row.expiry_notice_due_at = None
     session.add(row)
+    await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)
     return build_seller_link(row)
 
 

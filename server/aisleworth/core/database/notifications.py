@@ -15,6 +15,7 @@ class Topic(StrEnum):
     PARAMETERS = "parameters"
     ACCOUNT = "account"
     PRICE_SHEETS = "price_sheets"
+    SALES = "sales"
 
 
 class Change(BaseModel):

@@ -9,7 +9,11 @@ import structlog
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import UpstreamUnavailableError
 from aisleworth.integrations.amazon.authorization import TokenProvider
-from aisleworth.integrations.amazon.errors import RequestRejectedError
+from aisleworth.integrations.amazon.errors import (
+    InternalFailureError,
+    MissingRoleError,
+    RequestRejectedError,
+)
 from aisleworth.integrations.amazon.operations import ApiRequest
 from aisleworth.integrations.transport import send_http_request
 
@@ -40,6 +44,10 @@ class AmazonClient:
         message = f"Amazon answered {operation_name} with HTTP {response.status_code}"
         if response.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND):
             raise RequestRejectedError(message)
+        if response.status_code == HTTPStatus.INTERNAL_SERVER_ERROR:
+            raise InternalFailureError(message)
+        if _is_role_missing(response):
+            raise MissingRoleError(message)
         raise UpstreamUnavailableError(message)
 
     async def _send_with_token(self, request: ApiRequest, access_token: str) -> httpx.Response:
@@ -60,3 +68,8 @@ class AmazonClient:
 def _is_access_token_rejected(response: httpx.Response) -> bool:
     # An expired client secret and a missing role have the same status and error code.
     return response.status_code == HTTPStatus.FORBIDDEN and "access token" in response.text.lower()
+
+
+def _is_role_missing(response: httpx.Response) -> bool:
+    names_credential = any(name in response.text.lower() for name in ("access token", "secret"))
+    return response.status_code == HTTPStatus.FORBIDDEN and not names_credential

@@ -33,6 +33,12 @@ GET_ITEM_ELIGIBILITY = Operation("getItemEligibilityPreview", rate_per_second=1,
 GET_LISTINGS_RESTRICTIONS = Operation(
     "getListingsRestrictions", rate_per_second=5, burst=10, is_seller_specific=True
 )
+LIST_TRANSACTIONS = Operation(
+    "listTransactions", rate_per_second=0.5, burst=10, is_seller_specific=True
+)
+GET_INVENTORY_SUMMARIES = Operation(
+    "getInventorySummaries", rate_per_second=2, burst=2, is_seller_specific=True
+)
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,63 @@
+"""What every report starts from: the user, their linked store and an up-to-date ledger."""
+
+from dataclasses import dataclass
+from datetime import UTC, date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from sqlalchemy import ColumnElement, and_, select
+
+from aisleworth.auth.dependencies import CurrentUser
+from aisleworth.core.context import Context
+from aisleworth.core.schemas import Currency
+from aisleworth.integrations.amazon.transactions import TransactionKind
+from aisleworth.sales.imports import get_import_status
+from aisleworth.sales.ledger import build_outdated_condition, update_ledger
+from aisleworth.sales.models import LedgerEntryRecord, SalesImportRecord
+from aisleworth.sales.schemas import ImportStatus, Period
+from aisleworth.seller_links.models import SellerLinkRecord
+from aisleworth.seller_links.service import build_seller_link
+
+SALES_KINDS = (TransactionKind.SALE, TransactionKind.REFUND)
+REIMBURSEMENT_KINDS = (TransactionKind.REIMBURSEMENT, TransactionKind.LIQUIDATION)
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    user_id: UUID
+    linked_currency: Currency
+    import_status: ImportStatus
+    today: date
+
+    def build_period_condition(self, period: Period) -> ColumnElement[bool]:
+        """Return the SQL condition for the user's ledger entries in `period`."""
+        return and_(
+            LedgerEntryRecord.user_id == self.user_id,
+            LedgerEntryRecord.currency == (period.currency or self.linked_currency),
+            LedgerEntryRecord.date.between(period.from_date, period.to_date),
+        )
+
+
+async def prepare_report(context: Context, user: CurrentUser) -> ReportScope:
+    """Bring the user's ledger up to date, so that a report reflects every saved purchase."""
+    async with context.autocommit_database() as session:
+        result = await session.execute(
+            select(SellerLinkRecord, SalesImportRecord, build_outdated_condition())
+            .outerjoin_from(SellerLinkRecord, SalesImportRecord)
+            .where(SellerLinkRecord.user_id == user.id)
+        )
+    link, sales_import, is_outdated = result.first() or (None, None, False)
+    # The job builds the first ledger, once it has read all history.
+    if sales_import and sales_import.imported_at and is_outdated:
+        await update_ledger(context.database, user_id=user.id)
+    now = datetime.now(UTC)
+    return ReportScope(
+        user_id=user.id,
+        linked_currency=build_seller_link(link).currency,
+        import_status=get_import_status(link, sales_import),
+        today=sales_import.convert_to_date(now) if sales_import else now.date(),
+    )
+
+
+ReportScopeDep = Annotated[ReportScope, Depends(prepare_report)]
