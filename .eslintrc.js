@@ -52,6 +52,28 @@ const layerZones = LAYERS.map((layer, index) => ({
   message: `src/${layer} may import only the layers listed after it in .eslintrc.js.`,
 }));
 
+const genericComponentZone = {
+  target: ['ui', 'forms', 'bottomSheet', 'chart'].map(
+    name => `src/components/${name}`,
+  ),
+  from: 'src',
+  except: [
+    'components/bottomSheet',
+    'components/chart',
+    'components/forms',
+    'components/ui',
+    'context/appearance.context.tsx',
+    'context/toast.context.tsx',
+    'context/useRequiredContext.ts',
+    'hooks',
+    'models',
+    'theme',
+    'utils',
+  ],
+  message:
+    'Generic components import no store, services, API types or area components.',
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react/jsx-runtime'],
@@ -122,7 +144,7 @@ module.exports = {
         'import/no-nodejs-modules': 'error',
         'import/no-restricted-paths': [
           'error',
-          {basePath: __dirname, zones: layerZones},
+          {basePath: __dirname, zones: [...layerZones, genericComponentZone]},
         ],
         // @types/papaparse loads Node's types, so tsc accepts these globals.
         'no-restricted-globals': [

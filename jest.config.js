@@ -24,6 +24,8 @@ const baseProject = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // The preset transforms no .mjs file, which is the format of d3's packages.
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],

@@ -4,7 +4,6 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import {ToastHost} from './components/ui/feedback/ToastHost';
 import {ErrorBoundary} from './components/ui/screen/ErrorBoundary';
 import {AppearanceProvider} from './context/appearance.context';
 import {PlatformProvider} from './context/platform.context';
@@ -26,12 +25,11 @@ export function App({platform, config}: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformProvider value={platform}>
           <AppearanceProvider>
-            <ErrorBoundary onError={platform.crashReporter.reportError}>
-              <ToastProvider>
+            <ToastProvider>
+              <ErrorBoundary onError={platform.crashReporter.reportError}>
                 <RootNavigator apiUrl={config.apiUrl} />
-                <ToastHost />
-              </ToastProvider>
-            </ErrorBoundary>
+              </ErrorBoundary>
+            </ToastProvider>
           </AppearanceProvider>
         </PlatformProvider>
       </SafeAreaProvider>

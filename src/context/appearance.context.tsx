@@ -22,6 +22,10 @@ interface Appearance {
 }
 
 const AppearanceContext = createContext<Appearance | null>(null);
+const ColorsContext = createContext<Colors | null>(null);
+
+/** Replaces the palette that `useColors` returns, for example on a gradient. */
+export const ColorsProvider = ColorsContext.Provider;
 
 export function AppearanceProvider({children}: PropsWithChildren) {
   const {storage, crashReporter} = usePlatform();
@@ -49,7 +53,11 @@ export function AppearanceProvider({children}: PropsWithChildren) {
     };
   }, [themeChoice, systemScheme, storage]);
 
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return (
+    <AppearanceContext value={appearance}>
+      <ColorsProvider value={appearance.colors}>{children}</ColorsProvider>
+    </AppearanceContext>
+  );
 }
 
 export function useAppearance(): Appearance {
@@ -57,5 +65,5 @@ export function useAppearance(): Appearance {
 }
 
 export function useColors(): Colors {
-  return useAppearance().colors;
+  return useRequiredContext(ColorsContext, 'AppearanceProvider');
 }

@@ -5,12 +5,13 @@ import {AppText} from '../components/ui/AppText';
 import {Icon} from '../components/ui/Icon';
 import {Touchable} from '../components/ui/Touchable';
 import {useColors} from '../context/appearance.context';
-import {radius, shadow, spacing} from '../theme/layout';
+import {radius, spacing} from '../theme/layout';
 
 const TABS = [
   {routeName: 'Scan', label: 'Scan', icon: 'barcode'},
   {routeName: 'Search', label: 'Search', icon: 'search'},
   {routeName: 'BuyLists', label: 'Buy Lists', icon: 'bag-handle'},
+  {routeName: 'Reports', label: 'Reports', icon: 'stats-chart'},
   {routeName: 'Settings', label: 'Settings', icon: 'settings'},
 ] as const;
 
@@ -18,6 +19,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const colors = useColors();
   const barStyle = {
     backgroundColor: colors.surface,
+    borderColor: colors.border,
     paddingBottom: Math.max(insets.bottom, spacing.small),
   };
 
@@ -29,33 +31,39 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
-      {TABS.map(({routeName, label, icon}) => {
-        const isSelected = state.routeNames[state.index] === routeName;
-        const color = isSelected ? 'accent' : 'textMuted';
-        const backgroundColor = isSelected
-          ? colors.surfaceRaised
-          : colors.surface;
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => openTab(routeName)}
-            style={styles.tab}>
-            <View style={[styles.iconFrame, {backgroundColor}]}>
-              <Icon
-                name={isSelected ? icon : `${icon}-outline`}
-                size={22}
+      {TABS.filter(tab => state.routeNames.includes(tab.routeName)).map(
+        ({routeName, label, icon}) => {
+          const isSelected = state.routeNames[state.index] === routeName;
+          const color = isSelected ? 'accent' : 'textMuted';
+          const backgroundColor = isSelected
+            ? colors.accentTint
+            : colors.surface;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => openTab(routeName)}
+              style={styles.tab}>
+              <View style={[styles.iconFrame, {backgroundColor}]}>
+                <Icon
+                  name={isSelected ? icon : `${icon}-outline`}
+                  size={22}
+                  color={color}
+                />
+              </View>
+              <AppText
+                variant="footnoteStrong"
                 color={color}
-              />
-            </View>
-            <AppText variant="footnoteStrong" color={color} numberOfLines={1}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+                isFitted
+                style={styles.label}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        },
+      )}
     </View>
   );
 }
@@ -63,15 +71,16 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.gap,
-    boxShadow: shadow.bar,
+    paddingHorizontal: spacing.small,
+    borderTopWidth: 1,
   },
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.small},
   iconFrame: {
-    width: 60,
+    width: 54,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
   },
+  label: {fontSize: 11},
 });

@@ -11,6 +11,10 @@ export const fixedColors = {
   cameraBackground: '#0B0B0F',
   cameraControl: 'rgba(0, 0, 0, 0.6)',
   cameraScanLine: '#818CF8',
+  accentOutline: '#6366F1',
+  successOutline: '#10B981',
+  warningOutline: '#F59E0B',
+  dangerOutline: '#F43F5E',
 };
 
 const darkColors = {
@@ -18,50 +22,50 @@ const darkColors = {
   background: '#0F172A',
   surface: '#1E293B',
   surfaceRaised: '#334155',
-  surfaceFloating: '#334155',
-  border: '#27375A',
-  controlBorder: '#3B4B6B',
+  input: '#0F172A',
+  border: '#2C3A52',
+  controlBorder: '#334155',
+  selectedSegment: '#556379',
+  onSelectedSegment: '#FFFFFF',
   text: '#F1F5F9',
   textMuted: '#A3B1C6',
   neutral: '#A3B1C6',
   neutralTint: '#334155',
-  neutralOutline: '#475569',
+  neutralOutline: '#556379',
   accent: '#A5B4FC',
   accentTint: '#2B3163',
-  accentOutline: '#6366F1',
   success: '#34D399',
   successTint: '#0B3B34',
-  successOutline: '#10B981',
   warning: '#FBBF24',
   warningTint: '#3D2C0C',
-  warningOutline: '#F59E0B',
   danger: '#FB7185',
   dangerTint: '#45182A',
-  dangerOutline: '#F43F5E',
 };
 
 export type Colors = typeof darkColors;
 export type ColorName = keyof Colors;
 
 const lightColors: Colors = {
-  ...darkColors,
-  background: '#F8FAFC',
+  ...fixedColors,
+  background: '#EEF1F7',
   surface: '#FFFFFF',
-  surfaceRaised: '#F1F5F9',
-  surfaceFloating: '#FFFFFF',
-  border: '#DBEAFE',
-  controlBorder: '#CFDDF5',
+  surfaceRaised: '#E4E9F2',
+  input: '#F3F5FA',
+  border: '#E4E9F2',
+  controlBorder: '#DDE3EE',
+  selectedSegment: '#FFFFFF',
+  onSelectedSegment: '#0F172A',
   text: '#0F172A',
-  textMuted: '#5B6B82',
-  neutral: '#5B6B82',
-  neutralTint: '#F1F5F9',
-  neutralOutline: '#CBD5E1',
+  textMuted: '#55647B',
+  neutral: '#55647B',
+  neutralTint: '#E4E9F2',
+  neutralOutline: '#B6C0D0',
   accent: '#4F46E5',
-  accentTint: '#E8ECFF',
+  accentTint: '#E4E7FF',
   success: '#047857',
   successTint: '#DCFCE7',
-  warning: '#B45309',
-  warningTint: '#FEF6D5',
+  warning: '#A84A08',
+  warningTint: '#FEF3C7',
   danger: '#BE123C',
   dangerTint: '#FFE4E6',
 };
@@ -71,5 +75,5 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
   light: lightColors,
 };
 
-/** A tone names a foreground color, its `…Tint` and its `…Outline`. */
+/** A foreground color that also has a `…Tint` fill and an `…Outline` color. */
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';

@@ -1,18 +1,21 @@
 export const spacing = {
   tiny: 4,
   small: 8,
+  tightGap: 10,
   gap: 12,
+  card: 14,
   gutter: 16,
   bottomSheetGutter: 20,
   section: 24,
 };
 
 export const radius = {
-  badge: 8,
-  input: 12,
-  button: 14,
-  card: 16,
+  badge: 9,
+  input: 14,
+  button: 16,
+  card: 20,
   largeCard: 20,
+  page: 24,
   bottomSheet: 30,
   pill: 999,
 };
@@ -21,11 +24,13 @@ export const size = {
   touchTarget: 44,
   input: 48,
   button: 52,
-  header: 48,
+  /** How far a screen's page extends over the bottom of its header. */
+  pageOverlap: 20,
 };
 
 export const shadow = {
-  bar: '0 -4px 12px rgba(2, 6, 23, 0.1)',
+  /** Does not extend above its view, so it also suits a card's last list cell. */
+  card: '0 3px 5px -2px rgba(15, 23, 42, 0.1)',
   floating: '0 6px 20px rgba(2, 6, 23, 0.28)',
 };
 

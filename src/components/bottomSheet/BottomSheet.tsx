@@ -9,7 +9,7 @@ import {FormScrollView} from '../forms/FormScrollView';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/feedback/Notice';
-import {IconButton} from '../ui/IconButton';
+import {RoundButton} from '../ui/IconButton';
 import {Row} from '../ui/Row';
 import {useBottomSheetControls} from './BottomSheetModal';
 import {useDoubleTapGuard} from './useDoubleTapGuard';
@@ -46,7 +46,7 @@ export function BottomSheet({
   );
 
   return (
-    <View style={styles.sheet}>
+    <View style={styles.content}>
       <View style={styles.header} {...dragHandlers}>
         <View
           style={[styles.handle, {backgroundColor: colors.neutralOutline}]}
@@ -62,17 +62,11 @@ export function BottomSheet({
               </AppText>
             )}
           </View>
-          <IconButton
-            icon="close"
-            label="Close"
-            fill="surfaceRaised"
-            onPress={requestClose}
-          />
+          <RoundButton icon="close" label="Close" onPress={requestClose} />
         </Row>
       </View>
       <FormScrollView
         alwaysBounceVertical={false}
-
         contentContainerStyle={[styles.body, !footer && {paddingBottom}]}>
         {children}
       </FormScrollView>
@@ -106,7 +100,7 @@ function DiscardPrompt() {
 }
 
 const styles = StyleSheet.create({
-  sheet: {flexShrink: 1, gap: spacing.gap},
+  content: {flexShrink: 1, gap: spacing.gap},
   header: {
     gap: spacing.gap,
     paddingHorizontal: spacing.bottomSheetGutter,
@@ -118,7 +112,7 @@ const styles = StyleSheet.create({
     height: 5,
     borderRadius: radius.pill,
   },
-  titles: {flex: 1, gap: 2},
+  titles: {flex: 1},
   body: {gap: spacing.gap, paddingHorizontal: spacing.bottomSheetGutter},
   footer: {gap: spacing.gap, paddingHorizontal: spacing.bottomSheetGutter},
 });

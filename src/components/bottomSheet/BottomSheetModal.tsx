@@ -14,7 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useColors} from '../../context/appearance.context';
+import {ColorsProvider, useAppearance} from '../../context/appearance.context';
 import {useRequiredContext} from '../../context/useRequiredContext';
 import {useChangeEffect} from '../../hooks/useChangeEffect';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
@@ -28,7 +28,7 @@ interface BottomSheetControls {
   hasUnsavedInput: boolean;
   isDiscardPromptVisible: boolean;
   setHasUnsavedInput: (hasUnsavedInput: boolean) => void;
-  /** Closes the sheet, or asks first if it has unsaved input. */
+  /** Closes the bottom sheet, or asks first if it has unsaved input. */
   requestClose: () => void;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
@@ -48,8 +48,8 @@ interface BottomSheetModalProps extends PropsWithChildren {
 }
 
 /**
- * Slides a `Sheet` up over the screen. To go from one sheet to another, change
- * the children: iOS cannot present a modal while another one closes.
+ * Slides a `BottomSheet` up over the screen. To replace it with another, change
+ * `children`: iOS cannot present a modal while another one closes.
  */
 export function BottomSheetModal({
   isOpen,
@@ -78,7 +78,7 @@ function VisibleBottomSheetModal({
   progress,
   children,
 }: BottomSheetModalProps & {progress: SharedValue<number>}) {
-  const colors = useColors();
+  const {colors} = useAppearance();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
@@ -86,7 +86,7 @@ function VisibleBottomSheetModal({
   const {dragOffset, dragHandlers} = useDragToDismiss(requestClose);
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  // Typing again answers the prompt.
+  // Focusing a field again cancels the discard prompt.
   useChangeEffect(isKeyboardVisible, isVisible => {
     if (isVisible) {
       setIsDiscardPromptVisible(false);
@@ -145,7 +145,7 @@ function VisibleBottomSheetModal({
           onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle, slideStyle]}>
           <BottomSheetControlsContext value={controls}>
-            {children}
+            <ColorsProvider value={colors}>{children}</ColorsProvider>
           </BottomSheetControlsContext>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -5,8 +5,8 @@ import {findNearestIndex} from './chartScale';
 
 /**
  * Selects one of the points at `xCoordinates`, by touch or by a screen reader's
- * swipe. The selection stays after the touch, when no finger covers it. A
- * single point starts selected.
+ * swipe. The selection remains after the touch ends. A single
+ * point starts selected.
  */
 export function useChartSelection(xCoordinates: readonly number[]) {
   const [selectedIndex, setSelectedIndex] = useState(
@@ -42,5 +42,7 @@ export function useChartSelection(xCoordinates: readonly number[]) {
     onResponderMove: selectTouchedPoint,
   };
 
-  return {selectedIndex, selectionProps};
+  // `xCoordinates` can become shorter than it was at the selection.
+  const isInRange = selectedIndex !== null && selectedIndex <= lastIndex;
+  return {selectedIndex: isInRange ? selectedIndex : null, selectionProps};
 }

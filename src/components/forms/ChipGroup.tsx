@@ -18,12 +18,7 @@ interface ChipProps {
 export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
   const colors = useColors();
   const contentColor = isSelected ? 'onPrimary' : 'text';
-  const colorStyle = isSelected
-    ? {backgroundColor: colors.primary, borderColor: colors.primary}
-    : {
-        backgroundColor: colors.surfaceRaised,
-        borderColor: colors.controlBorder,
-      };
+  const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
   return (
     <Touchable
       role={role}
@@ -31,7 +26,7 @@ export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.touchTarget}>
-      <Row gap={spacing.tiny} style={[styles.chip, colorStyle]}>
+      <Row gap={spacing.tiny} style={[styles.chip, {backgroundColor}]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText variant="captionStrong" color={contentColor} numberOfLines={1}>
           {label}
@@ -48,7 +43,7 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Keeps the chips on one line that scrolls, instead of wrapping them. */
   isScrollable?: boolean;
-  /** Extends the line over this much side padding, so that the next chip shows. */
+  /** The parent's horizontal padding, which the scrolling chips extend across. */
   parentPadding?: number;
 }
 
@@ -65,6 +60,7 @@ export function ChipGroup<Value>({
     <Row
       role="radiogroup"
       aria-label={label}
+      gap={6}
       style={!isScrollable && styles.wrap}>
       {options.map(option => (
         <Chip
@@ -96,11 +92,10 @@ export function ChipGroup<Value>({
 const styles = StyleSheet.create({
   touchTarget: {minHeight: size.touchTarget, justifyContent: 'center'},
   chip: {
-    minHeight: 38,
+    minHeight: 36,
     maxWidth: 240,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     borderRadius: radius.pill,
-    borderWidth: 1,
   },
   wrap: {flexWrap: 'wrap', rowGap: 0},
   scrollView: {flexGrow: 0},

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {radius, size, spacing} from '../../theme/layout';
+import {radius, size} from '../../theme/layout';
 import {AppText} from '../ui/AppText';
 
 export interface FieldLayoutProps {
@@ -12,9 +12,13 @@ export interface FieldLayoutProps {
   isLabelHidden?: boolean;
   /** Takes an equal share of its row. */
   isWide?: boolean;
-  /** For a field directly on the screen, outside any card or sheet. */
+  /** For a field directly on the screen, outside any card or bottom sheet. */
   isOnBackground?: boolean;
   error?: string;
+  /** Draws the error outline when the parent shows the message. */
+  isInvalid?: boolean;
+  /** A shorter field, for the trailing edge of a row. */
+  isCompact?: boolean;
 }
 
 interface FieldProps extends FieldLayoutProps, PropsWithChildren {
@@ -28,14 +32,16 @@ export function Field({
   isWide,
   isOnBackground,
   error,
+  isInvalid = error !== undefined,
+  isCompact,
   isActive,
   children,
 }: FieldProps) {
   const colors = useColors();
-  const idleBorderColor = isActive ? colors.accent : colors.controlBorder;
+  const validBorderColor = isActive ? colors.accent : colors.controlBorder;
   const colorStyle = {
-    backgroundColor: isOnBackground ? colors.surface : colors.background,
-    borderColor: error === undefined ? idleBorderColor : colors.danger,
+    backgroundColor: isOnBackground ? colors.surface : colors.input,
+    borderColor: isInvalid ? colors.danger : validBorderColor,
   };
 
   return (
@@ -49,7 +55,9 @@ export function Field({
           {label}
         </AppText>
       )}
-      <View style={[styles.box, colorStyle]}>{children}</View>
+      <View style={[styles.box, isCompact && styles.compactBox, colorStyle]}>
+        {children}
+      </View>
       <FieldError error={error} />
     </View>
   );
@@ -61,18 +69,14 @@ export function FieldError({error}: {error: string | undefined}) {
     return null;
   }
   return (
-    <AppText
-      role="alert"
-
-      variant="footnoteStrong"
-      color="danger">
+    <AppText role="alert" variant="footnoteStrong" color="danger">
       {error}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {gap: spacing.tiny},
+  field: {gap: 5},
   wide: {flex: 1},
   box: {
     minHeight: size.input,
@@ -81,4 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderWidth: 1,
   },
+  compactBox: {minHeight: 38, borderRadius: 12},
 });

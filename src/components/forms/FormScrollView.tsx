@@ -36,6 +36,7 @@ export interface FormScrollViewProps extends ScrollViewProps {
 export function FormScrollView({
   keyboardTargetRef,
   contentContainerStyle,
+  onScroll,
   children,
   ...scrollViewProps
 }: FormScrollViewProps) {
@@ -83,8 +84,10 @@ export function FormScrollView({
       contentContainerStyle={styles.content}
       onLayout={handleLayout}
       onContentSizeChange={revealKeyboardTarget}
-      onScroll={({nativeEvent}) => {
-        viewport.current.offset = nativeEvent.contentOffset.y;
+      scrollEventThrottle={16}
+      onScroll={event => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       {...scrollViewProps}>
       <View ref={contentRef} style={contentContainerStyle}>

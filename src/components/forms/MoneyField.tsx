@@ -1,16 +1,16 @@
 import {StyleSheet} from 'react-native';
 
 import {useIsTextLong} from '../../hooks/useIsTextLong';
+import type {CURRENCIES} from '../../models/marketplace';
 import {formatMoney, parseMoney} from '../../models/pricing/money';
 import {spacing} from '../../theme/layout';
-import type {Currency} from '../../types/api';
 import {TextField, type TextFieldProps} from './TextField';
 
 /** Longer text is set smaller, to fit a third of a small phone's width. */
 const MAX_FULL_SIZE_LENGTH = 7;
 
 interface MoneyFieldProps extends TextFieldProps {
-  currency: Currency;
+  currency: (typeof CURRENCIES)[number];
 }
 
 /** On blur, rewrites the text as the amount that it was read as. */

@@ -15,7 +15,7 @@ interface OptionListProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice among rows, for use in a sheet. */
+/** A single choice among rows, for use in a bottom sheet. */
 export function OptionList<Value>({
   label,
   options,
@@ -33,7 +33,9 @@ export function OptionList<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}>
-            <Card isInset style={isSelected && {borderColor: colors.accent}}>
+            <Card
+              isInset
+              style={isSelected && {backgroundColor: colors.accentTint}}>
               <Row gap={spacing.gap}>
                 <View style={styles.text}>
                   <AppText variant="bodyStrong">{option.label}</AppText>

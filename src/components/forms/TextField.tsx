@@ -1,7 +1,7 @@
 import {type ComponentRef, type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
-import {useAppearance} from '../../context/appearance.context';
+import {useAppearance, useColors} from '../../context/appearance.context';
 import type {FieldProps} from '../../hooks/useForm';
 import {spacing} from '../../theme/layout';
 import {MAX_FONT_SCALE, typography} from '../../theme/typography';
@@ -25,6 +25,8 @@ export function TextField({
   isWide,
   isOnBackground,
   error,
+  isInvalid,
+  isCompact,
   leading,
   trailing,
   onChange,
@@ -32,7 +34,8 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
-  const {colors, colorScheme} = useAppearance();
+  const colors = useColors();
+  const {colorScheme} = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(): void {
@@ -47,6 +50,8 @@ export function TextField({
       isWide={isWide}
       isOnBackground={isOnBackground}
       error={error}
+      isInvalid={isInvalid}
+      isCompact={isCompact}
       isActive={isFocused}>
       {leading}
       <TextInput

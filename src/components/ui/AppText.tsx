@@ -12,12 +12,15 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** Reduces the font size until the text fits on one line. */
+  isFitted?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   align,
+  isFitted,
   style,
   ...textProps
 }: AppTextProps) {
@@ -25,6 +28,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      adjustsFontSizeToFit={isFitted}
+      numberOfLines={isFitted ? 1 : undefined}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

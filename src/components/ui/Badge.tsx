@@ -1,38 +1,119 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
-import type {Tone} from '../../theme/colors';
-import {radius, spacing} from '../../theme/layout';
+import type {ColorName, Tone} from '../../theme/colors';
+import type {GradientName} from '../../theme/gradients';
+import {radius, size, spacing} from '../../theme/layout';
 import {AppText} from './AppText';
+import {GradientView} from './GradientView';
 import {Icon, type IconName} from './Icon';
-import {Row} from './Row';
+import {Touchable} from './Touchable';
 
-export interface BadgeProps {
+const HEIGHT = 26;
+const VERTICAL_SLOP = (size.touchTarget - HEIGHT) / 2;
+const HIT_SLOP = {top: VERTICAL_SLOP, bottom: VERTICAL_SLOP};
+
+interface BadgeContentProps {
   label: string;
-  tone: Tone;
   icon?: IconName;
   trailingIcon?: IconName;
 }
 
-export function Badge({label, tone, icon, trailingIcon}: BadgeProps) {
+export interface BadgeProps extends BadgeContentProps {
+  tone: Tone;
+}
+
+export function Badge({tone, ...contentProps}: BadgeProps) {
   const colors = useColors();
   return (
-    <Row
-      gap={spacing.tiny}
-      style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
-      {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="footnoteStrong" color={tone} numberOfLines={1}>
+    <View style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
+      <BadgeContent color={tone} {...contentProps} />
+    </View>
+  );
+}
+
+/** A badge with more emphasis than the tinted `Badge`. */
+export function GradientBadge({
+  gradient,
+  ...contentProps
+}: BadgeContentProps & {gradient: GradientName}) {
+  return (
+    <GradientView gradient={gradient} style={styles.badge}>
+      <BadgeContent color="text" {...contentProps} />
+    </GradientView>
+  );
+}
+
+interface BadgeButtonProps extends BadgeContentProps {
+  tone?: Tone;
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+export function BadgeButton({
+  tone = 'accent',
+  accessibilityLabel,
+  onPress,
+  ...contentProps
+}: BadgeButtonProps) {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? contentProps.label}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}>
+      <Badge tone={tone} {...contentProps} />
+    </Touchable>
+  );
+}
+
+interface DropdownChipProps {
+  /** Names the choice for screen readers. */
+  label: string;
+  valueText: string;
+  onPress: () => void;
+}
+
+/** Shows the current value of a choice whose picker the parent opens. */
+export function DropdownChip({label, valueText, onPress}: DropdownChipProps) {
+  return (
+    <BadgeButton
+      label={valueText}
+      accessibilityLabel={`${label}: ${valueText}`}
+      trailingIcon="chevron-down"
+      onPress={onPress}
+    />
+  );
+}
+
+function BadgeContent({
+  label,
+  icon,
+  trailingIcon,
+  color,
+}: BadgeContentProps & {color: ColorName}) {
+  return (
+    <>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText
+        variant="footnoteStrong"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={13} color={tone} />}
-    </Row>
+      {trailingIcon && <Icon name={trailingIcon} size={13} color={color} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
+    minHeight: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
     paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
     borderRadius: radius.badge,
   },
+  label: {flexShrink: 1},
 });

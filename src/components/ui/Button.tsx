@@ -10,19 +10,18 @@ import {Touchable} from './Touchable';
 type ButtonVariant =
   'primary' | 'secondary' | 'destructive' | 'secondaryDestructive' | 'contrast';
 
-/** A variant without a fill is outlined. */
 const VARIANT_COLORS: Record<
   ButtonVariant,
-  {content: ColorName; fill?: ColorName}
+  {content: ColorName; fill: ColorName}
 > = {
   primary: {content: 'onPrimary', fill: 'primary'},
-  secondary: {content: 'accent'},
+  secondary: {content: 'accent', fill: 'accentTint'},
   destructive: {content: 'onPrimary', fill: 'destructive'},
-  secondaryDestructive: {content: 'danger'},
+  secondaryDestructive: {content: 'danger', fill: 'dangerTint'},
   contrast: {content: 'background', fill: 'text'},
 };
 
-/** Above this text size, the label needs the icon's room. */
+/** Above this font scale, the icon is hidden so that the label fits. */
 const MAX_ICON_FONT_SCALE = 1.15;
 
 interface ButtonProps {
@@ -48,12 +47,8 @@ export function Button({
   isLoading,
 }: ButtonProps) {
   const colors = useColors();
-  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  const isIconVisible = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const {content, fill} = VARIANT_COLORS[variant];
-  const colorStyle = {
-    backgroundColor: fill && colors[fill],
-    borderColor: colors[fill ?? 'controlBorder'],
-  };
 
   return (
     <Touchable
@@ -65,10 +60,10 @@ export function Button({
         styles.button,
         isWide && styles.wide,
         isCompact && styles.compact,
-        colorStyle,
+        {backgroundColor: colors[fill]},
       ]}>
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {icon && hasRoomForIcon && !isLoading && (
+      {icon && isIconVisible && !isLoading && (
         <Icon name={icon} color={content} />
       )}
       <AppText
@@ -91,7 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,
     borderRadius: radius.button,
-    borderWidth: 1,
   },
   wide: {flex: 1, paddingHorizontal: spacing.small},
   compact: {minHeight: size.touchTarget, borderRadius: radius.input},

@@ -18,3 +18,8 @@ export function Icon({name, size = 20, color = 'textMuted'}: IconProps) {
   const colors = useColors();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }
+
+/** Marks a row that opens a screen or a bottom sheet. */
+export function Chevron() {
+  return <Icon name="chevron-forward" size={18} />;
+}

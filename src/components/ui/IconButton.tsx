@@ -29,13 +29,21 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      hitSlop={Math.max(0, size.touchTarget - width) / 2}
       onPress={() => onPress()}
       style={[
         styles.button,
         {width, height: width, backgroundColor: fill && colors[fill]},
       ]}>
-      <Icon name={icon} size={23} color={color} />
+      <Icon name={icon} size={22} color={color} />
     </Touchable>
+  );
+}
+
+/** The filled icon button of a header or a bottom sheet. */
+export function RoundButton(action: IconAction) {
+  return (
+    <IconButton color="text" fill="surfaceRaised" width={40} {...action} />
   );
 }
 
@@ -43,6 +51,6 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.button,
+    borderRadius: radius.pill,
   },
 });

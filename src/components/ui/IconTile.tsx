@@ -10,7 +10,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({icon, tone = 'accent', size = 40}: IconTileProps) {
+export function IconTile({icon, tone = 'accent', size = 36}: IconTileProps) {
   const colors = useColors();
   const shape = {width: size, height: size, borderRadius: size * 0.3};
   return (

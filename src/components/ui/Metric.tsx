@@ -1,15 +1,12 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useIsTextLong} from '../../hooks/useIsTextLong';
 import type {ColorName} from '../../theme/colors';
 import {typography} from '../../theme/typography';
 import {AppText} from './AppText';
 import {Placeholder} from './feedback/Placeholder';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Row';
-
-const MAX_FULL_SIZE_LENGTH = 9;
 
 interface MetricProps {
   label: string;
@@ -32,7 +29,6 @@ export function Metric({
   captionColor = color ?? 'textMuted',
   icon,
 }: MetricProps) {
-  const isLong = useIsTextLong(value ?? '', MAX_FULL_SIZE_LENGTH);
   return (
     <View accessible style={styles.metric}>
       <AppText variant="label" color="textMuted">
@@ -43,10 +39,7 @@ export function Metric({
       ) : (
         <Row gap={3}>
           {icon && <Icon name={icon} size={14} color={color} />}
-          <AppText
-            variant="value"
-            color={color}
-            style={isLong && styles.longValue}>
+          <AppText variant="value" color={color} isFitted style={styles.value}>
             {value}
           </AppText>
         </Row>
@@ -77,5 +70,5 @@ export function MetricRow({children}: PropsWithChildren) {
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
   metric: {flexGrow: 1, minWidth: '20%', gap: 1},
-  longValue: {fontSize: 15},
+  value: {flexShrink: 1},
 });

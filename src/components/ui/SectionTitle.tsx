@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {useColors} from '../../context/appearance.context';
+import {spacing} from '../../theme/layout';
 import {AppText} from './AppText';
 import {Row} from './Row';
 import {type Action, TextButton} from './TextButton';
@@ -11,11 +11,9 @@ interface SectionTitleProps {
 }
 
 export function SectionTitle({title, action}: SectionTitleProps) {
-  const colors = useColors();
   return (
-    <Row>
-      <View style={[styles.marker, {backgroundColor: colors.accentOutline}]} />
-      <AppText role="heading" variant="bodyStrong" style={styles.title}>
+    <Row style={styles.row}>
+      <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
       {action && <TextButton {...action} />}
@@ -24,6 +22,6 @@ export function SectionTitle({title, action}: SectionTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  marker: {width: 4, height: 16, borderRadius: 2},
+  row: {paddingHorizontal: spacing.tiny, paddingTop: 2},
   title: {flex: 1},
 });

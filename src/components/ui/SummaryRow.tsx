@@ -1,83 +1,115 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {ColorName} from '../../theme/colors';
+import type {ColorName, Tone} from '../../theme/colors';
 import {spacing} from '../../theme/layout';
 import {AppText} from './AppText';
-import {Card} from './Card';
-import {Icon} from './Icon';
+import {CardRow, GroupedCard} from './GroupedCard';
+import {Chevron, type IconName} from './Icon';
+import {IconTile} from './IconTile';
 import {Row} from './Row';
 import {Touchable} from './Touchable';
 
-interface SummaryRowProps extends PropsWithChildren {
-  leading: ReactNode;
+export interface SummaryRowProps extends PropsWithChildren {
   title: string;
-  subtitle: ReactNode;
+  subtitle?: ReactNode;
+  /** A third line, below `subtitle`. */
+  detail?: ReactNode;
+  /** Drawn on a tile in the color of `tone`. */
+  icon?: IconName;
+  tone?: Tone;
+  /** An image, instead of `icon`. */
+  leading?: ReactNode;
+  titleColor?: ColorName;
+  maxTitleLines?: number;
   maxSubtitleLines?: number;
 }
 
-/** An image or icon, two lines of text, and `children` at the trailing edge. */
+/** An image or icon, lines of text, and `children` at the trailing edge. */
 export function SummaryRow({
-  leading,
   title,
   subtitle,
+  detail,
+  icon,
+  tone,
+  leading,
+  titleColor,
+  maxTitleLines = 1,
   maxSubtitleLines = 2,
   children,
 }: SummaryRowProps) {
   return (
     <Row gap={spacing.gap}>
-      {leading}
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={maxTitleLines}>
           {title}
         </AppText>
-        <AppText
-          variant="caption"
-          color="textMuted"
-          numberOfLines={maxSubtitleLines}>
-          {subtitle}
-        </AppText>
+        {Boolean(subtitle) && (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={maxSubtitleLines}>
+            {subtitle}
+          </AppText>
+        )}
+        {detail}
       </View>
       {children}
     </Row>
   );
 }
 
-/** A `SummaryRow` as a card that opens something. It ends in a chevron by default. */
+/** A `SummaryRow` as a pressable card. It ends in a chevron by default. */
 export function SummaryCard({
   onPress,
-  children = <Icon name="chevron-forward" size={18} />,
+  children = <Chevron />,
   ...rowProps
 }: SummaryRowProps & {onPress: () => void}) {
   return (
     <Touchable onPress={onPress}>
-      <Card>
-        <SummaryRow {...rowProps}>{children}</SummaryRow>
-      </Card>
+      <GroupedCard>
+        <CardRow>
+          <SummaryRow {...rowProps}>{children}</SummaryRow>
+        </CardRow>
+      </GroupedCard>
     </Touchable>
   );
 }
 
 interface TrailingFigureProps {
   value: string;
-  caption: string;
+  caption?: string;
   color?: ColorName;
+  captionColor?: ColorName;
 }
 
-export function TrailingFigure({value, caption, color}: TrailingFigureProps) {
+export function TrailingFigure({
+  value,
+  caption,
+  color,
+  captionColor,
+}: TrailingFigureProps) {
   return (
     <View style={styles.figure}>
       <AppText variant="bodyStrong" color={color}>
         {value}
       </AppText>
-      <AppText variant="footnote" color="textMuted">
-        {caption}
-      </AppText>
+      {caption !== undefined && (
+        <AppText
+          variant={captionColor ? 'footnoteStrong' : 'footnote'}
+          color={captionColor ?? 'textMuted'}>
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   text: {flex: 1, gap: 1},
-  figure: {alignItems: 'flex-end', gap: 3},
+  figure: {alignItems: 'flex-end', gap: 2},
 });

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {useColors} from '../../../context/appearance.context';
 import type {Tone} from '../../../theme/colors';
-import {radius, size, spacing} from '../../../theme/layout';
+import {radius, spacing} from '../../../theme/layout';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Row} from '../Row';
@@ -25,11 +25,7 @@ export function Notice({
   return (
     <Row
       aria-live="polite"
-      style={[
-        styles.notice,
-        action && styles.withAction,
-        {backgroundColor: colors[`${tone}Tint`]},
-      ]}>
+      style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}]}>
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="caption" color={tone} style={styles.text}>
         {text}
@@ -42,9 +38,8 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     paddingHorizontal: spacing.gap,
-    paddingVertical: 10,
+    paddingVertical: spacing.gap,
     borderRadius: radius.input,
   },
-  withAction: {minHeight: size.touchTarget},
   text: {flex: 1, fontWeight: '600'},
 });

@@ -1,7 +1,8 @@
+import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../../theme/layout';
-import {Card} from '../Card';
+import {CardRow, GroupedCard} from '../GroupedCard';
 import {Row} from '../Row';
 import {Placeholder} from './Placeholder';
 
@@ -15,13 +16,9 @@ export function PlaceholderRows({
   imageSize = 48,
 }: PlaceholderRowsProps) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.rows}>
-      {Array.from({length: rowCount}, (_, index) => (
-        <Card key={index}>
+    <GroupedCard accessible role="progressbar" aria-label="Loading">
+      {range(rowCount).map(index => (
+        <CardRow key={index}>
           <Row gap={spacing.gap}>
             <Placeholder width={imageSize} height={imageSize} />
             <View style={styles.lines}>
@@ -29,13 +26,12 @@ export function PlaceholderRows({
               <Placeholder width="60%" />
             </View>
           </Row>
-        </Card>
+        </CardRow>
       ))}
-    </View>
+    </GroupedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: {gap: spacing.gap},
-  lines: {flex: 1, gap: 10},
+  lines: {flex: 1, gap: spacing.tightGap},
 });

@@ -1,61 +1,66 @@
-import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
 
-import {useColors} from '../../../context/appearance.context';
-import {useCurrentToast, useShowToast} from '../../../context/toast.context';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {usePresence} from '../../../hooks/usePresence';
-import {radius, shadow, size, spacing} from '../../../theme/layout';
+import {ColorsProvider} from '../../../context/appearance.context';
+import {type Toast, useToastStack} from '../../../context/toast.context';
+import {colorsByScheme} from '../../../theme/colors';
+import {
+  radius,
+  shadow,
+  size,
+  spacing,
+  TRANSITION_DURATION_MS,
+} from '../../../theme/layout';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {TextButton} from '../TextButton';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 74;
-const SLIDE_DISTANCE = 16;
+const SLIDE_IN = FadeInDown.duration(TRANSITION_DURATION_MS);
 
-export function ToastHost() {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const showToast = useShowToast();
-  const currentToast = useCurrentToast();
-  const {visibleValue: toast, progress} = usePresence(currentToast);
-  const slideStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{translateY: (1 - progress.get()) * SLIDE_DISTANCE}],
-  }));
-  useAnnouncement(currentToast?.text);
+/** Stacks the visible toasts `bottomInset` above the bottom of its parent. */
+export function ToastHost({bottomInset}: {bottomInset: number}) {
+  const {toasts, dismissToast} = useToastStack();
+  return (
+    <View style={[styles.stack, {bottom: bottomInset + spacing.tightGap}]}>
+      <ColorsProvider value={colorsByScheme.dark}>
+        {toasts.map(toast => (
+          <ToastCard
+            key={toast.id}
+            toast={toast}
+            onDismiss={() => dismissToast(toast.id)}
+          />
+        ))}
+      </ColorsProvider>
+    </View>
+  );
+}
 
-  if (toast === null) {
-    return null;
-  }
-  const {text, isError, action} = toast;
-  const tone = isError ? 'danger' : 'success';
-  const frameStyle = {
-    bottom: Math.max(insets.bottom, spacing.gap) + BOTTOM_OFFSET,
-    backgroundColor: colors.surfaceFloating,
-    borderColor: colors.controlBorder,
-    borderLeftColor: colors[tone],
-  };
+interface ToastCardProps {
+  toast: Toast;
+  onDismiss: () => void;
+}
 
+function ToastCard({
+  toast: {text, isError, action},
+  onDismiss,
+}: ToastCardProps) {
   return (
     <Animated.View
       role="alert"
-      style={[styles.toast, !action && styles.passive, frameStyle, slideStyle]}>
+      entering={SLIDE_IN}
+      style={[styles.toast, !action && styles.passive]}>
       <Icon
-        name={isError ? 'alert-circle-outline' : 'checkmark-circle-outline'}
-        size={22}
-        color={tone}
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'danger' : 'success'}
       />
-      <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
+      <AppText variant="captionStrong" numberOfLines={3} style={styles.text}>
         {text}
       </AppText>
       {action && (
         <TextButton
           label={action.label}
           onPress={() => {
-            showToast(null);
+            onDismiss();
             action.onPress();
           }}
         />
@@ -65,19 +70,22 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  stack: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    minHeight: size.button,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: size.input,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
-    paddingHorizontal: 14,
+    gap: spacing.tightGap,
+    paddingHorizontal: spacing.card,
     paddingVertical: spacing.small,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderLeftWidth: 5,
+    backgroundColor: colorsByScheme.dark.surfaceRaised,
     boxShadow: shadow.floating,
   },
   passive: {pointerEvents: 'none'},

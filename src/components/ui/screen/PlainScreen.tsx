@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppearance} from '../../../context/appearance.context';
 import {spacing} from '../../../theme/layout';
+import {ToastHost} from '../feedback/ToastHost';
 
 /** A screen without a header, for use outside the navigator. */
 export function PlainScreen({children}: PropsWithChildren) {
@@ -16,15 +17,18 @@ export function PlainScreen({children}: PropsWithChildren) {
     paddingRight: insets.right + spacing.section,
   };
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{backgroundColor: colors.background}}
-      contentContainerStyle={[styles.content, paddingStyle]}>
-      <StatusBar
-        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{backgroundColor: colors.background}}
+        contentContainerStyle={[styles.content, paddingStyle]}>
+        <StatusBar
+          barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
+        {children}
+      </ScrollView>
+      <ToastHost bottomInset={insets.bottom} />
+    </>
   );
 }
 

@@ -1,54 +1,106 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../../../theme/layout';
 import {
   FormScrollView,
   type FormScrollViewProps,
 } from '../../forms/FormScrollView';
+import {GroupedCell} from '../GroupedCard';
+import {usePageScroll} from './ScreenPage';
 
 /** A screen's scrolling body, with the standard gutter and gaps. */
-export function ScreenScrollView(props: FormScrollViewProps) {
-  const paddingStyle = useContentPadding();
+export function ScreenScrollView(props: Omit<FormScrollViewProps, 'onScroll'>) {
+  const {viewportStyle, paddingStyle, onScroll} = usePageScroll();
   return (
     <FormScrollView
+      style={viewportStyle}
       contentContainerStyle={[styles.scrollContent, paddingStyle]}
+      onScroll={onScroll}
       {...props}
     />
   );
 }
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
+  ref?: Ref<FlashListRef<Item>>;
   /** Scrolls with the rows, above them. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Draws adjacent rows as one card, with hairlines between them. */
+  isGrouped?: boolean;
+  /** Identifies the items of a grouped list that go between its cards. */
+  isSectionTitle?: (item: Item) => boolean;
 }
 
 /** Like `ScreenScrollView`, for a list of any length. */
 export function ScreenList<Item>({
   header,
   footer,
+  isGrouped,
+  isSectionTitle,
+  data,
+  renderItem,
   ...listProps
 }: ScreenListProps<Item>) {
-  const paddingStyle = useContentPadding();
-  const hasRows = Boolean(listProps.data?.length);
+  const {collapseDistance, viewportStyle, paddingStyle, onScroll} =
+    usePageScroll();
+  const hasRows = Boolean(data?.length);
+
+  function isCardRow(index: number): boolean {
+    const item = data?.[index];
+    return item !== undefined && !isSectionTitle?.(item);
+  }
+
+  function renderGroupedItem(info: ListRenderItemInfo<Item>) {
+    const {index} = info;
+    if (!isCardRow(index)) {
+      return (
+        <View style={[styles.header, isCardRow(index - 1) && styles.afterRows]}>
+          {renderItem?.(info)}
+        </View>
+      );
+    }
+    return (
+      <GroupedCell
+        isFirst={!isCardRow(index - 1)}
+        isLast={!isCardRow(index + 1)}>
+        {renderItem?.(info)}
+      </GroupedCell>
+    );
+  }
+
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // New rows arrive at the top, where the user must see them.
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={paddingStyle}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
-      }
-      ListFooterComponent={
-        footer ? <View style={hasRows && styles.footer}>{footer}</View> : null
-      }
-      {...listProps}
-    />
+    <View style={viewportStyle}>
+      <FlashList
+        data={data}
+        renderItem={isGrouped ? renderGroupedItem : renderItem}
+        keyboardShouldPersistTaps="handled"
+        // New rows arrive at the top, where the user must see them.
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={paddingStyle}
+        progressViewOffset={collapseDistance}
+        onScroll={onScroll}
+        ItemSeparatorComponent={isGrouped ? null : Separator}
+        ListHeaderComponent={
+          header ? <View style={styles.header}>{header}</View> : null
+        }
+        ListFooterComponent={
+          footer ? (
+            <View style={[styles.footer, hasRows && styles.afterRows]}>
+              {footer}
+            </View>
+          ) : null
+        }
+        {...listProps}
+      />
+    </View>
   );
 }
 
@@ -56,18 +108,10 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-function useContentPadding() {
-  const {bottom} = useSafeAreaInsets();
-  return {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.gap,
-    paddingBottom: spacing.gap + bottom,
-  };
-}
-
 const styles = StyleSheet.create({
-  scrollContent: {flexGrow: 1, gap: spacing.gap},
-  header: {gap: spacing.gap, paddingBottom: spacing.gap},
-  footer: {paddingTop: spacing.gap},
-  separator: {height: spacing.gap},
+  scrollContent: {flexGrow: 1, gap: spacing.tightGap},
+  header: {gap: spacing.tightGap, paddingBottom: spacing.tightGap},
+  footer: {gap: spacing.tightGap},
+  afterRows: {paddingTop: spacing.tightGap},
+  separator: {height: spacing.tightGap},
 });

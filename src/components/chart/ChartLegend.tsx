@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useColors} from '../../context/appearance.context';
+import type {ColorName} from '../../theme/colors';
+import {radius, spacing} from '../../theme/layout';
+import {AppText} from '../ui/AppText';
+import {Row} from '../ui/Row';
+
+interface ChartLegendProps {
+  entries: readonly {label: string; color: ColorName}[];
+}
+
+export function ChartLegend({entries}: ChartLegendProps) {
+  const colors = useColors();
+  return (
+    <Row gap={spacing.tightGap}>
+      {entries.map(({label, color}) => (
+        <Row key={label} gap={spacing.tiny}>
+          <View style={[styles.swatch, {backgroundColor: colors[color]}]} />
+          <AppText variant="footnote" color="textMuted">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: {width: 8, height: 8, borderRadius: radius.pill},
+});

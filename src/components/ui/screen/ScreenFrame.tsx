@@ -1,0 +1,79 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useColors} from '../../../context/appearance.context';
+import {useBottomPadding} from '../../../hooks/useBottomPadding';
+import {spacing} from '../../../theme/layout';
+import {ToastHost} from '../feedback/ToastHost';
+import {Row} from '../Row';
+
+const BottomInsetContext = createContext(0);
+
+/** Returns the height of the page that the home bar covers: 0 above any bar. */
+export function usePageBottomInset(): number {
+  return useContext(BottomInsetContext);
+}
+
+export interface ScreenFrameProps extends PropsWithChildren {
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** A full-width bar that stays at the bottom, above `footer`. */
+  bottomBar?: ReactNode;
+}
+
+/** Lays out a screen above the keyboard, with toasts above its bottom bars. */
+export function ScreenFrame({footer, bottomBar, children}: ScreenFrameProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = footer || hasTabBar ? 0 : insets.bottom;
+  const frameStyle = {
+    backgroundColor: colors.background,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, frameStyle]}>
+      <View style={styles.body}>
+        <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+        {isFocused && <ToastHost bottomInset={bottomInset} />}
+      </View>
+      {bottomBar}
+      {footer && <Footer>{footer}</Footer>}
+    </KeyboardAvoidingView>
+  );
+}
+
+function Footer({children}: PropsWithChildren) {
+  const colors = useColors();
+  const footerStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    paddingBottom: useBottomPadding(),
+  };
+  return (
+    <Row align="stretch" style={[styles.footer, footerStyle]}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  body: {flex: 1, overflow: 'hidden'},
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.tightGap,
+    borderTopWidth: 1,
+  },
+});

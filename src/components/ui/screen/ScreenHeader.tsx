@@ -1,0 +1,96 @@
+import type {ReactNode} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {GradientName} from '../../../theme/gradients';
+import {size, spacing} from '../../../theme/layout';
+import {AppText} from '../AppText';
+import {GradientView} from '../GradientView';
+import {type IconAction, RoundButton} from '../IconButton';
+import {Row} from '../Row';
+
+export interface HeaderProps {
+  title: string;
+  /** Replaces the text of `title`, and fills the row between the buttons. */
+  titleContent?: ReactNode;
+  gradient?: GradientName;
+  onBack?: () => void;
+  actions?: IconAction[];
+  /** Stays visible below the title, for example a search field. */
+  pinnedContent?: ReactNode;
+  /** The screen's answer. It is covered on scroll and hidden with the keyboard. */
+  headerContent?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderProps {
+  /** Hides `headerContent` without unmounting it. */
+  isCollapsed: boolean;
+  onContentHeightChange: (height: number) => void;
+}
+
+export function ScreenHeader({
+  title,
+  titleContent,
+  gradient = 'brand',
+  onBack,
+  actions = [],
+  pinnedContent,
+  headerContent,
+  isCollapsed,
+  onContentHeightChange,
+}: ScreenHeaderProps) {
+  const {top} = useSafeAreaInsets();
+  return (
+    <GradientView
+      gradient={gradient}
+      hasFade
+      style={[styles.header, {paddingTop: top + spacing.tiny}]}>
+      <StatusBar
+        barStyle={gradient === 'warning' ? 'dark-content' : 'light-content'}
+      />
+      <Row gap={spacing.tightGap} style={styles.titleRow}>
+        {onBack && (
+          <RoundButton icon="chevron-back" label="Back" onPress={onBack} />
+        )}
+        <View style={styles.title}>
+          {titleContent ?? (
+            <AppText
+              role="heading"
+              variant={onBack ? 'title' : 'headline'}
+              numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        {actions.map(action => (
+          <RoundButton key={action.label} {...action} />
+        ))}
+      </Row>
+      {pinnedContent && <View style={styles.content}>{pinnedContent}</View>}
+      <View aria-hidden={isCollapsed} style={isCollapsed && styles.collapsed}>
+        <View
+          onLayout={event =>
+            onContentHeightChange(event.nativeEvent.layout.height)
+          }
+          style={Boolean(headerContent) && styles.content}>
+          {headerContent}
+        </View>
+      </View>
+    </GradientView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gap + size.pageOverlap,
+  },
+  titleRow: {minHeight: size.touchTarget},
+  title: {flex: 1},
+  content: {
+    gap: spacing.tightGap,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.tiny,
+  },
+  collapsed: {height: 0, overflow: 'hidden'},
+});
