@@ -13,6 +13,8 @@ from dev.server import controls, fake_ebay, index_page
 from dev.server.api_faults import ApiFaultMiddleware
 from dev.server.fake_amazon.router import router as fake_amazon_router
 from dev.server.fake_oidc import FakeOidcProvider
+from dev.server.sellers import controls as seller_controls
+from dev.server.sellers.dependencies import SellerAccounts
 from dev.server.settings import DevAddresses
 from dev.server.state import DevState
 from dev.server.upstream import FakeServiceError
@@ -24,10 +26,12 @@ def create_dev_app(settings: Settings, addresses: DevAddresses) -> FastAPI:
     state = DevState(public_url=settings.public_url)
     app = create_app(settings, state.mail_sender)
     app.state.dev = state
-    for router in (index_page.router, controls.router):
+    for router in (index_page.router, controls.router, seller_controls.router):
         app.include_router(router, prefix="/dev", include_in_schema=False)
     app.mount("/dev/static", StaticFiles(directory=Path(__file__).with_name("static")))
-    app.mount("/dev", create_fake_services(state, addresses))
+    fake_services = create_fake_services(state, addresses)
+    app.state.seller_accounts = fake_services.state.seller_accounts = SellerAccounts()
+    app.mount("/dev", fake_services)
     app.add_middleware(ApiFaultMiddleware, state=state)
     app.add_middleware(
         CORSMiddleware,

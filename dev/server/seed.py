@@ -1,6 +1,6 @@
 """Fills the database with sample data. Safe to repeat."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -18,6 +18,7 @@ from dev.server.samples.buy_lists import load_sample_buy_lists
 from dev.server.samples.catalog import SAMPLE_PRODUCTS
 from dev.server.samples.history import build_snapshots
 from dev.server.seed_buy_lists import seed_buy_list
+from dev.server.sellers.sample_year import build_monthly_lists, build_seller_id
 from dev.server.users import link_new_seller, upsert_dev_user
 
 LINKED_USER_PARAMETERS = ParametersUpdate(
@@ -68,7 +69,10 @@ async def seed_linked_user(context: AppContext, issuer: str) -> None:
     first_page = await get_lists(context, user_id=user_id, after=0)
     if first_page.lists:
         return
-    await link_new_seller(context, user_id=user_id, marketplace_id=MarketplaceId.US)
+    today = datetime.now().astimezone().date()
+    await link_new_seller(
+        context, user_id=user_id, marketplace_id=MarketplaceId.US, seller_id=build_seller_id(today)
+    )
     parameters = await update_parameters(context, user_id=user_id, request=LINKED_USER_PARAMETERS)
-    for sample in load_sample_buy_lists():
+    for sample in load_sample_buy_lists() + build_monthly_lists(today):
         await seed_buy_list(context, user_id=user_id, sample=sample, parameters=parameters)

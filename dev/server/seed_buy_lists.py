@@ -24,7 +24,11 @@ async def seed_buy_list(
     purchased_at = datetime.now(UTC) - timedelta(days=sample.age_days)
     purchase_date = purchased_at.astimezone().date()
     buy_list = BuyListCreate(
-        id=uuid4(), name=sample.name, created_at=purchased_at, updated_at=purchased_at
+        id=uuid4(),
+        name=sample.name,
+        archived=sample.is_archived,
+        created_at=purchased_at,
+        updated_at=purchased_at,
     )
     await create_list(context, user_id=user_id, request=buy_list)
 
@@ -40,7 +44,7 @@ async def seed_buy_list(
             quantity=purchase.quantity,
             buy_cost=purchase.buy_cost,
             condition=f"used_{purchase.used_grade}" if purchase.used_grade else "new",
-            supplier=sample.supplier,
+            supplier=purchase.supplier or sample.supplier,
             purchase_date=purchase_date,
             created_at=purchased_at - timedelta(seconds=index),
             updated_at=purchased_at,

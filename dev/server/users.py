@@ -18,9 +18,13 @@ async def upsert_dev_user(context: AppContext, *, issuer: str, email: str) -> UU
 
 
 async def link_new_seller(
-    context: AppContext, *, user_id: UUID, marketplace_id: MarketplaceId
+    context: AppContext,
+    *,
+    user_id: UUID,
+    marketplace_id: MarketplaceId,
+    seller_id: str | None = None,
 ) -> None:
-    seller_id = generate_seller_id()
+    seller_id = seller_id or generate_seller_id()
     async with context.database.begin() as session:
         await save_seller_link(
             session,

@@ -24,6 +24,7 @@ CONSENT_FORM = """
   <li>Read product listings and prices</li>
   <li>Estimate your selling fees</li>
   <li>Check what your account may sell</li>
+  <li>Read your transactions and FBA inventory</li>
 </ul>
 <form method="post">
   <button name="decision" value="authorize" class="primary">Authorize</button>

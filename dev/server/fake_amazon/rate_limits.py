@@ -20,6 +20,8 @@ USAGE_PLANS = {
     "getMyFeesEstimates": UsagePlan(0.5, 1),
     "getListingsRestrictions": UsagePlan(5, 10),
     "getItemEligibilityPreview": UsagePlan(1, 1),
+    "listTransactions": UsagePlan(0.5, 10),
+    "getInventorySummaries": UsagePlan(2, 2),
 }
 
 

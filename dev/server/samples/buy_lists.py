@@ -11,6 +11,8 @@ class SamplePurchase(SampleModel):
     buy_cost: Decimal
     used_grade: UsedGrade | None = None
     shelf_life_days: int | None = None
+    supplier: str | None = None
+    """Overrides the supplier of the list."""
 
 
 class SampleBuyList(SampleModel):
@@ -18,6 +20,7 @@ class SampleBuyList(SampleModel):
     age_days: int
     supplier: str
     is_exported: bool = False
+    is_archived: bool = False
     purchases: list[SamplePurchase]
     """Newest first."""
 
