@@ -2,6 +2,12 @@ import {
   type CostAdjustment,
   isCostAdjusted,
 } from '../../models/pricing/shelfPrice';
+import type {FulfillmentChannel} from '../../types/api';
+
+export const CHANNEL_LABELS: Record<FulfillmentChannel, string> = {
+  amazon: 'FBA',
+  merchant: 'I ship',
+};
 
 export function getCostLabel(adjustment: CostAdjustment): string {
   return isCostAdjusted(adjustment) ? 'Tag price' : 'Buy cost';

@@ -6,6 +6,7 @@ import {countDaysBetween} from '../../utils/calendarDate';
 import {calculateFees} from '../pricing/fees';
 import {serializeMoney} from '../pricing/money';
 import {calculateProfit} from '../pricing/profit';
+import {sumUnitCosts} from '../pricing/unitCosts';
 
 /** FBA may refuse stock that expires sooner than this. */
 export const MIN_SHELF_LIFE_DAYS = 105;
@@ -49,10 +50,14 @@ export function calculateItemPricing({
 }: PricingInput): ItemPricing {
   const fees =
     listPrice && feeEstimate && calculateFees(feeEstimate, listPrice);
+  const totalUnitCosts =
+    unitCosts &&
+    feeEstimate &&
+    sumUnitCosts(unitCosts, feeEstimate.fulfillmentChannel);
   const profit =
-    listPrice && fees?.isExact && unitCosts
+    listPrice && fees?.isExact && totalUnitCosts
       ? calculateProfit(
-          {sellPrice: listPrice, totalFees: fees.total, unitCosts},
+          {sellPrice: listPrice, totalFees: fees.total, totalUnitCosts},
           buyCost,
         )
       : null;

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import type {BuyItem} from '../../types/api';
 import {calculateFees} from '../pricing/fees';
 import {calculateProfit} from '../pricing/profit';
+import {sumUnitCosts} from '../pricing/unitCosts';
 
 export type ProfitInputs = Pick<
   BuyItem,
@@ -24,9 +25,13 @@ export function calculateItemProfit({
   }
   const sellPrice = new Big(listPrice);
   const fees = calculateFees(feeEstimate, sellPrice);
-  if (!fees.isExact) {
+  const totalUnitCosts = sumUnitCosts(
+    unitCosts,
+    feeEstimate.fulfillmentChannel,
+  );
+  if (!fees.isExact || totalUnitCosts === null) {
     return null;
   }
-  const sale = {sellPrice, totalFees: fees.total, unitCosts};
+  const sale = {sellPrice, totalFees: fees.total, totalUnitCosts};
   return calculateProfit(sale, new Big(buyCost)).profitPerUnit;
 }

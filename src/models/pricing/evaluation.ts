@@ -1,13 +1,17 @@
 import type Big from 'big.js';
 
-import type {Product, ProductDetail, UserParameters} from '../../types/api';
+import type {
+  Product,
+  ProductDetail,
+  UnitCosts,
+  UserParameters,
+} from '../../types/api';
 import {toBigOrNull} from '../../utils/number';
 import {
   calculateMaxBuyCost,
   calculateProfit,
   calculateUnitCosts,
   type Profit,
-  type Sale,
 } from './profit';
 import {
   calculateBuyCost,
@@ -20,6 +24,7 @@ import {
   type RankedProduct,
   type Threshold,
 } from './thresholds';
+import {sumUnitCosts} from './unitCosts';
 
 /** Null is an unknown figure. */
 export interface PurchaseFigures {
@@ -33,7 +38,7 @@ export interface PurchaseFigures {
 /** A result is null when a figure that it depends on is unknown. */
 export interface Evaluation {
   costAdjustment: CostAdjustment;
-  unitCosts: Sale['unitCosts'] | null;
+  unitCosts: UnitCosts | null;
   buyCost: Big | null;
   profit: Profit | null;
   /** "Pay up to". Zero when no price meets the thresholds. */
@@ -59,9 +64,10 @@ export function evaluatePurchase(
     salesTaxPercent,
   };
   const unitCosts = calculateUnitCosts(parameters, weightLb);
+  const totalUnitCosts = unitCosts && sumUnitCosts(unitCosts, 'amazon');
   const sale =
-    sellPrice && totalFees && unitCosts
-      ? {sellPrice, totalFees, unitCosts}
+    sellPrice && totalFees && totalUnitCosts
+      ? {sellPrice, totalFees, totalUnitCosts}
       : null;
   const buyCost = shelfPrice && calculateBuyCost(shelfPrice, costAdjustment);
   const profit = sale && buyCost && calculateProfit(sale, buyCost);

@@ -7,6 +7,7 @@ const CENT_DECIMAL_PLACES = 2;
 const CURRENCY_SIGN_PATTERN = /^(US|CA|C)?\$|\$$/i;
 
 export const CENT = new Big('0.01');
+export const HALF_CENT = new Big('0.005');
 
 export const CURRENCY_SYMBOLS: Record<Currency, string> = {
   USD: '$',

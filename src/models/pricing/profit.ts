@@ -1,12 +1,14 @@
 import Big from 'big.js';
 
-import type {UnitCosts, UserParameters} from '../../types/api';
-import {roundDownToCent, serializeMoney, sumAmounts} from './money';
+import type {FeeEstimate, UnitCosts, UserParameters} from '../../types/api';
+import {calculateFees} from './fees';
+import {CENT, HALF_CENT, roundDownToCent, serializeMoney} from './money';
 
 export interface Sale {
   sellPrice: Big;
   totalFees: Big;
-  unitCosts: UnitCosts;
+  /** The user's own costs, from `sumUnitCosts`. */
+  totalUnitCosts: Big;
 }
 
 export interface Profit {
@@ -36,10 +38,6 @@ export function calculateUnitCosts(
   };
 }
 
-export function sumUnitCosts({inboundShipping, prep, misc}: UnitCosts): Big {
-  return sumAmounts([inboundShipping, prep, misc]);
-}
-
 export function calculateProfit(sale: Sale, buyCost: Big): Profit {
   const profitPerUnit = calculateNetProceeds(sale).minus(buyCost);
   return {
@@ -63,10 +61,35 @@ export function calculateMaxBuyCost(
   return roundDownToCent(profitLimit.lt(roiLimit) ? profitLimit : roiLimit);
 }
 
+/**
+ * Returns the lowest sell price, in whole cents, that covers its fees and
+ * `totalCost`. Returns null if the referral fee takes the whole price.
+ */
+export function calculateBreakEvenPrice(
+  feeEstimate: FeeEstimate,
+  totalCost: Big,
+): Big | null {
+  const keptFraction = new Big(1).minus(feeEstimate.referralRate);
+  if (keptFraction.lte(0)) {
+    return null;
+  }
+  const fixedFees = calculateFees(feeEstimate, new Big(0)).total;
+  // Rounding the referral fee saves up to half a cent.
+  const highestLosingPrice = roundDownToCent(
+    totalCost.plus(fixedFees).minus(HALF_CENT).div(keptFraction),
+  );
+  return highestLosingPrice.plus(CENT);
+}
+
+/** Returns `part` as a percentage of `whole`, or null if `whole` is zero. */
 export function calculatePercent(part: Big, whole: Big): Big | null {
   return whole.eq(0) ? null : part.times(100).div(whole);
 }
 
-function calculateNetProceeds({sellPrice, totalFees, unitCosts}: Sale): Big {
-  return sellPrice.minus(totalFees).minus(sumUnitCosts(unitCosts));
+function calculateNetProceeds({
+  sellPrice,
+  totalFees,
+  totalUnitCosts,
+}: Sale): Big {
+  return sellPrice.minus(totalFees).minus(totalUnitCosts);
 }

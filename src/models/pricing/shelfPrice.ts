@@ -1,8 +1,6 @@
 import Big from 'big.js';
 
-import {CENT, roundToCent, roundUpToCent} from './money';
-
-const HALF_CENT = CENT.div(2);
+import {CENT, HALF_CENT, roundToCent, roundUpToCent} from './money';
 
 /** What turns the price on a shelf tag into the buy cost of one listing. */
 export interface CostAdjustment {

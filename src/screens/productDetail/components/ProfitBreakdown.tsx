@@ -11,7 +11,7 @@ import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
 import {getFeeLabel} from '../../../models/pricing/fees';
 import {formatMoney} from '../../../models/pricing/money';
-import {sumUnitCosts} from '../../../models/pricing/profit';
+import {sumUnitCosts} from '../../../models/pricing/unitCosts';
 import {size, spacing} from '../../../theme/layout';
 import {getUnitName, isMaxPriceFeatured} from '../profitVerdict';
 import type {ProfitCalculator} from '../useProfitCalculator';
@@ -52,7 +52,7 @@ export function ProfitBreakdown({calculator}: {calculator: ProfitCalculator}) {
           />
           <LabeledFigure
             label="· Your costs"
-            value={formatAmount(unitCosts && sumUnitCosts(unitCosts))}
+            value={formatAmount(unitCosts && sumUnitCosts(unitCosts, 'amazon'))}
           />
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={15} />
         </Row>
