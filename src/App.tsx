@@ -1,4 +1,5 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -23,15 +24,17 @@ export function App({platform, config}: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PlatformProvider value={platform}>
-          <AppearanceProvider>
-            <ToastProvider>
-              <ErrorBoundary onError={platform.crashReporter.reportError}>
-                <RootNavigator apiUrl={config.apiUrl} />
-              </ErrorBoundary>
-            </ToastProvider>
-          </AppearanceProvider>
-        </PlatformProvider>
+        <KeyboardProvider>
+          <PlatformProvider value={platform}>
+            <AppearanceProvider>
+              <ToastProvider>
+                <ErrorBoundary onError={platform.crashReporter.reportError}>
+                  <RootNavigator apiUrl={config.apiUrl} />
+                </ErrorBoundary>
+              </ToastProvider>
+            </AppearanceProvider>
+          </PlatformProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -2,6 +2,7 @@ import {AppRegistry} from 'react-native';
 
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
+import {keepBarcodeFocus} from './keepBarcodeFocus';
 import {previewControls} from './previewControls';
 import {createPreviewPlatform} from './previewPlatform';
 
@@ -18,4 +19,5 @@ async function startPreview() {
 }
 
 window.preview = previewControls;
+window.addEventListener('keydown', keepBarcodeFocus, {capture: true});
 void startPreview();

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has the screen reader speak `text` whenever it changes. */
+/** Announces `text` to screen readers whenever it changes. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) {

@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 
 import type {Platform} from '../platform/platform';
 
-/** Feeds the network and foreground states to the managers that the app reads. */
+/** Updates React Query's `onlineManager` and `focusManager` from the phone's state. */
 export function useDeviceSignals({subscribeToNetwork}: Platform): void {
   useEffect(
     () =>

@@ -70,7 +70,7 @@ export function useForm<Values extends FormikValues, Output>({
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     isSubmitted: submission.isSuccess,
-    /** True once a submit has been refused for an error that still stands. */
+    /** True after a submit attempt, for as long as a field is invalid. */
     hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     submitError: submission.error,
     getFieldProps,

@@ -1,22 +1,5 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, Platform} from 'react-native';
-
-// Only iOS announces the keyboard before it moves.
-const SHOW_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
+  return useKeyboardState(state => state.isVisible);
 }

@@ -2,8 +2,8 @@ import {usePlatform} from '../context/platform.context';
 import {useShowToast} from '../context/toast.context';
 
 /**
- * Returns a function that opens an https link from Amazon or eBay, and no other.
- * A sheet passes `onFailure`, because it would hide the default toast.
+ * Returns a function that opens an https URL and refuses any other scheme.
+ * A bottom sheet passes `onFailure`, because it would cover the default toast.
  */
 export function useOpenLink(onFailure?: () => void): (url: string) => void {
   const {openUrl} = usePlatform();

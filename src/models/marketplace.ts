@@ -9,17 +9,19 @@ export const MARKETPLACE_IDS = [
 
 export const MARKETPLACES: Record<
   MarketplaceId,
-  {name: string; description: string; currency: Currency}
+  {name: string; storeName: string; currency: Currency; currencyName: string}
 > = {
   ATVPDKIKX0DER: {
     name: 'United States',
-    description: 'Amazon.com · US dollars',
+    storeName: 'Amazon.com',
     currency: 'USD',
+    currencyName: 'US dollars',
   },
   A2EUQ1WTGCTBG2: {
     name: 'Canada',
-    description: 'Amazon.ca · Canadian dollars',
+    storeName: 'Amazon.ca',
     currency: 'CAD',
+    currencyName: 'Canadian dollars',
   },
 };
 

@@ -1,13 +1,9 @@
 // Events that reach the app from the phone or the server, and not from a tap.
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {
-  AppState,
-  type AppStateStatus,
-  DeviceEventEmitter,
-  Platform,
-} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 
 import type {Symbology} from '../platform/platform';
+import {setKeyboardVisible} from './fakeKeyboard';
 import {FakeWebSocket} from './fakeWebSocket';
 import {advanceTime, type RenderedApp} from './renderApp';
 
@@ -52,16 +48,11 @@ export async function sendLiveUpdate(topic: string): Promise<void> {
 }
 
 export async function showKeyboard(): Promise<void> {
-  const eventName =
-    Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  const endCoordinates = {screenX: 0, screenY: 500, width: 390, height: 344};
-  await act(async () => DeviceEventEmitter.emit(eventName, {endCoordinates}));
+  await act(async () => setKeyboardVisible(true));
 }
 
 export async function hideKeyboard(): Promise<void> {
-  const eventName =
-    Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
-  act(() => DeviceEventEmitter.emit(eventName, {}));
+  act(() => setKeyboardVisible(false));
   await advanceTime();
 }
 

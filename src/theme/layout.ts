@@ -23,6 +23,7 @@ export const radius = {
 export const size = {
   touchTarget: 44,
   input: 48,
+  compactInput: 38,
   button: 52,
   /** How far a screen's page extends over the bottom of its header. */
   pageOverlap: 20,

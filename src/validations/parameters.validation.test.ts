@@ -1,9 +1,16 @@
 import {parseField} from './fields.validation';
-import {rankSchema, roiSchema, salesTaxSchema} from './parameters.validation';
+import {
+  costSchema,
+  rankSchema,
+  roiSchema,
+  salesTaxSchema,
+  storageSchema,
+} from './parameters.validation';
 
 it.each([
   ['8.875%', '8.875'],
   ['14,975 %', '14.975'],
+  ['', '0'],
   ['30.001', null],
   ['8.8755', null],
 ])('reads the sales tax %j as %j', (text, expected) => {
@@ -26,4 +33,23 @@ it.each([
   ['100000000', null],
 ])('reads the rank %j as %j', (text, expected) => {
   expect(parseField(rankSchema, text)).toBe(expected);
+});
+
+it.each([
+  ['', '0.00'],
+  [' ', '0.00'],
+  ['$1.5', '1.50'],
+  ['free', null],
+])('reads the cost %j as %j', (text, expected) => {
+  expect(parseField(costSchema, text)).toBe(expected);
+});
+
+it.each([
+  ['', 0],
+  ['12', 12],
+  ['13', null],
+  ['1.5', null],
+  ['-1', null],
+])('reads the months in storage %j as %j', (text, expected) => {
+  expect(parseField(storageSchema.entries.storageMonths, text)).toBe(expected);
 });

@@ -2,12 +2,12 @@ import {createContext, type PropsWithChildren, useState} from 'react';
 import {
   type GestureResponderHandlers,
   Keyboard,
-  KeyboardAvoidingView,
   Modal,
   Pressable,
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -17,10 +17,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ColorsProvider, useAppearance} from '../../context/appearance.context';
 import {useRequiredContext} from '../../context/useRequiredContext';
 import {useChangeEffect} from '../../hooks/useChangeEffect';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {usePresence} from '../../hooks/usePresence';
 import {fixedColors} from '../../theme/colors';
-import {radius, spacing} from '../../theme/layout';
+import {radius, spacing, TRANSITION_DURATION_MS} from '../../theme/layout';
+import {CanAutoFocusContext} from '../forms/useAutoFocus';
 import {useDragToDismiss} from './useDragToDismiss';
 
 interface BottomSheetControls {
@@ -85,6 +87,8 @@ function VisibleBottomSheetModal({
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const {dragOffset, dragHandlers} = useDragToDismiss(requestClose);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const [isShown, setIsShown] = useState(false);
+  const hasFinishedOpening = useDebouncedValue(isShown, TRANSITION_DURATION_MS);
 
   // Focusing a field again cancels the discard prompt.
   useChangeEffect(isKeyboardVisible, isVisible => {
@@ -129,6 +133,7 @@ function VisibleBottomSheetModal({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setIsShown(true)}
       onRequestClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
@@ -145,7 +150,11 @@ function VisibleBottomSheetModal({
           onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle, slideStyle]}>
           <BottomSheetControlsContext value={controls}>
-            <ColorsProvider value={colors}>{children}</ColorsProvider>
+            <ColorsProvider value={colors}>
+              <CanAutoFocusContext value={hasFinishedOpening}>
+                {children}
+              </CanAutoFocusContext>
+            </ColorsProvider>
           </BottomSheetControlsContext>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -3,8 +3,8 @@ import {useEffect, useState} from 'react';
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
- * True just after mount. A destructive button can appear under the finger that
- * asked for it, and must not take the second tap of a double tap.
+ * Returns true for `DOUBLE_TAP_INTERVAL_MS` after mount. A destructive button is
+ * disabled meanwhile, so that the double tap that opened it does not confirm it.
  */
 export function useDoubleTapGuard(): boolean {
   const [isGuarded, setIsGuarded] = useState(true);

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderWidth: 1,
   },
-  compactBox: {minHeight: 38, borderRadius: 12},
+  compactBox: {minHeight: size.compactInput, borderRadius: 12},
 });

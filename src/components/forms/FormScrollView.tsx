@@ -30,8 +30,8 @@ export interface FormScrollViewProps extends ScrollViewProps {
 }
 
 /**
- * Scrolls the focused field back into view when the keyboard shrinks this view.
- * The system does so only at focus, before the keyboard has taken its space.
+ * Scrolls `keyboardTargetRef` or the focused field into view when the keyboard
+ * shrinks this view. `KeyboardAwareScrollView` would reveal only the caret.
  */
 export function FormScrollView({
   keyboardTargetRef,

@@ -6,14 +6,14 @@ import {formatMoney, parseMoney} from '../../models/pricing/money';
 import {spacing} from '../../theme/layout';
 import {TextField, type TextFieldProps} from './TextField';
 
-/** Longer text is set smaller, to fit a third of a small phone's width. */
+/** Longer text gets a smaller font, to fit a third of a small phone's width. */
 const MAX_FULL_SIZE_LENGTH = 7;
 
 interface MoneyFieldProps extends TextFieldProps {
   currency: (typeof CURRENCIES)[number];
 }
 
-/** On blur, rewrites the text as the amount that it was read as. */
+/** A field for an amount of money. On blur, it formats the parsed amount. */
 export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
   const {value, onChange} = fieldProps;
   const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);

@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {StyleSheet} from 'react-native';
 
 import {useIsTextLong} from '../../hooks/useIsTextLong';
@@ -11,17 +12,22 @@ const MAX_FULL_SIZE_LENGTH = 3;
 const BUTTON_HIT_SLOP = {left: 7, right: 7};
 
 interface StepperFieldProps extends TextFieldProps {
+  minValue?: number;
   maxValue: number;
 }
 
-/** A whole number from 1 to `maxValue`, typed or stepped. */
-export function StepperField({maxValue, ...fieldProps}: StepperFieldProps) {
+/** A whole number from `minValue` to `maxValue`, typed or stepped. */
+export function StepperField({
+  minValue = 1,
+  maxValue,
+  ...fieldProps
+}: StepperFieldProps) {
   const {label, value, onChange} = fieldProps;
   const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
 
   function stepValue(step: number): void {
     const count = parseDecimal(value, 0)?.toNumber() ?? 0;
-    onChange(String(Math.min(Math.max(count + step, 1), maxValue)));
+    onChange(String(clamp(count + step, minValue, maxValue)));
   }
 
   return (

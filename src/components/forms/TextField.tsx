@@ -1,11 +1,18 @@
-import {type ComponentRef, type ReactNode, type Ref, useState} from 'react';
+import {
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {useAppearance, useColors} from '../../context/appearance.context';
 import type {FieldProps} from '../../hooks/useForm';
-import {spacing} from '../../theme/layout';
+import {size, spacing} from '../../theme/layout';
 import {MAX_FONT_SCALE, typography} from '../../theme/typography';
 import {Field, type FieldLayoutProps} from './Field';
+import {useAutoFocus} from './useAutoFocus';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -14,12 +21,14 @@ export interface TextFieldProps
     FieldLayoutProps,
     FieldProps<string>,
     Omit<TextInputProps, 'value' | 'onChange' | 'onBlur' | 'onFocus'> {
-  ref?: Ref<TextInputHandle>;
+  ref?: Ref<TextInputHandle | null>;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 export function TextField({
+  ref,
+  autoFocus = false,
   label,
   isLabelHidden,
   isWide,
@@ -37,6 +46,11 @@ export function TextField({
   const colors = useColors();
   const {colorScheme} = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useAutoFocus(autoFocus);
+  useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(
+    ref,
+    () => inputRef.current,
+  );
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -55,6 +69,7 @@ export function TextField({
       isActive={isFocused}>
       {leading}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         autoComplete="off"
         returnKeyType="done"
@@ -67,6 +82,7 @@ export function TextField({
         onBlur={handleBlur}
         style={[
           styles.input,
+          isCompact && styles.compact,
           inputProps.value === '' && styles.empty,
           {color: colors.text},
           style,
@@ -86,6 +102,12 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.small,
+  },
+  // The input extends past its outline, to keep a full-size touch target.
+  compact: {
+    minHeight: size.touchTarget,
+    marginVertical: -spacing.tiny,
+    fontSize: typography.body.fontSize,
   },
   empty: {fontWeight: '500'},
 });

@@ -9,17 +9,21 @@ import {createSellerLink} from '../../services/sellerLink.service';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {saveSellerLink} from '../../store/profile.thunks';
+import {joinDetails} from '../../utils/text';
 import {BottomSheet} from '../bottomSheet/BottomSheet';
 import {OptionList} from '../forms/OptionList';
 import {ErrorNotice} from '../sync/ErrorNotice';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 
-const MARKETPLACE_OPTIONS = MARKETPLACE_IDS.map(marketplaceId => ({
-  value: marketplaceId,
-  label: MARKETPLACES[marketplaceId].name,
-  description: MARKETPLACES[marketplaceId].description,
-}));
+const MARKETPLACE_OPTIONS = MARKETPLACE_IDS.map(marketplaceId => {
+  const {name, storeName, currencyName} = MARKETPLACES[marketplaceId];
+  return {
+    value: marketplaceId,
+    label: name,
+    description: joinDetails([storeName, currencyName]),
+  };
+});
 
 export function SellerLinkBottomSheet({onClose}: {onClose: () => void}) {
   const {authBrowser} = usePlatform();
@@ -67,8 +71,9 @@ export function SellerLinkBottomSheet({onClose}: {onClose: () => void}) {
         onChange={setMarketplaceId}
       />
       <AppText variant="caption" color="textMuted">
-        Aisleworth uses the link to check prices, fees and what you may sell. It
-        never changes your listings or reads your orders.
+        Aisleworth uses the link to check prices, fees and what you may sell,
+        and to read your sales and stock for Reports. It never changes anything
+        in your account.
       </AppText>
     </BottomSheet>
   );

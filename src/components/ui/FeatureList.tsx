@@ -1,11 +1,7 @@
-import {StyleSheet} from 'react-native';
-
 import type {Tone} from '../../theme/colors';
-import {radius, spacing} from '../../theme/layout';
-import {Card} from './Card';
+import {GroupedCard} from './GroupedCard';
 import type {IconName} from './Icon';
-import {IconTile} from './IconTile';
-import {SummaryRow} from './SummaryRow';
+import {ListRow} from './ListRow';
 
 export interface Feature {
   icon: IconName;
@@ -16,22 +12,10 @@ export interface Feature {
 
 export function FeatureList({features}: {features: Feature[]}) {
   return (
-    <Card style={styles.card}>
-      {features.map(({icon, tone, ...textProps}) => (
-        <SummaryRow
-          key={textProps.title}
-          leading={<IconTile icon={icon} tone={tone} />}
-          {...textProps}
-        />
+    <GroupedCard>
+      {features.map(feature => (
+        <ListRow key={feature.title} maxTitleLines={2} {...feature} />
       ))}
-    </Card>
+    </GroupedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    gap: spacing.gutter,
-    padding: spacing.gutter,
-    borderRadius: radius.card,
-  },
-});

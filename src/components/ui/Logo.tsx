@@ -1,6 +1,7 @@
 import Svg, {Rect} from 'react-native-svg';
 
-import {fixedColors} from '../../theme/colors';
+import {useColors} from '../../context/appearance.context';
+import {type ColorName, fixedColors} from '../../theme/colors';
 
 const SIZE = 104;
 const BASELINE = 80;
@@ -13,10 +14,11 @@ const BARS = [
   {x: 71, width: 11, height: 58, fill: fixedColors.logoHighlight},
 ];
 
-export function Logo() {
+export function Logo({fill}: {fill: ColorName}) {
+  const colors = useColors();
   return (
     <Svg aria-hidden width={SIZE} height={SIZE}>
-      <Rect width={SIZE} height={SIZE} rx={29} fill={fixedColors.primary} />
+      <Rect width={SIZE} height={SIZE} rx={29} fill={colors[fill]} />
       {BARS.map(bar => (
         <Rect key={bar.x} y={BASELINE - bar.height} rx={2} {...bar} />
       ))}

@@ -1,21 +1,24 @@
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 
 import {ErrorState} from '../../components/sync/ErrorState';
 import {Logo} from '../../components/ui/Logo';
-import {PlainScreen} from '../../components/ui/screen/PlainScreen';
+import {BrandScreen} from '../../components/ui/screen/BrandScreen';
+import {useAppearance} from '../../context/appearance.context';
 
-/** Continues the native launch screen while stored data is read. */
+/** Shows the same picture as the native launch screen while stored data is read. */
 export function LaunchScreen() {
+  const {colors, colorScheme} = useAppearance();
   return (
-    <PlainScreen>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Opening Aisleworth"
-        style={styles.logo}>
-        <Logo />
-      </View>
-    </PlainScreen>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening Aisleworth"
+      style={[styles.screen, {backgroundColor: colors.background}]}>
+      <StatusBar
+        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <Logo fill="primary" />
+    </View>
   );
 }
 
@@ -26,12 +29,12 @@ interface LaunchErrorScreenProps {
 
 export function LaunchErrorScreen(props: LaunchErrorScreenProps) {
   return (
-    <PlainScreen>
+    <BrandScreen>
       <ErrorState title="Couldn't open your data" {...props} />
-    </PlainScreen>
+    </BrandScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  logo: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  screen: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,19 +1,17 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
 import {type Feature, FeatureList} from '../../components/ui/FeatureList';
 import {Notice} from '../../components/ui/feedback/Notice';
-import {Logo} from '../../components/ui/Logo';
-import {PlainScreen} from '../../components/ui/screen/PlainScreen';
+import {BrandScreen} from '../../components/ui/screen/BrandScreen';
 import {usePlatform} from '../../context/platform.context';
 import type {ApiClient} from '../../services/api/apiClient';
 import {hasErrorCode} from '../../services/api/apiError';
 import {getErrorMessage} from '../../services/api/errorMessage';
 import {requestSessionTokens} from '../../services/auth/auth.service';
-import {spacing} from '../../theme/layout';
 import type {IdentityProvider, SessionTokens} from '../../types/api';
+
+const TAGLINE = "For Amazon sellers.\nKnow what it's worth before you buy it.";
 
 const PROVIDERS = [
   {provider: 'apple', name: 'Apple', icon: 'logo-apple'},
@@ -25,7 +23,7 @@ const FEATURES: Feature[] = [
     icon: 'barcode-outline',
     tone: 'accent',
     title: 'Scan any barcode',
-    subtitle: 'Rank, price and sales at a glance',
+    subtitle: 'Buy, Check or Skip at a glance',
   },
   {
     icon: 'trending-up',
@@ -80,16 +78,7 @@ export function SignInScreen({
   }
 
   return (
-    <PlainScreen>
-      <View style={styles.brand}>
-        <Logo />
-        <AppText role="heading" variant="display" style={styles.name}>
-          Aisleworth
-        </AppText>
-        <AppText color="textMuted" align="center">
-          Know what it's worth before you buy it.
-        </AppText>
-      </View>
+    <BrandScreen tagline={TAGLINE}>
       {errorMessage === undefined && !hasSessionExpired && (
         <FeatureList features={FEATURES} />
       )}
@@ -118,17 +107,6 @@ export function SignInScreen({
           onPress={() => signIn(provider)}
         />
       ))}
-    </PlainScreen>
+    </BrandScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.small,
-    paddingVertical: spacing.small,
-  },
-  name: {marginTop: spacing.small},
-});

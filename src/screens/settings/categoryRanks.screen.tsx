@@ -47,7 +47,7 @@ export function CategoryRanksScreen({
               <SettingRow
                 key={category}
                 label={category}
-                keyboardType="number-pad"
+                inputType="rank"
                 placeholder="Default"
                 schema={categoryRankSchema}
                 value={maxRankByCategory[category] ?? null}

@@ -48,7 +48,7 @@ describe('a parameter', () => {
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(getField(label)).toHaveDisplayValue(text);
-    expect(server.listRequests('PUT /parameters')).toEqual([]);
+    expect(server.data.parameters).toEqual(buildParameters());
   });
 
   it('confirms that it was saved', async () => {
@@ -102,6 +102,60 @@ describe('a parameter', () => {
 
     expect(getField('Minimum profit')).toHaveDisplayValue('$6.00');
     expect(getField('Prep per unit')).toHaveDisplayValue('2.');
+  });
+});
+
+describe('storage and placement', () => {
+  it('saves the months and the placement choice', async () => {
+    const {server} = await renderTab('Settings');
+    await pressControl(/^Storage and placement/);
+    await pressControl('Increase months in storage');
+    await pressControl(/^I pay for placement/, 'radio');
+
+    await pressControl('Save');
+
+    expect(server.data.parameters).toMatchObject({
+      storageMonths: 1,
+      paysPlacementFee: true,
+    });
+  });
+
+  it("keeps another phone's change to the field that was not edited", async () => {
+    const {server} = await renderTab('Settings');
+    await pressControl(/^Storage and placement/);
+    server.data.parameters = buildParameters({storageMonths: 3, revision: 2});
+    await sendLiveUpdate('parameters');
+    await pressControl(/^I pay for placement/, 'radio');
+
+    await pressControl('Save');
+
+    expect(server.data.parameters.storageMonths).toBe(3);
+  });
+});
+
+describe('postage', () => {
+  it('saves both rates', async () => {
+    const {server} = await renderTab('Settings');
+    await pressControl(/^Your postage/);
+    await fillField('First pound', '6');
+    await fillField('Each further pound', '.75');
+
+    await pressControl('Save');
+
+    expect(server.data.parameters).toMatchObject({
+      postageFirstLb: '6.00',
+      postagePerAdditionalLb: '0.75',
+    });
+  });
+
+  it('refuses one rate without the other', async () => {
+    await renderTab('Settings');
+    await pressControl(/^Your postage/);
+    await fillField('First pound', '6');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter both rates, or neither')).toBeOnTheScreen();
   });
 });
 
@@ -177,7 +231,7 @@ describe('the theme', () => {
     await renderTab('Settings');
 
     expect(screen.getByRole('radio', {name: 'System'})).toBeChecked();
-    expect(screen.getByText('Signed in')).toHaveStyle({color: '#0F172A'});
+    expect(screen.getByText('Your costs')).toHaveStyle({color: '#0F172A'});
   });
 
   it('stays overridden after a restart', async () => {
@@ -187,7 +241,7 @@ describe('the theme', () => {
     await restartApp();
     await openTab('Settings');
 
-    expect(screen.getByText('Signed in')).toHaveStyle({color: '#F1F5F9'});
+    expect(screen.getByText('Your costs')).toHaveStyle({color: '#F1F5F9'});
   });
 });
 
@@ -199,4 +253,14 @@ it('saves a setting when the keyboard is hidden without a blur', async () => {
   await hideKeyboard();
 
   expect(server.data.parameters.minProfit).toBe('5.00');
+});
+
+it("hides the header's content while the keyboard is open", async () => {
+  await renderTab('Settings');
+
+  await showKeyboard();
+
+  expect(
+    screen.getByText('reseller@example.com', {includeHiddenElements: true}),
+  ).not.toBeVisible();
 });

@@ -43,13 +43,15 @@ describe('linking', () => {
     await pressControl('Continue to Amazon');
   }
 
-  it.each(['United States', 'Canada'])('links the region %s', async region => {
+  it.each([
+    ['United States', 'Amazon.com · Linked'],
+    ['Canada', 'Amazon.ca · Linked'],
+  ])('links the region %s', async (region, expectedText) => {
     await pressControl(region, 'radio');
 
     await authorizeSellerLink(app);
 
-    expect(screen.getByText(region)).toBeOnTheScreen();
-    expect(screen.getByText('Linked')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('waits for the browser', async () => {
@@ -61,7 +63,7 @@ describe('linking', () => {
   it('shows no error when the user declines', async () => {
     await continueToAmazon(Promise.resolve({error: 'access_denied'}));
 
-    expect(screen.getByText('Not linked')).toBeOnTheScreen();
+    expect(screen.getByText('Amazon not linked')).toBeOnTheScreen();
     expect(screen.queryByText(/Try again/)).toBeNull();
   });
 
@@ -74,11 +76,12 @@ describe('linking', () => {
 
 it('unlinks after confirmation', async () => {
   await renderTab('Settings');
+  await pressControl('Manage');
   await pressControl('Unlink');
 
   await pressControl('Unlink account');
 
-  expect(screen.getByText('Not linked')).toBeOnTheScreen();
+  expect(screen.getByText('Amazon not linked')).toBeOnTheScreen();
 });
 
 describe('an expired link', () => {
@@ -91,7 +94,7 @@ describe('an expired link', () => {
   });
 
   it('prompts a relink', () => {
-    expect(screen.getByText('Expired')).toBeOnTheScreen();
+    expect(screen.getByText('Amazon.com · Expired')).toBeOnTheScreen();
     expect(screen.getByText('Relink to check restrictions.')).toBeOnTheScreen();
   });
 
@@ -100,7 +103,7 @@ describe('an expired link', () => {
 
     await authorizeSellerLink(app);
 
-    expect(screen.getByText('Linked')).toBeOnTheScreen();
+    expect(screen.getByText('Amazon.com · Linked')).toBeOnTheScreen();
   });
 });
 
@@ -143,6 +146,7 @@ describe('a change from the US to Canada', () => {
   it('shows Canadian figures for a code that was cached in the US', async () => {
     await pressControl('Scan next');
     await openTab('Settings');
+    await pressControl('Manage');
     await pressControl('Relink');
     await pressControl('Canada', 'radio');
     await authorizeSellerLink(app);

@@ -1,10 +1,13 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {SellerLinkBottomSheet} from '../../components/sellerLink/SellerLinkBottomSheet';
 import {SyncNotices} from '../../components/sync/SyncNotices';
+import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
+import {useAppSelector} from '../../store/hooks';
+import {selectSellerLink} from '../../store/profile.slice';
 import {
   DeleteAccountBottomSheet,
   SignOutBottomSheet,
@@ -12,41 +15,81 @@ import {
 } from './components/AccountBottomSheets';
 import {AccountSection} from './components/AccountSection';
 import {AppearanceSection} from './components/AppearanceSection';
-import {ParameterSections} from './components/ParameterSections';
-import {SellerLinkSection} from './components/SellerLinkSection';
+import {
+  PostageBottomSheet,
+  StorageBottomSheet,
+} from './components/CostBottomSheets';
+import {CostsSection} from './components/CostsSection';
+import {ManageLinkBottomSheet} from './components/ManageLinkBottomSheet';
+import {PurchasesSection} from './components/PurchasesSection';
+import {SellerLinkSummary} from './components/SellerLinkSummary';
+import {TargetsSection} from './components/TargetsSection';
 
-type BottomSheetName = 'link' | 'unlink' | 'signOut' | 'deleteAccount';
+type BottomSheetName =
+  | 'link'
+  | 'manageLink'
+  | 'unlink'
+  | 'storage'
+  | 'postage'
+  | 'signOut'
+  | 'deleteAccount';
 
 export function SettingsScreen() {
-  const [sheetName, setBottomSheetName] = useState<BottomSheetName | null>(
-    null,
-  );
+  const sellerLink = useAppSelector(selectSellerLink);
+  const [bottomSheetName, setBottomSheetName] =
+    useState<BottomSheetName | null>(null);
   const closeBottomSheet = () => setBottomSheetName(null);
+  const startLinking = () => setBottomSheetName('link');
+
+  const bottomSheets: Record<BottomSheetName, ReactNode> = {
+    link: <SellerLinkBottomSheet onClose={closeBottomSheet} />,
+    manageLink: (
+      <ManageLinkBottomSheet
+        onRelink={startLinking}
+        onUnlink={() => setBottomSheetName('unlink')}
+      />
+    ),
+    unlink: <UnlinkBottomSheet onClose={closeBottomSheet} />,
+    storage: <StorageBottomSheet onClose={closeBottomSheet} />,
+    postage: <PostageBottomSheet onClose={closeBottomSheet} />,
+    signOut: <SignOutBottomSheet />,
+    deleteAccount: <DeleteAccountBottomSheet />,
+  };
 
   return (
-    <Screen title="Settings">
-      <ScreenScrollView>
-        <SyncNotices />
-        <SellerLinkSection
-          onLink={() => setBottomSheetName('link')}
-          onUnlink={() => setBottomSheetName('unlink')}
+    <Screen
+      title="Settings"
+      headerContent={
+        <SellerLinkSummary
+          onLink={startLinking}
+          onManage={() => setBottomSheetName('manageLink')}
         />
-        <ParameterSections />
+      }>
+      <ScreenScrollView>
+        {sellerLink.status === 'expired' && (
+          <Notice
+            tone="warning"
+            text="Relink to check restrictions."
+            action={{label: 'Relink', onPress: startLinking}}
+          />
+        )}
+        <SyncNotices />
+        <CostsSection
+          onEditStorage={() => setBottomSheetName('storage')}
+          onEditPostage={() => setBottomSheetName('postage')}
+        />
+        <TargetsSection />
+        <PurchasesSection />
         <AppearanceSection />
         <AccountSection
           onSignOut={() => setBottomSheetName('signOut')}
           onDeleteAccount={() => setBottomSheetName('deleteAccount')}
         />
       </ScreenScrollView>
-      <BottomSheetModal isOpen={sheetName !== null} onClose={closeBottomSheet}>
-        {sheetName === 'link' && (
-          <SellerLinkBottomSheet onClose={closeBottomSheet} />
-        )}
-        {sheetName === 'unlink' && (
-          <UnlinkBottomSheet onClose={closeBottomSheet} />
-        )}
-        {sheetName === 'signOut' && <SignOutBottomSheet />}
-        {sheetName === 'deleteAccount' && <DeleteAccountBottomSheet />}
+      <BottomSheetModal
+        isOpen={bottomSheetName !== null}
+        onClose={closeBottomSheet}>
+        {bottomSheetName && bottomSheets[bottomSheetName]}
       </BottomSheetModal>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import {Component, type PropsWithChildren} from 'react';
 
 import {EmptyState} from '../feedback/EmptyState';
-import {PlainScreen} from './PlainScreen';
+import {BrandScreen} from './BrandScreen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   onError: (error: unknown) => void;
@@ -30,7 +30,7 @@ export class ErrorBoundary extends Component<
       return this.props.children;
     }
     return (
-      <PlainScreen>
+      <BrandScreen>
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
@@ -41,7 +41,7 @@ export class ErrorBoundary extends Component<
             onPress: () => this.setState({hasError: false}),
           }}
         />
-      </PlainScreen>
+      </BrandScreen>
     );
   }
 }

@@ -6,7 +6,8 @@ import {
   type ReactNode,
   useContext,
 } from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useColors} from '../../../context/appearance.context';

@@ -93,7 +93,6 @@ export function BarcodeField({
         keyboardType="number-pad"
         returnKeyType="default"
         submitBehavior="submit"
-        blurOnSubmit={false}
         autoCorrect={false}
         value={text}
         selection={selection}

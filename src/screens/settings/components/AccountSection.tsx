@@ -1,9 +1,4 @@
-import {Button} from '../../../components/ui/Button';
-import {IconTile} from '../../../components/ui/IconTile';
-import {Row} from '../../../components/ui/Row';
-import {SummaryRow} from '../../../components/ui/SummaryRow';
-import {useAppSelector} from '../../../store/hooks';
-import {selectAccount} from '../../../store/profile.slice';
+import {ListRow} from '../../../components/ui/ListRow';
 import {SettingsSection} from './SettingsSection';
 
 interface AccountSectionProps {
@@ -15,30 +10,16 @@ export function AccountSection({
   onSignOut,
   onDeleteAccount,
 }: AccountSectionProps) {
-  const {email} = useAppSelector(selectAccount);
   return (
     <SettingsSection title="Account">
-      <SummaryRow
-        leading={<IconTile icon="person-outline" />}
-        title="Signed in"
-        subtitle={email}
+      <ListRow icon="log-out-outline" title="Sign out" onPress={onSignOut} />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="Delete account"
+        titleColor="danger"
+        onPress={onDeleteAccount}
       />
-      <Row>
-        <Button
-          label="Sign out"
-          variant="secondary"
-          isCompact
-          isWide
-          onPress={onSignOut}
-        />
-        <Button
-          label="Delete account"
-          variant="secondaryDestructive"
-          isCompact
-          isWide
-          onPress={onDeleteAccount}
-        />
-      </Row>
     </SettingsSection>
   );
 }

@@ -1,12 +1,13 @@
-import {ChipGroup} from '../../../components/forms/ChipGroup';
+import {SegmentedControl} from '../../../components/forms/SegmentedControl';
+import {ListRow} from '../../../components/ui/ListRow';
 import {useAppearance} from '../../../context/appearance.context';
 import {useShowError} from '../../../hooks/useShowError';
 import {SettingsSection} from './SettingsSection';
 
 const THEME_OPTIONS = [
-  {value: 'system', label: 'System', icon: 'phone-portrait-outline'},
-  {value: 'light', label: 'Light', icon: 'sunny-outline'},
-  {value: 'dark', label: 'Dark', icon: 'moon-outline'},
+  {value: 'system', label: 'System'},
+  {value: 'light', label: 'Light'},
+  {value: 'dark', label: 'Dark'},
 ] as const;
 
 export function AppearanceSection() {
@@ -15,12 +16,15 @@ export function AppearanceSection() {
 
   return (
     <SettingsSection title="Appearance">
-      <ChipGroup
-        label="Theme"
-        options={THEME_OPTIONS}
-        value={themeChoice}
-        onChange={choice => saveThemeChoice(choice).catch(showError)}
-      />
+      <ListRow icon="contrast-outline" title="Theme">
+        <SegmentedControl
+          label="Theme"
+          isCompact
+          options={THEME_OPTIONS}
+          value={themeChoice}
+          onChange={choice => saveThemeChoice(choice).catch(showError)}
+        />
+      </ListRow>
     </SettingsSection>
   );
 }

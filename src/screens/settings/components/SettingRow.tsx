@@ -1,24 +1,37 @@
 import {useEffect} from 'react';
-import {StyleSheet, type TextInputProps, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import * as v from 'valibot';
 
 import {FieldError} from '../../../components/forms/Field';
 import {TextField} from '../../../components/forms/TextField';
 import {ErrorNotice} from '../../../components/sync/ErrorNotice';
-import {AppText} from '../../../components/ui/AppText';
-import {Row} from '../../../components/ui/Row';
+import {CardRow} from '../../../components/ui/GroupedCard';
+import {
+  SummaryRow,
+  type SummaryRowProps,
+} from '../../../components/ui/SummaryRow';
 import {useShowToast} from '../../../context/toast.context';
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useForm} from '../../../hooks/useForm';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {spacing} from '../../../theme/layout';
+import {MAX_FONT_SCALE} from '../../../theme/typography';
 import type {FieldSchema} from '../../../validations/fields.validation';
 
+const INPUT_TYPES = {
+  decimal: {keyboardType: 'decimal-pad', width: 92},
+  rank: {keyboardType: 'number-pad', width: 112},
+  text: {keyboardType: 'default', width: 132},
+} as const;
+
 interface SettingRowProps<Value> extends Pick<
-  TextInputProps,
-  'keyboardType' | 'placeholder'
+  SummaryRowProps,
+  'icon' | 'tone' | 'subtitle'
 > {
   label: string;
+  inputType?: keyof typeof INPUT_TYPES;
+  placeholder?: string;
   value: Value;
   schema: FieldSchema<Value>;
   formatValue: (value: Value) => string;
@@ -32,9 +45,12 @@ export function SettingRow<Value>({
   schema,
   formatValue,
   onSave,
-  keyboardType = 'decimal-pad',
+  inputType = 'decimal',
   placeholder,
+  ...rowProps
 }: SettingRowProps<Value>) {
+  const {keyboardType, width} = INPUT_TYPES[inputType];
+  const {fontScale} = useWindowDimensions();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const form = useForm({
@@ -65,21 +81,15 @@ export function SettingRow<Value>({
   );
 
   return (
-    <View style={styles.setting}>
-      <Row>
-        <AppText aria-hidden style={styles.label}>
-          {label}
-        </AppText>
-        <View
-          style={
-            keyboardType === 'default' ? styles.textField : styles.numberField
-          }>
+    <CardRow style={styles.row}>
+      <SummaryRow title={label} maxTitleLines={2} {...rowProps}>
+        <View style={{width: width * Math.min(fontScale, MAX_FONT_SCALE)}}>
           <TextField
             {...fieldProps}
             label={label}
             isLabelHidden
-            // Outlines the field. The message needs the row's full width.
-            error={error && ''}
+            isCompact
+            isInvalid={error !== undefined}
             keyboardType={keyboardType}
             placeholder={placeholder}
             selectTextOnFocus
@@ -87,17 +97,14 @@ export function SettingRow<Value>({
             style={styles.input}
           />
         </View>
-      </Row>
+      </SummaryRow>
       <FieldError error={error} />
       <ErrorNotice error={form.submitError} onRetry={form.submitForm} />
-    </View>
+    </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  setting: {gap: 2},
-  label: {flex: 1, fontWeight: '600'},
-  numberField: {width: 118},
-  textField: {width: '55%'},
-  input: {textAlign: 'right'},
+  row: {gap: spacing.tiny, paddingVertical: spacing.small},
+  input: {paddingLeft: 0, textAlign: 'right'},
 });

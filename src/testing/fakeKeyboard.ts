@@ -1,0 +1,25 @@
+import {useSyncExternalStore} from 'react';
+
+interface KeyboardState {
+  isVisible: boolean;
+}
+
+let state: KeyboardState = {isVisible: false};
+const listeners = new Set<() => void>();
+
+export function setKeyboardVisible(isVisible: boolean): void {
+  state = {isVisible};
+  listeners.forEach(listener => listener());
+}
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Replaces the library's mock of this hook, whose state never changes. */
+export function useKeyboardState<Value>(
+  selector: (state: KeyboardState) => Value,
+): Value {
+  return useSyncExternalStore(subscribeToKeyboard, () => selector(state));
+}
