@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     SHEET_EMPTY = "sheet_empty"
     SHEET_TOO_MANY_ROWS = "sheet_too_many_rows"
     SHEET_TOO_MANY_COLUMNS = "sheet_too_many_columns"
+    SHEET_TOO_COMPLEX = "sheet_too_complex"
     SHEET_LIMIT_REACHED = "sheet_limit_reached"
     INTERNAL_ERROR = "internal_error"
 
