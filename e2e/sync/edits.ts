@@ -82,6 +82,8 @@ function buildPurchase(list: BuyList, stepIndex: number): Purchase {
     notes: `notes ${stepIndex}`,
     quantity: 1,
     buyCost: '10.00',
+    costBasis: null,
+    fulfillmentChannel: 'amazon',
     listPrice: '25.00',
     condition: 'new',
     purchaseDate: '2027-01-02',

@@ -1,10 +1,6 @@
-import Big from 'big.js';
 import {NIL as NIL_UUID} from 'uuid';
 
-import {
-  calculateItemPricing,
-  type ItemPricing,
-} from '../models/buyLists/buyItem';
+import {calculateItemProfit} from '../models/buyLists/itemProfit';
 import {coversPrice} from '../models/pricing/fees';
 import {serializeMoney} from '../models/pricing/money';
 import {calculateUnitCosts} from '../models/pricing/profit';
@@ -81,7 +77,7 @@ async function fetchPricing(
   {queryClient, queries}: Catalog,
   item: BuyItem,
   parameters: UserParameters,
-): Promise<ItemPricing> {
+) {
   const product = await queryClient.fetchQuery({
     ...queries.getDetailQuery(item.asin, item.condition),
     staleTime: CACHE_DURATION_MS,
@@ -102,6 +98,11 @@ async function fetchPricing(
       queries.getFeesQuery(item.asin, serializeMoney(listPrice)),
     ));
   }
-  const buyCost = new Big(item.buyCost);
-  return calculateItemPricing({buyCost, listPrice, feeEstimate, unitCosts});
+  const pricing = {
+    listPrice: listPrice && serializeMoney(listPrice),
+    feeEstimate,
+    unitCosts,
+  };
+  const profit = calculateItemProfit({...item, ...pricing});
+  return {...pricing, profitPerUnit: profit && serializeMoney(profit)};
 }

@@ -1,10 +1,7 @@
 import * as v from 'valibot';
 
+import {buildPurchaseCost} from '../models/buyLists/purchaseCost';
 import {serializeMoney} from '../models/pricing/money';
-import {
-  calculateBuyCost,
-  type CostAdjustment,
-} from '../models/pricing/shelfPrice';
 import {CONDITIONS} from '../models/product/condition';
 import {needsFormulaEscape} from '../utils/csv';
 import {
@@ -16,7 +13,8 @@ import {
   quantitySchema,
   supplierSchema,
 } from './fields.validation';
-import {weightSchema} from './profit.validation';
+import {salesTaxSchema} from './parameters.validation';
+import {discountSchema, weightSchema} from './profit.validation';
 
 const MAX_LIST_NAME_LENGTH = 60;
 const MAX_SKU_LENGTH = 40;
@@ -27,7 +25,7 @@ const listNameSchema = v.pipe(
   v.nonEmpty('Enter a name for the list'),
 );
 
-// An export would escape such a SKU, and the shipment tool would then list another.
+// An export would prefix such a SKU with an apostrophe, which makes it a different SKU.
 const skuSchema = v.pipe(
   createTextSchema(MAX_SKU_LENGTH),
   v.check(
@@ -44,29 +42,54 @@ const calendarDateSchema = v.pipe(
 
 export const listFormSchema = v.object({name: listNameSchema});
 
-/** The `buyCost` field holds a shelf price, to which `adjustment` is applied. */
-export function createPurchaseFormSchema(adjustment: CostAdjustment) {
-  return v.object({
-    // Exactly one of these two is null.
-    listId: v.nullable(v.string()),
-    newListName: v.nullable(listNameSchema),
-    quantity: quantitySchema,
-    buyCost: v.pipe(
-      moneySchema,
-      v.transform(shelfPrice => calculateBuyCost(shelfPrice, adjustment)),
-      v.check(buyCost => buyCost.lte(MAX_MONEY), 'The buy cost is too high'),
-      v.transform(serializeMoney),
+export const costAdjustmentSchema = v.object({
+  unitsPerListing: v.number(),
+  discountPercent: discountSchema,
+  extraDiscountPercent: discountSchema,
+  salesTaxPercent: salesTaxSchema,
+});
+
+/** The fields that give a purchase's cost: its quantity and its `CostBasis`. */
+export const purchaseCostSchema = v.object({
+  ...costAdjustmentSchema.entries,
+  shelfPrice: v.pipe(moneySchema, v.transform(serializeMoney)),
+  leftoverUnitCount: v.number(),
+  quantity: quantitySchema,
+});
+
+export function createPurchaseFormSchema(maxPurchaseDate: string) {
+  return v.pipe(
+    v.object({
+      ...purchaseCostSchema.entries,
+      // Exactly one of `listId` and `newListName` is null.
+      listId: v.nullable(v.string()),
+      newListName: v.nullable(listNameSchema),
+      listPrice: allowBlank(v.pipe(priceSchema, v.transform(serializeMoney))),
+      supplier: supplierSchema,
+      condition: v.picklist(CONDITIONS),
+      fulfillmentChannel: v.picklist(['amazon', 'merchant']),
+      weightLb: allowBlank(v.pipe(weightSchema, v.transform(String))),
+      postage: allowBlank(v.pipe(moneySchema, v.transform(serializeMoney))),
+      purchaseDate: v.pipe(
+        calendarDateSchema,
+        v.maxValue(maxPurchaseDate, 'This date is in the future'),
+      ),
+      expirationDate: v.nullable(calendarDateSchema),
+      sku: allowBlank(skuSchema),
+      notes: allowBlank(createTextSchema(MAX_NOTES_LENGTH)),
+    }),
+    v.forward(
+      v.check(
+        fields =>
+          Number(buildPurchaseCost(fields.quantity, fields).buyCost) <=
+          MAX_MONEY,
+        'The buy cost is too high',
+      ),
+      ['shelfPrice'],
     ),
-    listPrice: allowBlank(v.pipe(priceSchema, v.transform(serializeMoney))),
-    weightLb: allowBlank(weightSchema),
-    supplier: supplierSchema,
-    condition: v.picklist(CONDITIONS),
-    purchaseDate: calendarDateSchema,
-    expirationDate: v.nullable(calendarDateSchema),
-    sku: allowBlank(skuSchema),
-    notes: allowBlank(createTextSchema(MAX_NOTES_LENGTH)),
-  });
+  );
 }
 
 type PurchaseFormSchema = ReturnType<typeof createPurchaseFormSchema>;
 export type PurchaseFormValues = v.InferInput<PurchaseFormSchema>;
+export type PurchaseFormOutput = v.InferOutput<PurchaseFormSchema>;

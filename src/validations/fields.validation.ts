@@ -1,4 +1,4 @@
-// Each schema reads a field's text. The limits equal the server's.
+// Schemas that parse the text of a form field. Their limits equal the server's.
 import type Big from 'big.js';
 import * as v from 'valibot';
 

@@ -1,35 +1,42 @@
+import * as v from 'valibot';
+
 import {parseMoney} from '../../models/pricing/money';
-import {type CostAdjustment} from '../../models/pricing/shelfPrice';
 import type {Currency} from '../../types/api';
+import {formatCount} from '../../utils/number';
+import {costAdjustmentSchema} from '../../validations/buyList.validation';
 import {MAX_QUANTITY} from '../../validations/fields.validation';
 import {MoneyField} from '../forms/MoneyField';
 import {StepperField} from '../forms/StepperField';
 import {CostDerivation} from '../product/CostDerivation';
 import {getCostLabel, getQuantityLabel} from '../product/costText';
+import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
 import type {PurchaseForm} from './usePurchaseForm';
 
 interface AmountFieldsProps {
   form: PurchaseForm;
   currency: Currency;
-  adjustment: CostAdjustment;
 }
 
-export function AmountFields({form, currency, adjustment}: AmountFieldsProps) {
+export function AmountFields({form, currency}: AmountFieldsProps) {
+  const {values} = form;
+  const adjustmentResult = v.safeParse(costAdjustmentSchema, values);
+  const adjustment = adjustmentResult.success ? adjustmentResult.output : null;
+
   return (
     <>
       <Row align="flex-start">
         <StepperField
-          label={getQuantityLabel(adjustment)}
+          label={getQuantityLabel(values)}
           isWide
           maxValue={MAX_QUANTITY}
           {...form.getFieldProps('quantity')}
         />
         <MoneyField
-          label={getCostLabel(adjustment)}
+          label={adjustment ? getCostLabel(adjustment) : 'Tag price'}
           isWide
           currency={currency}
-          {...form.getFieldProps('buyCost')}
+          {...form.getFieldProps('shelfPrice')}
         />
         <MoneyField
           label="List price"
@@ -39,11 +46,18 @@ export function AmountFields({form, currency, adjustment}: AmountFieldsProps) {
           {...form.getFieldProps('listPrice')}
         />
       </Row>
-      <CostDerivation
-        shelfPrice={parseMoney(form.values.buyCost)}
-        adjustment={adjustment}
-        currency={currency}
-      />
+      {adjustment && (
+        <CostDerivation
+          shelfPrice={parseMoney(values.shelfPrice)}
+          adjustment={adjustment}
+          currency={currency}
+        />
+      )}
+      {values.leftoverUnitCount > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {`The packs also share the cost of ${formatCount(values.leftoverUnitCount, 'spare unit')}.`}
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,35 +1,38 @@
+import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 
 import {useAppSelector} from '../../store/hooks';
-import {selectListItems, selectLists} from '../../store/records.selectors';
+import {getDefaultListName} from '../../store/purchases.thunks';
+import {selectLists} from '../../store/records.selectors';
 import {spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
 import {ChipGroup} from '../forms/ChipGroup';
 import {TextField} from '../forms/TextField';
-import {Notice} from '../ui/feedback/Notice';
-import {getDefaultListName} from './purchaseValues';
 import type {PurchaseForm} from './usePurchaseForm';
 
 const NEW_LIST_OPTION = {value: null, label: 'New list', icon: 'add'} as const;
+/** Keeps "New list" near the start of the row, however many lists there are. */
+const NEW_LIST_OPTION_INDEX = 2;
 
 interface ListFieldProps {
   form: PurchaseForm;
   currency: Currency;
-  asin: string | null;
-  isEditing: boolean;
 }
 
-export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
+/** Chooses an open list in `currency`, or names a new one. The preselected list comes first. */
+export function ListField({form, currency}: ListFieldProps) {
   const {listId, newListName} = form.values;
   const [initialListId] = useState(listId);
-  const listOptions = useAppSelector(selectLists)
-    .filter(list => list.currency === currency)
-    .map(list => ({value: list.id, label: list.name}));
-  const isAlreadyInList = useAppSelector(
-    state =>
-      listId !== null &&
-      (!isEditing || listId !== initialListId) &&
-      selectListItems(state, listId).some(item => item.asin === asin),
+  const lists = useAppSelector(selectLists).filter(
+    list =>
+      list.id === initialListId ||
+      (list.currency === currency && !list.archived),
+  );
+  const listOptions = sortBy(lists, [list => list.id !== initialListId]).map(
+    list => ({
+      value: list.id,
+      label: list.name,
+    }),
   );
 
   function selectList(selectedId: string | null): void {
@@ -46,11 +49,10 @@ export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
           label="Buy list"
           isScrollable
           parentPadding={spacing.bottomSheetGutter}
-          // The preselected list and "New list" are in view without scrolling.
           options={[
-            ...listOptions.filter(option => option.value === initialListId),
+            ...listOptions.slice(0, NEW_LIST_OPTION_INDEX),
             NEW_LIST_OPTION,
-            ...listOptions.filter(option => option.value !== initialListId),
+            ...listOptions.slice(NEW_LIST_OPTION_INDEX),
           ]}
           value={listId}
           onChange={selectList}
@@ -62,13 +64,6 @@ export function ListField({form, currency, asin, isEditing}: ListFieldProps) {
           selectTextOnFocus
           {...form.getFieldProps('newListName')}
           value={newListName}
-        />
-      )}
-      {isAlreadyInList && !form.isSubmitting && !form.isSubmitted && (
-        <Notice
-          tone="accent"
-          icon="information-circle"
-          text="Already in this list. Saving adds another row."
         />
       )}
     </>

@@ -1,13 +1,10 @@
-import {useAppSelector} from '../../store/hooks';
-import {selectPendingLookups} from '../../store/scans.selectors';
 import {formatCount} from '../../utils/number';
 import {Notice} from '../ui/feedback/Notice';
+import {usePendingPurchases} from './usePendingPurchases';
 
 /** Counts the purchases for `listId`, or for any list, that are not yet items. */
 export function PendingPurchasesNotice({listId}: {listId?: string}) {
-  const purchaseCount = useAppSelector(selectPendingLookups).filter(
-    ({purchase}) => purchase && (!listId || purchase.listId === listId),
-  ).length;
+  const purchaseCount = usePendingPurchases(listId).length;
 
   if (purchaseCount === 0) {
     return null;

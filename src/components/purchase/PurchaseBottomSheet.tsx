@@ -1,34 +1,52 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 
+import {findMissingShippingInput} from '../../models/buyLists/itemShipping';
 import {BottomSheet} from '../bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../confirmation/BottomSheetActions';
 import {TextField} from '../forms/TextField';
+import {ErrorNotice} from '../sync/ErrorNotice';
+import {Button} from '../ui/Button';
 import {Notice} from '../ui/feedback/Notice';
 import {AmountFields} from './AmountFields';
-import {DateFields} from './DateFields';
+import {DateFieldRow} from './DateFieldRow';
+import {DuplicateNotice} from './DuplicateNotice';
+import {ExpirationNotice} from './ExpirationNotice';
 import {ListField} from './ListField';
+import {MoreDetails} from './MoreDetails';
 import {PurchaseTotals} from './PurchaseTotals';
-import {SourceFields} from './SourceFields';
+import {RestrictionCheck} from './RestrictionCheck';
+import {ShippingFields} from './ShippingFields';
+import type {ProductIdentity} from './usePendingPurchases';
 import {type PurchaseFormOptions, usePurchaseForm} from './usePurchaseForm';
 
 interface PurchaseBottomSheetProps
   extends PurchaseFormOptions, PropsWithChildren {
   title: string;
   subtitle: string;
-  /** An item that is being edited is no duplicate of itself. */
-  isEditing?: boolean;
+  /** Set for a new purchase: the form then warns if this product is already recorded. */
+  duplicateCheck?: ProductIdentity;
+  /** Buttons below the fields. `children` are shown above them. */
+  actions?: ReactNode;
 }
 
-/** The form that adds an item, edits one, or records an offline purchase. */
+/** The form that adds an item, edits one, or records a pending purchase. */
 export function PurchaseBottomSheet({
   title,
   subtitle,
-  isEditing = false,
+  duplicateCheck,
+  actions,
   children,
   ...formOptions
 }: PurchaseBottomSheetProps) {
-  const {asin, currency, costAdjustment, unitCosts} = formOptions;
-  const {form, totals, isLoadingFees} = usePurchaseForm(formOptions);
+  const {asin, currency} = formOptions;
+  const {form, sellingCosts, totals, isLoadingFees} =
+    usePurchaseForm(formOptions);
+  const {values} = form;
+  const hasListing = formOptions.calculateShippingCosts !== undefined;
+  const missingInput = hasListing
+    ? findMissingShippingInput(sellingCosts, values.fulfillmentChannel)
+    : null;
+  // A purchase that is being saved would otherwise be reported as its own duplicate.
+  const isSaving = form.isSubmitting || form.isSubmitted;
 
   return (
     <BottomSheet
@@ -43,55 +61,49 @@ export function PurchaseBottomSheet({
             <PurchaseTotals
               totals={totals}
               currency={currency}
+              missingInput={missingInput}
               isLoadingFees={isLoadingFees}
             />
           )}
-          <BottomSheetActions
+          <ErrorNotice error={form.submitError} />
+          <Button
             label="Save"
             isLoading={form.isSubmitting}
-            error={form.submitError}
             onPress={form.submitForm}
           />
         </>
       }>
       {children}
-      <ListField
-        form={form}
-        currency={currency}
-        asin={asin}
-        isEditing={isEditing}
-      />
-      <AmountFields
-        form={form}
-        currency={currency}
-        adjustment={costAdjustment}
-      />
-      {asin !== null && unitCosts === null && (
-        <TextField
-          label="Weight in lb"
-          placeholder="Needed for a profit figure"
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-          {...form.getFieldProps('weightLb')}
+      {asin !== null && (
+        <RestrictionCheck asin={asin} condition={values.condition} />
+      )}
+      <ListField form={form} currency={currency} />
+      {duplicateCheck && !isSaving && (
+        <DuplicateNotice
+          product={duplicateCheck}
+          listId={values.listId}
+          purchaseDate={values.purchaseDate}
         />
       )}
-      <SourceFields form={form} asin={asin} />
-      <DateFields form={form} />
-      <TextField
-        label="SKU"
-        placeholder="Optional"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.getFieldProps('sku')}
-      />
-      <TextField
-        label="Notes"
-        placeholder="Only you see these"
-        multiline
-        returnKeyType="default"
-        textAlignVertical="top"
-        {...form.getFieldProps('notes')}
-      />
+      <AmountFields form={form} currency={currency} />
+      <DateFieldRow form={form} name="expirationDate" label="Expiration date">
+        <TextField
+          label="Supplier"
+          placeholder="Store or seller"
+          autoCapitalize="words"
+          isWide
+          {...form.getFieldProps('supplier')}
+        />
+      </DateFieldRow>
+      <ExpirationNotice form={form} />
+      <MoreDetails form={form} isInitiallyExpanded={missingInput !== null}>
+        <ShippingFields
+          form={form}
+          currency={currency}
+          shippingCosts={hasListing ? sellingCosts : null}
+        />
+      </MoreDetails>
+      {actions}
     </BottomSheet>
   );
 }

@@ -3,49 +3,55 @@ import {StyleSheet} from 'react-native';
 import {useColors} from '../../context/appearance.context';
 import type {Totals} from '../../models/buyLists/totals';
 import {formatMoney} from '../../models/pricing/money';
-import {radius, spacing} from '../../theme/layout';
+import {radius, size, spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
 import {AppText} from '../ui/AppText';
-import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
 import {getProfitTone} from './profitTone';
+
+const MISSING_INPUT_TEXT = {
+  weightLb: 'Profit needs the weight',
+  postage: 'Profit needs the postage',
+};
 
 interface PurchaseTotalsProps {
   /** Null while the quantity or the cost is missing or invalid. */
   totals: Totals | null;
   currency: Currency;
+  missingInput: keyof typeof MISSING_INPUT_TEXT | null;
   isLoadingFees: boolean;
 }
 
 export function PurchaseTotals({
   totals,
   currency,
+  missingInput,
   isLoadingFees,
 }: PurchaseTotalsProps) {
   const colors = useColors();
   const profit = totals?.profit ?? null;
   const tone = getProfitTone(profit);
-  const missingProfitText = isLoadingFees
-    ? 'Checking fees…'
-    : 'No profit figure yet';
+
+  function describeProfit(): string {
+    if (profit) {
+      return `${formatMoney(profit.abs(), currency)} projected ${profit.lt(0) ? 'loss' : 'profit'}`;
+    }
+    if (missingInput) {
+      return MISSING_INPUT_TEXT[missingInput];
+    }
+    return isLoadingFees ? 'Checking fees…' : 'No profit figure yet';
+  }
 
   return (
     <Row style={[styles.bar, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <Icon
-        name={tone === 'danger' ? 'trending-down' : 'trending-up'}
-        size={18}
-        color={tone}
-      />
-      <AppText variant="caption" color={tone} style={styles.cost}>
+      <AppText variant="captionStrong" color={tone} style={styles.cost}>
         {totals
           ? `${formatMoney(totals.cost, currency)} cost`
           : 'Enter the quantity and cost'}
       </AppText>
       {totals && (
         <AppText variant="captionStrong" color={tone}>
-          {profit
-            ? `${formatMoney(profit, currency)} projected profit`
-            : missingProfitText}
+          {describeProfit()}
         </AppText>
       )}
     </Row>
@@ -54,9 +60,11 @@ export function PurchaseTotals({
 
 const styles = StyleSheet.create({
   bar: {
+    minHeight: size.touchTarget,
     flexWrap: 'wrap',
-    paddingHorizontal: spacing.gap,
-    paddingVertical: 10,
+    alignContent: 'center',
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.small,
     borderRadius: radius.input,
   },
   cost: {flexGrow: 1},

@@ -1,41 +1,44 @@
 import {useSavePreferences} from '../../hooks/useSavePreferences';
 import type {Purchase} from '../../models/buyLists/buyItem';
+import type {CostAdjustment} from '../../models/pricing/shelfPrice';
 import {useAppSelector} from '../../store/hooks';
-import {selectCurrency, selectPreferences} from '../../store/profile.slice';
-import {selectLists, selectParameters} from '../../store/records.selectors';
+import {
+  getDefaultListName,
+  selectPurchaseDefaults,
+} from '../../store/purchases.thunks';
 import {getToday} from '../../utils/calendarDate';
 import type {PurchaseFormValues} from '../../validations/buyList.validation';
-import {getDefaultListName} from './purchaseValues';
+import {toAdjustmentValues} from './purchaseValues';
 
-/** Returns the form values for a new purchase, and a way to update their source. */
-export function usePurchaseDefaults() {
+/**
+ * Returns the form values of a new purchase, and a function that saves a
+ * purchase's list and supplier as the defaults for the next one.
+ */
+export function usePurchaseDefaults(costAdjustment: CostAdjustment) {
   const savePreferences = useSavePreferences();
-  const currency = useAppSelector(selectCurrency);
-  const {lastListId, lastSupplier} = useAppSelector(selectPreferences);
-  const {defaultSupplier} = useAppSelector(selectParameters);
-  const lists = useAppSelector(selectLists).filter(
-    list => list.currency === currency,
-  );
-  const defaultList = lists.find(list => list.id === lastListId) ?? lists[0];
+  const defaults = useAppSelector(selectPurchaseDefaults);
 
   const defaultValues: PurchaseFormValues = {
-    listId: defaultList?.id ?? null,
-    newListName: defaultList ? null : getDefaultListName(),
+    ...defaults,
+    ...toAdjustmentValues(costAdjustment),
+    newListName: defaults.listId === null ? getDefaultListName() : null,
     quantity: '1',
-    buyCost: '',
+    shelfPrice: '',
+    leftoverUnitCount: 0,
     listPrice: '',
-    weightLb: '',
-    supplier: defaultSupplier || lastSupplier,
     condition: 'new',
+    fulfillmentChannel: 'amazon',
+    weightLb: '',
+    postage: '',
     purchaseDate: getToday(),
     expirationDate: null,
     sku: '',
     notes: '',
   };
 
-  function rememberChoices({listId, supplier}: Purchase): void {
+  function saveDefaults({listId, supplier}: Purchase): void {
     savePreferences({lastListId: listId, lastSupplier: supplier});
   }
 
-  return {defaultValues, rememberChoices};
+  return {defaultValues, saveDefaults};
 }

@@ -1,28 +1,24 @@
-import Big from 'big.js';
+import * as v from 'valibot';
 
 import {useChangeEffect} from '../../hooks/useChangeEffect';
 import {useFees} from '../../hooks/useFees';
 import {type Form, useForm} from '../../hooks/useForm';
-import {
-  calculateItemPricing,
-  type ItemPricing,
-  type Purchase,
-} from '../../models/buyLists/buyItem';
-import {calculateTotals} from '../../models/buyLists/totals';
-import {calculateUnitCosts} from '../../models/pricing/profit';
-import type {CostAdjustment} from '../../models/pricing/shelfPrice';
-import {createList} from '../../store/edits.thunks';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectParameters} from '../../store/records.selectors';
+import {useToday} from '../../hooks/useToday';
+import type {Purchase, SellingCosts} from '../../models/buyLists/buyItem';
 import type {
-  Condition,
-  Currency,
-  FeeEstimate,
-  UnitCosts,
-} from '../../types/api';
+  ShippingCosts,
+  ShippingInputs,
+} from '../../models/buyLists/itemShipping';
+import {buildPurchaseCost} from '../../models/buyLists/purchaseCost';
+import {calculateTotals} from '../../models/buyLists/totals';
+import {createList} from '../../store/edits.thunks';
+import {useAppDispatch} from '../../store/hooks';
+import type {Condition, Currency, FeeEstimate} from '../../types/api';
 import {toBigOrNull} from '../../utils/number';
 import {
   createPurchaseFormSchema,
+  purchaseCostSchema,
+  type PurchaseFormOutput,
   type PurchaseFormValues,
 } from '../../validations/buyList.validation';
 import {parseField} from '../../validations/fields.validation';
@@ -30,54 +26,51 @@ import {parseField} from '../../validations/fields.validation';
 export type PurchaseForm = Form<PurchaseFormValues>;
 
 export interface PurchaseFormOptions {
-  /** The form follows a later `listPrice` until the user types their own. */
+  /** A later change of `listPrice` is copied to the form, unless the user has typed one. */
   initialValues: PurchaseFormValues;
   currency: Currency;
-  costAdjustment: CostAdjustment;
   /** Null when the listing is unknown or belongs to another marketplace. */
   asin: string | null;
   feeEstimate: FeeEstimate | null;
-  unitCosts: UnitCosts | null;
+  /** Omitted when the listing is unknown, which hides the weight and postage fields. */
+  calculateShippingCosts?: (inputs: ShippingInputs) => ShippingCosts;
   onConditionChange?: (condition: Condition) => void;
-  onSave: (purchase: Purchase, pricing: ItemPricing) => Promise<void>;
+  onSave: (purchase: Purchase, sellingCosts: SellingCosts) => Promise<void>;
 }
 
+/** Holds the purchase form. `totals` is null while a field of the cost is invalid. */
 export function usePurchaseForm(options: PurchaseFormOptions) {
   const {initialValues, currency, asin} = options;
-  const parameters = useAppSelector(selectParameters);
   const dispatch = useAppDispatch();
-  const schema = createPurchaseFormSchema(options.costAdjustment);
-
+  const today = useToday();
+  // A date that a phone in a later time zone saved stays valid.
+  const schema = createPurchaseFormSchema(
+    initialValues.purchaseDate > today ? initialValues.purchaseDate : today,
+  );
   const form: PurchaseForm = useForm({
     schema,
     initialValues,
-    onSubmit: async ({
-      listId: chosenListId,
-      newListName,
-      weightLb,
-      ...fields
-    }) => {
-      const listId =
-        chosenListId ?? (await createChosenList(newListName ?? ''));
-      await options.onSave(
-        {...fields, listId},
-        calculatePricing(fields.buyCost, weightLb),
-      );
-    },
+    onSubmit: savePurchase,
   });
 
   const {values} = form;
-  const quantity = parseField(schema.entries.quantity, values.quantity);
-  const buyCost = parseField(schema.entries.buyCost, values.buyCost);
-  const listPrice = toBigOrNull(
-    parseField(schema.entries.listPrice, values.listPrice),
-  );
-  const typedWeightLb = parseField(schema.entries.weightLb, values.weightLb);
+  const {fulfillmentChannel} = values;
+  const listPrice = parseField(schema.entries.listPrice, values.listPrice);
   const feeState = useFees({
     asin,
-    sellPrice: listPrice,
+    sellPrice: toBigOrNull(listPrice),
     knownEstimate: options.feeEstimate,
   });
+  const shippingCosts = options.calculateShippingCosts?.({
+    fulfillmentChannel,
+    weightLb: parseField(schema.entries.weightLb, values.weightLb),
+    postage: parseField(schema.entries.postage, values.postage),
+  });
+  const sellingCosts: SellingCosts = {
+    feeEstimate: feeState.estimate,
+    unitCosts: shippingCosts?.unitCosts ?? null,
+    weightLb: shippingCosts?.weightLb ?? null,
+  };
 
   useChangeEffect(values.condition, options.onConditionChange);
   useChangeEffect(initialValues.listPrice, (text, previousText) => {
@@ -86,27 +79,40 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
     }
   });
 
-  /** Selects the new list too, so that saving again does not create another. */
-  async function createChosenList(name: string): Promise<string> {
+  async function savePurchase(fields: PurchaseFormOutput): Promise<void> {
+    const purchase: Purchase = {
+      ...buildPurchaseCost(fields.quantity, fields),
+      listId:
+        fields.listId ?? (await createAndSelectList(fields.newListName ?? '')),
+      listPrice: fields.listPrice,
+      supplier: fields.supplier,
+      condition: fields.condition,
+      fulfillmentChannel: fields.fulfillmentChannel,
+      purchaseDate: fields.purchaseDate,
+      expirationDate: fields.expirationDate,
+      sku: fields.sku,
+      notes: fields.notes,
+    };
+    await options.onSave(purchase, sellingCosts);
+  }
+
+  /** Creates a list and selects it, so that retrying a failed save creates no second one. */
+  async function createAndSelectList(name: string): Promise<string> {
     const listId = await dispatch(createList(name, currency));
     form.setValues({listId, newListName: null});
     return listId;
   }
 
-  function calculatePricing(cost: string, weightLb: Big | null): ItemPricing {
-    return calculateItemPricing({
-      buyCost: new Big(cost),
-      listPrice,
-      feeEstimate: feeState.estimate,
-      unitCosts: options.unitCosts ?? calculateUnitCosts(parameters, weightLb),
-    });
-  }
-
-  const totals =
-    quantity !== null && buyCost !== null
-      ? calculateTotals([
-          {quantity, ...calculatePricing(buyCost, typedWeightLb)},
-        ])
-      : null;
-  return {form, totals, isLoadingFees: feeState.isLoading};
+  const costResult = v.safeParse(purchaseCostSchema, values);
+  const cost = costResult.success
+    ? buildPurchaseCost(costResult.output.quantity, costResult.output)
+    : null;
+  return {
+    form,
+    sellingCosts,
+    totals:
+      cost &&
+      calculateTotals([{...values, ...cost, ...sellingCosts, listPrice}]),
+    isLoadingFees: feeState.isLoading,
+  };
 }

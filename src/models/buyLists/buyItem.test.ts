@@ -1,80 +1,47 @@
-import Big from 'big.js';
-
-import {buildItem, buildPurchase} from '../../testing/factories';
 import {
-  calculateItemPricing,
-  groupIntoPacks,
-  hasShortShelfLife,
-  pickItemChanges,
-} from './buyItem';
-
-function calculatePricing(overrides = {}) {
-  const {feeEstimate, unitCosts} = buildItem();
-  return calculateItemPricing({
-    buyCost: new Big(10),
-    listPrice: new Big(25),
-    feeEstimate,
-    unitCosts,
-    ...overrides,
-  });
-}
-
-describe('calculateItemPricing', () => {
-  it('follows a list price inside the fee range', () => {
-    expect(calculatePricing({listPrice: new Big(30)}).profitPerUnit).toBe(
-      '11.25',
-    );
-  });
-
-  it('has no profit for a list price outside the fee range', () => {
-    expect(calculatePricing({listPrice: new Big(60)}).profitPerUnit).toBeNull();
-  });
-
-  it.each(['listPrice', 'feeEstimate', 'unitCosts'])(
-    'has no profit without %s',
-    field => {
-      expect(calculatePricing({[field]: null}).profitPerUnit).toBeNull();
-    },
-  );
-});
+  buildFeeEstimate,
+  buildItem,
+  buildPurchase,
+  buildUnitCosts,
+} from '../../testing/factories';
+import {buildCostBasis} from '../../testing/purchaseFactories';
+import {hasShortShelfLife, pickItemChanges} from './buyItem';
 
 describe('pickItemChanges', () => {
-  it('returns only the changed field', () => {
-    const purchase = buildPurchase({quantity: 4});
+  const UNCHANGED_INPUTS = {
+    ...buildPurchase({costBasis: buildCostBasis({salesTaxPercent: '8.25'})}),
+    feeEstimate: buildFeeEstimate(),
+    unitCosts: buildUnitCosts(),
+    weightLb: '2',
+  };
 
-    expect(pickItemChanges(buildItem(), purchase, calculatePricing())).toEqual({
-      quantity: 4,
+  function pickChanges(editedFields: object) {
+    return pickItemChanges(buildItem(UNCHANGED_INPUTS), {
+      ...UNCHANGED_INPUTS,
+      ...editedFields,
     });
-  });
+  }
 
-  it('leaves out the list price when the cost changes', () => {
-    const pricing = calculatePricing({buyCost: new Big(12)});
-
-    const changes = pickItemChanges(
-      buildItem(),
-      buildPurchase({buyCost: '12.00'}),
-      pricing,
-    );
-
-    expect(changes).toEqual({buyCost: '12.00'});
-  });
-});
-
-describe('groupIntoPacks', () => {
   it.each([
-    [6, {quantity: 2, buyCost: '12.00'}],
-    [7, {quantity: 2, buyCost: '14.00'}],
-  ])(
-    'keeps the total cost of %i units at 4.00 in packs of 3',
-    (quantity, expectedFields) => {
-      expect(
-        groupIntoPacks(buildPurchase({quantity, buyCost: '4.00'}), 3),
-      ).toMatchObject(expectedFields);
-    },
-  );
+    {quantity: 4},
+    {listPrice: '40.00'},
+    {fulfillmentChannel: 'merchant'},
+    {buyCost: '7.00', costBasis: null},
+  ])('returns only %j', editedFields => {
+    expect(pickChanges(editedFields)).toEqual(editedFields);
+  });
 
-  it('returns null for too few units', () => {
-    expect(groupIntoPacks(buildPurchase({quantity: 2}), 3)).toBeNull();
+  it('returns the unchanged buyCost with a changed costBasis', () => {
+    const costBasis = buildCostBasis({salesTaxPercent: '8.26'});
+
+    expect(pickChanges({costBasis})).toEqual({buyCost: '10.00', costBasis});
+  });
+
+  it('returns the unchanged unitCosts with a changed weightLb', () => {
+    expect(pickChanges({weightLb: '2.001'})).toEqual({
+      weightLb: '2.001',
+      unitCosts: buildUnitCosts(),
+    });
   });
 });
 

@@ -83,6 +83,22 @@ describe('InventoryLab format', () => {
     ).toBe('UsedVeryGood');
   });
 
+  it('writes a file for each fulfillment channel', () => {
+    const items = [
+      buildItem({asin: 'B0TEST0002', fulfillmentChannel: 'merchant'}),
+      buildItem(),
+    ];
+
+    const files = buildBuyListFiles('Run', items, 'inventoryLab');
+
+    expect(
+      files.map(file => [file.name, file.content.match(/^B0\w+/gm)]),
+    ).toEqual([
+      ['run-inventorylab-2027-01-08-094100.csv', ['B0TEST0001']],
+      ['run-inventorylab-merchant-2027-01-08-094100.csv', ['B0TEST0002']],
+    ]);
+  });
+
   it('splits 201 items into files of 200 rows', () => {
     const files = buildBuyListFiles(
       'Run',

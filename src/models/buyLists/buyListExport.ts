@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {chunk} from 'es-toolkit';
+import {chunk, partition} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
@@ -66,6 +66,7 @@ const INVENTORY_LAB_COLUMNS: CsvColumn<BuyItem>[] = [
   createEmptyColumn('MFN SHIPPING TEMPLATE'),
 ];
 
+/** Builds one standard CSV, or InventoryLab files split by channel and row limit. */
 export function buildBuyListFiles(
   title: string,
   items: readonly BuyItem[],
@@ -74,22 +75,36 @@ export function buildBuyListFiles(
   if (format === 'standard') {
     return [buildCsvFile(title, STANDARD_COLUMNS, items)];
   }
-  const parts = chunk(items, INVENTORY_LAB_ROWS_PER_FILE);
-  return parts.map((partItems, index) => {
-    const partSuffix = parts.length > 1 ? ` part ${index + 1}` : '';
-    return buildCsvFile(
-      `${title} InventoryLab${partSuffix}`,
-      INVENTORY_LAB_COLUMNS,
-      partItems,
-      // An importer can read the mark as part of the first header.
-      {hasByteOrderMark: false},
-    );
-  });
+  // An InventoryLab batch has one fulfillment channel.
+  const [amazonItems, merchantItems] = partition(
+    items,
+    item => item.fulfillmentChannel === 'amazon',
+  );
+  return [
+    ...buildInventoryLabFiles(`${title} InventoryLab`, amazonItems),
+    ...buildInventoryLabFiles(`${title} InventoryLab merchant`, merchantItems),
+  ];
 }
 
 /** InventoryLab refuses a row without a list price above zero. */
 export function isValidForInventoryLab(item: BuyItem): boolean {
   return toBigOrNull(item.listPrice)?.gt(0) ?? false;
+}
+
+function buildInventoryLabFiles(
+  title: string,
+  items: readonly BuyItem[],
+): CsvFile[] {
+  const parts = chunk(items, INVENTORY_LAB_ROWS_PER_FILE);
+  return parts.map((partItems, index) =>
+    buildCsvFile(
+      parts.length > 1 ? `${title} part ${index + 1}` : title,
+      INVENTORY_LAB_COLUMNS,
+      partItems,
+      // An importer can read the mark as part of the first header.
+      {hasByteOrderMark: false},
+    ),
+  );
 }
 
 function createEmptyColumn(header: string): CsvColumn<BuyItem> {

@@ -1,4 +1,4 @@
-import {buildItem} from '../../testing/factories';
+import {buildItem, buildUnitCosts} from '../../testing/factories';
 import {calculateItemProfit} from './itemProfit';
 
 it('follows a buy cost and a list price that were edited separately', () => {
@@ -9,6 +9,15 @@ it('follows a buy cost and a list price that were edited separately', () => {
 
 it('is unknown for a list price outside the range of the fee estimate', () => {
   expect(calculateItemProfit(buildItem({listPrice: '60.00'}))).toBeNull();
+});
+
+it('is unknown while the fee estimate is for the other channel', () => {
+  const item = buildItem({
+    fulfillmentChannel: 'merchant',
+    unitCosts: buildUnitCosts({postage: '4.00'}),
+  });
+
+  expect(calculateItemProfit(item)).toBeNull();
 });
 
 it.each(['listPrice', 'feeEstimate', 'unitCosts'])(

@@ -7,28 +7,30 @@ import {sumUnitCosts} from '../pricing/unitCosts';
 
 export type ProfitInputs = Pick<
   BuyItem,
-  'buyCost' | 'listPrice' | 'feeEstimate' | 'unitCosts'
+  'buyCost' | 'listPrice' | 'feeEstimate' | 'unitCosts' | 'fulfillmentChannel'
 >;
 
 /**
  * Calculates an item's projected profit per unit. Returns null until its unit
- * costs and the exact fees at its `listPrice` are known.
+ * costs and the exact fees for its `listPrice` and `fulfillmentChannel` are known.
  */
 export function calculateItemProfit({
   buyCost,
   listPrice,
   feeEstimate,
   unitCosts,
+  fulfillmentChannel,
 }: ProfitInputs): Big | null {
-  if (listPrice === null || feeEstimate === null || unitCosts === null) {
+  if (
+    listPrice === null ||
+    unitCosts === null ||
+    feeEstimate?.fulfillmentChannel !== fulfillmentChannel
+  ) {
     return null;
   }
   const sellPrice = new Big(listPrice);
   const fees = calculateFees(feeEstimate, sellPrice);
-  const totalUnitCosts = sumUnitCosts(
-    unitCosts,
-    feeEstimate.fulfillmentChannel,
-  );
+  const totalUnitCosts = sumUnitCosts(unitCosts, fulfillmentChannel);
   if (!fees.isExact || totalUnitCosts === null) {
     return null;
   }

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import dayjs from 'dayjs';
 import {groupBy, orderBy, sortBy} from 'es-toolkit';
 
@@ -8,6 +8,7 @@ import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {CURRENCIES} from '../marketplace';
 import {serializeMoney} from '../pricing/money';
 import {STANDARD_COLUMNS} from './buyListExport';
+import {addLineCosts} from './purchaseCost';
 import {getSupplierKey} from './supplier';
 import {calculateTotals, type Totals} from './totals';
 
@@ -100,17 +101,20 @@ export function formatExportTitle({year, currency}: ReportScope): string {
 
 /** Builds the standard export with each row's total, the oldest purchase first. */
 export function buildPurchasesFile(purchases: AnnualPurchases): CsvFile {
-  const columns: CsvColumn<BuyItem>[] = [
+  const columns: CsvColumn<BuyItem & {lineCost: Big}>[] = [
     ...STANDARD_COLUMNS,
     {
       header: 'Total Cost',
-      getValue: item =>
-        serializeMoney(new Big(item.buyCost).times(item.quantity)),
+      getValue: item => serializeMoney(item.lineCost),
     },
     {header: 'Currency', getValue: () => purchases.currency},
   ];
   const sortedItems = sortBy(purchases.items, ['purchaseDate']);
-  return buildCsvFile(formatExportTitle(purchases), columns, sortedItems);
+  return buildCsvFile(
+    formatExportTitle(purchases),
+    columns,
+    addLineCosts(sortedItems),
+  );
 }
 
 function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {

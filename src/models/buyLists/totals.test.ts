@@ -1,4 +1,5 @@
 import {buildItem} from '../../testing/factories';
+import {buildCostBasis} from '../../testing/purchaseFactories';
 import {calculateTotals} from './totals';
 
 const PRICED_ITEM = buildItem({
@@ -23,6 +24,16 @@ it('counts items, units and items without a profit figure', () => {
     unitCount: 6,
     missingProfitCount: 1,
   });
+});
+
+it("subtracts the receipt's cost, and not the rounded buy cost, from the profit", () => {
+  const item = buildItem({
+    quantity: 100,
+    buyCost: '1.07',
+    costBasis: buildCostBasis({shelfPrice: '0.99', salesTaxPercent: '8.25'}),
+  });
+
+  expect(calculateTotals([item]).profit?.toString()).toBe('1592.83');
 });
 
 it('subtracts a loss from the profit', () => {

@@ -1,56 +1,51 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import Big from 'big.js';
+import type Big from 'big.js';
+import {compact, sumBy} from 'es-toolkit';
 
-import type {BuyItem} from '../../types/api';
+import {sumAmounts} from '../pricing/money';
 import {calculatePercent} from '../pricing/profit';
 import {calculateItemProfit, type ProfitInputs} from './itemProfit';
+import {calculateTotalCost, type ReceiptLine} from './purchaseCost';
 
 export interface Totals {
   itemCount: number;
   unitCount: number;
   cost: Big;
-  /** Over the items that have a profit figure. Null if every item lacks one. */
+  /** The sum over the items whose profit is known. Null if none is. */
   profit: Big | null;
-  /** Over the same items as `profit`. */
+  /** Covers the same items as `profit`. */
   roiPercent: Big | null;
   missingProfitCount: number;
 }
 
-type ItemAmounts = ProfitInputs & Pick<BuyItem, 'quantity'>;
+type ItemAmounts = ProfitInputs & ReceiptLine;
 
-// Memoized, because one edit makes every item of its list be summed again.
-const calculateItemAmounts = weakMapMemoize((item: ItemAmounts) => ({
-  itemCost: new Big(item.buyCost).times(item.quantity),
-  itemProfit: calculateItemProfit(item)?.times(item.quantity) ?? null,
-}));
-
+/** Sums `items`. The cost equals their receipts, and the profit subtracts that cost. */
 export function calculateTotals(items: readonly ItemAmounts[]): Totals {
-  let unitCount = 0;
-  let missingProfitCount = 0;
-  let profit = new Big(0);
-  let costWithProfit = new Big(0);
-  let costWithoutProfit = new Big(0);
+  const cost = calculateTotalCost(items);
+  const pricedItems = items.filter(item => calculateProceeds(item) !== null);
+  const missingProfitCount = items.length - pricedItems.length;
+  const pricedCost =
+    missingProfitCount === 0 ? cost : calculateTotalCost(pricedItems);
+  const profit = sumAmounts(
+    compact(items.map(item => calculateProceeds(item))),
+  ).minus(pricedCost);
 
-  for (const item of items) {
-    const {itemCost, itemProfit} = calculateItemAmounts(item);
-    unitCount += item.quantity;
-    if (itemProfit === null) {
-      missingProfitCount += 1;
-      costWithoutProfit = costWithoutProfit.plus(itemCost);
-    } else {
-      profit = profit.plus(itemProfit);
-      costWithProfit = costWithProfit.plus(itemCost);
-    }
-  }
-
-  const isProfitUnknown =
-    items.length > 0 && missingProfitCount === items.length;
   return {
     itemCount: items.length,
-    unitCount,
-    cost: costWithProfit.plus(costWithoutProfit),
-    profit: isProfitUnknown ? null : profit,
-    roiPercent: calculatePercent(profit, costWithProfit),
+    unitCount: sumBy(items, item => item.quantity),
+    cost,
+    profit: items.length > 0 && pricedItems.length === 0 ? null : profit,
+    roiPercent: calculatePercent(profit, pricedCost),
     missingProfitCount,
   };
 }
+
+/**
+ * Calculates what all units of an item earn before their buy cost. It is
+ * memoized, because one edit makes every item of its list be summed again.
+ */
+const calculateProceeds = weakMapMemoize(
+  (item: ItemAmounts) =>
+    calculateItemProfit(item)?.plus(item.buyCost).times(item.quantity) ?? null,
+);

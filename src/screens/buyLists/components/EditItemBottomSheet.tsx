@@ -7,14 +7,15 @@ import {Row} from '../../../components/ui/Row';
 import {useShowToast} from '../../../context/toast.context';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {
-  type ItemPricing,
   pickItemChanges,
   type Purchase,
+  type SellingCosts,
 } from '../../../models/buyLists/buyItem';
-import {NO_COST_ADJUSTMENT} from '../../../models/pricing/shelfPrice';
+import {updateShippingCosts} from '../../../models/buyLists/itemShipping';
 import {updateItem} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
+import {selectParameters} from '../../../store/records.selectors';
 import type {BuyItem, Currency} from '../../../types/api';
 
 interface EditItemBottomSheetProps {
@@ -35,13 +36,14 @@ export function EditItemBottomSheet({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {hasUnsavedInput} = useBottomSheetControls();
+  const parameters = useAppSelector(selectParameters);
   const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
 
   async function saveItem(
     purchase: Purchase,
-    pricing: ItemPricing,
+    sellingCosts: SellingCosts,
   ): Promise<void> {
-    const changes = pickItemChanges(item, purchase, pricing);
+    const changes = pickItemChanges(item, {...purchase, ...sellingCosts});
     if (Object.keys(changes).length > 0) {
       await dispatch(updateItem(item.id, changes));
       showToast({text: 'Item saved'});
@@ -66,14 +68,34 @@ export function EditItemBottomSheet({
     <PurchaseBottomSheet
       title="Edit item"
       subtitle={item.title}
-      isEditing
       initialValues={toFormValues(item, currency)}
       asin={isCurrentMarketplace ? item.asin : null}
       currency={currency}
-      // The stored buy cost already includes the pack and the tax.
-      costAdjustment={NO_COST_ADJUSTMENT}
       feeEstimate={item.feeEstimate}
-      unitCosts={item.unitCosts}
+      calculateShippingCosts={inputs =>
+        updateShippingCosts(item, inputs, parameters)
+      }
+      actions={
+        <Row>
+          <Button
+            label="View product"
+            icon="pricetag-outline"
+            variant="secondary"
+            isCompact
+            isWide
+            isDisabled={hasUnsavedInput}
+            onPress={openProduct}
+          />
+          <Button
+            label="Delete item"
+            icon="trash-outline"
+            variant="secondaryDestructive"
+            isCompact
+            isWide
+            onPress={deleteAndClose}
+          />
+        </Row>
+      }
       onSave={saveItem}>
       {item.exportedAt !== null && (
         <Notice
@@ -82,25 +104,6 @@ export function EditItemBottomSheet({
           text="Already exported. Make any change in your shipment tool too."
         />
       )}
-      <Row>
-        <Button
-          label="View product"
-          icon="pricetag-outline"
-          variant="secondary"
-          isCompact
-          isWide
-          isDisabled={hasUnsavedInput}
-          onPress={openProduct}
-        />
-        <Button
-          label="Delete item"
-          icon="trash-outline"
-          variant="secondaryDestructive"
-          isCompact
-          isWide
-          onPress={deleteAndClose}
-        />
-      </Row>
     </PurchaseBottomSheet>
   );
 }

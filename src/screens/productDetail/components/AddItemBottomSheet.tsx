@@ -3,9 +3,10 @@ import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefau
 import {usePlatform} from '../../../context/platform.context';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';
-import type {ItemPricing, Purchase} from '../../../models/buyLists/buyItem';
+import type {Purchase, SellingCosts} from '../../../models/buyLists/buyItem';
+import {calculateShippingCosts} from '../../../models/buyLists/itemShipping';
 import {formatMoney} from '../../../models/pricing/money';
-import {createItem} from '../../../store/edits.thunks';
+import {addItem} from '../../../store/purchases.thunks';
 import {selectListRecord} from '../../../store/records.selectors';
 import type {Condition} from '../../../types/api';
 import type {ProfitCalculator} from '../useProfitCalculator';
@@ -28,15 +29,17 @@ export function AddItemBottomSheet({
   const {triggerHaptic} = usePlatform();
   const {store} = useSession();
   const showToast = useShowToast();
-  const {defaultValues, rememberChoices} = usePurchaseDefaults();
+  const {defaultValues, saveDefaults} = usePurchaseDefaults(
+    evaluation.costAdjustment,
+  );
 
-  async function addItem(
+  async function saveItem(
     purchase: Purchase,
-    pricing: ItemPricing,
+    sellingCosts: SellingCosts,
   ): Promise<void> {
-    await store.dispatch(createItem(product, {...purchase, ...pricing}));
+    await store.dispatch(addItem(product, {...purchase, ...sellingCosts}));
     const list = selectListRecord(store.getState(), purchase.listId);
-    rememberChoices(purchase);
+    saveDefaults(purchase);
     onClose();
     triggerHaptic('success');
     showToast({text: `Added to ${list?.name}`});
@@ -50,18 +53,21 @@ export function AddItemBottomSheet({
         ...defaultValues,
         condition,
         quantity: form.values.quantity,
-        buyCost: figures.shelfPrice
+        shelfPrice: figures.shelfPrice
           ? formatMoney(figures.shelfPrice, product.currency)
           : form.values.shelfPrice,
         listPrice: calculator.sellPriceText,
+        weightLb: form.values.weightLb,
       }}
       asin={product.asin}
       currency={product.currency}
-      costAdjustment={evaluation.costAdjustment}
+      duplicateCheck={{asin: product.asin, gtins: product.upc}}
       feeEstimate={calculator.feeState.estimate}
-      unitCosts={evaluation.unitCosts}
+      calculateShippingCosts={inputs =>
+        calculateShippingCosts(product, inputs, calculator.parameters)
+      }
       onConditionChange={onConditionChange}
-      onSave={addItem}>
+      onSave={saveItem}>
       <EligibilityAlert asin={product.asin} isFailureHidden />
     </PurchaseBottomSheet>
   );

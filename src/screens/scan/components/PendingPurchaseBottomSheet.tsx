@@ -26,12 +26,15 @@ export function PendingPurchaseBottomSheet({
     selectPurchaseCurrency(state, lookup.purchase),
   );
   const {salesTaxPercent} = useAppSelector(selectParameters);
-  const {defaultValues, rememberChoices} = usePurchaseDefaults();
+  const {defaultValues, saveDefaults} = usePurchaseDefaults({
+    ...NO_COST_ADJUSTMENT,
+    salesTaxPercent,
+  });
   const savedPurchase = lookup.purchase;
 
   async function savePurchase(purchase: Purchase): Promise<void> {
     await dispatch(savePendingPurchase(lookup, purchase));
-    rememberChoices(purchase);
+    saveDefaults(purchase);
     onClose();
     showToast({
       text: 'Purchase saved. It joins your list once the listing is found.',
@@ -45,16 +48,12 @@ export function PendingPurchaseBottomSheet({
       initialValues={
         savedPurchase ? toFormValues(savedPurchase, currency) : defaultValues
       }
-      // A saved purchase already holds the buy cost with its tax.
-      costAdjustment={
-        savedPurchase
-          ? NO_COST_ADJUSTMENT
-          : {...NO_COST_ADJUSTMENT, salesTaxPercent}
+      duplicateCheck={
+        savedPurchase ? undefined : {asin: null, gtins: lookup.gtins}
       }
       currency={currency}
       asin={null}
       feeEstimate={null}
-      unitCosts={null}
       onSave={savePurchase}
     />
   );

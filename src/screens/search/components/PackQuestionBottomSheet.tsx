@@ -4,7 +4,7 @@ import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {OptionList} from '../../../components/forms/OptionList';
 import {AppText} from '../../../components/ui/AppText';
 import {Button} from '../../../components/ui/Button';
-import {groupIntoPacks} from '../../../models/buyLists/buyItem';
+import {groupIntoPacks} from '../../../models/buyLists/purchaseCost';
 import {formatMoney} from '../../../models/pricing/money';
 import type {PendingPurchase} from '../../../models/scans/scan';
 import type {Currency} from '../../../types/api';
