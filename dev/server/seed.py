@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from aisleworth.buy_lists.list_service import get_lists
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord
-from aisleworth.catalog.rank_history.service import get_utc_today
+from aisleworth.catalog.rank_history.recording import get_utc_today
 from aisleworth.core.context import AppContext
 from aisleworth.core.settings import Settings
 from aisleworth.marketplaces import MarketplaceId

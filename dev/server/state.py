@@ -18,6 +18,7 @@ class Switches(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
 
     upstream_429: bool = Field(default=False, title="Amazon and eBay answer 429")
+    upstream_500: bool = Field(default=False, title="Amazon and eBay answer 500")
     upstream_timeout: bool = Field(default=False, title="Amazon and eBay time out")
     seller_token_revoked: bool = Field(default=False, title="Seller tokens are revoked")
     approval_granted: bool = Field(default=False, title="Approval is granted")
@@ -26,7 +27,7 @@ class Switches(BaseModel):
     real_rate_limits: bool = Field(default=False, title="Amazon's real rate limits")
     upstream_latency_ms: int = Field(default=0, ge=0, le=60_000, title="Upstream latency (ms)")
     failing_operations: list[str] = []
-    """Restricts `upstream_429` and `upstream_timeout` to these operations; empty means all."""
+    """Restricts the 429, 500 and timeout switches to these operations; empty means all."""
 
 
 @dataclass

@@ -35,7 +35,7 @@ def verify_client(client_id: str, client_secret: str) -> None:
 async def simulate_call(
     state: DevState, operation: str, rate_limit_error: FakeServiceError
 ) -> None:
-    """Count a call to `operation` and apply the latency, timeout and 429 switches."""
+    """Count a call to `operation` and apply the latency, timeout, 429 and 500 switches."""
     state.call_counts[operation] += 1
     switches = state.switches
     await asyncio.sleep(switches.upstream_latency_ms / 1000)
@@ -45,3 +45,5 @@ async def simulate_call(
         await asyncio.sleep(TIMEOUT_DELAY_SECONDS)
     if switches.upstream_429:
         raise rate_limit_error
+    if switches.upstream_500:
+        raise FakeServiceError(500, {"errors": [{"message": "An internal error occurred."}]})

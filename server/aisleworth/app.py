@@ -1,6 +1,5 @@
 """Assembles the server from its domains."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import UTC
@@ -22,6 +21,7 @@ from aisleworth.catalog.products.router import router as products_router
 from aisleworth.catalog.rank_history import jobs as rank_history_jobs
 from aisleworth.catalog.rank_history.router import router as rank_history_router
 from aisleworth.catalog.restrictions.router import router as restrictions_router
+from aisleworth.core.concurrency import cancel_background_tasks
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import ErrorResponse
 from aisleworth.core.http.body_limit import BodyLimit, BodyLimitMiddleware
@@ -132,12 +132,11 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.close)
+        stack.push_async_callback(cancel_background_tasks)
         await stack.enter_async_context(app.state.change_listener.run_in_background())
         if context.settings.scheduler_enabled:
             scheduler = create_scheduler(app)
             scheduler.start()
             stack.callback(scheduler.shutdown)
-        # Each full collection would otherwise pause all requests to scan the imported modules.
-        gc.freeze()
         logger.info("server_started")
         yield

@@ -6,6 +6,8 @@ import type {
   BuyItem,
   BuyList,
   FeeEstimate,
+  FetchStatus,
+  HistorySummary,
   Offer,
   Product,
   ProductDetail,
@@ -121,6 +123,10 @@ export const buildProduct = createFactory<Product>(() => ({
   salesEstimate: 360,
   packSize: null,
   isRankShared: false,
+  isBook: false,
+  storageRates: {januaryToSeptember: '0.195', octoberToDecember: '0.6'},
+  placementFee: '0.57',
+  variation: null,
   listingUrl: `https://www.amazon.com/dp/${TEST_ASIN}`,
   fetchedAt: new Date().toISOString(),
 }));
@@ -136,12 +142,34 @@ export const buildOffer = createFactory<Offer>(() => ({
   positiveFeedbackPercent: 98,
 }));
 
+export const buildFetchStatus = createFactory<FetchStatus>(() => ({
+  fetchedAt: new Date().toISOString(),
+  failure: null,
+}));
+
+export const buildHistorySummary = createFactory<HistorySummary>(() => ({
+  averagePrice: null,
+  priceDayCount: 0,
+  averageRank: null,
+  rankDayCount: 0,
+  recentAverageRank: null,
+  recentRankDayCount: 0,
+  recentSalesEstimate: null,
+}));
+
 export const buildProductDetail = createFactory<ProductDetail>(() => ({
   ...buildProduct(),
   condition: 'new',
   price: '25.00',
   priceSource: 'buy_box',
+  priceCondition: 'new',
+  priceStatus: buildFetchStatus(),
+  channel: 'amazon',
   feeEstimate: buildFeeEstimate(),
+  feeStatus: buildFetchStatus(),
+  history: buildHistorySummary(),
+  offerCount: 9,
+  offersStatus: buildFetchStatus(),
   offerSummary: {
     offerCount: 9,
     fbaOfferCount: 5,
@@ -181,6 +209,7 @@ export const buildRestriction = createFactory<Restriction>(() => ({
   approvalUrl: null,
   checkedAt: new Date().toISOString(),
   sellerLinkStatus: 'linked',
+  failure: null,
 }));
 
 export const buildRankHistory = createFactory<RankHistory>(() => ({

@@ -13,7 +13,12 @@ from dev.server.fake_amazon.gateway import (
     get_marketplace,
     split_identifiers,
 )
-from dev.server.samples.catalog import find_product_by_asin, find_products_by_code, search_products
+from dev.server.samples.catalog import (
+    find_child_asins,
+    find_product_by_asin,
+    find_products_by_code,
+    search_products,
+)
 from dev.server.samples.images import IMAGE_SIZE_PX
 from dev.server.samples.marketplaces import SampleMarketplace
 from dev.server.samples.product import CATEGORIES, SampleProduct
@@ -39,14 +44,17 @@ class SearchQuery(ItemQuery):
     identifiers_type: Literal["ASIN", "EAN", "GTIN", "ISBN", "UPC"] | None = None
     keywords: str | None = None
     page_size: int = Field(default=10, ge=1, le=MAX_BATCH_SIZE)
-    page_token: int = Field(default=0, ge=0)
+    page_token: str = "0"
 
 
 @router.get("", operation_id="searchCatalogItems")
 async def search_items(query: Annotated[SearchQuery, Query()], state: DevStateDep) -> JsonObject:
     products = find_matching_products(query)
-    end_index = query.page_token + query.page_size
-    page = products[query.page_token : end_index]
+    if not query.page_token.isdecimal():
+        raise InvalidInputError("Invalid pageToken.")
+    start_index = int(query.page_token)
+    end_index = start_index + query.page_size
+    page = products[start_index:end_index]
     body: JsonObject = {
         "numberOfResults": len(products),
         "items": [serialize_item(product, query, state.public_url) for product in page],
@@ -60,6 +68,8 @@ async def search_items(query: Annotated[SearchQuery, Query()], state: DevStateDe
 async def get_item(
     asin: str, query: Annotated[ItemQuery, Query()], state: DevStateDep
 ) -> JsonObject:
+    if child_asins := find_child_asins(asin):
+        return serialize_variation_parent(asin, child_asins, query)
     product = find_product_by_asin(asin)
     if product is None:
         message = f"Requested item, {asin}, not found in marketplace(s) {query.marketplace_ids}."
@@ -97,6 +107,16 @@ def serialize_item(product: SampleProduct, query: ItemQuery, public_url: str) ->
     return item
 
 
+def serialize_variation_parent(asin: str, child_asins: list[str], query: ItemQuery) -> JsonObject:
+    marketplace = {"marketplaceId": get_marketplace(query.marketplace_ids).id}
+    relationship = {"type": "VARIATION", "childAsins": child_asins}
+    return {
+        "asin": asin,
+        "summaries": [{**marketplace, "itemClassification": "VARIATION_PARENT"}],
+        "relationships": [{**marketplace, "relationships": [relationship]}],
+    }
+
+
 def serialize_summary(product: SampleProduct) -> JsonObject:
     summary: JsonObject = {
         "itemName": product.title,
@@ -107,6 +127,8 @@ def serialize_summary(product: SampleProduct) -> JsonObject:
     }
     if product.brand is not None:
         summary["brand"] = product.brand
+    if product.variation:
+        summary |= product.variation.model_dump(exclude={"parent_asin"}, exclude_none=True)
     return summary
 
 
@@ -140,7 +162,11 @@ def serialize_dimensions(product: SampleProduct) -> JsonObject:
     if product.weight_lb is None:
         return {}
     weight = {"unit": "ounces", "value": float(product.weight_lb * OUNCES_PER_POUND)}
-    return {"package": {"weight": weight}}
+    sides = {
+        name: {"unit": "inches", "value": side}
+        for name, side in zip(("length", "width", "height"), product.package_sides_in, strict=True)
+    }
+    return {"package": {"weight": weight, **sides}}
 
 
 def serialize_identifiers(product: SampleProduct) -> JsonObject:
@@ -152,6 +178,7 @@ def serialize_identifiers(product: SampleProduct) -> JsonObject:
 
 
 def serialize_relationships(product: SampleProduct) -> JsonObject:
-    if product.parent_asin is None:
+    if product.variation is None:
         return {"relationships": []}
-    return {"relationships": [{"type": "VARIATION", "parentAsins": [product.parent_asin]}]}
+    relationship = {"type": "VARIATION", "parentAsins": [product.variation.parent_asin]}
+    return {"relationships": [relationship]}

@@ -16,6 +16,7 @@ from dev.server.fake_amazon.gateway import (
 from dev.server.samples.catalog import find_product_by_asin
 from dev.server.samples.fees import calculate_fees
 from dev.server.samples.marketplaces import SampleMarketplace
+from dev.server.samples.product import SampleProduct
 from dev.server.upstream import JsonObject
 
 CLIENT_ERROR = {
@@ -84,7 +85,7 @@ def build_result(asin: str, request: FeesEstimateRequest, seller_id: str) -> Jso
     }
     product = find_product_by_asin(asin)
     is_price_valid = price.amount > 0 and price.currency_code == marketplace.currency
-    if product is None or not product.has_fee_estimate or not is_price_valid:
+    if product is None or not has_estimate(product, request) or not is_price_valid:
         return {
             "Status": "ClientError",
             "FeesEstimateIdentifier": identifier,
@@ -105,6 +106,12 @@ def build_result(asin: str, request: FeesEstimateRequest, seller_id: str) -> Jso
             ],
         },
     }
+
+
+def has_estimate(product: SampleProduct, request: FeesEstimateRequest) -> bool:
+    if request.is_amazon_fulfilled and not product.has_fba_fee_estimate:
+        return False
+    return product.has_fee_estimate
 
 
 def serialize_fee(fee_type: str, amount: Decimal, marketplace: SampleMarketplace) -> JsonObject:

@@ -28,6 +28,14 @@ def find_product_by_asin(asin: str) -> SampleProduct | None:
     return SAMPLE_PRODUCTS.get(asin) or find_generated_product(asin)
 
 
+def find_child_asins(parent_asin: str) -> list[str]:
+    return [
+        asin
+        for asin, product in SAMPLE_PRODUCTS.items()
+        if product.variation and product.variation.parent_asin == parent_asin
+    ]
+
+
 def find_products_by_code(code: str) -> list[SampleProduct]:
     gtin = code.zfill(GTIN14_LENGTH)
     if generated_product := find_generated_product(gtin):

@@ -8,7 +8,6 @@ from dev.server.samples.product import CATEGORIES, SampleProduct
 
 REDUCED_REFERRAL_RATE = Decimal("0.08")
 MIN_REFERRAL_FEE = Decimal("0.30")
-LOW_PRICE_LIMIT = Decimal(10)
 LOW_PRICE_FULFILLMENT_DISCOUNT = Decimal("0.77")
 
 
@@ -17,9 +16,9 @@ def calculate_fees(
 ) -> dict[str, Decimal]:
     """Return the amounts by Amazon's FeeType. `price` is in the marketplace's currency."""
     category = CATEGORIES[product.category]
-    has_reduced_rate = price <= category.reduced_rate_max_price
+    has_reduced_rate = price <= category.reduced_rate_max_prices.get(marketplace.currency, 0)
     referral_rate = REDUCED_REFERRAL_RATE if has_reduced_rate else category.referral_rate
-    discount = LOW_PRICE_FULFILLMENT_DISCOUNT if price < LOW_PRICE_LIMIT else 0
+    discount = LOW_PRICE_FULFILLMENT_DISCOUNT if price < marketplace.low_price_limit else 0
     return {
         "ReferralFee": max(round_to_cents(price * referral_rate), MIN_REFERRAL_FEE),
         "VariableClosingFee": marketplace.convert_price(category.closing_fee),

@@ -15,6 +15,8 @@ class SampleMarketplace:
     amazon_seller_id: str
     exchange_rate: Decimal
     rank_divisor: int
+    # FBA is cheaper below this price.
+    low_price_limit: Decimal
 
     def convert_price(self, us_price: Decimal) -> Decimal:
         return round_to_cents(us_price * self.exchange_rate)
@@ -30,6 +32,7 @@ UNITED_STATES = SampleMarketplace(
     amazon_seller_id="ATVPDKIKX0DER",
     exchange_rate=Decimal(1),
     rank_divisor=1,
+    low_price_limit=Decimal(10),
 )
 CANADA = SampleMarketplace(
     id="A2EUQ1WTGCTBG2",
@@ -38,5 +41,6 @@ CANADA = SampleMarketplace(
     amazon_seller_id="A3DWYIK6Y9EEQB",
     exchange_rate=Decimal("1.4"),
     rank_divisor=4,
+    low_price_limit=Decimal(14),
 )
 MARKETPLACES = {marketplace.id: marketplace for marketplace in (UNITED_STATES, CANADA)}

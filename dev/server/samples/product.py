@@ -1,6 +1,6 @@
-"""What the fake services know about a listing. All amounts are in US dollars."""
+"""What the fake services know about a listing. Amounts are in US dollars by default."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Literal
 
@@ -17,23 +17,24 @@ RestrictionCode = Literal["APPROVAL_REQUIRED", "NOT_ELIGIBLE"]
 class Category:
     display_group: str
     referral_rate: Decimal = Decimal("0.15")
-    reduced_rate_max_price: Decimal = Decimal(0)
+    # By currency: the highest price with the reduced referral rate.
+    reduced_rate_max_prices: dict[str, int] = field(default_factory=dict)
     closing_fee: Decimal = Decimal(0)
 
 
 CATEGORIES = {
     "Beauty & Personal Care": Category(
-        "beauty_display_on_website", reduced_rate_max_price=Decimal(10)
+        "beauty_display_on_website", reduced_rate_max_prices={"USD": 10, "CAD": 15}
     ),
     "Books": Category("book_display_on_website", closing_fee=Decimal("1.80")),
     "Clothing, Shoes & Jewelry": Category("fashion_display_on_website", Decimal("0.17")),
     "Electronics": Category("ce_display_on_website", Decimal("0.08")),
     "Grocery & Gourmet Food": Category(
-        "grocery_display_on_website", reduced_rate_max_price=Decimal(15)
+        "grocery_display_on_website", reduced_rate_max_prices={"USD": 15, "CAD": 20}
     ),
     "Handmade Products": Category("handmade_display_on_website"),
     "Health & Household": Category(
-        "health_and_beauty_display_on_website", reduced_rate_max_price=Decimal(10)
+        "health_and_beauty_display_on_website", reduced_rate_max_prices={"USD": 10, "CAD": 15}
     ),
     "Home & Kitchen": Category("home_garden_display_on_website"),
     "Kitchen & Dining": Category("kitchen_display_on_website"),
@@ -51,6 +52,13 @@ class SampleModel(BaseModel):
 class SampleImage(SampleModel):
     shape: ImageShape
     color: str
+
+
+class SampleVariation(SampleModel):
+    parent_asin: str
+    color: str | None = None
+    size: str | None = None
+    style: str | None = None
 
 
 class HistoryProfile(SampleModel):
@@ -76,8 +84,10 @@ class SampleProduct(SampleModel):
     image: SampleImage | None = None
     rank: int | None = None
     weight_lb: Decimal | None = None
+    package_sides_in: tuple[float, float, float] = (8, 6, 3)
+    """Reported only together with `weight_lb`."""
     package_quantity: int = 1
-    parent_asin: str | None = None
+    variation: SampleVariation | None = None
     price: Decimal | None = None
     """The lowest landed price in New condition; None when there are no New offers."""
     used_prices: dict[UsedGrade, Decimal] = {}
@@ -86,6 +96,7 @@ class SampleProduct(SampleModel):
     fba_offer_count: int = 3
     is_sold_by_amazon: bool = False
     has_fee_estimate: bool = True
+    has_fba_fee_estimate: bool = True
     fulfillment_fee: Decimal = Decimal("4.20")
     restriction_code: RestrictionCode | None = None
     fba_ineligibility_codes: list[str] = []

@@ -1,12 +1,20 @@
 """Structured concurrency for code whose errors become HTTP responses."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable, Hashable, Iterable
+from collections.abc import AsyncIterator, Awaitable, Callable, Coroutine, Hashable, Iterable
 from contextlib import asynccontextmanager
 from typing import TypeVar
 
+import structlog
+
+from aisleworth.core.errors import ApiError
+
 Key = TypeVar("Key", bound=Hashable)
 Result = TypeVar("Result")
+
+logger = structlog.get_logger()
+# The event loop holds only weak references to its tasks.
+_background_tasks: set[asyncio.Task[None]] = set()
 
 
 @asynccontextmanager
@@ -33,3 +41,24 @@ async def map_concurrently(
     async with create_task_group() as task_group:
         tasks = {key: task_group.create_task(load_with_limit(key)) for key in keys}
     return {key: task.result() for key, task in tasks.items()}
+
+
+def start_background_task(coroutine: Coroutine[object, object, None]) -> None:
+    """Run `coroutine` independently of the current request, and log any unexpected error."""
+    task = asyncio.create_task(coroutine)
+    _background_tasks.add(task)
+    task.add_done_callback(_finish_background_task)
+
+
+async def cancel_background_tasks() -> None:
+    """Cancel the tasks of `start_background_task` and wait for them to end."""
+    for task in _background_tasks:
+        task.cancel()
+    await asyncio.gather(*_background_tasks, return_exceptions=True)
+
+
+def _finish_background_task(task: asyncio.Task[None]) -> None:
+    _background_tasks.remove(task)
+    error = None if task.cancelled() else task.exception()
+    if error and not isinstance(error, ApiError):
+        logger.error("background_task_failed", exc_info=error)

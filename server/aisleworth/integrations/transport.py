@@ -16,6 +16,10 @@ Model = TypeVar("Model", bound=BaseModel)
 logger = structlog.get_logger()
 
 
+class UpstreamTimeoutError(UpstreamUnavailableError):
+    """An upstream call did not finish in time."""
+
+
 async def send_http_request(context: AppContext, request: httpx.Request) -> httpx.Response:
     """Return any response but a 429, or raise if there is none."""
     host = request.url.host
@@ -25,7 +29,7 @@ async def send_http_request(context: AppContext, request: httpx.Request) -> http
         async with asyncio.timeout(timeout_seconds):
             response = await context.http_client.send(request)
     except (TimeoutError, httpx.TimeoutException) as error:
-        raise UpstreamUnavailableError(f"{host} timed out after {timeout_seconds:g} s") from error
+        raise UpstreamTimeoutError(f"{host} timed out after {timeout_seconds:g} s") from error
     except httpx.HTTPError as error:
         raise UpstreamUnavailableError(f"{host} is unreachable") from error
     if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:

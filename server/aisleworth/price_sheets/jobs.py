@@ -7,7 +7,10 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import update
 
-from aisleworth.catalog.lookups.batch import BACKGROUND_CHUNK_SIZE, look_up_chunk
+from aisleworth.catalog.lookups.figures import look_up_figures
+from aisleworth.catalog.lookups.schemas import LookupOptions, ProductMatch
+from aisleworth.catalog.products.fetching import AsinCondition
+from aisleworth.catalog.restrictions.service import get_restrictions
 from aisleworth.core.concurrency import create_task_group
 from aisleworth.core.database.engine import Database
 from aisleworth.core.database.notifications import Topic, publish_change
@@ -29,6 +32,7 @@ from aisleworth.seller_links.schemas import SellerLinkStatus
 from aisleworth.seller_links.throttling import Priority
 
 MAX_SHEETS_PER_PROCESS = 20
+BACKGROUND_CHUNK_SIZE = 60
 
 logger = structlog.get_logger()
 
@@ -82,19 +86,26 @@ async def _look_up_next_chunk(
     access = await load_amazon_access(client, user_id=sheet.user_id, priority=Priority.BACKGROUND)
     if not _is_linked(access, sheet):
         return None
-    rows, next_rows = await _load_next_chunks(client.context.database, sheet)
+    rows, _ = await _load_next_chunks(client.context.database, sheet)
     codes_by_row_number = _collect_codes(rows)
-    lookups = await look_up_chunk(
-        access,
-        codes=list(codes_by_row_number.values()),
-        next_codes=list(_collect_codes(next_rows).values()),
-    )
+    codes = list(codes_by_row_number.values())
+    details = await look_up_figures(client.context, access, codes=codes, options=LookupOptions())
+    keys = {
+        detail.asin: AsinCondition(detail.asin, detail.condition)
+        for code in codes
+        for detail in details[code]
+    }
+    restrictions = await get_restrictions(client.context, access, list(keys.values()))
+    access = await load_amazon_access(client, user_id=sheet.user_id, priority=Priority.BACKGROUND)
     # A link that expired during the lookup left the chunk's restrictions unknown.
     if not _is_linked(access, sheet):
         return None
     matches_by_row_number = {
-        row_number: lookup.matches
-        for row_number, lookup in zip(codes_by_row_number, lookups, strict=True)
+        row_number: [
+            ProductMatch(product=detail, restriction=restrictions[keys[detail.asin]])
+            for detail in details[code]
+        ]
+        for row_number, code in codes_by_row_number.items()
     }
     return [
         RowResult(**dict(row), matches=matches_by_row_number.get(row.row_number, []))
@@ -104,7 +115,7 @@ async def _look_up_next_chunk(
 
 def _is_linked(access: AmazonAccess, sheet: PriceSheetRecord) -> bool:
     is_same_marketplace = access.marketplace_id is sheet.marketplace_id
-    return access.link_status is SellerLinkStatus.LINKED and is_same_marketplace
+    return access.caller.link_status is SellerLinkStatus.LINKED and is_same_marketplace
 
 
 async def _load_next_chunks(

@@ -1,7 +1,8 @@
 """How callers share one credential's Amazon rate limits."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from enum import Enum, auto
+from enum import IntEnum, auto
 from uuid import UUID
 
 from aisleworth.core.context import AppContext
@@ -12,7 +13,9 @@ from aisleworth.integrations.amazon.operations import Operation
 OPERATOR_SHARE_PER_USER = 0.5
 
 
-class Priority(Enum):
+class Priority(IntEnum):
+    """Who waits for a call, most urgent first: a single scan, a batch of scans, or a job."""
+
     INTERACTIVE = auto()
     BATCH = auto()
     BACKGROUND = auto()
@@ -23,7 +26,7 @@ MAX_WAIT_SECONDS = {Priority.INTERACTIVE: 5, Priority.BATCH: 15, Priority.BACKGR
 
 @dataclass(frozen=True)
 class Throttle:
-    """A `seller_id` of None means the operator's credential, which all unlinked users share."""
+    """Waits for the rate limits of `seller_id`, or for the operator's if it is None."""
 
     context: AppContext
     seller_id: str | None
@@ -31,17 +34,35 @@ class Throttle:
     priority: Priority
 
     async def acquire_token(self, operation: Operation) -> None:
+        """Wait until `operation` may be called, or raise if that is too long for the priority."""
         bucket = self.build_bucket(operation)
         max_wait_seconds = MAX_WAIT_SECONDS[self.priority]
         if self.priority is Priority.BACKGROUND:
             # Treating the same bucket as half its size leaves the other half for live scans.
             half_bucket = replace(bucket, burst=max(1, bucket.burst // 2))
             await half_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
-        elif self.seller_id or await self._try_acquire_user_share(bucket):
+        elif await self._try_acquire_user_share(bucket):
             await bucket.acquire(max_wait_seconds=max_wait_seconds)
         else:
             # Past their share, a user gets only the tokens that nobody else has reserved.
             await bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
+
+    async def acquire_first_token(self, operations: Sequence[Operation]) -> Operation:
+        """Acquire a token for whichever of `operations` has one soonest, and return that one.
+
+        If several have a token now, the first of them is chosen.
+        """
+        soonest_operation = operations[0]
+        if len(operations) > 1:
+            wait_seconds: dict[Operation, float] = {}
+            for operation in operations:
+                bucket = self.build_bucket(operation)
+                if await bucket.try_acquire():
+                    return operation
+                wait_seconds[operation] = await bucket.estimate_wait_seconds()
+            soonest_operation = min(operations, key=lambda operation: wait_seconds[operation])
+        await self.acquire_token(soonest_operation)
+        return soonest_operation
 
     def build_bucket(self, operation: Operation) -> TokenBucket:
         rate_factor = self.context.settings.amazon_rate_limit_factor
@@ -52,10 +73,13 @@ class Throttle:
             burst=operation.burst,
         )
 
-    async def _try_acquire_user_share(self, operator_bucket: TokenBucket) -> bool:
+    async def _try_acquire_user_share(self, bucket: TokenBucket) -> bool:
+        """Return whether the user is within their share. Only the operator's rate is shared."""
+        if self.seller_id or self.user_id is None:
+            return True
         user_bucket = replace(
-            operator_bucket,
-            key=f"{operator_bucket.key}:{self.user_id}",
-            rate_per_second=operator_bucket.rate_per_second * OPERATOR_SHARE_PER_USER,
+            bucket,
+            key=f"{bucket.key}:{self.user_id}",
+            rate_per_second=bucket.rate_per_second * OPERATOR_SHARE_PER_USER,
         )
         return await user_bucket.try_acquire()

@@ -28,6 +28,7 @@ class FakeProduct:
     # Returned in order, before the default of 15% plus 2.25.
     fees_results: list = field(default_factory=list)
     reasons: list = field(default_factory=list)
+    ineligibility_codes: list = field(default_factory=list)
 
     def has_identifier(self, identifier):
         entries = self.item.get("identifiers", [])
@@ -53,16 +54,19 @@ class FakeProduct:
             for offer in self.offers
             if "IsBuyBoxWinner" in offer
         ]
-        pricing = {"CompetitivePricing": {"CompetitivePrices": prices}}
+        new_offer_count = sum(offer["SubCondition"] == "new" for offer in self.offers)
+        counts = [{"condition": "New", "Count": new_offer_count}]
+        pricing = {
+            "CompetitivePricing": {"CompetitivePrices": prices, "NumberOfOfferListings": counts}
+        }
         return {"ASIN": self.item["asin"], "status": "Success", "Product": pricing}
 
     def estimate_fees(self, request):
         price = request["PriceToEstimateFees"]["ListingPrice"]["Amount"]
-        default_result = build_fees_result(
-            build_fee_detail("ReferralFee", round(price * 0.15, 2)),
-            build_fee_detail("FBAFees", 2.25),
-        )
-        result = self.fees_results.pop(0) if self.fees_results else default_result
+        details = [build_fee_detail("ReferralFee", round(price * 0.15, 2))]
+        if request["IsAmazonFulfilled"]:
+            details.append(build_fee_detail("FBAFees", 2.25))
+        result = self.fees_results.pop(0) if self.fees_results else build_fees_result(*details)
         return result | {"FeesEstimateIdentifier": {"SellerInputIdentifier": request["Identifier"]}}
 
 
@@ -89,6 +93,11 @@ class FakeAmazon:
             ("getMyFeesEstimateForASIN", f"{fees}/items/{ASIN_GROUP}/feesEstimate", self._get_fees),
             ("getMyFeesEstimates", f"{fees}/feesEstimate", self._get_fees_batch),
             ("getListingsRestrictions", "/listings/2021-08-01/restrictions", self._get_reasons),
+            (
+                "getItemEligibilityPreview",
+                "/fba/inbound/v1/eligibility/itemPreview",
+                self._get_eligibility,
+            ),
         ):
             self._add_route(operation, path, build_body)
 
@@ -189,6 +198,10 @@ class FakeAmazon:
             self.products[entry["IdValue"]].estimate_fees(entry["FeesEstimateRequest"])
             for entry in reversed(json.loads(request.content))
         ]
+
+    def _get_eligibility(self, request):
+        codes = self.products[request.url.params["asin"]].ineligibility_codes
+        return {"payload": {"isEligibleForProgram": not codes, "ineligibilityReasonList": codes}}
 
     def _get_reasons(self, request):
         return {"restrictions": [{"reasons": self.products[request.url.params["asin"]].reasons}]}

@@ -34,3 +34,14 @@ async def test_cancelling_one_caller_leaves_the_call_running_for_the_other():
     result.set_result("value")
 
     assert await second == "value"
+
+
+async def test_overlapping_callers_load_only_the_keys_that_no_call_covers():
+    flights = SingleFlight()
+    load = AsyncMock(side_effect="".join)
+
+    first, second = await asyncio.gather(
+        flights.run_many(["a", "b"], load), flights.run_many(["b", "c"], load)
+    )
+
+    assert (first, sorted(second)) == (["ab"], ["ab", "c"])

@@ -1,14 +1,20 @@
 from dataclasses import replace
+from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter, BackgroundTasks, Query
 
-from aisleworth.auth.dependencies import Claims
 from aisleworth.catalog.lookups import batch, service
-from aisleworth.catalog.lookups.schemas import BatchLookup, BatchLookupRequest, ProductDetail
-from aisleworth.catalog.products.pricing import Listing
+from aisleworth.catalog.lookups.schemas import (
+    BarcodeLookupOptions,
+    BatchLookup,
+    BatchLookupRequest,
+    ProductDetail,
+)
+from aisleworth.catalog.products.fetching import AsinCondition
 from aisleworth.catalog.products.schemas import Gtin, ProductMatches
-from aisleworth.core.schemas import Asin, Condition
-from aisleworth.seller_links.dependencies import AmazonAccessDep, AmazonClientDep
+from aisleworth.core.context import Context
+from aisleworth.core.schemas import Asin, Condition, FulfillmentChannel
+from aisleworth.seller_links.dependencies import AmazonAccessDep
 from aisleworth.seller_links.throttling import Priority
 
 router = APIRouter(tags=["lookups"])
@@ -16,31 +22,53 @@ router = APIRouter(tags=["lookups"])
 
 @router.get("/products/by-upc/{upc}")
 async def look_up_barcode(
-    access: AmazonAccessDep, background_tasks: BackgroundTasks, upc: Gtin, prefetch: bool = False
+    context: Context,
+    access: AmazonAccessDep,
+    background_tasks: BackgroundTasks,
+    upc: Gtin,
+    options: Annotated[BarcodeLookupOptions, Query()],
 ) -> ProductMatches:
-    """`upc` is a GTIN of 8, 12, 13 or 14 digits. UPC-E must be expanded first.
+    """Find the listings of `upc`, a GTIN of 8, 12, 13 or 14 digits. Expand a UPC-E first.
 
-    `prefetch` starts fetching a single match's offers and fees once the response is sent.
+    `prefetch` starts loading the detail of a single match, with the given condition and channel.
+    A book's detail is prefetched only if a condition is given.
     """
-    products = await service.look_up_barcode(access, gtin=upc)
-    if prefetch:
-        background_tasks.add_task(service.prefetch_detail, access, products)
+    products = await service.look_up_barcode(context, access, gtin=upc, options=options)
+    if service.should_prefetch_detail(products, options):
+        background_tasks.add_task(
+            service.get_detail,
+            context,
+            access,
+            key=options.build_key(products[0]),
+            channel=options.channel,
+            known_product=products[0],
+        )
     return ProductMatches(products=products)
 
 
 @router.post("/products/batch")
-async def look_up_codes(access: AmazonAccessDep, request: BatchLookupRequest) -> BatchLookup:
-    results = await batch.look_up_codes(
-        replace(access, priority=Priority.BATCH),
-        codes=request.codes,
-        book_condition=request.book_condition,
-    )
-    return BatchLookup(results=results)
+async def look_up_codes(
+    context: Context, access: AmazonAccessDep, request: BatchLookupRequest
+) -> BatchLookup:
+    """Look up the listings, figures and restrictions of up to 20 barcodes or ASINs.
+
+    Only a failure of the catalog fails the request. Any other part reports its own failure.
+    """
+    batch_access = replace(access, priority=Priority.BATCH)
+    return BatchLookup(results=await batch.look_up_codes(context, batch_access, request))
 
 
 @router.get("/products/{asin}")
 async def get_product_detail(
-    amazon_client: AmazonClientDep, claims: Claims, asin: Asin, condition: Condition = Condition.NEW
+    context: Context,
+    access: AmazonAccessDep,
+    asin: Asin,
+    condition: Condition = Condition.NEW,
+    channel: FulfillmentChannel = FulfillmentChannel.AMAZON,
 ) -> ProductDetail:
-    listing = Listing(asin, condition)
-    return await service.look_up_listing(amazon_client, claims=claims, listing=listing)
+    """Get a product with its price, fees, offers and history summary.
+
+    Only a failure of the catalog fails the request. Any other part reports its own failure.
+    """
+    key = AsinCondition(asin, condition)
+    return await service.get_detail(context, access, key=key, channel=channel)

@@ -1,107 +1,58 @@
-"""A single scan: the catalog, then the offers, then the fees at the offers' price."""
+"""A single scan: the listings of a barcode, and then the detail of one of them."""
 
-from contextlib import suppress
+from collections.abc import Sequence
 
-from pydantic import TypeAdapter
-from sqlalchemy import bindparam
-from sqlalchemy.ext.asyncio import AsyncSession
-
-from aisleworth.auth.access_tokens import AccessTokenClaims
-from aisleworth.catalog.lookups.details import build_product_detail, build_quote, record_details
-from aisleworth.catalog.lookups.schemas import ProductDetail, Quote
-from aisleworth.catalog.products.catalog_cache import PRODUCTS_WITH_CURVES, build_product
-from aisleworth.catalog.products.fees import get_fee_estimate
-from aisleworth.catalog.products.models import CachedResponseRecord, ProductRecord, get_cache_cutoff
-from aisleworth.catalog.products.pricing import Listing, get_offers, select_price, summarize_offers
-from aisleworth.catalog.products.response_cache import CacheEntry, ResponseCache
+from aisleworth.catalog.lookups.figures import get_details, record_lookups
+from aisleworth.catalog.lookups.prefetch import match_barcode_with_prefetch
+from aisleworth.catalog.lookups.schemas import BarcodeLookupOptions, LookupOptions, ProductDetail
+from aisleworth.catalog.products.fetching import AsinCondition
 from aisleworth.catalog.products.schemas import Product
-from aisleworth.catalog.products.service import get_product, match_code
-from aisleworth.catalog.rank_history.service import record_lookups
-from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
-from aisleworth.core.schemas import Condition
-from aisleworth.integrations.amazon.client import AmazonClient
-from aisleworth.integrations.amazon.fees import FeesQuery
-from aisleworth.seller_links.access import AmazonAccess, authenticate_access
+from aisleworth.catalog.products.service import get_product, match_codes
+from aisleworth.core.context import AppContext
+from aisleworth.core.schemas import FulfillmentChannel
+from aisleworth.core.single_flight import SingleFlight
+from aisleworth.seller_links.access import AmazonAccess
 
-# Offers and fees have caches of their own. This one lets a repeated lookup take a single query.
-_quote_cache = ResponseCache[Listing, Quote]("quotes", TypeAdapter(Quote))
-_CACHED_DETAIL = (
-    PRODUCTS_WITH_CURVES.add_columns(CachedResponseRecord)
-    .join_from(
-        ProductRecord, CachedResponseRecord, CachedResponseRecord.key == bindparam("quote_key")
-    )
-    .where(
-        ProductRecord.asin == bindparam("asin"),
-        ProductRecord.fetched_at > bindparam("cutoff"),
-        CachedResponseRecord.fetched_at > bindparam("cutoff"),
-    )
-)
+# Lets the app's request for a detail join the prefetch that its barcode lookup started.
+_detail_lookups = SingleFlight[ProductDetail]()
 
 
-async def look_up_barcode(access: AmazonAccess, *, gtin: str) -> list[Product]:
-    products = await match_code(access, code=gtin)
-    await record_lookups(access, products)
+async def look_up_barcode(
+    context: AppContext, access: AmazonAccess, *, gtin: str, options: BarcodeLookupOptions
+) -> list[Product]:
+    """Return the listings of `gtin`, and track them unless the prefetch of a detail will."""
+    if options.prefetch:
+        products = await match_barcode_with_prefetch(context, access, gtin=gtin, options=options)
+    else:
+        products = (await match_codes(context, access, codes=[gtin]))[gtin]
+    if not should_prefetch_detail(products, options):
+        await record_lookups(context, access.marketplace_id, products, quotes={}, track=True)
     return products
 
 
-async def prefetch_detail(access: AmazonAccess, matches: list[Product]) -> None:
-    """Start on the detail that the app requests next. That request joins the calls in flight."""
-    # With several matches the user chooses the product, and with a book the condition.
-    if len(matches) != 1 or matches[0].is_book:
-        return
-    # The app's own request reports a failure.
-    with suppress(UpstreamRateLimitError, UpstreamUnavailableError):
-        await _assemble_detail(access, Listing(matches[0].asin, Condition.NEW))
+def should_prefetch_detail(products: Sequence[Product], options: BarcodeLookupOptions) -> bool:
+    """Return whether the listing and condition of the app's next request are known."""
+    if not options.prefetch or len(products) != 1:
+        return False
+    return not products[0].is_book or bool(options.condition or options.book_condition)
 
 
-async def look_up_listing(
-    amazon_client: AmazonClient, *, claims: AccessTokenClaims, listing: Listing
+async def get_detail(
+    context: AppContext,
+    access: AmazonAccess,
+    *,
+    key: AsinCondition,
+    channel: FulfillmentChannel,
+    known_product: Product | None = None,
 ) -> ProductDetail:
-    # Authenticates here instead of in a dependency so that a cache hit checks out one connection.
-    # A checkout costs about as much as a query.
-    async with amazon_client.context.autocommit_database() as session:
-        access = await authenticate_access(session, amazon_client, claims=claims)
-        cached_detail = await _read_cached_detail(session, access, listing)
-    return cached_detail or await _assemble_detail(access, listing)
+    """Return a product's figures and offers, and track it. `known_product` saves reading it."""
 
+    async def load_detail() -> ProductDetail:
+        product = known_product or await get_product(context, access, asin=key.asin)
+        options = LookupOptions(condition=key.condition, channel=channel)
+        details = await get_details(
+            context, access, [product], options, include_offers=True, track=True
+        )
+        return details[product.asin]
 
-async def _read_cached_detail(
-    session: AsyncSession, access: AmazonAccess, listing: Listing
-) -> ProductDetail | None:
-    parameters = {
-        "marketplace_id": access.marketplace_id,
-        "asin": listing.asin,
-        "quote_key": _quote_cache.build_key(access, listing),
-        "cutoff": get_cache_cutoff(),
-    }
-    rows = (await session.execute(_CACHED_DETAIL, parameters)).first()
-    if rows is None:
-        return None
-    product_row, curve, quote_row = rows
-    product = build_product(product_row, curve)
-    return build_product_detail(product, _quote_cache.parse_row(quote_row))
-
-
-async def _assemble_detail(access: AmazonAccess, listing: Listing) -> ProductDetail:
-    product = await get_product(access, asin=listing.asin)
-    offers = await get_offers(access, listing)
-    price = select_price(offers.value, listing.condition)
-    fee_estimate = None
-    if price:
-        # The price and offers are still worth showing, and the app retries the fees alone.
-        with suppress(UpstreamRateLimitError, UpstreamUnavailableError):
-            fee_estimate = await get_fee_estimate(access, FeesQuery(listing.asin, price.amount))
-
-    quote = build_quote(
-        listing.condition,
-        CacheEntry(price, offers.fetched_at),
-        fee_estimate,
-        summarize_offers(offers.value),
-    )
-    detail = build_product_detail(product, quote)
-    # Recorded before the quote is cached, because a cache hit records nothing.
-    await record_details(access, [detail])
-    has_fee_call_failed = price is not None and fee_estimate is None
-    if not has_fee_call_failed:
-        await _quote_cache.write_entries(access, {listing: quote})
-    return detail
+    return await _detail_lookups.run((access, key, channel), load_detail)

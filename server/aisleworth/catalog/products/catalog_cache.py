@@ -1,50 +1,100 @@
-"""Reads and writes cached catalog data. Curves apply on each read, so an edit shows at once."""
+"""Reads and writes cached catalog data. The operator's curves and rates apply on each read."""
 
-import math
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import asdict
 from datetime import UTC, datetime
 
-from sqlalchemy import bindparam, func, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy import select
 
-from aisleworth.catalog.products.models import (
-    CategoryCurveRecord,
-    CodeMatchRecord,
-    ProductRecord,
-    get_cache_cutoff,
-)
+from aisleworth.catalog.products.categories import select_sales_estimate
+from aisleworth.catalog.products.inventory_costs import Package, calculate_inventory_costs
+from aisleworth.catalog.products.models import CodeMatchRecord, ProductRecord
 from aisleworth.catalog.products.pack_size import detect_pack_size
-from aisleworth.catalog.products.schemas import Product
-from aisleworth.catalog.products.upsert import upsert_rows
+from aisleworth.catalog.products.rate_models import CategoryCurveRecord, SizeTierRecord
+from aisleworth.catalog.products.rates import get_rates
+from aisleworth.catalog.products.schemas import Product, Variation
+from aisleworth.catalog.rank_history.recording import build_snapshot_upsert
+from aisleworth.core.context import AppContext
+from aisleworth.core.database.statements import build_upsert, execute_inserts
 from aisleworth.integrations.amazon.catalog_items import CatalogItem
 from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
-# Another marketplace's curve gives no estimate, but it still names the category.
-_curve = aliased(
-    CategoryCurveRecord,
-    select(CategoryCurveRecord)
-    .where(
-        CategoryCurveRecord.website_display_group == ProductRecord.display_group,
-        CategoryCurveRecord.min_rank <= func.coalesce(ProductRecord.rank, 1),
-    )
-    .order_by(
-        CategoryCurveRecord.marketplace_id != ProductRecord.marketplace_id,
-        CategoryCurveRecord.min_rank.desc(),
-    )
+# A curve of any marketplace names the category, so that the name is the same in all of them.
+_CURVE_CATEGORY = (
+    select(CategoryCurveRecord.category)
+    .where(CategoryCurveRecord.website_display_group == ProductRecord.display_group)
+    .order_by(CategoryCurveRecord.marketplace_id != ProductRecord.marketplace_id)
     .limit(1)
-    .lateral(),
-)
-# Each result row holds the arguments of `build_product`.
-PRODUCTS_WITH_CURVES = (
-    select(ProductRecord, _curve)
-    .outerjoin_from(ProductRecord, _curve, true())
-    .where(ProductRecord.marketplace_id == bindparam("marketplace_id"))
+    .scalar_subquery()
 )
 
 
-def build_product(row: ProductRecord, curve: CategoryCurveRecord | None) -> Product:
+async def read_products(
+    context: AppContext, marketplace_id: MarketplaceId, asins: Collection[str]
+) -> dict[str, Product]:
+    """Return the stored products by ASIN, including stale ones."""
+    sales_estimate = select_sales_estimate(
+        marketplace_id,
+        curve_filter=CategoryCurveRecord.website_display_group == ProductRecord.display_group,
+        rank=ProductRecord.rank,
+    )
+    statement = select(ProductRecord, _CURVE_CATEGORY, sales_estimate).where(
+        ProductRecord.marketplace_id == marketplace_id, ProductRecord.asin.in_(asins)
+    )
+    size_tiers = (await get_rates(context, marketplace_id)).size_tiers
+    async with context.autocommit_database() as session:
+        return {
+            row.asin: _build_product(row, category, estimate, size_tiers)
+            for row, category, estimate in await session.execute(statement)
+        }
+
+
+async def read_code_matches(
+    context: AppContext, marketplace_id: MarketplaceId, codes: Collection[str]
+) -> dict[str, CodeMatchRecord]:
+    """Return the stored matches by code, including stale ones."""
+    statement = select(CodeMatchRecord).where(
+        CodeMatchRecord.marketplace_id == marketplace_id, CodeMatchRecord.code.in_(codes)
+    )
+    async with context.autocommit_database() as session:
+        return {row.code: row for row in await session.scalars(statement)}
+
+
+async def write_items(
+    context: AppContext,
+    marketplace_id: MarketplaceId,
+    items_by_code: Mapping[str, Sequence[CatalogItem]],
+) -> None:
+    """Store the items, the match of each code and each item's ASIN, and today's rank snapshots."""
+    items = [item for code_items in items_by_code.values() for item in code_items]
+    asins_by_code = {item.asin: [item.asin] for item in items} | {
+        code: [item.asin for item in code_items] for code, code_items in items_by_code.items()
+    }
+    common_values = {"marketplace_id": marketplace_id, "fetched_at": datetime.now(UTC)}
+    product_rows = [asdict(item) | common_values for item in items]
+    match_rows = [
+        {**common_values, "code": code, "asins": asins} for code, asins in asins_by_code.items()
+    ]
+    ranks_by_asin = {item.asin: item.rank for item in items}
+    async with context.autocommit_database() as session:
+        await execute_inserts(
+            session,
+            build_upsert(ProductRecord, product_rows),
+            build_upsert(CodeMatchRecord, match_rows),
+            build_snapshot_upsert(marketplace_id, ranks_by_asin=ranks_by_asin, prices_by_asin={}),
+        )
+
+
+def _build_product(
+    row: ProductRecord,
+    curve_category: str | None,
+    sales_estimate: int | None,
+    size_tiers: Sequence[SizeTierRecord],
+) -> Product:
+    category = curve_category or row.display_group_title
+    costs = None
+    if row.package_sides_in and row.weight_lb:
+        costs = calculate_inventory_costs(Package(row.package_sides_in, row.weight_lb), size_tiers)
     return Product(
         asin=row.asin,
         marketplace_id=row.marketplace_id,
@@ -52,62 +102,17 @@ def build_product(row: ProductRecord, curve: CategoryCurveRecord | None) -> Prod
         upc=row.gtins,
         title=row.title,
         brand=row.brand,
-        category=curve.category if curve else row.display_group_title,
+        category=category,
+        is_book=category == "Books",
         image_url=row.image_url,
         weight_lb=row.weight_lb,
+        storage_rates=costs.storage_rates if costs else None,
+        placement_fee=costs.placement_fee if costs else None,
         current_rank=row.rank,
-        sales_estimate=_estimate_monthly_sales(row, curve),
+        sales_estimate=sales_estimate,
         pack_size=detect_pack_size(title=row.title, package_quantity=row.package_quantity),
-        is_rank_shared=row.is_variation,
+        is_rank_shared=row.parent_asin is not None,
+        variation=Variation.model_validate(row) if row.parent_asin else None,
         listing_url=f"{MARKETPLACES[row.marketplace_id].store_url}/dp/{row.asin}",
         fetched_at=row.fetched_at,
     )
-
-
-async def read_products(
-    session: AsyncSession, marketplace_id: MarketplaceId, asins: Collection[str]
-) -> dict[str, Product]:
-    """Return the stored products by ASIN, including stale ones."""
-    rows = await session.execute(
-        PRODUCTS_WITH_CURVES.where(ProductRecord.asin.in_(asins)),
-        {"marketplace_id": marketplace_id},
-    )
-    return {row.asin: build_product(row, curve) for row, curve in rows}
-
-
-async def write_products(
-    session: AsyncSession, marketplace_id: MarketplaceId, items: Sequence[CatalogItem]
-) -> None:
-    common_values = {"marketplace_id": marketplace_id, "fetched_at": datetime.now(UTC)}
-    await upsert_rows(session, ProductRecord, [asdict(item) | common_values for item in items])
-
-
-async def read_code_matches(
-    session: AsyncSession, marketplace_id: MarketplaceId, codes: Collection[str]
-) -> dict[str, list[str]]:
-    """Return the ASINs of each code that has a fresh match."""
-    rows = await session.scalars(
-        select(CodeMatchRecord).where(
-            CodeMatchRecord.marketplace_id == marketplace_id,
-            CodeMatchRecord.code.in_(codes),
-            CodeMatchRecord.fetched_at > get_cache_cutoff(),
-        )
-    )
-    return {row.code: row.asins for row in rows}
-
-
-async def write_code_matches(
-    session: AsyncSession, marketplace_id: MarketplaceId, asins_by_code: Mapping[str, list[str]]
-) -> None:
-    now = datetime.now(UTC)
-    rows = [
-        {"marketplace_id": marketplace_id, "code": code, "asins": asins, "fetched_at": now}
-        for code, asins in asins_by_code.items()
-    ]
-    await upsert_rows(session, CodeMatchRecord, rows)
-
-
-def _estimate_monthly_sales(row: ProductRecord, curve: CategoryCurveRecord | None) -> int | None:
-    if row.rank is None or curve is None or curve.marketplace_id != row.marketplace_id:
-        return None
-    return round(curve.a * math.pow(row.rank, -curve.b))

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
@@ -11,8 +11,10 @@ from aisleworth.catalog.products.models import (
 )
 from aisleworth.core.context import AppContext
 
-# A lookup that found a fresh code match must still find its products when it gets to them.
-PURGE_GRACE_PERIOD = timedelta(minutes=15)
+# A lookup reads a code's match and then its products, which must not be purged in between.
+PRODUCT_GRACE_PERIOD = timedelta(minutes=15)
+# A stale match still tells a rescan which ASIN to prefetch.
+CODE_MATCH_RETENTION = timedelta(days=180)
 
 
 def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
@@ -20,7 +22,14 @@ def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
 
 
 async def purge_stale_caches(context: AppContext) -> None:
-    cutoff = get_cache_cutoff() - PURGE_GRACE_PERIOD
+    """Delete the cached rows that no lookup can use any more."""
+    now = datetime.now(UTC)
+    response_expires_at = CachedResponseRecord.fetched_at + CachedResponseRecord.retention
+    product_cutoff = get_cache_cutoff() - PRODUCT_GRACE_PERIOD
     async with context.autocommit_database() as session:
-        for model in (CachedResponseRecord, CodeMatchRecord, ProductRecord):
-            await session.execute(delete(model).where(model.fetched_at <= cutoff))
+        for statement in (
+            delete(CachedResponseRecord).where(response_expires_at <= now),
+            delete(CodeMatchRecord).where(CodeMatchRecord.fetched_at <= now - CODE_MATCH_RETENTION),
+            delete(ProductRecord).where(ProductRecord.fetched_at <= product_cutoff),
+        ):
+            await session.execute(statement)

@@ -3,11 +3,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import ARRAY, CheckConstraint, Double, ForeignKey, Text
+from sqlalchemy import ARRAY, ForeignKey, Numeric, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aisleworth.core.database.columns import MoneyColumn
 from aisleworth.core.database.engine import Base
 from aisleworth.marketplaces import MarketplaceId
 
@@ -35,7 +34,11 @@ class ProductRecord(Base):
     weight_lb: Mapped[Decimal | None]
     rank: Mapped[int | None]
     package_quantity: Mapped[int | None]
-    is_variation: Mapped[bool]
+    package_sides_in: Mapped[list[Decimal] | None] = mapped_column(ARRAY(Numeric))
+    parent_asin: Mapped[str | None]
+    color: Mapped[str | None]
+    size: Mapped[str | None]
+    style: Mapped[str | None]
     fetched_at: Mapped[datetime]
 
 
@@ -49,9 +52,13 @@ class CodeMatchRecord(Base):
     asins: Mapped[list[str]] = mapped_column(ARRAY(Text))
     fetched_at: Mapped[datetime]
 
+    @property
+    def is_fresh(self) -> bool:
+        return self.fetched_at > get_cache_cutoff()
+
 
 class CachedResponseRecord(Base):
-    """An entry of a `ResponseCache`. The operator's entries have no `seller_link_id`."""
+    """An entry of a `ResponseCache`. Shared entries have no `seller_link_id`."""
 
     __tablename__ = "cached_responses"
 
@@ -60,31 +67,9 @@ class CachedResponseRecord(Base):
         ForeignKey("seller_links.id", ondelete="CASCADE"), index=True
     )
     value: Mapped[JsonValue] = mapped_column(JSONB, nullable=False)
+    # The Unix epoch until the first fetch succeeds.
     fetched_at: Mapped[datetime]
-
-
-class CategoryCurveRecord(Base):
-    """Monthly units = a * rank ** -b, from `min_rank` up to the category's next row."""
-
-    __tablename__ = "category_curves"
-    __table_args__ = (CheckConstraint("min_rank > 0 AND a > 0 AND b >= 0", name="parameters"),)
-
-    website_display_group: Mapped[str] = mapped_column(primary_key=True)
-    marketplace_id: Mapped[MarketplaceId] = mapped_column(primary_key=True)
-    min_rank: Mapped[int] = mapped_column(primary_key=True)
-    category: Mapped[str]
-    a: Mapped[float] = mapped_column(Double)
-    b: Mapped[float] = mapped_column(Double)
-    # How many rank and sales pairs the category was fitted to. Informs the operator only.
-    observation_count: Mapped[int | None]
-
-
-class FeePriceBandRecord(Base):
-    """An inclusive price range in which only the referral fee depends on the price."""
-
-    __tablename__ = "fee_price_bands"
-    __table_args__ = (CheckConstraint("min_price <= max_price", name="price_order"),)
-
-    marketplace_id: Mapped[MarketplaceId] = mapped_column(primary_key=True)
-    min_price: Mapped[MoneyColumn] = mapped_column(primary_key=True)
-    max_price: Mapped[MoneyColumn]
+    # While this is in the future, a request is fetching the value and others wait for it.
+    claimed_until: Mapped[datetime]
+    # How long after `fetched_at` the row is purged.
+    retention: Mapped[timedelta]

@@ -14,17 +14,19 @@ from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.catalog.rank_history.models import TrackedProductRecord
-from aisleworth.catalog.rank_history.service import get_next_utc_midnight, write_snapshots
+from aisleworth.catalog.rank_history.recording import build_snapshot_upsert, get_next_utc_midnight
 from aisleworth.core.database.engine import Database
+from aisleworth.core.database.statements import execute_inserts
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.jobs.claims import claim_due_records
 from aisleworth.core.schemas import Condition
-from aisleworth.integrations.amazon.buy_boxes import fetch_buy_box_prices
+from aisleworth.integrations.amazon.buy_boxes import fetch_buy_boxes
 from aisleworth.integrations.amazon.catalog import fetch_items
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.operations import MAX_BATCH_SIZE
 from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import AmazonAccess
+from aisleworth.seller_links.callers import Caller
 from aisleworth.seller_links.throttling import Priority
 
 # If its process is killed, a claimed batch becomes due again after this.
@@ -46,16 +48,16 @@ async def take_due_snapshots(amazon_client: AmazonClient) -> None:
 
     A marketplace leaves the rotation when it has no due product, or when Amazon fails for it.
     """
+    database = amazon_client.context.database
     rotation = deque(MarketplaceId)
     while rotation:
         marketplace_id = rotation.popleft()
-        asins = await _claim_due_batch(amazon_client.context.database, marketplace_id)
+        asins = await _claim_due_batch(database, marketplace_id)
         if not asins:
             continue
+        access = AmazonAccess(amazon_client, Caller(marketplace_id), Priority.BACKGROUND)
         try:
-            await _process_batch(
-                AmazonAccess(amazon_client, marketplace_id, Priority.BACKGROUND), asins
-            )
+            await _process_batch(database, access, asins)
         except (UpstreamRateLimitError, UpstreamUnavailableError) as error:
             logger.warning("snapshots_interrupted", marketplace_id=marketplace_id, exc_info=error)
         else:
@@ -96,39 +98,41 @@ async def _claim_due_batch(database: Database, marketplace_id: MarketplaceId) ->
     return [product.asin for product in products]
 
 
-async def _process_batch(access: AmazonAccess, asins: Sequence[str]) -> None:
+async def _process_batch(database: Database, access: AmazonAccess, asins: Sequence[str]) -> None:
     try:
-        await _take_snapshots(access, asins)
+        await _take_snapshots(database, access, asins)
     except UpstreamUnavailableError:
-        await _take_snapshots_individually(access, asins)
+        await _take_snapshots_individually(database, access, asins)
 
 
-async def _take_snapshots_individually(access: AmazonAccess, asins: Sequence[str]) -> None:
+async def _take_snapshots_individually(
+    database: Database, access: AmazonAccess, asins: Sequence[str]
+) -> None:
     """Snapshot `asins` one at a time, so that a failing product delays only itself."""
     consecutive_failure_count = 0
     for asin in asins:
         try:
-            await _take_snapshots(access, [asin])
+            await _take_snapshots(database, access, [asin])
             consecutive_failure_count = 0
         except UpstreamUnavailableError:
             retry_at = datetime.now(UTC) + FAILED_PRODUCT_RETRY_DELAY
-            async with access.context.database.begin() as session:
+            async with database.begin() as session:
                 await _reschedule_products(session, access.marketplace_id, [asin], retry_at)
             consecutive_failure_count += 1
             if consecutive_failure_count == MAX_CONSECUTIVE_FAILURE_COUNT:
                 raise
 
 
-async def _take_snapshots(access: AmazonAccess, asins: Sequence[str]) -> None:
-    items = await fetch_items(access, asins)
-    buy_boxes = await fetch_buy_box_prices(access, asins)
-    async with access.context.database.begin() as session:
-        await write_snapshots(
-            session,
-            access.marketplace_id,
-            ranks_by_asin={item.asin: item.rank for item in items},
-            prices_by_asin={asin: prices.get(Condition.NEW) for asin, prices in buy_boxes.items()},
-        )
+async def _take_snapshots(database: Database, access: AmazonAccess, asins: Sequence[str]) -> None:
+    items_by_asin = await fetch_items(access, asins)
+    buy_boxes = await fetch_buy_boxes(access, asins)
+    snapshot_upsert = build_snapshot_upsert(
+        access.marketplace_id,
+        ranks_by_asin={item.asin: item.rank for items in items_by_asin.values() for item in items},
+        prices_by_asin={asin: boxes.prices.get(Condition.NEW) for asin, boxes in buy_boxes.items()},
+    )
+    async with database.begin() as session:
+        await execute_inserts(session, snapshot_upsert)
         await _reschedule_products(session, access.marketplace_id, asins, get_next_utc_midnight())
 
 

@@ -35,3 +35,5 @@ class TrackedProductRecord(Base):
     asin: Mapped[str] = mapped_column(primary_key=True)
     next_snapshot_at: Mapped[datetime.datetime]
     last_lookup_date: Mapped[datetime.date] = mapped_column(server_default=func.current_date())
+    # The price in New condition at the latest lookup. A rescan prefetches the fees at this price.
+    last_price: Mapped[MoneyColumn | None]

@@ -11,6 +11,20 @@ class RankSnapshot(ApiModel):
     price: Money | None = Field(description="The new buy box price.")
 
 
+class HistorySummary(ApiModel):
+    """Averages over the days that have a snapshot: of the last 90, or the last 30 for "recent"."""
+
+    average_price: Money | None = Field(default=None, description="Of the new buy box.")
+    price_day_count: int = 0
+    average_rank: int | None = None
+    rank_day_count: int = 0
+    recent_average_rank: int | None = None
+    recent_rank_day_count: int = 0
+    recent_sales_estimate: int | None = Field(
+        default=None, description="Units in 30 days at recentAverageRank. Needs 14 recent days."
+    )
+
+
 class RankHistory(ApiModel):
     asin: str
     currency: Currency

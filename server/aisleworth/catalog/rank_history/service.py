@@ -1,96 +1,35 @@
-"""Records snapshots and summarizes the last 90 days of them."""
+"""Reads and summarizes the last 90 days of snapshots."""
 
-from collections.abc import Mapping, Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from collections.abc import Collection
+from datetime import date, timedelta
 from decimal import Decimal
 from statistics import mean
 
-from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Double, Subquery, and_, func, select
 
-from aisleworth.catalog.products.schemas import Product
-from aisleworth.catalog.products.service import find_cached_product
+from aisleworth.catalog.products.categories import select_sales_estimate
+from aisleworth.catalog.products.models import ProductRecord
+from aisleworth.catalog.products.rate_models import CategoryCurveRecord
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
-from aisleworth.catalog.rank_history.schemas import RankHistory, RankSnapshot
+from aisleworth.catalog.rank_history.recording import get_utc_today
+from aisleworth.catalog.rank_history.schemas import HistorySummary, RankHistory, RankSnapshot
+from aisleworth.core.context import AppContext
 from aisleworth.core.money import round_to_cents
 from aisleworth.marketplaces import MarketplaceId
-from aisleworth.seller_links.access import AmazonAccess
-from aisleworth.seller_links.throttling import Priority
 
 HISTORY_DAY_COUNT = 90
+RECENT_DAY_COUNT = 30
+MIN_DAY_COUNT_FOR_SALES_ESTIMATE = 14
 
 
-def get_utc_today() -> date:
-    return datetime.now(UTC).date()
-
-
-def get_next_utc_midnight() -> datetime:
-    return datetime.combine(get_utc_today() + timedelta(days=1), time(), UTC)
-
-
-async def write_snapshots(
-    session: AsyncSession,
-    marketplace_id: MarketplaceId,
-    *,
-    ranks_by_asin: Mapping[str, int | None],
-    prices_by_asin: Mapping[str, Decimal | None],
-) -> None:
-    """Write today's snapshot of each ranked ASIN. An unknown price keeps today's earlier one."""
-    common_values = {"marketplace_id": marketplace_id, "date": get_utc_today()}
-    rows = [
-        {**common_values, "asin": asin, "rank": rank, "price": prices_by_asin.get(asin)}
-        for asin, rank in sorted(ranks_by_asin.items())
-        if rank is not None
-    ]
-    if not rows:
-        return
-    statement = insert(RankSnapshotRecord).values(rows)
-    await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=["marketplace_id", "asin", "date"],
-            set_={
-                "rank": statement.excluded.rank,
-                "price": func.coalesce(statement.excluded.price, RankSnapshotRecord.price),
-            },
-        )
-    )
-
-
-async def record_lookups(
-    access: AmazonAccess,
-    products: Sequence[Product],
-    buy_box_prices_by_asin: Mapping[str, Decimal | None] | None = None,
-) -> None:
-    """Write today's snapshots of `products`, and have the daily job follow them from tomorrow."""
-    if not products:
-        return
-    ranks_by_asin = {product.asin: product.current_rank for product in products}
-    async with access.context.autocommit_database() as session:
-        await write_snapshots(
-            session,
-            access.marketplace_id,
-            ranks_by_asin=ranks_by_asin,
-            prices_by_asin=buy_box_prices_by_asin or {},
-        )
-        # A price sheet's rows are tracked only once opened. Otherwise each upload could add
-        # 20,000 products a day to the operator's Amazon calls, forever.
-        if access.priority is not Priority.BACKGROUND:
-            await _track_products(session, access.marketplace_id, sorted(ranks_by_asin))
-
-
-async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
-    # The app requests a product's history in parallel with its detail, which may not have
-    # recorded today's snapshot yet.
-    if product := await find_cached_product(access, asin=asin):
-        await record_lookups(access, [product])
-
-    end_date = get_utc_today()
-    start_date = end_date - timedelta(days=HISTORY_DAY_COUNT - 1)
-    async with access.context.autocommit_database() as session:
+async def get_rank_history(
+    context: AppContext, *, marketplace_id: MarketplaceId, asin: str
+) -> RankHistory:
+    start_date, end_date = _get_start_date(HISTORY_DAY_COUNT), get_utc_today()
+    async with context.autocommit_database() as session:
         rows = await session.scalars(
             select(RankSnapshotRecord)
-            .filter_by(marketplace_id=access.marketplace_id, asin=asin)
+            .filter_by(marketplace_id=marketplace_id, asin=asin)
             .where(RankSnapshotRecord.date.between(start_date, end_date))
             .order_by(RankSnapshotRecord.date)
         )
@@ -100,7 +39,7 @@ async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
     prices = [snapshot.price for snapshot in snapshots if snapshot.price is not None]
     return RankHistory(
         asin=asin,
-        currency=access.marketplace_id.currency,
+        currency=marketplace_id.currency,
         start_date=start_date,
         end_date=end_date,
         day_count=len(snapshots),
@@ -116,14 +55,64 @@ async def get_rank_history(access: AmazonAccess, *, asin: str) -> RankHistory:
     )
 
 
-async def _track_products(
-    session: AsyncSession, marketplace_id: MarketplaceId, asins: Sequence[str]
-) -> None:
-    lookup_values = {"last_lookup_date": get_utc_today()}
-    common_values = {"marketplace_id": marketplace_id, "next_snapshot_at": get_next_utc_midnight()}
-    rows = [{**common_values, **lookup_values, "asin": asin} for asin in asins]
-    await session.execute(
-        insert(TrackedProductRecord)
-        .values(rows)
-        .on_conflict_do_update(index_elements=["marketplace_id", "asin"], set_=lookup_values)
+async def summarize_histories(
+    context: AppContext, *, marketplace_id: MarketplaceId, asins: Collection[str]
+) -> dict[str, HistorySummary]:
+    """Return a summary for each of `asins`, whose products must be in the catalog cache."""
+    averages = _select_averages(marketplace_id, asins)
+    recent_sales_estimate = select_sales_estimate(
+        marketplace_id,
+        curve_filter=and_(
+            CategoryCurveRecord.website_display_group == ProductRecord.display_group,
+            averages.c.recent_rank_day_count >= MIN_DAY_COUNT_FOR_SALES_ESTIMATE,
+        ),
+        rank=averages.c.recent_average_rank,
     )
+    statement = (
+        select(averages, recent_sales_estimate.label("recent_sales_estimate"))
+        .join_from(averages, ProductRecord, ProductRecord.asin == averages.c.asin)
+        .where(ProductRecord.marketplace_id == marketplace_id)
+    )
+    async with context.autocommit_database() as session:
+        rows = await session.execute(statement)
+    summaries = {row.asin: HistorySummary.model_validate(row) for row in rows}
+    return {asin: summaries.get(asin, HistorySummary()) for asin in asins}
+
+
+async def find_last_price(
+    context: AppContext, *, marketplace_id: MarketplaceId, asin: str
+) -> Decimal | None:
+    """Return the price in New condition that the latest lookup of `asin`, by any user, found."""
+    async with context.autocommit_database() as session:
+        product = await session.get(TrackedProductRecord, (marketplace_id, asin))
+    return product.last_price if product else None
+
+
+def _select_averages(marketplace_id: MarketplaceId, asins: Collection[str]) -> Subquery:
+    price = RankSnapshotRecord.price
+    # PostgreSQL rounds a double half to even, as Python does in `get_rank_history`.
+    rank = RankSnapshotRecord.rank.cast(Double)
+    is_recent = RankSnapshotRecord.date >= _get_start_date(RECENT_DAY_COUNT)
+    return (
+        select(
+            RankSnapshotRecord.asin,
+            func.round(func.avg(price), 2).label("average_price"),
+            func.count(price).label("price_day_count"),
+            func.round(func.avg(rank)).label("average_rank"),
+            func.count().label("rank_day_count"),
+            func.round(func.avg(rank).filter(is_recent)).label("recent_average_rank"),
+            func.count().filter(is_recent).label("recent_rank_day_count"),
+        )
+        .where(
+            RankSnapshotRecord.marketplace_id == marketplace_id,
+            RankSnapshotRecord.asin.in_(asins),
+            RankSnapshotRecord.date.between(_get_start_date(HISTORY_DAY_COUNT), get_utc_today()),
+        )
+        .group_by(RankSnapshotRecord.asin)
+        .subquery()
+    )
+
+
+def _get_start_date(day_count: int) -> date:
+    """Return the first of the `day_count` days that end today."""
+    return get_utc_today() - timedelta(days=day_count - 1)

@@ -2,6 +2,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
+from aisleworth.catalog.products.schemas import FetchFailure
 from aisleworth.core.schemas import ApiModel, Timestamp
 from aisleworth.seller_links.schemas import SellerLinkStatus
 
@@ -14,12 +15,18 @@ class RestrictionStatus(StrEnum):
 
 
 class Restriction(ApiModel):
+    """Whether the linked seller may sell a product.
+
+    After a `failure` or with an expired link, it is the last known answer, if there is one.
+    """
+
     asin: str
     status: RestrictionStatus
     reason_text: str | None = None
     approval_url: str | None = None
     checked_at: Timestamp
     seller_link_status: SellerLinkStatus
+    failure: FetchFailure | None = None
 
 
 class FbaEligibility(ApiModel):

@@ -1,6 +1,7 @@
-"""getCompetitivePricing: the buy box prices of up to 20 products."""
+"""getCompetitivePricing: the buy box prices and offer counts of up to 20 products."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from decimal import Decimal
 
 from pydantic import Field, OnErrorOmit
@@ -18,8 +19,13 @@ from aisleworth.integrations.transport import parse_response
 NEW_BUY_BOX_ID = "1"
 USED_BUY_BOX_ID = "2"
 
-# Landed prices, by the condition of the offer that holds the buy box.
-BuyBoxPrices = dict[Condition, Decimal]
+
+@dataclass(frozen=True)
+class BuyBoxes:
+    # Landed prices, by the condition of the offer that holds the buy box.
+    prices: dict[Condition, Decimal]
+    new_offer_count: int | None
+    used_offer_count: int | None
 
 
 class _CompetitivePrice(PascalCaseModel):
@@ -36,8 +42,14 @@ class _CompetitivePrice(PascalCaseModel):
         return None
 
 
+class _OfferCount(PascalCaseModel):
+    condition: str = Field(alias="condition")
+    count: int
+
+
 class _CompetitivePricing(PascalCaseModel):
-    competitive_prices: list[_CompetitivePrice]
+    competitive_prices: list[OnErrorOmit[_CompetitivePrice]]
+    number_of_offer_listings: list[OnErrorOmit[_OfferCount]] = Field(default_factory=list)
 
 
 class _Product(PascalCaseModel):
@@ -49,17 +61,21 @@ class _PricingResult(PascalCaseModel):
     product: _Product
 
 
-async def fetch_buy_box_prices(api: AmazonApi, asins: Sequence[str]) -> dict[str, BuyBoxPrices]:
-    """Return an entry for each ASIN, which is empty if Amazon reports no buy box or a failure."""
+async def fetch_buy_boxes(api: AmazonApi, asins: Sequence[str]) -> dict[str, BuyBoxes]:
+    """Return the buy boxes of up to 20 ASINs, without those that failed individually."""
     query = {"MarketplaceId": api.marketplace_id, "ItemType": "Asin", "Asins": ",".join(asins)}
     body = await api.send_request(
         ApiRequest(GET_COMPETITIVE_PRICING, "/products/pricing/v0/competitivePrice", query)
     )
-    prices_by_asin: dict[str, BuyBoxPrices] = {asin: {} for asin in asins}
-    for result in parse_response(Envelope[list[OnErrorOmit[_PricingResult]]], body).payload:
-        prices_by_asin[result.asin] = {
-            buy_box.condition: buy_box.price.landed_amount
-            for buy_box in result.product.competitive_pricing.competitive_prices
-            if buy_box.condition
-        }
-    return prices_by_asin
+    results = parse_response(Envelope[list[OnErrorOmit[_PricingResult]]], body).payload
+    return {result.asin: _read_buy_boxes(result.product.competitive_pricing) for result in results}
+
+
+def _read_buy_boxes(pricing: _CompetitivePricing) -> BuyBoxes:
+    counts = {entry.condition.lower(): entry.count for entry in pricing.number_of_offer_listings}
+    prices = {
+        buy_box.condition: buy_box.price.landed_amount
+        for buy_box in pricing.competitive_prices
+        if buy_box.condition
+    }
+    return BuyBoxes(prices, new_offer_count=counts.get("new"), used_offer_count=counts.get("used"))

@@ -1,8 +1,8 @@
 """searchCatalogItems and getCatalogItem. Variation parents cannot be sold and are left out."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from enum import StrEnum
 
 from pydantic import OnErrorOmit
 
@@ -19,15 +19,29 @@ from aisleworth.integrations.amazon.operations import (
     SEARCH_CATALOG_ITEMS,
     AmazonApi,
     ApiRequest,
-    split_into_batches,
 )
 from aisleworth.integrations.amazon.wire import CamelCaseModel
 from aisleworth.integrations.transport import parse_response
 
 ITEMS_PATH = "/catalog/2022-04-01/items"
 INCLUDED_DATA = "summaries,salesRanks,images,dimensions,identifiers,relationships"
-IDENTIFIERS_TYPES_BY_LENGTH = {8: "EAN", 12: "UPC", 13: "EAN", 14: "GTIN"}
 ISBN_GTIN14_PREFIXES = ("0978", "0979")
+
+
+class IdentifierType(StrEnum):
+    ASIN = "ASIN"
+    EAN = "EAN"
+    GTIN = "GTIN"
+    ISBN = "ISBN"
+    UPC = "UPC"
+
+
+IDENTIFIER_TYPES_BY_LENGTH = {
+    8: IdentifierType.EAN,
+    12: IdentifierType.UPC,
+    13: IdentifierType.EAN,
+    14: IdentifierType.GTIN,
+}
 
 
 @dataclass(frozen=True)
@@ -43,70 +57,82 @@ class _Pagination(CamelCaseModel):
 class _SearchResponse(CamelCaseModel):
     # One malformed item must not fail the rest of its batch.
     items: list[OnErrorOmit[ItemResponse]]
+    number_of_results: int = 0
     pagination: _Pagination = _Pagination()
+
+
+def get_identifier_type(code: str) -> IdentifierType:
+    """Return the type under which Amazon finds `code`, a GTIN-14 or an ASIN."""
+    if len(code) != GTIN14_LENGTH:
+        return IdentifierType.ASIN
+    if code.startswith(ISBN_GTIN14_PREFIXES):
+        return IdentifierType.ISBN
+    return IDENTIFIER_TYPES_BY_LENGTH[len(remove_gtin_padding(code))]
 
 
 async def search_by_keywords(api: AmazonApi, keywords: str, page_token: str | None) -> CatalogPage:
     # Amazon would read commas as separators in a list of at most 20 keywords.
-    return await _fetch_page(api, {"keywords": keywords.replace(",", " ")}, page_token)
+    page = await _fetch_page(api, {"keywords": keywords.replace(",", " ")}, page_token)
+    return CatalogPage(_read_sellable_items(page.items), page.pagination.next_token)
 
 
-async def fetch_items(api: AmazonApi, codes: Sequence[str]) -> list[CatalogItem]:
-    """Return the items that match any of `codes` (GTIN-14s or ASINs), in no particular order."""
-    identifiers_by_type = defaultdict(list)
-    for code in codes:
-        identifiers_type, identifier = _convert_to_identifier(code)
-        identifiers_by_type[identifiers_type].append(identifier)
-
-    items: list[CatalogItem] = []
-    for identifiers_type, identifiers in identifiers_by_type.items():
-        for batch in split_into_batches(identifiers):
-            if identifiers_type == "ASIN" and len(batch) == 1:
-                items += await _fetch_by_asin(api, batch[0])
-            else:
-                items += await _search_by_identifiers(api, identifiers_type, batch)
-    return list({item.asin: item for item in items}.values())
+async def fetch_items(api: AmazonApi, codes: Sequence[str]) -> dict[str, list[CatalogItem]]:
+    """Return the items that each of `codes` matches: up to 20 codes of one `IdentifierType`."""
+    items = {item.asin: item for item in _read_sellable_items(await _search_by_codes(api, codes))}
+    # Amazon does not say which requested code an item matched.
+    return {
+        code: [item for item in items.values() if code == item.asin or code in item.gtins]
+        for code in codes
+    }
 
 
-def _convert_to_identifier(code: str) -> tuple[str, str]:
-    if len(code) != GTIN14_LENGTH:
-        return "ASIN", code
-    barcode = remove_gtin_padding(code)
-    if code.startswith(ISBN_GTIN14_PREFIXES):
-        return "ISBN", barcode
-    return IDENTIFIERS_TYPES_BY_LENGTH[len(barcode)], barcode
+async def fetch_items_by_asin(api: AmazonApi, asin: str) -> list[CatalogItem]:
+    """Return the item of `asin`, or an empty list if there is no sellable one."""
+    item = await _fetch_item(api, asin)
+    return _read_sellable_items([item] if item else [])
 
 
-async def _fetch_by_asin(api: AmazonApi, asin: str) -> list[CatalogItem]:
+async def fetch_child_asins(api: AmazonApi, parent_asin: str) -> list[str]:
+    """Return the ASINs of the variations of `parent_asin`."""
+    parent = await _fetch_item(api, parent_asin)
+    return parent.child_asins if parent else []
+
+
+async def _fetch_item(api: AmazonApi, asin: str) -> ItemResponse | None:
     request = ApiRequest(GET_CATALOG_ITEM, f"{ITEMS_PATH}/{asin}", _build_base_query(api))
     try:
-        body = await api.send_request(request)
+        return parse_response(ItemResponse, await api.send_request(request))
     except RequestRejectedError:
-        return []
-    return _read_sellable_items([parse_response(ItemResponse, body)])
+        return None
 
 
-async def _search_by_identifiers(
-    api: AmazonApi, identifiers_type: str, identifiers: Sequence[str]
-) -> list[CatalogItem]:
-    criteria = {"identifiersType": identifiers_type, "identifiers": ",".join(identifiers)}
+async def _search_by_codes(api: AmazonApi, codes: Sequence[str]) -> list[ItemResponse]:
+    identifier_type = get_identifier_type(codes[0])
+    is_asin = identifier_type is IdentifierType.ASIN
+    identifiers = codes if is_asin else [remove_gtin_padding(code) for code in codes]
+    criteria = {"identifiersType": identifier_type, "identifiers": ",".join(identifiers)}
     page = await _fetch_page(api, criteria, page_token=None)
     items = list(page.items)
-    while page.next_page_token:
-        page = await _fetch_page(api, criteria, page.next_page_token)
+    while page.pagination.next_token:
+        page = await _fetch_page(api, criteria, page.pagination.next_token)
         items += page.items
+
+    # Amazon can cut the results short without giving a page token. Fewer codes then fit a page.
+    if len(items) < page.number_of_results and len(codes) > 1:
+        middle_index = len(codes) // 2
+        items = await _search_by_codes(api, codes[:middle_index])
+        items += await _search_by_codes(api, codes[middle_index:])
     return items
 
 
 async def _fetch_page(
     api: AmazonApi, criteria: dict[str, str], page_token: str | None
-) -> CatalogPage:
+) -> _SearchResponse:
     query = _build_base_query(api) | criteria | {"pageSize": str(MAX_BATCH_SIZE)}
     if page_token:
         query["pageToken"] = page_token
     body = await api.send_request(ApiRequest(SEARCH_CATALOG_ITEMS, ITEMS_PATH, query))
-    response = parse_response(_SearchResponse, body)
-    return CatalogPage(_read_sellable_items(response.items), response.pagination.next_token)
+    return parse_response(_SearchResponse, body)
 
 
 def _build_base_query(api: AmazonApi) -> dict[str, str]:

@@ -18,6 +18,15 @@ UNITS_PER_POUND = {
     "grams": Decimal("453.59237"),
     "milligrams": Decimal("453592.37"),
 }
+LENGTH_PRECISION_IN = Decimal("0.001")
+UNITS_PER_INCH = {
+    "inches": Decimal(1),
+    "hundredths_inches": Decimal(100),
+    "feet": 1 / Decimal(12),
+    "millimeters": Decimal("25.4"),
+    "centimeters": Decimal("2.54"),
+    "meters": Decimal("0.0254"),
+}
 
 
 @dataclass(frozen=True)
@@ -32,12 +41,20 @@ class CatalogItem:
     weight_lb: Decimal | None
     rank: int | None
     package_quantity: int | None
-    is_variation: bool
+    # The three sides of the package, longest first.
+    package_sides_in: list[Decimal] | None
+    parent_asin: str | None
+    color: str | None
+    size: str | None
+    style: str | None
 
 
 class _Summary(CamelCaseModel):
     item_name: str | None = None
     brand: str | None = None
+    color: str | None = None
+    size: str | None = None
+    style: str | None = None
     item_classification: str | None = None
     package_quantity: int | None = None
     website_display_group: str | None = None
@@ -65,20 +82,34 @@ class _Images(CamelCaseModel):
     images: list[_Image]
 
 
-class _Weight(CamelCaseModel):
+class _Measurement(CamelCaseModel):
     unit: str = ""
     value: Decimal | None = None
 
+    def convert_value(self, divisors: dict[str, Decimal], precision: Decimal) -> Decimal | None:
+        """Divide `value` by the divisor of its unit. A zero or an unlisted unit is unknown."""
+        divisor = divisors.get(self.unit.lower())
+        return (self.value / divisor).quantize(precision) if self.value and divisor else None
+
 
 class _Measurements(CamelCaseModel):
-    weight: _Weight = _Weight()
+    weight: _Measurement = _Measurement()
+    length: _Measurement = _Measurement()
+    width: _Measurement = _Measurement()
+    height: _Measurement = _Measurement()
 
     @property
     def weight_lb(self) -> Decimal | None:
-        units_per_pound = UNITS_PER_POUND.get(self.weight.unit.lower())
-        if not self.weight.value or not units_per_pound:
-            return None
-        return (self.weight.value / units_per_pound).quantize(WEIGHT_PRECISION_LB)
+        return self.weight.convert_value(UNITS_PER_POUND, WEIGHT_PRECISION_LB)
+
+    @property
+    def sides_in(self) -> list[Decimal] | None:
+        """Return the three sides, longest first, or None if one is unknown."""
+        sides = [
+            side.convert_value(UNITS_PER_INCH, LENGTH_PRECISION_IN)
+            for side in (self.length, self.width, self.height)
+        ]
+        return sorted((side for side in sides if side), reverse=True) if all(sides) else None
 
 
 class _Dimensions(CamelCaseModel):
@@ -105,7 +136,7 @@ class _Relationships(CamelCaseModel):
 
 
 class ItemResponse(CamelCaseModel):
-    """Each list has one entry per marketplace, and every request names a single marketplace."""
+    """A catalog item. Each list has an entry per requested marketplace, so at most one."""
 
     asin: str
     summaries: list[_Summary] = Field(default_factory=list)
@@ -129,9 +160,17 @@ class ItemResponse(CamelCaseModel):
         ]
 
     @property
+    def parent_asin(self) -> str | None:
+        asins = (asin for variation in self.variations for asin in variation.parent_asins or [])
+        return next(asins, None)
+
+    @property
+    def child_asins(self) -> list[str]:
+        return [asin for variation in self.variations for asin in variation.child_asins or []]
+
+    @property
     def is_variation_parent(self) -> bool:
-        has_children = any(variation.child_asins for variation in self.variations)
-        return has_children or self.summary.item_classification == "VARIATION_PARENT"
+        return bool(self.child_asins) or self.summary.item_classification == "VARIATION_PARENT"
 
 
 def read_catalog_item(item: ItemResponse) -> CatalogItem:
@@ -150,7 +189,11 @@ def read_catalog_item(item: ItemResponse) -> CatalogItem:
         weight_lb=dimensions.package.weight_lb or dimensions.item.weight_lb,
         rank=rank.rank if rank else None,
         package_quantity=summary.package_quantity,
-        is_variation=any(variation.parent_asins for variation in item.variations),
+        package_sides_in=dimensions.package.sides_in,
+        parent_asin=item.parent_asin,
+        color=summary.color,
+        size=summary.size,
+        style=summary.style,
     )
 
 

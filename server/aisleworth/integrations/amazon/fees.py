@@ -8,7 +8,7 @@ from typing import NamedTuple
 from pydantic import Field, JsonValue, OnErrorOmit, RootModel
 
 from aisleworth.core.errors import UpstreamUnavailableError
-from aisleworth.core.schemas import FeeLine
+from aisleworth.core.schemas import FeeLine, FulfillmentChannel
 from aisleworth.integrations.amazon.errors import RequestRejectedError
 from aisleworth.integrations.amazon.operations import (
     GET_FEES_ESTIMATE,
@@ -19,7 +19,7 @@ from aisleworth.integrations.amazon.operations import (
 from aisleworth.integrations.amazon.wire import Envelope, MoneyAmount, PascalCaseModel
 from aisleworth.integrations.transport import parse_response
 
-# HTTP 200 can carry these. The live service sends the first, and Amazon's model has the second.
+# Result statuses that are worth a retry. The live service and Amazon's model spell it differently.
 TRANSIENT_STATUSES = ("ServerError", "ServiceError")
 MAX_ATTEMPT_COUNT = 2
 
@@ -27,10 +27,11 @@ MAX_ATTEMPT_COUNT = 2
 class FeesQuery(NamedTuple):
     asin: str
     price: Decimal
+    channel: FulfillmentChannel
 
     @property
     def identifier(self) -> str:
-        return f"{self.asin}-{self.price}"
+        return f"{self.asin}-{self.price}-{self.channel}"
 
 
 @dataclass(frozen=True)
@@ -81,7 +82,7 @@ async def fetch_fees(api: AmazonApi, query: FeesQuery) -> Fees | None:
             return None
         result = parse_response(Envelope[_SinglePayload], body).payload.fees_estimate_result
         if result.status not in TRANSIENT_STATUSES:
-            return _read_fees(result)
+            return _read_fees(result, query.channel)
     raise UpstreamUnavailableError(f"Amazon's fee estimate failed {MAX_ATTEMPT_COUNT} times")
 
 
@@ -95,7 +96,8 @@ async def fetch_fees_batch(
         for result in await _send_batch(api, list(pending_queries.values())):
             identifier = result.fees_estimate_identifier.seller_input_identifier
             if identifier in pending_queries and result.status not in TRANSIENT_STATUSES:
-                fees_by_query[pending_queries.pop(identifier)] = _read_fees(result)
+                query = pending_queries.pop(identifier)
+                fees_by_query[query] = _read_fees(result, query.channel)
         if not pending_queries:
             break
     return fees_by_query
@@ -118,22 +120,24 @@ def _build_request_body(api: AmazonApi, query: FeesQuery) -> dict[str, JsonValue
     return {
         "FeesEstimateRequest": {
             "MarketplaceId": api.marketplace_id,
-            "IsAmazonFulfilled": True,
+            "IsAmazonFulfilled": query.channel is FulfillmentChannel.AMAZON,
             "PriceToEstimateFees": {"ListingPrice": price},
             "Identifier": query.identifier,
         }
     }
 
 
-def _read_fees(result: _Result) -> Fees | None:
+def _read_fees(result: _Result, channel: FulfillmentChannel) -> Fees | None:
     details = result.fees_estimate.fee_detail_list
     lines = [
         FeeLine(type=detail.fee_type, amount=detail.final_fee.amount)
         for detail in details
         if detail.final_fee.amount != 0
     ]
-    has_fulfillment_fee = any(detail.fee_type == "FBAFees" for detail in details)
-    if result.status != "Success" or not has_fulfillment_fee or not lines:
+    if result.status != "Success" or not lines:
+        return None
+    has_fba_fee = any(detail.fee_type == "FBAFees" for detail in details)
+    if channel is FulfillmentChannel.AMAZON and not has_fba_fee:
         return None
     promotions = [detail.fee_promotion.amount for detail in details if detail.fee_promotion]
     return Fees(lines, has_promotion=any(promotions))

@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
+from http import HTTPStatus
 from typing import Literal, NamedTuple
 
 from pydantic import BaseModel, Field, JsonValue, OnErrorOmit
 
+from aisleworth.core.errors import UpstreamUnavailableError
 from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.errors import RequestRejectedError
 from aisleworth.integrations.amazon.operations import (
@@ -16,11 +18,13 @@ from aisleworth.integrations.amazon.operations import (
     ApiRequest,
 )
 from aisleworth.integrations.amazon.prices import PriceFields, parse_used_grade
-from aisleworth.integrations.amazon.wire import Envelope, PascalCaseModel
+from aisleworth.integrations.amazon.wire import CamelCaseModel, Envelope, PascalCaseModel
 from aisleworth.integrations.transport import parse_response
 from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 BATCH_PATH = "/batches/products/pricing/v0/itemOffers"
+# Amazon has not computed the offers of a new listing yet, which does not mean that it has none.
+NOT_READY_STATUS = "ActiveButTooSoonForProcessing"
 
 
 class OffersQuery(NamedTuple):
@@ -42,7 +46,10 @@ class ItemOffer:
 
 @dataclass(frozen=True)
 class ItemOffers:
-    """Prices are landed. `offers` is partial, and sorted cheapest first."""
+    """The new or the used offers of a listing, with landed prices.
+
+    `offers` holds at most 20 of them, cheapest first.
+    """
 
     buy_box_price: Decimal | None = None
     lowest_price: Decimal | None = None
@@ -69,8 +76,9 @@ class _OfferCount(_SummaryEntry):
 
 
 class _Summary(PascalCaseModel):
-    buy_box_prices: list[_SummaryPrice] = Field(default_factory=list)
-    lowest_prices: list[_SummaryPrice] = Field(default_factory=list)
+    # The live service can send an entry without a price.
+    buy_box_prices: list[OnErrorOmit[_SummaryPrice]] = Field(default_factory=list)
+    lowest_prices: list[OnErrorOmit[_SummaryPrice]] = Field(default_factory=list)
     number_of_offers: list[_OfferCount] = Field(default_factory=list)
 
 
@@ -95,6 +103,7 @@ class _Offer(PriceFields):
 
 
 class _OffersResult(PascalCaseModel):
+    status: str = Field(default="", alias="status")
     summary: _Summary = _Summary()
     offers: list[_Offer] = Field(default_factory=list)
 
@@ -104,9 +113,18 @@ class _BatchEntryRequest(PascalCaseModel):
     item_condition: Literal["New", "Used"]
 
 
+class _BatchEntryStatus(CamelCaseModel):
+    status_code: int | None = None
+
+
+class _BatchEntryBody(BaseModel):
+    payload: _OffersResult | None = None
+
+
 class _BatchEntry(BaseModel):
     request: _BatchEntryRequest
-    body: Envelope[_OffersResult]
+    status: _BatchEntryStatus = _BatchEntryStatus()
+    body: _BatchEntryBody
 
 
 class _BatchResponse(BaseModel):
@@ -114,6 +132,7 @@ class _BatchResponse(BaseModel):
 
 
 async def fetch_offers(api: AmazonApi, query: OffersQuery) -> ItemOffers:
+    """Return the offers for `query`, or raise if Amazon does not know them yet."""
     request = ApiRequest(GET_ITEM_OFFERS, _build_path(query), _build_parameters(api, query))
     try:
         body = await api.send_request(request)
@@ -121,6 +140,8 @@ async def fetch_offers(api: AmazonApi, query: OffersQuery) -> ItemOffers:
         # Amazon rejects ASINs that are in the catalog but cannot be offered in this marketplace.
         return ItemOffers()
     result = parse_response(Envelope[_OffersResult], body).payload
+    if result.status == NOT_READY_STATUS:
+        raise UpstreamUnavailableError(f"Amazon answered getItemOffers with {NOT_READY_STATUS}")
     return _read_result(result, query, api.marketplace_id)
 
 
@@ -138,7 +159,11 @@ async def fetch_offers_batch(
     offers_by_query = {}
     for entry in parse_response(_BatchResponse, body).responses:
         query = OffersQuery(entry.request.asin, entry.request.item_condition)
-        offers_by_query[query] = _read_result(entry.body.payload, query, api.marketplace_id)
+        result = entry.body.payload
+        if entry.status.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND):
+            offers_by_query[query] = ItemOffers()
+        elif result and result.status != NOT_READY_STATUS:
+            offers_by_query[query] = _read_result(result, query, api.marketplace_id)
     return offers_by_query
 
 
@@ -154,7 +179,9 @@ def _read_result(
     result: _OffersResult, query: OffersQuery, marketplace_id: MarketplaceId
 ) -> ItemOffers:
     summary = result.summary
-    buy_boxes = [price for price in summary.buy_box_prices if price.matches_query(query)]
+    summary_buy_boxes = [price for price in summary.buy_box_prices if price.matches_query(query)]
+    winning_offers = [offer for offer in result.offers if offer.is_buy_box_winner]
+    buy_boxes: Sequence[PriceFields] = summary_buy_boxes or winning_offers
     lowest_prices = [price for price in summary.lowest_prices if price.matches_query(query)]
     counts = [count for count in summary.number_of_offers if count.matches_query(query)]
     fba_counts = [count for count in counts if count.fulfillment_channel == "Amazon"]

@@ -1,16 +1,14 @@
 """The Selling Partner API operations in use, with Amazon's published limits per seller."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
-from typing import Protocol, TypeVar
+from typing import Protocol
 
 from pydantic import JsonValue
 
 from aisleworth.marketplaces import MarketplaceId
 
 MAX_BATCH_SIZE = 20
-
-Element = TypeVar("Element")
 
 
 @dataclass(frozen=True)
@@ -43,7 +41,7 @@ GET_INVENTORY_SUMMARIES = Operation(
 
 @dataclass(frozen=True)
 class ApiRequest:
-    """A POST if it has a `body`, otherwise a GET."""
+    """A call of `operation`: a POST if it has a `body`, otherwise a GET."""
 
     operation: Operation
     path: str
@@ -59,10 +57,3 @@ class AmazonApi(Protocol):
 
     async def send_request(self, request: ApiRequest) -> bytes:
         """Return the body of a successful response."""
-
-
-def split_into_batches(elements: Sequence[Element]) -> list[Sequence[Element]]:
-    return [
-        elements[start : start + MAX_BATCH_SIZE]
-        for start in range(0, len(elements), MAX_BATCH_SIZE)
-    ]

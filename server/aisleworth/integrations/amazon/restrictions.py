@@ -48,7 +48,7 @@ class _RestrictionsResponse(CamelCaseModel):
 async def fetch_restriction_reasons(
     api: AmazonApi, *, seller_id: str, asin: str, condition: Condition
 ) -> list[RestrictionReason]:
-    """Return no reasons if the seller may list the product."""
+    """Return why the seller may not list `asin` in `condition`; an empty list if they may."""
     condition_type = "new_new" if condition is Condition.NEW else condition.value
     query = {
         "asin": asin,

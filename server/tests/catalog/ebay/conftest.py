@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from aisleworth.catalog.products.models import ProductRecord
+from aisleworth.catalog.products.models import CodeMatchRecord, ProductRecord
 from aisleworth.marketplaces import MarketplaceId
 from tests.catalog.ebay.factories import ASIN, build_page
 
@@ -36,11 +36,12 @@ def get_summary(context, client):
             "asin": ASIN,
             "gtins": ["00036000291452"],
             "title": "Magnetic Tiles",
-            "is_variation": False,
             "fetched_at": datetime.now(UTC),
         } | product_overrides
         async with context.database.begin() as session:
-            await session.merge(ProductRecord(**product))
+            row = await session.merge(ProductRecord(**product))
+            match = {"code": row.asin, "asins": [row.asin], "fetched_at": row.fetched_at}
+            await session.merge(CodeMatchRecord(marketplace_id=row.marketplace_id, **match))
         return await client.get(f"/products/{product['asin']}/ebay?condition={condition}")
 
     return get

@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import update
 
-from aisleworth.catalog.products.models import CategoryCurveRecord
+from aisleworth.catalog.products.rate_models import CategoryCurveRecord
 from aisleworth.marketplaces import MarketplaceId
 from tests.amazon.bodies import ASIN, BOOKS_GROUP, build_item
 
@@ -61,7 +61,7 @@ async def test_display_group_without_a_curve_has_no_estimate(read_item):
 async def test_unranked_book_is_in_books(read_item):
     product = await read_item(build_item(rank=None, group=BOOKS_GROUP))
 
-    assert product["category"] == "Books"
+    assert (product["category"], product["isBook"]) == ("Books", True)
 
 
 async def test_us_curve_gives_no_estimate_in_canada(read_item, user, link_seller):
@@ -145,10 +145,3 @@ async def test_book_asin_gives_its_barcode(read_item):
     product = await read_item({"asin": "340101319X"})
 
     assert product["upc"] == ["09783401013190"]
-
-
-async def test_categories_lists_each_curve_category_once(client):
-    categories = (await client.get("/categories")).json()["categories"]
-
-    assert len(categories) == 25
-    assert categories[:2] == ["Appliances", "Arts, Crafts & Sewing"]

@@ -115,12 +115,23 @@ async def test_promotion_holds_for_its_own_price_only(get_estimate):
     assert (estimate["minPrice"], estimate["maxPrice"]) == ("25.00", "25.00")
 
 
-async def test_us_bands_do_not_apply_in_canada(get_estimate, user, link_seller):
+async def test_canada_has_its_own_bands(get_estimate, user, link_seller):
     await link_seller(user, marketplace_id=MarketplaceId.CA)
 
     estimate = await get_estimate()
 
-    assert (estimate["minPrice"], estimate["maxPrice"]) == ("25.00", "25.00")
+    assert (estimate["minPrice"], estimate["maxPrice"]) == ("20.01", "100.00")
+
+
+@pytest.mark.parametrize("path", [f"/products/{ASIN}", f"/products/{ASIN}/fees"])
+async def test_self_shipped_estimate_is_separate_and_needs_no_fba_fee(amazon, client, path):
+    amazon.add_product()
+    await client.get(path, params={"price": "25.00"})
+
+    response = await client.get(path, params={"price": "25.00", "channel": "merchant"})
+
+    estimate = response.json()["feeEstimate"]
+    assert (estimate["total"], estimate["fulfillmentChannel"]) == ("3.75", "merchant")
 
 
 async def test_spellings_of_one_price_share_a_cache_entry(amazon, get_estimate):

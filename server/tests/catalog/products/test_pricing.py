@@ -64,10 +64,18 @@ async def test_used_grade_is_priced_from_its_own_offers(get_detail, condition, e
     assert (detail["price"], detail["priceSource"]) == expected
 
 
-async def test_used_grade_without_offers_gets_the_lowest_used_price(get_detail):
+async def test_used_grade_without_offers_gets_the_lowest_used_price_and_its_grade(get_detail):
     detail = await get_detail("used_like_new", offers=BOOK_OFFERS)
 
-    assert detail["price"] == "12.00"
+    assert (detail["price"], detail["priceCondition"]) == ("12.00", "used_acceptable")
+
+
+async def test_buy_box_without_a_price_takes_that_of_the_winning_offer(get_detail):
+    offers = [build_offer(19), build_offer(21.5, IsBuyBoxWinner=True)]
+
+    detail = await get_detail(offers=offers, offers_summary={"BuyBoxPrices": [{"condition": ""}]})
+
+    assert (detail["price"], detail["priceSource"]) == ("21.50", "buy_box")
 
 
 async def test_used_grade_is_never_priced_as_new(get_detail):

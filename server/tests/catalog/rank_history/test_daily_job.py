@@ -9,10 +9,11 @@ import pytest
 from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
-from aisleworth.catalog.lookups.batch import look_up_chunk
+from aisleworth.catalog.lookups.figures import look_up_figures
+from aisleworth.catalog.lookups.schemas import LookupOptions
 from aisleworth.catalog.rank_history.jobs import take_due_snapshots
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
-from aisleworth.catalog.rank_history.service import write_snapshots
+from aisleworth.core.database.statements import execute_inserts
 from aisleworth.core.schemas import EPOCH
 from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import load_amazon_access
@@ -84,7 +85,9 @@ async def test_price_sheet_row_gets_one_snapshot_but_is_not_tracked(
     amazon, amazon_client, user, run_job, advance_time
 ):
     access = await load_amazon_access(amazon_client, user_id=user.id, priority=Priority.BACKGROUND)
-    await look_up_chunk(access, codes=amazon.add_products(1), next_codes=[])
+    await look_up_figures(
+        amazon_client.context, access, codes=amazon.add_products(1), options=LookupOptions()
+    )
     advance_time(days=1)
 
     assert [snapshot.date for snapshot in await run_job()] == [date(2027, 3, 31)]
@@ -202,12 +205,12 @@ async def test_batch_lost_with_its_connection_is_taken_again(
     add_due_products, run_job, drop_connections, advance_time
 ):
     async def drop_before_commit(*args, **kwargs):
-        await write_snapshots(*args, **kwargs)
+        await execute_inserts(*args, **kwargs)
         drop_connections()
 
     await add_due_products(25)
     with (
-        patch("aisleworth.catalog.rank_history.jobs.write_snapshots", drop_before_commit),
+        patch("aisleworth.catalog.rank_history.jobs.execute_inserts", drop_before_commit),
         pytest.raises(OperationalError),
     ):
         await run_job()

@@ -103,3 +103,35 @@ async def test_history_requested_before_the_detail_includes_today(amazon, client
     await client.get("/products/search?q=tiles")
 
     assert (await get_history(client))["dayCount"] == 1
+
+
+async def test_detail_summarizes_the_history_including_today(amazon, client, add_snapshot):
+    amazon.add_product(build_item(rank=100))
+    await add_snapshot("2026-12-31", rank=9000, price="99.00")
+    await add_snapshot("2027-03-01", rank=800, price="20.01")
+    await add_snapshot("2027-03-02", rank=300)
+
+    detail = (await client.get(f"/products/{ASIN}")).json()
+
+    assert detail["history"] == {
+        "averagePrice": "22.51",
+        "priceDayCount": 2,
+        "averageRank": 400,
+        "rankDayCount": 3,
+        "recentAverageRank": 200,
+        "recentRankDayCount": 2,
+        "recentSalesEstimate": None,
+    }
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(13, None), (14, 411)])
+async def test_recent_sales_estimate_needs_14_days(
+    amazon, client, add_snapshot, day_count, expected
+):
+    amazon.add_product(build_item(rank=5420))
+    for day in range(18, 17 + day_count):
+        await add_snapshot(f"2027-03-{day}", rank=19_420)
+
+    detail = (await client.get(f"/products/{ASIN}")).json()
+
+    assert detail["history"]["recentSalesEstimate"] == expected

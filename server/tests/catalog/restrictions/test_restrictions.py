@@ -1,6 +1,8 @@
 import pytest
 
+from aisleworth.catalog.products.jobs import purge_stale_caches
 from tests.amazon.bodies import APPROVAL_URL, ASIN, build_reason
+from tests.catalog.caches import age_caches
 
 APPROVAL_REASON = build_reason("APPROVAL_REQUIRED", message="You need approval.", url=APPROVAL_URL)
 
@@ -65,7 +67,7 @@ async def test_each_condition_is_checked_for_the_linked_seller(amazon, linked_cl
 
 
 async def test_refresh_replaces_the_cached_answer(amazon, linked_client):
-    product = amazon.add_product(reasons=[APPROVAL_REASON])
+    product = amazon.add_product(reasons=[build_reason("NOT_ELIGIBLE")])
     await get_restriction(linked_client)
     product.reasons = []
 
@@ -74,7 +76,7 @@ async def test_refresh_replaces_the_cached_answer(amazon, linked_client):
         for refresh in (False, True, False)
     ]
 
-    assert statuses == ["approval_available", "allowed", "allowed"]
+    assert statuses == ["restricted", "allowed", "allowed"]
 
 
 async def test_answer_is_not_shared_between_sellers(
@@ -86,3 +88,25 @@ async def test_answer_is_not_shared_between_sellers(
     product.reasons = [build_reason("NOT_ELIGIBLE")]
 
     assert (await get_restriction(other_client))["status"] == "restricted"
+
+
+async def test_rescan_sees_an_approval_granted_since(amazon, linked_client):
+    product = amazon.add_product(reasons=[APPROVAL_REASON])
+    await get_restriction(linked_client)
+    product.reasons = []
+
+    assert (await get_restriction(linked_client))["status"] == "allowed"
+
+
+async def test_expired_link_gives_the_last_known_restriction(amazon, linked_client, context):
+    amazon.add_product(reasons=[build_reason("NOT_ELIGIBLE")])
+    await get_restriction(linked_client)
+    await age_caches(context, days=20)
+    await purge_stale_caches(context)
+    amazon.revoked_refresh_tokens.add("refresh-SELLER1")
+
+    # The first request finds the revocation, and the second starts with an expired link.
+    for _ in range(2):
+        restriction = await get_restriction(linked_client)
+
+        assert (restriction["status"], restriction["sellerLinkStatus"]) == ("restricted", "expired")

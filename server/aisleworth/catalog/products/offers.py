@@ -1,0 +1,103 @@
+"""The cached offers of listings. Amazon's rate limit makes them the scarcest part of a lookup."""
+
+from collections.abc import Sequence
+from functools import partial
+
+from pydantic import TypeAdapter
+
+from aisleworth.catalog.products.fetching import (
+    AsinCondition,
+    build_credential_scope,
+    calculate_timeout_seconds,
+    get_fetched_value,
+)
+from aisleworth.catalog.products.models import get_cache_cutoff
+from aisleworth.catalog.products.response_cache import FetchResult, ResponseCache
+from aisleworth.catalog.products.schemas import Offer, OfferSummary
+from aisleworth.core.context import AppContext
+from aisleworth.core.database.rate_limiter import RateLimitExceededError
+from aisleworth.core.schemas import Condition
+from aisleworth.integrations.amazon.offers import (
+    ItemOffers,
+    OffersQuery,
+    fetch_offers,
+    fetch_offers_batch,
+)
+from aisleworth.integrations.amazon.operations import GET_ITEM_OFFERS, GET_ITEM_OFFERS_BATCH
+from aisleworth.seller_links.access import AmazonAccess
+from aisleworth.seller_links.batching import BatchCall, RequestBatcher, ReservedApi, SingleCall
+from aisleworth.seller_links.throttling import Priority
+
+# Offers that a price depends on get longer, because the response is of little use without them.
+REQUIRED_OFFERS_TIMEOUT_FACTOR = 1.5
+
+OfferResults = dict[AsinCondition, FetchResult[ItemOffers]]
+
+_cache = ResponseCache[OffersQuery, ItemOffers]("offers", TypeAdapter(ItemOffers))
+_batcher = RequestBatcher(
+    BatchCall(GET_ITEM_OFFERS_BATCH, fetch_offers_batch), SingleCall(GET_ITEM_OFFERS, fetch_offers)
+)
+
+
+async def get_offers(
+    context: AppContext,
+    access: AmazonAccess,
+    keys: Sequence[AsinCondition],
+    *,
+    is_optional: bool = False,
+) -> OfferResults:
+    """Return a result for each key. With `is_optional`, offers that a price needs go first."""
+    queries = {key: _build_query(key) for key in keys}
+    timeout_factor = 1 if is_optional else REQUIRED_OFFERS_TIMEOUT_FACTOR
+    results = await _cache.get_results(
+        build_credential_scope(context, access.caller),
+        queries.values(),
+        partial(_batcher.fetch_value, access, is_optional=is_optional),
+        timeout_seconds=calculate_timeout_seconds(access.priority, len(keys)) * timeout_factor,
+    )
+    return {key: results[query] for key, query in queries.items()}
+
+
+async def get_available_offers(
+    context: AppContext, access: AmazonAccess, keys: Sequence[AsinCondition]
+) -> OfferResults:
+    """Return the offers that need no wait for the rate limit, and omit the other keys.
+
+    Those are the cached ones and, in a live lookup of one key, those of an immediate call.
+    """
+    scope = build_credential_scope(context, access.caller)
+    queries = {key: _build_query(key) for key in keys}
+    if len(keys) != 1 or access.priority is Priority.BACKGROUND:
+        entries = await _cache.read_entries(scope, queries.values(), get_cache_cutoff())
+        return {key: entries[query] for key, query in queries.items() if query in entries}
+
+    results = await _cache.get_results(
+        scope,
+        queries.values(),
+        partial(_fetch_without_waiting, access),
+        timeout_seconds=calculate_timeout_seconds(access.priority, len(keys)),
+    )
+    [result] = results.values()
+    return {} if isinstance(result, RateLimitExceededError) else {keys[0]: result}
+
+
+def summarize_offers(result: FetchResult[ItemOffers] | None) -> OfferSummary | None:
+    """Convert fetched offers for the API. Returns None if they failed or were not requested."""
+    item_offers = get_fetched_value(result)
+    if item_offers is None:
+        return None
+    return OfferSummary(
+        offer_count=item_offers.offer_count,
+        fba_offer_count=item_offers.fba_offer_count,
+        is_sold_by_amazon=any(offer.is_amazon for offer in item_offers.offers),
+        offers=[Offer.model_validate(offer) for offer in item_offers.offers],
+    )
+
+
+async def _fetch_without_waiting(access: AmazonAccess, query: OffersQuery) -> ItemOffers:
+    await access.build_throttle().build_bucket(GET_ITEM_OFFERS).acquire(max_wait_seconds=0)
+    return await fetch_offers(ReservedApi(access), query)
+
+
+def _build_query(key: AsinCondition) -> OffersQuery:
+    return OffersQuery(key.asin, "New" if key.condition is Condition.NEW else "Used")

@@ -1,0 +1,76 @@
+"""Writes rank snapshots, and adds looked-up products to the daily job."""
+
+from collections.abc import Mapping
+from datetime import UTC, date, datetime, time, timedelta
+from decimal import Decimal
+
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import Insert, insert
+
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
+from aisleworth.marketplaces import MarketplaceId
+
+
+def get_utc_today() -> date:
+    return datetime.now(UTC).date()
+
+
+def get_next_utc_midnight() -> datetime:
+    return datetime.combine(get_utc_today() + timedelta(days=1), time(), UTC)
+
+
+def build_snapshot_upsert(
+    marketplace_id: MarketplaceId,
+    *,
+    ranks_by_asin: Mapping[str, int | None],
+    prices_by_asin: Mapping[str, Decimal | None],
+) -> Insert | None:
+    """Build the write of today's snapshot of each ranked ASIN, or return None if there is none.
+
+    An ASIN without a price keeps the price of today's earlier snapshot.
+    """
+    common_values = {"marketplace_id": marketplace_id, "date": get_utc_today()}
+    rows = [
+        {**common_values, "asin": asin, "rank": rank, "price": prices_by_asin.get(asin)}
+        for asin, rank in sorted(ranks_by_asin.items())
+        if rank is not None
+    ]
+    if not rows:
+        return None
+    statement = insert(RankSnapshotRecord).values(rows)
+    return statement.on_conflict_do_update(
+        index_elements=["marketplace_id", "asin", "date"],
+        set_={
+            "rank": statement.excluded.rank,
+            "price": func.coalesce(statement.excluded.price, RankSnapshotRecord.price),
+        },
+    )
+
+
+def build_tracking_upsert(
+    marketplace_id: MarketplaceId, prices_by_asin: Mapping[str, Decimal | None]
+) -> Insert | None:
+    """Build the write that has the daily job follow each ASIN, or return None if there is none.
+
+    An ASIN without a price keeps its `last_price`.
+    """
+    common_values = {
+        "marketplace_id": marketplace_id,
+        "next_snapshot_at": get_next_utc_midnight(),
+        "last_lookup_date": get_utc_today(),
+    }
+    rows = [
+        {**common_values, "asin": asin, "last_price": price}
+        for asin, price in sorted(prices_by_asin.items())
+    ]
+    if not rows:
+        return None
+    statement = insert(TrackedProductRecord).values(rows)
+    new_row = statement.excluded
+    return statement.on_conflict_do_update(
+        index_elements=["marketplace_id", "asin"],
+        set_={
+            "last_lookup_date": new_row.last_lookup_date,
+            "last_price": func.coalesce(new_row.last_price, TrackedProductRecord.last_price),
+        },
+    )
