@@ -35,6 +35,11 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
+/* As on a phone, an SVG is painted over the positioned siblings before it. */
+svg {
+  position: relative;
+}
+
 @font-face {
   font-family: Ionicons;
   src: url('/fonts/Ionicons.ttf');

@@ -18,6 +18,7 @@ export function Screen({
     <ScreenFrame footer={footer} bottomBar={bottomBar}>
       <ScreenHeader
         isCollapsed={isKeyboardVisible}
+        contentHeight={headerContentHeight}
         onContentHeightChange={setHeaderContentHeight}
         {...headerProps}
       />

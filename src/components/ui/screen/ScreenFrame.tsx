@@ -5,22 +5,31 @@ import {
   type PropsWithChildren,
   type ReactNode,
   useContext,
+  useMemo,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useColors} from '../../../context/appearance.context';
+import {useRequiredContext} from '../../../context/useRequiredContext';
 import {useBottomPadding} from '../../../hooks/useBottomPadding';
 import {spacing} from '../../../theme/layout';
 import {ToastHost} from '../feedback/ToastHost';
 import {Row} from '../Row';
 
-const BottomInsetContext = createContext(0);
+interface ScreenLayout {
+  /** The height of the page that the home bar covers: 0 above a footer or tab bar. */
+  bottomInset: number;
+  /** The offset of the page's scroll view. */
+  scrollOffset: SharedValue<number>;
+}
 
-/** Returns the height of the page that the home bar covers: 0 above any bar. */
-export function usePageBottomInset(): number {
-  return useContext(BottomInsetContext);
+const ScreenLayoutContext = createContext<ScreenLayout | null>(null);
+
+export function useScreenLayout(): ScreenLayout {
+  return useRequiredContext(ScreenLayoutContext, 'ScreenFrame');
 }
 
 export interface ScreenFrameProps extends PropsWithChildren {
@@ -37,6 +46,11 @@ export function ScreenFrame({footer, bottomBar, children}: ScreenFrameProps) {
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = footer || hasTabBar ? 0 : insets.bottom;
+  const scrollOffset = useSharedValue(0);
+  const layout = useMemo(
+    () => ({bottomInset, scrollOffset}),
+    [bottomInset, scrollOffset],
+  );
   const frameStyle = {
     backgroundColor: colors.background,
     paddingLeft: insets.left,
@@ -46,7 +60,7 @@ export function ScreenFrame({footer, bottomBar, children}: ScreenFrameProps) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frameStyle]}>
       <View style={styles.body}>
-        <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+        <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
         {isFocused && <ToastHost bottomInset={bottomInset} />}
       </View>
       {bottomBar}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
+import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {GradientName} from '../../../theme/gradients';
@@ -8,6 +9,7 @@ import {AppText} from '../AppText';
 import {GradientView} from '../GradientView';
 import {type IconAction, RoundButton} from '../IconButton';
 import {Row} from '../Row';
+import {useScreenLayout} from './ScreenFrame';
 
 export interface HeaderProps {
   title: string;
@@ -18,13 +20,14 @@ export interface HeaderProps {
   actions?: IconAction[];
   /** Stays visible below the title, for example a search field. */
   pinnedContent?: ReactNode;
-  /** The screen's answer. It is covered on scroll and hidden with the keyboard. */
+  /** Totals or other details. They fade out on scroll and hide with the keyboard. */
   headerContent?: ReactNode;
 }
 
 interface ScreenHeaderProps extends HeaderProps {
   /** Hides `headerContent` without unmounting it. */
   isCollapsed: boolean;
+  contentHeight: number;
   onContentHeightChange: (height: number) => void;
 }
 
@@ -37,9 +40,20 @@ export function ScreenHeader({
   pinnedContent,
   headerContent,
   isCollapsed,
+  contentHeight,
   onContentHeightChange,
 }: ScreenHeaderProps) {
   const {top} = useSafeAreaInsets();
+  const {scrollOffset} = useScreenLayout();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [0, contentHeight],
+      [1, 0],
+      'clamp',
+    ),
+  }));
+
   return (
     <GradientView
       gradient={gradient}
@@ -68,13 +82,13 @@ export function ScreenHeader({
       </Row>
       {pinnedContent && <View style={styles.content}>{pinnedContent}</View>}
       <View aria-hidden={isCollapsed} style={isCollapsed && styles.collapsed}>
-        <View
+        <Animated.View
           onLayout={event =>
             onContentHeightChange(event.nativeEvent.layout.height)
           }
-          style={Boolean(headerContent) && styles.content}>
+          style={[Boolean(headerContent) && styles.content, fadeStyle]}>
           {headerContent}
-        </View>
+        </Animated.View>
       </View>
     </GradientView>
   );

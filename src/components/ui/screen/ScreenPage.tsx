@@ -1,4 +1,9 @@
-import {createContext, type PropsWithChildren, useEffect, useMemo} from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+} from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -6,23 +11,15 @@ import {
 } from 'react-native';
 import Animated, {
   clamp,
-  type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
-  useSharedValue,
 } from 'react-native-reanimated';
 
 import {useColors} from '../../../context/appearance.context';
-import {useRequiredContext} from '../../../context/useRequiredContext';
 import {radius, size, spacing} from '../../../theme/layout';
-import {usePageBottomInset} from './ScreenFrame';
+import {useScreenLayout} from './ScreenFrame';
 
-interface PageScroll {
-  collapseDistance: number;
-  scrollOffset: SharedValue<number>;
-}
-
-const PageScrollContext = createContext<PageScroll | null>(null);
+const CollapseDistanceContext = createContext(0);
 
 interface ScreenPageProps extends PropsWithChildren {
   /** How far the page's top edge moves up over the header on scroll. */
@@ -36,7 +33,7 @@ interface ScreenPageProps extends PropsWithChildren {
  */
 export function ScreenPage({collapseDistance = 0, children}: ScreenPageProps) {
   const colors = useColors();
-  const scrollOffset = useSharedValue(0);
+  const {scrollOffset} = useScreenLayout();
   const coveredHeight = useDerivedValue(() =>
     clamp(scrollOffset.get(), 0, collapseDistance),
   );
@@ -46,10 +43,6 @@ export function ScreenPage({collapseDistance = 0, children}: ScreenPageProps) {
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{translateY: coveredHeight.get()}],
   }));
-  const pageScroll = useMemo(
-    () => ({collapseDistance, scrollOffset}),
-    [collapseDistance, scrollOffset],
-  );
   const pageStyle = {
     backgroundColor: colors.background,
     marginBottom: -collapseDistance,
@@ -63,7 +56,9 @@ export function ScreenPage({collapseDistance = 0, children}: ScreenPageProps) {
   return (
     <Animated.View style={[styles.page, pageStyle, edgeStyle]}>
       <Animated.View style={[styles.content, insetStyle, contentStyle]}>
-        <PageScrollContext value={pageScroll}>{children}</PageScrollContext>
+        <CollapseDistanceContext value={collapseDistance}>
+          {children}
+        </CollapseDistanceContext>
       </Animated.View>
     </Animated.View>
   );
@@ -74,11 +69,8 @@ export function ScreenPage({collapseDistance = 0, children}: ScreenPageProps) {
  * view extends up under the header, and its content is padded by as much.
  */
 export function usePageScroll() {
-  const {collapseDistance, scrollOffset} = useRequiredContext(
-    PageScrollContext,
-    'ScreenPage',
-  );
-  const bottomInset = usePageBottomInset();
+  const collapseDistance = useContext(CollapseDistanceContext);
+  const {bottomInset, scrollOffset} = useScreenLayout();
 
   useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 

@@ -54,7 +54,7 @@ export function StorageBottomSheet({onClose}: CostBottomSheetProps) {
   return (
     <FormBottomSheet
       title="Storage and placement"
-      subtitle="FBA costs that Amazon's fee estimate leaves out"
+      subtitle="Not in Amazon's FBA fee estimate"
       form={form}>
       <StepperField
         label="Months in storage"
