@@ -32,6 +32,8 @@ test('parameters and account', async ({page, device}) => {
   await openTab(page, 'Settings');
   await pressButton(page, /^Rank by category/);
   await fillField(page, 'Books', '1500000');
+  await waitForText(page, 'Saved: Books');
+  await page.getByText('Estimating sales…').first().waitFor({state: 'hidden'});
   await captureScreen(page, 'category-ranks');
   await pressButton(page, 'Back');
 

@@ -17,6 +17,8 @@ import {
 } from '../../testing/renderApp';
 import {renderProductDetail, renderTab} from '../../testing/userFlows';
 
+const ESTIMATES_ROUTE = 'POST /categories/sales-estimates';
+
 describe('a parameter', () => {
   it.each([
     ['Inbound shipping per lb', '0,65', {inboundShippingPerLb: '0.65'}],
@@ -164,9 +166,44 @@ describe("a category's maximum rank", () => {
     const app = await renderTab('Settings', {
       parameters: buildParameters({maxRankByCategory: {Grocery: 50_000}}),
     });
+    app.server.setHandler(ESTIMATES_ROUTE, () => ({
+      estimates: [
+        {category: 'Books', rank: 100_000, salesEstimate: 1200},
+        {category: 'Grocery', rank: 50_000, salesEstimate: 0},
+        {category: 'Toys & Games', rank: 100_000, salesEstimate: null},
+      ],
+    }));
     await pressControl('Rank by category');
     return app;
   }
+
+  it('shows the monthly sales at each limit', async () => {
+    await renderCategoryRanks();
+
+    expect(screen.getByText('About 1,200 sales a month')).toBeOnTheScreen();
+    expect(screen.getByText('Under 1 sale a month')).toBeOnTheScreen();
+    expect(screen.getByText('No sales estimate')).toBeOnTheScreen();
+  });
+
+  it("does not show the previous limit's sales beside a new limit", async () => {
+    const {server} = await renderCategoryRanks();
+    server.suspendRoute(ESTIMATES_ROUTE);
+
+    await fillField('Books', '2000000');
+
+    expect(screen.queryByText('About 1,200 sales a month')).toBeNull();
+  });
+
+  it('reports a failure to estimate sales', async () => {
+    const {server} = await renderCategoryRanks();
+    server.failRoute(ESTIMATES_ROUTE);
+
+    await fillField('Books', '2000000');
+
+    expect(
+      screen.getByText(/^Couldn't load the sales estimates/),
+    ).toBeOnTheScreen();
+  });
 
   it('is saved beside the others', async () => {
     const {server} = await renderCategoryRanks();
@@ -198,6 +235,7 @@ describe("a category's maximum rank", () => {
 
   it('can be set on Retry after the categories failed to load', async () => {
     const {server} = await renderTab('Settings');
+    server.setHandler(ESTIMATES_ROUTE, () => ({estimates: []}));
     const restoreRoute = server.failRoute('GET /categories');
     await pressControl('Rank by category');
     restoreRoute();

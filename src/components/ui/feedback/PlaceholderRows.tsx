@@ -8,6 +8,7 @@ import {Placeholder} from './Placeholder';
 
 interface PlaceholderRowsProps {
   rowCount: number;
+  /** Zero for rows without an image. */
   imageSize?: number;
 }
 
@@ -20,7 +21,9 @@ export function PlaceholderRows({
       {range(rowCount).map(index => (
         <CardRow key={index}>
           <Row gap={spacing.gap}>
-            <Placeholder width={imageSize} height={imageSize} />
+            {imageSize > 0 && (
+              <Placeholder width={imageSize} height={imageSize} />
+            )}
             <View style={styles.lines}>
               <Placeholder />
               <Placeholder width="60%" />
