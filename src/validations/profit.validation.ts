@@ -10,6 +10,7 @@ import {
   priceSchema,
   quantitySchema,
 } from './fields.validation';
+import {salesTaxSchema} from './parameters.validation';
 
 const MAX_WEIGHT_LB = 999;
 const MAX_DISCOUNT_PERCENT = 99;
@@ -35,6 +36,12 @@ export const profitFormSchema = v.object({
   sellPrice: v.nullable(allowBlank(priceSchema)),
   quantity: quantitySchema,
   weightLb: allowBlank(weightSchema),
+});
+
+export const discountFormSchema = v.object({
+  discountPercent: discountSchema,
+  extraDiscountPercent: discountSchema,
+  salesTaxPercent: salesTaxSchema,
 });
 
 export const packFormSchema = v.object({

@@ -7,38 +7,31 @@ import type {
   UserParameters,
 } from '../../types/api';
 import {toBigOrNull} from '../../utils/number';
-import {
-  calculateMaxBuyCost,
-  calculateProfit,
-  calculateUnitCosts,
-  type Profit,
-} from './profit';
+import type {ListingData} from '../product/listingData';
+import {getKnownValue} from '../product/remoteData';
+import {calculateFees, type Fees} from './fees';
+import {calculateMaxBuyCost, calculateProfit, type Profit} from './profit';
+import {getDefaultInputs, type PurchaseInputs} from './purchaseInputs';
 import {
   calculateBuyCost,
   calculateMaxShelfPrice,
   type CostAdjustment,
-  NO_COST_ADJUSTMENT,
 } from './shelfPrice';
+import {listFailedThresholds, type Threshold} from './thresholds';
 import {
-  listFailedThresholds,
-  type RankedProduct,
-  type Threshold,
-} from './thresholds';
-import {sumUnitCosts} from './unitCosts';
+  calculateUnitCosts,
+  type PricingContext,
+  sumUnitCosts,
+} from './unitCosts';
 
-/** Null is an unknown figure. */
-export interface PurchaseFigures {
-  shelfPrice: Big | null;
-  unitsPerListing: number;
-  sellPrice: Big | null;
-  totalFees: Big | null;
-  weightLb: Big | null;
-}
-
-/** A result is null when a figure that it depends on is unknown. */
+/** The figures of one purchase. Each is null while something that it needs is unknown. */
 export interface Evaluation {
-  costAdjustment: CostAdjustment;
+  sellPrice: Big | null;
+  fees: Fees | null;
   unitCosts: UnitCosts | null;
+  /** The sum of the `unitCosts` that apply to the fulfillment channel. */
+  totalUnitCosts: Big | null;
+  costAdjustment: CostAdjustment;
   buyCost: Big | null;
   profit: Profit | null;
   /** "Pay up to". Zero when no price meets the thresholds. */
@@ -46,36 +39,40 @@ export interface Evaluation {
   failedThresholds: Threshold[];
 }
 
-export type PricedListing = RankedProduct &
-  Pick<ProductDetail, 'price' | 'weightLb' | 'packSize'> & {
-    feeEstimate: {total: string} | null;
-  };
-
+/** Calculates the profit and "Pay up to" from Amazon's figures and the user's inputs. */
 export function evaluatePurchase(
-  product: RankedProduct,
-  figures: PurchaseFigures,
-  parameters: UserParameters,
+  listing: Pick<ListingData, 'product' | 'price' | 'feeEstimate'>,
+  inputs: PurchaseInputs,
+  context: PricingContext,
 ): Evaluation {
-  const {shelfPrice, unitsPerListing, sellPrice, totalFees, weightLb} = figures;
-  const {salesTaxPercent} = parameters;
-  const costAdjustment = {
-    ...NO_COST_ADJUSTMENT,
-    unitsPerListing,
-    salesTaxPercent,
-  };
-  const unitCosts = calculateUnitCosts(parameters, weightLb);
-  const totalUnitCosts = unitCosts && sumUnitCosts(unitCosts, 'amazon');
+  const {product} = listing;
+  const {parameters} = context;
+  const sellPrice = toBigOrNull(
+    inputs.sellPrice ?? getKnownValue(listing.price)?.amount ?? null,
+  );
+  const feeEstimate = getKnownValue(listing.feeEstimate);
+  const fees =
+    sellPrice && feeEstimate && calculateFees(feeEstimate, sellPrice);
+  const unitCosts = calculateUnitCosts(product, inputs, context);
+  const totalUnitCosts =
+    unitCosts && sumUnitCosts(unitCosts, inputs.fulfillmentChannel);
   const sale =
-    sellPrice && totalFees && totalUnitCosts
-      ? {sellPrice, totalFees, totalUnitCosts}
+    sellPrice && fees && totalUnitCosts
+      ? {sellPrice, totalFees: fees.total, totalUnitCosts}
       : null;
+
+  const costAdjustment = getCostAdjustment(product, inputs);
+  const shelfPrice = toBigOrNull(inputs.shelfPrice);
   const buyCost = shelfPrice && calculateBuyCost(shelfPrice, costAdjustment);
   const profit = sale && buyCost && calculateProfit(sale, buyCost);
   const maxBuyCost = sale && calculateMaxBuyCost(sale, parameters);
 
   return {
-    costAdjustment,
+    sellPrice,
+    fees,
     unitCosts,
+    totalUnitCosts,
+    costAdjustment,
     buyCost,
     profit,
     maxShelfPrice:
@@ -84,31 +81,52 @@ export function evaluatePurchase(
   };
 }
 
+/** Returns whether `product` is a multipack whose shelf units the user has not confirmed. */
+export function isPackUnconfirmed(
+  product: Product,
+  inputs: PurchaseInputs,
+): boolean {
+  return product.packSize !== null && inputs.unitsPerListing === null;
+}
+
+function getCostAdjustment(
+  product: Product,
+  inputs: PurchaseInputs,
+): CostAdjustment {
+  return {
+    // An unconfirmed pack counts as single shelf units, which cannot overstate the profit.
+    unitsPerListing: inputs.unitsPerListing ?? product.packSize ?? 1,
+    discountPercent: inputs.discountPercent,
+    extraDiscountPercent: inputs.extraDiscountPercent,
+    salesTaxPercent: inputs.salesTaxPercent,
+  };
+}
+
 /** Evaluates a purchase at the listing's own price, fees and weight. */
 export function evaluateListing(
-  listing: PricedListing,
+  product: Product & Pick<ProductDetail, 'price' | 'feeEstimate'>,
   purchase: {shelfPrice: Big | null; unitsPerListing?: number},
   parameters: UserParameters,
 ): Evaluation {
-  const figures = {
-    shelfPrice: purchase.shelfPrice,
-    unitsPerListing:
-      purchase.unitsPerListing ?? getDefaultUnitsPerListing(listing),
-    sellPrice: toBigOrNull(listing.price),
-    totalFees: toBigOrNull(listing.feeEstimate?.total ?? null),
-    weightLb: toBigOrNull(listing.weightLb),
-  };
-  return evaluatePurchase(listing, figures, parameters);
-}
-
-/**
- * Assumes that a multipack is made up from single shelf units, because that
- * assumption cannot overstate the profit.
- */
-export function getDefaultUnitsPerListing({
-  packSize,
-}: Pick<Product, 'packSize'>): number {
-  return packSize ?? 1;
+  return evaluatePurchase(
+    {
+      product,
+      price: {status: 'notRequested'},
+      feeEstimate: {
+        status: 'known',
+        value: product.feeEstimate,
+        fetchedAt: product.fetchedAt,
+        refreshStatus: 'idle',
+      },
+    },
+    {
+      ...getDefaultInputs(parameters),
+      sellPrice: product.price,
+      shelfPrice: purchase.shelfPrice?.toFixed() ?? null,
+      unitsPerListing: purchase.unitsPerListing ?? null,
+    },
+    {parameters, asOf: new Date()},
+  );
 }
 
 export function meetsThresholds(evaluation: Evaluation): boolean {

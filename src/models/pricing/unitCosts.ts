@@ -19,10 +19,10 @@ export interface PricingContext {
   asOf: Date;
 }
 
-type PackagedProduct = Pick<Product, 'weightLb'> & {
-  storageRates: {januaryToSeptember: string; octoberToDecember: string} | null;
-  placementFee: string | null;
-};
+type PackagedProduct = Pick<
+  Product,
+  'weightLb' | 'storageRates' | 'placementFee'
+>;
 type ShippingInputs = Pick<
   PurchaseInputs,
   'fulfillmentChannel' | 'weightLb' | 'postage'

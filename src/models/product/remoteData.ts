@@ -1,3 +1,5 @@
+const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+
 /** The state of a request that would replace a known value. */
 export type RefreshStatus = 'idle' | 'loading' | 'failed';
 
@@ -21,6 +23,19 @@ export type RemoteData<Value> =
 /** Returns the known value of `data`, or null if there is none. */
 export function getKnownValue<Value>(data: RemoteData<Value>): Value | null {
   return data.status === 'known' ? data.value : null;
+}
+
+/** Returns whether Amazon answered that there is no value. */
+export function isKnownAbsent(data: RemoteData<unknown>): boolean {
+  return data.status === 'known' && data.value === null;
+}
+
+/** Returns whether `data` was over 24 hours old at `asOf`. */
+export function isOutdated(data: RemoteData<unknown>, asOf: Date): boolean {
+  return (
+    data.status === 'known' &&
+    asOf.getTime() - Date.parse(data.fetchedAt) > MAX_AGE_MS
+  );
 }
 
 /** Returns whether a first request or a refresh of `data` is in flight. */

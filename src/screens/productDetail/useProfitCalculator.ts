@@ -2,10 +2,7 @@ import {useState} from 'react';
 
 import {useFees} from '../../hooks/useFees';
 import {useForm} from '../../hooks/useForm';
-import {
-  evaluatePurchase,
-  getDefaultUnitsPerListing,
-} from '../../models/pricing/evaluation';
+import {evaluateListing} from '../../models/pricing/evaluation';
 import {formatMoneyInput} from '../../models/pricing/money';
 import {useAppSelector} from '../../store/hooks';
 import {selectParameters} from '../../store/records.selectors';
@@ -46,7 +43,7 @@ export function useProfitCalculator({
   const {currency} = product;
   const parameters = useAppSelector(selectParameters);
   const [unitsPerListing, setUnitsPerListing] = useState(
-    initialUnitsPerListing ?? getDefaultUnitsPerListing(product),
+    initialUnitsPerListing ?? product.packSize ?? 1,
   );
   const form = useForm({
     schema: profitFormSchema,
@@ -86,7 +83,16 @@ export function useProfitCalculator({
     quantity: parseField(quantitySchema, values.quantity),
     figures,
     feeState,
-    evaluation: evaluatePurchase(product, figures, parameters),
+    evaluation: evaluateListing(
+      {
+        ...product,
+        price: sellPrice?.toFixed() ?? null,
+        feeEstimate: feeState.estimate,
+        weightLb: figures.weightLb?.toFixed() ?? null,
+      },
+      figures,
+      parameters,
+    ),
     isLoading:
       isLoadingDetail || (feeState.isLoading && feeState.fees === null),
     setUnitsPerListing,

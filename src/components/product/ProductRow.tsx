@@ -1,0 +1,101 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {formatMoney, formatSignedMoney} from '../../models/pricing/money';
+import {getKnownValue} from '../../models/product/remoteData';
+import {
+  getRecommendedMaxPrice,
+  type Verdict,
+} from '../../models/verdict/verdict';
+import type {Product} from '../../types/api';
+import {formatRank} from '../../utils/number';
+import {joinDetails} from '../../utils/text';
+import {AppText} from '../ui/AppText';
+import {ListRow} from '../ui/ListRow';
+import {ProductImage} from './ProductImage';
+import {VerdictBadge} from './VerdictBadge';
+import {describeOverrides, describeReasons} from './verdictText';
+
+interface ProductRowProps {
+  product: Product;
+  /** Null while the product has not been judged. */
+  verdict: Verdict | null;
+  /** Replaces the product's title, for example with a variation's size. */
+  title?: string;
+  /** Replaces the rank and price under the title, for example "Scan 14". */
+  caption?: string;
+  maxTitleLines?: number;
+  onPress: () => void;
+  /** Replaces the verdict at the end of the row. */
+  children?: ReactNode;
+}
+
+/** A product with its price, verdict and first reason, as a row of a grouped card. */
+export function ProductRow({
+  product,
+  verdict,
+  title = product.title,
+  caption = describeRankAndPrice(product, verdict),
+  maxTitleLines = 2,
+  onPress,
+  children = verdict && <VerdictFigure verdict={verdict} />,
+}: ProductRowProps) {
+  const reasonText =
+    verdict &&
+    joinDetails([
+      describeReasons(verdict)[0]?.shortText,
+      describeOverrides(verdict),
+    ]);
+  return (
+    <ListRow
+      leading={<ProductImage url={product.imageUrl} />}
+      title={title}
+      subtitle={joinDetails([caption, reasonText])}
+      maxTitleLines={maxTitleLines}
+      maxSubtitleLines={3}
+      onPress={onPress}>
+      {children}
+    </ListRow>
+  );
+}
+
+/** For example "#18,420 · $25.00". */
+export function describeRankAndPrice(
+  product: Product,
+  verdict: Verdict | null,
+): string {
+  const price = verdict && getKnownValue(verdict.listing.price);
+  return joinDetails([
+    product.currentRank !== null && formatRank(product.currentRank),
+    price && formatMoney(price.amount, product.currency),
+  ]);
+}
+
+function VerdictFigure({verdict}: {verdict: Verdict}) {
+  const figureText = verdict.status === 'skip' ? null : formatFigure(verdict);
+  return (
+    <View style={styles.figure}>
+      <VerdictBadge verdict={verdict} />
+      {figureText !== null && (
+        <AppText variant="footnote" color="textMuted">
+          {figureText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Returns the profit, or else "Pay up to". */
+function formatFigure(verdict: Verdict): string | null {
+  const {currency} = verdict.listing.product;
+  const {profit} = verdict.evaluation;
+  if (profit) {
+    return formatSignedMoney(profit.profitPerUnit, currency);
+  }
+  const maxPrice = getRecommendedMaxPrice(verdict);
+  return maxPrice && `up to ${formatMoney(maxPrice, currency)}`;
+}
+
+const styles = StyleSheet.create({
+  figure: {alignItems: 'flex-end', gap: 3},
+});

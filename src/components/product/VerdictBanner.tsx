@@ -1,0 +1,53 @@
+import {StyleSheet} from 'react-native';
+
+import type {Verdict} from '../../models/verdict/verdict';
+import {spacing} from '../../theme/layout';
+import {GradientView} from '../ui/GradientView';
+import {
+  type VerdictActionHandlers,
+  VerdictLine,
+  VerdictReasons,
+} from './VerdictReasons';
+import {
+  describeOverrides,
+  describePriceCondition,
+  getVerdictAppearance,
+} from './verdictText';
+import {VerdictTitle} from './VerdictTitle';
+
+interface VerdictBannerProps {
+  verdict: Verdict;
+  actionHandlers: VerdictActionHandlers;
+}
+
+/** The verdict, its figure and its reasons on its gradient, as the top of a card. */
+export function VerdictBanner({verdict, actionHandlers}: VerdictBannerProps) {
+  const overridesText = describeOverrides(verdict);
+  const otherGradeText = describePriceCondition(verdict);
+  return (
+    <GradientView
+      gradient={getVerdictAppearance(verdict).gradient}
+      hasFade
+      style={styles.banner}>
+      <VerdictTitle verdict={verdict} isProfitPreferred />
+      <VerdictReasons verdict={verdict} actionHandlers={actionHandlers} />
+      {otherGradeText !== null && (
+        <VerdictLine
+          icon="pricetag-outline"
+          text={`Amazon's price is for ${otherGradeText}`}
+        />
+      )}
+      {overridesText !== null && (
+        <VerdictLine icon="create-outline" text={`You set: ${overridesText}`} />
+      )}
+    </GradientView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: 2,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.small,
+  },
+});

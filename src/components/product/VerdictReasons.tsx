@@ -1,0 +1,91 @@
+import {StyleSheet, View} from 'react-native';
+
+import type {Verdict} from '../../models/verdict/verdict';
+import {spacing} from '../../theme/layout';
+import {AppText} from '../ui/AppText';
+import {BadgeButton} from '../ui/Badge';
+import {Icon, type IconName} from '../ui/Icon';
+import {Row} from '../ui/Row';
+import {
+  ACTION_LABELS,
+  type ReasonText,
+  type VerdictAction,
+} from './fixedReasonText';
+import {describeReasons, describeSuggestedQuantity} from './verdictText';
+
+const ICON_SIZE = 17;
+
+/** A reason has a button only if its action has a handler. */
+export type VerdictActionHandlers = Partial<Record<VerdictAction, () => void>>;
+
+interface VerdictReasonsProps {
+  verdict: Verdict;
+  actionHandlers: VerdictActionHandlers;
+}
+
+/** Lists every reason of `verdict` and the suggested quantity, for use on its gradient. */
+export function VerdictReasons({verdict, actionHandlers}: VerdictReasonsProps) {
+  const quantityText = describeSuggestedQuantity(verdict);
+  return (
+    <View style={styles.lines}>
+      {describeReasons(verdict).map(reason => (
+        <Reason
+          key={reason.text}
+          reason={reason}
+          actionHandlers={actionHandlers}
+        />
+      ))}
+      {quantityText !== null && (
+        <VerdictLine icon="cube-outline" text={quantityText} />
+      )}
+    </View>
+  );
+}
+
+interface ReasonProps {
+  reason: ReasonText;
+  actionHandlers: VerdictActionHandlers;
+}
+
+function Reason({reason, actionHandlers}: ReasonProps) {
+  const {icon, text, explanation, explanationIcon, action} = reason;
+  const onPress = action && actionHandlers[action];
+  return (
+    <>
+      <Row>
+        <View style={styles.text}>
+          <VerdictLine icon={icon} text={text} />
+        </View>
+        {action && onPress && (
+          <BadgeButton label={ACTION_LABELS[action]} onPress={onPress} />
+        )}
+      </Row>
+      {explanation !== undefined && (
+        <VerdictLine
+          icon={explanationIcon ?? 'information-circle-outline'}
+          text={explanation}
+        />
+      )}
+    </>
+  );
+}
+
+export function VerdictLine({icon, text}: {icon: IconName; text: string}) {
+  return (
+    <Row gap={spacing.small} align="flex-start">
+      <View style={styles.icon}>
+        <Icon name={icon} size={ICON_SIZE} color="text" />
+      </View>
+      <AppText variant="bodyStrong" style={[styles.text, styles.lineText]}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {gap: spacing.tiny},
+  icon: {paddingTop: 1},
+  text: {flex: 1},
+  lineText: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
+});

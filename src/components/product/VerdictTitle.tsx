@@ -1,0 +1,63 @@
+import {StyleSheet, View} from 'react-native';
+
+import {formatMoney} from '../../models/pricing/money';
+import {
+  getRecommendedMaxPrice,
+  isUnsellable,
+  type Verdict,
+} from '../../models/verdict/verdict';
+import {AppText} from '../ui/AppText';
+import {Icon} from '../ui/Icon';
+import {Row} from '../ui/Row';
+import {getMaxPriceLabel, getVerdictAppearance} from './verdictText';
+
+interface VerdictTitleProps {
+  verdict: Verdict;
+  /** Shows the profit in place of "Pay up to" once a cost is known. */
+  isProfitPreferred?: boolean;
+}
+
+/** The verdict's word and its main figure, in one row, for use on its gradient. */
+export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
+  const {label, icon} = getVerdictAppearance(verdict);
+  const figure =
+    (isProfitPreferred && getProfitFigure(verdict)) ||
+    getMaxPriceFigure(verdict);
+
+  return (
+    <Row gap={6} style={styles.row}>
+      <Icon name={icon} size={30} color="text" />
+      <AppText variant="verdict" role="heading" testID="verdict" isFitted>
+        {label}
+      </AppText>
+      {figure && (
+        <View accessible style={styles.figure}>
+          <AppText variant="label" isFitted>
+            {figure.label}
+          </AppText>
+          <AppText variant="headline" isFitted style={styles.amount}>
+            {formatMoney(figure.amount, verdict.listing.product.currency)}
+          </AppText>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+function getProfitFigure(verdict: Verdict) {
+  const {profit} = verdict.evaluation;
+  return profit && !isUnsellable(verdict)
+    ? {label: 'Profit each', amount: profit.profitPerUnit}
+    : null;
+}
+
+function getMaxPriceFigure(verdict: Verdict) {
+  const amount = getRecommendedMaxPrice(verdict);
+  return amount && {label: getMaxPriceLabel(verdict), amount};
+}
+
+const styles = StyleSheet.create({
+  row: {flexGrow: 1, flexShrink: 1, minHeight: 44},
+  figure: {flex: 1, alignItems: 'flex-end'},
+  amount: {fontWeight: '900', lineHeight: 28},
+});
