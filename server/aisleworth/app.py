@@ -11,6 +11,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from aisleworth.accounts.router import router as accounts_router
 from aisleworth.auth import jobs as auth_jobs
+from aisleworth.auth.bearer import has_valid_access_token
 from aisleworth.auth.providers import create_oidc_clients
 from aisleworth.auth.router import router as auth_router
 from aisleworth.buy_lists.router import router as buy_lists_router
@@ -109,7 +110,7 @@ def create_api() -> FastAPI:
         app.include_router(router, dependencies=[UPSTREAM_DEADLINE])
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_RESPONSE_BYTES, compresslevel=3)
-    app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_BY_PATH)
+    app.add_middleware(BodyLimitMiddleware, BODY_LIMITS_BY_PATH, has_valid_access_token)
     app.add_middleware(RequestLoggingMiddleware)
     app.add_middleware(NoStoreMiddleware)
     return app

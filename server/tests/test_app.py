@@ -60,13 +60,12 @@ def test_every_job_is_scheduled(app):
     assert {job.name for job in create_scheduler(app).get_jobs()} == {
         "take_due_snapshots",
         "log_backlog",
-        "process_next_sheet",
+        "process_due_price_sheets",
         "request_imports_of_new_links",
         "run_due_imports",
         "send_expiry_notices",
         "purge_expired_sign_ins",
         "purge_expired_consents",
-        "purge_expired_leases",
         "purge_full_buckets",
         "purge_stale_caches",
     }

@@ -1,46 +1,15 @@
-import type {
-  ColumnMapping,
-  PriceSheet,
-  PriceSheetPreview,
-  ProductDetail,
-  ProductMatch,
-  Restriction,
-  RowResult,
-} from '../types/api';
-import {buildProductDetail, buildRestriction, TEST_GTIN} from './factories';
+import type {PriceSheet, PriceSheetPreview, RowResult} from '../types/api';
 import {installFakeServer, type ServerData} from './fakeServer';
+import {buildPriceSheet, buildRowResult} from './priceSheetFactories';
 import {openTab, pressControl, renderApp} from './renderApp';
 
-export const COLUMN_MAPPING: ColumnMapping = {
-  codeIndex: 0,
-  costIndex: 1,
-  casePackIndex: null,
-  isCostPerCase: false,
-  decimalSeparator: null,
-};
+export {
+  buildMatch,
+  buildRowResult,
+  COLUMN_MAPPING,
+} from './priceSheetFactories';
+
 const RESULT_PAGE_SIZE = 2;
-
-export function buildMatch(
-  product: Partial<ProductDetail> = {},
-  status: Restriction['status'] = 'allowed',
-): ProductMatch {
-  return {
-    product: buildProductDetail(product),
-    restriction: buildRestriction({status}),
-  };
-}
-
-export function buildRowResult(overrides: Partial<RowResult> = {}): RowResult {
-  return {
-    rowNumber: 2,
-    description: 'Tile set',
-    code: TEST_GTIN,
-    unitCost: '10.00',
-    error: null,
-    matches: [buildMatch()],
-    ...overrides,
-  };
-}
 
 export interface PriceSheetOptions extends Partial<ServerData> {
   sheet?: Partial<PriceSheet>;
@@ -55,21 +24,12 @@ export async function renderPriceSheets({
   rows = [buildRowResult()],
   ...serverData
 }: PriceSheetOptions = {}) {
-  const sheet: PriceSheet = {
-    id: 'sheet-1',
-    fileName: 'acme.csv',
-    worksheetName: null,
+  const sheet = buildPriceSheet({
     headers: ['UPC', 'Dealer Price', 'MSRP'],
-    columnMapping: COLUMN_MAPPING,
-    status: 'completed',
-    currency: 'USD',
     rowCount: rows.length,
     processedRowCount: rows.length,
-    remainingSeconds: null,
-    isRetrying: false,
-    createdAt: '2027-01-02T12:00:00.000Z',
     ...sheetOverrides,
-  };
+  });
   const priceSheets = [sheet];
   const server = installFakeServer(serverData);
   server.setHandler('GET /price-sheets', () => ({priceSheets}));

@@ -1,32 +1,52 @@
+"""Errors of the price sheet routes. The app shows a RefusedFileError's message to the user."""
+
 from http import HTTPStatus
 
 from aisleworth.core.errors import ApiError, ErrorCode, InvalidInputError
 
 
-class UnreadableSheetError(InvalidInputError):
+class RefusedFileError(InvalidInputError):
+    """Its message names the cause and the remedy, in the user's words."""
+
+
+class UnreadableFileError(RefusedFileError):
     code = ErrorCode.SHEET_UNREADABLE
 
 
-class UnsupportedFormatError(InvalidInputError):
+class UnsupportedFormatError(RefusedFileError):
     code = ErrorCode.SHEET_UNSUPPORTED_FORMAT
 
 
-class EmptySheetError(InvalidInputError):
+class EmptyFileError(RefusedFileError):
     code = ErrorCode.SHEET_EMPTY
 
 
-class TooManyRowsError(InvalidInputError):
+class TooManyRowsError(RefusedFileError):
     code = ErrorCode.SHEET_TOO_MANY_ROWS
 
 
-class TooManyColumnsError(InvalidInputError):
+class TooManyColumnsError(RefusedFileError):
     code = ErrorCode.SHEET_TOO_MANY_COLUMNS
 
 
-class SheetLimitError(InvalidInputError):
+class FileTooComplexError(RefusedFileError):
+    code = ErrorCode.SHEET_TOO_COMPLEX
+
+
+class FileTooLargeError(RefusedFileError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = ErrorCode.PAYLOAD_TOO_LARGE
+
+
+class PriceSheetLimitError(RefusedFileError):
     code = ErrorCode.SHEET_LIMIT_REACHED
 
 
-class SheetConflictError(ApiError):
+class UploadInProgressError(RefusedFileError):
+    status_code = HTTPStatus.CONFLICT
+    code = ErrorCode.CONFLICT
+
+
+class PriceSheetConflictError(ApiError):
     status_code = HTTPStatus.CONFLICT
     code = ErrorCode.CONFLICT

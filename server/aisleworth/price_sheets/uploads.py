@@ -1,85 +1,100 @@
 """Turns an uploaded file into a draft price sheet. The file itself is not kept."""
 
-import asyncio
-from collections.abc import Sequence
+from functools import partial
 from pathlib import Path
+from urllib.parse import unquote
 from uuid import UUID
 
 import aiofiles.tempfile
 from fastapi import UploadFile
-from sqlalchemy import Integer, column, delete, func, insert, literal, select
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.users import lock_user
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.notifications import Topic, publish_change
-from aisleworth.core.errors import PayloadTooLargeError
 from aisleworth.core.http.body_limit import BYTES_PER_MB
-from aisleworth.price_sheets.models import PriceSheetRecord, PriceSheetRowRecord
-from aisleworth.price_sheets.reader.layout import SheetLayout, read_sheet_layout
-from aisleworth.price_sheets.reader.tables import Row, normalize_text
-from aisleworth.price_sheets.schemas import PriceSheet, PriceSheetStatus
+from aisleworth.price_sheets.errors import FileTooLargeError, PriceSheetLimitError
+from aisleworth.price_sheets.isolation import run_isolated
+from aisleworth.price_sheets.models import PriceSheetRecord, WorksheetRecord
+from aisleworth.price_sheets.queries import copy_worksheet
+from aisleworth.price_sheets.reader.tables import normalize_text
+from aisleworth.price_sheets.reader.worksheets import ParsedFile, parse_file
+from aisleworth.price_sheets.schemas import PriceSheet, WorkbookSummary, WorksheetSummary
+from aisleworth.price_sheets.upload_locks import hold_upload_lock
+from aisleworth.seller_links.service import get_seller_link
 
-MAX_UPLOAD_MB = 10
-MAX_DRAFT_COUNT = 5
+MAX_UPLOAD_MB = 30
+MAX_PRICE_SHEET_COUNT = 100
 DEFAULT_FILE_NAME = "Price sheet"
 
 
 async def create_price_sheet(
     context: AppContext, *, user_id: UUID, upload: UploadFile
 ) -> PriceSheet:
-    layout = await _read_upload(upload)
-    sheet = PriceSheetRecord(
-        user_id=user_id,
-        file_name=normalize_text(upload.filename or "") or DEFAULT_FILE_NAME,
-        worksheet_name=layout.worksheet_name,
-        headers=layout.headers,
-        column_mapping=layout.column_mapping,
-        row_count=len(layout.rows),
+    """Parse `upload` and store it as a draft. A user has one upload in progress at a time."""
+    async with hold_upload_lock(context.database, user_id=user_id):
+        async with context.database() as session:
+            await _check_price_sheet_count(session, user_id=user_id)
+            seller_link = await get_seller_link(session, user_id=user_id)
+        parsed_file = await _parse_upload(upload, account_currency=seller_link.currency)
+        # React Native percent-encodes the name of an uploaded file.
+        file_name = normalize_text(unquote(upload.filename or "")) or DEFAULT_FILE_NAME
+        price_sheet = PriceSheetRecord(user_id=user_id, file_name=file_name)
+        async with context.database.begin() as session:
+            await lock_user(session, user_id=user_id)
+            await _store_parsed_file(session, price_sheet, parsed_file)
+            await publish_change(session, user_id=user_id, topic=Topic.PRICE_SHEETS)
+    return PriceSheet.model_validate(price_sheet)
+
+
+async def _check_price_sheet_count(session: AsyncSession, *, user_id: UUID) -> None:
+    result = await session.execute(
+        select(func.count(PriceSheetRecord.id)).filter_by(user_id=user_id)
     )
-    async with context.database.begin() as session:
-        await lock_user(session, user_id=user_id)
-        session.add(sheet)
-        await session.flush()
-        await _insert_rows(session, sheet_id=sheet.id, rows=layout.rows)
-        await _delete_oldest_drafts(session, user_id=user_id)
-        await publish_change(session, user_id=user_id, topic=Topic.PRICE_SHEETS)
-    return PriceSheet.model_validate(sheet)
+    if result.scalar_one() >= MAX_PRICE_SHEET_COUNT:
+        raise PriceSheetLimitError(
+            f"You can keep {MAX_PRICE_SHEET_COUNT} price sheets. Delete one first."
+        )
 
 
-async def _read_upload(upload: UploadFile) -> SheetLayout:
+async def _parse_upload(upload: UploadFile, *, account_currency: str) -> ParsedFile:
+    if (upload.size or 0) > MAX_UPLOAD_MB * BYTES_PER_MB:
+        raise FileTooLargeError(
+            f"That file is over {MAX_UPLOAD_MB} MB. Split it or remove its pictures."
+        )
     async with aiofiles.tempfile.TemporaryDirectory() as directory:
         path = Path(directory) / "upload"
-        byte_count = 0
         async with aiofiles.open(path, "wb") as temporary_file:
             while chunk := await upload.read(BYTES_PER_MB):
-                byte_count += await temporary_file.write(chunk)
-                if byte_count > MAX_UPLOAD_MB * BYTES_PER_MB:
-                    raise PayloadTooLargeError(f"file: must be at most {MAX_UPLOAD_MB} MB")
-        return await asyncio.to_thread(read_sheet_layout, path)
+                await temporary_file.write(chunk)
+        return await run_isolated(partial(parse_file, path, account_currency))
 
 
-async def _insert_rows(session: AsyncSession, *, sheet_id: UUID, rows: Sequence[Row]) -> None:
-    """Send all `rows` as one JSON parameter, which is much faster than one statement a row."""
-    values = [{"row_number": row.row_number, "cells": row.cells} for row in rows]
-    records = (
-        func.jsonb_to_recordset(literal(values, JSONB))
-        .table_valued(column("row_number", Integer), column("cells", JSONB))
-        .render_derived(with_types=True)
-    )
-    await session.execute(
-        insert(PriceSheetRowRecord).from_select(
-            ["sheet_id", "row_number", "cells"], select(literal(sheet_id), records)
+async def _store_parsed_file(
+    session: AsyncSession, price_sheet: PriceSheetRecord, parsed_file: ParsedFile
+) -> None:
+    """Store the proposed worksheet's rows and, if the user has a choice, every worksheet."""
+    worksheets = [
+        WorksheetRecord(
+            index=index,
+            name=worksheet.name,
+            headers=worksheet.headers,
+            column_mapping=worksheet.column_mapping,
+            row_count=worksheet.row_count,
+            rows_json=worksheet.rows_json,
+            skipped_rows=worksheet.skipped_rows,
         )
+        for index, worksheet in enumerate(parsed_file.worksheets)
+    ]
+    price_sheet.workbook = WorkbookSummary(
+        worksheets=[WorksheetSummary.model_validate(worksheet) for worksheet in worksheets],
+        oversized_worksheet_names=parsed_file.oversized_worksheet_names,
     )
-
-
-async def _delete_oldest_drafts(session: AsyncSession, *, user_id: UUID) -> None:
-    oldest_draft_ids = (
-        select(PriceSheetRecord.id)
-        .filter_by(user_id=user_id, status=PriceSheetStatus.DRAFT)
-        .order_by(PriceSheetRecord.created_at.desc())
-        .offset(MAX_DRAFT_COUNT)
-    )
-    await session.execute(delete(PriceSheetRecord).where(PriceSheetRecord.id.in_(oldest_draft_ids)))
+    await copy_worksheet(session, price_sheet, worksheets[parsed_file.proposed_index])
+    if len(worksheets) == 1:
+        price_sheet.worksheet_name = None
+        return
+    for worksheet in worksheets:
+        worksheet.sheet_id = price_sheet.id
+    session.add_all(worksheets)

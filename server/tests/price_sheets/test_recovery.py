@@ -2,37 +2,37 @@
 
 import asyncio
 from contextlib import suppress
+from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, func, update
 from sqlalchemy.exc import OperationalError
 
-from aisleworth.catalog.products.models import CachedResponseRecord
-from aisleworth.price_sheets import leases
-from aisleworth.price_sheets.jobs import process_next_sheet
-from aisleworth.price_sheets.models import PriceSheetRecord
+from aisleworth.price_sheets.lookup import figures, queue
 from tests.amazon.bodies import build_asin
 from tests.fixtures.servers import receive_topic
-from tests.price_sheets.api import build_csv, list_results, post_action, reload_sheet, start_sheet
+from tests.price_sheets.api import (
+    build_csv,
+    list_results,
+    post_action,
+    reload_price_sheet,
+    start_price_sheet,
+)
 
-# One chunk of 60 rows, and a second chunk of one.
-ROW_COUNT = 61
 TIMEOUT_SECONDS = 30
 
 
 class BlockedJob:
-    """A job that has stored its first chunk and is waiting for Amazon in its second."""
+    """A job that has stored the first of two rows, and is waiting for the price of the second."""
 
-    def __init__(self, sheet, amazon, amazon_client):
-        self.sheet = sheet
+    def __init__(self, price_sheet, amazon, run_job):
+        self.price_sheet = price_sheet
         self.has_blocked = asyncio.Event()
         self._is_released = asyncio.Event()
         amazon.intercept_call = self._intercept_call
-        self.task = asyncio.create_task(process_next_sheet(amazon_client))
+        self.task = asyncio.create_task(run_job())
 
     async def _intercept_call(self, _operation, request):
-        is_last_row = request.url.params.get("asin") == build_asin(ROW_COUNT - 1)
-        if is_last_row and not self.has_blocked.is_set():
+        if request.url.params.get("Asins") == build_asin(1) and not self.has_blocked.is_set():
             self.has_blocked.set()
             await self._is_released.wait()
 
@@ -42,40 +42,43 @@ class BlockedJob:
 
     async def kill_task(self):
         self.task.cancel()
-        await asyncio.wait([self.task])
         self._is_released.set()
+        await asyncio.wait([self.task])
+
+
+@pytest.fixture(autouse=True)
+def process_one_row_at_a_time(monkeypatch):
+    monkeypatch.setattr(figures, "CHUNK_SIZE", 1)
+    monkeypatch.setattr(figures, "CONCURRENT_CHUNK_COUNT", 1)
 
 
 @pytest.fixture
-async def job(linked_client, amazon, amazon_client):
-    sheet = await start_sheet(linked_client, build_csv(amazon.add_products(ROW_COUNT)))
-    job = BlockedJob(sheet, amazon, amazon_client)
+async def job(linked_client, amazon, run_job):
+    price_sheet = await start_price_sheet(linked_client, build_csv(amazon.add_products(2)))
+    job = BlockedJob(price_sheet, amazon, run_job)
     await asyncio.wait_for(job.has_blocked.wait(), TIMEOUT_SECONDS)
     yield job
     await job.kill_task()
 
 
-@pytest.fixture
-def retry_after_lease(context, amazon_client):
-    async def retry():
-        async with context.database.begin() as session:
-            await session.execute(update(PriceSheetRecord).values(lease_expires_at=func.now()))
-        await process_next_sheet(amazon_client)
-
-    return retry
-
-
-async def get_progress(client, sheet):
-    sheet = await reload_sheet(client, sheet)
-    return sheet["status"], sheet["processedRowCount"], len(await list_results(client, sheet))
+async def get_progress(client, price_sheet):
+    """Return the status, the processed row count and the number of results."""
+    price_sheet = await reload_price_sheet(client, price_sheet)
+    results = await list_results(client, price_sheet)
+    return price_sheet["status"], price_sheet["processedRowCount"], len(results)
 
 
 async def test_results_are_readable_while_the_job_runs(linked_client, job):
-    assert await get_progress(linked_client, job.sheet) == ("running", 60, 60)
+    assert await get_progress(linked_client, job.price_sheet) == ("running", 1, 1)
+
+
+@pytest.mark.usefixtures("job")
+async def test_no_check_starts_before_every_row_has_its_figures(amazon):
+    assert "getListingsRestrictions" not in amazon.get_operations()
 
 
 async def test_remaining_time_is_known_after_the_first_chunk(linked_client, job):
-    assert (await reload_sheet(linked_client, job.sheet))["remainingSeconds"] is not None
+    assert (await reload_price_sheet(linked_client, job.price_sheet))["remainingSeconds"] > 0
 
 
 async def test_stored_chunk_is_published(linked_client, job, subscribe_client):
@@ -87,89 +90,86 @@ async def test_stored_chunk_is_published(linked_client, job, subscribe_client):
 
 
 async def test_cancel_keeps_stored_results_and_adds_none(linked_client, job):
-    await post_action(linked_client, job.sheet, "cancel")
+    await post_action(linked_client, job.price_sheet, "cancel")
     await job.finish_task()
 
-    assert await get_progress(linked_client, job.sheet) == ("cancelled", 60, 60)
+    assert await get_progress(linked_client, job.price_sheet) == ("cancelled", 1, 1)
 
 
-async def test_resumes_after_a_kill(linked_client, job, retry_after_lease):
+async def test_resumes_after_a_kill(linked_client, job, run_job):
     await job.kill_task()
 
-    await retry_after_lease()
+    await run_job()
 
-    assert await get_progress(linked_client, job.sheet) == ("completed", 61, 61)
-
-
-async def test_resumed_job_does_not_look_up_stored_rows(amazon, context, job, retry_after_lease):
-    await job.kill_task()
-    # The cache would hide a repeated lookup.
-    async with context.database.begin() as session:
-        await session.execute(delete(CachedResponseRecord))
-
-    await retry_after_lease()
-
-    requests = amazon.get_requests("getListingsRestrictions")
-    assert [request.url.params["asin"] for request in requests].count(build_asin(0)) == 1
+    assert await get_progress(linked_client, job.price_sheet) == ("completed", 2, 2)
 
 
 async def test_completes_after_every_connection_is_dropped(
-    linked_client, job, retry_after_lease, drop_connections
+    linked_client, job, run_job, drop_connections
 ):
     drop_connections()
     # The job fails only if it was using a connection at that moment.
     with suppress(OperationalError):
         await job.finish_task()
 
-    await retry_after_lease()
+    await run_job()
 
-    assert await get_progress(linked_client, job.sheet) == ("completed", 61, 61)
+    assert await get_progress(linked_client, job.price_sheet) == ("completed", 2, 2)
 
 
-async def test_former_lease_holder_stores_nothing(linked_client, context, job):
-    await post_action(linked_client, job.sheet, "cancel")
-    await post_action(linked_client, job.sheet, "resume")
-    await leases.claim_sheet(context.database)
+async def test_job_that_lost_its_claim_stores_nothing(linked_client, context, job):
+    await post_action(linked_client, job.price_sheet, "cancel")
+    await post_action(linked_client, job.price_sheet, "resume")
+    await queue.claim_price_sheet(context.database)
 
     await job.finish_task()
 
-    assert await get_progress(linked_client, job.sheet) == ("running", 60, 60)
+    assert await get_progress(linked_client, job.price_sheet) == ("running", 1, 1)
 
 
-async def test_only_one_of_several_processes_claims_a_sheet(linked_client, context):
-    await start_sheet(linked_client, build_csv(["012345678905"]))
+async def test_a_sellers_price_sheets_get_their_figures_one_at_a_time(linked_client, context):
+    await start_price_sheet(linked_client, build_csv(["012345678905"]))
+    await start_price_sheet(linked_client, build_csv(["012345678905"]))
+    await queue.claim_price_sheet(context.database)
 
-    claims = await asyncio.gather(*(leases.claim_sheet(context.database) for _ in range(4)))
-
-    assert claims.count(None) == 3
-
-
-async def test_a_sellers_sheets_run_one_at_a_time(linked_client, context):
-    await start_sheet(linked_client, build_csv(["012345678905"]))
-    await start_sheet(linked_client, build_csv(["012345678905"]))
-    await leases.claim_sheet(context.database)
-
-    assert await leases.claim_sheet(context.database) is None
+    assert await queue.claim_price_sheet(context.database) is None
 
 
-async def test_retries_after_an_amazon_outage(linked_client, amazon, retry_after_lease):
-    sheet = await start_sheet(linked_client, build_csv(amazon.add_products(1)))
+async def test_sellers_take_turns_by_chunk(
+    linked_client, other_client, other_user, link_seller, amazon, run_job, monkeypatch
+):
+    monkeypatch.setattr(queue, "OVERDUE_DELAY", timedelta())
+    await link_seller(other_user, seller_id="SELLER2")
+    codes = amazon.add_products(4)
+    await start_price_sheet(linked_client, build_csv(codes[:3]))
+    await start_price_sheet(other_client, build_csv(codes[3:]))
+
+    await run_job()
+
+    requests = amazon.get_requests("getCompetitivePricing")
+    priced_asins = [request.url.params["Asins"] for request in requests]
+    assert priced_asins == [build_asin(0), build_asin(3), build_asin(1), build_asin(2)]
+
+
+async def test_retries_after_an_amazon_outage(linked_client, amazon, run_job):
+    price_sheet = await start_price_sheet(linked_client, build_csv(amazon.add_products(1)))
     amazon.override_response("getMyFeesEstimates", 503)
-    await retry_after_lease()
+    await run_job()
+    progress_during_outage = await get_progress(linked_client, price_sheet)
     amazon.intercept_call = None
 
-    await retry_after_lease()
+    await run_job()
 
-    [row] = await list_results(linked_client, sheet)
-    assert row["matches"][0]["product"]["feeEstimate"]["total"] == "6.00"
+    assert progress_during_outage == ("running", 0, 0)
+    assert await get_progress(linked_client, price_sheet) == ("completed", 1, 1)
 
 
-async def test_fails_after_too_many_retries(linked_client, amazon, retry_after_lease, monkeypatch):
-    monkeypatch.setattr(leases, "MAX_RETRY_COUNT", 1)
-    sheet = await start_sheet(linked_client, build_csv(amazon.add_products(1)))
+async def test_fails_after_too_many_attempts(linked_client, amazon, run_job, monkeypatch):
+    monkeypatch.setattr(queue, "MAX_ATTEMPT_COUNT", 2)
+    price_sheet = await start_price_sheet(linked_client, build_csv(amazon.add_products(1)))
     amazon.override_response("searchCatalogItems", 503)
 
     for _ in range(3):
-        await retry_after_lease()
+        await run_job()
 
-    assert await get_progress(linked_client, sheet) == ("failed", 0, 0)
+    assert await get_progress(linked_client, price_sheet) == ("failed", 0, 0)

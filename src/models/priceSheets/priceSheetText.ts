@@ -15,6 +15,8 @@ export const ROW_OUTCOME_LABELS: Record<RowOutcome, string> = {
 
 export function describeRowError({code, cell}: RowError): string {
   switch (code) {
+    case 'extra_cells':
+      return 'More cells than the header, so its values may be in the wrong columns.';
     case 'missing_code':
       return 'No barcode or ASIN.';
     case 'invalid_code':

@@ -1,88 +1,61 @@
-"""Finds the product table in an uploaded file: its worksheet, header row and columns."""
+"""Sorts the rows of a table into its header, its products and the rows that are skipped."""
 
 import re
-from collections import Counter
-from collections.abc import Sequence
-from contextlib import closing
 from dataclasses import dataclass
-from itertools import takewhile
-from pathlib import Path
 
-from aisleworth.price_sheets.errors import EmptySheetError, TooManyRowsError
-from aisleworth.price_sheets.reader.cells import is_code
-from aisleworth.price_sheets.reader.columns import classify_header, propose_column_mapping
-from aisleworth.price_sheets.reader.schemas import ColumnMapping
-from aisleworth.price_sheets.reader.tables import Row, Table, read_tables
+from aisleworth.price_sheets.reader.cells import parse_amounts
+from aisleworth.price_sheets.reader.codes import resembles_code
+from aisleworth.price_sheets.reader.header_rows import find_first_header, is_header_row, read_header
+from aisleworth.price_sheets.reader.sections import Section, merge_sections
+from aisleworth.price_sheets.reader.tables import Row, Table
 
-MAX_ROW_COUNT = 20_000
-# The header and the columns are found from this many rows at the top of the table.
-SAMPLE_ROW_COUNT = 200
-# Leaves room for title, header and totals rows, which do not count towards MAX_ROW_COUNT.
-MAX_TABLE_ROW_COUNT = MAX_ROW_COUNT + 1_000
-# A label such as "Total items" among cells that hold no other word.
-TOTALS_ROW_PATTERN = re.compile(
-    r"[\W\d]*((grand |sub-? ?)?totals?( (items|units|rows|cases|cost|value|qty))?|summe|gesamt)"
-    r"[\W\d]*",
+TOTALS_LABEL_PATTERN = re.compile(
+    r"\W*((grand |sub-? ?)?totals?( (items|units|rows|cases|cost|value|qty))?|summe|gesamt)[\W\d]*",
     re.IGNORECASE,
 )
 
 
 @dataclass(frozen=True)
-class SheetLayout:
-    worksheet_name: str | None
+class Layout:
+    """Each row of the table is in exactly one of `header_rows`, `rows` and `skipped_rows`."""
+
     headers: list[str]
+    header_rows: list[Row]
     rows: list[Row]
-    column_mapping: ColumnMapping
+    skipped_rows: list[Row]
 
 
-def read_sheet_layout(path: Path) -> SheetLayout:
-    """Return the file's first table with a code column or, with none, its first with rows."""
-    first_layout = None
-    with closing(read_tables(path, max_row_count=MAX_TABLE_ROW_COUNT + 1)) as tables:
-        for layout in map(_build_layout, tables):
-            if not layout.rows:
-                continue
-            if layout.column_mapping.code_index is not None:
-                return layout
-            first_layout = first_layout or layout
-    if first_layout is None:
-        raise EmptySheetError("file: has no product rows")
-    return first_layout
+def build_layout(table: Table) -> Layout:
+    rows = table.rows
+    first_header = find_first_header(rows)
+    has_several_columns = any(sum(map(bool, row.cells)) > 1 for row in rows)
+    sections = [Section(first_header.cells)]
+    skipped_rows = rows[: first_header.start_index]
+    header_end_index = first_header.end_index
+    for index in range(first_header.end_index, len(rows)):
+        row = rows[index]
+        if index >= header_end_index and is_header_row(row):
+            header = read_header(rows, index)
+            header_end_index = header.end_index
+            if header.cells != sections[-1].headers:
+                sections.append(Section(header.cells))
+        is_heading = has_several_columns and _is_section_heading(row)
+        if index < header_end_index or is_heading or _is_totals_row(row):
+            skipped_rows.append(row)
+        else:
+            sections[-1].rows.append(row)
+    merged = merge_sections(sections, is_delimited=table.is_delimited)
+    header_rows = rows[first_header.start_index : first_header.end_index]
+    return Layout(merged.headers, header_rows, merged.rows, skipped_rows)
 
 
-def _build_layout(table: Table) -> SheetLayout:
-    header_row = _find_header_row(table.rows[:SAMPLE_ROW_COUNT])
-    rows = [
-        row
-        for row in table.rows
-        if row.row_number > header_row.row_number and _is_product_row(row, header_row)
-    ]
-    if len(rows) > MAX_ROW_COUNT or len(table.rows) > MAX_TABLE_ROW_COUNT:
-        raise TooManyRowsError(f"file: must have at most {MAX_ROW_COUNT:,} rows")
-    column_count = max(len(row.cells) for row in [header_row, *rows])
-    headers = [header_row.get_cell(index) for index in range(column_count)]
-    column_mapping = propose_column_mapping(headers, rows[:SAMPLE_ROW_COUNT])
-    return SheetLayout(table.worksheet_name, headers, rows, column_mapping)
+def _is_section_heading(row: Row) -> bool:
+    """Return whether `row` holds a single text, such as "TOYS", that is not a code or a number."""
+    text, *other_texts = set(row.cells) - {""}
+    return not other_texts and not resembles_code(text) and not parse_amounts(text)
 
 
-def _find_header_row(rows: Sequence[Row]) -> Row:
-    """Return the row above the first code that names the most columns, or an empty row 0."""
-    code_counts = Counter(
-        index for row in rows for index, cell in enumerate(row.cells) if is_code(cell)
-    )
-    code_index = max(code_counts, key=lambda index: code_counts[index], default=None)
-    candidate_rows = takewhile(lambda row: not is_code(row.get_cell(code_index)), rows)
-    return max(candidate_rows, key=_rank_header_row, default=Row(0, []))
-
-
-def _rank_header_row(row: Row) -> tuple[int, int, int]:
-    column_kinds = {classify_header(cell) for cell in row.cells} - {None}
-    label_count = sum(cell[:1].isalpha() for cell in row.cells)
-    return len(column_kinds), label_count, row.row_number
-
-
-def _is_product_row(row: Row, header_row: Row) -> bool:
-    """Exclude totals rows, and the header where it is repeated on each printed page."""
-    if TOTALS_ROW_PATTERN.fullmatch(" ".join(row.cells)):
-        return any(map(is_code, row.cells))
-    return row.cells != header_row.cells
+def _is_totals_row(row: Row) -> bool:
+    first_cell = next(filter(None, row.cells))
+    has_label = TOTALS_LABEL_PATTERN.fullmatch(first_cell) is not None
+    return has_label and not any(map(resembles_code, row.cells))

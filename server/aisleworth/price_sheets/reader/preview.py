@@ -1,41 +1,67 @@
-"""Shows how a sheet reads under a column mapping, before any lookup."""
+"""Shows how a price sheet reads under a column mapping, before any lookup."""
 
 from collections.abc import Sequence
+from itertools import chain
+
+from pydantic import TypeAdapter
 
 from aisleworth.price_sheets.reader.cells import infer_decimal_separator, is_ambiguous_amount
-from aisleworth.price_sheets.reader.layout import SAMPLE_ROW_COUNT
+from aisleworth.price_sheets.reader.columns.case_packs import list_case_pack_candidates
+from aisleworth.price_sheets.reader.columns.costs import build_cost_options, list_cost_candidates
+from aisleworth.price_sheets.reader.columns.samples import Column, sample_columns
+from aisleworth.price_sheets.reader.currencies import NAMED_CURRENCY_PATTERN, find_currency
 from aisleworth.price_sheets.reader.rows import RowParser
-from aisleworth.price_sheets.reader.schemas import ColumnMapping, PriceSheetPreview
+from aisleworth.price_sheets.reader.schemas import ColumnMapping, ColumnPreview, RowsPreview
 from aisleworth.price_sheets.reader.tables import Row
 
 PREVIEW_ROW_COUNT = 5
-
-
-def resolve_decimal_separator(column_mapping: ColumnMapping, rows: Sequence[Row]) -> ColumnMapping:
-    """Fill a null `decimal_separator` from the cost column, where its cells prove one."""
-    cost_cells = (row.get_cell(column_mapping.cost_index) for row in rows)
-    separator = column_mapping.decimal_separator or infer_decimal_separator(cost_cells)
-    return column_mapping.model_copy(update={"decimal_separator": separator})
+SAMPLE_CELL_COUNT = 3
 
 
 def build_preview(
-    headers: Sequence[str], rows: Sequence[Row], column_mapping: ColumnMapping
-) -> PriceSheetPreview:
-    parser = RowParser(headers, resolve_decimal_separator(column_mapping, rows))
-    return PriceSheetPreview(
+    headers: Sequence[str], rows_json: str, column_mapping: ColumnMapping, account_currency: str
+) -> RowsPreview:
+    """Parse every row of `rows_json`, a JSON array of Row. Run it with `run_isolated`."""
+    rows = TypeAdapter(list[Row]).validate_json(rows_json)
+    columns = sample_columns(headers, rows)
+    cost_cells = list(dict.fromkeys(row.get_cell(column_mapping.cost_index) for row in rows))
+    inferred_separator = infer_decimal_separator(cost_cells)
+    separator = column_mapping.decimal_separator or inferred_separator
+    parser = RowParser(headers, column_mapping.model_copy(update={"decimal_separator": separator}))
+    ambiguous_costs = filter(is_ambiguous_amount, [] if inferred_separator else cost_cells)
+    currencies = _list_cost_currencies(columns, column_mapping.cost_index, rows)
+    return RowsPreview(
         first_rows=[parser.parse_row(row) for row in rows[:PREVIEW_ROW_COUNT]],
-        sample_cells=[_find_sample_cell(rows, index) for index in range(len(headers))],
+        sample_cells=[next(iter(column.filled_cells), "") for column in columns],
+        columns=[_build_column_preview(column, columns) for column in columns],
+        cost_candidate_indexes=[column.index for column in list_cost_candidates(columns)],
+        case_pack_candidate_indexes=[column.index for column in list_case_pack_candidates(columns)],
         unreadable_row_count=sum(parser.parse_row(row).error is not None for row in rows),
-        ambiguous_cost=_find_ambiguous_cost(rows, column_mapping.cost_index),
+        ambiguous_cost=next(ambiguous_costs, None),
+        decimal_separator=separator,
+        foreign_currency=next((code for code in currencies if code != account_currency), None),
     )
 
 
-def _find_sample_cell(rows: Sequence[Row], index: int) -> str:
-    return next(filter(None, (row.get_cell(index) for row in rows[:SAMPLE_ROW_COUNT])), "")
+def _build_column_preview(column: Column, columns: Sequence[Column]) -> ColumnPreview:
+    return ColumnPreview(
+        sample_cells=column.filled_cells[:SAMPLE_CELL_COUNT],
+        cost_options=build_cost_options(columns, column),
+    )
 
 
-def _find_ambiguous_cost(rows: Sequence[Row], cost_index: int | None) -> str | None:
-    cost_cells = [row.get_cell(cost_index) for row in rows]
-    if infer_decimal_separator(cost_cells):
-        return None
-    return next(filter(is_ambiguous_amount, cost_cells), None)
+def _list_cost_currencies(
+    columns: Sequence[Column], cost_index: int | None, rows: Sequence[Row]
+) -> list[str]:
+    """Return the currencies named by the cost's header, or else its cells or a currency column."""
+    if cost_index is None:
+        return []
+    if header_currency := columns[cost_index].header.currency:
+        return [header_currency]
+    currency_indexes = [
+        column.index
+        for column in columns
+        if column.calculate_share(NAMED_CURRENCY_PATTERN.fullmatch) > 0.5
+    ]
+    cells = chain.from_iterable(map(row.get_cell, [cost_index, *currency_indexes]) for row in rows)
+    return list(filter(None, map(find_currency, dict.fromkeys(cells))))

@@ -1,76 +1,101 @@
-"""Reads a sheet's stored cells under a column mapping."""
+"""Reads a price sheet's stored cells under a column mapping."""
 
-import re
 from collections.abc import Sequence
+from contextlib import suppress
 from decimal import Decimal
 
 from aisleworth.core.money import round_to_cents
 from aisleworth.core.schemas import MAX_MONEY_INPUT
 from aisleworth.price_sheets.reader.cells import (
     UnreadableCellError,
+    is_case_cost,
     parse_case_pack,
-    parse_code,
     parse_cost,
 )
-from aisleworth.price_sheets.reader.columns import (
-    ColumnKind,
-    find_column_indexes,
-    find_description_index,
-)
+from aisleworth.price_sheets.reader.codes import parse_codes
+from aisleworth.price_sheets.reader.columns.headers import ColumnKind
+from aisleworth.price_sheets.reader.columns.proposal import list_column_indexes
 from aisleworth.price_sheets.reader.schemas import ColumnMapping, ParsedRow, RowError, RowErrorCode
 from aisleworth.price_sheets.reader.tables import Row
-
-SPLIT_AMOUNT_PATTERN = re.compile(r"\D*\d+(\.\d{3})*,(\d{2}|\d{3}\.\d{2})")
 
 
 class RowParser:
     def __init__(self, headers: Sequence[str], column_mapping: ColumnMapping) -> None:
         self._headers = headers
         self._mapping = column_mapping
-        self._description_index = find_description_index(headers)
-        # A sheet with ASIN and UPC columns often fills only one of them in each row.
-        self._code_indexes = find_column_indexes(headers, ColumnKind.CODE)
+        self._description_index = self._resolve_index(
+            column_mapping.description_index, ColumnKind.DESCRIPTION
+        )
+        self._item_number_index = self._resolve_index(
+            column_mapping.item_number_index, ColumnKind.ITEM_NUMBER
+        )
+        # A file with ASIN and UPC columns often fills only one of them in each row.
+        self._code_indexes = list_column_indexes(headers, ColumnKind.CODE)
         if column_mapping.code_index is not None:
             self._code_indexes.insert(0, column_mapping.code_index)
 
     def parse_row(self, row: Row) -> ParsedRow:
+        """Return the values of `row`, with an `error` for the first cell that cannot be read."""
         parsed_row = ParsedRow(
-            row_number=row.row_number, description=row.get_cell(self._description_index)
+            row_number=row.row_number,
+            description=row.get_cell(self._description_index),
+            item_number=row.get_cell(self._item_number_index),
         )
+        if row.has_extra_cells:
+            parsed_row.error = RowError(code=RowErrorCode.EXTRA_CELLS, cell="")
+            return parsed_row
+        parsed_row.case_pack = parse_case_pack(row.get_cell(self._mapping.case_pack_index))
         try:
-            parsed_row.code = self._parse_code(row)
-            parsed_row.unit_cost = self._parse_unit_cost(row)
+            parsed_row.code, *other_codes = self._parse_codes(row)
+            parsed_row.alternate_code = next(iter(other_codes), None)
+            self._set_costs(parsed_row, row)
         except UnreadableCellError as error:
             parsed_row.error = RowError(code=error.code, cell=error.cell)
         return parsed_row
 
-    def _parse_code(self, row: Row) -> str:
+    def _resolve_index(self, mapped_index: int | None, kind: ColumnKind) -> int | None:
+        if mapped_index is not None:
+            return mapped_index
+        return next(iter(list_column_indexes(self._headers, kind)), None)
+
+    def _parse_codes(self, row: Row) -> list[str]:
         reported_error = UnreadableCellError(RowErrorCode.MISSING_CODE, "")
         for index in self._code_indexes:
             try:
-                return parse_code(row.get_cell(index), header=self._headers[index])
+                return parse_codes(row.get_cell(index), header=self._headers[index])
             except UnreadableCellError as error:
                 if reported_error.code is RowErrorCode.MISSING_CODE:
                     reported_error = error
         raise reported_error
 
-    def _parse_unit_cost(self, row: Row) -> Decimal | None:
+    def _set_costs(self, parsed_row: ParsedRow, row: Row) -> None:
         cell = row.get_cell(self._mapping.cost_index)
-        self._reject_split_cost(row)
-        cost = parse_cost(cell, self._mapping.decimal_separator)
+        cost = self._parse_cost(cell)
         if cost is None:
-            return None
-        if cost > MAX_MONEY_INPUT:
-            raise UnreadableCellError(RowErrorCode.INVALID_COST, cell)
-        if self._mapping.is_cost_per_case:
-            cost /= parse_case_pack(row.get_cell(self._mapping.case_pack_index))
-        return round_to_cents(cost)
-
-    def _reject_split_cost(self, row: Row) -> None:
-        """An unquoted 1,204.50 becomes two cells, and pushes the row past its last header."""
-        index = self._mapping.cost_index
-        if index is None or not self._headers[index] or self._headers[len(row.cells) - 1]:
             return
-        joined_cells = ",".join(row.cells[index : index + 2])
-        if SPLIT_AMOUNT_PATTERN.fullmatch(joined_cells):
-            raise UnreadableCellError(RowErrorCode.AMBIGUOUS_COST, joined_cells)
+        case_pack = parsed_row.case_pack
+        if not is_case_cost(cell, default=self._mapping.is_cost_per_case):
+            parsed_row.unit_cost = round_to_cents(cost)
+            parsed_row.case_cost = self._get_case_cost(row, unit_cost=cost, case_pack=case_pack)
+        elif case_pack:
+            parsed_row.is_cost_per_case = True
+            parsed_row.unit_cost = round_to_cents(cost / case_pack)
+            parsed_row.case_cost = round_to_cents(cost)
+        else:
+            case_pack_cell = row.get_cell(self._mapping.case_pack_index)
+            raise UnreadableCellError(RowErrorCode.INVALID_CASE_PACK, case_pack_cell)
+
+    def _get_case_cost(
+        self, row: Row, *, unit_cost: Decimal, case_pack: int | None
+    ) -> Decimal | None:
+        """Return the supplier's own case cost or, without one, `unit_cost` times `case_pack`."""
+        with suppress(UnreadableCellError):
+            if case_cost := self._parse_cost(row.get_cell(self._mapping.case_cost_index)):
+                return round_to_cents(case_cost)
+        return round_to_cents(unit_cost * case_pack) if case_pack else None
+
+    def _parse_cost(self, cell: str) -> Decimal | None:
+        cost = parse_cost(cell, self._mapping.decimal_separator)
+        if cost is not None and cost > MAX_MONEY_INPUT:
+            raise UnreadableCellError(RowErrorCode.INVALID_COST, cell)
+        return cost

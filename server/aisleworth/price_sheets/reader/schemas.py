@@ -1,7 +1,7 @@
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from aisleworth.core.schemas import ApiModel, Money
 
@@ -14,6 +14,7 @@ class DecimalSeparator(StrEnum):
 
 
 class RowErrorCode(StrEnum):
+    EXTRA_CELLS = "extra_cells"
     MISSING_CODE = "missing_code"
     INVALID_CODE = "invalid_code"
     ROUNDED_CODE = "rounded_code"
@@ -26,11 +27,26 @@ class RowErrorCode(StrEnum):
 class ColumnMapping(ApiModel):
     """Indexes into `headers`. A null decimalSeparator is inferred from the cost column."""
 
+    # Requests and responses share this schema, so a field with a default is optional in both.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     code_index: ColumnIndex | None
     cost_index: ColumnIndex | None
     case_pack_index: ColumnIndex | None
     is_cost_per_case: bool
     decimal_separator: DecimalSeparator | None
+    is_cost_declined: bool = Field(
+        default=False, description="The user answered that no column holds the cost."
+    )
+    case_cost_index: ColumnIndex | None = Field(
+        default=None, description="A case cost beside a unit cost. It is only exported."
+    )
+    description_index: ColumnIndex | None = Field(
+        default=None, description="If null, the column is chosen by its header."
+    )
+    item_number_index: ColumnIndex | None = Field(
+        default=None, description="If null, the column is chosen by its header."
+    )
 
 
 class RowError(ApiModel):
@@ -43,15 +59,56 @@ class ParsedRow(ApiModel):
 
     row_number: int
     description: str
+    item_number: str = ""
     code: str | None = None
+    alternate_code: str | None = Field(
+        default=None, description="The EAN-8 reading of digits that `code` reads as a UPC-E."
+    )
     unit_cost: Money | None = None
+    case_pack: int | None = None
+    case_cost: Money | None = None
+    is_cost_per_case: bool = Field(default=False, description="unitCost is caseCost / casePack.")
     error: RowError | None = None
 
+    @property
+    def lookup_codes(self) -> list[str]:
+        return [] if self.error else [code for code in (self.code, self.alternate_code) if code]
 
-class PriceSheetPreview(ApiModel):
+
+class SkippedRow(ApiModel):
+    row_number: int
+    text: str
+
+
+class SkippedRows(ApiModel):
+    """The titles, section headings, later headers and totals rows of a worksheet."""
+
+    count: int
+    first_rows: list[SkippedRow]
+
+
+class CostOptions(ApiModel):
+    """The fields of a ColumnMapping that follow from its costIndex."""
+
+    is_cost_per_case: bool
+    case_pack_index: int | None
+    case_cost_index: int | None
+
+
+class ColumnPreview(ApiModel):
+    sample_cells: list[str]
+    cost_options: CostOptions = Field(description="Apply these when it becomes the cost column.")
+
+
+class RowsPreview(ApiModel):
     """`ambiguousCost` is the first cost whose value depends on an unproven decimalSeparator."""
 
     first_rows: list[ParsedRow]
-    sample_cells: list[str]
+    sample_cells: list[str] = Field(description="The first non-blank cell of each column.")
+    columns: list[ColumnPreview]
+    cost_candidate_indexes: list[int] = Field(description="To offer while costIndex is null.")
+    case_pack_candidate_indexes: list[int]
     unreadable_row_count: int
     ambiguous_cost: str | None
+    decimal_separator: DecimalSeparator | None = Field(description="Chosen, or else inferred.")
+    foreign_currency: str | None = Field(description="The costs' ISO code, if not the account's.")

@@ -1,0 +1,59 @@
+"""Finds the column that holds the number of units in a case."""
+
+import re
+from collections.abc import Sequence
+
+from aisleworth.price_sheets.reader.cells import parse_case_pack
+from aisleworth.price_sheets.reader.columns.headers import ColumnKind
+from aisleworth.price_sheets.reader.columns.samples import Column, is_ratio_within
+
+# "12/16 oz", "12 x 330ml"
+COUNT_AND_SIZE_PATTERN = re.compile(r"\d+ ?[/x-] ?\d", re.IGNORECASE)
+# Allows for a unit cost that was rounded to cents.
+EQUAL_RATIO_RANGE = (0.98, 1.02)
+
+
+def list_case_pack_candidates(columns: Sequence[Column]) -> list[Column]:
+    """Return the columns whose header and values both fit a case pack."""
+    return [
+        column
+        for column in columns
+        if column.header.kind is ColumnKind.CASE_PACK
+        and column.calculate_share(parse_case_pack) >= 0.5
+    ]
+
+
+def find_case_pack(columns: Sequence[Column], cost: Column | None) -> Column | None:
+    """Return the column that counts the container that `cost` names, unless several could."""
+    container = (cost.header.container if cost else None) or "case"
+    candidates = [
+        column for column in list_case_pack_candidates(columns) if not _is_retail_pack_size(column)
+    ]
+    # A bare "Pack" counts whichever container no other column names.
+    best_columns = [column for column in candidates if column.header.container == container] or [
+        column for column in candidates if column.header.container == "pack"
+    ]
+    distinct_values = {tuple(column.case_packs) for column in best_columns}
+    return best_columns[0] if len(distinct_values) == 1 else None
+
+
+def is_case_cost_of(case_cost: Column, unit_cost: Column, columns: Sequence[Column]) -> bool:
+    """Return whether `case_cost` equals `unit_cost` times the case pack in most rows."""
+    if case_cost.header.kind is not ColumnKind.COST:
+        return False
+    case_pack = find_case_pack(columns, case_cost)
+    if case_pack is None:
+        return False
+    expected_amounts = [
+        amount * unit_count if unit_count > 1 else 0
+        for amount, unit_count in zip(unit_cost.amounts, case_pack.case_packs, strict=True)
+    ]
+    return is_ratio_within(case_cost.amounts, expected_amounts, EQUAL_RATIO_RANGE)
+
+
+def _is_retail_pack_size(column: Column) -> bool:
+    """Return whether `column` may count the pieces in one unit, as "Pack Size: 100 ct" does."""
+    header = column.header
+    if header.container != "pack" or column.calculate_share(COUNT_AND_SIZE_PATTERN.match) >= 0.5:
+        return False
+    return "size" in header.words or "count" in header.words
