@@ -21,10 +21,10 @@ import {selectCurrency} from '../../store/profile.slice';
 import {selectLists} from '../../store/records.selectors';
 import type {BuyList} from '../../types/api';
 import type {TabScreenProps} from '../../types/navigation';
-import {ListCard} from './components/ListCard';
-import {ListMenuBottomSheet} from './components/ListMenuBottomSheet';
-import {ListNameBottomSheet} from './components/ListNameBottomSheet';
-import {MonthSummary} from './components/MonthSummary';
+import {ListCard} from './components/BuyListRow';
+import {ListMenuBottomSheet} from './bottomSheets/ListMenuBottomSheet';
+import {ListNameBottomSheet} from './bottomSheets/ListNameBottomSheet';
+import {MonthSummary} from './components/MonthTotals';
 import {BuyListsSkeleton} from './skeleton';
 
 type OpenBottomSheet = {name: 'create'} | {name: 'menu'; list: BuyList};

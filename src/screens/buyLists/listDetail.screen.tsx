@@ -13,10 +13,10 @@ import {useAppSelector} from '../../store/hooks';
 import {selectListRecord} from '../../store/records.selectors';
 import type {BuyItem} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
-import {EditItemBottomSheet} from './components/EditItemBottomSheet';
-import {ExportBottomSheet} from './components/ExportBottomSheet';
+import {EditItemBottomSheet} from './bottomSheets/EditItemBottomSheet';
+import {ExportBottomSheet} from './bottomSheets/ExportBottomSheet';
 import {ItemList} from './components/ItemList';
-import {ListMenuBottomSheet} from './components/ListMenuBottomSheet';
+import {ListMenuBottomSheet} from './bottomSheets/ListMenuBottomSheet';
 import {useDeleteItem} from './useDeleteItem';
 import {useListItems} from './useListItems';
 
