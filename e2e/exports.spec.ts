@@ -49,6 +49,7 @@ test.describe('at 11 pm in Pacific/Honolulu', () => {
 
     await getButton(page, /^Expiration date/).click();
     await device.pickDate('2027-03-01');
+    await getButton(page, 'More details').click();
     await expect(getButton(page, 'Purchase date: Today')).toBeVisible();
     await expect(getButton(page, 'Expiration date: Mar 1, 2027')).toBeVisible();
 

@@ -1,6 +1,4 @@
-import type {Page} from '@playwright/test';
-
-import {openTab} from '../support/actions';
+import {getButton, openTab} from '../support/actions';
 import {createSession} from '../support/devServer';
 import {test} from '../support/fixtures';
 import {
@@ -13,16 +11,7 @@ import {
   pressButton,
   waitForText,
 } from './steps';
-
-async function swipeRowOpen(page: Page, name: RegExp) {
-  const row = page.getByRole('button', {name}).last();
-  await row.dragTo(row, {
-    sourcePosition: {x: 280, y: 30},
-    targetPosition: {x: 90, y: 30},
-    steps: 12,
-    force: true,
-  });
-}
+import {swipeRowOpen} from './swipeRow';
 
 test('first purchases', async ({page, device}) => {
   await openTab(page, 'Buy Lists');
@@ -44,8 +33,10 @@ test('first purchases', async ({page, device}) => {
   await pressButton(page, /^Expiration date/);
   await captureScreen(page, 'add-date-picker');
   await device.pickDate(new Date().toISOString().slice(0, 10));
+  await captureScreen(page, 'add-short-shelf-life');
+  await pressButton(page, 'More details');
   await pressButton(page, /^Condition/);
-  await captureScreen(page, 'add-condition-short-shelf-life');
+  await captureScreen(page, 'add-condition');
   await pressButton(page, 'Save');
   await waitForText(page, 'Added to');
   await captureScreen(page, 'add-saved');
@@ -78,12 +69,13 @@ test('list management', async ({page}) => {
   await captureScreen(page, 'list-empty');
   await pressButton(page, 'List options');
   await captureScreen(page, 'list-menu');
-  await pressButton(page, 'Rename');
+  await pressButton(page, /^Rename/);
   await captureScreen(page, 'list-rename');
   await closeBottomSheet(page);
   await pressButton(page, 'List options');
-  await pressButton(page, 'Delete');
-  await captureScreen(page, 'list-confirm-delete');
+  await pressButton(page, /^Archive/);
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'lists-none-open');
 });
 
 test.describe('with lists', () => {
@@ -111,8 +103,20 @@ test.describe('with lists', () => {
     await pressButton(page, 'Scan next');
 
     await openTab(page, 'Buy Lists');
-    await waitForText(page, 'Your lists');
+    await waitForText(page, 'Friday clearance');
     await captureScreen(page, 'lists');
+    await pressButton(page, 'Search all lists');
+    await fillField(page, 'Search all lists', 'coffee');
+    await captureScreen(page, 'lists-search');
+    await pressButton(page, 'Close search');
+    await page.getByRole('radio', {name: /^Archived/}).click();
+    await captureScreen(page, 'lists-archived');
+    await getButton(page, /^Restock/)
+      .first()
+      .click();
+    await captureScreen(page, 'list-archived');
+    await pressButton(page, 'Back');
+    await page.getByRole('radio', {name: /^Open/}).click();
     await pressButton(page, /^Grocery run/);
     await pressButton(page, 'Export');
     await captureScreen(page, 'export-again');
@@ -121,13 +125,16 @@ test.describe('with lists', () => {
 
     await pressButton(page, /^Friday clearance/);
     await captureScreen(page, 'list');
+    await pressButton(page, 'Newest first');
+    await captureScreen(page, 'list-sort');
+    await closeBottomSheet(page);
     await pressButton(page, 'Export');
     await captureScreen(page, 'export');
     await closeBottomSheet(page);
     await pressButton(page, /^Brightbuild/);
     await captureScreen(page, 'edit-item');
     await closeBottomSheet(page);
-    await pressButton(page, 'Search items');
+    await pressButton(page, 'Search this list');
     await fillField(page, 'Search this list', 'tiles');
     await captureScreen(page, 'list-search');
     await fillField(page, 'Search this list', 'kettle');

@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import type {Purchase, SellingCosts} from '../models/buyLists/buyItem';
@@ -9,25 +8,36 @@ import {formatFullDate, getToday} from '../utils/calendarDate';
 import {createItem} from './edits.thunks';
 import {selectCurrency, selectPreferences} from './profile.slice';
 import {selectLists, selectParameters} from './records.selectors';
-import type {AppThunk} from './store';
+import type {AppThunk, RootState} from './store';
+
+/** A list and a supplier, such as a trip's, that replace the user's defaults. */
+export interface PurchaseOverrides {
+  listId?: string;
+  supplier?: string;
+}
 
 /**
- * Selects the list and the supplier of a new purchase. `listId` is null if the
- * user has no open list in the marketplace's currency.
+ * Selects the list and the supplier of a new purchase. The list is always an open
+ * one in the marketplace's currency, and `listId` is null if there is none.
  */
-export const selectPurchaseDefaults = createSelector(
-  [selectLists, selectCurrency, selectPreferences, selectParameters],
-  (lists, currency, {lastListId, lastSupplier}, {defaultSupplier}) => {
-    const openLists = lists.filter(
-      list => list.currency === currency && !list.archived,
-    );
-    const list = openLists.find(({id}) => id === lastListId) ?? openLists[0];
-    return {
-      listId: list?.id ?? null,
-      supplier: defaultSupplier || lastSupplier,
-    };
-  },
-);
+export function selectPurchaseDefaults(
+  state: RootState,
+  overrides: PurchaseOverrides,
+) {
+  const {lastListId, lastSupplier} = selectPreferences(state);
+  const {defaultSupplier} = selectParameters(state);
+  const openLists = selectLists(state).filter(
+    list => list.currency === selectCurrency(state) && !list.archived,
+  );
+  const list =
+    openLists.find(({id}) => id === overrides.listId) ??
+    openLists.find(({id}) => id === lastListId) ??
+    openLists[0];
+  return {
+    listId: list?.id ?? null,
+    supplier: overrides.supplier ?? (defaultSupplier || lastSupplier),
+  };
+}
 
 export function getDefaultListName(): string {
   return formatFullDate(getToday());

@@ -5,6 +5,7 @@ import {usePlatform} from '../../context/platform.context';
 import {useSession} from '../../context/session.context';
 import {useShowToast} from '../../context/toast.context';
 import type {CsvFile} from '../../platform/platform';
+import {hasErrorCode} from '../../services/api/apiError';
 import {emailExport} from '../../services/exports.service';
 import {useAppSelector} from '../../store/hooks';
 import {selectAccount} from '../../store/profile.slice';
@@ -22,7 +23,10 @@ interface ExportButtonsProps {
   isDisabled?: boolean;
 }
 
-/** The footer of every export sheet: "Email to me", where offered, and Share. */
+/**
+ * The buttons that share or email an export. When the phone does not report
+ * whether a share succeeded, they ask the user.
+ */
 export function ExportButtons({
   title,
   buildFiles,
@@ -46,7 +50,7 @@ export function ExportButtons({
     await completeExport(`Sent to ${account.email}`);
   }
 
-  async function openShareSheet(): Promise<void> {
+  async function shareExport(): Promise<void> {
     const result = await shareFiles(buildFiles());
     setIsOutcomeUnknown(result === 'unknown');
     if (result === 'shared') {
@@ -60,7 +64,7 @@ export function ExportButtons({
 
   const delivery = useMutation({
     mutationFn: (channel: 'email' | 'share') =>
-      channel === 'email' ? sendEmail() : openShareSheet(),
+      channel === 'email' ? sendEmail() : shareExport(),
   });
   const confirmation = useMutation({mutationFn: confirmShare});
   const activeChannel = delivery.isPending ? delivery.variables : null;
@@ -93,7 +97,14 @@ export function ExportButtons({
   }
   return (
     <>
-      <ErrorNotice error={delivery.error} />
+      {hasErrorCode(delivery.error, 'rate_limited') ? (
+        <Notice
+          tone="warning"
+          text="You've sent too many emails this hour. Use Share, or try again later."
+        />
+      ) : (
+        <ErrorNotice error={delivery.error} />
+      )}
       <Row>
         {account.canEmailExports && (
           <Button

@@ -1,9 +1,12 @@
+import {shallowEqual} from 'react-redux';
+
 import {useSavePreferences} from '../../hooks/useSavePreferences';
 import type {Purchase} from '../../models/buyLists/buyItem';
 import type {CostAdjustment} from '../../models/pricing/shelfPrice';
 import {useAppSelector} from '../../store/hooks';
 import {
   getDefaultListName,
+  type PurchaseOverrides,
   selectPurchaseDefaults,
 } from '../../store/purchases.thunks';
 import {getToday} from '../../utils/calendarDate';
@@ -14,9 +17,15 @@ import {toAdjustmentValues} from './purchaseValues';
  * Returns the form values of a new purchase, and a function that saves a
  * purchase's list and supplier as the defaults for the next one.
  */
-export function usePurchaseDefaults(costAdjustment: CostAdjustment) {
+export function usePurchaseDefaults(
+  costAdjustment: CostAdjustment,
+  overrides: PurchaseOverrides = {},
+) {
   const savePreferences = useSavePreferences();
-  const defaults = useAppSelector(selectPurchaseDefaults);
+  const defaults = useAppSelector(
+    state => selectPurchaseDefaults(state, overrides),
+    shallowEqual,
+  );
 
   const defaultValues: PurchaseFormValues = {
     ...defaults,

@@ -3,7 +3,11 @@ import {chunk, partition} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
-import {buildCsvFile, type CsvColumn} from '../../utils/csv';
+import {
+  buildCsvFile,
+  type CsvColumn,
+  needsFormulaEscape,
+} from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
 import {CONDITION_LABELS} from '../product/condition';
 import {calculateItemProfit} from './itemProfit';
@@ -86,9 +90,14 @@ export function buildBuyListFiles(
   ];
 }
 
-/** InventoryLab refuses a row without a list price above zero. */
-export function isValidForInventoryLab(item: BuyItem): boolean {
-  return toBigOrNull(item.listPrice)?.gt(0) ?? false;
+/** Returns true unless the item has a list price above zero, which InventoryLab requires. */
+export function hasNoListPrice({listPrice}: BuyItem): boolean {
+  return !toBigOrNull(listPrice)?.gt(0);
+}
+
+/** Returns true if an export would alter the item's SKU. */
+export function hasEscapedSku({sku}: BuyItem): boolean {
+  return sku !== null && needsFormulaEscape(sku);
 }
 
 function buildInventoryLabFiles(

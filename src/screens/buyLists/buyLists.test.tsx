@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {setOnline} from '../../testing/deviceEvents';
+import {setAppState, setOnline} from '../../testing/deviceEvents';
 import {
   buildAccount,
   buildItem,
@@ -8,21 +8,37 @@ import {
   CANADIAN_SELLER,
 } from '../../testing/factories';
 import {type FakeServer, installFakeServer} from '../../testing/fakeServer';
+import {buildExportedItem} from '../../testing/purchaseFactories';
 import {
+  advanceTime,
+  fillField,
   getBottomSheet,
+  getField,
   openTab,
   pressControl,
   typeText,
 } from '../../testing/renderApp';
-import {renderListDetail, renderTab} from '../../testing/userFlows';
+import {
+  renderListDetail,
+  renderPendingLookup,
+  renderTab,
+} from '../../testing/userFlows';
 import {type BuyItem} from '../../types/api';
 
 function renderLists(items: BuyItem[]) {
   return renderTab('Buy Lists', {lists: [buildList()], items});
 }
 
-function getListCard() {
+function getListRow() {
   return within(screen.getByRole('button', {name: 'Friday clearance'}));
+}
+
+async function openListMenu(): Promise<void> {
+  fireEvent(
+    screen.getByRole('button', {name: 'Friday clearance'}),
+    'longPress',
+  );
+  await advanceTime();
 }
 
 describe('loading', () => {
@@ -77,9 +93,9 @@ describe('totals', () => {
       buildItem({id: 'item-2', buyCost: '18.00'}),
     ]);
 
-    expect(getListCard().getByText(/^2 items/)).toBeOnTheScreen();
-    expect(getListCard().getByText('Cost $48.00')).toBeOnTheScreen();
-    expect(getListCard().getByText('Profit $20.00')).toBeOnTheScreen();
+    expect(getListRow().getByText(/^2 items/)).toBeOnTheScreen();
+    expect(getListRow().getByText('$48.00')).toBeOnTheScreen();
+    expect(getListRow().getByText('+$20.00 proj.')).toBeOnTheScreen();
   });
 
   it('says how many items have no profit figure', async () => {
@@ -89,7 +105,7 @@ describe('totals', () => {
     ]);
 
     expect(
-      getListCard().getByText('Profit leaves out 1 item with no figure'),
+      getListRow().getByText(/1 with no profit figure$/),
     ).toBeOnTheScreen();
   });
 
@@ -99,7 +115,70 @@ describe('totals', () => {
       items: [buildItem()],
     });
 
-    expect(getListCard().getByText('Cost CA$10.00')).toBeOnTheScreen();
+    expect(getListRow().getByText('CA$10.00')).toBeOnTheScreen();
+  });
+});
+
+it("starts the month's total again when the app returns on February 1", async () => {
+  await renderLists([buildItem()]);
+  await setAppState('background');
+  jest.setSystemTime(new Date(2027, 1, 1, 8));
+
+  await setAppState('active');
+
+  expect(screen.getByText('Spent in February')).toBeOnTheScreen();
+  expect(screen.getAllByText('$0.00')).toHaveLength(2);
+});
+
+it.each([
+  ['Not exported', [buildItem()]],
+  ['Exported', [buildExportedItem()]],
+  [
+    '1 new, 1 changed since export',
+    [{...buildExportedItem(), quantity: 5}, buildItem({id: 'item-2'})],
+  ],
+])('shows the export status "%s"', async (expectedText, items) => {
+  await renderLists(items);
+
+  expect(getListRow().getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('finds an item of an archived list, and opens it', async () => {
+  await renderTab('Buy Lists', {
+    lists: [buildList({archived: true})],
+    items: [buildItem()],
+  });
+  await pressControl('Search all lists');
+  await fillField('Search all lists', 'tiles');
+
+  await pressControl('Magnetic Tiles');
+
+  expect(getField('Supplier')).toHaveDisplayValue('Northgate Mart');
+});
+
+describe('a pending purchase', () => {
+  beforeEach(async () => {
+    await renderPendingLookup();
+    await pressControl(/^Record purchase/);
+    await fillField('Buy cost', '4.50');
+    await pressControl('Save');
+    await openTab('Buy Lists');
+  });
+
+  it('is shown apart from the totals', () => {
+    expect(
+      screen.getByRole('button', {name: '1 purchase needs a listing'}),
+    ).toHaveTextContent(/\$4\.50, not in these totals yet/);
+  });
+
+  it("is named in its list's delete confirmation", async () => {
+    await openListMenu();
+
+    await pressControl('Delete');
+
+    expect(
+      getBottomSheet().getByText(/^Not deleted: 1 purchase/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -149,7 +228,7 @@ describe("a list's options", () => {
 
   beforeEach(async () => {
     ({server} = await renderLists([buildItem()]));
-    await pressControl('Options for Friday clearance');
+    await openListMenu();
   });
 
   it('renames it', async () => {
@@ -159,6 +238,29 @@ describe("a list's options", () => {
     await pressControl('Save');
 
     expect(screen.getByText('Shipment 12')).toBeOnTheScreen();
+  });
+
+  it('moves it to Archived', async () => {
+    await pressControl('Archive');
+    expect(screen.getByText('No open lists')).toBeOnTheScreen();
+
+    await pressControl('Archived · 1', 'radio');
+
+    expect(screen.getByText('Friday clearance')).toBeOnTheScreen();
+  });
+
+  it("keeps an archived list's purchases in the month's total", async () => {
+    await pressControl('Archive');
+
+    expect(screen.getByText('$10.00')).toBeOnTheScreen();
+  });
+
+  it('archives it from the delete confirmation', async () => {
+    await pressControl('Delete');
+
+    await pressControl('Archive instead');
+
+    expect(server.data.lists).toMatchObject([{archived: true, deleted: false}]);
   });
 
   it('deletes nothing when the confirmation is cancelled', async () => {
@@ -182,7 +284,7 @@ describe("a list's options", () => {
 it('does not delete a list on a double tap of Delete', async () => {
   const {server} = await renderListDetail();
   await pressControl('List options');
-  fireEvent.press(getBottomSheet().getByLabelText('Delete'));
+  fireEvent.press(getBottomSheet().getByText('Delete'));
 
   await pressControl('Delete list');
 

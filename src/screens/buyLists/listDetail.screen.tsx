@@ -1,27 +1,25 @@
 import {useState} from 'react';
 
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
-import {PendingPurchasesNotice} from '../../components/purchase/PendingPurchasesNotice';
-import {SyncNotices} from '../../components/sync/SyncNotices';
 import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
-import type {IconAction} from '../../components/ui/IconButton';
+import {HeaderFigures} from '../../components/ui/screen/HeaderFigures';
 import {Screen} from '../../components/ui/screen/Screen';
-import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import {useSavePreferences} from '../../hooks/useSavePreferences';
+import type {Totals} from '../../models/buyLists/totals';
+import {formatMoney} from '../../models/pricing/money';
 import {useAppSelector} from '../../store/hooks';
 import {selectListRecord} from '../../store/records.selectors';
-import type {BuyItem} from '../../types/api';
+import type {BuyList, Currency} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
-import {EditItemBottomSheet} from './bottomSheets/EditItemBottomSheet';
-import {ExportBottomSheet} from './bottomSheets/ExportBottomSheet';
-import {ItemList} from './components/ItemList';
-import {ListMenuBottomSheet} from './bottomSheets/ListMenuBottomSheet';
-import {useDeleteItem} from './useDeleteItem';
+import {formatPercent} from '../../utils/number';
+import {
+  BuyListBottomSheet,
+  type OpenBottomSheet,
+} from './bottomSheets/BuyListBottomSheet';
+import {EmptyItemList, ItemList} from './components/ItemList';
+import {useHeaderSearch} from './useHeaderSearch';
 import {useListItems} from './useListItems';
-
-type OpenBottomSheet =
-  {name: 'menu' | 'export'} | {name: 'edit'; item: BuyItem};
 
 export function ListDetailScreen({
   navigation,
@@ -29,113 +27,107 @@ export function ListDetailScreen({
 }: RootScreenProps<'ListDetail'>) {
   const {listId} = route.params;
   const savePreferences = useSavePreferences();
-  const deleteWithUndo = useDeleteItem();
   const list = useAppSelector(state => selectListRecord(state, listId));
   const {items, totals} = useListItems(listId);
-  const [sheet, setSheet] = useState<OpenBottomSheet | null>(null);
-  /** Null while the search field is hidden. */
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const search = useHeaderSearch('Search this list');
+  const [bottomSheet, setBottomSheet] = useState<OpenBottomSheet | null>(null);
 
   const hasItems = items.length > 0;
-  const closeBottomSheet = () => setSheet(null);
+  const closeBottomSheet = () => setBottomSheet(null);
 
   function scanIntoList(): void {
     savePreferences({lastListId: listId});
     navigation.popTo('Tabs', {screen: 'Scan'});
   }
 
-  if (!list || (list.deleted && !hasItems && sheet === null)) {
+  if (!list || (list.deleted && !hasItems && bottomSheet === null)) {
     return <DeletedListScreen onBack={navigation.goBack} />;
   }
-
-  const searchAction: IconAction =
-    searchText === null
-      ? {
-          icon: 'search-outline',
-          label: 'Search items',
-          onPress: () => setSearchText(''),
-        }
-      : {
-          icon: 'close',
-          label: 'Close search',
-          onPress: () => setSearchText(null),
-        };
-  const menuAction: IconAction = {
-    icon: 'ellipsis-horizontal',
-    label: 'List options',
-    onPress: () => setSheet({name: 'menu'}),
-  };
-
   return (
     <Screen
       title={list.name}
       onBack={navigation.goBack}
-      actions={hasItems ? [searchAction, menuAction] : [menuAction]}
+      actions={[
+        ...(hasItems || search.isOpen ? [search.action] : []),
+        {
+          icon: 'ellipsis-horizontal',
+          label: 'List options',
+          onPress: () => setBottomSheet({name: 'listMenu', list}),
+        },
+      ]}
+      pinnedContent={search.field}
+      headerContent={
+        hasItems &&
+        !search.isOpen && (
+          <ListTotals totals={totals} currency={list.currency} />
+        )
+      }
       footer={
         hasItems && (
-          <>
-            <Button
-              label="Scan"
-              icon="barcode-outline"
-              variant="secondary"
-              onPress={scanIntoList}
-            />
-            <Button
-              label="Export"
-              icon="share-outline"
-              isWide
-              onPress={() => setSheet({name: 'export'})}
-            />
-          </>
+          <FooterButtons
+            list={list}
+            onScan={scanIntoList}
+            onExport={() => setBottomSheet({name: 'exportList', list})}
+          />
         )
       }>
       {hasItems ? (
         <ItemList
+          list={list}
           items={items}
           totals={totals}
-          list={list}
-          searchText={searchText}
-          onSearchTextChange={setSearchText}
-          onEdit={item => setSheet({name: 'edit', item})}
-          onDelete={deleteWithUndo}
+          query={search.query}
+          onOpenBottomSheet={setBottomSheet}
         />
       ) : (
-        <ScreenScrollView>
-          <SyncNotices />
-          <PendingPurchasesNotice listId={listId} />
-          <EmptyState
-            icon="barcode-outline"
-            title="Nothing here yet"
-            text="Scan a product to add it."
-            action={{label: 'Start scanning', onPress: scanIntoList}}
-          />
-        </ScreenScrollView>
+        <EmptyItemList list={list} onScan={scanIntoList} />
       )}
-      <BottomSheetModal isOpen={sheet !== null} onClose={closeBottomSheet}>
-        {sheet?.name === 'menu' && (
-          <ListMenuBottomSheet
-            list={list}
-            onClose={closeBottomSheet}
-            onDeleted={navigation.goBack}
-          />
-        )}
-        {sheet?.name === 'export' && (
-          <ExportBottomSheet
-            list={list}
-            items={items}
-            onClose={closeBottomSheet}
-          />
-        )}
-        {sheet?.name === 'edit' && (
-          <EditItemBottomSheet
-            item={sheet.item}
-            currency={list.currency}
-            onDelete={deleteWithUndo}
-            onClose={closeBottomSheet}
+      <BottomSheetModal
+        isOpen={bottomSheet !== null}
+        onClose={closeBottomSheet}>
+        {bottomSheet && (
+          <BuyListBottomSheet
+            bottomSheet={bottomSheet}
+            onChange={setBottomSheet}
+            onListDeleted={navigation.goBack}
           />
         )}
       </BottomSheetModal>
     </Screen>
+  );
+}
+
+function ListTotals({totals, currency}: {totals: Totals; currency: Currency}) {
+  return (
+    <HeaderFigures
+      main={{label: 'Total cost', value: formatMoney(totals.cost, currency)}}
+      others={[
+        {label: 'Proj. profit', value: formatMoney(totals.profit, currency)},
+        {label: 'ROI', value: formatPercent(totals.roiPercent)},
+      ]}
+    />
+  );
+}
+
+interface FooterButtonsProps {
+  list: BuyList;
+  onScan: () => void;
+  onExport: () => void;
+}
+
+function FooterButtons({list, onScan, onExport}: FooterButtonsProps) {
+  return (
+    <>
+      {!list.archived && (
+        <Button
+          label="Scan"
+          icon="barcode-outline"
+          variant="secondary"
+          onPress={onScan}
+        />
+      )}
+      <Button label="Export" icon="share-outline" isWide onPress={onExport} />
+    </>
   );
 }
 

@@ -134,12 +134,12 @@ describe("another phone's item", () => {
 
   it('does not reset an open edit', async () => {
     await pressControl('Magnetic Tiles');
-    await typeText('Notes', 'Dented box');
+    await typeText('Supplier', 'Toy Barn');
     addRemoteItem();
 
     await sendLiveUpdate('buy_lists');
 
-    expect(getField('Notes')).toHaveDisplayValue('Dented box');
+    expect(getField('Supplier')).toHaveDisplayValue('Toy Barn');
   });
 
   it('brings a deleted list back with only that item', async () => {
@@ -199,17 +199,17 @@ describe('an edit that the server refuses', () => {
 });
 
 it('gives an item its profit once the missing weight is typed', async () => {
-  const {server} = await renderListDetail({
-    items: [buildItem({unitCosts: null, profitPerUnit: null})],
+  await renderListDetail({
+    items: [buildItem({unitCosts: null, weightLb: null})],
     products: [buildProductDetail({weightLb: null})],
   });
 
   await editItemField('Weight in lb', '2');
 
-  expect(server.data.items).toMatchObject([{profitPerUnit: '7.00'}]);
+  expect(screen.getByText('+$7.00')).toBeOnTheScreen();
 });
 
-it('shows no spending report until the first pull has reached its last page', async () => {
+it('shows no month total until the first pull has reached its last page', async () => {
   const server = installFakeServer({lists: [buildList()]});
   server.setHandler('GET /items', ({params}) =>
     params.after === 0
@@ -218,7 +218,5 @@ it('shows no spending report until the first pull has reached its last page', as
   );
   await renderTab('Buy Lists', {server});
 
-  await pressControl('Spending report');
-
-  expect(screen.queryByText('Export 2027 purchases')).toBeNull();
+  expect(screen.queryByText('$10.00')).toBeNull();
 });

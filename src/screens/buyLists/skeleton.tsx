@@ -1,22 +1,13 @@
-import {StyleSheet} from 'react-native';
-
 import {Placeholder} from '../../components/ui/feedback/Placeholder';
 import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
-import {Row} from '../../components/ui/Row';
+import {size} from '../../theme/layout';
+import {THUMBNAIL_SIZE} from './components/ListThumbnail';
 
 export function BuyListsSkeleton() {
   return (
     <>
-      <Row style={styles.summary}>
-        <Placeholder width="48%" height={96} />
-        <Placeholder width="48%" height={96} />
-      </Row>
-      <Placeholder width={96} height={20} />
-      <PlaceholderRows rowCount={3} imageSize={79} />
+      <Placeholder width="100%" height={size.touchTarget} />
+      <PlaceholderRows rowCount={4} imageSize={THUMBNAIL_SIZE} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {justifyContent: 'space-between'},
-});

@@ -19,6 +19,7 @@ import {
 import {
   renderAddBottomSheet,
   renderListDetail,
+  renderPendingLookup,
   renderProductDetail,
 } from '../../testing/userFlows';
 
@@ -63,6 +64,7 @@ describe('saving', () => {
   it('stores the supplier, condition, SKU and notes', async () => {
     const {server} = await renderAddBottomSheet();
     await typeText('Supplier', 'Corner Outlet');
+    await pressControl('More details');
     await typeText('SKU', 'TILES-01');
     await typeText('Notes', 'Dented box');
     await pressControl('Condition: New');
@@ -103,7 +105,7 @@ describe('saving', () => {
 
   it('reports a failed storage write and keeps the input', async () => {
     const app = await renderAddBottomSheet();
-    await typeText('Notes', 'Dented box');
+    await typeText('Supplier', 'Toy Barn');
     failStorage(app, 'setMany');
 
     await pressControl('Save');
@@ -111,7 +113,7 @@ describe('saving', () => {
     expect(
       getBottomSheet().getByText(/^Couldn't save on this phone/),
     ).toBeOnTheScreen();
-    expect(getField('Notes')).toHaveDisplayValue('Dented box');
+    expect(getField('Supplier')).toHaveDisplayValue('Toy Barn');
   });
 
   it('works offline and syncs after a restart', async () => {
@@ -140,7 +142,7 @@ describe('the list', () => {
 
     expect(
       screen.getByRole('button', {name: 'Saturday run'}),
-    ).toHaveTextContent(/1 item.*Cost \$30\.00/);
+    ).toHaveTextContent(/1 item.*\$30\.00/);
   });
 
   it('defaults to the last one used', async () => {
@@ -158,17 +160,22 @@ describe('the list', () => {
     expect(screen.getByRole('radio', {name: 'Friday clearance'})).toBeChecked();
   });
 
-  it('cannot be one in another currency', async () => {
-    await renderAddBottomSheet({lists: [buildList({currency: 'CAD'})]});
+  it.each([{currency: 'CAD'}, {archived: true}] as const)(
+    'cannot be one with %j',
+    async fields => {
+      await renderAddBottomSheet({lists: [buildList(fields)]});
 
-    expect(screen.queryByText('Friday clearance')).toBeNull();
-    expect(getField('List name')).toBeOnTheScreen();
-  });
+      expect(screen.queryByText('Friday clearance')).toBeNull();
+      expect(getField('List name')).toBeOnTheScreen();
+    },
+  );
 
   it('says when it already has the product', async () => {
     await renderAddBottomSheet({items: [buildItem()]});
 
-    expect(screen.getByText(/^Already in this list/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Already recorded: 1 unit in this list/),
+    ).toBeOnTheScreen();
   });
 
   it('gets a new row for a product that it already has', async () => {
@@ -180,6 +187,24 @@ describe('the list', () => {
 
     expect(server.data.items).toMatchObject([{quantity: 4}, {quantity: 1}]);
   });
+});
+
+it('warns when the product has a pending purchase', async () => {
+  const app = await renderPendingLookup({
+    products: [buildProductDetail({packSize: 3})],
+  });
+  await pressControl(/^Record purchase/);
+  await fillField('Quantity', '6');
+  await fillField('Buy cost', '4');
+  await pressControl('Save');
+  await setOnline(app, true);
+  await enterBarcode();
+
+  await pressControl('Add to buy list');
+
+  expect(
+    screen.getByText(/^Already recorded: 6 units waiting for a listing/),
+  ).toBeOnTheScreen();
 });
 
 it.each([

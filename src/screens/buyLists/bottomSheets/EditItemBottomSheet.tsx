@@ -16,26 +16,26 @@ import {updateItem} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {selectParameters} from '../../../store/records.selectors';
-import type {BuyItem, Currency} from '../../../types/api';
+import type {BuyItem, BuyList} from '../../../types/api';
+import {useDeleteItem} from '../useDeleteItem';
 
 interface EditItemBottomSheetProps {
-  /** The item as it was when the sheet opened. */
+  /** The item as it was when the bottom sheet opened. */
   item: BuyItem;
-  currency: Currency;
-  onDelete: (item: BuyItem) => void;
+  list: BuyList;
   onClose: () => void;
 }
 
 export function EditItemBottomSheet({
   item,
-  currency,
-  onDelete,
+  list: {currency},
   onClose,
 }: EditItemBottomSheetProps) {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {hasUnsavedInput} = useBottomSheetControls();
+  const deleteWithUndo = useDeleteItem(item);
   const parameters = useAppSelector(selectParameters);
   const isCurrentMarketplace = useAppSelector(selectCurrency) === currency;
 
@@ -61,7 +61,7 @@ export function EditItemBottomSheet({
 
   function deleteAndClose(): void {
     onClose();
-    onDelete(item);
+    deleteWithUndo();
   }
 
   return (

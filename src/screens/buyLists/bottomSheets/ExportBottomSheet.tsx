@@ -1,9 +1,9 @@
-import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {OptionList} from '../../../components/forms/OptionList';
+import {SegmentedControl} from '../../../components/forms/SegmentedControl';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
 import {AppText} from '../../../components/ui/AppText';
 import {Notice} from '../../../components/ui/feedback/Notice';
@@ -11,60 +11,66 @@ import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {
   buildBuyListFiles,
   type ExportFormat,
+  hasEscapedSku,
+  hasNoListPrice,
   INVENTORY_LAB_ROWS_PER_FILE,
-  isValidForInventoryLab,
 } from '../../../models/buyLists/buyListExport';
-import {markItemsExported} from '../../../store/edits.thunks';
+import {
+  groupByExportStatus,
+  wasExportedFromAnotherList,
+} from '../../../models/buyLists/exportStatus';
+import {sortItems} from '../../../models/buyLists/itemOrder';
+import {recordExport} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import type {BuyItem, BuyList} from '../../../types/api';
 import {formatCount} from '../../../utils/number';
+import {useListItems} from '../useListItems';
+import {ChangedItems} from './ChangedItems';
 
 const FORMAT_OPTIONS = [
-  {
-    value: 'standard',
-    label: 'Standard CSV',
-    description: 'For any spreadsheet or shipment tool',
-  },
-  {
-    value: 'inventoryLab',
-    label: 'InventoryLab',
-    description: `Ready to import, ${INVENTORY_LAB_ROWS_PER_FILE} rows a file`,
-  },
+  {value: 'standard', label: 'Standard CSV'},
+  {value: 'inventoryLab', label: 'InventoryLab'},
 ] as const;
+
+const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
+  standard: 'One file, for any spreadsheet or shipment tool.',
+  inventoryLab: `Ready to import, ${INVENTORY_LAB_ROWS_PER_FILE} rows a file. Items that you ship yourself get their own file.`,
+};
+
+type ExportScope = 'newAndChanged' | 'new' | 'all';
 
 interface ExportBottomSheetProps {
   list: BuyList;
-  items: BuyItem[];
   onClose: () => void;
 }
 
-export function ExportBottomSheet({
-  list,
-  items: currentItems,
-  onClose,
-}: ExportBottomSheetProps) {
+export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
   const dispatch = useAppDispatch();
   const savePreferences = useSavePreferences();
   const {exportFormat} = useAppSelector(selectPreferences);
-  // A snapshot, so that exactly the items in the file are marked as exported.
-  const [items] = useState(() => sortBy(currentItems, ['createdAt']));
-  const newItems = items.filter(item => item.exportedAt === null);
-  const wasExportedBefore = newItems.length < items.length;
-  const [isNewOnly, setIsNewOnly] = useState(wasExportedBefore);
+  // A snapshot, so that exactly the values in the file are recorded as exported.
+  const [items] = useState(useListItems(list.id).items);
+  const {newItems, changedItems} = groupByExportStatus(items);
+  const [scope, setScope] = useState<ExportScope>(
+    changedItems.length > 0 ? 'newAndChanged' : 'new',
+  );
 
-  const exportedItems = isNewOnly ? newItems : items;
-  const invalidItems =
+  const chosenItems = {
+    newAndChanged: [...newItems, ...changedItems],
+    new: newItems,
+    all: items,
+  }[scope];
+  const movedCount = chosenItems.filter(wasExportedFromAnotherList).length;
+  const problemText =
     exportFormat === 'inventoryLab'
-      ? exportedItems.filter(item => !isValidForInventoryLab(item))
-      : [];
-
-  function selectFormat(format: ExportFormat): void {
-    savePreferences({exportFormat: format});
-  }
+      ? describeInventoryLabProblem(chosenItems)
+      : null;
 
   async function finishExport(): Promise<void> {
-    await dispatch(markItemsExported(newItems.map(item => item.id)));
+    const outdatedItems =
+      scope === 'new' ? newItems : [...newItems, ...changedItems];
+    await dispatch(recordExport(outdatedItems));
     onClose();
   }
 
@@ -76,55 +82,91 @@ export function ExportBottomSheet({
         <ExportButtons
           title={list.name}
           buildFiles={() =>
-            buildBuyListFiles(list.name, exportedItems, exportFormat)
+            buildBuyListFiles(
+              list.name,
+              sortItems(chosenItems, 'oldest'),
+              exportFormat,
+            )
           }
-          isDisabled={exportedItems.length === 0 || invalidItems.length > 0}
+          isDisabled={chosenItems.length === 0 || problemText !== null}
           onExported={finishExport}
         />
       }>
-      <PendingPurchasesNotice listId={list.id} />
-      {invalidItems[0] && (
-        <Notice
-          tone="warning"
-          text={`InventoryLab needs a list price. Add one to ${formatCount(invalidItems.length, 'item')}, starting with “${invalidItems[0].title}”.`}
-        />
-      )}
-      <AppText variant="label" color="textMuted">
-        Format
-      </AppText>
-      <OptionList
+      <SegmentedControl
         label="Format"
         options={FORMAT_OPTIONS}
         value={exportFormat}
-        onChange={selectFormat}
+        onChange={format => savePreferences({exportFormat: format})}
       />
-      {wasExportedBefore && (
-        <>
-          <AppText variant="label" color="textMuted">
-            Items
-          </AppText>
-          <OptionList
-            label="Items"
-            options={[
-              {
-                value: true,
-                label: 'New since last export',
-                description:
-                  newItems.length === 0
-                    ? 'Nothing new to export'
-                    : formatCount(newItems.length, 'item'),
-              },
-              {
-                value: false,
-                label: 'All items',
-                description: `${formatCount(items.length, 'item')}, with those already exported`,
-              },
-            ]}
-            value={isNewOnly}
-            onChange={setIsNewOnly}
-          />
-        </>
+      <AppText variant="caption" color="textMuted">
+        {FORMAT_DESCRIPTIONS[exportFormat]}
+      </AppText>
+      {problemText !== null && <Notice tone="warning" text={problemText} />}
+      <PendingPurchasesNotice listId={list.id} />
+      {movedCount > 0 && (
+        <Notice
+          tone="accent"
+          icon="information-circle"
+          text={`Includes ${formatCount(movedCount, 'item')} that you exported before, from another list.`}
+        />
       )}
+      {newItems.length < items.length && (
+        <OptionList
+          label="Items"
+          options={buildScopeOptions(
+            newItems.length,
+            changedItems.length,
+            items.length,
+          )}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <ChangedItems items={changedItems} currency={list.currency} />
     </BottomSheet>
   );
+}
+
+function buildScopeOptions(
+  newCount: number,
+  changedCount: number,
+  itemCount: number,
+) {
+  const newText =
+    newCount > 0 ? formatCount(newCount, 'item') : 'Nothing new to export';
+  const options: {value: ExportScope; label: string; description: string}[] = [
+    {
+      value: 'new',
+      label: 'New since last export',
+      description:
+        changedCount > 0
+          ? `${formatCount(newCount, 'item')}. Leaves out the ${changedCount} changed`
+          : newText,
+    },
+    {
+      value: 'all',
+      label: 'All items',
+      description: `${formatCount(itemCount, 'item')}, with those already exported`,
+    },
+  ];
+  if (changedCount > 0) {
+    options.unshift({
+      value: 'newAndChanged',
+      label: 'New and changed',
+      description: formatCount(newCount + changedCount, 'item'),
+    });
+  }
+  return options;
+}
+
+/** Returns null if InventoryLab can import all of `items`. */
+function describeInventoryLabProblem(items: BuyItem[]): string | null {
+  const unpricedItems = items.filter(hasNoListPrice);
+  if (unpricedItems[0]) {
+    return `InventoryLab needs a list price. Add one to ${formatCount(unpricedItems.length, 'item')}, starting with “${unpricedItems[0].title}”.`;
+  }
+  const invalidItem = items.find(hasEscapedSku);
+  return invalidItem
+    ? `A SKU can't start with -, +, = or @. Change the SKU of “${invalidItem.title}”.`
+    : null;
 }

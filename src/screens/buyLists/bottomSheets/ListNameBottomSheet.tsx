@@ -2,7 +2,60 @@ import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {BottomSheetActions} from '../../../components/confirmation/BottomSheetActions';
 import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
+import {useSavePreferences} from '../../../hooks/useSavePreferences';
+import {createList, renameList} from '../../../store/edits.thunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectCurrency} from '../../../store/profile.slice';
+import type {BuyList} from '../../../types/api';
 import {listFormSchema} from '../../../validations/buyList.validation';
+
+/** Creates a list, which becomes the default for the next purchase. */
+export function CreateListBottomSheet({onClose}: {onClose: () => void}) {
+  const dispatch = useAppDispatch();
+  const savePreferences = useSavePreferences();
+  const currency = useAppSelector(selectCurrency);
+
+  async function saveList(name: string): Promise<void> {
+    const listId = await dispatch(createList(name, currency));
+    savePreferences({lastListId: listId});
+    onClose();
+  }
+
+  return (
+    <ListNameBottomSheet
+      title="New list"
+      submitLabel="Create"
+      initialName=""
+      onSave={saveList}
+    />
+  );
+}
+
+interface RenameListBottomSheetProps {
+  list: BuyList;
+  onClose: () => void;
+}
+
+export function RenameListBottomSheet({
+  list,
+  onClose,
+}: RenameListBottomSheetProps) {
+  const dispatch = useAppDispatch();
+
+  async function saveName(name: string): Promise<void> {
+    await dispatch(renameList(list.id, name));
+    onClose();
+  }
+
+  return (
+    <ListNameBottomSheet
+      title="Rename list"
+      submitLabel="Save"
+      initialName={list.name}
+      onSave={saveName}
+    />
+  );
+}
 
 interface ListNameBottomSheetProps {
   title: string;
@@ -11,7 +64,7 @@ interface ListNameBottomSheetProps {
   onSave: (name: string) => Promise<void>;
 }
 
-export function ListNameBottomSheet({
+function ListNameBottomSheet({
   title,
   submitLabel,
   initialName,
@@ -42,7 +95,7 @@ export function ListNameBottomSheet({
         selectTextOnFocus
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('name')}
-        // Closing the sheet blurs the field, which is no reason for an error.
+        // Closing the bottom sheet blurs the field, which must not show an error.
         onBlur={undefined}
       />
     </BottomSheet>

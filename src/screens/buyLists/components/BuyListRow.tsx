@@ -1,85 +1,123 @@
-import {StyleSheet, View} from 'react-native';
-
-import {MissingProfitCaption} from '../../../components/purchase/MissingProfitCaption';
 import {getProfitTone} from '../../../components/purchase/profitTone';
-import {Badge} from '../../../components/ui/Badge';
-import {Card} from '../../../components/ui/Card';
-import {Divider} from '../../../components/ui/Divider';
-import {IconButton} from '../../../components/ui/IconButton';
-import {IconTile} from '../../../components/ui/IconTile';
-import {LabeledFigure} from '../../../components/ui/LabeledFigure';
-import {Row} from '../../../components/ui/Row';
-import {SummaryRow} from '../../../components/ui/SummaryRow';
-import {Touchable} from '../../../components/ui/Touchable';
-import {formatMoney} from '../../../models/pricing/money';
-import {spacing} from '../../../theme/layout';
-import type {BuyList} from '../../../types/api';
-import {formatShortDate} from '../../../utils/calendarDate';
-import {formatCount, formatPercent} from '../../../utils/number';
+import {AppText} from '../../../components/ui/AppText';
+import {ListRow} from '../../../components/ui/ListRow';
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {useToday} from '../../../hooks/useToday';
+import {groupByExportStatus} from '../../../models/buyLists/exportStatus';
+import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
+import type {ColorName} from '../../../theme/colors';
+import type {BuyItem, BuyList} from '../../../types/api';
+import {formatShortDate, toCalendarDate} from '../../../utils/calendarDate';
+import {formatCount, formatNumber} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
+import type {OpenBottomSheet} from '../bottomSheets/BuyListBottomSheet';
+import {useArchiveAction} from '../useArchiveAction';
 import {useListItems} from '../useListItems';
+import {ListThumbnail} from './ListThumbnail';
+import {SwipeRow} from './SwipeRow';
 
-interface ListCardProps {
+interface BuyListRowProps {
   list: BuyList;
-  onOpen: () => void;
-  onOpenMenu: () => void;
+  onOpenBottomSheet: (bottomSheet: OpenBottomSheet) => void;
 }
 
-export function ListCard({list, onOpen, onOpenMenu}: ListCardProps) {
+export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
+  const navigation = useRootNavigation();
+  const archiveAction = useArchiveAction(list);
   const {items, totals} = useListItems(list.id);
-  const isExported =
-    items.length > 0 && items.every(item => item.exportedAt !== null);
+  const {itemCount, unitCount, cost, profit, missingProfitCount} = totals;
+  const isFromToday = toCalendarDate(new Date(list.createdAt)) === useToday();
+  const profitText = profit
+    ? `${formatSignedMoney(profit, list.currency)} proj.`
+    : 'No profit figure';
 
   return (
-    <View>
-      <Touchable onPress={onOpen}>
-        <Card style={styles.card}>
-          <View style={styles.summary}>
-            <SummaryRow
-              leading={<IconTile icon="bag-handle-outline" />}
-              title={list.name}
-              subtitle={joinDetails([
-                formatCount(totals.itemCount, 'item'),
-                formatCount(totals.unitCount, 'unit'),
-                !isExported && formatShortDate(list.createdAt),
-              ])}>
-              {isExported && <Badge label="Exported" tone="success" />}
-            </SummaryRow>
-          </View>
-          <Divider />
-          <Row style={styles.figures}>
-            <LabeledFigure
-              label="Cost"
-              value={formatMoney(totals.cost, list.currency)}
-            />
-            <LabeledFigure
-              label="Profit"
-              value={formatMoney(totals.profit, list.currency)}
-              color={getProfitTone(totals.profit)}
-            />
-            <LabeledFigure
-              label="ROI"
-              value={formatPercent(totals.roiPercent)}
-            />
-          </Row>
-          <MissingProfitCaption itemCount={totals.missingProfitCount} />
-        </Card>
-      </Touchable>
-      <View style={styles.menuButton}>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Options for ${list.name}`}
-          onPress={onOpenMenu}
+    <SwipeRow
+      // FlashList recycles rows, and a recycled one would stay swiped open.
+      key={list.id}
+      onPress={() => navigation.navigate('ListDetail', {listId: list.id})}
+      onLongPress={() => onOpenBottomSheet({name: 'listMenu', list})}
+      actions={[
+        {
+          label: 'Rename',
+          icon: 'create-outline',
+          tone: 'accent',
+          onPress: () => onOpenBottomSheet({name: 'renameList', list}),
+        },
+        {...archiveAction, tone: 'neutral'},
+        {
+          label: 'Delete',
+          icon: 'trash-outline',
+          tone: 'danger',
+          onPress: () => onOpenBottomSheet({name: 'deleteList', list}),
+        },
+      ]}>
+      <ListRow
+        leading={<ListThumbnail items={items} />}
+        title={list.name}
+        maxTitleLines={2}
+        subtitle={joinDetails([
+          formatCount(itemCount, 'item'),
+          unitCount > itemCount && formatCount(unitCount, 'unit'),
+          isFromToday ? 'today' : formatShortDate(list.createdAt),
+        ])}
+        detail={
+          <ListStatus
+            items={items}
+            missingProfitCount={profit ? missingProfitCount : 0}
+          />
+        }>
+        <TrailingFigure
+          value={formatMoney(cost, list.currency)}
+          caption={itemCount > 0 ? profitText : undefined}
+          captionColor={getProfitTone(profit)}
         />
-      </View>
-    </View>
+      </ListRow>
+    </SwipeRow>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {gap: 10},
-  summary: {paddingRight: 34},
-  figures: {justifyContent: 'space-between', flexWrap: 'wrap'},
-  // Beside the card and not inside it, so that a screen reader reaches both.
-  menuButton: {position: 'absolute', top: 11, right: spacing.tiny},
-});
+interface ListStatusProps {
+  items: readonly BuyItem[];
+  /** How many of `items` the shown profit leaves out. */
+  missingProfitCount: number;
+}
+
+function ListStatus({items, missingProfitCount}: ListStatusProps) {
+  if (items.length === 0) {
+    return null;
+  }
+  const {text, color} = describeExportStatus(items);
+  return (
+    <AppText variant="footnoteStrong" color={color}>
+      {text}
+      {missingProfitCount > 0 && (
+        <AppText variant="footnote" color="textMuted">
+          {` · ${formatNumber(missingProfitCount)} with no profit figure`}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+function describeExportStatus(items: readonly BuyItem[]): {
+  text: string;
+  color: ColorName;
+} {
+  const {newItems, changedItems, exportedItems} = groupByExportStatus(items);
+  if (newItems.length === items.length) {
+    return {text: 'Not exported', color: 'textMuted'};
+  }
+  if (exportedItems.length === items.length) {
+    return {text: 'Exported', color: 'success'};
+  }
+  const counts = [
+    newItems.length > 0 && `${formatNumber(newItems.length)} new`,
+    changedItems.length > 0 && `${formatNumber(changedItems.length)} changed`,
+  ];
+  return {
+    text: `${counts.filter(Boolean).join(', ')} since export`,
+    color: 'warning',
+  };
+}

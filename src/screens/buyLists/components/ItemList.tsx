@@ -1,94 +1,127 @@
-import {orderBy} from 'es-toolkit';
-import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {sumBy} from 'es-toolkit';
+import {useMemo, useState} from 'react';
 
-import {SearchField} from '../../../components/forms/SearchField';
-import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
-import {TotalsCard} from '../../../components/purchase/TotalsCard';
+import {MissingProfitNotice} from '../../../components/purchase/MissingProfitNotice';
 import {SyncNotices} from '../../../components/sync/SyncNotices';
 import {EmptyState} from '../../../components/ui/feedback/EmptyState';
-import {ScreenList} from '../../../components/ui/screen/ScreenContent';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {
+  ScreenList,
+  ScreenScrollView,
+} from '../../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import {type ItemOrder, sortItems} from '../../../models/buyLists/itemOrder';
+import {searchItems} from '../../../models/buyLists/itemSearch';
 import type {Totals} from '../../../models/buyLists/totals';
-import {spacing} from '../../../theme/layout';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {matchesQuery} from '../../../utils/text';
+import {formatCount} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import type {OpenBottomSheet} from '../bottomSheets/BuyListBottomSheet';
+import {ORDER_LABELS} from '../bottomSheets/ItemOrderBottomSheet';
+import {useArchiveAction} from '../useArchiveAction';
 import {ItemRow} from './ItemRow';
+import {NoMatchesState} from './NoMatchesState';
+import {PendingPurchasesCard} from './PendingPurchasesCard';
 
 interface ItemListProps {
+  list: BuyList;
   items: BuyItem[];
   totals: Totals;
-  list: BuyList;
-  /** Null hides the search field. */
-  searchText: string | null;
-  onSearchTextChange: (text: string) => void;
-  onEdit: (item: BuyItem) => void;
-  onDelete: (item: BuyItem) => void;
+  query: string;
+  onOpenBottomSheet: (bottomSheet: OpenBottomSheet) => void;
 }
 
+/** Shows the `items` that match `query`, in the order that the user chooses. */
 export function ItemList({
+  list,
   items,
   totals,
-  list: {id: listId, currency},
-  searchText,
-  onSearchTextChange,
-  onEdit,
-  onDelete,
+  query,
+  onOpenBottomSheet,
 }: ItemListProps) {
+  const [order, setOrder] = useState<ItemOrder>('newest');
   const visibleItems = useMemo(
-    () =>
-      orderBy(items, ['createdAt'], ['desc']).filter(
-        ({title, asin, sku, supplier, notes}) =>
-          !searchText ||
-          matchesQuery(searchText, [title, asin, sku, supplier, notes]),
-      ),
-    [items, searchText],
+    () => sortItems(query ? searchItems(items, query) : items, order),
+    [items, query, order],
   );
+  const unitCount = sumBy(visibleItems, item => item.quantity);
 
   return (
-    <>
-      {searchText !== null && (
-        <View style={styles.searchBar}>
-          <SearchField
-            label="Search this list"
-            autoFocus
-            value={searchText}
-            onChange={onSearchTextChange}
-          />
-        </View>
+    <ScreenList
+      isGrouped
+      header={
+        <>
+          <ListNotices list={list} />
+          <MissingProfitNotice itemCount={totals.missingProfitCount} />
+          {visibleItems.length > 0 && (
+            <SectionTitle
+              title={joinDetails([
+                formatCount(visibleItems.length, 'item'),
+                formatCount(unitCount, 'unit'),
+              ])}
+              action={{
+                label: ORDER_LABELS[order],
+                onPress: () =>
+                  onOpenBottomSheet({
+                    name: 'itemOrder',
+                    order,
+                    onSelect: setOrder,
+                  }),
+              }}
+            />
+          )}
+        </>
+      }
+      data={visibleItems}
+      keyExtractor={item => item.id}
+      renderItem={({item}) => (
+        <ItemRow
+          item={item}
+          list={list}
+          onOpenBottomSheet={onOpenBottomSheet}
+        />
       )}
-      <ScreenList
-        header={
-          searchText === null && (
-            <>
-              <TotalsCard totals={totals} currency={currency} />
-              <SyncNotices />
-              <PendingPurchasesNotice listId={listId} />
-            </>
-          )
-        }
-        data={visibleItems}
-        keyExtractor={item => item.id}
-        renderItem={({item}) => (
-          <ItemRow
-            item={item}
-            currency={currency}
-            onEdit={onEdit}
-            onDelete={onDelete}
-          />
-        )}
-        keyboardDismissMode="on-drag"
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No items match"
-            text="Try a title, an ASIN, a SKU or a supplier."
-          />
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={NoMatchesState}
+    />
+  );
+}
+
+interface EmptyItemListProps {
+  list: BuyList;
+  onScan: () => void;
+}
+
+export function EmptyItemList({list, onScan}: EmptyItemListProps) {
+  return (
+    <ScreenScrollView>
+      <ListNotices list={list} />
+      <EmptyState
+        icon="barcode-outline"
+        title="Nothing here yet"
+        text="Scan a product to add it."
+        action={
+          list.archived ? undefined : {label: 'Start scanning', onPress: onScan}
         }
       />
+    </ScreenScrollView>
+  );
+}
+
+function ListNotices({list}: {list: BuyList}) {
+  const archiveAction = useArchiveAction(list);
+  return (
+    <>
+      <SyncNotices />
+      {list.archived && (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          text="Archived. Its purchases stay in your reports."
+          action={archiveAction}
+        />
+      )}
+      <PendingPurchasesCard listId={list.id} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchBar: {paddingHorizontal: spacing.gutter, paddingTop: spacing.gap},
-});

@@ -1,8 +1,9 @@
 import {ProductImage} from '../../../components/product/ProductImage';
 import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
 import {AppText} from '../../../components/ui/AppText';
-import {Card} from '../../../components/ui/Card';
-import {SummaryRow, TrailingFigure} from '../../../components/ui/SummaryRow';
+import {ListRow} from '../../../components/ui/ListRow';
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {useToday} from '../../../hooks/useToday';
 import {hasShortShelfLife} from '../../../models/buyLists/buyItem';
 import {calculateItemProfit} from '../../../models/buyLists/itemProfit';
 import {calculateTotals} from '../../../models/buyLists/totals';
@@ -11,20 +12,31 @@ import {listFailedProfitThresholds} from '../../../models/pricing/thresholds';
 import {CONDITION_LABELS} from '../../../models/product/condition';
 import {useAppSelector} from '../../../store/hooks';
 import {selectParameters} from '../../../store/records.selectors';
-import type {BuyItem, Currency} from '../../../types/api';
-import {formatShortDate, getToday} from '../../../utils/calendarDate';
+import type {BuyItem, BuyList, Currency} from '../../../types/api';
+import {formatShortDate} from '../../../utils/calendarDate';
 import {formatNumber} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import type {OpenBottomSheet} from '../bottomSheets/BuyListBottomSheet';
+import {useDeleteItem} from '../useDeleteItem';
 import {SwipeRow} from './SwipeRow';
 
 interface ItemRowProps {
   item: BuyItem;
-  currency: Currency;
-  onEdit: (item: BuyItem) => void;
-  onDelete: (item: BuyItem) => void;
+  list: BuyList;
+  onOpenBottomSheet: (bottomSheet: OpenBottomSheet) => void;
 }
 
-export function ItemRow({item, currency, onEdit, onDelete}: ItemRowProps) {
-  const editItem = () => onEdit(item);
+export function ItemRow({item, list, onOpenBottomSheet}: ItemRowProps) {
+  const deleteWithUndo = useDeleteItem(item);
+  const expirationWarning = getExpirationWarning(item, useToday());
+  const editItem = () => onOpenBottomSheet({name: 'editItem', list, item});
+  const amountText = `${formatNumber(item.quantity)} × ${formatMoney(item.buyCost, list.currency)}`;
+  const offerText = joinDetails([
+    item.condition !== 'new' && CONDITION_LABELS[item.condition],
+    item.fulfillmentChannel === 'merchant' && 'You ship',
+  ]);
+  // The supplier is the least important detail, and the only one that may be truncated.
+  const isSupplierShown = !offerText && !expirationWarning;
 
   return (
     <SwipeRow
@@ -35,52 +47,56 @@ export function ItemRow({item, currency, onEdit, onDelete}: ItemRowProps) {
         {
           label: 'Edit',
           icon: 'create-outline',
-          fill: 'primary',
+          tone: 'accent',
           onPress: editItem,
         },
         {
           label: 'Delete',
           icon: 'trash-outline',
-          fill: 'destructive',
-          onPress: () => onDelete(item),
+          tone: 'danger',
+          onPress: deleteWithUndo,
         },
       ]}>
-      <Card>
-        <SummaryRow
-          leading={<ProductImage url={item.imageUrl} />}
-          title={item.title}
-          // A supplier may be cut short, and an expiration warning may not.
-          maxSubtitleLines={item.expirationDate === null ? 1 : 2}
-          subtitle={
-            <>
-              {`${formatNumber(item.quantity)} × ${formatMoney(item.buyCost, currency)}`}
-              <ItemDetail item={item} />
-            </>
-          }>
-          <ItemProfit item={item} currency={currency} />
-        </SummaryRow>
-      </Card>
+      <ListRow
+        leading={<ProductImage url={item.imageUrl} />}
+        title={item.title}
+        maxTitleLines={2}
+        maxSubtitleLines={isSupplierShown ? 1 : 2}
+        subtitle={
+          <>
+            {joinDetails([
+              amountText,
+              isSupplierShown ? item.supplier : offerText,
+            ])}
+            {expirationWarning && (
+              <AppText variant="caption" color="warning">
+                {` · ${expirationWarning}`}
+              </AppText>
+            )}
+          </>
+        }>
+        <ItemProfit item={item} currency={list.currency} />
+      </ListRow>
     </SwipeRow>
   );
 }
 
-/** The one most useful of an item's expiration, condition and supplier. */
-function ItemDetail({item}: {item: BuyItem}) {
-  const {expirationDate, condition, supplier} = item;
-  const today = getToday();
-  if (expirationDate !== null && hasShortShelfLife(expirationDate, today)) {
-    const verb = expirationDate < today ? 'Expired' : 'Expires';
-    return (
-      <AppText variant="caption" color="warning">
-        {` · ${verb} ${expirationDate === today ? 'today' : formatShortDate(expirationDate)}`}
-      </AppText>
-    );
+/** Returns null unless the item has expired or has a short shelf life. */
+function getExpirationWarning(
+  {expirationDate}: BuyItem,
+  today: string,
+): string | null {
+  if (expirationDate === null || !hasShortShelfLife(expirationDate, today)) {
+    return null;
   }
-  const detail = condition === 'new' ? supplier : CONDITION_LABELS[condition];
-  return detail && ` · ${detail}`;
+  if (expirationDate === today) {
+    return 'Expires today';
+  }
+  const verb = expirationDate < today ? 'Expired' : 'Expires';
+  return `${verb} ${formatShortDate(expirationDate)}`;
 }
 
-function ItemProfit({item, currency}: Pick<ItemRowProps, 'item' | 'currency'>) {
+function ItemProfit({item, currency}: {item: BuyItem; currency: Currency}) {
   const parameters = useAppSelector(selectParameters);
   const {profit, roiPercent} = calculateTotals([item]);
   const profitPerUnit = calculateItemProfit(item);

@@ -1,31 +1,25 @@
 import dayjs from 'dayjs';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {MissingProfitNotice} from '../../../components/purchase/MissingProfitNotice';
-import {AppText} from '../../../components/ui/AppText';
-import {Card} from '../../../components/ui/Card';
-import type {IconName} from '../../../components/ui/Icon';
-import {IconTile} from '../../../components/ui/IconTile';
-import {Row} from '../../../components/ui/Row';
-import {useIsTextLong} from '../../../hooks/useIsTextLong';
+import {HeaderFigures} from '../../../components/ui/screen/HeaderFigures';
 import {useToday} from '../../../hooks/useToday';
 import {calculateTotals} from '../../../models/buyLists/totals';
 import {formatMoney} from '../../../models/pricing/money';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
-import {selectItemsInCurrency} from '../../../store/records.selectors';
-import type {Tone} from '../../../theme/colors';
-import {radius, spacing} from '../../../theme/layout';
+import {
+  selectHasPulledLists,
+  selectItemsInCurrency,
+} from '../../../store/records.selectors';
+import type {RootState} from '../../../store/store';
 
-const MAX_FULL_SIZE_LENGTH = 9;
-
-/** This month's purchases in the currency of the user's marketplace. */
-export function MonthSummary() {
+/** Shows the totals of this month's purchases, in the marketplace's currency. */
+export function MonthTotals() {
   const currency = useAppSelector(selectCurrency);
+  const loadStatus = useAppSelector(selectLoadStatus);
   const items = useAppSelector(state => selectItemsInCurrency(state, currency));
-  const today = useToday();
-  const month = dayjs(today).format('YYYY-MM');
+  const today = dayjs(useToday());
+  const month = today.format('YYYY-MM');
   const totals = useMemo(
     () =>
       calculateTotals(
@@ -34,55 +28,28 @@ export function MonthSummary() {
     [items, month],
   );
 
+  function formatTotal(name: 'cost' | 'profit'): string | undefined {
+    if (loadStatus === 'loading') {
+      return undefined;
+    }
+    return formatMoney(loadStatus === 'loaded' ? totals[name] : null, currency);
+  }
+
   return (
-    <>
-      <Row gap={spacing.gap} align="stretch">
-        <TotalCard
-          icon="wallet-outline"
-          tone="accent"
-          label={`Spent in ${dayjs(today).format('MMM')}`}
-          value={formatMoney(totals.cost, currency)}
-        />
-        <TotalCard
-          icon="trending-up"
-          tone="success"
-          label="Proj. profit"
-          value={formatMoney(totals.profit, currency)}
-        />
-      </Row>
-      <MissingProfitNotice itemCount={totals.missingProfitCount} />
-    </>
+    <HeaderFigures
+      main={{
+        label: `Spent in ${today.format('MMMM')}`,
+        value: formatTotal('cost'),
+      }}
+      others={[{label: 'Projected profit', value: formatTotal('profit')}]}
+    />
   );
 }
 
-interface TotalCardProps {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-  value: string;
+/** Selects whether every item is on the phone, which a correct total needs. */
+function selectLoadStatus(state: RootState): 'loading' | 'loaded' | 'failed' {
+  if (selectHasPulledLists(state)) {
+    return state.records.itemLoadStatus;
+  }
+  return state.records.hasPullFailed ? 'failed' : 'loading';
 }
-
-function TotalCard({icon, tone, label, value}: TotalCardProps) {
-  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
-  return (
-    <Card accessible style={styles.card}>
-      <Row>
-        <IconTile icon={icon} tone={tone} size={32} />
-        <AppText variant="label" color="textMuted" style={styles.label}>
-          {label}
-        </AppText>
-      </Row>
-      <AppText variant={isLong ? 'value' : 'headline'}>{value}</AppText>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    justifyContent: 'space-between',
-    gap: spacing.small,
-    borderRadius: radius.largeCard,
-  },
-  label: {flex: 1},
-});

@@ -10,16 +10,22 @@ import {Icon} from '../../../components/ui/Icon';
 import type {IconAction} from '../../../components/ui/IconButton';
 import {Row} from '../../../components/ui/Row';
 import {useColors} from '../../../context/appearance.context';
-import type {ColorName} from '../../../theme/colors';
+import type {Tone} from '../../../theme/colors';
 import {opacity, radius, spacing} from '../../../theme/layout';
 
 interface SwipeRowProps extends PropsWithChildren {
   onPress: () => void;
-  actions: (IconAction & {fill: ColorName})[];
+  onLongPress?: () => void;
+  actions: (IconAction & {tone: Tone})[];
 }
 
 /** A row that reveals `actions` when swiped, and offers them to screen readers. */
-export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
+export function SwipeRow({
+  onPress,
+  onLongPress,
+  actions,
+  children,
+}: SwipeRowProps) {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -36,6 +42,7 @@ export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
       <Row
         aria-hidden={!isRevealed}
         align="stretch"
+        gap={6}
         style={[styles.actions, !isRevealed && styles.hidden]}>
         {actions.map(action => (
           <Pressable
@@ -48,11 +55,11 @@ export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
             }}
             style={({pressed}) => [
               styles.action,
-              {backgroundColor: colors[action.fill]},
+              {backgroundColor: colors[`${action.tone}Tint`]},
               pressed && styles.pressed,
             ]}>
-            <Icon name={action.icon} color="onPrimary" />
-            <AppText variant="footnoteStrong" color="onPrimary">
+            <Icon name={action.icon} color={action.tone} />
+            <AppText variant="footnoteStrong" color={action.tone}>
               {action.label}
             </AppText>
           </Pressable>
@@ -68,7 +75,7 @@ export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
-      containerStyle={styles.container}>
+      childrenContainerStyle={{backgroundColor: colors.surface}}>
       <Pressable
         accessibilityRole="button"
         accessibilityActions={[
@@ -77,6 +84,7 @@ export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
         ]}
         onAccessibilityAction={runAccessibilityAction}
         onPress={isRevealed ? undefined : onPress}
+        onLongPress={isRevealed ? undefined : onLongPress}
         style={({pressed}) => pressed && !isRevealed && styles.pressed}>
         {children}
       </Pressable>
@@ -85,16 +93,15 @@ export function SwipeRow({onPress, actions, children}: SwipeRowProps) {
 }
 
 const styles = StyleSheet.create({
-  // Lets a swiped row slide through the gutter to the screen's edge.
-  container: {overflow: 'visible'},
-  actions: {paddingLeft: spacing.small},
+  actions: {padding: spacing.small, paddingLeft: 0},
   hidden: {opacity: 0},
   action: {
-    width: 68,
+    minWidth: 64,
+    paddingHorizontal: spacing.tiny,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    borderRadius: radius.card,
+    borderRadius: radius.input,
   },
   pressed: {opacity: opacity.pressed},
 });

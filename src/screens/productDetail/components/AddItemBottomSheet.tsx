@@ -15,6 +15,10 @@ import {EligibilityAlert} from './ProductAlerts';
 interface AddItemBottomSheetProps {
   calculator: ProfitCalculator;
   condition: Condition;
+  /** Replaces the default list. */
+  listId?: string;
+  /** Replaces the default supplier, even if it is empty. */
+  supplier?: string;
   onConditionChange: (condition: Condition) => void;
   onClose: () => void;
 }
@@ -22,6 +26,8 @@ interface AddItemBottomSheetProps {
 export function AddItemBottomSheet({
   calculator,
   condition,
+  listId,
+  supplier,
   onConditionChange,
   onClose,
 }: AddItemBottomSheetProps) {
@@ -31,6 +37,7 @@ export function AddItemBottomSheet({
   const showToast = useShowToast();
   const {defaultValues, saveDefaults} = usePurchaseDefaults(
     evaluation.costAdjustment,
+    {listId, supplier},
   );
 
   async function saveItem(

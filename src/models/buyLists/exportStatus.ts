@@ -1,0 +1,48 @@
+import {groupBy} from 'es-toolkit';
+
+import type {BuyItem} from '../../types/api';
+
+/** The fields whose change makes an exported row wrong in a shipment tool. */
+const TRACKED_FIELDS = ['quantity', 'buyCost', 'fulfillmentChannel'] as const;
+
+export type TrackedField = (typeof TRACKED_FIELDS)[number];
+
+/** Groups `items` by how each compares with its last export from its current list. */
+export function groupByExportStatus(items: readonly BuyItem[]) {
+  const groups: Partial<Record<ExportStatus, BuyItem[]>> = groupBy(
+    items,
+    getExportStatus,
+  );
+  return {
+    newItems: groups.new ?? [],
+    changedItems: groups.changed ?? [],
+    exportedItems: groups.exported ?? [],
+  };
+}
+
+/** Lists the fields that differ from the item's `exportSnapshot`, if it has one. */
+export function listChangedFields(item: BuyItem): TrackedField[] {
+  const {exportSnapshot} = item;
+  return TRACKED_FIELDS.filter(
+    field => exportSnapshot !== null && exportSnapshot[field] !== item[field],
+  );
+}
+
+export function wasExportedFromAnotherList({
+  listId,
+  exportSnapshot,
+}: BuyItem): boolean {
+  return exportSnapshot !== null && exportSnapshot.listId !== listId;
+}
+
+type ExportStatus = 'new' | 'changed' | 'exported';
+
+function getExportStatus(item: BuyItem): ExportStatus {
+  if (item.exportedAt === null || wasExportedFromAnotherList(item)) {
+    return 'new';
+  }
+  // An exported item has no snapshot if it was edited before snapshots were stored.
+  const isUnchanged =
+    item.exportSnapshot !== null && listChangedFields(item).length === 0;
+  return isUnchanged ? 'exported' : 'changed';
+}
