@@ -1,8 +1,7 @@
 import {queryOptions} from '@tanstack/react-query';
 import {chunk} from 'es-toolkit';
 
-import type {MarketplaceId} from '../types/api';
-import type {CategoryRank} from '../types/api.generated';
+import type {CategoryRank, MarketplaceId} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 
 const MAX_RANKS_PER_REQUEST = 100;
