@@ -9,7 +9,7 @@ from fastapi.staticfiles import StaticFiles
 
 from aisleworth.app import create_app
 from aisleworth.core.settings import Settings
-from dev.server import controls, fake_ebay, index_page
+from dev.server import backups, controls, fake_ebay, index_page
 from dev.server.api_faults import ApiFaultMiddleware
 from dev.server.fake_amazon.router import router as fake_amazon_router
 from dev.server.fake_oidc import FakeOidcProvider
@@ -26,7 +26,7 @@ def create_dev_app(settings: Settings, addresses: DevAddresses) -> FastAPI:
     state = DevState(public_url=settings.public_url)
     app = create_app(settings, state.mail_sender)
     app.state.dev = state
-    for router in (index_page.router, controls.router, seller_controls.router):
+    for router in (index_page.router, controls.router, backups.router, seller_controls.router):
         app.include_router(router, prefix="/dev", include_in_schema=False)
     app.mount("/dev/static", StaticFiles(directory=Path(__file__).with_name("static")))
     fake_services = create_fake_services(state, addresses)

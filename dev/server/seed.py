@@ -12,7 +12,8 @@ from aisleworth.core.context import AppContext
 from aisleworth.core.settings import Settings
 from aisleworth.marketplaces import MarketplaceId
 from aisleworth.parameters.schemas import ParametersUpdate
-from aisleworth.parameters.service import update_parameters
+from aisleworth.parameters.service import get_parameters, update_parameters
+from aisleworth.sync.service import begin_write
 from dev.server.credentials import LINKED_USER_EMAIL
 from dev.server.samples.buy_lists import load_sample_buy_lists
 from dev.server.samples.catalog import SAMPLE_PRODUCTS
@@ -73,6 +74,8 @@ async def seed_linked_user(context: AppContext, issuer: str) -> None:
     await link_new_seller(
         context, user_id=user_id, marketplace_id=MarketplaceId.US, seller_id=build_seller_id(today)
     )
-    parameters = await update_parameters(context, user_id=user_id, request=LINKED_USER_PARAMETERS)
+    async with begin_write(context, user_id) as transaction:
+        await update_parameters(transaction, LINKED_USER_PARAMETERS)
+    parameters = await get_parameters(context, user_id=user_id)
     for sample in load_sample_buy_lists() + build_monthly_lists(today):
         await seed_buy_list(context, user_id=user_id, sample=sample, parameters=parameters)

@@ -11,6 +11,7 @@ from aisleworth.core.context import AppContext
 from aisleworth.core.money import round_to_cents
 from aisleworth.core.schemas import FeeEstimate, FeeLine
 from aisleworth.parameters.schemas import Parameters
+from aisleworth.sync.service import begin_write
 from dev.server.samples.buy_lists import SampleBuyList, SamplePurchase
 from dev.server.samples.catalog import SAMPLE_PRODUCTS
 from dev.server.samples.fees import calculate_fees
@@ -30,9 +31,8 @@ async def seed_buy_list(
         created_at=purchased_at,
         updated_at=purchased_at,
     )
-    await create_list(context, user_id=user_id, request=buy_list)
 
-    item_ids = []
+    items = []
     for index, purchase in enumerate(sample.purchases):
         product = SAMPLE_PRODUCTS[purchase.asin]
         item = BuyItemCreate(
@@ -52,13 +52,20 @@ async def seed_buy_list(
         )
         if purchase.shelf_life_days is not None:
             item.expiration_date = purchase_date + timedelta(days=purchase.shelf_life_days)
-        await create_item(context, user_id=user_id, request=item)
-        item_ids.append(item.id)
+        items.append(item)
 
-    if sample.is_exported:
-        exported_at = purchased_at + timedelta(minutes=1)
-        export = BuyItemsExport(item_ids=item_ids, exported_at=exported_at, updated_at=exported_at)
-        await mark_items_exported(context, user_id=user_id, request=export)
+    async with begin_write(context, user_id) as transaction:
+        await create_list(transaction, buy_list)
+        for item in items:
+            await create_item(transaction, item)
+        if sample.is_exported:
+            exported_at = purchased_at + timedelta(minutes=1)
+            export = BuyItemsExport(
+                item_ids=[item.id for item in items],
+                exported_at=exported_at,
+                updated_at=exported_at,
+            )
+            await mark_items_exported(transaction, export)
 
 
 def build_pricing_fields(

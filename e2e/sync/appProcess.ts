@@ -18,10 +18,12 @@ export type AppProcess = Awaited<ReturnType<typeof startAppProcess>>;
 
 /**
  * Starts the app's session, store and sync engine without its screens. It signs
- * in with `newTokens`, or else restores the session from `storage`.
+ * in with `newTokens`, or else restores the session from `storage`. The app
+ * reads the server's time from `serverClock`.
  */
 export async function startAppProcess(
   storage: CrashingStorage,
+  serverClock: {timeMs: number},
   newTokens?: SessionTokens,
 ) {
   const authClient = createAuthClient(API_URL);
@@ -38,6 +40,12 @@ export async function startAppProcess(
   const apiClient = createApiClient(API_URL, sessionStore, session.userId);
   apiClient.axiosInstance.defaults.proxy =
     authClient.axiosInstance.defaults.proxy = false;
+  apiClient.axiosInstance.interceptors.response.use(response => {
+    if (response.config.url === '/sync/state') {
+      response.data.serverTime = new Date(serverClock.timeMs).toISOString();
+    }
+    return response;
+  });
   const store = await loadStore({
     apiClient,
     queryClient: createQueryClient(),

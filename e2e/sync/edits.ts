@@ -9,9 +9,11 @@ import {
   createList,
   deleteItem,
   deleteList,
-  markItemsExported,
+  recordExport,
   renameList,
   restoreItem,
+  setCategoryMaxRank,
+  setListArchived,
   updateItem,
   updateParameters,
 } from '../../src/store/edits.thunks';
@@ -23,22 +25,14 @@ import {
   selectParameters,
 } from '../../src/store/records.selectors';
 import type {AppStore, RootState} from '../../src/store/store';
-import {buildProduct} from '../../src/testing/factories';
-import type {BuyItem, BuyList} from '../../src/types/api';
+import {
+  buildFeeEstimate,
+  buildProduct,
+  buildUnitCosts,
+} from '../../src/testing/factories';
+import type {BuyList} from '../../src/types/api';
 import {getGeneratedProduct} from '../support/samples';
-
-type Sku = BuyItem['sku'];
-
-/**
- * What the users did. A purchase is identified by its SKU. An edit is confirmed
- * once its thunk has resolved, which a crash prevents.
- */
-export class EditLog {
-  readonly confirmedPurchases: Sku[] = [];
-  readonly attemptedUpdates: Sku[] = [];
-  readonly attemptedDeletions: Sku[] = [];
-  readonly confirmedDeletions: Sku[] = [];
-}
+import type {EditLog} from './editLog';
 
 interface EditContext extends Pick<AppStore, 'dispatch' | 'getState'> {
   log: EditLog;
@@ -66,7 +60,7 @@ function createRecordEdit<Target>(
   };
 }
 
-/** So few that the devices often update the same item concurrently. */
+/** Selects the two newest items, so that devices often update the same one. */
 function selectNewestItems(state: RootState) {
   const {compare} = new Intl.Collator('en', {numeric: true});
   return selectItems(state)
@@ -98,11 +92,25 @@ export const EDITS = {
 
   renameList: createRecordEdit(
     selectLists,
-    async ({dispatch, replacedValues, stepIndex}, list) => {
-      await dispatch(renameList(list.id, `list ${stepIndex}`));
+    async ({dispatch, log, replacedValues, stepIndex}, list) => {
+      const name = `list ${stepIndex}`;
+      await log.recordFieldEdit(
+        list.id,
+        {name},
+        dispatch(renameList(list.id, name)),
+      );
       replacedValues.add(list.name);
     },
   ),
+
+  toggleArchived: createRecordEdit(selectLists, ({dispatch, log}, list) => {
+    const archived = !list.archived;
+    return log.recordFieldEdit(
+      list.id,
+      {archived},
+      dispatch(setListArchived(list.id, archived)),
+    );
+  }),
 
   deleteList: createRecordEdit(
     selectLists,
@@ -110,7 +118,7 @@ export const EDITS = {
       const items = selectListItems(getState(), list.id);
       const itemIds = items.map(item => item.id);
       const skus = items.map(item => item.sku);
-      log.attemptedDeletions.push(...skus);
+      log.attemptedListDeletions.push({listId: list.id, itemIds});
       await dispatch(deleteList(list.id, itemIds));
       log.confirmedDeletions.push(...skus);
     },
@@ -122,8 +130,8 @@ export const EDITS = {
       const purchase = buildPurchase(list, stepIndex);
       const pricing = {
         profitPerUnit: '7.00',
-        feeEstimate: null,
-        unitCosts: null,
+        feeEstimate: buildFeeEstimate(),
+        unitCosts: buildUnitCosts(),
       };
       await dispatch(createItem(buildProduct(), {...purchase, ...pricing}));
       log.confirmedPurchases.push(purchase.sku);
@@ -147,8 +155,27 @@ export const EDITS = {
     async ({dispatch, log, replacedValues, stepIndex}, item) => {
       const field = stepIndex % 2 === 0 ? 'notes' : 'supplier';
       log.attemptedUpdates.push(item.sku);
-      await dispatch(updateItem(item.id, {[field]: `${field} ${stepIndex}`}));
+      const changes = {[field]: `${field} ${stepIndex}`};
+      await log.recordFieldEdit(
+        item.id,
+        changes,
+        dispatch(updateItem(item.id, changes)),
+      );
       replacedValues.add(item[field]);
+    },
+  ),
+
+  updatePrice: createRecordEdit(
+    selectNewestItems,
+    async ({dispatch, log, stepIndex}, item) => {
+      const field = stepIndex % 2 === 0 ? 'buyCost' : 'listPrice';
+      const changes = {[field]: (26 + stepIndex / 100).toFixed(2)};
+      log.attemptedUpdates.push(item.sku);
+      await log.recordFieldEdit(
+        item.id,
+        changes,
+        dispatch(updateItem(item.id, changes)),
+      );
     },
   ),
 
@@ -157,12 +184,16 @@ export const EDITS = {
     async ({dispatch, getState, log}, item) => {
       const listId = selectLists(getState())[0]?.id ?? item.listId;
       log.attemptedUpdates.push(item.sku);
-      await dispatch(updateItem(item.id, {listId}));
+      await log.recordFieldEdit(
+        item.id,
+        {listId},
+        dispatch(updateItem(item.id, {listId})),
+      );
     },
   ),
 
   exportItem: createRecordEdit(selectItems, ({dispatch}, item) =>
-    dispatch(markItemsExported([item.id])),
+    dispatch(recordExport([item])),
   ),
 
   deleteItem: createRecordEdit(selectItems, async ({dispatch, log}, item) => {
@@ -182,9 +213,30 @@ export const EDITS = {
     },
   ),
 
-  updateParameters: async ({dispatch, getState, replacedValues, stepIndex}) => {
+  updateParameters: async ({
+    dispatch,
+    getState,
+    log,
+    replacedValues,
+    stepIndex,
+  }) => {
     const {defaultSupplier} = selectParameters(getState());
-    await dispatch(updateParameters({defaultSupplier: `default ${stepIndex}`}));
+    const changes = {defaultSupplier: `default ${stepIndex}`};
+    await log.recordFieldEdit(
+      'parameters',
+      changes,
+      dispatch(updateParameters(changes)),
+    );
     replacedValues.add(defaultSupplier);
+  },
+
+  setCategoryLimit: ({dispatch, log, stepIndex, targetIndex}) => {
+    const category = `Category ${targetIndex % 3}`;
+    const maxRank = stepIndex % 4 === 0 ? null : stepIndex;
+    return log.recordFieldEdit(
+      'categoryLimits',
+      {[category]: maxRank},
+      dispatch(setCategoryMaxRank(category, maxRank)),
+    );
   },
 } satisfies Record<string, Edit>;

@@ -1,6 +1,7 @@
 /**
  * The app's sync code in Node against the real server: three devices with skewed
- * clocks, random edits, dropped and reordered messages, and crashes.
+ * clocks, random edits, dropped and reordered messages, crashes, and a
+ * restore from a backup.
  */
 import {expect, test} from '@playwright/test';
 
@@ -13,6 +14,18 @@ const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 8);
 function listVisibleSkus({serverState: {lists, items}}: SimulationResult) {
   return Object.values(items)
     .filter(item => item.listId in lists)
+    .map(item => item.sku);
+}
+
+/** Returns the SKU of each item that a user deleted with the list where it ended. */
+function listSkusDeletedWithList({log, serverRecords}: SimulationResult) {
+  return Object.values(serverRecords.items)
+    .filter(item =>
+      log.attemptedListDeletions.some(
+        ({listId, itemIds}) =>
+          listId === item.listId && itemIds.includes(item.id),
+      ),
+    )
     .map(item => item.sku);
 }
 
@@ -30,6 +43,22 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       expect(deviceStates).toEqual([serverState, serverState, serverState]);
     });
 
+    test('the latest edit of every field survives', () => {
+      const {lists, items} = result.serverRecords;
+      const {parameters} = result.serverState;
+      const categoryLimits = parameters.maxRankByCategory;
+
+      expect(result.log.fieldEdits).not.toEqual([]);
+      expect(
+        result.log.listLostEdits({
+          ...lists,
+          ...items,
+          parameters,
+          categoryLimits,
+        }),
+      ).toEqual([]);
+    });
+
     test('no purchase is duplicated', () => {
       const skus = listVisibleSkus(result);
 
@@ -38,8 +67,12 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
 
     test('no confirmed purchase is missing unless a user deleted it', () => {
       const {confirmedPurchases, attemptedDeletions} = result.log;
+      const deletedSkus = [
+        ...attemptedDeletions,
+        ...listSkusDeletedWithList(result),
+      ];
       const expectedSkus = confirmedPurchases.filter(
-        sku => !attemptedDeletions.includes(sku),
+        sku => !deletedSkus.includes(sku),
       );
 
       expect(expectedSkus).not.toEqual([]);

@@ -33,12 +33,17 @@ export class ManualNetwork {
     await flushMicrotasks();
   }
 
-  /** The newest goes first, so the oldest response is stale when it arrives. */
+  /** Delivers all messages, newest first, so that the oldest response arrives stale. */
   async deliverAllMessages() {
     await flushMicrotasks();
     while (this.heldMessages.length > 0) {
       await this.releaseMessage(this.heldMessages.length - 1, 'deliver');
     }
+  }
+
+  async dropAllMessages() {
+    this.heldMessages.splice(0).forEach(release => release('drop'));
+    await flushMicrotasks();
   }
 
   private async holdMessage() {

@@ -18,11 +18,14 @@ export interface Step {
 }
 
 const editArbitrary = fc.oneof(
-  {weight: 5, arbitrary: fc.constantFrom(...Object.values(EDITS))},
+  {weight: 7, arbitrary: fc.constantFrom(...Object.values(EDITS))},
   // More frequent, so that many purchases remain and updates conflict.
   {weight: 1, arbitrary: fc.constant(EDITS.createList)},
   {weight: 2, arbitrary: fc.constant(EDITS.savePendingPurchase)},
-  {weight: 8, arbitrary: fc.constant(EDITS.updateItem)},
+  {weight: 4, arbitrary: fc.constant(EDITS.updateItem)},
+  {weight: 3, arbitrary: fc.constant(EDITS.updatePrice)},
+  {weight: 2, arbitrary: fc.constant(EDITS.moveItem)},
+  {weight: 1, arbitrary: fc.constant(EDITS.setCategoryLimit)},
 );
 
 const actionArbitrary = fc.oneof(

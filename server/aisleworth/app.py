@@ -44,6 +44,7 @@ from aisleworth.parameters.router import router as parameters_router
 from aisleworth.price_sheets import jobs as price_sheet_jobs
 from aisleworth.price_sheets.router import router as price_sheets_router
 from aisleworth.price_sheets.uploads import MAX_UPLOAD_MB
+from aisleworth.replication.router import router as replication_router
 from aisleworth.sales import jobs as sales_jobs
 from aisleworth.sales.router import router as sales_router
 from aisleworth.seller_links import jobs as seller_link_jobs
@@ -55,6 +56,7 @@ ROUTERS = [
     accounts_router,
     parameters_router,
     buy_lists_router,
+    replication_router,
     live_updates_router,
     rank_history_router,
     price_sheets_router,

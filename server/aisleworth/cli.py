@@ -12,7 +12,12 @@ from aisleworth.core.log_config import configure_logging
 from aisleworth.core.settings import DatabaseSettings, Settings
 from aisleworth.core.startup_errors import exit_on_startup_error
 from aisleworth.integrations.mail.smtp import create_smtp_sender
-from aisleworth.migrations.runner import is_database_current, upgrade_database
+from aisleworth.migrations.runner import (
+    create_migration_engine,
+    is_database_current,
+    upgrade_database,
+)
+from aisleworth.replication.recovery import mark_database_restored
 
 ENV_FILE = ".env"
 # A client sends only its access token.
@@ -25,6 +30,8 @@ def main() -> None:
         match arguments.command:
             case "migrate":
                 upgrade_database(DatabaseSettings(_env_file=ENV_FILE).database_url)
+            case "mark-restored":
+                _mark_restored(DatabaseSettings(_env_file=ENV_FILE).database_url)
             case "serve":
                 _run_server(arguments.host, arguments.port, arguments.workers)
             case "openapi":
@@ -32,7 +39,7 @@ def main() -> None:
 
 
 def create_worker_app() -> FastAPI:
-    """Uvicorn calls this in each worker process."""
+    """Create the app from the settings. Uvicorn calls this in each worker process."""
     configure_logging()
     settings = Settings(_env_file=ENV_FILE)
     return create_app(settings, create_smtp_sender(settings))
@@ -42,6 +49,9 @@ def _build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="aisleworth")
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("migrate", help="upgrade the schema of the database at DATABASE_URL")
+    commands.add_parser(
+        "mark-restored", help="after restoring a backup, make phones send what it lacks"
+    )
     commands.add_parser("openapi", help="print the OpenAPI document")
     serve = commands.add_parser("serve", help="run the API server and its scheduled jobs")
     serve.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
@@ -50,9 +60,19 @@ def _build_parser() -> argparse.ArgumentParser:
     return parser
 
 
-def _run_server(host: str, port: int, worker_count: int) -> None:
-    if not is_database_current(Settings(_env_file=ENV_FILE).database_url):
+def _require_current_schema(database_url: str) -> None:
+    if not is_database_current(database_url):
         sys.exit("The database schema does not match this version. Run `aisleworth migrate`.")
+
+
+def _mark_restored(database_url: str) -> None:
+    _require_current_schema(database_url)
+    with create_migration_engine(database_url).begin() as connection:
+        mark_database_restored(connection)
+
+
+def _run_server(host: str, port: int, worker_count: int) -> None:
+    _require_current_schema(Settings(_env_file=ENV_FILE).database_url)
     configure_logging()
     uvicorn.run(
         "aisleworth.cli:create_worker_app",

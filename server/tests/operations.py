@@ -17,6 +17,13 @@ SAMPLES_BY_NAME = {
     "name": "sample.csv",
     "redirectUri": "aisleworth://callback",
     "timeZone": "America/Chicago",
+    "restoreId": 0,
+    "snapshots": {},
+    "versions": {},
+    # These hold the bodies of other operations, which have their own samples.
+    "items": [],
+    "lists": [],
+    "writes": [],
 }
 SAMPLES_BY_TYPE = {
     "string": "sample",

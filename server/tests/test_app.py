@@ -15,6 +15,7 @@ async def test_only_sign_in_callbacks_and_health_answer_without_a_token(anonymou
 
     assert public_operations == {
         "GET /health",
+        "GET /live",
         "GET /auth/start",
         "GET /auth/callback",
         "POST /auth/callback",

@@ -2,6 +2,7 @@ import shutil
 import sys
 from pathlib import Path
 
+import psycopg
 import pytest
 
 from aisleworth.cli import main
@@ -38,6 +39,13 @@ def test_migrate_needs_only_the_database_url(empty_database_url, run_command):
     run_command("migrate", database_url=empty_database_url)
 
     assert is_database_current(empty_database_url)
+
+
+def test_mark_restored_records_a_restore(database_url, run_command):
+    run_command("mark-restored", database_url=database_url)
+
+    with psycopg.connect(database_url) as connection:
+        assert connection.execute("SELECT count(*) FROM restores").fetchone() == (1,)
 
 
 def test_failed_connection_is_one_line_with_the_variable_and_the_cause(run_command):

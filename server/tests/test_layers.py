@@ -20,6 +20,7 @@ LAYERS = [
     "price_sheets",
     "sales",
     "catalog",
+    "replication",
     "buy_lists",
     "parameters",
     "live_updates",

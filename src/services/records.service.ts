@@ -1,71 +1,32 @@
 import type {OutboxEntry} from '../models/sync/outbox';
-import type {BuyItem, BuyList, UserParameters} from '../types/api';
-import type {ApiClient} from './api/apiClient';
+import type {WriteBatch} from '../types/api';
 
-/** Records as the server returned them. */
-export interface RecordBatch {
-  lists?: BuyList[];
-  items?: BuyItem[];
-  parameters?: UserParameters;
-}
-
-/** Sends `entry` through its route and returns the records that it wrote. */
-export async function sendOutboxEntry(
-  apiClient: ApiClient,
-  {mutation, stamp}: OutboxEntry,
-): Promise<RecordBatch> {
-  switch (mutation.type) {
-    case 'createList': {
-      const list = await apiClient.post('/lists', {
-        body: {...mutation.list, ...stamp},
-      });
-      return {lists: [list]};
-    }
-    case 'updateList': {
-      const list = await apiClient.patch('/lists/{list_id}', {
-        path: {list_id: mutation.listId},
-        body: {...mutation.changes, ...stamp},
-      });
-      return {lists: [list]};
-    }
+/** Converts an outbox entry to one write of `POST /sync/writes`. */
+export function buildWrite({
+  mutation,
+  stamp,
+}: OutboxEntry): WriteBatch['writes'][number] {
+  const {type} = mutation;
+  switch (type) {
+    case 'createList':
+      return {type, body: {...mutation.list, ...stamp}};
+    case 'updateList':
+      return {type, id: mutation.listId, body: {...mutation.changes, ...stamp}};
     case 'deleteList': {
-      const {items, ...list} = await apiClient.delete('/lists/{list_id}', {
-        path: {list_id: mutation.listId},
-        body: {itemIds: mutation.itemIds, ...stamp},
-      });
-      return {lists: [list], items};
+      const {listId, itemIds} = mutation;
+      return {type, id: listId, body: {itemIds, ...stamp}};
     }
-    case 'createItem': {
-      const item = await apiClient.post('/items', {
-        body: {...mutation.item, ...stamp},
-      });
-      return {items: [item]};
-    }
-    case 'updateItem': {
-      const item = await apiClient.patch('/items/{item_id}', {
-        path: {item_id: mutation.itemId},
-        body: {...mutation.changes, ...stamp},
-      });
-      return {items: [item]};
-    }
-    case 'deleteItem': {
-      const item = await apiClient.delete('/items/{item_id}', {
-        path: {item_id: mutation.itemId},
-        body: stamp,
-      });
-      return {items: [item]};
-    }
+    case 'createItem':
+      return {type, body: {...mutation.item, ...stamp}};
+    case 'updateItem':
+      return {type, id: mutation.itemId, body: {...mutation.changes, ...stamp}};
+    case 'deleteItem':
+      return {type, id: mutation.itemId, body: stamp};
     case 'markItemsExported': {
       const {itemIds, exportedAt, snapshots} = mutation;
-      return apiClient.post('/items/exported', {
-        body: {itemIds, exportedAt, snapshots, ...stamp},
-      });
+      return {type, body: {itemIds, exportedAt, snapshots, ...stamp}};
     }
-    case 'updateParameters': {
-      const parameters = await apiClient.put('/parameters', {
-        body: {...mutation.changes, ...stamp},
-      });
-      return {parameters};
-    }
+    case 'updateParameters':
+      return {type, body: {...mutation.changes, ...stamp}};
   }
 }

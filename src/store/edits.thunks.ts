@@ -1,15 +1,16 @@
 // The user's edits to synced records. Each resolves once it is in the outbox.
-import {chunk, pick} from 'es-toolkit';
+import {chunk} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
-import type {
-  EditableItemFields,
-  ParameterChanges,
-  WriteStamp,
+import {
+  buildExportSnapshot,
+  type EditableItemFields,
+  type ParameterChanges,
+  type WriteStamp,
 } from '../models/sync/outbox';
 import type {BuyItem, Currency, Product} from '../types/api';
 import {enqueueMutation, enqueueMutations} from './outbox.thunks';
-import {selectItems, selectParameters} from './records.selectors';
+import {selectItems} from './records.selectors';
 import type {AppThunk} from './store';
 
 const MAX_TITLE_LENGTH = 500;
@@ -27,7 +28,7 @@ const ITEM_DEFAULTS = {
 type NewItemFields = Omit<EditableItemFields, keyof typeof ITEM_DEFAULTS> &
   Partial<EditableItemFields & Pick<BuyItem, 'id'>>;
 
-/** Resolves to the new list's id. */
+/** Creates a list and resolves to its id. */
 export function createList(
   name: string,
   currency: Currency,
@@ -48,7 +49,7 @@ export function setListArchived(listId: string, archived: boolean): AppThunk {
   return enqueueMutation({type: 'updateList', listId, changes: {archived}});
 }
 
-/** Deletes only `itemIds`, so that a purchase that the user never saw survives. */
+/** Deletes a list with `itemIds`. An item that the user never saw in it survives. */
 export function deleteList(listId: string, itemIds: string[]): AppThunk {
   const idBatches =
     itemIds.length > 0 ? chunk(itemIds, MAX_ITEM_IDS_PER_WRITE) : [[]];
@@ -85,7 +86,7 @@ export function deleteItem(itemId: string): AppThunk {
   return enqueueMutation({type: 'deleteItem', itemId});
 }
 
-/** Any update undeletes an item, so an empty one is enough. */
+/** Undeletes an item with an empty update, since any update undeletes it. */
 export function restoreItem(itemId: string): AppThunk {
   return updateItem(itemId, {});
 }
@@ -99,10 +100,7 @@ export function recordExport(items: BuyItem[]): AppThunk {
       itemIds: itemBatch.map(item => item.id),
       exportedAt,
       snapshots: Object.fromEntries(
-        itemBatch.map(item => [
-          item.id,
-          pick(item, ['listId', 'quantity', 'buyCost', 'fulfillmentChannel']),
-        ]),
+        itemBatch.map(item => [item.id, buildExportSnapshot(item)]),
       ),
     })),
   );
@@ -121,20 +119,10 @@ export function updateParameters(changes: ParameterChanges): AppThunk {
   return enqueueMutation({type: 'updateParameters', changes});
 }
 
-/** A null `maxRank` returns the category to the overall maximum. */
+/** Sets one category's rank limit. With null, the overall `maxRank` applies to it. */
 export function setCategoryMaxRank(
   category: string,
   maxRank: number | null,
 ): AppThunk {
-  return (dispatch, getState) => {
-    const maxRankByCategory = {
-      ...selectParameters(getState()).maxRankByCategory,
-    };
-    if (maxRank === null) {
-      delete maxRankByCategory[category];
-    } else {
-      maxRankByCategory[category] = maxRank;
-    }
-    return dispatch(updateParameters({maxRankByCategory}));
-  };
+  return updateParameters({categoryRankChanges: {[category]: maxRank}});
 }

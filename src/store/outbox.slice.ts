@@ -3,6 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {differenceBy, keyBy} from 'es-toolkit';
 
 import type {OutboxEntry} from '../models/sync/outbox';
 
@@ -16,19 +17,30 @@ export const outboxSlice = createSlice({
     outboxEntriesAdded(entries, {payload}: PayloadAction<OutboxEntry[]>) {
       entries.push(...payload);
     },
-    outboxEntryReplaced(entries, {payload}: PayloadAction<OutboxEntry>) {
-      return entries.map(entry =>
-        entry.sequence === payload.sequence ? payload : entry,
-      );
+    outboxEntriesReplaced(entries, {payload}: PayloadAction<OutboxEntry[]>) {
+      const replacements = keyBy(payload, entry => entry.sequence);
+      return entries.map(entry => replacements[entry.sequence] ?? entry);
     },
-    outboxEntryRemoved(entries, {payload}: PayloadAction<OutboxEntry>) {
-      return entries.filter(entry => entry.sequence !== payload.sequence);
+    outboxEntriesRemoved(entries, {payload}: PayloadAction<OutboxEntry[]>) {
+      return differenceBy(entries, payload, entry => entry.sequence);
     },
   },
 });
 
-export const {outboxEntriesAdded, outboxEntryReplaced, outboxEntryRemoved} =
+export const {outboxEntriesAdded, outboxEntriesReplaced, outboxEntriesRemoved} =
   outboxSlice.actions;
+
+/**
+ * The entries that screens show applied. A record refused at the account's limit
+ * stays visible and exportable, with its later edits, which fail as `not_found`.
+ */
+export const selectAppliedEntries = createSelector(
+  outboxSlice.selectSlice,
+  entries =>
+    entries.filter(({rejectionCode}) =>
+      [null, 'record_limit_reached', 'not_found'].includes(rejectionCode),
+    ),
+);
 
 export const selectPendingEntries = createSelector(
   outboxSlice.selectSlice,

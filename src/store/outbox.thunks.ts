@@ -1,24 +1,31 @@
+import {compact, keyBy} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import {
-  calculateWriteTimestamp,
-  getMutatedItemIds,
+  listWrittenIds,
   type Mutation,
   type OutboxEntry,
-  type Timestamped,
+  PARAMETERS_ID,
   type WriteStamp,
 } from '../models/sync/outbox';
+import {
+  calculateWriteTimestamp,
+  correctFutureTimestamp,
+  type Timestamped,
+} from '../models/sync/serverClock';
+import {SINGLETON_ID} from '../services/storage/userStorage';
 import type {ErrorCode} from '../types/api';
 import {
   outboxEntriesAdded,
-  outboxEntryRemoved,
-  outboxEntryReplaced,
+  outboxEntriesRemoved,
+  outboxEntriesReplaced,
 } from './outbox.slice';
 import {
   selectItemRecord,
   selectListRecord,
   selectParameters,
 } from './records.selectors';
+import {serverStateChanged} from './records.slice';
 import type {AppThunk, RootState} from './store';
 
 /** Resolves once `mutation` is in storage, and rejects if it could not be saved. */
@@ -40,61 +47,87 @@ export function enqueueMutations(
       const firstSequence = (state.outbox.at(-1)?.sequence ?? 0) + 1;
       const entries = mutations.map<OutboxEntry>((mutation, index) => ({
         sequence: firstSequence + index,
-        stamp: stamp ?? createWriteStamp(listMutatedRecords(state, mutation)),
+        stamp:
+          stamp ?? createWriteStamp(state, listWrittenRecords(state, mutation)),
         mutation,
         rejectionCode: null,
       }));
-      await storage.writeValues(
-        'outbox',
-        Object.fromEntries(entries.map(entry => [entry.sequence, entry])),
-      );
+      await storage.writeValues('outbox', indexBySequence(entries));
       dispatch(outboxEntriesAdded(entries));
     });
 }
 
-export function removeOutboxEntry(entry: OutboxEntry): AppThunk {
+export function removeOutboxEntries(entries: OutboxEntry[]): AppThunk {
   return (dispatch, _getState, {storage}) =>
     storage.runExclusive(async () => {
-      await storage.removeValues('outbox', [String(entry.sequence)]);
-      dispatch(outboxEntryRemoved(entry));
+      await storage.removeValues(
+        'outbox',
+        Object.keys(indexBySequence(entries)),
+      );
+      dispatch(outboxEntriesRemoved(entries));
     });
 }
 
-/** Sets `entry` aside, or queues it again when `rejectionCode` is null. */
+/** Marks `entry` as rejected, or as pending again when `rejectionCode` is null. */
 export function setRejectionCode(
   entry: OutboxEntry,
   rejectionCode: ErrorCode | null,
 ): AppThunk {
   return (dispatch, _getState, {storage}) =>
     storage.runExclusive(async () => {
-      const changedEntry = {...entry, rejectionCode};
-      await storage.writeValues('outbox', {[entry.sequence]: changedEntry});
-      dispatch(outboxEntryReplaced(changedEntry));
+      const entries = [{...entry, rejectionCode}];
+      await storage.writeValues('outbox', indexBySequence(entries));
+      dispatch(outboxEntriesReplaced(entries));
     });
 }
 
-/** Returns a stamp that wins over every one of `records`. */
+/** Stores `clockOffsetMs`, and corrects the stamps that the old one put in the future. */
+export function saveClockOffset(clockOffsetMs: number): AppThunk {
+  return (dispatch, getState, {storage}) =>
+    storage.runExclusive(async () => {
+      const {outbox, records} = getState();
+      const offsetChangeMs = clockOffsetMs - records.serverState.clockOffsetMs;
+      if (offsetChangeMs === 0) {
+        return;
+      }
+      const serverTimeMs = Date.now() + clockOffsetMs;
+      const entries = outbox.map(({stamp, ...entry}) => {
+        const updatedAt = correctFutureTimestamp(
+          stamp.updatedAt,
+          offsetChangeMs,
+          serverTimeMs,
+        );
+        return {...entry, stamp: {...stamp, updatedAt}};
+      });
+      await storage.writeCollections({
+        outbox: indexBySequence(entries),
+        serverState: {[SINGLETON_ID]: {...records.serverState, clockOffsetMs}},
+      });
+      dispatch(outboxEntriesReplaced(entries));
+      dispatch(serverStateChanged({clockOffsetMs}));
+    });
+}
+
+/** Creates a stamp at the server's time that wins over every one of `records`. */
 export function createWriteStamp(
+  state: RootState,
   records: (Timestamped | undefined)[],
 ): WriteStamp {
+  const serverTimeMs = Date.now() + state.records.serverState.clockOffsetMs;
   return {
-    updatedAt: calculateWriteTimestamp(
-      records.filter(record => record !== undefined),
-      Date.now(),
-    ),
+    updatedAt: calculateWriteTimestamp(compact(records), serverTimeMs),
     writeId: createUuid(),
   };
 }
 
-function listMutatedRecords(state: RootState, mutation: Mutation) {
-  const records: (Timestamped | undefined)[] = getMutatedItemIds(mutation).map(
-    itemId => selectItemRecord(state, itemId),
+function listWrittenRecords(state: RootState, mutation: Mutation) {
+  return listWrittenIds(mutation).map(id =>
+    id === PARAMETERS_ID
+      ? selectParameters(state)
+      : (selectItemRecord(state, id) ?? selectListRecord(state, id)),
   );
-  if ('listId' in mutation) {
-    records.push(selectListRecord(state, mutation.listId));
-  }
-  if (mutation.type === 'updateParameters') {
-    records.push(selectParameters(state));
-  }
-  return records;
+}
+
+function indexBySequence(entries: OutboxEntry[]): Record<string, OutboxEntry> {
+  return keyBy(entries, entry => entry.sequence);
 }

@@ -29,8 +29,12 @@ export function savePendingPurchase(
   purchase: Purchase,
 ): AppThunk {
   const id = lookup.purchase?.id ?? createUuid();
-  const stamp = createWriteStamp([lookup.purchase?.stamp]);
-  return savePendingLookup(lookup, {purchase: {...purchase, id, stamp}});
+  return (dispatch, getState) => {
+    const stamp = createWriteStamp(getState(), [lookup.purchase?.stamp]);
+    return dispatch(
+      savePendingLookup(lookup, {purchase: {...purchase, id, stamp}}),
+    );
+  };
 }
 
 /** Keeps the lookup if its purchase has changed since `lookup` was read. */

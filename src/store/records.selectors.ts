@@ -2,9 +2,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupBy, orderBy} from 'es-toolkit';
 
-import {applyWrites} from '../models/sync/outbox';
+import {applyWrites} from '../models/sync/applyWrites';
 import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
-import {selectPendingEntries} from './outbox.slice';
+import {selectAppliedEntries} from './outbox.slice';
 import type {RootState} from './store';
 
 const NO_ITEMS: BuyItem[] = [];
@@ -24,7 +24,7 @@ const selectChangedRecords = createSelector(
     selectServerLists,
     selectServerItems,
     selectServerParameters,
-    selectPendingEntries,
+    selectAppliedEntries,
   ],
   (lists, items, parameters, entries) =>
     applyWrites({lists, items, parameters}, entries),
@@ -34,7 +34,7 @@ export function selectParameters(state: RootState): UserParameters {
   return selectChangedRecords(state).parameters;
 }
 
-/** Also returns a deleted list. */
+/** Returns the list with `listId`, even if it is deleted. */
 export function selectListRecord(
   state: RootState,
   listId: string,
@@ -44,7 +44,7 @@ export function selectListRecord(
   );
 }
 
-/** Also returns a deleted item. */
+/** Returns the item with `itemId`, even if it is deleted. */
 export function selectItemRecord(
   state: RootState,
   itemId: string,
@@ -72,7 +72,7 @@ const selectItemsByListId = createSelector(selectItems, items =>
   groupBy(items, item => item.listId),
 );
 
-/** A new array after any edit: select it with `shallowEqual`. */
+/** Returns a list's undeleted items. Any edit makes a new array: use `shallowEqual`. */
 export function selectListItems(state: RootState, listId: string): BuyItem[] {
   return selectItemsByListId(state)[listId] ?? NO_ITEMS;
 }
@@ -105,6 +105,10 @@ export const selectItemsInCurrency = createSelector(
       .filter(list => list.currency === currency)
       .flatMap(list => itemsByListId[list.id] ?? []),
 );
+
+export function selectRestoreId({records}: RootState): number {
+  return records.serverState.restoreId;
+}
 
 export function selectHasPulledLists({records}: RootState): boolean {
   const {lists, items} = records.cursors;

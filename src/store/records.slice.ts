@@ -1,9 +1,16 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {keyBy} from 'es-toolkit';
 
-import type {RecordBatch} from '../services/records.service';
-import type {Cursor} from '../services/storage/userStorage';
-import type {BuyItem, BuyList, UserParameters} from '../types/api';
+import type {Cursor, ServerState} from '../services/storage/userStorage';
+import type {
+  BuyItem,
+  BuyList,
+  UserParameters,
+  WrittenRecords,
+} from '../types/api';
+
+/** Records as the server returned them. */
+export type RecordBatch = Partial<WrittenRecords>;
 
 export type PagedCollection = 'lists' | 'items';
 
@@ -18,6 +25,7 @@ interface RecordsState {
   /** Null only until `loadStore` has finished. */
   parameters: UserParameters | null;
   cursors: Cursors;
+  serverState: ServerState;
   /** Items are read from storage after launch, so that scanning need not wait. */
   itemLoadStatus: LoadStatus;
   hasPullFailed: boolean;
@@ -28,6 +36,7 @@ const initialState: RecordsState = {
   items: {},
   parameters: null,
   cursors: {},
+  serverState: {clockOffsetMs: 0, restoreId: 0},
   itemLoadStatus: 'loading',
   hasPullFailed: false,
 };
@@ -51,6 +60,16 @@ export const recordsSlice = createSlice({
     cursorsAdvanced(state, {payload}: PayloadAction<Cursors>) {
       Object.assign(state.cursors, payload);
     },
+    /** Makes the next pull of a collection fetch all of its records. */
+    cursorReset(state, {payload}: PayloadAction<PagedCollection>) {
+      const cursor = state.cursors[payload];
+      if (cursor) {
+        cursor.revision = 0;
+      }
+    },
+    serverStateChanged(state, {payload}: PayloadAction<Partial<ServerState>>) {
+      Object.assign(state.serverState, payload);
+    },
     itemLoadStatusChanged(state, {payload}: PayloadAction<LoadStatus>) {
       state.itemLoadStatus = payload;
     },
@@ -63,6 +82,8 @@ export const recordsSlice = createSlice({
 export const {
   recordsReceived,
   cursorsAdvanced,
+  cursorReset,
+  serverStateChanged,
   itemLoadStatusChanged,
   pullSettled,
 } = recordsSlice.actions;

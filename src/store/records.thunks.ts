@@ -1,16 +1,18 @@
 import {keyBy} from 'es-toolkit';
 
-import type {RecordBatch} from '../services/records.service';
 import {type Cursor, SINGLETON_ID} from '../services/storage/userStorage';
 import {
+  cursorReset,
   cursorsAdvanced,
   itemLoadStatusChanged,
   type PagedCollection,
+  type RecordBatch,
   recordsReceived,
+  serverStateChanged,
 } from './records.slice';
 import type {AppThunk} from './store';
 
-interface Revised {
+interface SyncedRecord {
   revision: number;
 }
 
@@ -56,11 +58,23 @@ export function saveCursor(
     });
 }
 
+export function saveRestoreId(restoreId: number): AppThunk {
+  return (dispatch, getState, {storage}) =>
+    storage.runExclusive(async () => {
+      const serverState = {...getState().records.serverState, restoreId};
+      await storage.writeValues('serverState', {[SINGLETON_ID]: serverState});
+      dispatch(serverStateChanged(serverState));
+    });
+}
+
+/** Reads the stored items. If one is unreadable, the next pull fetches it again. */
 export function loadStoredItems(): AppThunk {
   return async (dispatch, _getState, {storage}) => {
     try {
       const readCollection = await storage.openReader();
-      const items = Object.values(await readCollection('items'));
+      const items = Object.values(
+        await readCollection('items', () => dispatch(cursorReset('items'))),
+      );
       dispatch(recordsReceived({items}));
       dispatch(itemLoadStatusChanged('loaded'));
     } catch (error) {
@@ -70,6 +84,9 @@ export function loadStoredItems(): AppThunk {
   };
 }
 
-function isNewer(record: Revised, stored: Revised | null | undefined): boolean {
+function isNewer(
+  record: SyncedRecord,
+  stored: SyncedRecord | null | undefined,
+): boolean {
   return !stored || record.revision > stored.revision;
 }

@@ -48,6 +48,18 @@ it('waits longer after a second failure', () => {
   expect(FakeWebSocket.latestInstance).toBe(secondSocket);
 });
 
+it('waits longer even if the failed sockets received a message', () => {
+  openTestConnection().socket.close(1006);
+  jest.advanceTimersByTime(1000);
+  const secondSocket = FakeWebSocket.latestInstance;
+
+  secondSocket.receiveTopic('ready');
+  secondSocket.close(1006);
+  jest.advanceTimersByTime(1999);
+
+  expect(FakeWebSocket.latestInstance).toBe(secondSocket);
+});
+
 it('reports a rejected token', () => {
   const {socket, onUnauthorized} = openTestConnection();
 

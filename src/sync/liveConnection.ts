@@ -1,10 +1,13 @@
+import type {LiveMessage} from '../types/api';
+import {createBackoff} from './backoff';
+
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+/** A socket that closes sooner counts as a failure, even if it got messages. */
+const STABLE_CONNECTION_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-/** `ready` follows each connection. The others name what has changed. */
-export type LiveTopic =
-  'ready' | 'account' | 'buy_lists' | 'parameters' | 'price_sheets';
+export type LiveTopic = LiveMessage['topic'];
 
 interface LiveConnectionOptions {
   apiUrl: string;
@@ -20,11 +23,12 @@ export function openLiveConnection({
   onTopic,
   onUnauthorized,
 }: LiveConnectionOptions): () => void {
-  let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  const backoff = createBackoff(MIN_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let currentSocket = openSocket();
 
   function openSocket(): WebSocket {
+    const createdAtMs = Date.now();
     const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     // The token goes in a message, because URLs end up in logs.
     socket.onopen = () => {
@@ -33,18 +37,20 @@ export function openLiveConnection({
         .catch(() => socket.close());
     };
     socket.onmessage = event => {
-      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      const message: {topic: LiveTopic} = JSON.parse(event.data);
+      const message: LiveMessage = JSON.parse(event.data);
       onTopic(message.topic);
     };
     socket.onclose = event => {
       if (event.code === UNAUTHORIZED_CLOSE_CODE) {
         onUnauthorized();
       }
+      if (Date.now() - createdAtMs >= STABLE_CONNECTION_MS) {
+        backoff.resetDelay();
+      }
       reconnectTimer = setTimeout(() => {
         currentSocket = openSocket();
-      }, reconnectDelayMs);
-      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+      }, backoff.getDelayMs());
+      backoff.increaseDelay();
     };
     return socket;
   }

@@ -1,10 +1,17 @@
 import {SINGLETON_ID} from '../services/storage/userStorage';
 import {outboxEntriesAdded} from '../store/outbox.slice';
 import {accountChanged, preferencesChanged} from '../store/profile.slice';
-import {cursorsAdvanced, recordsReceived} from '../store/records.slice';
+import {
+  cursorReset,
+  cursorsAdvanced,
+  recordsReceived,
+  serverStateChanged,
+} from '../store/records.slice';
+import {loadStoredItems} from '../store/records.thunks';
 import {pendingLookupsSaved, scansSaved} from '../store/scans.slice';
 import {type AppStore, createStore, type ThunkServices} from '../store/store';
 import {pullAccount, pullParameters} from './pull';
+import {pullServerState} from './serverState';
 
 /**
  * Creates a store with everything that the first screen needs. Only a user's
@@ -12,10 +19,12 @@ import {pullAccount, pullParameters} from './pull';
  */
 export async function loadStore(services: ThunkServices): Promise<AppStore> {
   const readCollection = await services.storage.openReader();
+  let hasInvalidList = false;
   const [
     {[SINGLETON_ID]: account},
     {[SINGLETON_ID]: parameters},
     {[SINGLETON_ID]: preferences = {}},
+    {[SINGLETON_ID]: serverState = {}},
     lists,
     cursors,
     outbox,
@@ -25,7 +34,10 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
     readCollection('account'),
     readCollection('parameters'),
     readCollection('preferences'),
-    readCollection('lists'),
+    readCollection('serverState'),
+    readCollection('lists', () => {
+      hasInvalidList = true;
+    }),
     readCollection('cursors'),
     readCollection('outbox'),
     readCollection('pendingLookups'),
@@ -40,6 +52,10 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
   dispatch(preferencesChanged(preferences));
   dispatch(recordsReceived({lists: Object.values(lists), parameters}));
   dispatch(cursorsAdvanced(cursors));
+  if (hasInvalidList) {
+    dispatch(cursorReset('lists'));
+  }
+  dispatch(serverStateChanged(serverState));
   dispatch(outboxEntriesAdded(outboxEntries));
   dispatch(pendingLookupsSaved(Object.values(pendingLookups)));
   dispatch(scansSaved(Object.values(scanHistory)));
@@ -47,6 +63,9 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
   if (account && parameters) {
     dispatch(accountChanged(account));
   } else {
+    // `pullServerState` may have to upload every stored item.
+    await dispatch(loadStoredItems());
+    await dispatch(pullServerState());
     await Promise.all([dispatch(pullAccount()), dispatch(pullParameters())]);
   }
   return store;

@@ -13,6 +13,7 @@ import {
   buildPurchase,
   TEST_GTIN,
 } from '../testing/factories';
+import {listSentWrites} from '../testing/fakeRecordRoutes';
 import {startSyncedStore} from '../testing/testSession';
 
 async function queueCodes(store, codeCount: number) {
@@ -123,7 +124,7 @@ describe('a lookup with a purchase', () => {
     it('repeats the creation with the same stamp', async () => {
       const {server} = await killAndRestart();
 
-      const [firstRequest, secondRequest] = server.listRequests('POST /items');
+      const [firstRequest, secondRequest] = listSentWrites(server);
       const {updatedAt, writeId} = firstRequest.body;
       expect(secondRequest.body).toMatchObject({updatedAt, writeId});
     });

@@ -1,108 +1,137 @@
-import {NIL as NIL_UUID} from 'uuid';
+import {chunk, isEqual, partition} from 'es-toolkit';
 
 import {calculateItemProfit} from '../models/buyLists/itemProfit';
-import {coversPrice} from '../models/pricing/fees';
-import {serializeMoney} from '../models/pricing/money';
-import {calculateUnitCosts} from '../models/pricing/profit';
-import {hasErrorCode} from '../services/api/apiError';
-import {CACHE_DURATION_MS} from '../services/api/queryClient';
-import type {Catalog} from '../services/lookup.service';
-import {enqueueMutation} from '../store/outbox.thunks';
+import {ApiError} from '../services/api/apiError';
 import {selectCurrency} from '../store/profile.slice';
-import {getCatalog} from '../store/profile.thunks';
 import {
   selectIsItemSynced,
   selectItemRecord,
   selectItems,
   selectListRecord,
   selectParameters,
+  selectRestoreId,
 } from '../store/records.selectors';
-import type {AppThunk} from '../store/store';
-import type {BuyItem, UserParameters} from '../types/api';
-import {toBigOrNull} from '../utils/number';
+import {saveServerRecords} from '../store/records.thunks';
+import type {AppThunk, RootState} from '../store/store';
+import type {BuyItem} from '../types/api';
+import {createBackoff} from './backoff';
+import {buildItemEstimate, fetchProfitInputs} from './itemEstimate';
 
-/** Fetches fees for the synced items that have no profit figure. */
-export function backfillProfits(): AppThunk {
-  return async (dispatch, getState) => {
-    const items = selectItems(getState()).filter(
-      item =>
-        item.profitPerUnit === null && selectIsItemSynced(getState(), item.id),
+const MAX_ESTIMATES_PER_REQUEST = 100;
+const MIN_RETRY_DELAY_MS = 10_000;
+const MAX_RETRY_DELAY_MS = 24 * 60 * 60 * 1000;
+
+interface FailedAttempt {
+  retryAtMs: number;
+  backoff: ReturnType<typeof createBackoff>;
+  /** Null when Amazon answered, but has no listing, price, weight or fees. */
+  error: ApiError | null;
+}
+
+/**
+ * Creates a thunk that stores the profit of each synced item that has none on the
+ * server, and fetches the inputs that it lacks. Each item has its own backoff.
+ * The thunk rejects while an item waits for a retry after an error.
+ */
+export function createProfitBackfill(): AppThunk {
+  const failedAttempts = new Map<string, FailedAttempt>();
+
+  function isDue(item: BuyItem): boolean {
+    return (
+      Date.now() >= (failedAttempts.get(getAttemptKey(item))?.retryAtMs ?? 0)
     );
-    for (const item of items) {
+  }
+
+  function recordFailure(item: BuyItem, error: ApiError | null): void {
+    const key = getAttemptKey(item);
+    const backoff =
+      failedAttempts.get(key)?.backoff ??
+      createBackoff(MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+    const delayMs = error ? backoff.getDelayMs() : MAX_RETRY_DELAY_MS;
+    backoff.increaseDelay();
+    failedAttempts.set(key, {retryAtMs: Date.now() + delayMs, backoff, error});
+  }
+
+  return async (dispatch, getState) => {
+    const [incompleteItems, completeItems] = partition(
+      selectItemsWithoutProfit(getState()),
+      item => calculateItemProfit(item) === null,
+    );
+    await dispatch(saveEstimates(completeItems));
+
+    for (const item of incompleteItems.filter(isDue)) {
       try {
-        await dispatch(backfillProfit(item));
+        if (!(await dispatch(completeItem(item)))) {
+          recordFailure(item, null);
+        }
       } catch (error) {
-        // One listing that Amazon cannot serve must not block the other items.
-        if (
-          !hasErrorCode(error, 'not_found') &&
-          !hasErrorCode(error, 'upstream_unavailable')
-        ) {
+        if (!(error instanceof ApiError) || affectsEveryItem(error)) {
           throw error;
         }
+        recordFailure(item, error.code === 'not_found' ? null : error);
+      }
+    }
+
+    for (const item of selectItemsWithoutProfit(getState())) {
+      const error = failedAttempts.get(getAttemptKey(item))?.error;
+      if (error) {
+        throw error;
       }
     }
   };
 }
 
-function backfillProfit(item: BuyItem): AppThunk {
-  return async (dispatch, getState) => {
-    const listCurrency = selectListRecord(getState(), item.listId)?.currency;
-    if (listCurrency !== selectCurrency(getState())) {
-      return;
-    }
-    const parameters = selectParameters(getState());
-    const changes = await fetchPricing(
-      dispatch(getCatalog()),
+/** Changes when the user edits an input of the item's profit. */
+function getAttemptKey({id, pricingUpdatedAt}: BuyItem): string {
+  return `${id} ${pricingUpdatedAt}`;
+}
+
+function affectsEveryItem({code, status}: ApiError): boolean {
+  return status === null || code === 'rate_limited' || code === 'unauthorized';
+}
+
+function selectItemsWithoutProfit(state: RootState): BuyItem[] {
+  return selectItems(state).filter(
+    item =>
+      (item.profitPerUnit === null || item.feeEstimate === null) &&
+      !isListPriceCleared(item) &&
+      selectIsItemSynced(state, item.id) &&
+      selectListRecord(state, item.listId)?.currency === selectCurrency(state),
+  );
+}
+
+/** Fees are only ever stored with a list price, so the user must have removed it. */
+function isListPriceCleared({listPrice, feeEstimate}: BuyItem): boolean {
+  return listPrice === null && feeEstimate !== null;
+}
+
+/** Fetches and stores an item's missing inputs. Resolves to false if that cannot give a profit. */
+function completeItem(item: BuyItem): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {apiClient}) => {
+    const completedItem = await fetchProfitInputs(
+      apiClient,
       item,
-      parameters,
+      selectParameters(getState()),
     );
-    const wasEdited = selectItemRecord(getState(), item.id) !== item;
-    if (changes.profitPerUnit === null || wasEdited) {
-      return;
+    if (!isEqual(completedItem, item)) {
+      await dispatch(saveEstimates([completedItem]));
     }
-    // The lowest stamp that beats the stored pricing. Any edit or deletion that
-    // the user has made meanwhile, on any phone, wins over it.
-    const stamp = {
-      updatedAt: new Date(Date.parse(item.pricingUpdatedAt) + 1).toISOString(),
-      writeId: NIL_UUID,
-    };
-    await dispatch(
-      enqueueMutation({type: 'updateItem', itemId: item.id, changes}, stamp),
-    );
+    // The server ignores a list price for an item whose price the user cleared.
+    const wasIgnored =
+      selectItemRecord(getState(), item.id)?.revision === item.revision;
+    return !wasIgnored && calculateItemProfit(completedItem) !== null;
   };
 }
 
-/** Completes the item's pricing from the listing. A stored figure is kept. */
-async function fetchPricing(
-  {queryClient, queries}: Catalog,
-  item: BuyItem,
-  parameters: UserParameters,
-) {
-  const product = await queryClient.fetchQuery({
-    ...queries.getDetailQuery(item.asin, item.condition),
-    staleTime: CACHE_DURATION_MS,
-  });
-  // An item with fees and no list price had that price cleared by the user.
-  const defaultPrice = item.feeEstimate === null ? product.price : null;
-  const listPrice = toBigOrNull(item.listPrice ?? defaultPrice);
-  const unitCosts =
-    item.unitCosts ??
-    calculateUnitCosts(parameters, toBigOrNull(product.weightLb));
-
-  let {feeEstimate} = product;
-  if (
-    listPrice?.gt(0) &&
-    !(feeEstimate && coversPrice(feeEstimate, listPrice))
-  ) {
-    ({feeEstimate} = await queryClient.fetchQuery(
-      queries.getFeesQuery(item.asin, serializeMoney(listPrice)),
-    ));
-  }
-  const pricing = {
-    listPrice: listPrice && serializeMoney(listPrice),
-    feeEstimate,
-    unitCosts,
+/** Stores the profits of `items`. The server ignores any item that has changed since. */
+function saveEstimates(items: BuyItem[]): AppThunk {
+  return async (dispatch, getState, {apiClient}) => {
+    for (const batch of chunk(items, MAX_ESTIMATES_PER_REQUEST)) {
+      const records = await apiClient.post('/items/estimates', {
+        query: {restoreId: selectRestoreId(getState())},
+        body: {estimates: batch.map(buildItemEstimate)},
+      });
+      await dispatch(saveServerRecords(records));
+    }
   };
-  const profit = calculateItemProfit({...item, ...pricing});
-  return {...pricing, profitPerUnit: profit && serializeMoney(profit)};
 }

@@ -99,3 +99,37 @@ it.each([
     expectedListIds,
   );
 });
+
+describe.each([
+  ['item', 'v2:user-1:items:item-1'],
+  ['list', 'v2:user-1:lists:list-1'],
+])('with an unparsable stored %s', (_description, storageKey) => {
+  async function launchWithUnparsableValue() {
+    const {server, platform, launchStore} = await startSyncedStore({
+      lists: [buildList()],
+      items: [buildItem(), buildItem({id: 'item-2', revision: 2})],
+    });
+    await platform.storage.setMany({[storageKey]: '{"id'});
+    return {server, ...(await launchStore())};
+  }
+
+  it('still sends the outbox', async () => {
+    const {server, store, engine} = await launchWithUnparsableValue();
+    await store.dispatch(updateItem('item-2', {quantity: 5}));
+
+    await engine.syncAll();
+
+    expect(server.data.items[1].quantity).toBe(5);
+  });
+
+  it('pulls that record again', async () => {
+    const {store, engine} = await launchWithUnparsableValue();
+
+    await engine.syncAll();
+
+    expect(store.getState().records).toMatchObject({
+      lists: {'list-1': {name: 'Friday clearance'}},
+      items: {'item-1': {title: 'Magnetic Tiles'}},
+    });
+  });
+});

@@ -1,10 +1,8 @@
 import {saveAccount} from '../store/profile.thunks';
+import {selectRestoreId} from '../store/records.selectors';
 import {type PagedCollection, pullSettled} from '../store/records.slice';
 import {saveCursor, saveServerRecords} from '../store/records.thunks';
 import type {AppThunk} from '../store/store';
-import type {BuyItemPage, BuyListPage} from '../types/api';
-
-type Page = (BuyListPage | BuyItemPage) & {lastRevision: number};
 
 export function pullAccount(): AppThunk {
   return async (dispatch, _getState, {apiClient}) => {
@@ -14,8 +12,10 @@ export function pullAccount(): AppThunk {
 }
 
 export function pullParameters(): AppThunk {
-  return async (dispatch, _getState, {apiClient}) => {
-    const parameters = await apiClient.get('/parameters');
+  return async (dispatch, getState, {apiClient}) => {
+    const parameters = await apiClient.get('/parameters', {
+      query: {restoreId: selectRestoreId(getState())},
+    });
     await dispatch(saveServerRecords({parameters}));
   };
 }
@@ -35,45 +35,28 @@ export function pullBuyLists(): AppThunk {
   };
 }
 
-/** Requests each next page while the previous one is being stored. */
-function pullCollection(collection: PagedCollection): AppThunk {
-  return async (dispatch, getState) => {
-    const after = getState().records.cursors[collection]?.revision ?? 0;
-    let page = await dispatch(fetchPage(collection, after));
-    while (page.hasMore) {
-      [page] = await Promise.all([
-        dispatch(fetchPage(collection, page.lastRevision)),
-        dispatch(savePage(collection, page)),
-      ]);
-    }
-    await dispatch(savePage(collection, page));
-  };
-}
-
-function fetchPage(
-  collection: PagedCollection,
-  after: number,
-): AppThunk<Promise<Page>> {
-  return async (_dispatch, _getState, {apiClient}) => {
-    const data = await apiClient.get(`/${collection}`, {query: {after}});
-    const records = 'lists' in data ? data.lists : data.items;
-    return {...data, lastRevision: records.at(-1)?.revision ?? after};
-  };
-}
-
 /**
- * The cursor advances only here, after its page is stored. A write's response
- * must not advance it, because another phone's edit may have a lower revision.
+ * Pulls every page after the stored cursor. Only a pull advances the cursor: a
+ * write's response can have a higher revision than another phone's unpulled edit.
  */
-function savePage(collection: PagedCollection, page: Page): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(saveServerRecords(page));
-    const cursor = getState().records.cursors[collection];
-    await dispatch(
-      saveCursor(collection, {
-        revision: page.lastRevision,
-        hasReachedEnd: cursor?.hasReachedEnd || !page.hasMore,
-      }),
-    );
+function pullCollection(collection: PagedCollection): AppThunk {
+  return async (dispatch, getState, {apiClient}) => {
+    let hasMore = true;
+    while (hasMore) {
+      const cursor = getState().records.cursors[collection];
+      const after = cursor?.revision ?? 0;
+      const page = await apiClient.get(`/${collection}`, {
+        query: {after, restoreId: selectRestoreId(getState())},
+      });
+      const records = 'lists' in page ? page.lists : page.items;
+      hasMore = page.hasMore;
+      await dispatch(saveServerRecords(page));
+      await dispatch(
+        saveCursor(collection, {
+          revision: records.at(-1)?.revision ?? after,
+          hasReachedEnd: cursor?.hasReachedEnd || !hasMore,
+        }),
+      );
+    }
   };
 }

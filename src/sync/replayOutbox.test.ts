@@ -1,6 +1,7 @@
 import {
   createList,
   deleteItem,
+  renameList,
   restoreItem,
   updateItem,
 } from '../store/edits.thunks';
@@ -11,7 +12,12 @@ import {
 import {selectItems, selectLists} from '../store/records.selectors';
 import {saveServerRecords} from '../store/records.thunks';
 import {buildItem, buildList} from '../testing/factories';
-import {FakeErrorResponse} from '../testing/fakeApi';
+import {FakeErrorResponse, FakeProxyResponse} from '../testing/fakeApi';
+import {
+  getWrites,
+  listSentWrites,
+  WRITE_ROUTE,
+} from '../testing/fakeRecordRoutes';
 import {startSyncedStore} from '../testing/testSession';
 
 function startWithItem(overrides = {}) {
@@ -54,9 +60,22 @@ it('sends more than nine edits in order after a restart', async () => {
   const {engine} = await launchStore();
   await engine.syncAll();
 
+  expect(listSentWrites(server)).toMatchObject(
+    quantities.map(quantity => ({body: {quantity}})),
+  );
+});
+
+it('sends 250 edits in three requests', async () => {
+  const {store, server, syncAndSettle} = await startWithItem();
+  for (let quantity = 1; quantity <= 250; quantity += 1) {
+    await store.dispatch(updateItem('item-1', {quantity}));
+  }
+
+  await syncAndSettle();
+
   expect(
-    server.listRequests('PATCH /items/*').map(({body}) => body.quantity),
-  ).toEqual(quantities);
+    server.listRequests(WRITE_ROUTE).map(request => getWrites(request).length),
+  ).toEqual([100, 100, 50]);
 });
 
 it('repeats an identical write when the app is killed before removing its entry', async () => {
@@ -71,20 +90,19 @@ it('repeats an identical write when the app is killed before removing its entry'
   const {engine} = await launchStore();
   await engine.syncAll();
 
-  const [firstRequest, secondRequest] = server.listRequests('PATCH /items/*');
+  const [firstRequest, secondRequest] = server.listRequests(WRITE_ROUTE);
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
 it.each([
-  [401, 'unauthorized'],
-  [429, 'rate_limited'],
-  [500, 'internal_error'],
-] as const)('keeps an entry after a %i', async (status, code) => {
+  ['a 401', new FakeErrorResponse(401, 'unauthorized')],
+  ['a 429', new FakeErrorResponse(429, 'rate_limited')],
+  ['a 500', new FakeErrorResponse(500, 'internal_error')],
+  ["a proxy's 403", new FakeProxyResponse(403)],
+  ["a proxy's page with status 200", new FakeProxyResponse(200)],
+])('keeps an entry after %s', async (_description, response) => {
   const {store, server, syncAndSettle} = await startWithItem();
-  server.setHandler(
-    'PATCH /items/*',
-    () => new FakeErrorResponse(status, code),
-  );
+  server.failRoute(WRITE_ROUTE, response);
   await store.dispatch(updateItem('item-1', {quantity: 5}));
 
   await syncAndSettle();
@@ -92,34 +110,63 @@ it.each([
   expect(selectPendingEntries(store.getState())).toHaveLength(1);
 });
 
-describe('after a 422', () => {
-  async function replayRejectedEdit() {
-    const session = await startWithItem();
-    session.server.setHandler(
-      'PATCH /items/*',
-      () => new FakeErrorResponse(422, 'validation_error'),
-    );
-    await session.store.dispatch(updateItem('item-1', {quantity: 5}));
-    await session.store.dispatch(deleteItem('item-1'));
-    await session.syncAndSettle();
-    return session;
-  }
+/** Syncs two edits of an item, then a rename. A request with the first gets `response`. */
+async function replayWithFailingEdit(response: object) {
+  const session = await startWithItem();
+  const {store, server} = session;
+  server.setHandler(WRITE_ROUTE, request =>
+    getWrites(request).some(({body}) => 'notes' in body)
+      ? response
+      : {lists: [], items: []},
+  );
+  await store.dispatch(updateItem('item-1', {notes: 'Dented box'}));
+  await store.dispatch(updateItem('item-1', {quantity: 5}));
+  await store.dispatch(renameList('list-1', 'March'));
+  await session.syncAndSettle();
+  return session;
+}
 
-  it('keeps the entry set aside across a restart', async () => {
-    const {launchStore} = await replayRejectedEdit();
+it('keeps only the rejected entry of a batch, across a restart', async () => {
+  const {launchStore} = await replayWithFailingEdit(
+    new FakeErrorResponse(422, 'validation_error'),
+  );
 
-    const {store} = await launchStore();
+  const {store} = await launchStore();
 
-    expect(selectRejectedEntries(store.getState())).toMatchObject([
-      {rejectionCode: 'validation_error', mutation: {changes: {quantity: 5}}},
-    ]);
-  });
+  expect(store.getState().outbox).toMatchObject([
+    {
+      rejectionCode: 'validation_error',
+      mutation: {changes: {notes: 'Dented box'}},
+    },
+  ]);
+});
 
-  it('goes on to the next entry', async () => {
-    const {server} = await replayRejectedEdit();
+it.each([
+  ["a proxy's 403", new FakeProxyResponse(403)],
+  ['a 500', new FakeErrorResponse(500, 'internal_error')],
+])(
+  'delays only the edits of the same item after %s',
+  async (_description, response) => {
+    const {store} = await replayWithFailingEdit(response);
 
-    expect(server.listRequests('DELETE /items/*')).toHaveLength(1);
-  });
+    expect(
+      selectPendingEntries(store.getState()).map(entry => entry.sequence),
+    ).toEqual([1, 2]);
+  },
+);
+
+it('still shows a list that a full account refused', async () => {
+  const {store, server, syncAndSettle} = await startSyncedStore();
+  server.failRoute(
+    WRITE_ROUTE,
+    new FakeErrorResponse(409, 'record_limit_reached'),
+  );
+  await store.dispatch(createList('Clearance', 'USD'));
+
+  await syncAndSettle();
+
+  expect(selectRejectedEntries(store.getState())).toHaveLength(1);
+  expect(selectLists(store.getState())).toMatchObject([{name: 'Clearance'}]);
 });
 
 it('stamps each edit 1 ms past the last when the record is from the future', async () => {

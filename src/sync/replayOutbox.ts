@@ -1,59 +1,114 @@
-import {HttpStatusCode} from 'axios';
+import {intersection} from 'es-toolkit';
 
-import type {OutboxEntry} from '../models/sync/outbox';
-import {ApiError} from '../services/api/apiError';
-import {sendOutboxEntry} from '../services/records.service';
+import {
+  getTargetListId,
+  listWrittenIds,
+  type OutboxEntry,
+} from '../models/sync/outbox';
+import type {ApiError} from '../services/api/apiError';
+import {buildWrite} from '../services/records.service';
 import {selectPendingEntries} from '../store/outbox.slice';
-import {removeOutboxEntry, setRejectionCode} from '../store/outbox.thunks';
+import {removeOutboxEntries, setRejectionCode} from '../store/outbox.thunks';
+import {selectRestoreId} from '../store/records.selectors';
 import {saveServerRecords} from '../store/records.thunks';
 import type {AppThunk} from '../store/store';
-import type {ErrorCode} from '../types/api';
+import {getRejectionCode, sendWithBisection} from './bisection';
 
-const RETRYABLE_CLIENT_STATUSES = [
-  HttpStatusCode.Unauthorized,
-  HttpStatusCode.TooManyRequests,
-];
+const MAX_RECORDS_PER_BATCH = 100;
+/** This many failed entries suggest that every write fails, so the run stops. */
+const MAX_FAILED_ENTRIES_PER_RUN = 3;
 
-/** Sends the outbox in order. Rejects at the first entry that must be retried. */
+/**
+ * Sends the outbox in order, in batches. An entry that fails on its own delays
+ * only the later entries for the same records. Rejects if any must be retried.
+ */
 export function replayOutbox(): AppThunk {
   return async (dispatch, getState) => {
-    let [entry] = selectPendingEntries(getState());
-    while (entry) {
-      await dispatch(replayEntry(entry));
-      [entry] = selectPendingEntries(getState());
-    }
-  };
-}
+    const entryErrors: ApiError[] = [];
+    const failedSequences = new Set<number>();
 
-/** A crash before the entry is removed only repeats it, which changes nothing. */
-function replayEntry(entry: OutboxEntry): AppThunk {
-  return async (dispatch, _getState, {apiClient}) => {
-    try {
-      const records = await sendOutboxEntry(apiClient, entry);
-      await dispatch(saveServerRecords(records));
-      await dispatch(removeOutboxEntry(entry));
-    } catch (error) {
+    const listSendableEntries = () =>
+      omitBlockedEntries(selectPendingEntries(getState()), failedSequences);
+
+    /** Skips the entries that a failure earlier in their batch has blocked. */
+    async function sendUnblockedEntries(entries: OutboxEntry[]) {
+      const unblockedEntries = intersection(entries, listSendableEntries());
+      if (unblockedEntries.length > 0) {
+        await dispatch(sendEntries(unblockedEntries));
+      }
+    }
+
+    async function handleEntryError(entry: OutboxEntry, error: ApiError) {
       const rejectionCode = getRejectionCode(error);
-      if (rejectionCode === null) {
+      if (rejectionCode !== null) {
+        await dispatch(setRejectionCode(entry, rejectionCode));
+        return;
+      }
+      failedSequences.add(entry.sequence);
+      entryErrors.push(error);
+      if (entryErrors.length === MAX_FAILED_ENTRIES_PER_RUN) {
         throw error;
       }
-      await dispatch(setRejectionCode(entry, rejectionCode));
+    }
+
+    let batch = takeBatch(listSendableEntries());
+    while (batch.length > 0) {
+      await sendWithBisection(batch, sendUnblockedEntries, handleEntryError);
+      batch = takeBatch(listSendableEntries());
+    }
+    if (entryErrors[0]) {
+      throw entryErrors[0];
     }
   };
 }
 
-/** Returns null for a transient error. */
-function getRejectionCode(error: unknown): ErrorCode | null {
-  if (
-    !(error instanceof ApiError) ||
-    error.code === 'offline' ||
-    error.code === 'marketplace_changed'
-  ) {
-    return null;
+/**
+ * Sends `entries`, stores the records that they wrote, and then removes them. A
+ * crash before the removal only repeats the writes, which changes nothing.
+ */
+function sendEntries(entries: OutboxEntry[]): AppThunk {
+  return async (dispatch, getState, {apiClient}) => {
+    const records = await apiClient.post('/sync/writes', {
+      query: {restoreId: selectRestoreId(getState())},
+      body: {writes: entries.map(buildWrite)},
+    });
+    await dispatch(saveServerRecords(records));
+    await dispatch(removeOutboxEntries(entries));
+  };
+}
+
+/** Omits the failed entries, and each later entry that uses an omitted one's record. */
+function omitBlockedEntries(
+  entries: OutboxEntry[],
+  failedSequences: Set<number>,
+): OutboxEntry[] {
+  const blockedIds = new Set<string | undefined>();
+  const unblockedEntries = [];
+  for (const entry of entries) {
+    const writtenIds = listWrittenIds(entry.mutation);
+    const usedIds = [...writtenIds, getTargetListId(entry.mutation)];
+    if (
+      failedSequences.has(entry.sequence) ||
+      usedIds.some(id => blockedIds.has(id))
+    ) {
+      writtenIds.forEach(id => blockedIds.add(id));
+    } else {
+      unblockedEntries.push(entry);
+    }
   }
-  const isRejection =
-    error.status !== null &&
-    error.status < HttpStatusCode.InternalServerError &&
-    !RETRYABLE_CLIENT_STATUSES.includes(error.status);
-  return isRejection ? error.code : null;
+  return unblockedEntries;
+}
+
+/** Returns the first entry, and the next while all write at most `MAX_RECORDS_PER_BATCH`. */
+function takeBatch(entries: OutboxEntry[]): OutboxEntry[] {
+  const batch = [];
+  let recordCount = 0;
+  for (const entry of entries) {
+    recordCount += listWrittenIds(entry.mutation).length;
+    if (batch.length > 0 && recordCount > MAX_RECORDS_PER_BATCH) {
+      break;
+    }
+    batch.push(entry);
+  }
+  return batch;
 }

@@ -13,6 +13,7 @@ import {
 } from '../store/records.selectors';
 import {loadStoredItems} from '../store/records.thunks';
 import {selectScanHistory} from '../store/scans.selectors';
+import {listSentWrites} from '../testing/fakeRecordRoutes';
 import {startTestSession} from '../testing/testSession';
 
 const PRODUCT_JSON = `{
@@ -86,13 +87,24 @@ async function launchFromVersion1() {
 
 it.each([
   ['the account', selectAccount, {email: 'stored@example.com'}],
-  ['the parameters', selectParameters, {prepCostPerUnit: '1.25'}],
+  [
+    'the parameters',
+    selectParameters,
+    {prepCostPerUnit: '1.25', storageMonths: 0},
+  ],
   ['the preferences', selectPreferences, {bookCondition: 'used_good'}],
-  ['the lists', selectLists, [{name: 'Clearance'}]],
+  ['the lists', selectLists, [{name: 'Clearance', archived: false}]],
   [
     'the items with the outbox applied',
     selectItems,
-    [{buyCost: '10.00', quantity: 5}],
+    [
+      {
+        buyCost: '10.00',
+        quantity: 5,
+        fulfillmentChannel: 'amazon',
+        unitCosts: {prep: '1.25', storage: '0.00'},
+      },
+    ],
   ],
   ['the scan history', selectScanHistory, [{shelfPrice: '10.00'}]],
 ])('reads %s', async (_description, selectValue, expectedValue) => {
@@ -101,19 +113,28 @@ it.each([
   expect(selectValue(state)).toMatchObject(expectedValue);
 });
 
-it.each([
-  ['GET /lists', {params: {after: 2}}],
-  ['GET /items', {params: {after: 3}}],
-  ['PATCH /items/*', {body: {quantity: 5, writeId: 'write-1'}}],
-  ['POST /items', {body: {id: 'item-2', quantity: 4, writeId: 'write-2'}}],
-])('continues the stored sync with %s', async (route, expectedRequest) => {
+it('sends the unsent edit and the pending purchase', async () => {
   const {server, engine} = await launchFromVersion1();
   engine.subscribeToQueues();
 
   await Promise.all([engine.syncAll(), jest.advanceTimersByTimeAsync(5000)]);
 
-  expect(server.listRequests(route)[0]).toMatchObject(expectedRequest);
+  expect(listSentWrites(server)).toMatchObject([
+    {id: 'item-1', body: {quantity: 5, writeId: 'write-1'}},
+    {body: {id: 'item-2', quantity: 4, writeId: 'write-2'}},
+  ]);
 });
+
+it.each(['GET /lists', 'GET /items'])(
+  'pulls the new fields of every record with %s',
+  async route => {
+    const {server, engine} = await launchFromVersion1();
+
+    await engine.syncBuyLists();
+
+    expect(server.listRequests(route)).toMatchObject([{params: {after: 0}}]);
+  },
+);
 
 it('reads the query cache', async () => {
   const {platform, store} = await launchFromVersion1();

@@ -1,13 +1,15 @@
 import {onlineManager} from '@tanstack/react-query';
 
+import {hasErrorCode} from '../services/api/apiError';
 import {selectPendingEntries} from '../store/outbox.slice';
 import {loadStoredItems} from '../store/records.thunks';
 import type {AppStore, AppThunk} from '../store/store';
 import {createLookupQueue} from './lookupQueue';
-import {backfillProfits} from './profitBackfill';
+import {createProfitBackfill} from './profitBackfill';
 import {pullAccount, pullBuyLists, pullParameters} from './pull';
 import {replayOutbox} from './replayOutbox';
 import {createSerialTask} from './serialTask';
+import {pullServerState} from './serverState';
 
 /**
  * Creates the tasks that keep `store` and the server equal. A task passes its
@@ -25,17 +27,30 @@ export function createSyncEngine(
     }
   });
 
+  const updateServerState = createSerialTask(async () => {
+    await loadItems();
+    await dispatch(pullServerState());
+  });
+
   function createTask(thunk: AppThunk, followUp?: () => Promise<void>) {
     const requestRun = createSerialTask(async () => {
       // Revisions can be compared only once the stored items are in memory.
       await loadItems();
-      await dispatch(thunk);
+      try {
+        await dispatch(thunk);
+      } catch (error) {
+        if (!hasErrorCode(error, 'database_restored')) {
+          throw error;
+        }
+        await updateServerState();
+        await dispatch(thunk);
+      }
       void followUp?.();
     });
     return () => requestRun().catch(onError);
   }
 
-  const syncProfits = createTask(backfillProfits());
+  const syncProfits = createTask(createProfitBackfill());
   const syncOutbox = createTask(replayOutbox(), syncProfits);
   const syncBuyLists = createTask(pullBuyLists(), syncProfits);
   const syncParameters = createTask(pullParameters());
@@ -44,7 +59,8 @@ export function createSyncEngine(
 
   async function syncAll(): Promise<void> {
     await Promise.all([
-      syncOutbox(),
+      // A new clock offset corrects the stamps of the unsent entries.
+      updateServerState().then(syncOutbox, onError),
       syncBuyLists(),
       syncParameters(),
       // Another phone may have changed the marketplace that lookups use.
@@ -78,6 +94,7 @@ export function createSyncEngine(
     syncAccount,
     syncBuyLists,
     syncParameters,
+    syncProfits,
     subscribeToQueues,
   };
 }

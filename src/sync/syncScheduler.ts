@@ -2,10 +2,12 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 
 import {ApiError} from '../services/api/apiError';
 import type {AppStore} from '../store/store';
+import {createBackoff} from './backoff';
 import {type LiveTopic, openLiveConnection} from './liveConnection';
 import {createSyncEngine} from './syncEngine';
 
-const RETRY_INTERVAL_MS = 10_000;
+const MIN_RETRY_DELAY_MS = 10_000;
+const MAX_RETRY_DELAY_MS = 120_000;
 
 interface SyncSchedulerOptions {
   store: AppStore;
@@ -16,8 +18,8 @@ interface SyncSchedulerOptions {
 }
 
 /**
- * Decides when to sync: at launch, on a live update, in the foreground again,
- * on reconnect, and periodically after a failure.
+ * Decides when to sync: at launch, on a live update, on returning to the
+ * foreground, on reconnect, and with exponential backoff after a failure.
  */
 export function createSyncScheduler({
   store,
@@ -26,10 +28,16 @@ export function createSyncScheduler({
   refreshPriceSheets,
   reportError,
 }: SyncSchedulerOptions) {
-  let isRetryNeeded = false;
+  const backoff = createBackoff(MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+  let isRunning = false;
+  let errorCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Until this time, coming online starts no sync. A successful sync resets it. */
+  let reconnectCooldownEndMs = 0;
 
   const engine = createSyncEngine(store, error => {
-    isRetryNeeded = true;
+    errorCount += 1;
+    scheduleRetry();
     if (!(error instanceof ApiError)) {
       reportError(error);
     }
@@ -44,8 +52,28 @@ export function createSyncScheduler({
   };
 
   async function syncNow(): Promise<void> {
-    isRetryNeeded = false;
+    const initialErrorCount = errorCount;
     await Promise.all([engine.syncAll(), refreshPriceSheets()]);
+    void resetBackoffOnSuccess(initialErrorCount);
+  }
+
+  /** Waits for the profit backfill, which continues after `syncAll` resolves. */
+  async function resetBackoffOnSuccess(initialErrorCount: number) {
+    await engine.syncProfits();
+    if (errorCount === initialErrorCount) {
+      backoff.resetDelay();
+      reconnectCooldownEndMs = 0;
+    }
+  }
+
+  function scheduleRetry(): void {
+    if (isRunning && retryTimer === undefined) {
+      retryTimer = setTimeout(() => {
+        retryTimer = undefined;
+        backoff.increaseDelay();
+        void syncNow();
+      }, backoff.getDelayMs());
+    }
   }
 
   function connectAndSync(): () => void {
@@ -63,31 +91,46 @@ export function createSyncScheduler({
     });
   }
 
-  /** Returns the function that stops syncing. */
+  /** Starts syncing, and returns the function that stops it. */
   function startSync(): () => void {
+    isRunning = true;
     let closeConnection = connectAndSync();
 
-    // A socket can look open long after a network change has killed it.
-    function reconnectIf(isActive: boolean): void {
-      if (isActive) {
-        closeConnection();
-        closeConnection = connectAndSync();
+    /** Replaces the socket, which can look open long after a network change. */
+    function reconnectAndSync(): void {
+      closeConnection();
+      closeConnection = connectAndSync();
+    }
+
+    function handleFocusChange(isFocused: boolean): void {
+      if (isFocused) {
+        reconnectAndSync();
+      }
+    }
+
+    /**
+     * Each response sets the online state, so a sync in which only some requests
+     * fail toggles it. The cooldown keeps that from starting sync after sync.
+     */
+    function handleOnlineChange(isOnline: boolean): void {
+      if (isOnline && Date.now() >= reconnectCooldownEndMs) {
+        reconnectCooldownEndMs = Date.now() + backoff.getDelayMs();
+        reconnectAndSync();
+      } else {
+        scheduleRetry();
       }
     }
 
     const unsubscribers = [
       engine.subscribeToQueues(),
-      onlineManager.subscribe(reconnectIf),
-      focusManager.subscribe(reconnectIf),
+      onlineManager.subscribe(handleOnlineChange),
+      focusManager.subscribe(handleFocusChange),
     ];
-    const retryTimer = setInterval(() => {
-      if (isRetryNeeded || !onlineManager.isOnline()) {
-        void syncNow();
-      }
-    }, RETRY_INTERVAL_MS);
 
     return function stopSync() {
-      clearInterval(retryTimer);
+      isRunning = false;
+      clearTimeout(retryTimer);
+      retryTimer = undefined;
       unsubscribers.forEach(unsubscribe => unsubscribe());
       closeConnection();
     };

@@ -85,6 +85,7 @@ export const buildParameters = createFactory<UserParameters>(() => ({
   maxRankByCategory: {},
   updatedAt: EARLIER_TIMESTAMP,
   revision: 1,
+  versions: {},
 }));
 
 export const buildFeeEstimate = createFactory<FeeEstimate>(() => ({
@@ -238,6 +239,7 @@ export const buildList = createFactory<BuyList>(() => ({
   updatedAt: EARLIER_TIMESTAMP,
   deleted: false,
   revision: 1,
+  versions: {},
 }));
 
 export const buildPurchase = createFactory<Purchase>(() => ({
@@ -272,4 +274,5 @@ export const buildItem = createFactory<BuyItem>(() => ({
   pricingUpdatedAt: EARLIER_TIMESTAMP,
   deleted: false,
   revision: 1,
+  versions: {},
 }));

@@ -27,6 +27,13 @@ export class FakeErrorResponse {
   ) {}
 }
 
+/** A handler returns this to answer with a proxy's HTML page. */
+export class FakeProxyResponse {
+  constructor(readonly status: number) {}
+}
+
+type FakeFailure = FakeErrorResponse | FakeProxyResponse;
+
 export const RATE_LIMITED = new FakeErrorResponse(429, 'rate_limited');
 export const UNAUTHORIZED = new FakeErrorResponse(401, 'unauthorized');
 const UPSTREAM_UNAVAILABLE = new FakeErrorResponse(502, 'upstream_unavailable');
@@ -36,7 +43,7 @@ export type FakeApi = ReturnType<typeof installFakeApi>;
 /** Makes every axios client created from now on answer from route handlers. */
 export function installFakeApi() {
   const handlers = new Map<string, RouteHandler>();
-  const failures = new Map<string, FakeErrorResponse>();
+  const failures = new Map<string, FakeFailure>();
   const suspensions = new Map<string, Promise<void>>();
   const requests: FakeRequest[] = [];
   let isReachable = true;
@@ -79,7 +86,10 @@ export function installFakeApi() {
       handlers.set(pattern, handler);
     },
     /** Answers `pattern` with `error` until the returned function is called. */
-    failRoute(pattern: string, error = UPSTREAM_UNAVAILABLE): () => void {
+    failRoute(
+      pattern: string,
+      error: FakeFailure = UPSTREAM_UNAVAILABLE,
+    ): () => void {
       failures.set(pattern, error);
       return () => failures.delete(pattern);
     },
@@ -109,16 +119,18 @@ function buildResponse(
   body: unknown,
   config: InternalAxiosRequestConfig,
 ): AxiosResponse {
-  const status = body instanceof FakeErrorResponse ? body.status : 200;
+  const isFromProxy = body instanceof FakeProxyResponse;
+  const status =
+    isFromProxy || body instanceof FakeErrorResponse ? body.status : 200;
   const response = {
-    data: JSON.stringify(body),
+    data: isFromProxy ? '<html></html>' : JSON.stringify(body),
     status,
     statusText: '',
     headers: {},
     config,
   };
-  if (body instanceof FakeErrorResponse) {
-    throw new AxiosError(body.code, undefined, config, null, response);
+  if (status !== 200) {
+    throw new AxiosError(`status=${status}`, undefined, config, null, response);
   }
   return response;
 }

@@ -9,8 +9,6 @@ import type {
 } from '../types/api';
 import {
   buildAccount,
-  buildItem,
-  buildList,
   buildParameters,
   buildProductDetail,
   buildRankHistory,
@@ -20,12 +18,8 @@ import {
   CANADIAN_SELLER,
   UNLINKED_SELLER,
 } from './factories';
-import {
-  type FakeApi,
-  FakeErrorResponse,
-  type FakeRequest,
-  installFakeApi,
-} from './fakeApi';
+import {type FakeApi, FakeErrorResponse, installFakeApi} from './fakeApi';
+import {addRecordHandlers} from './fakeRecordRoutes';
 
 export interface ServerData {
   account: Account;
@@ -38,10 +32,7 @@ export interface ServerData {
 
 export type FakeServer = ReturnType<typeof installFakeServer>;
 
-/**
- * Installs a fake API that answers from `data`. Its writes always win: the
- * merge rules are tested on the real server.
- */
+/** Installs a fake API that answers from `data`. */
 export function installFakeServer(overrides: Partial<ServerData> = {}) {
   const api = installFakeApi();
   const data: ServerData = {
@@ -128,77 +119,6 @@ function addProductHandlers(api: FakeApi, data: ServerData): void {
     reasons: [],
   }));
   api.setHandler('GET /products/*/rank-history', () => buildRankHistory());
-}
-
-function addRecordHandlers(api: FakeApi, data: ServerData): void {
-  let lastRevision = 1000;
-
-  function writeRecord<Row extends object>(
-    row: Row | undefined,
-    fields: object,
-  ) {
-    lastRevision += 1;
-    return row
-      ? Object.assign(row, fields, {revision: lastRevision})
-      : new FakeErrorResponse(404, 'not_found');
-  }
-
-  function writeItems({body}: FakeRequest, fields: object) {
-    return data.items
-      .filter(item => listStrings(body.itemIds).includes(item.id))
-      .map(item => writeRecord(item, fields));
-  }
-
-  function addCollection<Row extends BuyList | BuyItem>(
-    name: string,
-    rows: Row[],
-    blankRow: Row,
-  ) {
-    const findRow = (id: unknown) => rows.find(row => row.id === id);
-    api.setHandler(`GET /${name}`, ({params}) => ({
-      [name]: rows
-        .filter(row => row.revision > Number(params.after))
-        .sort((first, second) => first.revision - second.revision),
-      hasMore: false,
-    }));
-    api.setHandler(`POST /${name}`, ({body}) => {
-      if (!findRow(body.id)) {
-        rows.push({...blankRow, ...body});
-      }
-      return writeRecord(findRow(body.id), body);
-    });
-    api.setHandler(`PATCH /${name}/*`, ({id, body}) =>
-      writeRecord(findRow(id), {...body, deleted: false}),
-    );
-    api.setHandler(`DELETE /${name}/*`, request => ({
-      ...writeRecord(findRow(request.id), {deleted: true}),
-      items: writeItems(request, {deleted: true}),
-    }));
-  }
-
-  addCollection('lists', data.lists, buildList());
-  addCollection(
-    'items',
-    data.items,
-    buildItem({
-      listPrice: null,
-      profitPerUnit: null,
-      feeEstimate: null,
-      unitCosts: null,
-    }),
-  );
-  api.setHandler('POST /items/exported', ({body}) => ({
-    items: Object.entries(body.snapshots ?? {}).map(([id, exportSnapshot]) =>
-      writeRecord(
-        data.items.find(item => item.id === id),
-        {exportedAt: body.exportedAt, exportSnapshot},
-      ),
-    ),
-  }));
-  api.setHandler('GET /parameters', () => data.parameters);
-  api.setHandler('PUT /parameters', ({body}) =>
-    writeRecord(data.parameters, body),
-  );
 }
 
 function listStrings(value: unknown): string[] {

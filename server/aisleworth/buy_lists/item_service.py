@@ -1,85 +1,93 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from aisleworth.buy_lists.models import BuyItemRecord
+from aisleworth.buy_lists.models import DELETION_FIELD, EDIT_FIELD, BuyItemRecord
 from aisleworth.buy_lists.queries import load_item, load_items, load_list, load_page
 from aisleworth.buy_lists.schemas import (
-    BuyItem,
     BuyItemCreate,
     BuyItemPage,
     BuyItemsExport,
     BuyItemUpdate,
-    ExportedBuyItems,
     ExportSnapshot,
+    ItemEstimate,
 )
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.notifications import Topic
 from aisleworth.core.errors import InvalidInputError
 from aisleworth.sync.schemas import Write
-from aisleworth.sync.service import WriteTransaction, begin_write
-
-# Always written together, so that a profit never sits beside another write's cost or fees.
-PRICING_COLUMNS = {
-    "buy_cost",
-    "cost_basis",
-    "list_price",
-    "profit_per_unit",
-    "fee_estimate",
-    "unit_costs",
-}
+from aisleworth.sync.service import WriteTransaction
+from aisleworth.sync.versions import CREATION_FIELD
 
 
 async def get_items(context: AppContext, *, user_id: UUID, after: int) -> BuyItemPage:
-    rows, has_more = await load_page(context, BuyItemRecord, user_id=user_id, after=after)
-    return BuyItemPage(items=rows, has_more=has_more)
+    items, has_more = await load_page(context, BuyItemRecord, user_id=user_id, after=after)
+    return BuyItemPage(items=items, has_more=has_more)
 
 
-async def create_item(context: AppContext, *, user_id: UUID, request: BuyItemCreate) -> BuyItem:
-    async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
-        # A deleted list is accepted: the app shows it again while it has an undeleted item.
-        await load_list(transaction, request.list_id)
-        stored_row = await transaction.session.get(BuyItemRecord, (user_id, request.id))
-        row = stored_row or BuyItemRecord(user_id=user_id)
-        transaction.merge_values(row, request.get_values(exclude_unset=False) | {"deleted": False})
-    return BuyItem.model_validate(row)
+async def create_item(transaction: WriteTransaction, request: BuyItemCreate) -> BuyItemRecord:
+    # A deleted list is accepted: the app shows it again while it has an undeleted item.
+    await load_list(transaction, request.list_id)
+    stamp = await transaction.create_stamp(request)
+    item = await transaction.load_or_build_record(BuyItemRecord, request.id)
+    transaction.merge_values(item, request.get_values(exclude_unset=False), stamp)
+    return item
 
 
 async def update_item(
-    context: AppContext, *, user_id: UUID, item_id: UUID, request: BuyItemUpdate
-) -> BuyItem:
-    async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
-        row = await load_item(transaction, item_id)
-        if request.list_id is not None:
-            await _check_same_currency(transaction, row.list_id, request.list_id)
-        values = request.get_values(exclude_unset=True) | {"deleted": False}
-        if request.buy_cost is not None:
-            values["cost_basis"] = request.cost_basis
-        if PRICING_COLUMNS & values.keys():
-            stored_pricing = {name: getattr(row, name) for name in PRICING_COLUMNS}
-            values = stored_pricing | {"profit_per_unit": None} | values
-        transaction.merge_values(row, values)
-    return BuyItem.model_validate(row)
+    transaction: WriteTransaction, item_id: UUID, request: BuyItemUpdate
+) -> BuyItemRecord:
+    item = await load_item(transaction, item_id)
+    if request.list_id is not None:
+        await _check_same_currency(transaction, item.list_id, request.list_id)
+    values = request.get_values(exclude_unset=True) | {EDIT_FIELD: None}
+    if "buy_cost" in values:
+        values["cost_basis"] = request.cost_basis
+    if "weight_lb" in values:
+        values["unit_costs"] = request.unit_costs
+    transaction.merge_values(item, values, await transaction.create_stamp(request))
+    return item
 
 
 async def delete_item(
-    context: AppContext, *, user_id: UUID, item_id: UUID, request: Write
-) -> BuyItem:
-    async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
-        row = await load_item(transaction, item_id)
-        transaction.merge_values(row, {"deleted": True})
-    return BuyItem.model_validate(row)
+    transaction: WriteTransaction, item_id: UUID, request: Write
+) -> BuyItemRecord:
+    item = await load_item(transaction, item_id)
+    transaction.merge_values(item, {DELETION_FIELD: None}, await transaction.create_stamp(request))
+    return item
 
 
 async def mark_items_exported(
-    context: AppContext, *, user_id: UUID, request: BuyItemsExport
-) -> ExportedBuyItems:
-    async with begin_write(context, user_id, request, Topic.BUY_LISTS) as transaction:
-        rows = await load_items(transaction, request.item_ids)
-        for row in rows:
-            snapshot = request.snapshots.get(row.id) or ExportSnapshot.model_validate(row)
-            transaction.merge_values(
-                row, {"exported_at": request.exported_at, "export_snapshot": snapshot}
-            )
-    return ExportedBuyItems(items=rows)
+    transaction: WriteTransaction, request: BuyItemsExport
+) -> Sequence[BuyItemRecord]:
+    stamp = await transaction.create_stamp(request)
+    items = await load_items(transaction, request.item_ids)
+    for item in items:
+        snapshot = request.snapshots.get(item.id) or ExportSnapshot.model_validate(item)
+        values = {"exported_at": request.exported_at, "export_snapshot": snapshot}
+        transaction.merge_values(item, values, stamp)
+    return items
+
+
+async def save_item_estimates(
+    transaction: WriteTransaction, estimates: Sequence[ItemEstimate]
+) -> Sequence[BuyItemRecord]:
+    """Apply each estimate whose item still has the revision that it was calculated from.
+
+    No field version changes, so an edit that is still on a phone wins over the estimate.
+    """
+    estimates_by_id = {estimate.id: estimate for estimate in estimates}
+    items = await load_items(transaction, list(estimates_by_id))
+    for item in items:
+        estimate = estimates_by_id[item.id]
+        is_price_edited = item.get_version("list_price") != item.get_version(CREATION_FIELD)
+        replaces_edited_price = is_price_edited and estimate.list_price != item.list_price
+        if estimate.revision == item.revision and not replaces_edited_price:
+            item.list_price = estimate.list_price
+            item.weight_lb = estimate.weight_lb
+            item.fee_estimate = estimate.fee_estimate
+            item.unit_costs = estimate.unit_costs
+            item.profit_per_unit = estimate.profit_per_unit
+            transaction.save_record(item)
+    return items
 
 
 async def _check_same_currency(

@@ -1,7 +1,6 @@
 """Reads of lists and items, each scoped to one user."""
 
 from collections.abc import Sequence
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
@@ -9,17 +8,14 @@ from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from aisleworth.buy_lists.models import BuyItemRecord, BuyListRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import NotFoundError
-from aisleworth.sync.models import SyncedRecord
-from aisleworth.sync.service import WriteTransaction
+from aisleworth.sync.service import RecordT, WriteTransaction
 
 PAGE_SIZE = 1000
 
-RowT = TypeVar("RowT", bound=SyncedRecord)
-
 
 async def load_page(
-    context: AppContext, model: type[RowT], *, user_id: UUID, after: int
-) -> tuple[Sequence[RowT], bool]:
+    context: AppContext, model: type[RecordT], *, user_id: UUID, after: int
+) -> tuple[Sequence[RecordT], bool]:
     """Return the next rows with a revision above `after`, and whether more follow."""
     async with context.autocommit_database() as session:
         result = await session.scalars(
@@ -49,7 +45,7 @@ async def load_item(transaction: WriteTransaction, item_id: UUID) -> BuyItemReco
 async def load_items(
     transaction: WriteTransaction, item_ids: list[UUID]
 ) -> Sequence[BuyItemRecord]:
-    """Skip unknown ids: one item that the server refused must not fail a write to many."""
+    """Load the items of `item_ids`. An unknown id is skipped, so it cannot fail a write to many."""
     result = await transaction.session.scalars(
         select(BuyItemRecord).where(
             BuyItemRecord.user_id == transaction.user.id,

@@ -22,7 +22,7 @@ from aisleworth.core.schemas import (
     Text,
     Timestamp,
 )
-from aisleworth.sync.schemas import Omittable, Write
+from aisleworth.sync.schemas import FieldVersions, Omittable, Revision, Write
 
 ListName = Annotated[Text, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
 Title = Annotated[Text, Field(min_length=1, max_length=500)]
@@ -35,6 +35,7 @@ WeightLb = Annotated[DecimalString, Field(ge=0, le=99_999, decimal_places=6), NO
 DiscountPercent = Annotated[DecimalString, Field(ge=0, le=100, decimal_places=3), NORMALIZE_DECIMAL]
 
 MAX_EXPORTED_ITEMS = 1000
+MAX_ESTIMATES = 100
 
 
 class UnitCosts(ApiModel):
@@ -104,6 +105,7 @@ class BuyItem(ApiModel):
     pricing_updated_at: Timestamp
     deleted: bool
     revision: int
+    versions: FieldVersions
 
 
 class BuyItemPage(ApiModel):
@@ -136,9 +138,9 @@ class BuyItemCreate(Write):
 
 
 class BuyItemUpdate(Write):
-    """buyCost, listPrice, profitPerUnit, feeEstimate and unitCosts win or lose together.
+    """Each field merges separately, except that buyCost sets costBasis and weightLb unitCosts.
 
-    With only some of them, the others keep their values, and an omitted profitPerUnit becomes null.
+    profitPerUnit becomes null unless it was written along with every changed input of the profit.
     """
 
     list_id: Omittable[UUID] = None
@@ -177,7 +179,23 @@ class BuyItemsExport(Write):
     )
 
 
-class ExportedBuyItems(ApiModel):
+class ItemEstimate(ApiModel):
+    """An item's profit and its inputs. It is ignored unless the item still has this revision."""
+
+    id: UUID
+    revision: Revision
+    list_price: MoneyInput | None
+    weight_lb: WeightLb | None
+    fee_estimate: FeeEstimate | None
+    unit_costs: UnitCosts | None
+    profit_per_unit: Money | None
+
+
+class ItemEstimates(ApiModel):
+    estimates: Annotated[list[ItemEstimate], Field(max_length=MAX_ESTIMATES)]
+
+
+class WrittenBuyItems(ApiModel):
     items: list[BuyItem]
 
 
@@ -190,6 +208,7 @@ class BuyList(ApiModel):
     updated_at: Timestamp
     deleted: bool
     revision: int
+    versions: FieldVersions
 
 
 class BuyListPage(ApiModel):

@@ -19,6 +19,8 @@ class ErrorCode(StrEnum):
     SELLER_LINK_REQUIRED = "seller_link_required"
     MAIL_UNAVAILABLE = "mail_unavailable"
     CONFLICT = "conflict"
+    DATABASE_RESTORED = "database_restored"
+    RECORD_LIMIT_REACHED = "record_limit_reached"
     SHEET_UNREADABLE = "sheet_unreadable"
     SHEET_UNSUPPORTED_FORMAT = "sheet_unsupported_format"
     SHEET_EMPTY = "sheet_empty"

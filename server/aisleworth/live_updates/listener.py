@@ -13,8 +13,8 @@ from psycopg.sql import SQL, Identifier
 
 from aisleworth.core.database.engine import CONNECTION_OPTIONS
 from aisleworth.core.database.notifications import CHANGE_CHANNEL, Change
+from aisleworth.live_updates.schemas import READY_TOPIC, LiveTopic
 
-READY_TOPIC = "ready"
 RECONNECT_DELAY_SECONDS = 0.5
 
 logger = structlog.get_logger()
@@ -24,15 +24,15 @@ class Subscription:
     """Undelivered topics. Repeats coalesce, so a slow client cannot build up a backlog."""
 
     def __init__(self) -> None:
-        self._pending_topics: set[str] = set()
-        self._queue: asyncio.Queue[str] = asyncio.Queue()
+        self._pending_topics: set[LiveTopic] = set()
+        self._queue: asyncio.Queue[LiveTopic] = asyncio.Queue()
 
-    def add_topic(self, topic: str) -> None:
+    def add_topic(self, topic: LiveTopic) -> None:
         if topic not in self._pending_topics:
             self._pending_topics.add(topic)
             self._queue.put_nowait(topic)
 
-    async def take_topic(self) -> str:
+    async def take_topic(self) -> LiveTopic:
         topic = await self._queue.get()
         self._pending_topics.remove(topic)
         return topic

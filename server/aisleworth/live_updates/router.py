@@ -12,9 +12,9 @@ from aisleworth.auth.sign_ins import get_signed_in_user
 from aisleworth.core.context import AppContext, Context
 from aisleworth.core.database.engine import DATABASE_OUTAGE_ERRORS
 from aisleworth.core.database.notifications import Topic
-from aisleworth.core.errors import UnauthorizedError
-from aisleworth.core.schemas import ApiModel, Text
-from aisleworth.live_updates.listener import READY_TOPIC, ChangeListener
+from aisleworth.core.errors import InvalidInputError, UnauthorizedError
+from aisleworth.live_updates.listener import ChangeListener
+from aisleworth.live_updates.schemas import READY_TOPIC, Authentication, LiveMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
@@ -22,12 +22,18 @@ UNAUTHORIZED_CLOSE_CODE = 4401
 router = APIRouter()
 
 
-class Authentication(ApiModel):
-    access_token: Text
+@router.get("/live", tags=["sync"])
+async def refuse_plain_request() -> LiveMessage:
+    """Refuse a request without a WebSocket upgrade, which a proxy may have removed.
+
+    On the WebSocket, the client sends {"accessToken"} and then receives this response model.
+    """
+    raise InvalidInputError("/live requires the header Upgrade: websocket")
 
 
 @router.websocket("/live")
 async def stream_changes(context: Context, websocket: WebSocket) -> None:
+    """Send a LiveMessage for each change to the user's data, until the access token expires."""
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
@@ -65,7 +71,7 @@ async def _send_topics(
             if topic in {READY_TOPIC, Topic.ACCOUNT}:
                 # Raises UnauthorizedError if the user was deleted or signed out.
                 await get_signed_in_user(context, claims=claims)
-            await websocket.send_json({"topic": topic})
+            await websocket.send_text(LiveMessage(topic=topic).model_dump_json())
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:
@@ -74,7 +80,7 @@ async def _wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def _receive_text(websocket: WebSocket) -> str:
-    """Return "" for a binary frame, on which WebSocket.receive_text fails."""
+    """Receive one frame's text. Unlike WebSocket.receive_text, return "" for a binary frame."""
     message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect

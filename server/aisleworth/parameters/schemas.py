@@ -12,7 +12,9 @@ from aisleworth.core.schemas import (
     Text,
     Timestamp,
 )
-from aisleworth.sync.schemas import Omittable, Write
+from aisleworth.sync.schemas import FieldVersions, Omittable, Write
+
+MAX_CATEGORY_COUNT = 100
 
 Rank = Annotated[int, Field(strict=True, ge=1, le=99_999_999)]
 RoiPercent = Annotated[DecimalString, Field(ge=0, le=9999, decimal_places=2), NORMALIZE_DECIMAL]
@@ -20,9 +22,19 @@ StorageMonths = Annotated[int, Field(strict=True, ge=0, le=12)]
 CategoryName = Annotated[Text, Field(min_length=1, max_length=100)]
 RankByCategory = Annotated[
     dict[CategoryName, Rank],
-    Field(max_length=100),
+    Field(max_length=MAX_CATEGORY_COUNT),
     # A key pattern would produce patternProperties, which the app's type generator cannot use.
     WithJsonSchema({"type": "object", "additionalProperties": {"type": "integer"}}),
+]
+RankChanges = Annotated[
+    dict[CategoryName, Rank | None],
+    Field(max_length=MAX_CATEGORY_COUNT),
+    WithJsonSchema(
+        {
+            "type": "object",
+            "additionalProperties": {"anyOf": [{"type": "integer"}, {"type": "null"}]},
+        }
+    ),
 ]
 
 
@@ -42,6 +54,7 @@ class Parameters(ApiModel):
     max_rank_by_category: dict[str, int]
     updated_at: Timestamp
     revision: int
+    versions: FieldVersions
 
 
 class ParametersUpdate(Write):
@@ -57,4 +70,9 @@ class ParametersUpdate(Write):
     min_profit: Omittable[MoneyInput] = None
     default_supplier: Supplier | None = None
     sales_tax_percent: Omittable[TaxPercent] = None
-    max_rank_by_category: Omittable[RankByCategory] = None
+    max_rank_by_category: Omittable[RankByCategory] = Field(
+        default=None, description="Replaces the limits of all categories"
+    )
+    category_rank_changes: RankChanges = Field(
+        default={}, description="Sets the limits of these categories only. Null removes a limit"
+    )

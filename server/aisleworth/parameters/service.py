@@ -4,27 +4,35 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.notifications import Topic
-from aisleworth.parameters.models import ParametersRecord
-from aisleworth.parameters.schemas import Parameters, ParametersUpdate
-from aisleworth.sync.service import begin_write
+from aisleworth.core.errors import InvalidInputError
+from aisleworth.parameters.models import CATEGORY_FIELD_PREFIX, ParametersRecord
+from aisleworth.parameters.schemas import MAX_CATEGORY_COUNT, Parameters, ParametersUpdate
+from aisleworth.sync.service import WriteTransaction
 
 
 async def get_parameters(context: AppContext, *, user_id: UUID) -> Parameters:
     async with context.autocommit_database() as session:
-        return Parameters.model_validate(await _load_row(session, user_id))
+        return Parameters.model_validate(await load_parameters_record(session, user_id))
 
 
 async def update_parameters(
-    context: AppContext, *, user_id: UUID, request: ParametersUpdate
-) -> Parameters:
-    async with begin_write(context, user_id, request, Topic.PARAMETERS) as transaction:
-        row = await _load_row(transaction.session, user_id)
-        transaction.merge_values(row, request.get_values(exclude_unset=True))
-    return Parameters.model_validate(row)
+    transaction: WriteTransaction, request: ParametersUpdate
+) -> ParametersRecord:
+    parameters = await load_parameters_record(transaction.session, transaction.user.id)
+    values = request.get_values(exclude_unset=True)
+    values.pop("category_rank_changes", None)
+    for category, rank in request.category_rank_changes.items():
+        values[CATEGORY_FIELD_PREFIX + category] = rank
+    transaction.merge_values(parameters, values, await transaction.create_stamp(request))
+    if len(parameters.max_rank_by_category) > MAX_CATEGORY_COUNT:
+        raise InvalidInputError(
+            f"categoryRankChanges: At most {MAX_CATEGORY_COUNT} categories can have a limit"
+        )
+    return parameters
 
 
-async def _load_row(session: AsyncSession, user_id: UUID) -> ParametersRecord:
+async def load_parameters_record(session: AsyncSession, user_id: UUID) -> ParametersRecord:
+    """Return the user's stored parameters, or an unsaved record with the defaults."""
     return await session.get(ParametersRecord, user_id) or ParametersRecord(
         user_id=user_id,
         inbound_shipping_per_lb=Decimal("0.50"),

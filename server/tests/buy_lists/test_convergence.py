@@ -41,6 +41,7 @@ def generate_outbox(random):
         timestamp = f"2027-01-02T09:00:0{random.randrange(4)}.000Z"
         number = random.randint(1, 999)
         list_id = random.choice(LIST_IDS)
+        category = random.choice(["Books", "Toys"])
         item_path = f"/items/{random.choice(item_ids)}"
         pricing = PRICING | {"buyCost": f"{number}.00", "profitPerUnit": f"{17 - number}.00"}
         method, path, body = random.choice(
@@ -49,6 +50,8 @@ def generate_outbox(random):
                 ("PATCH", item_path, {"quantity": number}),
                 ("PATCH", item_path, {"quantity": number, "notes": f"Note {number}"}),
                 ("PATCH", item_path, pricing),
+                ("PATCH", item_path, {"buyCost": f"{number}.00", "profitPerUnit": "1.00"}),
+                ("PATCH", item_path, {"listPrice": f"{number}.00"}),
                 ("PATCH", item_path, {"listId": list_id}),
                 ("PATCH", item_path, {}),
                 ("DELETE", item_path, {}),
@@ -64,6 +67,9 @@ def generate_outbox(random):
                 ("PATCH", f"/lists/{list_id}", {"name": f"List {number}"}),
                 ("DELETE", f"/lists/{list_id}", {"itemIds": random.sample(item_ids, 2)}),
                 ("PUT", "/parameters", {"maxRank": number}),
+                ("PUT", "/parameters", {"maxRankByCategory": {category: number}}),
+                ("PUT", "/parameters", {"categoryRankChanges": {category: number}}),
+                ("PUT", "/parameters", {"categoryRankChanges": {category: None}}),
             ]
         )
         if path == "/items":

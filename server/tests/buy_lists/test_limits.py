@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from aisleworth.buy_lists.models import BuyItemRecord, BuyListRecord
 from tests.assertions import assert_field_error, shorten_test_id
 from tests.fixtures.buy_lists import build_item_body, build_list_body, get_items
 
@@ -92,3 +93,27 @@ async def test_delete_list_takes_at_most_20000_ids(client, buy_list, id_count, e
     response = await client.request("DELETE", f"/lists/{buy_list['id']}", json=body)
 
     assert response.status_code == expected_status
+
+
+class TestFullAccount:
+    @pytest.fixture(autouse=True)
+    def allow_one_record(self, monkeypatch):
+        for model in (BuyListRecord, BuyItemRecord):
+            monkeypatch.setattr(model, "max_count_per_user", 1)
+
+    @pytest.mark.usefixtures("buy_list")
+    async def test_new_list_is_refused(self, client):
+        response = await client.post("/lists", json=build_list_body())
+
+        assert (response.status_code, response.json()["code"]) == (409, "record_limit_reached")
+
+    async def test_new_item_is_not_stored(self, client, item):
+        response = await client.post("/items", json=build_item_body(item["listId"]))
+
+        assert (response.status_code, await get_items(client)) == (409, [item])
+
+    async def test_stored_item_can_be_edited(self, update_item):
+        assert (await update_item(quantity=9))["quantity"] == 9
+
+    async def test_repeated_create_is_accepted(self, item, create_item):
+        assert await create_item(id=item["id"]) == item

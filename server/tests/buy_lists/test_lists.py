@@ -1,3 +1,4 @@
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -43,6 +44,7 @@ async def test_created_list_is_read_back(client, create_list):
             "updatedAt": CREATED_AT,
             "deleted": False,
             "revision": 1,
+            "versions": ANY,
         }
     ]
 
@@ -81,14 +83,31 @@ async def test_delete_keeps_an_item_that_the_client_did_not_show(
     assert [item for item in await get_items(client) if not item["deleted"]] == [unseen_item]
 
 
-async def test_delete_covers_a_shown_item_that_another_device_moved_earlier(
-    item, create_list, update_item, write_list
+@pytest.mark.parametrize("arrival_order", [("move", "delete"), ("delete", "move")])
+async def test_item_moved_on_another_device_survives_the_deletion_of_its_old_list(
+    client, item, create_list, arrival_order
 ):
-    await update_item(listId=(await create_list())["id"], updatedAt=EARLIER)
+    move = {"listId": (await create_list())["id"], "updatedAt": EARLIER}
+    deletion = {"itemIds": [item["id"]], "updatedAt": LATER}
+    writes = {
+        "move": ("PATCH", f"/items/{item['id']}", move),
+        "delete": ("DELETE", f"/lists/{item['listId']}", deletion),
+    }
 
-    result = await write_list("DELETE", itemIds=[item["id"]], updatedAt=LATER)
+    for name in arrival_order:
+        await request_json(client, *writes[name])
 
-    assert [item["deleted"] for item in result["items"]] == [True]
+    assert [item["deleted"] for item in await get_items(client)] == [False]
+
+
+async def test_older_move_does_not_undo_the_deletion_of_the_item_itself(
+    create_list, delete_item, update_item
+):
+    await delete_item(updatedAt=LATER)
+
+    item = await update_item(listId=(await create_list())["id"], updatedAt=EARLIER)
+
+    assert item["deleted"] is True
 
 
 async def test_delete_skips_an_unknown_item_id(item, write_list):

@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from tests.assertions import assert_field_error, shorten_test_id
@@ -23,6 +25,7 @@ async def test_new_account_has_the_defaults(client):
         "maxRankByCategory": {},
         "updatedAt": "1970-01-01T00:00:00.000Z",
         "revision": 0,
+        "versions": {},
     }
 
 
@@ -46,7 +49,7 @@ async def test_every_field_is_read_back(client):
 
     await client.put("/parameters", json=body)
 
-    assert (await client.get("/parameters")).json() == body | {"revision": 1}
+    assert (await client.get("/parameters")).json() == body | {"revision": 1, "versions": ANY}
 
 
 async def test_last_write_wins_per_field(client):
@@ -57,6 +60,40 @@ async def test_last_write_wins_per_field(client):
     )
 
     assert (response.json()["maxRank"], response.json()["minProfit"]) == (100, "9.00")
+
+
+@pytest.mark.parametrize(
+    ("earlier_body", "later_body", "expected_ranks"),
+    [
+        (
+            {"categoryRankChanges": {"Books": 1}},
+            {"categoryRankChanges": {"Toys": 2}},
+            {"Books": 1, "Toys": 2},
+        ),
+        ({"categoryRankChanges": {"Books": 1}}, {"categoryRankChanges": {"Books": None}}, {}),
+        ({"categoryRankChanges": {"Books": 1}}, {"maxRankByCategory": {"Toys": 2}}, {"Toys": 2}),
+        (
+            {"maxRankByCategory": {"Books": 1}},
+            {"categoryRankChanges": {"Toys": 2}},
+            {"Books": 1, "Toys": 2},
+        ),
+    ],
+)
+async def test_last_write_wins_per_category(client, earlier_body, later_body, expected_ranks):
+    await client.put("/parameters", json=later_body | {"updatedAt": LATER})
+
+    response = await client.put("/parameters", json=earlier_body | {"updatedAt": EARLIER})
+
+    assert response.json()["maxRankByCategory"] == expected_ranks
+
+
+async def test_101st_category_limit_is_refused(client):
+    ranks = {f"Category {index}": 1 for index in range(100)}
+    await client.put("/parameters", json={"categoryRankChanges": ranks})
+
+    response = await client.put("/parameters", json={"categoryRankChanges": {"Books": 1}})
+
+    assert_field_error(response, "categoryRankChanges")
 
 
 async def test_update_does_not_affect_another_user(client, other_client):

@@ -4,7 +4,7 @@ import {useShowError} from '../../hooks/useShowError';
 import {formatMoney} from '../../models/pricing/money';
 import type {Mutation, OutboxEntry} from '../../models/sync/outbox';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {removeOutboxEntry, setRejectionCode} from '../../store/outbox.thunks';
+import {removeOutboxEntries, setRejectionCode} from '../../store/outbox.thunks';
 import {selectCurrency} from '../../store/profile.slice';
 import {
   selectItemRecord,
@@ -12,6 +12,7 @@ import {
 } from '../../store/records.selectors';
 import type {RootState} from '../../store/store';
 import {spacing} from '../../theme/layout';
+import type {ErrorCode} from '../../types/api';
 import {formatTimestamp} from '../../utils/calendarDate';
 import {formatCount} from '../../utils/number';
 import {BottomSheet} from '../bottomSheet/BottomSheet';
@@ -19,6 +20,12 @@ import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Row} from '../ui/Row';
+
+const REJECTION_REASONS: Partial<Record<ErrorCode, string>> = {
+  record_limit_reached:
+    'Your account is full: it holds up to 20,000 lists and 200,000 items. You can still export this from this phone.',
+  not_found: "Its list or item isn't in your account, only on this phone.",
+};
 
 export function RejectedChangesBottomSheet({
   entries,
@@ -42,10 +49,12 @@ function RejectedChange({entry}: {entry: OutboxEntry}) {
   const description = useAppSelector(state =>
     describeMutation(state, entry.mutation),
   );
+  const reason = entry.rejectionCode && REJECTION_REASONS[entry.rejectionCode];
 
   return (
     <Card isInset style={styles.card}>
       <AppText variant="bodyStrong">{description}</AppText>
+      {reason && <AppText>{reason}</AppText>}
       <AppText variant="caption" color="textMuted">
         {formatTimestamp(entry.stamp.updatedAt)}
       </AppText>
@@ -55,7 +64,9 @@ function RejectedChange({entry}: {entry: OutboxEntry}) {
           variant="secondaryDestructive"
           isCompact
           isWide
-          onPress={() => dispatch(removeOutboxEntry(entry)).catch(showError)}
+          onPress={() =>
+            dispatch(removeOutboxEntries([entry])).catch(showError)
+          }
         />
         <Button
           label="Try again"

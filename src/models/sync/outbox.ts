@@ -4,8 +4,14 @@ import type {
   BuyList,
   ErrorCode,
   ExportSnapshot,
-  UserParameters,
+  ParametersUpdate,
 } from '../../types/api';
+
+/** For each field, the server keeps the write with the greater stamp. */
+export interface WriteStamp {
+  updatedAt: string;
+  writeId: string;
+}
 
 type NewBuyList = Pick<BuyList, 'id' | 'name' | 'currency' | 'createdAt'>;
 
@@ -17,12 +23,10 @@ export type EditableItemFields = Pick<
   Exclude<keyof BuyItemUpdate, keyof WriteStamp>
 >;
 
-type NewBuyItem = EditableItemFields &
+export type NewBuyItem = EditableItemFields &
   Pick<BuyItem, 'id' | 'asin' | 'title' | 'imageUrl' | 'createdAt'>;
 
-export type ParameterChanges = Partial<
-  Omit<UserParameters, 'updatedAt' | 'revision'>
->;
+export type ParameterChanges = Omit<ParametersUpdate, keyof WriteStamp>;
 
 export type Mutation =
   | {type: 'createList'; list: NewBuyList}
@@ -39,161 +43,52 @@ export type Mutation =
     }
   | {type: 'updateParameters'; changes: ParameterChanges};
 
-export interface Timestamped {
-  updatedAt: string;
-}
-
-/** Per field, the server keeps the write with the greater stamp. */
-export interface WriteStamp {
-  updatedAt: string;
-  writeId: string;
-}
-
 export interface OutboxEntry {
   sequence: number;
   stamp: WriteStamp;
   mutation: Mutation;
-  /** Set when the server refused the entry, which is then neither sent nor shown. */
+  /** Set when the server refused the entry. Only the user can send it again. */
   rejectionCode: ErrorCode | null;
 }
 
-export interface Records {
-  lists: Record<string, BuyList>;
-  items: Record<string, BuyItem>;
-  parameters: UserParameters;
+/** Identifies the user's one parameters record among list and item ids. */
+export const PARAMETERS_ID = 'parameters';
+
+/** Returns the ids of the records that `mutation` writes. */
+export function listWrittenIds(mutation: Mutation): string[] {
+  switch (mutation.type) {
+    case 'createList':
+      return [mutation.list.id];
+    case 'updateList':
+      return [mutation.listId];
+    case 'deleteList':
+      return [mutation.listId, ...mutation.itemIds];
+    case 'createItem':
+      return [mutation.item.id];
+    case 'updateItem':
+    case 'deleteItem':
+      return [mutation.itemId];
+    case 'markItemsExported':
+      return mutation.itemIds;
+    case 'updateParameters':
+      return [PARAMETERS_ID];
+  }
 }
 
-/**
- * Applies `writes` over `base` and returns only the lists and items that they
- * change, so that the cost does not grow with the number of stored records.
- */
-export function applyWrites(
-  base: Records,
-  writes: Pick<OutboxEntry, 'stamp' | 'mutation'>[],
-): Records {
-  const changed: Records = {lists: {}, items: {}, parameters: base.parameters};
-
-  const getList = (id: string) => changed.lists[id] ?? base.lists[id];
-  const getItem = (id: string) => changed.items[id] ?? base.items[id];
-
-  function updateList(listId: string, changes: Partial<BuyList>): void {
-    const list = getList(listId);
-    if (list) {
-      changed.lists[listId] = mergeChanges(list, changes);
-    }
+/** Returns the id of the list into which `mutation` puts an item, if it does. */
+export function getTargetListId(mutation: Mutation): string | undefined {
+  if (mutation.type === 'createItem') {
+    return mutation.item.listId;
   }
-
-  function updateItems(itemIds: string[], changes: Partial<BuyItem>): void {
-    for (const itemId of itemIds) {
-      const item = getItem(itemId);
-      if (item) {
-        changed.items[itemId] = mergeChanges(item, changes);
-      }
-    }
-  }
-
-  for (const {mutation, stamp} of writes) {
-    const {updatedAt} = stamp;
-    const undeleted = {updatedAt, deleted: false};
-    const deleted = {updatedAt, deleted: true};
-    switch (mutation.type) {
-      // A repeated creation must not hide the edits that followed the first.
-      case 'createList':
-        changed.lists[mutation.list.id] = pickNewer(getList(mutation.list.id), {
-          ...mutation.list,
-          ...undeleted,
-          archived: false,
-          revision: 0,
-        });
-        break;
-      case 'updateList':
-        updateList(mutation.listId, {...mutation.changes, ...undeleted});
-        break;
-      case 'deleteList':
-        updateList(mutation.listId, deleted);
-        updateItems(mutation.itemIds, deleted);
-        break;
-      case 'createItem':
-        changed.items[mutation.item.id] = pickNewer(getItem(mutation.item.id), {
-          ...mutation.item,
-          ...undeleted,
-          revision: 0,
-          exportedAt: null,
-          exportSnapshot: null,
-          pricingUpdatedAt: updatedAt,
-        });
-        break;
-      case 'updateItem':
-        updateItems([mutation.itemId], {...mutation.changes, ...undeleted});
-        break;
-      case 'deleteItem':
-        updateItems([mutation.itemId], deleted);
-        break;
-      case 'markItemsExported':
-        for (const itemId of mutation.itemIds) {
-          updateItems([itemId], {
-            exportedAt: mutation.exportedAt,
-            exportSnapshot: mutation.snapshots[itemId] ?? null,
-            updatedAt,
-          });
-        }
-        break;
-      case 'updateParameters':
-        changed.parameters = mergeChanges(changed.parameters, {
-          ...mutation.changes,
-          updatedAt,
-        });
-        break;
-    }
-  }
-  return changed;
+  return mutation.type === 'updateItem' ? mutation.changes.listId : undefined;
 }
 
-/**
- * `updatedAt` never decreases. The next write must be stamped past another
- * phone's edit too, when that edit was pulled after `changes` were queued.
- */
-function mergeChanges<Row extends Timestamped>(
-  record: Row,
-  changes: Partial<Row>,
-): Row {
-  const mergedRecord = {...record, ...changes};
-  return {
-    ...mergedRecord,
-    updatedAt: pickNewer(record, mergedRecord).updatedAt,
-  };
-}
-
-function pickNewer<Row extends Timestamped>(
-  existingRecord: Row | undefined,
-  record: Row,
-): Row {
-  return existingRecord && existingRecord.updatedAt > record.updatedAt
-    ? existingRecord
-    : record;
-}
-
-export function getMutatedItemIds(mutation: Mutation): string[] {
-  if ('itemIds' in mutation) {
-    return mutation.itemIds;
-  }
-  if ('itemId' in mutation) {
-    return [mutation.itemId];
-  }
-  return 'item' in mutation ? [mutation.item.id] : [];
-}
-
-/**
- * Returns the later of `nowMs` and 1 ms past the newest of `records`, so that
- * an edit wins over what the user saw even when a phone's clock is wrong.
- */
-export function calculateWriteTimestamp(
-  records: Timestamped[],
-  nowMs: number,
-): string {
-  const timestampMs = records.reduce(
-    (latestMs, {updatedAt}) => Math.max(latestMs, Date.parse(updatedAt) + 1),
-    nowMs,
-  );
-  return new Date(timestampMs).toISOString();
+/** Returns the values of `item` that a later export is compared with. */
+export function buildExportSnapshot({
+  listId,
+  quantity,
+  buyCost,
+  fulfillmentChannel,
+}: ExportSnapshot): ExportSnapshot {
+  return {listId, quantity, buyCost, fulfillmentChannel};
 }

@@ -7,6 +7,7 @@ import {
   buildProduct,
 } from '../../testing/factories';
 import {UNAUTHORIZED} from '../../testing/fakeApi';
+import {WRITE_ROUTE} from '../../testing/fakeRecordRoutes';
 import {
   enterBarcode,
   openTab,
@@ -56,7 +57,7 @@ describe('a session that expired with a scan and an unsent edit', () => {
     });
     await pressControl('Scan next');
     await openDefaultList();
-    const restoreRoute = app.server.failRoute('PATCH /items/*', UNAUTHORIZED);
+    const restoreRoute = app.server.failRoute(WRITE_ROUTE, UNAUTHORIZED);
     await editItemField('Quantity', '5');
     restoreRoute();
   });
@@ -75,11 +76,11 @@ describe('a session that expired with a scan and an unsent edit', () => {
   });
 
   it('does not send the edit when a second user signs in', async () => {
-    const earlierRequests = app.server.listRequests('PATCH /items/*');
+    const earlierRequests = app.server.listRequests(WRITE_ROUTE);
 
     await signInSecondUser();
 
-    expect(app.server.listRequests('PATCH /items/*')).toEqual(earlierRequests);
+    expect(app.server.listRequests(WRITE_ROUTE)).toEqual(earlierRequests);
   });
 
   it('shows a second user no scans', async () => {

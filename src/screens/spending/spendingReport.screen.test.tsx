@@ -8,6 +8,7 @@ import {
   buildList,
   CANADIAN_SELLER,
 } from '../../testing/factories';
+import {listSentWrites} from '../../testing/fakeRecordRoutes';
 import {installFakeServer} from '../../testing/fakeServer';
 import {
   getBottomSheet,
@@ -212,7 +213,7 @@ describe('export', () => {
 
     await pressControl('Share');
 
-    expect(server.listRequests('POST /items/exported')).toEqual([]);
+    expect(listSentWrites(server)).toEqual([]);
   });
 
   it('says that the year has purchases in another currency', async () => {

@@ -28,7 +28,7 @@ export function convertAxiosError(error: unknown): unknown {
   // A response with no error code came from a proxy or a captive portal.
   return response?.data?.code
     ? new ApiError(response.data.code, response.status)
-    : new ApiError('offline', null);
+    : new ApiError('offline', response?.status ?? null);
 }
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {

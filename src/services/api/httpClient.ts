@@ -7,7 +7,13 @@ import {type ApiClient, createTypedClient} from './typedClient';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
-  return axios.create({baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS});
+  return axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // Rejects a proxy's HTML page with status 200, which is not a success.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
+  });
 }
 
 /**

@@ -21,6 +21,14 @@ export interface Cursor {
   hasReachedEnd: boolean;
 }
 
+/** What the phone last learned from `GET /sync/state`. */
+export interface ServerState {
+  /** The server's time minus the phone's. */
+  clockOffsetMs: number;
+  /** The latest database restore after which this phone uploaded its records. */
+  restoreId: number;
+}
+
 /** The value type of each collection. Every value has a storage key of its own. */
 interface Collections {
   account: Account;
@@ -29,6 +37,7 @@ interface Collections {
   lists: BuyList;
   items: BuyItem;
   cursors: Cursor;
+  serverState: ServerState;
   outbox: OutboxEntry;
   pendingLookups: PendingLookup;
   scanHistory: ScanRecord;

@@ -1,0 +1,1 @@
+"""The routes with which a phone exchanges all kinds of synced records at once."""

@@ -1,0 +1,111 @@
+import {updateItem} from '../store/edits.thunks';
+import {buildItem, buildList} from '../testing/factories';
+import {FakeErrorResponse} from '../testing/fakeApi';
+import {listSentWrites} from '../testing/fakeRecordRoutes';
+import {startSyncedStore} from '../testing/testSession';
+
+async function startWithItem(item = buildItem()) {
+  const session = await startSyncedStore({lists: [buildList()], items: [item]});
+
+  function setServerState(serverTime: string, restoreId = 0): void {
+    session.server.setHandler('GET /sync/state', () => ({
+      serverTime,
+      restoreId,
+    }));
+  }
+
+  return {...session, setServerState};
+}
+
+it.each([
+  ['an hour slow', '2027-01-08T11:00:00.000Z'],
+  ['set to 2099', '2099-01-01T00:00:00.000Z'],
+])(
+  "stamps with the server's time after a restart, when the clock is %s",
+  async (_description, phoneTime) => {
+    const {engine, launchStore, setServerState} = await startWithItem();
+    jest.setSystemTime(new Date(phoneTime));
+    setServerState('2027-01-08T12:00:00.000Z');
+    await engine.syncAll();
+    const {store} = await launchStore();
+
+    await store.dispatch(updateItem('item-1', {quantity: 5}));
+
+    expect(store.getState().outbox[0].stamp.updatedAt).toBe(
+      '2027-01-08T12:00:00.000Z',
+    );
+  },
+);
+
+it('corrects the stamp of an edit made after the clock was set ahead offline', async () => {
+  const {store, server, engine, setServerState} = await startWithItem();
+  jest.setSystemTime(new Date('2028-01-08T12:00:00.000Z'));
+  await store.dispatch(updateItem('item-1', {quantity: 5}));
+  jest.setSystemTime(new Date('2028-01-08T14:00:00.000Z'));
+  setServerState('2027-01-08T14:00:00.000Z');
+
+  await engine.syncAll();
+
+  expect(listSentWrites(server)).toMatchObject([
+    {body: {updatedAt: '2027-01-08T12:00:00.000Z'}},
+  ]);
+});
+
+describe('after the database is restored', () => {
+  async function restoreDatabase(item = buildItem({quantity: 5})) {
+    const session = await startWithItem(item);
+    const {server} = session;
+    session.setServerState(new Date().toISOString(), 7);
+    server.setHandler('POST /sync/records', () => null);
+    server.setHandler('GET /items', ({params}) =>
+      params.restoreId === 7
+        ? {items: [buildItem({quantity: 1, revision: 9000})], hasMore: false}
+        : new FakeErrorResponse(409, 'database_restored'),
+    );
+    const listUploadedItems = () =>
+      server
+        .listRequests('POST /sync/records')
+        .flatMap(({body}) => body.items ?? []);
+    return {...session, listUploadedItems};
+  }
+
+  it('uploads its copy of an item before a pull replaces it', async () => {
+    const {engine, listUploadedItems} = await restoreDatabase();
+
+    await engine.syncBuyLists();
+
+    expect(listUploadedItems()).toMatchObject([{quantity: 5}]);
+  });
+
+  it('uploads a deletion', async () => {
+    const {engine, listUploadedItems} = await restoreDatabase(
+      buildItem({deleted: true, versions: {deleted: 'version-2'}}),
+    );
+
+    await engine.syncAll();
+
+    expect(listUploadedItems()).toMatchObject([
+      {versions: {deleted: 'version-2'}},
+    ]);
+  });
+
+  it('uploads once', async () => {
+    const {engine, launchStore, listUploadedItems} = await restoreDatabase();
+    await engine.syncAll();
+
+    await (await launchStore()).engine.syncAll();
+
+    expect(listUploadedItems()).toHaveLength(1);
+  });
+
+  it('keeps its copy until an upload succeeds', async () => {
+    const {server, engine, listUploadedItems} = await restoreDatabase();
+    const restoreRoute = server.failRoute('POST /sync/records');
+    await engine.syncAll();
+    restoreRoute();
+
+    await engine.syncAll();
+
+    expect(listUploadedItems()).toMatchObject([{quantity: 5}]);
+  });
+});
