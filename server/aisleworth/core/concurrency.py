@@ -14,7 +14,7 @@ Result = TypeVar("Result")
 
 logger = structlog.get_logger()
 # The event loop holds only weak references to its tasks.
-_background_tasks: set[asyncio.Task[None]] = set()
+_background_tasks: set[asyncio.Task[object]] = set()
 
 
 @asynccontextmanager
@@ -43,11 +43,12 @@ async def map_concurrently(
     return {key: task.result() for key, task in tasks.items()}
 
 
-def start_background_task(coroutine: Coroutine[object, object, None]) -> None:
+def start_background_task(coroutine: Coroutine[object, object, Result]) -> asyncio.Task[Result]:
     """Run `coroutine` independently of the current request, and log any unexpected error."""
     task = asyncio.create_task(coroutine)
     _background_tasks.add(task)
     task.add_done_callback(_finish_background_task)
+    return task
 
 
 async def cancel_background_tasks() -> None:
@@ -57,7 +58,7 @@ async def cancel_background_tasks() -> None:
     await asyncio.gather(*_background_tasks, return_exceptions=True)
 
 
-def _finish_background_task(task: asyncio.Task[None]) -> None:
+def _finish_background_task(task: asyncio.Task[object]) -> None:
     _background_tasks.remove(task)
     error = None if task.cancelled() else task.exception()
     if error and not isinstance(error, ApiError):

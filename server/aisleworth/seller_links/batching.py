@@ -7,13 +7,13 @@ because they share the operator's credential. Each server process has its own qu
 
 import asyncio
 from collections.abc import Awaitable, Callable, Hashable, Iterator, Mapping, Sequence
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 from uuid import UUID
 
 from aisleworth.core.concurrency import start_background_task
-from aisleworth.core.errors import UpstreamUnavailableError
+from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.integrations.amazon.operations import (
     MAX_BATCH_SIZE,
     AmazonApi,
@@ -81,8 +81,14 @@ class RequestBatcher(Generic[Query, Value]):
         """Queue `query` and return its value. Cancellation removes it from the queue.
 
         Queries with `is_optional` are sent last. Otherwise they are sent in order of priority,
-        and users take turns.
+        and users take turns. A throttled query is queued once more.
         """
+        # At the full rate, network jitter gets some calls throttled, each with many queries.
+        with suppress(UpstreamRateLimitError):
+            return await self._queue_query(access, query, is_optional)
+        return await self._queue_query(access, query, is_optional)
+
+    async def _queue_query(self, access: AmazonAccess, query: Query, is_optional: bool) -> Value:
         shared_access = _build_shared_access(access)
         if shared_access not in self._queues:
             self._queues[shared_access] = []

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from aisleworth.auth.access_tokens import AccessTokenClaims
 from aisleworth.auth.models import SignInRecord
@@ -13,6 +13,12 @@ from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.schemas import SellerLinkStatus
 from aisleworth.seller_links.service import NO_SELLER_LINK, find_seller_link_row
+
+_SELECT_USER_AND_LINK = (
+    select(SignInRecord.user_id, SellerLinkRecord)
+    .outerjoin(SellerLinkRecord, SellerLinkRecord.user_id == SignInRecord.user_id)
+    .where(SignInRecord.id == bindparam("sign_in_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -41,13 +47,9 @@ class Caller:
 
 async def authenticate_caller(context: AppContext, *, claims: AccessTokenClaims) -> Caller:
     """Return the user of an access token with their link, or raise if the sign-in was revoked."""
-    statement = (
-        select(SignInRecord.user_id, SellerLinkRecord)
-        .outerjoin(SellerLinkRecord, SellerLinkRecord.user_id == SignInRecord.user_id)
-        .where(SignInRecord.id == claims.sign_in_id)
-    )
+    parameters = {"sign_in_id": claims.sign_in_id}
     async with context.autocommit_database() as session:
-        sign_in = (await session.execute(statement)).first()
+        sign_in = (await session.execute(_SELECT_USER_AND_LINK, parameters)).first()
     if sign_in is None:
         raise UnauthorizedError("The access token's sign-in was revoked")
     user_id, link = sign_in

@@ -7,7 +7,8 @@ from pydantic import TypeAdapter
 
 from aisleworth.catalog.ebay.schemas import EbaySummary
 from aisleworth.catalog.ebay.summary import MAX_CALLS_PER_SUMMARY, fetch_summary
-from aisleworth.catalog.products.response_cache import CacheScope, ResponseCache
+from aisleworth.catalog.products.response_cache import ResponseCache
+from aisleworth.catalog.products.response_store import CacheScope
 from aisleworth.catalog.products.schemas import Product
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.rate_limiter import TokenBucket

@@ -1,9 +1,11 @@
 """A batch of scans: the catalog, then the figures in parallel with the restrictions."""
 
 from aisleworth.catalog.lookups.figures import get_details, list_unique_products, match_raw_codes
-from aisleworth.catalog.lookups.prefetch import match_barcode_with_prefetch
+from aisleworth.catalog.lookups.prefetch import start_prefetch
 from aisleworth.catalog.lookups.schemas import BatchLookupRequest, CodeLookup, ProductMatch
+from aisleworth.catalog.products.catalog_cache import read_code_matches
 from aisleworth.catalog.products.schemas import Product
+from aisleworth.catalog.products.service import resolve_matches
 from aisleworth.catalog.restrictions.service import get_restrictions
 from aisleworth.core.concurrency import create_task_group
 from aisleworth.core.context import AppContext
@@ -34,8 +36,13 @@ async def look_up_codes(
 async def _match_codes(
     context: AppContext, access: AmazonAccess, request: BatchLookupRequest
 ) -> dict[str, list[Product]]:
-    # Prefetching the known codes of a longer batch would split its 20-item calls in two.
-    if len(request.codes) == 1 and (gtin := parse_gtin(request.codes[0])):
-        products = await match_barcode_with_prefetch(context, access, gtin=gtin, options=request)
-        return {request.codes[0]: products}
-    return await match_raw_codes(context, access, request.codes)
+    first_code, *other_codes = request.codes
+    gtin = parse_gtin(first_code)
+    # Only a lone barcode is prefetched. In a longer batch, that would split the 20-item calls.
+    if other_codes or gtin is None:
+        return await match_raw_codes(context, access, request.codes)
+    stored_matches = await read_code_matches(context, access.marketplace_id, [gtin])
+    if gtin in stored_matches:
+        start_prefetch(context, access, stored_matches[gtin], request)
+    matches = await resolve_matches(context, access, codes=[gtin], stored_matches=stored_matches)
+    return {first_code: matches[gtin]}

@@ -6,6 +6,7 @@ from aisleworth.catalog.lookups.schemas import ProductChecks, ProductDetail
 from aisleworth.catalog.products.fetching import (
     AsinCondition,
     build_fetch_status,
+    calculate_timeout_seconds,
     get_fetched_value,
 )
 from aisleworth.catalog.products.offers import get_offers, summarize_offers
@@ -33,9 +34,12 @@ async def check_products(
         key for key in channels if restrictions[key].status is not RestrictionStatus.RESTRICTED
     ]
     fba_asins = [key.asin for key in sellable_keys if channels[key] is FulfillmentChannel.AMAZON]
+    timeout_seconds = calculate_timeout_seconds(access.priority, len(sellable_keys))
     async with create_task_group() as task_group:
         offers_task = task_group.create_task(
-            get_offers(context, access, sellable_keys, is_optional=True)
+            get_offers(
+                context, access, sellable_keys, timeout_seconds=timeout_seconds, is_optional=True
+            )
         )
         eligibilities = await get_fba_eligibilities(context, access, fba_asins)
     offers = offers_task.result()

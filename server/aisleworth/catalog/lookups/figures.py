@@ -1,5 +1,6 @@
 """A product's figures: its price, its fees at that price, and the summary of its history."""
 
+import time
 from collections.abc import Mapping, Sequence
 
 from aisleworth.catalog.lookups.schemas import LookupOptions, ProductDetail, Quote
@@ -7,6 +8,7 @@ from aisleworth.catalog.products.fees import get_fee_estimates
 from aisleworth.catalog.products.fetching import (
     AsinCondition,
     build_fetch_status,
+    calculate_timeout_seconds,
     get_fetched_value,
 )
 from aisleworth.catalog.products.offers import get_offers, summarize_offers
@@ -112,6 +114,7 @@ async def _get_quotes(
     channel: FulfillmentChannel,
     include_offers: bool,
 ) -> dict[str, Quote]:
+    offers_deadline = time.monotonic() + calculate_timeout_seconds(access.priority, len(keys))
     prices, offers = await get_prices(context, access, keys)
     fees_queries = {
         key: FeesQuery(key.asin, price.amount, channel)
@@ -119,9 +122,16 @@ async def _get_quotes(
         if (price := get_fetched_value(prices[key]))
     }
     keys_without_offers = [key for key in keys if include_offers and key not in offers]
+    timeout_seconds = offers_deadline - time.monotonic()
     async with create_task_group() as task_group:
         offers_task = task_group.create_task(
-            get_offers(context, access, keys_without_offers, is_optional=True)
+            get_offers(
+                context,
+                access,
+                keys_without_offers,
+                timeout_seconds=timeout_seconds,
+                is_optional=True,
+            )
         )
         fees_by_query = await get_fee_estimates(context, access, list(fees_queries.values()))
     offers |= offers_task.result()

@@ -6,12 +6,10 @@ guesses. The calls made with them only fill the caches, so a wrong guess is neve
 """
 
 from aisleworth.catalog.lookups.schemas import LookupOptions
-from aisleworth.catalog.products.catalog_cache import read_code_matches
 from aisleworth.catalog.products.fees import get_fee_estimates
 from aisleworth.catalog.products.fetching import AsinCondition
+from aisleworth.catalog.products.models import CodeMatchRecord
 from aisleworth.catalog.products.offers import get_available_offers
-from aisleworth.catalog.products.schemas import Product
-from aisleworth.catalog.products.service import resolve_matches
 from aisleworth.catalog.rank_history.service import find_last_price
 from aisleworth.catalog.restrictions.service import get_restrictions
 from aisleworth.core.concurrency import create_task_group, start_background_task
@@ -22,18 +20,14 @@ from aisleworth.integrations.amazon.fees import FeesQuery
 from aisleworth.seller_links.access import AmazonAccess
 
 
-async def match_barcode_with_prefetch(
-    context: AppContext, access: AmazonAccess, *, gtin: str, options: LookupOptions
-) -> list[Product]:
-    """Return the listings of `gtin`. If it had one before, prefetch that one's parts meanwhile."""
-    stored_matches = await read_code_matches(context, access.marketplace_id, [gtin])
-    match = stored_matches.get(gtin)
-    if match and not match.is_fresh and len(match.asins) == 1:
-        is_book = get_identifier_type(gtin) is IdentifierType.ISBN
+def start_prefetch(
+    context: AppContext, access: AmazonAccess, match: CodeMatchRecord, options: LookupOptions
+) -> None:
+    """Start fetching the offers, fees and restriction of `match`, if it has a single listing."""
+    if len(match.asins) == 1:
+        is_book = get_identifier_type(match.code) is IdentifierType.ISBN
         key = AsinCondition(match.asins[0], options.select_condition(is_book=is_book))
         start_background_task(_fill_caches(context, access, key, options.channel))
-    matches = await resolve_matches(context, access, codes=[gtin], stored_matches=stored_matches)
-    return matches[gtin]
 
 
 async def _fill_caches(

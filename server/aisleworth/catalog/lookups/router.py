@@ -1,7 +1,7 @@
 from dataclasses import replace
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Query
+from fastapi import APIRouter, Query
 
 from aisleworth.catalog.lookups import batch, service
 from aisleworth.catalog.lookups.schemas import (
@@ -9,9 +9,10 @@ from aisleworth.catalog.lookups.schemas import (
     BatchLookup,
     BatchLookupRequest,
     ProductDetail,
+    ProductMatches,
 )
 from aisleworth.catalog.products.fetching import AsinCondition
-from aisleworth.catalog.products.schemas import Gtin, ProductMatches
+from aisleworth.catalog.products.schemas import Gtin
 from aisleworth.core.context import Context
 from aisleworth.core.schemas import Asin, Condition, FulfillmentChannel
 from aisleworth.seller_links.dependencies import AmazonAccessDep
@@ -24,7 +25,6 @@ router = APIRouter(tags=["lookups"])
 async def look_up_barcode(
     context: Context,
     access: AmazonAccessDep,
-    background_tasks: BackgroundTasks,
     upc: Gtin,
     options: Annotated[BarcodeLookupOptions, Query()],
 ) -> ProductMatches:
@@ -33,17 +33,7 @@ async def look_up_barcode(
     `prefetch` starts loading the detail of a single match, with the given condition and channel.
     A book's detail is prefetched only if a condition is given.
     """
-    products = await service.look_up_barcode(context, access, gtin=upc, options=options)
-    if service.should_prefetch_detail(products, options):
-        background_tasks.add_task(
-            service.get_detail,
-            context,
-            access,
-            key=options.build_key(products[0]),
-            channel=options.channel,
-            known_product=products[0],
-        )
-    return ProductMatches(products=products)
+    return await service.look_up_barcode(context, access, gtin=upc, options=options)
 
 
 @router.post("/products/batch")

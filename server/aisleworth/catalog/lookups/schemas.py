@@ -53,6 +53,15 @@ class ProductDetail(Quote, Product):
     history: HistorySummary
 
 
+class ProductMatches(ApiModel):
+    products: list[Product] = Field(description="Best rank first.")
+    detail: ProductDetail | None = Field(
+        default=None,
+        exclude_if=lambda detail: detail is None,
+        description="The prefetched detail. Omitted unless it was ready in time.",
+    )
+
+
 class ProductChecks(ApiModel):
     """The parts that a bulk lookup requests only for products that could be worth buying."""
 

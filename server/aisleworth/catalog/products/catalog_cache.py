@@ -4,9 +4,9 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import asdict
 from datetime import UTC, datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from aisleworth.catalog.products.categories import select_sales_estimate
+from aisleworth.catalog.products.categories import IS_PRODUCT_CURVE, select_sales_estimate
 from aisleworth.catalog.products.inventory_costs import Package, calculate_inventory_costs
 from aisleworth.catalog.products.models import CodeMatchRecord, ProductRecord
 from aisleworth.catalog.products.pack_size import detect_pack_size
@@ -15,7 +15,7 @@ from aisleworth.catalog.products.rates import get_rates
 from aisleworth.catalog.products.schemas import Product, Variation
 from aisleworth.catalog.rank_history.recording import build_snapshot_upsert
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.statements import build_upsert, execute_inserts
+from aisleworth.core.database.statements import add_rows, build_upsert, execute_inserts
 from aisleworth.integrations.amazon.catalog_items import CatalogItem
 from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
@@ -27,25 +27,26 @@ _CURVE_CATEGORY = (
     .limit(1)
     .scalar_subquery()
 )
+_SELECT_PRODUCTS = select(
+    ProductRecord, _CURVE_CATEGORY, select_sales_estimate(ProductRecord.rank, IS_PRODUCT_CURVE)
+).where(
+    ProductRecord.marketplace_id == bindparam("marketplace_id"),
+    ProductRecord.asin.in_(bindparam("asins")),
+)
+_UPSERT_PRODUCTS = build_upsert(ProductRecord)
+_UPSERT_CODE_MATCHES = build_upsert(CodeMatchRecord)
 
 
 async def read_products(
     context: AppContext, marketplace_id: MarketplaceId, asins: Collection[str]
 ) -> dict[str, Product]:
     """Return the stored products by ASIN, including stale ones."""
-    sales_estimate = select_sales_estimate(
-        marketplace_id,
-        curve_filter=CategoryCurveRecord.website_display_group == ProductRecord.display_group,
-        rank=ProductRecord.rank,
-    )
-    statement = select(ProductRecord, _CURVE_CATEGORY, sales_estimate).where(
-        ProductRecord.marketplace_id == marketplace_id, ProductRecord.asin.in_(asins)
-    )
+    parameters = {"marketplace_id": marketplace_id, "asins": list(asins)}
     size_tiers = (await get_rates(context, marketplace_id)).size_tiers
     async with context.autocommit_database() as session:
         return {
             row.asin: _build_product(row, category, estimate, size_tiers)
-            for row, category, estimate in await session.execute(statement)
+            for row, category, estimate in await session.execute(_SELECT_PRODUCTS, parameters)
         }
 
 
@@ -79,8 +80,8 @@ async def write_items(
     async with context.autocommit_database() as session:
         await execute_inserts(
             session,
-            build_upsert(ProductRecord, product_rows),
-            build_upsert(CodeMatchRecord, match_rows),
+            add_rows(_UPSERT_PRODUCTS, product_rows),
+            add_rows(_UPSERT_CODE_MATCHES, match_rows),
             build_snapshot_upsert(marketplace_id, ranks_by_asin=ranks_by_asin, prices_by_asin={}),
         )
 

@@ -7,33 +7,33 @@ from sqlalchemy import (
     Integer,
     ScalarSelect,
     SQLColumnExpression,
+    and_,
     cast,
     func,
     literal,
     select,
 )
 
+from aisleworth.catalog.products.models import ProductRecord
 from aisleworth.catalog.products.rate_models import CategoryCurveRecord
 from aisleworth.catalog.products.schemas import CategoryRank, SalesEstimate
 from aisleworth.core.context import AppContext
 from aisleworth.marketplaces import MarketplaceId
 
+IS_PRODUCT_CURVE = and_(
+    CategoryCurveRecord.marketplace_id == ProductRecord.marketplace_id,
+    CategoryCurveRecord.website_display_group == ProductRecord.display_group,
+)
+
 
 def select_sales_estimate(
-    marketplace_id: MarketplaceId,
-    *,
-    curve_filter: ColumnElement[bool],
-    rank: SQLColumnExpression[int | None],
+    rank: SQLColumnExpression[int | None], *curve_filters: ColumnElement[bool]
 ) -> ScalarSelect[int]:
     """Build a subquery for the monthly units sold at `rank`. It is NULL without a curve."""
     monthly_units = CategoryCurveRecord.a * func.power(rank, -CategoryCurveRecord.b)
     return (
         select(cast(monthly_units, Integer))
-        .where(
-            curve_filter,
-            CategoryCurveRecord.marketplace_id == marketplace_id,
-            CategoryCurveRecord.min_rank <= rank,
-        )
+        .where(*curve_filters, CategoryCurveRecord.min_rank <= rank)
         .order_by(CategoryCurveRecord.min_rank.desc())
         .limit(1)
         .scalar_subquery()
@@ -54,9 +54,9 @@ async def estimate_sales(
     """Return the sales estimate of each of `ranks`, in the same order."""
     columns = [
         select_sales_estimate(
-            marketplace_id,
-            curve_filter=CategoryCurveRecord.category == category_rank.category,
-            rank=literal(category_rank.rank),
+            literal(category_rank.rank),
+            CategoryCurveRecord.marketplace_id == marketplace_id,
+            CategoryCurveRecord.category == category_rank.category,
         )
         for category_rank in ranks
     ]

@@ -4,11 +4,10 @@ from typing import NamedTuple, TypeVar
 
 from aisleworth.catalog.products.response_cache import (
     DEFAULT_TIMEOUT_SECONDS,
-    CacheEntry,
-    CacheScope,
     FetchResult,
     UpstreamError,
 )
+from aisleworth.catalog.products.response_store import CacheEntry, CacheScope
 from aisleworth.catalog.products.schemas import FetchFailure, FetchStatus
 from aisleworth.core.context import AppContext
 from aisleworth.core.errors import UpstreamRateLimitError
@@ -17,8 +16,8 @@ from aisleworth.integrations.transport import UpstreamTimeoutError
 from aisleworth.seller_links.callers import Caller
 from aisleworth.seller_links.throttling import Priority
 
-# With one item this gives 4 s: the 2 s between two pricing calls, and a slow response.
-BASE_TIMEOUT_SECONDS = 3.5
+# With one item this gives 4.5 s, in which a call that is allowed every 2 s can be tried twice.
+BASE_TIMEOUT_SECONDS = 4
 # Large batches come several at a time, and queue behind each other.
 TIMEOUT_SECONDS_PER_ITEM = 0.5
 

@@ -15,7 +15,7 @@ from aisleworth.catalog.products.models import get_cache_cutoff
 from aisleworth.catalog.products.response_cache import FetchResult, ResponseCache
 from aisleworth.catalog.products.schemas import Offer, OfferSummary
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.rate_limiter import RateLimitExceededError
+from aisleworth.core.errors import UpstreamRateLimitError
 from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.offers import (
     ItemOffers,
@@ -27,9 +27,6 @@ from aisleworth.integrations.amazon.operations import GET_ITEM_OFFERS, GET_ITEM_
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.batching import BatchCall, RequestBatcher, ReservedApi, SingleCall
 from aisleworth.seller_links.throttling import Priority
-
-# Offers that a price depends on get longer, because the response is of little use without them.
-REQUIRED_OFFERS_TIMEOUT_FACTOR = 1.5
 
 OfferResults = dict[AsinCondition, FetchResult[ItemOffers]]
 
@@ -44,16 +41,16 @@ async def get_offers(
     access: AmazonAccess,
     keys: Sequence[AsinCondition],
     *,
+    timeout_seconds: float,
     is_optional: bool = False,
 ) -> OfferResults:
     """Return a result for each key. With `is_optional`, offers that a price needs go first."""
     queries = {key: _build_query(key) for key in keys}
-    timeout_factor = 1 if is_optional else REQUIRED_OFFERS_TIMEOUT_FACTOR
     results = await _cache.get_results(
         build_credential_scope(context, access.caller),
         queries.values(),
         partial(_batcher.fetch_value, access, is_optional=is_optional),
-        timeout_seconds=calculate_timeout_seconds(access.priority, len(keys)) * timeout_factor,
+        timeout_seconds=timeout_seconds,
     )
     return {key: results[query] for key, query in queries.items()}
 
@@ -68,7 +65,7 @@ async def get_available_offers(
     scope = build_credential_scope(context, access.caller)
     queries = {key: _build_query(key) for key in keys}
     if len(keys) != 1 or access.priority is Priority.BACKGROUND:
-        entries = await _cache.read_entries(scope, queries.values(), get_cache_cutoff())
+        entries = await _cache.store.read_entries(scope, queries.values(), get_cache_cutoff())
         return {key: entries[query] for key, query in queries.items() if query in entries}
 
     results = await _cache.get_results(
@@ -78,7 +75,7 @@ async def get_available_offers(
         timeout_seconds=calculate_timeout_seconds(access.priority, len(keys)),
     )
     [result] = results.values()
-    return {} if isinstance(result, RateLimitExceededError) else {keys[0]: result}
+    return {} if isinstance(result, UpstreamRateLimitError) else {keys[0]: result}
 
 
 def summarize_offers(result: FetchResult[ItemOffers] | None) -> OfferSummary | None:

@@ -1,5 +1,6 @@
 """The price at which a listing is expected to sell."""
 
+import time
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
@@ -13,7 +14,8 @@ from aisleworth.catalog.products.fetching import (
     calculate_timeout_seconds,
 )
 from aisleworth.catalog.products.offers import OfferResults, get_available_offers, get_offers
-from aisleworth.catalog.products.response_cache import CacheEntry, FetchResult, ResponseCache
+from aisleworth.catalog.products.response_cache import FetchResult, ResponseCache
+from aisleworth.catalog.products.response_store import CacheEntry
 from aisleworth.catalog.products.schemas import PriceSource
 from aisleworth.core.context import AppContext
 from aisleworth.core.schemas import Condition
@@ -22,6 +24,10 @@ from aisleworth.integrations.amazon.offers import ItemOffers
 from aisleworth.integrations.amazon.operations import GET_COMPETITIVE_PRICING
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.batching import BatchCall, RequestBatcher
+
+# A price can need several calls in sequence, which together get this many times a part's timeout.
+# With the fees' timeout added, that must stay within the deadline of the request.
+PRICE_TIMEOUT_FACTOR = 1.5
 
 _buy_box_cache = ResponseCache[str, BuyBoxes]("buy_boxes", TypeAdapter(BuyBoxes))
 _buy_box_batcher = RequestBatcher(BatchCall(GET_COMPETITIVE_PRICING, fetch_buy_boxes))
@@ -47,11 +53,18 @@ async def get_prices(
 
     The sources are, in order: offers that are available at once, the buy box, and queued offers.
     """
+    timeout_seconds = calculate_timeout_seconds(access.priority, len(keys)) * PRICE_TIMEOUT_FACTOR
+    deadline = time.monotonic() + timeout_seconds
     offers = await get_available_offers(context, access, keys)
     keys_without_offers = [key for key in keys if not isinstance(offers.get(key), CacheEntry)]
     prices = await _get_buy_box_prices(context, access, keys_without_offers)
     unpriced_keys = [key for key in keys if key not in prices]
-    offers |= await get_offers(context, access, [key for key in unpriced_keys if key not in offers])
+    offers |= await get_offers(
+        context,
+        access,
+        [key for key in unpriced_keys if key not in offers],
+        timeout_seconds=deadline - time.monotonic(),
+    )
     for key in unpriced_keys:
         if isinstance(result := offers[key], CacheEntry):
             prices[key] = CacheEntry(_select_price(result.value, key.condition), result.fetched_at)

@@ -80,10 +80,6 @@ class Product(ApiModel):
     fetched_at: Timestamp
 
 
-class ProductMatches(ApiModel):
-    products: list[Product] = Field(description="Best rank first.")
-
-
 class ProductSearch(ApiModel):
     q: Annotated[Text, StringConstraints(strip_whitespace=True, min_length=3, max_length=200)]
     page_token: Annotated[Text, Field(max_length=4000)] | None = None

@@ -5,7 +5,8 @@ from functools import partial
 from pydantic import TypeAdapter
 
 from aisleworth.catalog.products.models import ProductRecord
-from aisleworth.catalog.products.response_cache import CacheScope, ResponseCache
+from aisleworth.catalog.products.response_cache import ResponseCache
+from aisleworth.catalog.products.response_store import CacheScope
 from aisleworth.catalog.products.schemas import VariationPage
 from aisleworth.catalog.products.service import get_product, match_codes
 from aisleworth.core.context import AppContext

@@ -8,7 +8,27 @@ from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
+from aisleworth.core.database.statements import add_rows
 from aisleworth.marketplaces import MarketplaceId
+
+_INSERT_SNAPSHOTS = insert(RankSnapshotRecord)
+_UPSERT_SNAPSHOTS = _INSERT_SNAPSHOTS.on_conflict_do_update(
+    index_elements=["marketplace_id", "asin", "date"],
+    set_={
+        "rank": _INSERT_SNAPSHOTS.excluded.rank,
+        "price": func.coalesce(_INSERT_SNAPSHOTS.excluded.price, RankSnapshotRecord.price),
+    },
+)
+_INSERT_TRACKED = insert(TrackedProductRecord)
+_UPSERT_TRACKED = _INSERT_TRACKED.on_conflict_do_update(
+    index_elements=["marketplace_id", "asin"],
+    set_={
+        "last_lookup_date": _INSERT_TRACKED.excluded.last_lookup_date,
+        "last_price": func.coalesce(
+            _INSERT_TRACKED.excluded.last_price, TrackedProductRecord.last_price
+        ),
+    },
+)
 
 
 def get_utc_today() -> date:
@@ -32,19 +52,10 @@ def build_snapshot_upsert(
     common_values = {"marketplace_id": marketplace_id, "date": get_utc_today()}
     rows = [
         {**common_values, "asin": asin, "rank": rank, "price": prices_by_asin.get(asin)}
-        for asin, rank in sorted(ranks_by_asin.items())
+        for asin, rank in ranks_by_asin.items()
         if rank is not None
     ]
-    if not rows:
-        return None
-    statement = insert(RankSnapshotRecord).values(rows)
-    return statement.on_conflict_do_update(
-        index_elements=["marketplace_id", "asin", "date"],
-        set_={
-            "rank": statement.excluded.rank,
-            "price": func.coalesce(statement.excluded.price, RankSnapshotRecord.price),
-        },
-    )
+    return add_rows(_UPSERT_SNAPSHOTS, rows)
 
 
 def build_tracking_upsert(
@@ -61,16 +72,6 @@ def build_tracking_upsert(
     }
     rows = [
         {**common_values, "asin": asin, "last_price": price}
-        for asin, price in sorted(prices_by_asin.items())
+        for asin, price in prices_by_asin.items()
     ]
-    if not rows:
-        return None
-    statement = insert(TrackedProductRecord).values(rows)
-    new_row = statement.excluded
-    return statement.on_conflict_do_update(
-        index_elements=["marketplace_id", "asin"],
-        set_={
-            "last_lookup_date": new_row.last_lookup_date,
-            "last_price": func.coalesce(new_row.last_price, TrackedProductRecord.last_price),
-        },
-    )
+    return add_rows(_UPSERT_TRACKED, rows)

@@ -5,11 +5,10 @@ from datetime import date, timedelta
 from decimal import Decimal
 from statistics import mean
 
-from sqlalchemy import Double, Subquery, and_, func, select
+from sqlalchemy import Double, bindparam, func, select
 
-from aisleworth.catalog.products.categories import select_sales_estimate
+from aisleworth.catalog.products.categories import IS_PRODUCT_CURVE, select_sales_estimate
 from aisleworth.catalog.products.models import ProductRecord
-from aisleworth.catalog.products.rate_models import CategoryCurveRecord
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
 from aisleworth.catalog.rank_history.recording import get_utc_today
 from aisleworth.catalog.rank_history.schemas import HistorySummary, RankHistory, RankSnapshot
@@ -20,6 +19,38 @@ from aisleworth.marketplaces import MarketplaceId
 HISTORY_DAY_COUNT = 90
 RECENT_DAY_COUNT = 30
 MIN_DAY_COUNT_FOR_SALES_ESTIMATE = 14
+
+# PostgreSQL rounds a double half to even, as Python does in `get_rank_history`.
+_RANK = RankSnapshotRecord.rank.cast(Double)
+_IS_RECENT = RankSnapshotRecord.date >= bindparam("recent_start_date")
+_AVERAGES = (
+    select(
+        RankSnapshotRecord.asin,
+        func.round(func.avg(RankSnapshotRecord.price), 2).label("average_price"),
+        func.count(RankSnapshotRecord.price).label("price_day_count"),
+        func.round(func.avg(_RANK)).label("average_rank"),
+        func.count().label("rank_day_count"),
+        func.round(func.avg(_RANK).filter(_IS_RECENT)).label("recent_average_rank"),
+        func.count().filter(_IS_RECENT).label("recent_rank_day_count"),
+    )
+    .where(
+        RankSnapshotRecord.marketplace_id == bindparam("marketplace_id"),
+        RankSnapshotRecord.asin.in_(bindparam("asins")),
+        RankSnapshotRecord.date >= bindparam("start_date"),
+    )
+    .group_by(RankSnapshotRecord.asin)
+    .subquery()
+)
+_RECENT_SALES_ESTIMATE = select_sales_estimate(
+    _AVERAGES.c.recent_average_rank,
+    IS_PRODUCT_CURVE,
+    _AVERAGES.c.recent_rank_day_count >= MIN_DAY_COUNT_FOR_SALES_ESTIMATE,
+)
+_SELECT_SUMMARIES = (
+    select(_AVERAGES, _RECENT_SALES_ESTIMATE.label("recent_sales_estimate"))
+    .join_from(_AVERAGES, ProductRecord, ProductRecord.asin == _AVERAGES.c.asin)
+    .where(ProductRecord.marketplace_id == bindparam("marketplace_id"))
+)
 
 
 async def get_rank_history(
@@ -59,22 +90,14 @@ async def summarize_histories(
     context: AppContext, *, marketplace_id: MarketplaceId, asins: Collection[str]
 ) -> dict[str, HistorySummary]:
     """Return a summary for each of `asins`, whose products must be in the catalog cache."""
-    averages = _select_averages(marketplace_id, asins)
-    recent_sales_estimate = select_sales_estimate(
-        marketplace_id,
-        curve_filter=and_(
-            CategoryCurveRecord.website_display_group == ProductRecord.display_group,
-            averages.c.recent_rank_day_count >= MIN_DAY_COUNT_FOR_SALES_ESTIMATE,
-        ),
-        rank=averages.c.recent_average_rank,
-    )
-    statement = (
-        select(averages, recent_sales_estimate.label("recent_sales_estimate"))
-        .join_from(averages, ProductRecord, ProductRecord.asin == averages.c.asin)
-        .where(ProductRecord.marketplace_id == marketplace_id)
-    )
+    parameters = {
+        "marketplace_id": marketplace_id,
+        "asins": list(asins),
+        "start_date": _get_start_date(HISTORY_DAY_COUNT),
+        "recent_start_date": _get_start_date(RECENT_DAY_COUNT),
+    }
     async with context.autocommit_database() as session:
-        rows = await session.execute(statement)
+        rows = await session.execute(_SELECT_SUMMARIES, parameters)
     summaries = {row.asin: HistorySummary.model_validate(row) for row in rows}
     return {asin: summaries.get(asin, HistorySummary()) for asin in asins}
 
@@ -86,31 +109,6 @@ async def find_last_price(
     async with context.autocommit_database() as session:
         product = await session.get(TrackedProductRecord, (marketplace_id, asin))
     return product.last_price if product else None
-
-
-def _select_averages(marketplace_id: MarketplaceId, asins: Collection[str]) -> Subquery:
-    price = RankSnapshotRecord.price
-    # PostgreSQL rounds a double half to even, as Python does in `get_rank_history`.
-    rank = RankSnapshotRecord.rank.cast(Double)
-    is_recent = RankSnapshotRecord.date >= _get_start_date(RECENT_DAY_COUNT)
-    return (
-        select(
-            RankSnapshotRecord.asin,
-            func.round(func.avg(price), 2).label("average_price"),
-            func.count(price).label("price_day_count"),
-            func.round(func.avg(rank)).label("average_rank"),
-            func.count().label("rank_day_count"),
-            func.round(func.avg(rank).filter(is_recent)).label("recent_average_rank"),
-            func.count().filter(is_recent).label("recent_rank_day_count"),
-        )
-        .where(
-            RankSnapshotRecord.marketplace_id == marketplace_id,
-            RankSnapshotRecord.asin.in_(asins),
-            RankSnapshotRecord.date.between(_get_start_date(HISTORY_DAY_COUNT), get_utc_today()),
-        )
-        .group_by(RankSnapshotRecord.asin)
-        .subquery()
-    )
 
 
 def _get_start_date(day_count: int) -> date:

@@ -6,7 +6,8 @@ from functools import partial
 from pydantic import TypeAdapter
 
 from aisleworth.catalog.products.fetching import build_credential_scope
-from aisleworth.catalog.products.response_cache import CacheEntry, FetchResult, ResponseCache
+from aisleworth.catalog.products.response_cache import FetchResult, ResponseCache
+from aisleworth.catalog.products.response_store import CacheEntry
 from aisleworth.catalog.restrictions.schemas import FbaEligibility
 from aisleworth.core.concurrency import map_concurrently
 from aisleworth.core.context import AppContext

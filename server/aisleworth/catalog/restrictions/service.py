@@ -10,12 +10,8 @@ from aisleworth.catalog.products.fetching import (
     calculate_timeout_seconds,
     classify_failure,
 )
-from aisleworth.catalog.products.response_cache import (
-    DEFAULT_TIMEOUT_SECONDS,
-    CacheEntry,
-    CacheScope,
-    ResponseCache,
-)
+from aisleworth.catalog.products.response_cache import DEFAULT_TIMEOUT_SECONDS, ResponseCache
+from aisleworth.catalog.products.response_store import CacheEntry, CacheScope
 from aisleworth.catalog.products.schemas import FetchFailure
 from aisleworth.catalog.restrictions.schemas import Restriction, RestrictionStatus
 from aisleworth.core.concurrency import map_concurrently
@@ -129,7 +125,7 @@ async def _get_last_known(
     entries = {}
     if caller.link_id:
         scope = _build_link_scope(context, caller)
-        entries = await _reasons_cache.read_entries(scope, [key], fetched_after=EPOCH)
+        entries = await _reasons_cache.store.read_entries(scope, [key], fetched_after=EPOCH)
     if key in entries:
         changes = {"seller_link_status": caller.link_status, "failure": failure}
         return _build_restriction(key.asin, entries[key]).model_copy(update=changes)

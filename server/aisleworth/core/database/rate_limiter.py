@@ -10,7 +10,7 @@ import time
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, delete, func, select, type_coerce
+from sqlalchemy import Interval, bindparam, delete, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,6 +29,19 @@ class TokenBucketRecord(Base):
 
 
 _TIME_UNTIL_FULL = type_coerce(TokenBucketRecord.full_at - func.now(), Interval)
+_REFILL_INTERVAL = bindparam("refill_interval", type_=Interval)
+# Takes a token, unless the bucket is further than `max_time_until_full` from being full.
+_TAKE_TOKEN = (
+    insert(TokenBucketRecord)
+    .values(key_hash=bindparam("hash"), full_at=func.now() + _REFILL_INTERVAL)
+    .on_conflict_do_update(
+        index_elements=[TokenBucketRecord.key_hash],
+        set_={"full_at": func.greatest(TokenBucketRecord.full_at, func.now()) + _REFILL_INTERVAL},
+        where=bindparam("max_time_until_full", type_=Interval) >= _TIME_UNTIL_FULL,
+    )
+    .returning(_TIME_UNTIL_FULL)
+    .execution_options(dml_strategy="raw")
+)
 
 
 class RateLimitExceededError(UpstreamRateLimitError):
@@ -38,6 +51,8 @@ class RateLimitExceededError(UpstreamRateLimitError):
 
 @dataclass(frozen=True)
 class TokenBucket:
+    """Allows `burst` calls at once, and `rate_per_second` calls on average."""
+
     database: Database
     key: str
     rate_per_second: float
@@ -85,18 +100,13 @@ class TokenBucket:
         """Return the seconds until the reserved token is usable, or None if none was reserved."""
         interval = self._refill_interval
         max_time_until_full = (self.burst - 1) * interval + timedelta(seconds=max_wait_seconds)
-        statement = (
-            insert(TokenBucketRecord)
-            .values(key_hash=hash_token(self.key), full_at=func.now() + interval)
-            .on_conflict_do_update(
-                index_elements=[TokenBucketRecord.key_hash],
-                set_={"full_at": func.greatest(TokenBucketRecord.full_at, func.now()) + interval},
-                where=max_time_until_full >= _TIME_UNTIL_FULL,
-            )
-            .returning(_TIME_UNTIL_FULL)
-        )
+        parameters = {
+            "hash": hash_token(self.key),
+            "refill_interval": interval,
+            "max_time_until_full": max_time_until_full,
+        }
         async with self.database.begin() as session:
-            time_until_full = await session.scalar(statement)
+            time_until_full = await session.scalar(_TAKE_TOKEN, parameters)
         return None if time_until_full is None else self._calculate_wait_seconds(time_until_full)
 
 

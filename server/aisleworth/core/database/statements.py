@@ -1,23 +1,35 @@
 """Helpers for writing many rows in few round trips."""
 
 from collections.abc import Iterable, Mapping
+from typing import TypeVar
 
-from sqlalchemy import inspect
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import Insert, inspect
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.database.engine import Base
 
+Statement = TypeVar("Statement", bound=Insert)
 
-def build_upsert(model: type[Base], rows: Iterable[Mapping[str, object]]) -> Insert | None:
-    """Build an INSERT of complete `rows` that replaces existing ones, or None without rows."""
-    key_columns = inspect(model).primary_key
+
+def build_upsert(model: type[Base]) -> Insert:
+    """Build an INSERT that replaces any existing row with the same primary key."""
+    statement = insert(model)
+    return statement.on_conflict_do_update(
+        index_elements=inspect(model).primary_key, set_=statement.excluded
+    )
+
+
+def add_rows(statement: Statement, rows: Iterable[Mapping[str, object]]) -> Statement | None:
+    """Return `statement` with one of `rows` for each primary key, or None if there are no rows."""
+    key_columns = statement.table.primary_key
     rows_by_key = {tuple(str(row[column.name]) for column in key_columns): row for row in rows}
-    if not rows_by_key:
-        return None
     # Locking rows in key order prevents deadlocks between overlapping upserts.
-    statement = insert(model).values([row for _, row in sorted(rows_by_key.items())])
-    return statement.on_conflict_do_update(index_elements=key_columns, set_=statement.excluded)
+    sorted_rows = [dict(rows_by_key[key]) for key in sorted(rows_by_key)]
+    if not sorted_rows:
+        return None
+    # SQLAlchemy caches the compiled form of a single row, but not that of a list.
+    return statement.values(sorted_rows if len(sorted_rows) > 1 else sorted_rows[0])
 
 
 async def execute_inserts(session: AsyncSession, *inserts: Insert | None) -> None:

@@ -4,6 +4,7 @@ import asyncio
 
 import pytest
 
+from aisleworth.catalog.lookups import service
 from aisleworth.catalog.products.jobs import purge_stale_caches
 from tests.amazon.bodies import ASIN, UPC, build_item, build_offer
 from tests.catalog.caches import age_caches
@@ -41,6 +42,14 @@ async def test_catalog_offers_fees_and_restriction_run_at_once(amazon, linked_cl
     detail = await scan_barcode(linked_client)
 
     assert (detail["feeEstimate"]["total"], len(amazon.calls)) == ("6.00", 4)
+
+
+async def test_barcode_lookup_includes_the_detail(linked_client, monkeypatch):
+    monkeypatch.setattr(service, "KNOWN_DETAIL_WAIT_SECONDS", 10)
+
+    response = await linked_client.get(f"/products/by-upc/{UPC}?prefetch=true")
+
+    assert response.json()["detail"]["feeEstimate"]["total"] == "6.00"
 
 
 async def test_changed_price_gets_its_own_fees(product, linked_client):

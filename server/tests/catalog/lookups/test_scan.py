@@ -12,6 +12,10 @@ async def get_matched_asins(client, barcode):
     return [product["asin"] for product in response.json()["products"]]
 
 
+async def wait_for_background_tasks():
+    await asyncio.gather(*asyncio.all_tasks() - {asyncio.current_task()})
+
+
 async def test_scan_makes_three_amazon_calls(amazon, client):
     amazon.add_product()
 
@@ -46,6 +50,7 @@ async def test_barcode_is_sent_as_its_identifier_type(amazon, client, barcode, e
 async def test_prefetch_leaves_no_call_for_the_detail(amazon, client):
     amazon.add_product()
     await client.get(f"/products/by-upc/{UPC}?prefetch=true")
+    await wait_for_background_tasks()
     amazon.calls.clear()
 
     detail = (await client.get(f"/products/{ASIN}")).json()
@@ -67,6 +72,7 @@ async def test_prefetch_is_skipped(amazon, client, prefetch, items):
         amazon.add_product(item)
 
     await client.get(f"/products/by-upc/{UPC}", params={"prefetch": prefetch})
+    await wait_for_background_tasks()
 
     assert amazon.get_operations() == ["searchCatalogItems"]
 
@@ -76,6 +82,7 @@ async def test_prefetch_uses_the_given_condition_and_channel(amazon, client):
     await client.get(
         f"/products/by-upc/{UPC}?prefetch=true&bookCondition=used_good&channel=merchant"
     )
+    await wait_for_background_tasks()
     amazon.calls.clear()
 
     detail = (await client.get(f"/products/{ASIN}?condition=used_good&channel=merchant")).json()
