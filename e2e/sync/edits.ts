@@ -1,9 +1,6 @@
 /** The edits that a user can make, through the thunks that the screens call. */
-import assert from 'node:assert';
-
 import {parseBarcode} from '../../src/models/barcode/barcode';
 import type {Purchase} from '../../src/models/buyLists/buyItem';
-import {createLookup} from '../../src/models/scans/scan';
 import {
   createItem,
   createList,
@@ -17,13 +14,14 @@ import {
   updateItem,
   updateParameters,
 } from '../../src/store/edits.thunks';
-import {savePendingPurchase} from '../../src/store/pendingLookups.thunks';
 import {
   selectItems,
   selectListItems,
   selectLists,
   selectParameters,
 } from '../../src/store/records.selectors';
+import {savePendingPurchase} from '../../src/store/scans/pendingPurchases.thunks';
+import {recordScan} from '../../src/store/scans/scans.thunks';
 import type {AppStore, RootState} from '../../src/store/store';
 import {
   buildFeeEstimate,
@@ -143,9 +141,8 @@ export const EDITS = {
     async ({dispatch, log, stepIndex}, list) => {
       const purchase = buildPurchase(list, stepIndex);
       const {code} = getGeneratedProduct(stepIndex);
-      const lookup = createLookup(parseBarcode(code));
-      assert(lookup);
-      await dispatch(savePendingPurchase(lookup, purchase));
+      const scan = await dispatch(recordScan(parseBarcode(code)));
+      await dispatch(savePendingPurchase(scan.id, purchase));
       log.confirmedPurchases.push(purchase.sku);
     },
   ),

@@ -1,21 +1,24 @@
 import {useMemo} from 'react';
 
 import {useSession} from '../context/session.context';
-import {createCatalogQueries} from '../services/catalog.service';
-import type {Catalog} from '../services/lookup.service';
-import {useAppSelector} from '../store/hooks';
+import {
+  type CatalogQueries,
+  createCatalogQueries,
+} from '../services/catalog.service';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {addProducts} from '../store/products/products.thunks';
 import {selectSellerLink} from '../store/profile.slice';
 
-/** Returns the catalog of the user's current marketplace. */
-export function useCatalog(): Catalog {
-  const {apiClient, queryClient} = useSession();
-  const sellerLink = useAppSelector(selectSellerLink);
+/** Returns the query options for the user's current marketplace. */
+export function useCatalog(): CatalogQueries {
+  const {apiClient} = useSession();
+  const dispatch = useAppDispatch();
+  const {marketplaceId} = useAppSelector(selectSellerLink);
   return useMemo(
-    () => ({
-      apiClient,
-      queryClient,
-      queries: createCatalogQueries(apiClient, sellerLink),
-    }),
-    [apiClient, queryClient, sellerLink],
+    () =>
+      createCatalogQueries(apiClient, marketplaceId, products =>
+        dispatch(addProducts(products)),
+      ),
+    [apiClient, dispatch, marketplaceId],
   );
 }

@@ -1,69 +1,71 @@
-import {useQuery} from '@tanstack/react-query';
 import type Big from 'big.js';
 
 import {calculateFees, coversPrice, type Fees} from '../models/pricing/fees';
 import {serializeMoney} from '../models/pricing/money';
-import type {FeeEstimate, FeeEstimateResult} from '../types/api';
-import {useCatalog} from './useCatalog';
-import {useDebouncedValue} from './useDebouncedValue';
-
-const FEE_REQUEST_DEBOUNCE_MS = 400;
+import {
+  getListingParts,
+  type ListingOptions,
+} from '../models/product/listingParts';
+import {isLoading} from '../models/product/remoteData';
+import type {FeeEstimate, FulfillmentChannel} from '../types/api';
+import {usePartRequests} from './usePartRequests';
 
 interface FeeOptions {
   /** Null when no further estimate can be requested. */
   asin: string | null;
   sellPrice: Big | null;
+  /** The estimate that an item was saved with. */
   knownEstimate: FeeEstimate | null;
+  channel: FulfillmentChannel;
 }
 
 export interface FeeState {
   estimate: FeeEstimate | null;
   fees: Fees | null;
-  /** True while Amazon's figure for this price is awaited. */
+  /** True until Amazon returns the estimate for this price. */
   isLoading: boolean;
   error: Error | null;
   refetchFees: () => void;
 }
 
 /**
- * Returns the fees at `sellPrice`. Inside the range of an estimate at hand this
- * makes no request. Outside it, the fees are approximate until Amazon answers.
+ * Returns the fees at `sellPrice`. If an estimate on the phone covers that price,
+ * it makes no request. Otherwise the fees are approximate until Amazon answers.
  */
 export function useFees({
   asin,
   sellPrice,
   knownEstimate,
+  channel,
 }: FeeOptions): FeeState {
-  const {queries, queryClient} = useCatalog();
-  const fetchedEstimates = queryClient
-    .getQueriesData<FeeEstimateResult>({
-      queryKey: queries.getFeesKey(asin ?? ''),
-      stale: false,
-    })
-    .map(([, result]) => result?.feeEstimate);
-  const exactEstimate = [knownEstimate, ...fetchedEstimates].find(
-    estimate => estimate && sellPrice && coversPrice(estimate, sellPrice),
+  const channelEstimate =
+    knownEstimate?.fulfillmentChannel === channel ? knownEstimate : null;
+  const needsEstimate =
+    asin !== null &&
+    sellPrice !== null &&
+    !(channelEstimate && coversPrice(channelEstimate, sellPrice));
+  const options: ListingOptions = {
+    // Fees at a given price are the same in every condition.
+    condition: 'new',
+    fulfillmentChannel: channel,
+    sellPrice: needsEstimate ? serializeMoney(sellPrice) : null,
+  };
+  const {productState, queuedParts, error, retry} = usePartRequests(
+    asin ?? '',
+    options,
+    needsEstimate ? ['feeEstimate'] : [],
   );
+  const {feeEstimate} = getListingParts(productState, options, queuedParts);
+  const estimate =
+    needsEstimate && feeEstimate.status === 'known'
+      ? feeEstimate.value
+      : channelEstimate;
 
-  const isRequestNeeded = asin !== null && sellPrice !== null && !exactEstimate;
-  const price = isRequestNeeded ? serializeMoney(sellPrice) : '';
-  const isPriceSettled =
-    useDebouncedValue(price, FEE_REQUEST_DEBOUNCE_MS) === price;
-  const query = useQuery({
-    ...queries.getFeesQuery(asin ?? '', price),
-    enabled: isRequestNeeded && isPriceSettled,
-  });
-
-  const estimate = query.data
-    ? query.data.feeEstimate
-    : (exactEstimate ?? knownEstimate);
   return {
     estimate,
     fees: estimate && sellPrice && calculateFees(estimate, sellPrice),
-    isLoading: isRequestNeeded && query.isPending,
-    error: query.error,
-    refetchFees: () => {
-      void query.refetch();
-    },
+    isLoading: needsEstimate && isLoading(feeEstimate),
+    error,
+    refetchFees: retry,
   };
 }

@@ -1,21 +1,22 @@
-import {getDefaultCondition} from '../models/product/condition';
-import {useAppSelector} from '../store/hooks';
-import {selectPreferences} from '../store/profile.slice';
+import {useAppDispatch} from '../store/hooks';
+import {addProducts} from '../store/products/products.thunks';
 import type {Product} from '../types/api';
-import {useCatalog} from './useCatalog';
+import type {ProductDetailParams} from '../types/navigation';
 import {useRootNavigation} from './useRootNavigation';
 
-/** Returns a function that opens Product Detail in the product's default condition. */
-export function useOpenProduct(): (product: Product) => void {
+/**
+ * Returns a function that opens Product Detail for a product that may not be in
+ * the store, such as a price sheet row's, so that its catalog data shows at once.
+ */
+export function useOpenProduct() {
   const navigation = useRootNavigation();
-  const {queries, queryClient} = useCatalog();
-  const {bookCondition} = useAppSelector(selectPreferences);
+  const dispatch = useAppDispatch();
 
-  return function openProduct(catalogProduct) {
-    const {asin} = catalogProduct;
-    const condition = getDefaultCondition(catalogProduct, bookCondition);
-    // The slowest request then runs while the screen renders, not after.
-    void queryClient.prefetchQuery(queries.getDetailQuery(asin, condition));
-    navigation.navigate('ProductDetail', {asin, catalogProduct, condition});
+  return function openProduct(
+    product: Product,
+    params?: Omit<ProductDetailParams, 'asin'>,
+  ): void {
+    dispatch(addProducts([product]));
+    navigation.navigate('ProductDetail', {asin: product.asin, ...params});
   };
 }

@@ -1,31 +1,30 @@
-import {useQuery} from '@tanstack/react-query';
-
-import {useAppSelector} from '../store/hooks';
-import {selectSellerLink} from '../store/profile.slice';
+import {
+  getListingParts,
+  type ListingOptions,
+} from '../models/product/listingParts';
+import {getKnownValue, isLoading} from '../models/product/remoteData';
 import type {Condition} from '../types/api';
-import {useCatalog} from './useCatalog';
+import {usePartRequests} from './usePartRequests';
 
 export type RestrictionState = ReturnType<typeof useRestriction>;
 
-/** Checks whether the user may sell `asin`. Only a linked account can be checked. */
+/** Returns the last known restriction of `asin`, and requests it if the account is linked. */
 export function useRestriction(asin: string, condition: Condition) {
-  const {queries} = useCatalog();
-  const sellerLink = useAppSelector(selectSellerLink);
-  const isLinked = sellerLink.status === 'linked';
-  const query = useQuery({
-    ...queries.getRestrictionQuery(asin, condition),
-    enabled: isLinked,
-  });
-  const restriction = isLinked ? query.data : undefined;
+  const options: ListingOptions = {
+    condition,
+    fulfillmentChannel: 'amazon',
+    sellPrice: null,
+  };
+  const {productState, error, retry} = usePartRequests(asin, options, [
+    'restriction',
+  ]);
+  const {restriction} = getListingParts(productState, options);
 
   return {
-    restriction,
-    // This request can be the one that finds the link expired.
-    linkStatus: restriction?.sellerLinkStatus ?? sellerLink.status,
-    isChecking: query.isFetching,
-    error: query.error,
-    retryCheck: () => {
-      void query.refetch();
-    },
+    restriction: getKnownValue(restriction) ?? undefined,
+    linkStatus: productState.sellerLink.status,
+    isChecking: isLoading(restriction),
+    error,
+    retryCheck: retry,
   };
 }

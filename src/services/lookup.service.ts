@@ -1,117 +1,202 @@
-import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {delay, sortBy, uniqBy} from 'es-toolkit';
 
-import {getDefaultCondition} from '../models/product/condition';
-import type {Condition, Product, ProductMatches} from '../types/api';
-import type {ApiClient} from './api/apiClient';
-import {CACHE_DURATION_MS} from './api/queryClient';
-import type {CatalogQueries} from './catalog.service';
+import type {ListingOptions} from '../models/product/listingParts';
+import {buildProductId} from '../models/product/productRecord';
+import type {
+  BatchLookupRequest,
+  FulfillmentChannel,
+  Product,
+  ProductDetail,
+  Restriction,
+  SellerLink,
+} from '../types/api';
+import {type ApiClient, RATE_LIMIT_RETRY_DELAY_MS} from './api/apiClient';
+import {
+  buildCatalogUpdate,
+  buildDetailUpdate,
+  buildRestrictionUpdate,
+  createAnswer,
+  getDetailOptions,
+  type ProductUpdate,
+} from './productUpdates';
 
 export const MAX_BATCH_CODES = 20;
 const BATCH_TIMEOUT_MS = 60_000;
 
-export interface Catalog {
-  apiClient: ApiClient;
-  queryClient: QueryClient;
-  queries: CatalogQueries;
+export type BatchOptions = Omit<BatchLookupRequest, 'codes'>;
+
+export interface LookupResponse {
+  updates: ProductUpdate[];
+  /** True if the request found that Amazon has revoked the seller's link. */
+  hasLinkExpired?: boolean;
 }
 
-/** Returns the listings of any of `gtins`, best rank first. */
-export async function fetchMatches(
-  {queryClient, queries}: Catalog,
-  gtins: string[],
-): Promise<Product[]> {
-  const results = await Promise.all(
-    gtins.map(gtin => queryClient.fetchQuery(queries.getMatchesQuery(gtin))),
-  );
-  return mergeMatches(results);
+export interface MatchResponse extends LookupResponse {
+  matchesByCode: Partial<Record<string, Product[]>>;
 }
 
-/** Returns the cached listings of `gtins` at any age, or null if not cached. */
-export function getCachedMatches(
-  {queryClient, queries}: Catalog,
-  gtins: string[],
-): Product[] | null {
-  const results = gtins
-    .map(gtin =>
-      queryClient.getQueryData(queries.getMatchesQuery(gtin).queryKey),
-    )
-    .filter(result => result !== undefined);
-  return results.length === gtins.length ? mergeMatches(results) : null;
-}
+export type LookupApi = ReturnType<typeof createLookupApi>;
 
-/** True if everything that a batch would return for `gtins` is freshly cached. */
-export function hasFreshLookup(
-  catalog: Catalog,
-  gtins: string[],
-  bookCondition: Condition,
-): boolean {
-  const {queryClient, queries} = catalog;
+/** Creates the requests whose answers go into the product records of `sellerLink`. */
+export function createLookupApi(apiClient: ApiClient, sellerLink: SellerLink) {
+  const {marketplaceId} = sellerLink;
 
-  function isFresh({queryKey}: {queryKey: QueryKey}): boolean {
-    const state = queryClient.getQueryState(queryKey);
-    return (
-      state !== undefined &&
-      !state.isInvalidated &&
-      Date.now() - state.dataUpdatedAt < CACHE_DURATION_MS
+  /** Finds the listings of `gtins`. The server then prefetches their price and fees. */
+  async function fetchMatches(
+    gtins: string[],
+    options: BatchOptions,
+  ): Promise<MatchResponse> {
+    const entries = await Promise.all(
+      gtins.map(async gtin => {
+        const {products} = await apiClient.get('/products/by-upc/{upc}', {
+          path: {upc: gtin},
+          query: {...options, prefetch: true},
+        });
+        return [gtin, products] as const;
+      }),
     );
+    return {
+      matchesByCode: Object.fromEntries(entries),
+      updates: entries
+        .flatMap(([, products]) => products)
+        .map(product => buildCatalogUpdate(sellerLink, product)),
+    };
   }
 
-  function isProductFresh(product: Product): boolean {
-    const condition = getDefaultCondition(product, bookCondition);
-    return (
-      isFresh(queries.getDetailQuery(product.asin, condition)) &&
-      isFresh(queries.getRestrictionQuery(product.asin, condition))
-    );
-  }
-
-  const products = getCachedMatches(catalog, gtins) ?? [];
-  return (
-    gtins.every(gtin => isFresh(queries.getMatchesQuery(gtin))) &&
-    products.every(isProductFresh)
-  );
-}
-
-/** Looks up at most `MAX_BATCH_CODES` GTINs and caches every part of the answer. */
-export async function fetchBatchIntoCache(
-  {apiClient, queryClient, queries}: Catalog,
-  gtins: string[],
-  bookCondition: Condition,
-): Promise<void> {
-  const {results} = await apiClient.post('/products/batch', {
-    body: {codes: gtins, bookCondition},
-    timeoutMs: BATCH_TIMEOUT_MS,
-  });
-  for (const {code, matches} of results) {
-    const products = matches.map(match => match.product);
-    queries.assertMarketplace(products);
-    for (const {product, restriction} of matches) {
-      const {asin, condition} = product;
-      queryClient.setQueryData(
-        queries.getDetailQuery(asin, condition).queryKey,
-        product,
-      );
-      queryClient.setQueryData(
-        queries.getRestrictionQuery(asin, condition).queryKey,
-        restriction,
-      );
-    }
-    queryClient.setQueryData(queries.getMatchesQuery(code).queryKey, {
-      products,
+  /** Finds the listings of barcodes or ASINs, with their price, fees and restriction. */
+  async function fetchBatch(
+    codes: string[],
+    options: BatchOptions,
+  ): Promise<MatchResponse> {
+    const {results} = await apiClient.post('/products/batch', {
+      body: {...options, codes},
+      timeoutMs: BATCH_TIMEOUT_MS,
     });
+    const allMatches = results.flatMap(result => result.matches);
+    return {
+      matchesByCode: Object.fromEntries(
+        results.map(({code, matches}) => [
+          code,
+          matches.map(match => match.product),
+        ]),
+      ),
+      updates: allMatches.flatMap(({product, restriction}) => [
+        buildDetailUpdate(sellerLink, product),
+        buildRestrictionUpdate(
+          sellerLink,
+          product.asin,
+          getDetailOptions(product),
+          restriction,
+        ),
+      ]),
+      hasLinkExpired: allMatches.some(match =>
+        isLinkExpired(match.restriction),
+      ),
+    };
   }
+
+  /** Fetches the catalog, price, fees and offers, and retries once if a part is rate limited. */
+  async function fetchDetail(
+    asin: string,
+    options: ListingOptions,
+  ): Promise<LookupResponse> {
+    const sendRequest = () =>
+      apiClient.get('/products/{asin}', {
+        path: {asin},
+        query: {
+          condition: options.condition,
+          channel: options.fulfillmentChannel,
+        },
+      });
+
+    let detail = await sendRequest();
+    if (hasRateLimitedPart(detail)) {
+      await delay(RATE_LIMIT_RETRY_DELAY_MS);
+      detail = await sendRequest();
+    }
+    return {updates: [buildDetailUpdate(sellerLink, detail)]};
+  }
+
+  async function fetchFees(
+    asin: string,
+    channel: FulfillmentChannel,
+    price: string,
+  ): Promise<LookupResponse> {
+    const {feeEstimate} = await apiClient.get('/products/{asin}/fees', {
+      path: {asin},
+      query: {price, channel},
+    });
+    const fees = [{...createAnswer(sellerLink, feeEstimate), channel, price}];
+    return {
+      updates: [
+        {productId: buildProductId(marketplaceId, asin), answers: {fees}},
+      ],
+    };
+  }
+
+  /** `refresh` bypasses the server's cache. */
+  async function fetchRestriction(
+    asin: string,
+    options: ListingOptions,
+    refresh?: boolean,
+  ): Promise<LookupResponse> {
+    const restriction = await apiClient.get('/products/{asin}/restriction', {
+      path: {asin},
+      query: {condition: options.condition, refresh},
+    });
+    return {
+      updates: [buildRestrictionUpdate(sellerLink, asin, options, restriction)],
+      hasLinkExpired: isLinkExpired(restriction),
+    };
+  }
+
+  async function fetchEligibility(asin: string): Promise<LookupResponse> {
+    const eligibility = createAnswer(
+      sellerLink,
+      await apiClient.get('/products/{asin}/eligibility', {path: {asin}}),
+    );
+    return {
+      updates: [
+        {
+          productId: buildProductId(marketplaceId, asin),
+          answers: {eligibility},
+        },
+      ],
+    };
+  }
+
+  return {
+    fetchMatches,
+    fetchBatch,
+    fetchDetail,
+    fetchFees,
+    fetchRestriction,
+    fetchEligibility,
+  };
 }
 
-export function listUniqueProducts(results: ProductMatches[]): Product[] {
-  const products = results.flatMap(result => result.products);
-  return [...new Map(products.map(match => [match.asin, match])).values()];
-}
-
-function mergeMatches(results: ProductMatches[]): Product[] {
-  return listUniqueProducts(results).sort(
-    (first, second) => getSortableRank(first) - getSortableRank(second),
+/** Lists the listings that match any of `codes`, each once, best rank first. */
+export function listMatches(
+  {matchesByCode}: MatchResponse,
+  codes: string[],
+): Product[] {
+  const products = codes.flatMap(code => matchesByCode[code] ?? []);
+  return sortBy(
+    uniqBy(products, product => product.asin),
+    [product => product.currentRank ?? Infinity],
   );
 }
 
-function getSortableRank(product: Product): number {
-  return product.currentRank ?? Number.MAX_SAFE_INTEGER;
+function isLinkExpired({sellerLinkStatus}: Restriction): boolean {
+  return sellerLinkStatus === 'expired';
+}
+
+function hasRateLimitedPart({
+  priceStatus,
+  feeStatus,
+  offersStatus,
+}: ProductDetail): boolean {
+  return [priceStatus, feeStatus, offersStatus].some(
+    ({failure}) => failure === 'rate_limited',
+  );
 }

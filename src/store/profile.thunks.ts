@@ -1,8 +1,6 @@
 import {shallowEqual} from 'react-redux';
 
 import type {Preferences} from '../models/preferences';
-import {createCatalogQueries} from '../services/catalog.service';
-import type {Catalog} from '../services/lookup.service';
 import {SINGLETON_ID} from '../services/storage/userStorage';
 import type {Account, SellerLink} from '../types/api';
 import {
@@ -10,7 +8,6 @@ import {
   preferencesChanged,
   selectAccount,
   selectPreferences,
-  selectSellerLink,
 } from './profile.slice';
 import type {AppThunk} from './store';
 
@@ -19,7 +16,7 @@ export function saveAccount(account: Account): AppThunk {
     storage.runExclusive(async () => {
       const previousLink = getState().profile.account?.sellerLink;
       await storage.writeValues('account', {[SINGLETON_ID]: account});
-      // Prices and fees depend on the seller whose credentials fetched them.
+      // Cached responses may depend on the seller that was linked.
       if (!shallowEqual(previousLink, account.sellerLink)) {
         await queryClient.invalidateQueries({refetchType: 'none'});
       }
@@ -42,13 +39,4 @@ export function savePreferences(changes: Partial<Preferences>): AppThunk {
       }),
     );
   };
-}
-
-/** Returns the catalog of the user's current marketplace. */
-export function getCatalog(): AppThunk<Catalog> {
-  return (_dispatch, getState, {apiClient, queryClient}) => ({
-    apiClient,
-    queryClient,
-    queries: createCatalogQueries(apiClient, selectSellerLink(getState())),
-  });
 }

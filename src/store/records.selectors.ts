@@ -117,8 +117,5 @@ export function selectHasPulledLists({records}: RootState): boolean {
 
 /** Counts what signing out would erase: outbox entries and pending purchases. */
 export function selectUnsyncedCount({outbox, scans}: RootState): number {
-  const pendingPurchases = Object.values(scans.pendingLookups).filter(
-    lookup => lookup.purchase !== null,
-  );
-  return outbox.length + pendingPurchases.length;
+  return outbox.length + Object.keys(scans.pendingPurchases).length;
 }

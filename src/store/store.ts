@@ -9,9 +9,10 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {ApiClient} from '../services/api/apiClient';
 import type {UserStorage} from '../services/storage/userStorage';
 import {outboxSlice} from './outbox.slice';
+import {productsSlice} from './products/products.slice';
 import {profileSlice} from './profile.slice';
 import {recordsSlice} from './records.slice';
-import {scansSlice} from './scans.slice';
+import {scansSlice} from './scans/scans.slice';
 
 export interface ThunkServices {
   apiClient: ApiClient;
@@ -21,6 +22,7 @@ export interface ThunkServices {
 
 const rootReducer = combineSlices(
   outboxSlice,
+  productsSlice,
   profileSlice,
   recordsSlice,
   scansSlice,

@@ -1,5 +1,6 @@
 import {SINGLETON_ID} from '../services/storage/userStorage';
 import {outboxEntriesAdded} from '../store/outbox.slice';
+import {restoreProducts} from '../store/products/products.thunks';
 import {accountChanged, preferencesChanged} from '../store/profile.slice';
 import {
   cursorReset,
@@ -8,7 +9,7 @@ import {
   serverStateChanged,
 } from '../store/records.slice';
 import {loadStoredItems} from '../store/records.thunks';
-import {pendingLookupsSaved, scansSaved} from '../store/scans.slice';
+import {pendingPurchasesSaved, scansSaved} from '../store/scans/scans.slice';
 import {type AppStore, createStore, type ThunkServices} from '../store/store';
 import {pullAccount, pullParameters} from './pull';
 import {pullServerState} from './serverState';
@@ -28,8 +29,10 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
     lists,
     cursors,
     outbox,
-    pendingLookups,
-    scanHistory,
+    pendingPurchases,
+    scans,
+    products,
+    productInputs,
   ] = await Promise.all([
     readCollection('account'),
     readCollection('parameters'),
@@ -40,8 +43,10 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
     }),
     readCollection('cursors'),
     readCollection('outbox'),
-    readCollection('pendingLookups'),
-    readCollection('scanHistory'),
+    readCollection('pendingPurchases'),
+    readCollection('scans'),
+    readCollection('products'),
+    readCollection('productInputs'),
   ]);
   const outboxEntries = Object.values(outbox).sort(
     (first, second) => first.sequence - second.sequence,
@@ -57,8 +62,9 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
   }
   dispatch(serverStateChanged(serverState));
   dispatch(outboxEntriesAdded(outboxEntries));
-  dispatch(pendingLookupsSaved(Object.values(pendingLookups)));
-  dispatch(scansSaved(Object.values(scanHistory)));
+  dispatch(pendingPurchasesSaved(Object.values(pendingPurchases)));
+  dispatch(scansSaved(Object.values(scans)));
+  await dispatch(restoreProducts(products, productInputs));
 
   if (account && parameters) {
     dispatch(accountChanged(account));

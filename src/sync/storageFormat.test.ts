@@ -1,18 +1,18 @@
 // What phones in use have stored. If a change breaks this test, add a migration
 // to a new format version, and leave these values as they are.
-import {getCachedMatches} from '../services/lookup.service';
 import {migrateStorage} from '../services/storage/migration/migrateStorage';
-import {createQueryPersister} from '../services/storage/queryPersister';
-import {createUserStorage} from '../services/storage/userStorage';
+import {selectScanResults} from '../store/products/verdicts.selectors';
 import {selectAccount, selectPreferences} from '../store/profile.slice';
-import {getCatalog} from '../store/profile.thunks';
 import {
   selectItems,
   selectLists,
   selectParameters,
 } from '../store/records.selectors';
 import {loadStoredItems} from '../store/records.thunks';
-import {selectScanHistory} from '../store/scans.selectors';
+import {
+  selectPendingPurchases,
+  selectScans,
+} from '../store/scans/scans.selectors';
 import {listSentWrites} from '../testing/fakeRecordRoutes';
 import {startTestSession} from '../testing/testSession';
 
@@ -74,6 +74,31 @@ const VERSION_1_ENTRIES = {
   'v1:user-1:queryCache:["persisted","ATVPDKIKX0DER","matches","00071234000067"]': `{
     "queryKey": ["persisted", "ATVPDKIKX0DER", "matches", "00071234000067"],
     "data": {"products": [${PRODUCT_JSON}]}, "updatedAtMs": 1798884000000}`,
+  'v1:user-1:queryCache:["persisted","ATVPDKIKX0DER","detail","B0STORED01","new"]': `{
+    "queryKey": ["persisted", "ATVPDKIKX0DER", "detail", "B0STORED01", "new"],
+    "data": ${PRODUCT_JSON.slice(0, -1)}, "condition": "new", "price": "25.00",
+      "priceSource": "buy_box", "offerSummary": null,
+      "feeEstimate": {"price": "25.00", "total": "6.00", "referralRate": "0.15",
+        "lines": [{"type": "ReferralFee", "amount": "3.75"}, {"type": "FBAFees", "amount": "2.25"}],
+        "minPrice": "20.01", "maxPrice": "50.00"}},
+    "updatedAtMs": 1798884000000}`,
+  'v1:user-1:queryCache:["persisted","ATVPDKIKX0DER","restriction",{"linkedAt":"2027-01-02T10:00:00.000Z","sellerId":"SELLER1"},"B0STORED01","new"]': `{
+    "queryKey": ["persisted", "ATVPDKIKX0DER", "restriction",
+      {"sellerId": "SELLER1", "linkedAt": "2027-01-02T10:00:00.000Z"}, "B0STORED01", "new"],
+    "data": {"asin": "B0STORED01", "status": "restricted", "reasonText": null, "approvalUrl": null,
+      "checkedAt": "2027-01-02T10:00:00.000Z", "sellerLinkStatus": "linked"},
+    "updatedAtMs": 1798884000000}`,
+  'v1:user-1:pendingLookups:00012345678905': `{
+    "id": "00012345678905", "gtins": ["00012345678905"],
+    "scannedAt": "2027-01-01T11:00:00.000Z", "matches": [],
+    "purchase": {"id": "item-3", "listId": "list-1", "quantity": 2, "buyCost": "3.00",
+      "listPrice": null, "supplier": "", "condition": "new", "purchaseDate": "2027-01-01",
+      "expirationDate": null, "sku": null, "notes": null,
+      "stamp": {"updatedAt": "2027-01-01T11:00:00.000Z", "writeId": "write-3"}}}`,
+  'v1:user-1:scanHistory:ATVPDKIKX0DER:00012345678905': `{
+    "id": "ATVPDKIKX0DER:00012345678905", "marketplaceId": "ATVPDKIKX0DER",
+    "gtin": "00012345678905", "products": [], "scannedAt": "2027-01-01T11:00:00.000Z",
+    "condition": "new", "shelfPrice": null, "unitsPerListing": null}`,
 };
 
 async function launchFromVersion1() {
@@ -106,7 +131,26 @@ it.each([
       },
     ],
   ],
-  ['the scan history', selectScanHistory, [{shelfPrice: '10.00'}]],
+  [
+    'the scan history',
+    selectScans,
+    [
+      {gtins: ['00036000291452'], asins: null},
+      {
+        asins: ['B0STORED01'],
+        inputs: {shelfPrice: '10.00', salesTaxPercent: '8.25'},
+      },
+      {gtins: ['00012345678905'], asins: []},
+    ],
+  ],
+  [
+    'the pending purchases',
+    selectPendingPurchases,
+    [
+      {id: 'item-3', scanId: 'ATVPDKIKX0DER:00012345678905'},
+      {id: 'item-2', buyCost: '8.00'},
+    ],
+  ],
 ])('reads %s', async (_description, selectValue, expectedValue) => {
   const {state} = await launchFromVersion1();
 
@@ -136,14 +180,12 @@ it.each(['GET /lists', 'GET /items'])(
   },
 );
 
-it('reads the query cache', async () => {
-  const {platform, store} = await launchFromVersion1();
-  const catalog = store.dispatch(getCatalog());
-  const storage = createUserStorage(platform.storage, 'user-1');
+it("reads a scanned product's figures and restriction", async () => {
+  const {state} = await launchFromVersion1();
 
-  await createQueryPersister(catalog.queryClient, storage).restoreQueries();
+  const {listing, evaluation, reasons} = selectScanResults(state)[1].verdict;
 
-  expect(getCachedMatches(catalog, ['00071234000067'])).toMatchObject([
-    {asin: 'B0STORED01'},
-  ]);
+  expect(listing.product.title).toBe('Board Game');
+  expect(evaluation.profit.profitPerUnit.toFixed(2)).toBe('5.92');
+  expect(reasons).toMatchObject([{code: 'restricted'}]);
 });

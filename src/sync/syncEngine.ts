@@ -1,10 +1,8 @@
-import {onlineManager} from '@tanstack/react-query';
-
 import {hasErrorCode} from '../services/api/apiError';
 import {selectPendingEntries} from '../store/outbox.slice';
 import {loadStoredItems} from '../store/records.thunks';
 import type {AppStore, AppThunk} from '../store/store';
-import {createLookupQueue} from './lookupQueue';
+import {createLookupQueue} from './lookups/lookupQueue';
 import {createProfitBackfill} from './profitBackfill';
 import {pullAccount, pullBuyLists, pullParameters} from './pull';
 import {replayOutbox} from './replayOutbox';
@@ -55,7 +53,7 @@ export function createSyncEngine(
   const syncBuyLists = createTask(pullBuyLists(), syncProfits);
   const syncParameters = createTask(pullParameters());
   const syncAccount = createTask(pullAccount());
-  const startLookups = createLookupQueue(store, onError);
+  const lookupQueue = createLookupQueue(store, onError);
 
   async function syncAll(): Promise<void> {
     await Promise.all([
@@ -64,29 +62,29 @@ export function createSyncEngine(
       syncBuyLists(),
       syncParameters(),
       // Another phone may have changed the marketplace that lookups use.
-      syncAccount().then(startLookups),
+      syncAccount().then(lookupQueue.resume),
     ]);
   }
 
   /** Sends each new edit or scan, and returns the unsubscribe function. */
   function subscribeToQueues(): () => void {
     let previousState = getState();
-    return store.subscribe(() => {
+    const unsubscribeFromScans = lookupQueue.subscribe();
+    const unsubscribeFromOutbox = store.subscribe(() => {
       const state = getState();
       const hasNewEntry =
         selectPendingEntries(state).length >
         selectPendingEntries(previousState).length;
-      const haveLookupsChanged =
-        state.scans.pendingLookups !== previousState.scans.pendingLookups;
       previousState = state;
 
       if (hasNewEntry) {
         void syncOutbox();
       }
-      if (haveLookupsChanged && onlineManager.isOnline()) {
-        startLookups();
-      }
     });
+    return () => {
+      unsubscribeFromOutbox();
+      unsubscribeFromScans();
+    };
   }
 
   return {

@@ -80,8 +80,10 @@ function addSellerLinkHandlers(api: FakeApi, data: ServerData): void {
 }
 
 function addProductHandlers(api: FakeApi, data: ServerData): void {
-  function listMatches(gtin: string): ProductDetail[] {
-    return data.products.filter(product => product.upc.includes(gtin));
+  function listMatches(code: string): ProductDetail[] {
+    return data.products.filter(
+      ({asin, upc}) => asin === code || upc.includes(code),
+    );
   }
 
   api.setHandler('GET /products/by-upc/*', ({id}) => ({
@@ -98,7 +100,11 @@ function addProductHandlers(api: FakeApi, data: ServerData): void {
     results: listStrings(body.codes).map(code => ({
       code,
       matches: listMatches(code).map(product => ({
-        product: {...product, offerSummary: null},
+        product: {
+          ...product,
+          offerSummary: null,
+          offersStatus: {fetchedAt: null, failure: null},
+        },
         restriction: data.restriction,
       })),
     })),

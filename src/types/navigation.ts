@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Condition, Product} from './api';
+import type {Condition, FulfillmentChannel} from './api';
 
 export type TabParamList = {
   Scan: undefined;
@@ -14,21 +14,27 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-interface ProductDetailParams {
+export interface ProductDetailParams {
   asin: string;
-  /** Catalog data to show while the price and fees load. */
-  catalogProduct?: Product;
-  condition?: Condition;
-  /** Prefills the cost of one shelf unit, before tax. */
-  shelfPrice?: string;
+  /** The scan whose inputs are shown and edited. By default, today's scan of the product. */
+  scanId?: string;
+  /** The inputs of a price sheet row or a list item. With these, no scan is read or written. */
+  inputs?: {
+    shelfPrice?: string | null;
+    salesTaxPercent?: string;
+    sellPrice?: string | null;
+    condition?: Condition;
+    fulfillmentChannel?: FulfillmentChannel;
+    quantity?: number;
+  };
 }
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  ProductResults: {gtin: string; products: Product[]};
+  ProductResults: {scanId: string};
   ProductDetail: ProductDetailParams;
   ScanHistory: undefined;
-  ListingPicker: {lookupId: string};
+  ListingPicker: {scanId: string};
   ListDetail: {listId: string};
   SpendingReport: undefined;
   CategoryRanks: undefined;

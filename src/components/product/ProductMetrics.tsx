@@ -7,10 +7,20 @@ import type {Product, ProductDetail} from '../../types/api';
 import {formatNumber, formatRank} from '../../utils/number';
 import {Metric, MetricRow} from '../ui/Metric';
 
+export type PriceDetail = Pick<
+  ProductDetail,
+  | 'condition'
+  | 'price'
+  | 'priceSource'
+  | 'offerSummary'
+  | 'fetchedAt'
+  | 'salesEstimate'
+>;
+
 interface ProductMetricsProps {
   product: Product;
   /** Undefined until the offers are known. */
-  detail: ProductDetail | undefined;
+  detail: PriceDetail | undefined;
   isLoadingDetail?: boolean;
   rankCaption?: string;
 }
@@ -61,7 +71,7 @@ export function ProductMetrics({
   );
 }
 
-function getPriceCaption(detail: ProductDetail | undefined): string {
+function getPriceCaption(detail: PriceDetail | undefined): string {
   if (!detail) {
     return 'Not loaded';
   }

@@ -1,6 +1,10 @@
-import type {PendingPurchase} from '../../models/scans/scan';
+import {listScanAsins, type PendingPurchase} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
-import {selectPendingLookups} from '../../store/scans.selectors';
+import {
+  selectPendingPurchases,
+  selectPendingPurchasesByScan,
+  selectPendingScans,
+} from '../../store/scans/scans.selectors';
 
 /** Identifies a product by its listing, if that is known, and by its barcodes. */
 export interface ProductIdentity {
@@ -10,9 +14,9 @@ export interface ProductIdentity {
 
 /** Returns the purchases for `listId`, or for any list, that are not yet items. */
 export function usePendingPurchases(listId?: string): PendingPurchase[] {
-  return useAppSelector(selectPendingLookups)
-    .flatMap(lookup => lookup.purchase ?? [])
-    .filter(purchase => !listId || purchase.listId === listId);
+  return useAppSelector(selectPendingPurchases).filter(
+    purchase => !listId || purchase.listId === listId,
+  );
 }
 
 /** Returns the pending purchases whose barcode belongs to the given product. */
@@ -20,11 +24,12 @@ export function usePendingPurchasesOf({
   asin,
   gtins,
 }: ProductIdentity): PendingPurchase[] {
-  return useAppSelector(selectPendingLookups)
+  const purchasesByScan = useAppSelector(selectPendingPurchasesByScan);
+  return useAppSelector(selectPendingScans)
     .filter(
-      lookup =>
-        lookup.gtins.some(gtin => gtins.includes(gtin)) ||
-        lookup.matches?.some(match => match.asin === asin),
+      scan =>
+        scan.gtins.some(gtin => gtins.includes(gtin)) ||
+        (asin !== null && listScanAsins(scan).includes(asin)),
     )
-    .flatMap(lookup => lookup.purchase ?? []);
+    .flatMap(scan => purchasesByScan[scan.id] ?? []);
 }

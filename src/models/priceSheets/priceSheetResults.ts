@@ -10,7 +10,6 @@ import {
   type Evaluation,
   meetsThresholds,
 } from '../pricing/evaluation';
-import {getScanVerdict} from '../verdict/scanVerdict';
 
 export type RowOutcome = 'matched' | 'unmatched' | 'unreadable';
 export type SortKey = 'profit' | 'roi' | 'maxShelfPrice' | 'sales';
@@ -83,5 +82,7 @@ function isCandidate(
 ): boolean {
   return hasCostColumn
     ? meetsThresholds(evaluation)
-    : getScanVerdict(evaluation, restriction) === 'candidate';
+    : restriction.status !== 'restricted' &&
+        Boolean(evaluation.maxShelfPrice?.gt(0)) &&
+        !evaluation.failedThresholds.includes('maxRank');
 }

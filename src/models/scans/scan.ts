@@ -1,64 +1,77 @@
-import type {Condition, MarketplaceId, Product} from '../../types/api';
+import type {MarketplaceId} from '../../types/api';
 import {isToday} from '../../utils/calendarDate';
 import type {Purchase} from '../buyLists/buyItem';
+import type {PurchaseInputs} from '../pricing/purchaseInputs';
+import {buildProductId, type ProductInputs} from '../product/productRecord';
 import type {WriteStamp} from '../sync/outbox';
 
-/** A scanned code that waits for its lookup, or for the user to pick a listing. */
-export interface PendingLookup {
-  /** The first of `gtins`, so that one label is one lookup. */
+/** The user's inputs that belong to one scan. They are always stored together. */
+export type ScanInputs = Omit<PurchaseInputs, keyof ProductInputs> & {
+  quantity: number;
+};
+
+/**
+ * What the background queues still have to do for a scan. `lookup` finds its
+ * listings with their price, fees and restriction. `checks` requests the offers
+ * and the FBA eligibility if the product could be worth buying.
+ */
+export type ScanStage = 'lookup' | 'checks' | 'done';
+
+/** One code or product, on one day and one trip. */
+export interface Scan {
   id: string;
+  marketplaceId: MarketplaceId;
+  tripId: string | null;
+  /** The readings of the code. Empty for a product that was opened without one. */
   gtins: string[];
+  /** The matching listings, best rank first. Null until the code is looked up. */
+  asins: string[] | null;
+  /** The listing that the user chose when none or several matched. */
+  chosenAsin: string | null;
+  inputs: ScanInputs;
+  /** False while the condition is the default, which depends on whether the lookup finds a book. */
+  isConditionChosen: boolean;
+  stage: ScanStage;
+  /** When the code was first scanned. */
+  createdAt: string;
+  /** When the code was last scanned. */
   scannedAt: string;
-  purchase: PendingPurchase | null;
-  /** Set when the lookup has run and its purchase needs the user's choice. */
-  matches: Product[] | null;
+  /** When its figures were last requested. History judges their age as of this time. */
+  checkedAt: string;
 }
 
+/** A purchase that becomes an item once the listing of its scan is known. */
 export interface PendingPurchase extends Purchase {
-  /** The future item's id. A repeat after a crash then creates no duplicate. */
+  /** The future item's id, so that a conversion repeated after a crash creates no duplicate. */
   id: string;
-  /** The stamp of its creation. A repeat then overwrites no later edit. */
+  scanId: string;
+  /** The stamp of its last edit, so that a repeated conversion overwrites no later edit. */
   stamp: WriteStamp;
 }
 
-/** An entry of the scan history. */
-export interface ScanRecord {
-  id: string;
-  marketplaceId: MarketplaceId;
-  /** Null for a product that was opened without its barcode. */
-  gtin: string | null;
-  products: Product[];
-  scannedAt: string;
-  condition: Condition;
-  shelfPrice: string | null;
-  unitsPerListing: number | null;
+/** Returns the chosen or only listing of `scan`, or null if it has no such listing. */
+export function getScanAsin({chosenAsin, asins}: Scan): string | null {
+  const [firstAsin = null, ...otherAsins] = asins ?? [];
+  return chosenAsin ?? (otherAsins.length === 0 ? firstAsin : null);
 }
 
-/** A cost typed on an earlier day was probably another shop's price. */
-export function getTodaysShelfPrice(
-  scan: ScanRecord | undefined,
-): string | null {
-  return scan && isToday(scan.scannedAt) ? scan.shelfPrice : null;
+/** Returns the listings that `scan` is judged by: the chosen one, or else every match. */
+export function listScanAsins({chosenAsin, asins}: Scan): string[] {
+  return chosenAsin === null ? (asins ?? []) : [chosenAsin];
 }
 
-export function getOnlyMatch(products: Product[]): Product | undefined {
-  return products.length === 1 ? products[0] : undefined;
+/** Lists the ids of all product records that `scan` refers to. */
+export function listProductIds({
+  marketplaceId,
+  asins,
+  chosenAsin,
+}: Scan): string[] {
+  return [...(asins ?? []), chosenAsin]
+    .filter(asin => asin !== null)
+    .map(asin => buildProductId(marketplaceId, asin));
 }
 
-/** `identifier` is the ASIN of a single match, and otherwise the GTIN. */
-export function buildScanId(
-  marketplaceId: MarketplaceId,
-  identifier: string | null,
-): string {
-  return `${marketplaceId}:${identifier}`;
-}
-
-/** Returns null when `gtins` is empty, which is an unreadable code. */
-export function createLookup(gtins: string[]): PendingLookup | null {
-  const [id] = gtins;
-  if (id === undefined) {
-    return null;
-  }
-  const scannedAt = new Date().toISOString();
-  return {id, gtins, scannedAt, purchase: null, matches: null};
+/** Returns whether `scan` is from today and the trip `tripId`, so that a rescan continues it. */
+export function isCurrentScan(scan: Scan, tripId: string | null): boolean {
+  return scan.tripId === tripId && isToday(scan.createdAt);
 }

@@ -1,58 +1,55 @@
-import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
 import {ErrorState} from '../../components/sync/ErrorState';
 import {Screen} from '../../components/ui/screen/Screen';
-import {useCatalog} from '../../hooks/useCatalog';
-import {getTodaysShelfPrice} from '../../models/scans/scan';
+import {useProduct} from '../../hooks/useProduct';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
-import {selectProductScan} from '../../store/scans.selectors';
-import type {RootScreenProps} from '../../types/navigation';
+import type {
+  ProductDetailParams,
+  RootScreenProps,
+} from '../../types/navigation';
 import {ProductContent} from './components/ProductContent';
 import {ProductDetailSkeleton} from './skeleton';
+import {useScanInputs} from './useScanInputs';
 
-export function ProductDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ProductDetail'>) {
-  const {asin, catalogProduct, shelfPrice} = route.params;
-  const {queries} = useCatalog();
+export function ProductDetailScreen({route}: RootScreenProps<'ProductDetail'>) {
+  const {asin} = route.params;
   const {marketplaceId} = useAppSelector(selectSellerLink);
-  const scan = useAppSelector(state => selectProductScan(state, asin));
-  const [condition, setCondition] = useState(route.params.condition ?? 'new');
-  const detailQuery = useQuery(queries.getDetailQuery(asin, condition));
+  const [initialMarketplaceId] = useState(marketplaceId);
+  // Amounts that were typed for one marketplace are wrong in another currency.
+  const params = marketplaceId === initialMarketplaceId ? route.params : {asin};
+  return <ProductLoader key={`${marketplaceId}:${asin}`} {...params} />;
+}
 
-  // Catalog data paints the screen while the offers and fees load.
-  const product = [detailQuery.data, catalogProduct, scan?.products[0]].find(
-    candidate => candidate?.marketplaceId === marketplaceId,
-  );
+function ProductLoader(params: ProductDetailParams) {
+  const navigation = useRootNavigation();
+  const {inputs, changeInputs} = useScanInputs(params);
+  const {verdict, error, retry} = useProduct(params.asin, inputs);
 
-  if (!product) {
+  if (!verdict) {
     return (
       <Screen title="Product" onBack={navigation.goBack}>
-        {detailQuery.isPending ? (
-          <ProductDetailSkeleton />
-        ) : (
+        {error ? (
           <ErrorState
             title="Couldn't load this product"
-            error={detailQuery.error}
-            onRetry={detailQuery.refetch}
+            error={error}
+            onRetry={retry}
           />
+        ) : (
+          <ProductDetailSkeleton />
         )}
       </Screen>
     );
   }
   return (
     <ProductContent
-      // Amounts typed for one marketplace mean nothing in another currency.
-      key={`${marketplaceId}:${asin}`}
-      product={product}
-      detailQuery={detailQuery}
-      condition={condition}
-      initialShelfPrice={shelfPrice ?? getTodaysShelfPrice(scan)}
-      initialUnitsPerListing={scan?.unitsPerListing ?? null}
-      onConditionChange={setCondition}
+      verdict={verdict}
+      inputs={inputs}
+      error={error}
+      onRetry={retry}
+      onInputsChange={changeInputs}
     />
   );
 }

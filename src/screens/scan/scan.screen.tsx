@@ -7,16 +7,16 @@ import {OfflineNotice} from '../../components/sync/OfflineNotice';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {usePlatform} from '../../context/platform.context';
-import type {PendingLookup, ScanRecord} from '../../models/scans/scan';
+import type {PendingPurchase, Scan} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/profile.slice';
-import {selectScanHistory} from '../../store/scans.selectors';
+import {selectScans} from '../../store/scans/scans.selectors';
 import {opacity} from '../../theme/layout';
 import type {TabScreenProps} from '../../types/navigation';
 import {BarcodeField} from './components/BarcodeField';
 import {CameraPanel} from './components/CameraPanel';
 import {LatestScanCard} from './components/LatestScanCard';
-import {LookupNotice} from './components/LookupNotice';
+import {NoMatchNotice} from './components/LookupNotice';
 import {PendingLookupRow} from './components/PendingLookupRow';
 import {PendingLookupsHeader} from './components/PendingLookupsHeader';
 import {PendingPurchaseBottomSheet} from './components/PendingPurchaseBottomSheet';
@@ -28,16 +28,18 @@ import {useVerdictHaptic} from './useVerdictHaptic';
 export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
   const {KeepAwake} = usePlatform();
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
-  const scans = useAppSelector(selectScanHistory);
+  const scans = useAppSelector(selectScans).filter(scan => scan.asins !== null);
   const {listedLookups, runningCount} = usePendingLookups(
     isContinuousScanEnabled,
   );
-  const [purchaseLookup, setPurchaseLookup] = useState<PendingLookup | null>(
-    null,
-  );
+  const [purchaseLookup, setPurchaseLookup] = useState<{
+    scan: Scan;
+    purchase?: PendingPurchase;
+  } | null>(null);
   const isBottomSheetOpen = purchaseLookup !== null;
-  const {lookupState, submitCode, deferLookup, clearLookupState} =
-    useBarcodeLookup({isBottomSheetOpen});
+  const {lookupState, submitCode, clearLookupState} = useBarcodeLookup({
+    isBottomSheetOpen,
+  });
   const isScanningContinuously = useIsFocused() && isContinuousScanEnabled;
   useVerdictHaptic(scans[0], isScanningContinuously);
 
@@ -70,11 +72,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
               onEdit={clearLookupState}
               onCode={submitCode}
             />
-            <LookupNotice
-              state={lookupState}
-              onRetry={submitCode}
-              onDefer={deferLookup}
-            />
+            {lookupState.status === 'noMatch' && (
+              <NoMatchNotice gtin={lookupState.gtin} />
+            )}
             {featuredScan && (
               <View style={runningCount > 0 && styles.superseded}>
                 <LatestScanCard scan={featuredScan} />
@@ -86,7 +86,12 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
         data={listedLookups}
         keyExtractor={lookup => lookup.id}
         renderItem={({item}) => (
-          <PendingLookupRow lookup={item} onEditPurchase={setPurchaseLookup} />
+          <PendingLookupRow
+            scan={item}
+            onEditPurchase={purchase =>
+              setPurchaseLookup({scan: item, purchase})
+            }
+          />
         )}
         footer={
           <RecentScans
@@ -101,7 +106,8 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
       <BottomSheetModal isOpen={isBottomSheetOpen} onClose={closeBottomSheet}>
         {purchaseLookup && (
           <PendingPurchaseBottomSheet
-            lookup={purchaseLookup}
+            scan={purchaseLookup.scan}
+            savedPurchase={purchaseLookup.purchase}
             onClose={closeBottomSheet}
           />
         )}
@@ -112,9 +118,9 @@ export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
 
 /** A card would be read as the verdict of a newer code that is still waiting. */
 function getFeaturedScan(
-  [latestScan]: ScanRecord[],
-  [latestLookup]: PendingLookup[],
-): ScanRecord | undefined {
+  [latestScan]: Scan[],
+  [latestLookup]: Scan[],
+): Scan | undefined {
   const isSuperseded =
     latestScan && latestLookup && latestLookup.scannedAt > latestScan.scannedAt;
   return isSuperseded ? undefined : latestScan;

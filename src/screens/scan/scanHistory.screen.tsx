@@ -1,15 +1,19 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
 import {SearchField} from '../../components/forms/SearchField';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {SectionTitle} from '../../components/ui/SectionTitle';
-import type {ScanRecord} from '../../models/scans/scan';
+import type {Scan} from '../../models/scans/scan';
 import {useAppSelector} from '../../store/hooks';
-import {MAX_SCAN_HISTORY_LENGTH} from '../../store/scanHistory.thunks';
-import {selectScanHistory} from '../../store/scans.selectors';
+import {
+  type ScanResult,
+  selectScanResults,
+} from '../../store/products/verdicts.selectors';
+import {MAX_SCAN_HISTORY_LENGTH} from '../../store/scans/scanStorage.thunks';
 import {spacing} from '../../theme/layout';
 import type {RootScreenProps} from '../../types/navigation';
 import {formatShortDate} from '../../utils/calendarDate';
@@ -19,11 +23,13 @@ import {ScanRow} from './components/ScanRow';
 export function ScanHistoryScreen({
   navigation,
 }: RootScreenProps<'ScanHistory'>) {
-  const scans = useAppSelector(selectScanHistory);
-  const [searchText, setSearchText] = useState('');
-  const visibleScans = scans.filter(scan =>
-    matchesQuery(searchText, listSearchFields(scan)),
+  const scans = useAppSelector(selectScanResults, shallowEqual).filter(
+    ({scan}) => scan.asins !== null,
   );
+  const [searchText, setSearchText] = useState('');
+  const visibleScans = scans
+    .filter(scan => matchesQuery(searchText, listSearchFields(scan)))
+    .map(({scan}) => scan);
 
   return (
     <Screen title="Scan history" onBack={navigation.goBack}>
@@ -63,8 +69,8 @@ export function ScanHistoryScreen({
 }
 
 interface DatedScanRowProps {
-  scan: ScanRecord;
-  previousScan: ScanRecord | undefined;
+  scan: Scan;
+  previousScan: Scan | undefined;
 }
 
 function DatedScanRow({scan, previousScan}: DatedScanRowProps) {
@@ -79,10 +85,12 @@ function DatedScanRow({scan, previousScan}: DatedScanRowProps) {
   );
 }
 
-function listSearchFields({gtin, products}: ScanRecord): (string | null)[] {
+function listSearchFields({scan, matches}: ScanResult): (string | null)[] {
   return [
-    gtin,
-    ...products.flatMap(({title, brand, asin}) => [title, brand, asin]),
+    ...scan.gtins,
+    ...matches
+      .map(match => match.listing.product)
+      .flatMap(({title, brand, asin}) => [title, brand, asin]),
   ];
 }
 

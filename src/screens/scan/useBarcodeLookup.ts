@@ -1,28 +1,17 @@
-import {onlineManager} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 
 import {usePlatform} from '../../context/platform.context';
-import {useCatalog} from '../../hooks/useCatalog';
-import {useOpenProduct} from '../../hooks/useOpenProduct';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useShowError} from '../../hooks/useShowError';
-import {
-  createLookup,
-  getOnlyMatch,
-  type PendingLookup,
-} from '../../models/scans/scan';
-import {hasErrorCode} from '../../services/api/apiError';
-import {fetchMatches, getCachedMatches} from '../../services/lookup.service';
+import {getScanAsin, listScanAsins, type Scan} from '../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {savePendingLookup} from '../../store/pendingLookups.thunks';
 import {selectPreferences} from '../../store/profile.slice';
-import {resolveLookup} from '../../sync/lookupResolution';
-import type {Product} from '../../types/api';
+import {recordScan} from '../../store/scans/scans.thunks';
+import {lookUpCode} from '../../sync/lookups/scanLookup';
 
 export type LookupState =
   | {status: 'idle' | 'loading' | 'unreadable'}
-  | {status: 'noMatch'; gtin: string}
-  | {status: 'failed'; lookup: PendingLookup; error: unknown};
+  | {status: 'noMatch'; gtin: string};
 
 const IDLE_STATE: LookupState = {status: 'idle'};
 
@@ -35,8 +24,6 @@ export function useBarcodeLookup({
   const {triggerHaptic} = usePlatform();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
-  const catalog = useCatalog();
-  const openProduct = useOpenProduct();
   const showError = useShowError();
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
   const [lookupState, setLookupState] = useState(IDLE_STATE);
@@ -50,102 +37,52 @@ export function useBarcodeLookup({
 
   /** `gtins` are the code's candidates. None means that it is unreadable. */
   function submitCode(gtins: string[]): void {
-    const lookup = createLookup(gtins);
-    triggerHaptic(lookup ? 'light' : 'error');
-    if (
-      lookupState.status === 'failed' &&
-      lookupState.lookup.id !== lookup?.id
-    ) {
-      deferLookup(lookupState.lookup);
-    }
-    if (lookup === null) {
+    triggerHaptic(gtins.length > 0 ? 'light' : 'error');
+    if (gtins.length === 0) {
       setLookupState({status: 'unreadable'});
     } else if (isContinuousScanEnabled || isLookupRunning.current) {
       clearLookupState();
-      queueLookup(lookup);
+      dispatch(recordScan(gtins)).catch(showError);
     } else {
-      void runLookup(lookup);
+      void runLookup(gtins);
     }
   }
 
-  function queueLookup(lookup: PendingLookup): void {
-    dispatch(savePendingLookup(lookup)).catch(showError);
-  }
-
-  /** Moves a failed lookup to the queue, where a purchase can be recorded for it. */
-  function deferLookup(lookup: PendingLookup): void {
-    setLookupState(IDLE_STATE);
-    queueLookup(lookup);
-  }
-
-  async function runLookup(lookup: PendingLookup): Promise<void> {
+  async function runLookup(gtins: string[]): Promise<void> {
     isLookupRunning.current = true;
     setLookupState({status: 'loading'});
-    try {
-      const products = await findMatches(lookup);
-      setLookupState(IDLE_STATE);
-      if (products) {
-        showMatches(lookup, products);
-      }
-    } catch (error) {
-      triggerHaptic('warning');
-      setLookupState({status: 'failed', lookup, error});
-    } finally {
-      isLookupRunning.current = false;
+    const scan = await dispatch(lookUpCode(gtins)).catch(showError);
+    isLookupRunning.current = false;
+    setLookupState(IDLE_STATE);
+    if (scan?.asins) {
+      showMatches(scan);
     }
   }
 
-  /** Resolves to null if the lookup had to be queued. */
-  async function findMatches(lookup: PendingLookup): Promise<Product[] | null> {
-    const wasOnline = onlineManager.isOnline();
-    const offlineMatches = wasOnline ? null : readCacheOrQueue(lookup);
-    try {
-      // The online state can be wrong, so an uncached code is always tried.
-      return offlineMatches ?? (await fetchMatches(catalog, lookup.gtins));
-    } catch (error) {
-      if (!hasErrorCode(error, 'offline')) {
-        throw error;
-      }
-      return wasOnline ? readCacheOrQueue(lookup) : null;
-    }
-  }
-
-  function readCacheOrQueue(lookup: PendingLookup): Product[] | null {
-    const products = getCachedMatches(catalog, lookup.gtins);
-    if (products === null) {
-      queueLookup(lookup);
-    }
-    return products;
-  }
-
-  function showMatches(lookup: PendingLookup, products: Product[]): void {
-    dispatch(resolveLookup(lookup, products)).catch(showError);
-    triggerHaptic(products.length > 0 ? 'success' : 'warning');
-    if (products.length === 0) {
-      setLookupState({status: 'noMatch', gtin: lookup.id});
+  function showMatches(scan: Scan): void {
+    const hasMatch = listScanAsins(scan).length > 0;
+    triggerHaptic(hasMatch ? 'success' : 'warning');
+    if (!hasMatch) {
+      setLookupState({status: 'noMatch', gtin: scan.gtins[0] ?? ''});
     } else if (navigation.isFocused() && !isBottomSheetOpenRef.current) {
-      openMatches(lookup.id, products);
+      openMatches(scan);
     }
   }
 
-  function openMatches(gtin: string, products: Product[]): void {
-    const product = getOnlyMatch(products);
-    if (product) {
-      openProduct(product);
+  function openMatches(scan: Scan): void {
+    const asin = getScanAsin(scan);
+    if (asin === null) {
+      navigation.navigate('ProductResults', {scanId: scan.id});
     } else {
-      navigation.navigate('ProductResults', {gtin, products});
+      navigation.navigate('ProductDetail', {asin, scanId: scan.id});
     }
   }
 
-  /** Keeps a failed lookup, so that the next `submitCode` can queue it. */
   function clearLookupState(): void {
-    if (
-      lookupState.status === 'unreadable' ||
-      lookupState.status === 'noMatch'
-    ) {
+    if (lookupState.status !== 'loading') {
       setLookupState(IDLE_STATE);
     }
   }
 
-  return {lookupState, submitCode, deferLookup, clearLookupState};
+  return {lookupState, submitCode, clearLookupState};
 }

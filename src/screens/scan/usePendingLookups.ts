@@ -1,7 +1,11 @@
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppSelector} from '../../store/hooks';
-import {selectPendingLookups} from '../../store/scans.selectors';
+import {
+  selectLookupError,
+  selectPendingPurchasesByScan,
+  selectPendingScans,
+} from '../../store/scans/scans.selectors';
 
 /** The queue counts as stalled once its oldest lookup has waited this long. */
 const STALL_TIMEOUT_MS = 8000;
@@ -11,17 +15,15 @@ const STALL_TIMEOUT_MS = 8000;
  * so that rows do not appear and vanish under the result card.
  */
 export function usePendingLookups(isContinuousScanEnabled: boolean) {
-  const lookups = useAppSelector(selectPendingLookups);
-  const hasFailed = useAppSelector(
-    state => state.scans.lookupErrorMessage !== null,
-  );
-  const oldestLookup = lookups.filter(({matches}) => matches === null).at(-1);
-  const isStalled =
-    useDebouncedValue(oldestLookup, STALL_TIMEOUT_MS) === oldestLookup;
+  const lookups = useAppSelector(selectPendingScans);
+  const purchasesByScan = useAppSelector(selectPendingPurchasesByScan);
+  const hasFailed = useAppSelector(selectLookupError) !== null;
+  const oldestId = lookups.filter(({asins}) => asins === null).at(-1)?.id;
+  const isStalled = useDebouncedValue(oldestId, STALL_TIMEOUT_MS) === oldestId;
   const isQueueRunning = useIsOnline() && !hasFailed && !isStalled;
   const listedLookups =
     isContinuousScanEnabled && isQueueRunning
-      ? lookups.filter(lookup => lookup.purchase !== null)
+      ? lookups.filter(({id}) => id in purchasesByScan)
       : lookups;
   return {listedLookups, runningCount: lookups.length - listedLookups.length};
 }

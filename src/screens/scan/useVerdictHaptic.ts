@@ -1,52 +1,35 @@
 import {usePlatform} from '../../context/platform.context';
-import {useCatalog} from '../../hooks/useCatalog';
 import {useChangeEffect} from '../../hooks/useChangeEffect';
-import {getOnlyMatch, type ScanRecord} from '../../models/scans/scan';
-import {evaluateScan, type ScanVerdict} from '../../models/verdict/scanVerdict';
+import type {Scan} from '../../models/scans/scan';
+import {
+  isUnsellable,
+  isWorthBuying,
+  type Verdict,
+} from '../../models/verdict/verdict';
 import type {HapticType} from '../../platform/platform';
 import {useAppSelector} from '../../store/hooks';
-import {selectParameters} from '../../store/records.selectors';
+import {selectScanResult} from '../../store/products/verdicts.selectors';
 
-const VERDICT_HAPTICS: Record<ScanVerdict, HapticType> = {
-  candidate: 'success',
-  skip: 'warning',
-  restricted: 'error',
-};
-
-/** Plays each new scan's verdict, so that the user need not look at the screen. */
+/** Plays each new scan's final verdict, so that the user need not look at the screen. */
 export function useVerdictHaptic(
-  latestScan: ScanRecord | undefined,
+  latestScan: Scan | undefined,
   isEnabled: boolean,
 ): void {
   const {triggerHaptic} = usePlatform();
-  const {queries, queryClient} = useCatalog();
-  const parameters = useAppSelector(selectParameters);
+  const result = useAppSelector(
+    state => latestScan && selectScanResult(state, latestScan),
+  );
 
-  function getHaptic(scan: ScanRecord): HapticType {
-    const product = getOnlyMatch(scan.products);
-    if (!product) {
-      // Several matches have no verdict, and must not feel like "Skip".
-      return scan.products.length === 0 ? 'warning' : 'light';
-    }
-    const detailKey = queries.getDetailQuery(
-      product.asin,
-      scan.condition,
-    ).queryKey;
-    const restrictionKey = queries.getRestrictionQuery(
-      product.asin,
-      scan.condition,
-    ).queryKey;
-    const parts = {
-      product,
-      detail: queryClient.getQueryData(detailKey),
-      restriction: queryClient.getQueryData(restrictionKey),
-    };
-    return VERDICT_HAPTICS[evaluateScan(scan, parts, parameters).verdict];
-  }
-
-  useChangeEffect(latestScan?.scannedAt, () => {
-    if (latestScan && isEnabled) {
-      triggerHaptic(getHaptic(latestScan));
+  useChangeEffect(result?.isFinal && result.scan.scannedAt, () => {
+    if (result?.isFinal && isEnabled) {
+      triggerHaptic(getHaptic(result.verdict));
     }
   });
+}
+
+function getHaptic(verdict: Verdict | null): HapticType {
+  if (verdict === null || verdict.status === 'skip') {
+    return verdict && isUnsellable(verdict) ? 'error' : 'warning';
+  }
+  return isWorthBuying(verdict) ? 'success' : 'light';
 }

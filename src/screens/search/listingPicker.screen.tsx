@@ -1,5 +1,5 @@
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
+import {shallowEqual} from 'react-redux';
 
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {ProductCard} from '../../components/product/ProductCard';
@@ -10,87 +10,99 @@ import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode/barcode';
 import type {PendingPurchase} from '../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSellerLink} from '../../store/profile.slice';
-import {selectPurchaseCurrency} from '../../store/scans.selectors';
-import {convertPurchaseToItem} from '../../sync/lookupResolution';
+import {selectProduct} from '../../store/products/products.selectors';
+import {convertPendingPurchase} from '../../store/scans/pendingPurchases.thunks';
+import {
+  selectPendingPurchasesByScan,
+  selectPurchaseCurrency,
+  selectScan,
+} from '../../store/scans/scans.selectors';
+import {chooseListing} from '../../store/scans/scans.thunks';
 import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
 import {PackQuestionBottomSheet} from './components/PackQuestionBottomSheet';
 import {TitleSearch} from './components/TitleSearch';
 
-interface Choice {
-  product: Product;
-  purchase?: PendingPurchase;
-}
-
-/** Attaches a purchase to a listing when its barcode alone could not. */
+/** Attaches a scan's purchases to a listing when its barcode alone could not. */
 export function ListingPickerScreen({
   navigation,
   route,
 }: RootScreenProps<'ListingPicker'>) {
-  const {lookupId} = route.params;
+  const {scanId} = route.params;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const showError = useShowError();
-  const {marketplaceId} = useAppSelector(selectSellerLink);
-  // Kept in state, so that the screen stays filled while it closes.
-  const [lookup] = useState(
-    useAppSelector(state => state.scans.pendingLookups[lookupId]),
-  );
+  const scan = useAppSelector(state => selectScan(state, scanId));
+  const [purchase, ...laterPurchases] =
+    useAppSelector(selectPendingPurchasesByScan)[scanId] ?? [];
   const currency = useAppSelector(state =>
-    selectPurchaseCurrency(state, lookup?.purchase ?? null),
+    selectPurchaseCurrency(state, purchase),
   );
   const [multipack, setMultipack] = useState<Product | null>(null);
-  const matches = (lookup?.matches ?? []).filter(
-    product => product.marketplaceId === marketplaceId,
+  const matches = useAppSelector(
+    state =>
+      (scan?.asins ?? []).flatMap(asin => selectProduct(state, asin) ?? []),
+    shallowEqual,
   );
 
-  const conversion = useMutation({
-    mutationFn: async ({product, purchase}: Choice) => {
-      setMultipack(null);
-      if (lookup) {
-        await dispatch(convertPurchaseToItem(lookup, product, purchase));
-        navigation.popTo('Tabs');
-        showToast({text: 'Purchase added to your list'});
-      }
-    },
-    onError: showError,
-  });
+  function closeScreen(): void {
+    setMultipack(null);
+    navigation.popTo('Tabs');
+    showToast({text: 'Purchase added to your list'});
+  }
 
-  function selectProduct(product: Product): void {
+  function chooseProduct(product: Product): void {
     if (product.packSize === null) {
-      conversion.mutate({product});
+      dispatch(chooseListing(scanId, product.asin)).then(
+        closeScreen,
+        showError,
+      );
     } else {
       setMultipack(product);
     }
   }
 
+  async function confirmPacks(
+    product: Product,
+    packPurchase: PendingPurchase,
+  ): Promise<void> {
+    await dispatch(chooseListing(scanId, product.asin));
+    await dispatch(convertPendingPurchase(packPurchase, product));
+    if (laterPurchases.length === 0) {
+      closeScreen();
+    }
+  }
+
   return (
     <Screen title="Choose a listing" onBack={navigation.goBack}>
-      <TitleSearch onSelect={selectProduct}>
+      <TitleSearch onSelect={chooseProduct}>
         <Notice
           tone="accent"
           icon="information-circle"
-          text={describeMatches(matches.length, formatGtin(lookupId))}
+          text={describeMatches(
+            matches.length,
+            formatGtin(scan?.gtins[0] ?? ''),
+          )}
         />
         {matches.map(product => (
           <ProductCard
             key={product.asin}
             product={product}
-            onPress={selectProduct}
+            onPress={chooseProduct}
           />
         ))}
       </TitleSearch>
       <BottomSheetModal
         isOpen={multipack !== null}
         onClose={() => setMultipack(null)}>
-        {multipack?.packSize && lookup?.purchase && (
+        {multipack?.packSize && purchase && (
           <PackQuestionBottomSheet
-            purchase={lookup.purchase}
+            key={purchase.id}
+            purchase={purchase}
             packSize={multipack.packSize}
             currency={currency}
-            onConfirm={purchase =>
-              conversion.mutate({product: multipack, purchase})
+            onConfirm={packPurchase =>
+              confirmPacks(multipack, packPurchase).catch(showError)
             }
           />
         )}

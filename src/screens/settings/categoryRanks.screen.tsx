@@ -14,7 +14,7 @@ const PLACEHOLDER_ROW_COUNT = 8;
 export function CategoryRanksScreen({
   navigation,
 }: RootScreenProps<'CategoryRanks'>) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const {data, error, refetch} = useQuery(queries.getCategoriesQuery());
 
   return (

@@ -1,4 +1,5 @@
 import {HttpStatusCode, isAxiosError} from 'axios';
+import {delay} from 'es-toolkit';
 
 import type {SessionStore} from '../auth/sessionStore';
 import {addOutcomeInterceptor, createHttpClient} from './httpClient';
@@ -11,7 +12,7 @@ declare module 'axios' {
   }
 }
 
-const RATE_LIMIT_RETRY_DELAY_MS = 2000;
+export const RATE_LIMIT_RETRY_DELAY_MS = 2000;
 
 export type {ApiClient};
 
@@ -35,7 +36,7 @@ export function createApiClient(
     }
     const {config, status} = error;
     if (status === HttpStatusCode.TooManyRequests && !config.isRateLimitRetry) {
-      await waitForDelay(RATE_LIMIT_RETRY_DELAY_MS);
+      await delay(RATE_LIMIT_RETRY_DELAY_MS);
       return client.request({...config, isRateLimitRetry: true});
     }
     if (status === HttpStatusCode.Unauthorized && !config.isAuthRetry) {
@@ -50,8 +51,4 @@ export function createApiClient(
 
   addOutcomeInterceptor(client);
   return createTypedClient(client);
-}
-
-function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
 }

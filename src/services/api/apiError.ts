@@ -13,6 +13,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     readonly status: number | null,
+    /** The `message` of the server's error response. */
+    readonly serverMessage: string | null = null,
   ) {
     super(`API request failed: code=${code} status=${status}`);
     this.name = 'ApiError';
@@ -27,7 +29,7 @@ export function convertAxiosError(error: unknown): unknown {
   const {response} = error;
   // A response with no error code came from a proxy or a captive portal.
   return response?.data?.code
-    ? new ApiError(response.data.code, response.status)
+    ? new ApiError(response.data.code, response.status, response.data.message)
     : new ApiError('offline', response?.status ?? null);
 }
 

@@ -2,7 +2,11 @@ import type {QueryKey} from '@tanstack/react-query';
 import {chunk} from 'es-toolkit';
 
 import type {Preferences} from '../../models/preferences';
-import type {PendingLookup, ScanRecord} from '../../models/scans/scan';
+import type {
+  ProductInputs,
+  ProductRecord,
+} from '../../models/product/productRecord';
+import type {PendingPurchase, Scan} from '../../models/scans/scan';
 import type {OutboxEntry} from '../../models/sync/outbox';
 import type {KeyValueStorage} from '../../platform/platform';
 import type {Account, BuyItem, BuyList, UserParameters} from '../../types/api';
@@ -39,8 +43,10 @@ interface Collections {
   cursors: Cursor;
   serverState: ServerState;
   outbox: OutboxEntry;
-  pendingLookups: PendingLookup;
-  scanHistory: ScanRecord;
+  scans: Scan;
+  pendingPurchases: PendingPurchase;
+  products: ProductRecord;
+  productInputs: Partial<ProductInputs>;
   queryCache: {queryKey: QueryKey; data: unknown; updatedAtMs: number};
 }
 

@@ -55,7 +55,10 @@ export function EditItemBottomSheet({
     onClose();
     navigation.navigate('ProductDetail', {
       asin: item.asin,
-      condition: item.condition,
+      inputs: {
+        condition: item.condition,
+        fulfillmentChannel: item.fulfillmentChannel,
+      },
     });
   }
 

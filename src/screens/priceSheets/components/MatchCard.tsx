@@ -40,11 +40,11 @@ function MatchCardContent({match}: {match: EvaluatedMatch}) {
   function openProduct(): void {
     const {asin, condition} = product;
     // After a change of marketplace, the sheet's figures are in the wrong currency.
-    const sheetFigures = currency === accountCurrency && {
-      catalogProduct: product,
-      shelfPrice: row.unitCost ?? undefined,
-    };
-    navigation.navigate('ProductDetail', {asin, condition, ...sheetFigures});
+    const shelfPrice = currency === accountCurrency ? row.unitCost : null;
+    navigation.navigate('ProductDetail', {
+      asin,
+      inputs: {condition, shelfPrice},
+    });
   }
 
   return (

@@ -75,7 +75,7 @@ export function AddItemBottomSheet({
       }
       onConditionChange={onConditionChange}
       onSave={saveItem}>
-      <EligibilityAlert asin={product.asin} isFailureHidden />
+      <EligibilityAlert listing={calculator.verdict.listing} />
     </PurchaseBottomSheet>
   );
 }

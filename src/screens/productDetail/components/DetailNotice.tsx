@@ -1,22 +1,23 @@
-import type {UseQueryResult} from '@tanstack/react-query';
-
+import type {PriceDetail} from '../../../components/product/ProductMetrics';
 import {ErrorNotice} from '../../../components/sync/ErrorNotice';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import type {ProductDetail} from '../../../types/api';
 import {formatTimestamp} from '../../../utils/calendarDate';
 
 /** Says when the price and fees are missing, or are an older copy. */
 export function DetailNotice({
-  detailQuery,
+  detail,
+  error,
+  onRetry,
 }: {
-  detailQuery: UseQueryResult<ProductDetail>;
+  detail: PriceDetail | undefined;
+  error: Error | null;
+  onRetry: () => void;
 }) {
-  const {data: detail, error, isFetching, refetch} = detailQuery;
   const isOnline = useIsOnline();
 
   if (!detail) {
-    return <ErrorNotice error={error} onRetry={refetch} />;
+    return <ErrorNotice error={error} onRetry={onRetry} />;
   }
   const fetchTime = formatTimestamp(detail.fetchedAt);
   if (!isOnline) {
@@ -28,12 +29,12 @@ export function DetailNotice({
       />
     );
   }
-  if (error && !isFetching) {
+  if (error) {
     return (
       <Notice
         tone="warning"
         text={`Couldn't update. These figures are from ${fetchTime}.`}
-        action={{label: 'Retry', onPress: refetch}}
+        action={{label: 'Retry', onPress: onRetry}}
       />
     );
   }

@@ -1,20 +1,23 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {ProductMetrics} from '../../../components/product/ProductMetrics';
+import {
+  type PriceDetail,
+  ProductMetrics,
+} from '../../../components/product/ProductMetrics';
 import {Card} from '../../../components/ui/Card';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {MIN_HISTORY_DAYS} from '../../../models/verdict/marketSignals';
-import type {Product, ProductDetail} from '../../../types/api';
+import type {Product} from '../../../types/api';
 import {formatRank} from '../../../utils/number';
 
 interface MarketCardProps {
   product: Product;
-  detail: ProductDetail | undefined;
+  detail: PriceDetail | undefined;
   isLoadingDetail: boolean;
 }
 
 export function MarketCard(props: MarketCardProps) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const {data: history} = useQuery(
     queries.getRankHistoryQuery(props.product.asin),
   );

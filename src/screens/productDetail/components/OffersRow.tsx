@@ -1,13 +1,14 @@
+import type {PriceDetail} from '../../../components/product/ProductMetrics';
 import {AppText} from '../../../components/ui/AppText';
 import {PlaceholderRows} from '../../../components/ui/feedback/PlaceholderRows';
 import {IconTile} from '../../../components/ui/IconTile';
 import {SummaryCard} from '../../../components/ui/SummaryRow';
 import {calculateMonthlyShare} from '../../../models/verdict/marketSignals';
-import type {OfferSummary, ProductDetail} from '../../../types/api';
+import type {OfferSummary} from '../../../types/api';
 import {formatCount, formatNumber} from '../../../utils/number';
 
 interface OffersRowProps {
-  detail: ProductDetail | undefined;
+  detail: PriceDetail | undefined;
   isLoading: boolean;
   onPress: () => void;
 }

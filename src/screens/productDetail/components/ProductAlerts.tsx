@@ -1,28 +1,23 @@
 import {useQuery} from '@tanstack/react-query';
 
+import type {PriceDetail} from '../../../components/product/ProductMetrics';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {formatMoney} from '../../../models/pricing/money';
+import type {ListingData} from '../../../models/product/listingData';
+import {getKnownValue, hasFailed} from '../../../models/product/remoteData';
 import {calculatePriceSpikePercent} from '../../../models/verdict/marketSignals';
-import {hasErrorCode} from '../../../services/api/apiError';
-import type {Product, ProductDetail} from '../../../types/api';
+import type {Product} from '../../../types/api';
 import {formatPercent} from '../../../utils/number';
 
-interface EligibilityAlertProps {
-  asin: string;
-  isFailureHidden: boolean;
-}
-
 export function EligibilityAlert({
-  asin,
-  isFailureHidden,
-}: EligibilityAlertProps) {
-  const {queries} = useCatalog();
-  const {
-    data: eligibility,
-    error,
-    refetch,
-  } = useQuery(queries.getEligibilityQuery(asin));
+  listing,
+  onRetry,
+}: {
+  listing: ListingData;
+  onRetry?: () => void;
+}) {
+  const eligibility = getKnownValue(listing.eligibility);
 
   if (eligibility?.isEligible === false) {
     return (
@@ -33,17 +28,12 @@ export function EligibilityAlert({
       />
     );
   }
-  if (
-    !eligibility &&
-    error &&
-    !isFailureHidden &&
-    !hasErrorCode(error, 'offline')
-  ) {
+  if (onRetry && hasFailed(listing.eligibility)) {
     return (
       <Notice
         tone="neutral"
         text="Couldn't check that FBA accepts it."
-        action={{label: 'Retry', onPress: refetch}}
+        action={{label: 'Retry', onPress: onRetry}}
       />
     );
   }
@@ -52,11 +42,11 @@ export function EligibilityAlert({
 
 interface MarketAlertsProps {
   product: Product;
-  detail: ProductDetail | undefined;
+  detail: PriceDetail | undefined;
 }
 
 export function MarketAlerts({product, detail}: MarketAlertsProps) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const {data: history} = useQuery(queries.getRankHistoryQuery(product.asin));
   // The history holds New prices, which say nothing of a used one.
   const newPrice = detail?.condition === 'new' ? detail.price : null;

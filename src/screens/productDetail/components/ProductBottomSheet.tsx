@@ -1,5 +1,6 @@
+import type {PriceDetail} from '../../../components/product/ProductMetrics';
 import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBottomSheet';
-import type {Condition, ProductDetail} from '../../../types/api';
+import type {Condition} from '../../../types/api';
 import {EbayBottomSheet} from '../ebay/EbayBottomSheet';
 import {RankHistoryBottomSheet} from '../rankHistory/RankHistoryBottomSheet';
 import type {ProfitCalculator} from '../useProfitCalculator';
@@ -20,7 +21,7 @@ export type ProductBottomSheetName =
 interface ProductBottomSheetProps {
   name: ProductBottomSheetName | null;
   calculator: ProfitCalculator;
-  detail: ProductDetail | undefined;
+  detail: PriceDetail | undefined;
   condition: Condition;
   onConditionChange: (condition: Condition) => void;
   onClose: () => void;

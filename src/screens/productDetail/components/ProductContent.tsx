@@ -1,4 +1,3 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
@@ -12,10 +11,16 @@ import {useRestriction} from '../../../hooks/useRestriction';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {isBook} from '../../../models/product/condition';
-import type {Condition, Product, ProductDetail} from '../../../types/api';
-import {useApprovalCheck} from '../useApprovalCheck';
-import {type InitialInputs, useProfitCalculator} from '../useProfitCalculator';
-import {useScanRecording} from '../useScanRecording';
+import {
+  getKnownValue,
+  hasFailed,
+  isLoading,
+} from '../../../models/product/remoteData';
+import type {Condition} from '../../../types/api';
+import {
+  type CalculatorOptions,
+  useProfitCalculator,
+} from '../useProfitCalculator';
 import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
 import {OffersRow} from './OffersRow';
@@ -29,39 +34,33 @@ import {ProductHeader} from './ProductHeader';
 import {ProfitCard} from './ProfitCard';
 import {ResearchButtons} from './ResearchButtons';
 
-interface ProductContentProps extends InitialInputs {
-  product: Product;
-  detailQuery: UseQueryResult<ProductDetail>;
-  condition: Condition;
-  onConditionChange: (condition: Condition) => void;
-}
-
-export function ProductContent({
-  product,
-  detailQuery,
-  condition,
-  onConditionChange,
-  ...initialInputs
-}: ProductContentProps) {
-  const {data: detail, isPending: isLoadingDetail} = detailQuery;
+export function ProductContent(props: CalculatorOptions) {
+  const {verdict, error, onRetry, onInputsChange} = props;
+  const {condition} = verdict.inputs;
+  const {product, price, offers} = verdict.listing;
+  const detail =
+    price.status === 'known'
+      ? {
+          ...product,
+          condition,
+          price: price.value?.amount ?? null,
+          priceSource: price.value?.source ?? null,
+          offerSummary: getKnownValue(offers),
+          fetchedAt: price.fetchedAt,
+        }
+      : undefined;
+  const isLoadingDetail = isLoading(price) || isLoading(offers);
+  const hasDetailFailed = hasFailed(price) || hasFailed(offers);
   const navigation = useRootNavigation();
   const savePreferences = useSavePreferences();
   const openLink = useOpenLink();
   const restrictionState = useRestriction(product.asin, condition);
-  const openApprovalPage = useApprovalCheck(
-    restrictionState.restriction,
-    condition,
-  );
-  const calculator = useProfitCalculator({
-    product,
-    detail,
-    isLoadingDetail,
-    ...initialInputs,
-  });
+  const approvalUrl = restrictionState.restriction?.approvalUrl;
+  const openApprovalPage = approvalUrl ? () => openLink(approvalUrl) : null;
+  const calculator = useProfitCalculator(props);
   const profitCardRef = useRef<ViewHandle>(null);
   const [sheetName, setBottomSheetName] =
     useState<ProductBottomSheetName | null>(null);
-  useScanRecording(calculator, condition);
 
   function openSheet(name: ProductBottomSheetName): void {
     Keyboard.dismiss();
@@ -74,7 +73,7 @@ export function ProductContent({
 
   function changeCondition(newCondition: Condition): void {
     if (newCondition !== condition) {
-      onConditionChange(newCondition);
+      onInputsChange({condition: newCondition, sellPrice: null});
       calculator.setSellPrice(null);
     }
     if (isBook(product)) {
@@ -105,13 +104,17 @@ export function ProductContent({
         <MarketCard
           product={product}
           detail={detail}
-          isLoadingDetail={detailQuery.isFetching}
+          isLoadingDetail={isLoadingDetail}
         />
-        <DetailNotice detailQuery={detailQuery} />
+        <DetailNotice
+          detail={detail}
+          error={hasDetailFailed ? error : null}
+          onRetry={onRetry}
+        />
         <RestrictionNotice restriction={restrictionState.restriction} />
         <EligibilityAlert
-          asin={product.asin}
-          isFailureHidden={detailQuery.isError}
+          listing={verdict.listing}
+          onRetry={hasDetailFailed ? undefined : onRetry}
         />
         <ProfitCard calculator={calculator} ref={profitCardRef} />
         <MarketAlerts product={product} detail={detail} />
@@ -122,7 +125,7 @@ export function ProductContent({
         />
         <OffersRow
           detail={detail}
-          isLoading={detailQuery.isFetching}
+          isLoading={isLoadingDetail}
           onPress={() => openSheet('offers')}
         />
       </ScreenScrollView>

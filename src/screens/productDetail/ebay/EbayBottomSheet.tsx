@@ -20,7 +20,7 @@ interface EbayBottomSheetProps {
 }
 
 export function EbayBottomSheet({asin, condition}: EbayBottomSheetProps) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const {
     data: summary,
     error,

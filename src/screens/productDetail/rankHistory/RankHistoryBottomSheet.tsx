@@ -30,7 +30,7 @@ const METRIC_OPTIONS = [
 ] as const;
 
 export function RankHistoryBottomSheet({product}: {product: Product}) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const {
     data: history,
     error,

@@ -13,49 +13,53 @@ import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useShowError} from '../../../hooks/useShowError';
 import {formatGtin} from '../../../models/barcode/barcode';
 import {formatMoney} from '../../../models/pricing/money';
-import type {PendingLookup} from '../../../models/scans/scan';
+import {
+  getScanAsin,
+  type PendingPurchase,
+  type Scan,
+} from '../../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {
-  removePendingLookup,
-  savePendingLookup,
-} from '../../../store/pendingLookups.thunks';
-import {selectPurchaseCurrency} from '../../../store/scans.selectors';
+  selectPendingPurchasesByScan,
+  selectPurchaseCurrency,
+} from '../../../store/scans/scans.selectors';
+import {removeScan, restoreScan} from '../../../store/scans/scans.thunks';
 import {spacing} from '../../../theme/layout';
 import {formatTimestamp} from '../../../utils/calendarDate';
 
 interface PendingLookupRowProps {
-  lookup: PendingLookup;
-  onEditPurchase: (lookup: PendingLookup) => void;
+  scan: Scan;
+  /** Called without `purchase` to record a new one. */
+  onEditPurchase: (purchase?: PendingPurchase) => void;
 }
 
 export function PendingLookupRow({
-  lookup,
+  scan,
   onEditPurchase,
 }: PendingLookupRowProps) {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const showError = useShowError();
+  const purchases = useAppSelector(selectPendingPurchasesByScan)[scan.id] ?? [];
   const currency = useAppSelector(state =>
-    selectPurchaseCurrency(state, lookup.purchase),
+    selectPurchaseCurrency(state, purchases[0]),
   );
-  const {purchase} = lookup;
-  const code = formatGtin(lookup.id);
-  const needsListing = lookup.matches !== null;
+  const code = formatGtin(scan.gtins[0] ?? '');
+  const needsListing = scan.asins !== null;
   // A single match waits for the user only when it is a multipack.
-  const isPackUnconfirmed = lookup.matches?.length === 1;
+  const isPackUnconfirmed = getScanAsin(scan) !== null;
   const question = isPackUnconfirmed
     ? 'Listed as a multipack'
     : 'Needs a listing';
 
   async function removeLookup(): Promise<void> {
-    await dispatch(removePendingLookup(lookup));
+    const removedScan = await dispatch(removeScan(scan));
     showToast({
-      text: purchase ? 'Scan and purchase removed' : 'Scan removed',
+      text: purchases.length > 0 ? 'Scan and purchase removed' : 'Scan removed',
       action: {
         label: 'Undo',
-        onPress: () =>
-          dispatch(savePendingLookup(lookup, lookup)).catch(showError),
+        onPress: () => dispatch(restoreScan(removedScan)).catch(showError),
       },
     });
   }
@@ -63,9 +67,7 @@ export function PendingLookupRow({
   return (
     <Card style={styles.card}>
       <Row gap={0} style={styles.summary}>
-        <Touchable
-          onPress={() => onEditPurchase(lookup)}
-          style={styles.details}>
+        <Touchable onPress={() => onEditPurchase()} style={styles.details}>
           <SummaryRow
             leading={
               needsListing ? (
@@ -78,18 +80,11 @@ export function PendingLookupRow({
             subtitle={
               needsListing
                 ? question
-                : `Scanned ${formatTimestamp(lookup.scannedAt)}`
+                : `Scanned ${formatTimestamp(scan.scannedAt)}`
             }>
-            {purchase ? (
-              <TrailingFigure
-                value={`${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}`}
-                caption="Bought"
-              />
-            ) : (
-              <AppText variant="captionStrong" color="accent" align="right">
-                {'Record\npurchase'}
-              </AppText>
-            )}
+            <AppText variant="captionStrong" color="accent" align="right">
+              {'Record\npurchase'}
+            </AppText>
           </SummaryRow>
         </Touchable>
         <IconButton
@@ -98,13 +93,21 @@ export function PendingLookupRow({
           onPress={() => removeLookup().catch(showError)}
         />
       </Row>
+      {purchases.map(purchase => (
+        <Touchable key={purchase.id} onPress={() => onEditPurchase(purchase)}>
+          <TrailingFigure
+            value={`${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}`}
+            caption="Bought"
+          />
+        </Touchable>
+      ))}
       {needsListing && (
         <Button
           label={isPackUnconfirmed ? 'Check the pack size' : 'Choose a listing'}
           variant="secondary"
           isCompact
           onPress={() =>
-            navigation.navigate('ListingPicker', {lookupId: lookup.id})
+            navigation.navigate('ListingPicker', {scanId: scan.id})
           }
         />
       )}

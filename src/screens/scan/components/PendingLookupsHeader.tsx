@@ -1,11 +1,14 @@
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {useSession} from '../../../context/session.context';
+import {hasErrorCode} from '../../../services/api/apiError';
+import {getErrorMessage} from '../../../services/api/errorMessage';
 import {useAppSelector} from '../../../store/hooks';
+import {selectLookupError} from '../../../store/scans/scans.selectors';
 
 export function PendingLookupsHeader({lookupCount}: {lookupCount: number}) {
   const {syncNow} = useSession();
-  const errorMessage = useAppSelector(state => state.scans.lookupErrorMessage);
+  const error = useAppSelector(selectLookupError);
 
   if (lookupCount === 0) {
     return null;
@@ -13,10 +16,10 @@ export function PendingLookupsHeader({lookupCount}: {lookupCount: number}) {
   return (
     <>
       <SectionTitle title={`Pending lookups · ${lookupCount}`} />
-      {errorMessage !== null && (
+      {error !== null && !hasErrorCode(error, 'offline') && (
         <Notice
           tone="warning"
-          text={errorMessage}
+          text={getErrorMessage(error)}
           action={{label: 'Retry', onPress: syncNow}}
         />
       )}

@@ -5,35 +5,35 @@ import {useShowToast} from '../../../context/toast.context';
 import {formatGtin} from '../../../models/barcode/barcode';
 import type {Purchase} from '../../../models/buyLists/buyItem';
 import {NO_COST_ADJUSTMENT} from '../../../models/pricing/shelfPrice';
-import type {PendingLookup} from '../../../models/scans/scan';
+import type {PendingPurchase, Scan} from '../../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {savePendingPurchase} from '../../../store/pendingLookups.thunks';
-import {selectParameters} from '../../../store/records.selectors';
-import {selectPurchaseCurrency} from '../../../store/scans.selectors';
+import {savePendingPurchase} from '../../../store/scans/pendingPurchases.thunks';
+import {selectPurchaseCurrency} from '../../../store/scans/scans.selectors';
 
 interface PendingPurchaseBottomSheetProps {
-  lookup: PendingLookup;
+  scan: Scan;
+  savedPurchase: PendingPurchase | undefined;
   onClose: () => void;
 }
 
 export function PendingPurchaseBottomSheet({
-  lookup,
+  scan,
+  savedPurchase,
   onClose,
 }: PendingPurchaseBottomSheetProps) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const currency = useAppSelector(state =>
-    selectPurchaseCurrency(state, lookup.purchase),
+    selectPurchaseCurrency(state, savedPurchase),
   );
-  const {salesTaxPercent} = useAppSelector(selectParameters);
+  const {salesTaxPercent} = scan.inputs;
   const {defaultValues, saveDefaults} = usePurchaseDefaults({
     ...NO_COST_ADJUSTMENT,
     salesTaxPercent,
   });
-  const savedPurchase = lookup.purchase;
 
   async function savePurchase(purchase: Purchase): Promise<void> {
-    await dispatch(savePendingPurchase(lookup, purchase));
+    await dispatch(savePendingPurchase(scan.id, purchase, savedPurchase?.id));
     saveDefaults(purchase);
     onClose();
     showToast({
@@ -44,12 +44,12 @@ export function PendingPurchaseBottomSheet({
   return (
     <PurchaseBottomSheet
       title="Record purchase"
-      subtitle={`Barcode ${formatGtin(lookup.id)}`}
+      subtitle={`Barcode ${formatGtin(scan.gtins[0] ?? '')}`}
       initialValues={
         savedPurchase ? toFormValues(savedPurchase, currency) : defaultValues
       }
       duplicateCheck={
-        savedPurchase ? undefined : {asin: null, gtins: lookup.gtins}
+        savedPurchase ? undefined : {asin: null, gtins: scan.gtins}
       }
       currency={currency}
       asin={null}

@@ -4,14 +4,14 @@ import {Card} from '../../../components/ui/Card';
 import {IconTile} from '../../../components/ui/IconTile';
 import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {SummaryRow} from '../../../components/ui/SummaryRow';
-import type {ScanRecord} from '../../../models/scans/scan';
+import type {Scan} from '../../../models/scans/scan';
 import {spacing} from '../../../theme/layout';
 import {ScanRow} from './ScanRow';
 
 const MAX_RECENT_SCANS = 10;
 
 interface RecentScansProps {
-  scans: ScanRecord[];
+  scans: Scan[];
   /** For rows that continue directly from the latest scan's card. */
   isTitleHidden: boolean;
   onSeeAll: () => void;

@@ -1,4 +1,6 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
+import {uniq} from 'es-toolkit';
+import {shallowEqual} from 'react-redux';
 
 import {
   PRODUCT_CARD_IMAGE_SIZE,
@@ -13,7 +15,8 @@ import {
   ScreenScrollView,
 } from '../../../components/ui/screen/ScreenContent';
 import {useCatalog} from '../../../hooks/useCatalog';
-import {listUniqueProducts} from '../../../services/lookup.service';
+import {useAppSelector} from '../../../store/hooks';
+import {selectProduct} from '../../../store/products/products.selectors';
 import type {Product} from '../../../types/api';
 
 interface SearchResultsProps {
@@ -22,8 +25,13 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({searchText, onSelect}: SearchResultsProps) {
-  const {queries} = useCatalog();
+  const queries = useCatalog();
   const query = useInfiniteQuery(queries.getSearchQuery(searchText));
+  const asins = uniq(query.data?.pages.flatMap(page => page.asins) ?? []);
+  const products = useAppSelector(
+    state => asins.flatMap(asin => selectProduct(state, asin) ?? []),
+    shallowEqual,
+  );
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -47,7 +55,6 @@ export function SearchResults({searchText, onSelect}: SearchResultsProps) {
       />
     );
   }
-  const products = listUniqueProducts(query.data.pages);
   if (products.length === 0) {
     return (
       <EmptyState

@@ -1,8 +1,16 @@
 import {attempt, chunk} from 'es-toolkit';
 
+import {
+  mergeProductRecord,
+  type ProductRecord,
+} from '../../../models/product/productRecord';
 import type {KeyValueStorage} from '../../../platform/platform';
 import {getUserKeyPrefix} from '../storageKeys';
-import {MAX_KEYS_PER_READ, serializeValues} from '../userStorage';
+import {
+  MAX_KEYS_PER_READ,
+  serializeValues,
+  type StoredValues,
+} from '../userStorage';
 import type {SettingsV1} from './migrationStep';
 import {MIGRATION_STEPS} from './steps';
 
@@ -25,57 +33,75 @@ export async function migrateStorage(
   }
 
   if (!allKeys.includes(markerKey)) {
-    const settings = await readSettings(storage, sourcePrefix);
-    for (const keys of chunk(sourceKeys, MAX_KEYS_PER_READ)) {
-      const targetEntries: Record<string, string> = {};
-      for (const [key, json] of Object.entries(await storage.getMany(keys))) {
-        const name = key.slice(sourcePrefix.length);
-        Object.assign(
-          targetEntries,
-          convertValue(targetPrefix, name, json ?? '', settings),
-        );
-      }
-      await storage.setMany(targetEntries);
-    }
+    await writeConvertedValues(storage, sourceKeys, sourcePrefix, targetPrefix);
     await storage.setMany({[markerKey]: 'true'});
   }
   await storage.removeMany(sourceKeys);
 }
 
+async function writeConvertedValues(
+  storage: KeyValueStorage,
+  sourceKeys: string[],
+  sourcePrefix: string,
+  targetPrefix: string,
+): Promise<void> {
+  const settings = await readSettings(storage, sourcePrefix);
+  // Several version 1 values hold parts of the same product.
+  const products: Record<string, ProductRecord> = {};
+
+  for (const keys of chunk([...sourceKeys].sort(), MAX_KEYS_PER_READ)) {
+    const jsonByKey = await storage.getMany(keys);
+    const targetEntries: Record<string, string> = {};
+    for (const key of keys) {
+      const json = jsonByKey[key] ?? '';
+      const name = key.slice(sourcePrefix.length);
+      const values = convertValue(name, json, settings);
+      if (values === null) {
+        targetEntries[targetPrefix + name] = json;
+        continue;
+      }
+      const {products: productParts = {}, ...otherValues} = values;
+      Object.assign(targetEntries, serializeValues(targetPrefix, otherValues));
+      for (const [id, answers] of Object.entries(productParts)) {
+        products[id] = mergeProductRecord(products[id] ?? {}, answers);
+      }
+    }
+    await storage.setMany(targetEntries);
+  }
+  await storage.setMany(serializeValues(targetPrefix, {products}));
+}
+
 /**
- * Returns the version 2 entries for the value stored as `name`, which is
- * `<collection>:<id>`. Invalid JSON is copied unchanged, for the reader to skip.
+ * Converts the value that is stored as `name`, which is `<collection>:<id>`.
+ * Returns null if its collection has no step or `json` is invalid.
  */
 function convertValue(
-  targetPrefix: string,
   name: string,
   json: string,
   settings: SettingsV1,
-): Record<string, string> {
+): StoredValues | null {
   const [collection = '', ...idParts] = name.split(':');
   const migrateValue = MIGRATION_STEPS[collection];
   if (!migrateValue || parseJson(json) === null) {
-    return {[targetPrefix + name]: json};
+    return null;
   }
-  const values = migrateValue({id: idParts.join(':'), json, settings});
-  return serializeValues(targetPrefix, values);
+  return migrateValue({id: idParts.join(':'), json, settings});
 }
 
 async function readSettings(
   storage: KeyValueStorage,
   sourcePrefix: string,
 ): Promise<SettingsV1> {
-  const keys = ['account', 'parameters', 'preferences'].map(
+  const keys = ['account', 'parameters'].map(
     collection => `${sourcePrefix}${collection}:current`,
   );
   const jsonByKey = await storage.getMany(keys);
-  const [account, parameters, preferences] = keys.map(key =>
+  const [account, parameters] = keys.map(key =>
     parseJson(jsonByKey[key] ?? ''),
   );
   return {
     marketplaceId: account?.sellerLink.marketplaceId ?? 'ATVPDKIKX0DER',
     salesTaxPercent: parameters?.salesTaxPercent ?? '0',
-    bookCondition: preferences?.bookCondition ?? 'new',
   };
 }
 

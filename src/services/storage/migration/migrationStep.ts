@@ -1,14 +1,16 @@
-import type {Condition, MarketplaceId} from '../../../types/api';
+import type {MarketplaceId} from '../../../types/api';
 import type {StoredValues} from '../userStorage';
 
 /** The version 1 settings that other version 1 values depended on. */
 export interface SettingsV1 {
   marketplaceId: MarketplaceId;
   salesTaxPercent: string;
-  bookCondition: Condition;
 }
 
-/** Converts one version 1 value into the version 2 values that replace it. */
+/**
+ * Converts one version 1 value into the version 2 values that replace it. Steps
+ * run in key order, and a later value with the same id replaces an earlier one.
+ */
 export type MigrationStep = (source: {
   id: string;
   json: string;

@@ -1,3 +1,4 @@
+import {migrateCachedQuery} from './migrateProducts';
 import {
   migrateCursor,
   migrateItem,
@@ -5,6 +6,7 @@ import {
   migrateOutboxEntry,
   migrateParameters,
 } from './migrateRecords';
+import {migratePendingLookup, migrateScan} from './migrateScans';
 import type {MigrationStep} from './migrationStep';
 
 /** The step of each version 1 collection. One with no step is copied unchanged. */
@@ -14,4 +16,7 @@ export const MIGRATION_STEPS: Partial<Record<string, MigrationStep>> = {
   lists: migrateList,
   outbox: migrateOutboxEntry,
   parameters: migrateParameters,
+  pendingLookups: migratePendingLookup,
+  queryCache: migrateCachedQuery,
+  scanHistory: migrateScan,
 };

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+
+import {useShowError} from '../../hooks/useShowError';
+import type {ScanInputs} from '../../models/scans/scan';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectInputs} from '../../store/products/products.selectors';
+import {selectScan, selectTodaysScan} from '../../store/scans/scans.selectors';
+import {
+  recordProductScan,
+  updateScanInputs,
+} from '../../store/scans/scans.thunks';
+import type {ProductDetailParams} from '../../types/navigation';
+
+/**
+ * Holds the inputs of Product Detail. They start from the route's `inputs`, its
+ * scan or today's scan of the product. Nothing is stored until the user changes
+ * one, and inputs that came from the route are never stored.
+ */
+export function useScanInputs({
+  asin,
+  scanId,
+  inputs: routeInputs,
+}: ProductDetailParams) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const storedScan = useAppSelector(state =>
+    scanId ? selectScan(state, scanId) : selectTodaysScan(state, asin, null),
+  );
+  const [enteredInputs, setEnteredInputs] = useState(
+    routeInputs ?? storedScan?.inputs ?? {},
+  );
+  const inputs = useAppSelector(state =>
+    selectInputs(state, asin, enteredInputs),
+  );
+
+  async function saveChanges(changes: Partial<ScanInputs>): Promise<void> {
+    const scan =
+      storedScan ??
+      (await dispatch(recordProductScan(asin, {tripId: null, inputs})));
+    await dispatch(updateScanInputs(scan.id, changes));
+  }
+
+  function changeInputs(changes: Partial<ScanInputs>): void {
+    setEnteredInputs(previousInputs => ({...previousInputs, ...changes}));
+    if (!routeInputs) {
+      saveChanges(changes).catch(showError);
+    }
+  }
+
+  return {inputs, changeInputs};
+}
