@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     [
       'module:react-native-dotenv',
-      {allowlist: ['API_URL', 'SENTRY_DSN'], quiet: true},
+      {allowlist: ['API_URL', 'PRIVACY_POLICY_URL', 'SENTRY_DSN'], quiet: true},
     ],
     // Must be the last plugin.
     'react-native-worklets/plugin',

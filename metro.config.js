@@ -9,20 +9,24 @@ if (fs.existsSync(ENV_FILE)) {
   process.loadEnvFile(ENV_FILE);
 }
 
-const {API_URL = '', SENTRY_DSN = ''} = process.env;
+const {API_URL = '', PRIVACY_POLICY_URL = '', SENTRY_DSN = ''} = process.env;
 const defaultConfig = getDefaultConfig(__dirname);
+
+function requireHttpsUrl(name, value) {
+  if (!(value.startsWith('https://') && URL.canParse(value))) {
+    throw new Error(
+      `A release build needs an https ${name}, but ${name} is "${value}".`,
+    );
+  }
+}
 
 /** Metro calls this for every bundle, including Gradle's and Xcode's. */
 function getTransformOptions(entryPoints, options, getDependencies) {
   const isPhoneRelease =
     !options.dev && ['android', 'ios'].includes(options.platform);
-  if (
-    isPhoneRelease &&
-    !(API_URL.startsWith('https://') && URL.canParse(API_URL))
-  ) {
-    throw new Error(
-      `A release build needs an https API_URL, but API_URL is "${API_URL}".`,
-    );
+  if (isPhoneRelease) {
+    requireHttpsUrl('API_URL', API_URL);
+    requireHttpsUrl('PRIVACY_POLICY_URL', PRIVACY_POLICY_URL);
   }
   return defaultConfig.transformer.getTransformOptions(
     entryPoints,
@@ -33,7 +37,7 @@ function getTransformOptions(entryPoints, options, getDependencies) {
 
 const config = mergeConfig(defaultConfig, {
   // Babel inlines these settings, so a change must invalidate Metro's cache.
-  cacheVersion: `${API_URL} ${SENTRY_DSN}`,
+  cacheVersion: `${API_URL} ${PRIVACY_POLICY_URL} ${SENTRY_DSN}`,
   resolver: {
     // Keeps the Python environment and tool caches out of the file watcher.
     blockList: /[\\/](\.venv|\.mypy_cache|__pycache__|test-results)([\\/]|$)/,

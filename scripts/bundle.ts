@@ -6,6 +6,7 @@ import path from 'node:path';
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build');
 const PLACEHOLDER_API_URL = 'https://api.example.com';
+const PLACEHOLDER_PRIVACY_POLICY_URL = 'https://example.com/privacy';
 const BYTES_PER_MB = 1_000_000;
 const DEV_ONLY_DIRECTORIES = [
   'dev/',
@@ -25,7 +26,11 @@ const apiUrl = process.env.API_URL ?? PLACEHOLDER_API_URL;
 function runCommand(executable: string, args: string[]) {
   execFileSync(executable, args, {
     cwd: PROJECT_ROOT,
-    env: {...process.env, API_URL: apiUrl},
+    env: {
+      PRIVACY_POLICY_URL: PLACEHOLDER_PRIVACY_POLICY_URL,
+      ...process.env,
+      API_URL: apiUrl,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

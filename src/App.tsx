@@ -7,6 +7,7 @@ import {
 
 import {ErrorBoundary} from './components/ui/screen/ErrorBoundary';
 import {AppearanceProvider} from './context/appearance.context';
+import {type AppConfig, ConfigProvider} from './context/config.context';
 import {PlatformProvider} from './context/platform.context';
 import {ToastProvider} from './context/toast.context';
 import {useDeviceSignals} from './hooks/useDeviceSignals';
@@ -15,7 +16,7 @@ import type {Platform} from './platform/platform';
 
 interface AppProps {
   platform: Platform;
-  config: {apiUrl: string};
+  config: AppConfig;
 }
 
 export function App({platform, config}: AppProps) {
@@ -29,7 +30,9 @@ export function App({platform, config}: AppProps) {
             <AppearanceProvider>
               <ToastProvider>
                 <ErrorBoundary onError={platform.crashReporter.reportError}>
-                  <RootNavigator apiUrl={config.apiUrl} />
+                  <ConfigProvider value={config}>
+                    <RootNavigator />
+                  </ConfigProvider>
                 </ErrorBoundary>
               </ToastProvider>
             </AppearanceProvider>

@@ -8,8 +8,9 @@ import {createPreviewPlatform} from './previewPlatform';
 
 async function startPreview() {
   const response = await fetch('/config.json');
-  const config: {apiUrl: string} = await response.json();
-  const platform = createPreviewPlatform(config.apiUrl);
+  const {apiUrl}: {apiUrl: string} = await response.json();
+  const config = {apiUrl, privacyPolicyUrl: `${apiUrl}/dev`};
+  const platform = createPreviewPlatform(apiUrl);
   const Root = () => <App platform={platform} config={config} />;
 
   AppRegistry.registerComponent(appName, () => Root);

@@ -32,6 +32,8 @@ export function createPreviewPlatform(apiUrl: string): Platform {
       recordNavigation: routeName => console.debug('Navigated to', routeName),
     },
     subscribeToNetwork,
+    // The app's URL scheme cannot open a browser tab.
+    subscribeToDeepLinks: () => () => {},
     openUrl: async url => {
       previewControls.openedUrls.push(url);
       window.open(url, '_blank', 'noopener');

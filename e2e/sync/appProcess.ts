@@ -28,7 +28,7 @@ export async function startAppProcess(
 ) {
   const authClient = createAuthClient(API_URL);
   const sessionStore = createSessionStore(
-    {keychain: storage, storage},
+    {keychain: storage, storage, removeSharedFiles: async () => {}},
     authClient,
   );
   await (newTokens

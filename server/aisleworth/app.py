@@ -6,7 +6,7 @@ from datetime import UTC
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from aisleworth.accounts.router import router as accounts_router
@@ -24,6 +24,7 @@ from aisleworth.catalog.rank_history.router import router as rank_history_router
 from aisleworth.catalog.restrictions.router import router as restrictions_router
 from aisleworth.core.concurrency import cancel_background_tasks
 from aisleworth.core.context import AppContext
+from aisleworth.core.database.timeouts import set_request_statement_timeout
 from aisleworth.core.errors import ErrorResponse
 from aisleworth.core.http.body_limit import BodyLimit, BodyLimitMiddleware
 from aisleworth.core.http.cache_control import NoStoreMiddleware
@@ -98,6 +99,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Aisleworth",
         version="1.0.0",
+        dependencies=[Depends(set_request_statement_timeout)],
         lifespan=_run_background_tasks,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},

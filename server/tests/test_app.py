@@ -4,7 +4,7 @@ from aisleworth.app import create_scheduler
 from tests.operations import OPERATIONS
 
 
-async def test_only_sign_in_callbacks_and_health_answer_without_a_token(anonymous_client, upstream):
+async def test_only_the_listed_routes_answer_without_a_token(anonymous_client, upstream):
     upstream.route().respond(400)
     public_operations = set()
 
@@ -16,6 +16,7 @@ async def test_only_sign_in_callbacks_and_health_answer_without_a_token(anonymou
     assert public_operations == {
         "GET /health",
         "GET /live",
+        "GET /auth/providers",
         "GET /auth/start",
         "GET /auth/callback",
         "POST /auth/callback",
@@ -23,6 +24,8 @@ async def test_only_sign_in_callbacks_and_health_answer_without_a_token(anonymou
         "POST /auth/refresh",
         "POST /auth/sign-out",
         "GET /seller-link/callback",
+        "GET /seller-link/login",
+        "POST /account/deletion-status",
     }
 
 

@@ -1,8 +1,11 @@
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 
+import {SellerLinkDeepLink} from '../components/sellerLink/SellerLinkDeepLink';
+import {useConfig} from '../context/config.context';
 import {usePlatform} from '../context/platform.context';
 import {SessionProvider} from '../context/session.context';
 import {useAsyncResult} from '../hooks/useAsyncResult';
+import {useDeletedAccountCheck} from '../hooks/useDeletedAccountCheck';
 import {LaunchErrorScreen, LaunchScreen} from '../screens/auth/launch.screen';
 import {SignInScreen} from '../screens/auth/signIn.screen';
 import {createAuthClient} from '../services/api/httpClient';
@@ -14,7 +17,8 @@ import {openUserSession} from '../sync/userSession';
 import {StackNavigator} from './stack.navigator';
 
 /** Shows sign-in or the app, according to the session state. */
-export function RootNavigator({apiUrl}: {apiUrl: string}) {
+export function RootNavigator() {
+  const {apiUrl} = useConfig();
   const platform = usePlatform();
   const authClient = useMemo(() => createAuthClient(apiUrl), [apiUrl]);
   const sessionStore = useMemo(
@@ -26,6 +30,7 @@ export function RootNavigator({apiUrl}: {apiUrl: string}) {
     sessionStore.subscribe,
     sessionStore.getState,
   );
+  useDeletedAccountCheck(sessionStore, state.status);
 
   if (restoration.status === 'failed') {
     return (
@@ -42,7 +47,7 @@ export function RootNavigator({apiUrl}: {apiUrl: string}) {
       return (
         <SignInScreen
           authClient={authClient}
-          hasSessionExpired={state.hasExpired}
+          signOutReason={state.reason}
           onTokens={sessionStore.startSession}
         />
       );
@@ -88,6 +93,7 @@ function SignedInNavigator({
       return (
         <SessionProvider session={session.value}>
           <StackNavigator />
+          <SellerLinkDeepLink />
         </SessionProvider>
       );
   }

@@ -93,6 +93,8 @@ export interface Platform {
    * unsubscribe function. An unknown state is reported as connected.
    */
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void;
+  /** Reports each URL that opens the app, and returns the unsubscribe function. */
+  subscribeToDeepLinks: (listener: (url: string) => void) => () => void;
   openUrl: (url: string) => Promise<void>;
   openSettings: () => Promise<void>;
   shareFiles: (files: CsvFile[]) => Promise<ShareResult>;

@@ -4,7 +4,7 @@ import {
   createQueryClient,
   PRICE_SHEETS_QUERY_ROOT,
 } from '../services/api/queryClient';
-import type {SessionStore} from '../services/auth/sessionStore';
+import type {SessionStore, SignOutReason} from '../services/auth/sessionStore';
 import {migrateStorage} from '../services/storage/migration/migrateStorage';
 import {createQueryPersister} from '../services/storage/queryPersister';
 import {createUserStorage} from '../services/storage/userStorage';
@@ -61,15 +61,15 @@ export async function openUserSession({
   }
 
   /** Erases the user's data from the phone, unsynced edits included. */
-  async function signOut(): Promise<void> {
+  async function closeSession(reason: SignOutReason | null): Promise<void> {
     await platform.removeSharedFiles().catch(reportError);
     await storage.clearAll();
-    await sessionStore.endSession();
+    await sessionStore.endSession(reason);
   }
 
   async function deleteAccount(): Promise<void> {
     await apiClient.delete('/account');
-    await signOut();
+    await closeSession({type: 'accountDeleted'});
   }
 
   return {
@@ -78,7 +78,7 @@ export async function openUserSession({
     store,
     startBackgroundTasks,
     syncNow: scheduler.syncNow,
-    signOut,
+    signOut: () => closeSession(null),
     deleteAccount,
   };
 }

@@ -65,6 +65,7 @@ export const CANADIAN_SELLER = buildSellerLink({
 export const buildAccount = createFactory<Account>(() => ({
   id: 'user-1',
   email: 'reseller@example.com',
+  identityProvider: 'google',
   canEmailExports: true,
   sellerLink: buildSellerLink(),
 }));

@@ -39,6 +39,7 @@ export function createFakePlatform(cameraOverrides: Partial<CameraState> = {}) {
       networkListeners.add(listener);
       return () => networkListeners.delete(listener);
     },
+    subscribeToDeepLinks: jest.fn(() => () => {}),
     openUrl: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     shareFiles: jest.fn(async () => 'shared' as const),

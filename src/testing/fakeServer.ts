@@ -46,6 +46,9 @@ export function installFakeServer(overrides: Partial<ServerData> = {}) {
   };
 
   api.setHandler('GET /health', () => ({status: 'ok'}));
+  api.setHandler('GET /auth/providers', () => ({
+    providers: ['google', 'apple'],
+  }));
   api.setHandler('POST /auth/session', () => buildTokens(data.account.id));
   api.setHandler('POST /auth/refresh', () =>
     buildTokens(data.account.id, 'refresh-2'),
@@ -53,6 +56,7 @@ export function installFakeServer(overrides: Partial<ServerData> = {}) {
   api.setHandler('POST /auth/sign-out', () => null);
   api.setHandler('GET /account', () => data.account);
   api.setHandler('DELETE /account', () => null);
+  api.setHandler('POST /account/deletion-status', () => ({isDeleted: false}));
   addSellerLinkHandlers(api, data);
   addProductHandlers(api, data);
   addRecordHandlers(api, data);

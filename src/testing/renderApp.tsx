@@ -18,7 +18,10 @@ import {
   type ServerData,
 } from './fakeServer';
 
-const TEST_API_URL = 'https://api.test';
+const TEST_CONFIG = {
+  apiUrl: 'https://api.test',
+  privacyPolicyUrl: 'https://aisleworth.test/privacy',
+};
 /** Longer than a sheet's transition, and shorter than any debounce or retry. */
 const SETTLE_DURATION_MS = 300;
 
@@ -44,7 +47,7 @@ export async function renderApp({
   }
 
   async function launchApp(): Promise<void> {
-    render(<App platform={platform} config={{apiUrl: TEST_API_URL}} />);
+    render(<App platform={platform} config={TEST_CONFIG} />);
     await advanceTime();
   }
 

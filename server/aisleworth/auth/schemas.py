@@ -8,6 +8,10 @@ from aisleworth.core.schemas import ApiModel, Text
 OpaqueValue = Annotated[Text, Field(min_length=1, max_length=2000)]
 
 
+class IdentityProviderList(ApiModel):
+    providers: list[IdentityProvider]
+
+
 class SignInStart(ApiModel):
     provider: IdentityProvider = IdentityProvider.GOOGLE
     code_challenge: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{43}$")]

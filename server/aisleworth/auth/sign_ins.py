@@ -18,6 +18,7 @@ PREFIX_SEPARATOR = "."
 
 
 async def create_sign_in(context: AppContext, *, user_id: UUID) -> SessionTokens:
+    """Start a sign-in for one device, and return its first tokens."""
     token_prefix = generate_token()
     sign_in = SignInRecord(
         user_id=user_id,
@@ -59,6 +60,7 @@ async def revoke_sign_in(context: AppContext, *, refresh_token: str) -> None:
 
 
 async def get_signed_in_user(context: AppContext, *, claims: AccessTokenClaims) -> UserRecord:
+    """Return the user of `claims`, or raise UnauthorizedError if the sign-in was revoked."""
     async with context.autocommit_database() as session:
         user = await session.scalar(
             select(UserRecord).join(SignInRecord).where(SignInRecord.id == claims.sign_in_id)

@@ -48,6 +48,7 @@ class OidcClient:
     issuer_url: str
     client_id: str
     get_client_secret: Callable[[], str]
+    scope: str
     authorization_parameters: dict[str, str]
     _metadata: ProviderMetadata | None = field(default=None, init=False)
 
@@ -121,7 +122,7 @@ class OidcClient:
             self.get_client_secret(),
             token_endpoint_auth_method=auth_method,
             revocation_endpoint_auth_method=auth_method,
-            scope="openid email",
+            scope=self.scope,
             redirect_uri=f"{self.settings.public_url}/auth/callback",
             code_challenge_method="S256",
             timeout=self.settings.upstream_timeout_seconds,
@@ -134,6 +135,7 @@ def create_google_client(settings: Settings) -> OidcClient:
         issuer_url=settings.google_issuer_url,
         client_id=settings.google_client_id,
         get_client_secret=settings.google_client_secret.get_secret_value,
+        scope="openid email",
         # Otherwise a user who signed out could never choose another account.
         authorization_parameters={"prompt": "select_account"},
     )
@@ -147,6 +149,8 @@ def create_apple_client(settings: Settings) -> OidcClient | None:
         issuer_url=settings.apple_issuer_url,
         client_id=settings.apple_client_id,
         get_client_secret=partial(_sign_apple_client_secret, settings, settings.apple_private_key),
+        # Apple's native dialog is reported to ignore the scope if it also names "openid".
+        scope="email",
         authorization_parameters={"response_mode": "form_post"},
     )
 

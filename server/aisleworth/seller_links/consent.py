@@ -16,6 +16,7 @@ from aisleworth.core.http.redirects import build_app_redirect, check_redirect_ur
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.amazon.authorization import build_consent_url
 from aisleworth.integrations.amazon.client import AmazonClient
+from aisleworth.integrations.amazon.seller_identity import fetch_seller_id
 from aisleworth.seller_links.models import ConsentGrantRecord, ConsentRequestRecord
 from aisleworth.seller_links.schemas import (
     ConsentCallback,
@@ -34,6 +35,7 @@ CONSENT_GRANT_LIFETIME = timedelta(minutes=5)
 async def request_consent(
     context: AppContext, *, user_id: UUID, request: SellerLinkStart
 ) -> SellerLinkAuthorization:
+    """Store a consent request for `user_id`, and return the URL of Amazon's consent page."""
     settings = context.settings
     redirect_uri = request.redirect_uri or settings.redirect_uris[0]
     check_redirect_uri(settings, redirect_uri)
@@ -58,6 +60,7 @@ async def request_consent(
 
 
 async def record_consent(context: AppContext, *, callback: ConsentCallback) -> RedirectResponse:
+    """Store the seller's consent, and redirect the browser to the app with a completion code."""
     now = datetime.now(UTC)
     async with context.database.begin() as session:
         request = await consume_token(session, ConsentRequestRecord, callback.state)
@@ -87,6 +90,7 @@ async def record_consent(context: AppContext, *, callback: ConsentCallback) -> R
 async def redeem_consent(
     amazon_client: AmazonClient, *, user_id: UUID, completion_code: str
 ) -> SellerLink:
+    """Link `user_id` to the seller whose consent `completion_code` stands for."""
     context = amazon_client.context
     # The code is consumed even if the wrong user presents it.
     async with context.database.begin() as session:
@@ -98,6 +102,12 @@ async def redeem_consent(
         context.cipher.decrypt(grant.encrypted_authorization_code),
         callback_url=context.settings.public_url + CALLBACK_PATH,
     )
+    # grant.seller_id came through the browser, where the user could have changed it.
+    token_seller_id = await fetch_seller_id(
+        amazon_client, refresh_token=refresh_token, marketplace_id=grant.marketplace_id
+    )
+    if token_seller_id is not None and token_seller_id != grant.seller_id:
+        raise InvalidInputError("selling_partner_id: Value is not the seller who consented")
     async with context.database.begin() as session:
         return await save_seller_link(
             session,

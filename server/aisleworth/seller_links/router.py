@@ -1,8 +1,9 @@
 from http import HTTPStatus
+from pathlib import Path
 from typing import Annotated
 
 from fastapi import APIRouter, Body, Query
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from aisleworth.auth.dependencies import CurrentUser
 from aisleworth.core.context import Context
@@ -16,7 +17,19 @@ from aisleworth.seller_links.schemas import (
     SellerLinkStart,
 )
 
+LOGIN_PAGE = Path(__file__).with_name("login.html").read_text(encoding="utf-8")
+
 router = APIRouter(tags=["seller link"])
+
+
+@router.get("/seller-link/login", response_class=HTMLResponse)
+async def get_seller_login_page() -> str:
+    """Serve Amazon's Login URI: a page that opens the app at its own link flow.
+
+    Amazon sends a seller here from its Appstore and from Re-Authorize in Seller Central. The query
+    parameters are ignored, because only the app knows which user the seller is.
+    """
+    return LOGIN_PAGE
 
 
 @router.post("/seller-link/start")
@@ -25,6 +38,7 @@ async def start_seller_link(
     user: CurrentUser,
     request: Annotated[SellerLinkStart, Body(default_factory=SellerLinkStart)],
 ) -> SellerLinkAuthorization:
+    """Start linking a seller account, and return the URL of Amazon's consent page."""
     return await consent.request_consent(context, user_id=user.id, request=request)
 
 
@@ -34,6 +48,7 @@ async def start_seller_link(
 async def handle_consent_callback(
     context: Context, callback: Annotated[ConsentCallback, Query()]
 ) -> RedirectResponse:
+    """Receive Amazon's redirect after consent, and redirect the browser to the app."""
     return await consent.record_consent(context, callback=callback)
 
 
@@ -41,6 +56,7 @@ async def handle_consent_callback(
 async def complete_seller_link(
     amazon_client: AmazonClientDep, user: CurrentUser, request: SellerLinkCompletion
 ) -> SellerLink:
+    """Link the consenting seller to the signed-in user, replacing any earlier link."""
     return await consent.redeem_consent(
         amazon_client, user_id=user.id, completion_code=request.code
     )
@@ -48,6 +64,7 @@ async def complete_seller_link(
 
 @router.delete("/seller-link")
 async def delete_seller_link(context: Context, user: CurrentUser) -> SellerLink:
+    """Unlink the signed-in user's seller account."""
     async with context.database.begin() as session:
         await service.delete_seller_link(session, user_id=user.id)
     return service.NO_SELLER_LINK

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.fixtures.identity_providers import enable_apple
+
 
 async def test_new_account_is_unlinked(client, user):
     response = await client.get("/account")
@@ -7,6 +9,7 @@ async def test_new_account_is_unlinked(client, user):
     assert response.json() == {
         "id": str(user.id),
         "email": "reseller@example.com",
+        "identityProvider": "google",
         "canEmailExports": True,
         "sellerLink": {
             "status": "unlinked",
@@ -16,6 +19,13 @@ async def test_new_account_is_unlinked(client, user):
             "linkedAt": None,
         },
     }
+
+
+@enable_apple
+async def test_account_names_apple_as_its_provider(apple, anonymous_client):
+    response = await anonymous_client.get("/account", headers=await apple.sign_in())
+
+    assert response.json()["identityProvider"] == "apple"
 
 
 @pytest.mark.parametrize("mail_sender", [None])

@@ -9,6 +9,7 @@ from tests.fixtures.identity_providers import enable_apple, get_last_form
 
 # Every table that is not listed here must lose a user's rows with the user.
 TABLES_WITHOUT_USER_DATA = {
+    "account_deletions",
     "alembic_version",
     "authorization_requests",
     "category_curves",
@@ -17,6 +18,7 @@ TABLES_WITHOUT_USER_DATA = {
     "leases",
     "products",
     "rank_snapshots",
+    "restores",
     "token_buckets",
     "tracked_products",
 }
@@ -86,6 +88,24 @@ async def test_other_users_keep_every_row(create_client, create_user, other_user
     await client.delete("/account")
 
     assert user_tables.read_rows() == expected_rows
+
+
+async def test_deleted_account_is_reported_as_deleted(client, anonymous_client, user):
+    await client.delete("/account")
+
+    response = await anonymous_client.post(
+        "/account/deletion-status", json={"userId": str(user.id)}
+    )
+
+    assert response.json() == {"isDeleted": True}
+
+
+async def test_unknown_user_is_not_reported_as_deleted(anonymous_client):
+    response = await anonymous_client.post(
+        "/account/deletion-status", json={"userId": str(uuid4())}
+    )
+
+    assert response.json() == {"isDeleted": False}
 
 
 async def test_access_token_of_a_deleted_user_is_401(client):

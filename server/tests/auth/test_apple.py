@@ -24,6 +24,24 @@ async def test_authorization_request_asks_for_a_form_post(apple):
 
 
 @enable_apple
+async def test_authorization_request_asks_for_the_email_scope_alone(apple):
+    response = await apple.start_sign_in()
+
+    assert get_redirect_query(response)["scope"] == "email"
+
+
+async def test_apple_is_not_listed_without_its_settings(anonymous_client):
+    assert (await anonymous_client.get("/auth/providers")).json() == {"providers": ["google"]}
+
+
+@enable_apple
+async def test_apple_is_listed_with_its_settings(anonymous_client):
+    response = await anonymous_client.get("/auth/providers")
+
+    assert response.json() == {"providers": ["google", "apple"]}
+
+
+@enable_apple
 async def test_client_secret_is_an_es256_jwt_of_the_team(apple):
     await apple.sign_in()
 

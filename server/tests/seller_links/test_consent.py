@@ -72,6 +72,26 @@ async def test_completion_links_the_consenting_seller(client):
     assert (link["status"], link["sellerId"], link["currency"]) == ("linked", "SELLER9", "CAD")
 
 
+@pytest.mark.parametrize(
+    ("token_seller_id", "expected_status"), [("SELLER9", "linked"), ("SELLER1", "unlinked")]
+)
+async def test_seller_id_must_match_the_token(amazon, client, token_seller_id, expected_status):
+    result = {"Status": "ClientError", "FeesEstimateIdentifier": {"SellerId": token_seller_id}}
+    amazon.override_response(
+        "getMyFeesEstimateForASIN", 200, {"payload": {"FeesEstimateResult": result}}
+    )
+
+    await complete_link(client, await get_completion_code(client))
+
+    assert (await client.get("/account")).json()["sellerLink"]["status"] == expected_status
+
+
+async def test_login_page_opens_the_link_flow_of_the_app(anonymous_client):
+    response = await anonymous_client.get("/seller-link/login?amazon_state=abc")
+
+    assert 'href="aisleworth://seller-link"' in response.text
+
+
 async def test_lookups_use_the_token_of_the_latest_link(amazon, linked_client):
     await complete_link(linked_client, await get_completion_code(linked_client))
 

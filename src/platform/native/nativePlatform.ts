@@ -6,6 +6,7 @@ import {authBrowser} from './authBrowser';
 import {BarcodeCamera} from './BarcodeCamera';
 import {startCrashReporter} from './crashReporter';
 import {DatePicker} from './DatePicker';
+import {subscribeToDeepLinks} from './deepLinks';
 import {triggerHaptic} from './haptics';
 import {keychain} from './keychain';
 import {subscribeToNetwork} from './network';
@@ -25,6 +26,7 @@ export function createNativePlatform(sentryDsn: string | undefined): Platform {
     storage,
     authBrowser,
     subscribeToNetwork,
+    subscribeToDeepLinks,
     openUrl: url => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
     shareFiles,

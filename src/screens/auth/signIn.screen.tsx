@@ -1,22 +1,24 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/ui/Button';
 import {type Feature, FeatureList} from '../../components/ui/FeatureList';
 import {Notice} from '../../components/ui/feedback/Notice';
 import {BrandScreen} from '../../components/ui/screen/BrandScreen';
+import {TextButton} from '../../components/ui/TextButton';
+import {useConfig} from '../../context/config.context';
 import {usePlatform} from '../../context/platform.context';
+import {useOpenLink} from '../../hooks/useOpenLink';
 import type {ApiClient} from '../../services/api/apiClient';
 import {hasErrorCode} from '../../services/api/apiError';
 import {getErrorMessage} from '../../services/api/errorMessage';
 import {requestSessionTokens} from '../../services/auth/auth.service';
+import type {SignOutReason} from '../../services/auth/sessionStore';
 import type {IdentityProvider, SessionTokens} from '../../types/api';
+import {SignOutNotice} from './components/SignOutNotice';
+import {IDENTITY_PROVIDERS, useIdentityProviders} from './identityProviders';
 
 const TAGLINE = "For Amazon sellers.\nKnow what it's worth before you buy it.";
-
-const PROVIDERS = [
-  {provider: 'apple', name: 'Apple', icon: 'logo-apple'},
-  {provider: 'google', name: 'Google', icon: 'logo-google'},
-] as const;
 
 const FEATURES: Feature[] = [
   {
@@ -41,16 +43,19 @@ const FEATURES: Feature[] = [
 
 interface SignInScreenProps {
   authClient: ApiClient;
-  hasSessionExpired: boolean;
+  signOutReason: SignOutReason | null;
   onTokens: (tokens: SessionTokens) => Promise<void>;
 }
 
 export function SignInScreen({
   authClient,
-  hasSessionExpired,
+  signOutReason,
   onTokens,
 }: SignInScreenProps) {
   const {authBrowser} = usePlatform();
+  const {privacyPolicyUrl} = useConfig();
+  const openLink = useOpenLink();
+  const providers = useIdentityProviders(authClient);
   const [activeProvider, setActiveProvider] = useState<IdentityProvider>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -79,34 +84,40 @@ export function SignInScreen({
 
   return (
     <BrandScreen tagline={TAGLINE}>
-      {errorMessage === undefined && !hasSessionExpired && (
+      {errorMessage === undefined && !signOutReason && (
         <FeatureList features={FEATURES} />
       )}
       {errorMessage !== undefined && (
         <Notice tone="danger" text={errorMessage} />
       )}
-      {hasSessionExpired && errorMessage === undefined && (
-        <Notice
-          tone="warning"
-          icon="time-outline"
-          text="Your sign-in expired. Sign in again to continue."
-        />
+      {errorMessage === undefined && signOutReason && (
+        <SignOutNotice reason={signOutReason} />
       )}
-      {PROVIDERS.map(({provider, name, icon}) => (
-        <Button
-          key={provider}
-          label={
-            provider === activeProvider
-              ? `Waiting for ${name}…`
-              : `Continue with ${name}`
-          }
-          icon={icon}
-          variant="contrast"
-          isLoading={provider === activeProvider}
-          isDisabled={activeProvider !== undefined}
-          onPress={() => signIn(provider)}
+      {providers.map(provider => {
+        const {name, icon} = IDENTITY_PROVIDERS[provider];
+        const isActive = provider === activeProvider;
+        return (
+          <Button
+            key={provider}
+            label={isActive ? `Waiting for ${name}…` : `Continue with ${name}`}
+            icon={icon}
+            variant="contrast"
+            isLoading={isActive}
+            isDisabled={activeProvider !== undefined}
+            onPress={() => signIn(provider)}
+          />
+        );
+      })}
+      <View style={styles.privacyLink}>
+        <TextButton
+          label="Privacy policy"
+          onPress={() => openLink(privacyPolicyUrl)}
         />
-      ))}
+      </View>
     </BrandScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  privacyLink: {alignItems: 'center'},
+});

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {buildTokens} from '../../testing/factories';
 import {createFakePlatform} from '../../testing/fakePlatform';
@@ -97,4 +97,33 @@ it('is shown after a reinstall that left tokens in the keychain', async () => {
   await renderApp({platform, isSignedIn: false});
 
   expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
+});
+
+it('hides Apple when the server has no settings for it', async () => {
+  const app = await renderSignIn();
+  app.server.setHandler('GET /auth/providers', () => ({providers: ['google']}));
+
+  await app.restartApp();
+
+  expect(screen.queryByText('Continue with Apple')).toBeNull();
+});
+
+it('opens the privacy policy', async () => {
+  const {platform} = await renderSignIn();
+
+  await pressControl('Privacy policy');
+
+  expect(platform.openUrl).toHaveBeenCalledWith(
+    'https://aisleworth.test/privacy',
+  );
+});
+
+it("starts linking Amazon when Amazon's login page opens the app", async () => {
+  const {platform} = await renderApp();
+  const [[reportDeepLink]] = jest.mocked(platform.subscribeToDeepLinks).mock
+    .calls;
+
+  act(() => reportDeepLink('aisleworth://seller-link'));
+
+  expect(screen.getByText('United States')).toBeOnTheScreen();
 });

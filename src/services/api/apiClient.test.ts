@@ -56,7 +56,7 @@ describe('on 401', () => {
 
     expect(sessionStore.getState()).toEqual({
       status: 'signedOut',
-      hasExpired: true,
+      reason: {type: 'expired', identityProvider: null},
     });
   });
 

@@ -1,16 +1,26 @@
 import {jwtDecode} from 'jwt-decode';
 
 import type {Platform} from '../../platform/platform';
-import type {SessionTokens} from '../../types/api';
+import type {IdentityProvider, SessionTokens} from '../../types/api';
 import type {ApiClient} from '../api/apiClient';
 import {ApiError, hasErrorCode} from '../api/apiError';
 import {USER_ID_KEY} from '../storage/storageKeys';
+import {
+  eraseDeletedAccounts,
+  findStoredAccount,
+  readStoredAccount,
+} from './storedAccounts';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
+/** Why the user is signed out, if it was not by their own Sign out. */
+export type SignOutReason =
+  | {type: 'expired'; identityProvider: IdentityProvider | null}
+  | {type: 'accountDeleted'};
+
 export type SessionState =
   | {status: 'restoring'}
-  | {status: 'signedOut'; hasExpired: boolean}
+  | {status: 'signedOut'; reason: SignOutReason | null}
   | {status: 'signedIn'; userId: string};
 
 interface Credentials {
@@ -23,7 +33,11 @@ export type SessionStore = ReturnType<typeof createSessionStore>;
 
 /** Holds the signed-in user's tokens, in memory and in the keychain. */
 export function createSessionStore(
-  {keychain, storage}: Pick<Platform, 'keychain' | 'storage'>,
+  {
+    keychain,
+    storage,
+    removeSharedFiles,
+  }: Pick<Platform, 'keychain' | 'storage' | 'removeSharedFiles'>,
   authClient: ApiClient,
 ) {
   const listeners = new Set<() => void>();
@@ -58,7 +72,12 @@ export function createSessionStore(
       credentials = restored;
       setState({status: 'signedIn', userId: restored.userId});
     } else {
-      setState({status: 'signedOut', hasExpired: false});
+      // Signing out erases an account, so a stored one is an expired sign-in.
+      const account = await findStoredAccount(storage);
+      setState({
+        status: 'signedOut',
+        reason: account && {type: 'expired', ...account},
+      });
     }
   }
 
@@ -71,7 +90,7 @@ export function createSessionStore(
   async function saveTokens(tokens: SessionTokens): Promise<Credentials> {
     await keychain.setSecret(JSON.stringify(tokens));
     credentials = readCredentials(tokens);
-    // A new token that looks expired means a wrong clock. A 401 then decides.
+    // If a new token looks expired, the phone's clock is wrong: refresh only on a 401.
     if (Date.now() >= credentials.refreshAtMs) {
       credentials.refreshAtMs = Infinity;
     }
@@ -120,22 +139,35 @@ export function createSessionStore(
 
   async function expireSession(userId: string): Promise<void> {
     if (credentials?.userId === userId) {
-      await clearSession({hasExpired: true});
+      const account = await readStoredAccount(storage, userId);
+      await clearSession({type: 'expired', ...account});
     }
   }
 
-  async function endSession(): Promise<void> {
+  async function endSession(
+    reason: SignOutReason | null = null,
+  ): Promise<void> {
     if (credentials) {
       const {refreshToken} = credentials.tokens;
       // Signing out must work offline. The token is erased either way.
       authClient.post('/auth/sign-out', {body: {refreshToken}}).catch(() => {});
     }
-    await clearSession({hasExpired: false});
+    await clearSession(reason);
   }
 
-  async function clearSession({hasExpired}: {hasExpired: boolean}) {
+  /** Erases what is left on the phone of accounts that were deleted. */
+  async function checkForDeletedAccounts(): Promise<void> {
+    if (await eraseDeletedAccounts(storage, authClient, credentials?.userId)) {
+      if (state.status === 'signedOut') {
+        setState({status: 'signedOut', reason: {type: 'accountDeleted'}});
+      }
+      await removeSharedFiles();
+    }
+  }
+
+  async function clearSession(reason: SignOutReason | null): Promise<void> {
     credentials = null;
-    setState({status: 'signedOut', hasExpired});
+    setState({status: 'signedOut', reason});
     await Promise.all([
       storage.removeMany([USER_ID_KEY]),
       keychain.removeSecret(),
@@ -151,6 +183,7 @@ export function createSessionStore(
     refreshTokens,
     expireSession,
     endSession,
+    checkForDeletedAccounts,
   };
 }
 

@@ -12,3 +12,11 @@ export function getUserKeyPrefix(
 ): string {
   return `v${formatVersion}:${userId}:`;
 }
+
+/** Splits a user's key of any format version. Returns null for any other key. */
+export function parseUserKey(
+  key: string,
+): {userId: string; collection: string} | null {
+  const [, userId, collection] = /^v\d+:([^:]+):([^:]+):/.exec(key) ?? [];
+  return userId && collection ? {userId, collection} : null;
+}

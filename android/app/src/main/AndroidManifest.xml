@@ -45,6 +45,7 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:host="callback" android:scheme="aisleworth" />
+                <data android:host="seller-link" android:scheme="aisleworth" />
             </intent-filter>
         </activity>
     </application>

@@ -14,10 +14,12 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from aisleworth.core.database.timeouts import TimeoutConnection
 from aisleworth.core.settings import DatabaseSettings
 
 # libpq options, in seconds. Its defaults take two hours to detect a peer that vanished.
-CONNECTION_OPTIONS = {"connect_timeout": 10, "keepalives_idle": 30, "keepalives_interval": 5}
+CONNECTION_OPTIONS = {"connect_timeout": 3, "keepalives_idle": 30, "keepalives_interval": 5}
+POOL_TIMEOUT_SECONDS = 5
 DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 # There is no session per request: `async with database.begin() as session` holds a connection for
@@ -57,9 +59,10 @@ def build_driver_url(database_url: str) -> URL:
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(settings.database_url),
-        connect_args=CONNECTION_OPTIONS,
+        connect_args={**CONNECTION_OPTIONS, "async_creator_fn": TimeoutConnection.connect},
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Replaces connections that PostgreSQL dropped while they were idle.
         pool_pre_ping=True,
         hide_parameters=True,

@@ -1,4 +1,6 @@
 import {ListRow} from '../../../components/ui/ListRow';
+import {useConfig} from '../../../context/config.context';
+import {useOpenLink} from '../../../hooks/useOpenLink';
 import {SettingsSection} from './SettingsSection';
 
 interface AccountSectionProps {
@@ -10,8 +12,16 @@ export function AccountSection({
   onSignOut,
   onDeleteAccount,
 }: AccountSectionProps) {
+  const {privacyPolicyUrl} = useConfig();
+  const openLink = useOpenLink();
+
   return (
     <SettingsSection title="Account">
+      <ListRow
+        icon="shield-checkmark-outline"
+        title="Privacy policy"
+        onPress={() => openLink(privacyPolicyUrl)}
+      />
       <ListRow icon="log-out-outline" title="Sign out" onPress={onSignOut} />
       <ListRow
         icon="trash-outline"
