@@ -14,7 +14,6 @@ export const radius = {
   input: 14,
   button: 16,
   card: 20,
-  largeCard: 20,
   page: 24,
   bottomSheet: 30,
   pill: 999,
