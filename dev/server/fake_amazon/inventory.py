@@ -1,12 +1,12 @@
 """getInventorySummaries: a seller's received shipments, less the units of their transactions."""
 
+from collections import Counter
 from datetime import UTC, datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Query
 
 from dev.server.fake_amazon.gateway import SellerIdDep, get_marketplace
-from dev.server.samples.product import SampleProduct
 from dev.server.sellers.account import SellerAccount, get_sku
 from dev.server.sellers.dependencies import SellerAccountsDep
 from dev.server.upstream import JsonObject
@@ -24,38 +24,40 @@ async def get_inventory_summaries(
     start: Annotated[int, Query(alias="nextToken")] = 0,
 ) -> JsonObject:
     marketplace = get_marketplace(marketplace_id)
-    account = accounts[seller_id]
-    products = list({entry.product.asin: entry.product for entry in account.shipments}.values())
+    summaries = list_summaries(accounts[seller_id])
     end = start + PAGE_SIZE
     return {
-        "pagination": {"nextToken": str(end)} if end < len(products) else {},
+        "pagination": {"nextToken": str(end)} if end < len(summaries) else {},
         "payload": {
             "granularity": {"granularityType": "Marketplace", "granularityId": marketplace.id},
-            "inventorySummaries": [
-                serialize_summary(account, product) for product in products[start:end]
-            ],
+            "inventorySummaries": summaries[start:end],
         },
     }
 
 
-def serialize_summary(account: SellerAccount, product: SampleProduct) -> JsonObject:
+def list_summaries(account: SellerAccount) -> list[JsonObject]:
     now = datetime.now(UTC)
-    shipments = [entry for entry in account.shipments if entry.product.asin == product.asin]
-    received_count = sum(entry.unit_count for entry in shipments if entry.received_at <= now)
-    inbound_count = sum(entry.unit_count for entry in shipments if entry.received_at > now)
-    removed_count = sum(
-        event.unit_count
-        for event in account.events
-        if event.product and event.product.asin == product.asin and event.posted_at <= now
-    )
-    return {
-        "asin": product.asin,
-        "fnSku": f"X{product.asin[1:]}",
-        "sellerSku": get_sku(product),
-        "condition": "NewItem",
-        "productName": product.title,
-        "inventoryDetails": {
-            "fulfillableQuantity": max(received_count - removed_count, 0),
-            "inboundShippedQuantity": inbound_count,
-        },
-    }
+    stock_counts: Counter[str] = Counter()
+    inbound_counts: Counter[str] = Counter()
+    for shipment in account.shipments:
+        counts = stock_counts if shipment.received_at <= now else inbound_counts
+        counts[shipment.product.asin] += shipment.unit_count
+    for event in account.events:
+        if event.product and event.posted_at <= now:
+            stock_counts[event.product.asin] -= event.unit_count
+
+    products_by_asin = {shipment.product.asin: shipment.product for shipment in account.shipments}
+    return [
+        {
+            "asin": asin,
+            "fnSku": f"X{asin[1:]}",
+            "sellerSku": get_sku(product),
+            "condition": "NewItem",
+            "productName": product.title,
+            "inventoryDetails": {
+                "fulfillableQuantity": max(stock_counts[asin], 0),
+                "inboundShippedQuantity": inbound_counts[asin],
+            },
+        }
+        for asin, product in products_by_asin.items()
+    ]

@@ -76,8 +76,8 @@ class ProductSalesList(ApiModel):
     matched_counts_by_item_id: dict[UUID, int] = Field(
         description="The units that are gone from each recent or self-shipped purchase"
     )
-    currencies: list[Currency] = Field(description="Every currency that the seller has used")
-    first_date: datetime.date | None = Field(description="The date of the first transaction")
+    currencies: list[Currency] = Field(description="That of the linked store and of every sale")
+    first_date: datetime.date = Field(description="The date of the first transaction, or today")
 
 
 class Period(ApiModel):
@@ -111,7 +111,7 @@ class DailyProfit(ApiModel):
 class PurchaseSales(ApiModel):
     item_id: UUID
     unit_count: int
-    profit: Money
+    profit: str = Field(description="A decimal amount")
 
 
 class SkuSales(ApiModel):

@@ -2,6 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from datetime import datetime
+from decimal import Decimal
+from typing import NamedTuple
 from operator import attrgetter
 from uuid import UUID
 
@@ -12,13 +15,24 @@ from sqlalchemy.orm import aliased
 
 from aisleworth.core.schemas import Currency
 from aisleworth.integrations.amazon.inventory import SkuInventory
-from aisleworth.integrations.amazon.transactions import Transaction, TransactionLine
+from aisleworth.integrations.amazon.transactions import Transaction, TransactionKind, TransactionLine
 from aisleworth.sales.ledger import flag_skus
 from aisleworth.sales.models import MISSING_IDENTIFIER, SellerSkuRecord, TransactionLineRecord
 
 SkuKey = tuple[Currency, str, str]
 
-_get_line_values = attrgetter("seller_sku_id", "posted_at", "unit_count", "revenue", "net_proceeds")
+
+class LineValues(NamedTuple):
+    """The columns of a TransactionLineRecord, which are much cheaper to compare and insert."""
+
+    transaction_key: str
+    seller_sku_id: int
+    kind: TransactionKind
+    posted_at: datetime
+    order_id: str | None
+    unit_count: int
+    revenue: Decimal
+    net_proceeds: Decimal
 
 
 async def store_transactions(
@@ -29,27 +43,20 @@ async def store_transactions(
     earliest_by_key = {transaction.key: transaction for transaction in latest_first}
     sku_ids = await _upsert_skus(session, user_id, earliest_by_key.values())
     stored_lines_by_key = await _load_lines(session, user_id, earliest_by_key)
-    new_key_count = len(earliest_by_key) - len(stored_lines_by_key)
 
-    removed_lines: list[TransactionLineRecord] = []
-    added_lines: list[TransactionLineRecord] = []
+    removed_lines: list[LineValues] = []
+    added_lines: list[LineValues] = []
     for key, transaction in earliest_by_key.items():
-        stored_lines = stored_lines_by_key.get(key, [])
-        lines = _build_lines(user_id, transaction, sku_ids)
+        stored_lines = stored_lines_by_key.get(key, set())
+        lines = _build_lines(transaction, sku_ids)
         is_later_copy = any(line.posted_at < transaction.posted_at for line in stored_lines)
-        is_unchanged = set(map(_get_line_values, lines)) == set(map(_get_line_values, stored_lines))
-        if not is_later_copy and not is_unchanged:
+        if lines != stored_lines and not is_later_copy:
             removed_lines += stored_lines
             added_lines += lines
 
-    removed_ids = [line.id for line in removed_lines]
-    await session.execute(
-        delete(TransactionLineRecord).where(TransactionLineRecord.id.in_(removed_ids))
-    )
-    session.add_all(added_lines)
-    changed_sku_ids = {line.seller_sku_id for line in removed_lines + added_lines}
-    await flag_skus(session, SellerSkuRecord.id.in_(changed_sku_ids), user_id=user_id)
-    return new_key_count
+    if added_lines:
+        await _replace_lines(session, user_id, removed_lines, added_lines)
+    return len(earliest_by_key) - len(stored_lines_by_key)
 
 
 async def store_inventory(
@@ -133,25 +140,24 @@ async def _upsert_skus(
 
 async def _load_lines(
     session: AsyncSession, user_id: UUID, keys: Iterable[str]
-) -> dict[str, list[TransactionLineRecord]]:
-    lines_by_key = defaultdict(list)
-    for line in await session.scalars(
-        select(TransactionLineRecord)
-        .filter_by(user_id=user_id)
-        .where(TransactionLineRecord.transaction_key.in_(keys))
-    ):
-        lines_by_key[line.transaction_key].append(line)
+) -> dict[str, set[LineValues]]:
+    rows = await session.execute(
+        select(*(getattr(TransactionLineRecord, name) for name in LineValues._fields)).where(
+            TransactionLineRecord.user_id == user_id,
+            TransactionLineRecord.transaction_key.in_(keys),
+        )
+    )
+    lines_by_key = defaultdict(set)
+    for row in rows:
+        lines_by_key[row.transaction_key].add(LineValues(*row))
     return lines_by_key
 
 
-def _build_lines(
-    user_id: UUID, transaction: Transaction, sku_ids: dict[SkuKey, int]
-) -> list[TransactionLineRecord]:
-    return [
-        TransactionLineRecord(
-            user_id=user_id,
-            seller_sku_id=sku_ids[_build_sku_key(transaction.currency, line)],
+def _build_lines(transaction: Transaction, sku_ids: dict[SkuKey, int]) -> set[LineValues]:
+    return {
+        LineValues(
             transaction_key=transaction.key,
+            seller_sku_id=sku_ids[_build_sku_key(transaction.currency, line)],
             kind=transaction.kind,
             posted_at=transaction.posted_at,
             order_id=transaction.order_id,
@@ -160,7 +166,28 @@ def _build_lines(
             net_proceeds=line.net_proceeds,
         )
         for line in transaction.lines
-    ]
+    }
+
+
+async def _replace_lines(
+    session: AsyncSession,
+    user_id: UUID,
+    removed_lines: list[LineValues],
+    added_lines: list[LineValues],
+) -> None:
+    removed_keys = [line.transaction_key for line in removed_lines]
+    await session.execute(
+        delete(TransactionLineRecord).where(
+            TransactionLineRecord.user_id == user_id,
+            TransactionLineRecord.transaction_key.in_(removed_keys),
+        )
+    )
+    await session.execute(
+        insert(TransactionLineRecord).execution_options(render_nulls=True),
+        [line._asdict() | {"user_id": user_id} for line in added_lines],
+    )
+    changed_sku_ids = {line.seller_sku_id for line in removed_lines + added_lines}
+    await flag_skus(session, SellerSkuRecord.id.in_(changed_sku_ids), user_id=user_id)
 
 
 def _set_stock(

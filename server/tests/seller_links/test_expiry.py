@@ -40,6 +40,20 @@ async def test_revocation_expires_the_link_despite_a_cached_access_token(amazon,
     assert await get_link_status(linked_client) == "expired"
 
 
+async def test_revoked_token_does_not_expire_the_relink_that_replaced_it(
+    amazon, linked_client, user, link_seller
+):
+    async def relink_during_call(_operation, _request):
+        await link_seller(user)
+        amazon.revoked_refresh_tokens.add("refresh-SELLER1")
+
+    amazon.intercept_call = relink_during_call
+
+    await linked_client.get(RESTRICTION_PATH)
+
+    assert await get_link_status(linked_client) == "linked"
+
+
 async def test_lookup_falls_back_to_the_operator_in_the_same_marketplace(
     amazon, client, user, link_seller
 ):

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.buy_lists.models import BuyItemRecord
 from aisleworth.core.database.engine import Database
-from aisleworth.core.schemas import FulfillmentChannel
+from aisleworth.core.schemas import Currency, FulfillmentChannel
 from aisleworth.integrations.amazon.transactions import TransactionKind
 from aisleworth.sales.models import MISSING_IDENTIFIER, LedgerEntryRecord, SellerSkuRecord
 from aisleworth.sales.reports.scope import SALES_KINDS, ReportScope
@@ -28,12 +28,13 @@ async def list_product_sales(database: Database, scope: ReportScope) -> ProductS
                 .group_by(LedgerEntryRecord.currency)
             )
         ).all()
+        used_currencies = {scope.linked_currency, *(currency for currency, _ in first_dates)}
         return ProductSalesList(
             currency=scope.linked_currency,
             products=await _load_products(session, scope, recent_start),
             matched_counts_by_item_id=await _count_matched_units(session, scope, recent_start),
-            currencies=[currency for currency, _ in first_dates],
-            first_date=min((first_date for _, first_date in first_dates), default=None),
+            currencies=[currency for currency in Currency if currency in used_currencies],
+            first_date=min((first_date for _, first_date in first_dates), default=scope.today),
         )
 
 

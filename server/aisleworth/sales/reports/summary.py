@@ -6,7 +6,8 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, and_, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Text, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.database.engine import Database
@@ -26,6 +27,8 @@ from aisleworth.sales.schemas import (
     SalesSummary,
     SkuSales,
 )
+
+_PURCHASE_SALES_ADAPTER = TypeAdapter(list[PurchaseSales])
 
 
 class Subtotal(NamedTuple):
@@ -135,11 +138,11 @@ async def _load_subtotals(session: AsyncSession, in_period: ColumnElement[bool])
 async def _load_purchase_sales(
     session: AsyncSession, in_period: ColumnElement[bool]
 ) -> list[PurchaseSales]:
-    rows = await session.execute(
+    totals = (
         select(
             LedgerEntryRecord.item_id,
             func.sum(LedgerEntryRecord.unit_count).label("unit_count"),
-            func.sum(LedgerEntryRecord.profit).label("profit"),
+            func.sum(LedgerEntryRecord.profit).cast(Text).label("profit"),
         )
         .where(
             in_period,
@@ -147,8 +150,11 @@ async def _load_purchase_sales(
             LedgerEntryRecord.item_id.is_not(None),
         )
         .group_by(LedgerEntryRecord.item_id)
+        .subquery()
     )
-    return [PurchaseSales.model_validate(row) for row in rows]
+    # There can be thousands of rows, and one JSON value is read several times faster.
+    totals_json = await session.scalar(select(func.json_agg(totals.table_valued()).cast(Text)))
+    return _PURCHASE_SALES_ADAPTER.validate_json(totals_json or "[]")
 
 
 async def _load_sku_sales(session: AsyncSession, in_period: ColumnElement[bool]) -> list[SkuSales]:
