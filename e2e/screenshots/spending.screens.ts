@@ -10,7 +10,13 @@ import {createSession, type Session} from '../support/devServer';
 import {test} from '../support/fixtures';
 import {createUserClient} from '../support/records';
 import {DEFAULT_PRODUCT} from '../support/samples';
-import {captureScreen, holdRequests, pressButton, waitForText} from './steps';
+import {
+  captureScreen,
+  closeBottomSheet,
+  holdRequests,
+  pressButton,
+  waitForText,
+} from './steps';
 
 /** One purchase a month, from January. */
 const PURCHASES = [
@@ -58,8 +64,8 @@ async function createPurchases(session: Session, currency: Currency) {
 }
 
 async function openReport(page: Page) {
-  await openTab(page, 'Buy Lists');
-  await pressButton(page, 'Spending report');
+  await openTab(page, 'Reports');
+  await page.getByRole('radio', {name: 'Spending'}).click();
 }
 
 test.use({isSignedIn: false});
@@ -72,12 +78,14 @@ test('report', async ({page, device, session}) => {
   await page.getByRole('slider').click();
   await captureScreen(page, 'spending-by-month');
 
+  await pressButton(page, /^Spent in/);
   await page.getByRole('radio', {name: 'CAD'}).click();
-  await page.getByRole('radio', {name: 'By supplier'}).click();
+  await closeBottomSheet(page);
+  await pressButton(page, 'By supplier');
   await page.mouse.wheel(0, 300);
   await captureScreen(page, 'spending-by-supplier');
 
-  await pressButton(page, 'Export 2026 purchases');
+  await pressButton(page, 'Export');
   await captureScreen(page, 'spending-export');
 });
 

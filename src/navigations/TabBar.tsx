@@ -31,39 +31,35 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
-      {TABS.filter(tab => state.routeNames.includes(tab.routeName)).map(
-        ({routeName, label, icon}) => {
-          const isSelected = state.routeNames[state.index] === routeName;
-          const color = isSelected ? 'accent' : 'textMuted';
-          const backgroundColor = isSelected
-            ? colors.accentTint
-            : colors.surface;
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => openTab(routeName)}
-              style={styles.tab}>
-              <View style={[styles.iconFrame, {backgroundColor}]}>
-                <Icon
-                  name={isSelected ? icon : `${icon}-outline`}
-                  size={22}
-                  color={color}
-                />
-              </View>
-              <AppText
-                variant="footnoteStrong"
+      {TABS.map(({routeName, label, icon}) => {
+        const isSelected = state.routeNames[state.index] === routeName;
+        const color = isSelected ? 'accent' : 'textMuted';
+        const backgroundColor = isSelected ? colors.accentTint : colors.surface;
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => openTab(routeName)}
+            style={styles.tab}>
+            <View style={[styles.iconFrame, {backgroundColor}]}>
+              <Icon
+                name={isSelected ? icon : `${icon}-outline`}
+                size={22}
                 color={color}
-                isFitted
-                style={styles.label}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        },
-      )}
+              />
+            </View>
+            <AppText
+              variant="footnoteStrong"
+              color={color}
+              isFitted
+              style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

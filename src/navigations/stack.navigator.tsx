@@ -13,11 +13,11 @@ import {ListDetailScreen} from '../screens/buyLists/listDetail.screen';
 import {PriceSheetDetailScreen} from '../screens/priceSheets/priceSheetDetail.screen';
 import {PriceSheetsScreen} from '../screens/priceSheets/priceSheets.screen';
 import {ProductDetailScreen} from '../screens/productDetail/productDetail.screen';
+import {SkuCostsScreen} from '../screens/reports/profit/skuCosts.screen';
 import {ProductResultsScreen} from '../screens/scan/productResults.screen';
 import {ScanHistoryScreen} from '../screens/scan/scanHistory.screen';
 import {ListingPickerScreen} from '../screens/search/listingPicker.screen';
 import {CategoryRanksScreen} from '../screens/settings/categoryRanks.screen';
-import {SpendingReportScreen} from '../screens/spending/spendingReport.screen';
 import type {RootStackParamList} from '../types/navigation';
 import {TabNavigator} from './tab.navigator';
 
@@ -48,7 +48,7 @@ export function StackNavigator() {
         <Stack.Screen name="ScanHistory" component={ScanHistoryScreen} />
         <Stack.Screen name="ListingPicker" component={ListingPickerScreen} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-        <Stack.Screen name="SpendingReport" component={SpendingReportScreen} />
+        <Stack.Screen name="SkuCosts" component={SkuCostsScreen} />
         <Stack.Screen name="CategoryRanks" component={CategoryRanksScreen} />
         <Stack.Screen name="PriceSheets" component={PriceSheetsScreen} />
         <Stack.Screen

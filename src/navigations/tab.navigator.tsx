@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import {BuyListsScreen} from '../screens/buyLists/buyLists.screen';
+import {ReportsScreen} from '../screens/reports/reports.screen';
 import {ScanScreen} from '../screens/scan/scan.screen';
 import {SearchScreen} from '../screens/search/search.screen';
 import {SettingsScreen} from '../screens/settings/settings.screen';
@@ -22,6 +23,7 @@ export function TabNavigator() {
       <Tab.Screen name="Scan" component={ScanScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="BuyLists" component={BuyListsScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -12,6 +12,7 @@ import {outboxSlice} from './outbox.slice';
 import {productsSlice} from './products/products.slice';
 import {profileSlice} from './profile.slice';
 import {recordsSlice} from './records.slice';
+import {salesSlice} from './sales/sales.slice';
 import {scansSlice} from './scans/scans.slice';
 
 export interface ThunkServices {
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   productsSlice,
   profileSlice,
   recordsSlice,
+  salesSlice,
   scansSlice,
 );
 

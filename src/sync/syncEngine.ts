@@ -1,10 +1,12 @@
 import {hasErrorCode} from '../services/api/apiError';
 import {selectPendingEntries} from '../store/outbox.slice';
+import {selectSellerLink} from '../store/profile.slice';
 import {loadStoredItems} from '../store/records.thunks';
 import type {AppStore, AppThunk} from '../store/store';
 import {createLookupQueue} from './lookups/lookupQueue';
 import {createProfitBackfill} from './profitBackfill';
 import {pullAccount, pullBuyLists, pullParameters} from './pull';
+import {pullSales} from './pullSales';
 import {replayOutbox} from './replayOutbox';
 import {createSerialTask} from './serialTask';
 import {pullServerState} from './serverState';
@@ -52,6 +54,7 @@ export function createSyncEngine(
   const syncOutbox = createTask(replayOutbox(), syncProfits);
   const syncBuyLists = createTask(pullBuyLists(), syncProfits);
   const syncParameters = createTask(pullParameters());
+  const syncSales = createTask(pullSales());
   const syncAccount = createTask(pullAccount());
   const lookupQueue = createLookupQueue(store, onError);
 
@@ -61,28 +64,35 @@ export function createSyncEngine(
       updateServerState().then(syncOutbox, onError),
       syncBuyLists(),
       syncParameters(),
+      syncSales(),
       // Another phone may have changed the marketplace that lookups use.
       syncAccount().then(lookupQueue.resume),
     ]);
   }
 
-  /** Sends each new edit or scan, and returns the unsubscribe function. */
+  /** Syncs after each new edit, scan or seller link, and returns the unsubscribe function. */
   function subscribeToQueues(): () => void {
     let previousState = getState();
     const unsubscribeFromScans = lookupQueue.subscribe();
-    const unsubscribeFromOutbox = store.subscribe(() => {
+    const unsubscribeFromStore = store.subscribe(() => {
       const state = getState();
       const hasNewEntry =
         selectPendingEntries(state).length >
         selectPendingEntries(previousState).length;
+      const hasLinkChanged =
+        selectSellerLink(state).linkedAt !==
+        selectSellerLink(previousState).linkedAt;
       previousState = state;
 
       if (hasNewEntry) {
         void syncOutbox();
       }
+      if (hasLinkChanged) {
+        void syncSales();
+      }
     });
     return () => {
-      unsubscribeFromOutbox();
+      unsubscribeFromStore();
       unsubscribeFromScans();
     };
   }
@@ -93,6 +103,7 @@ export function createSyncEngine(
     syncBuyLists,
     syncParameters,
     syncProfits,
+    syncSales,
     subscribeToQueues,
   };
 }

@@ -49,6 +49,7 @@ export function createSyncScheduler({
     buy_lists: engine.syncBuyLists,
     parameters: engine.syncParameters,
     price_sheets: refreshPriceSheets,
+    sales: engine.syncSales,
   };
 
   async function syncNow(): Promise<void> {
@@ -136,5 +137,5 @@ export function createSyncScheduler({
     };
   }
 
-  return {startSync, syncNow};
+  return {startSync, syncNow, syncSales: engine.syncSales};
 }

@@ -78,6 +78,7 @@ export async function openUserSession({
     store,
     startBackgroundTasks,
     syncNow: scheduler.syncNow,
+    syncSales: scheduler.syncSales,
     signOut: () => closeSession(null),
     deleteAccount,
   };

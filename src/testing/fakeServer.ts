@@ -20,6 +20,7 @@ import {
 } from './factories';
 import {type FakeApi, FakeErrorResponse, installFakeApi} from './fakeApi';
 import {addRecordHandlers} from './fakeRecordRoutes';
+import {buildFirstImport, setSalesHandlers} from './salesFactories';
 
 export interface ServerData {
   account: Account;
@@ -60,6 +61,7 @@ export function installFakeServer(overrides: Partial<ServerData> = {}) {
   addSellerLinkHandlers(api, data);
   addProductHandlers(api, data);
   addRecordHandlers(api, data);
+  setSalesHandlers(api, {salesImport: buildFirstImport()});
 
   return {...api, data};
 }

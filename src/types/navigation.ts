@@ -5,12 +5,13 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Condition, FulfillmentChannel} from './api';
+import type {Condition, Currency, FulfillmentChannel} from './api';
 
 export type TabParamList = {
   Scan: undefined;
   Search: undefined;
   BuyLists: undefined;
+  Reports: undefined;
   Settings: undefined;
 };
 
@@ -36,7 +37,7 @@ export type RootStackParamList = {
   ScanHistory: undefined;
   ListingPicker: {scanId: string};
   ListDetail: {listId: string};
-  SpendingReport: undefined;
+  SkuCosts: {from: string; to: string; currency: Currency};
   CategoryRanks: undefined;
   PriceSheets: undefined;
   PriceSheetDetail: {priceSheetId: string};

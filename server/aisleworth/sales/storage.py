@@ -4,8 +4,8 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from decimal import Decimal
-from typing import NamedTuple
 from operator import attrgetter
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import delete, func, or_, select, update
@@ -15,7 +15,11 @@ from sqlalchemy.orm import aliased
 
 from aisleworth.core.schemas import Currency
 from aisleworth.integrations.amazon.inventory import SkuInventory
-from aisleworth.integrations.amazon.transactions import Transaction, TransactionKind, TransactionLine
+from aisleworth.integrations.amazon.transactions import (
+    Transaction,
+    TransactionKind,
+    TransactionLine,
+)
 from aisleworth.sales.ledger import flag_skus
 from aisleworth.sales.models import MISSING_IDENTIFIER, SellerSkuRecord, TransactionLineRecord
 

@@ -52,7 +52,11 @@ class AmazonAccess:
             return await self._send_throttled(request, seller_token, is_reserved)
         except InvalidGrantError:
             async with context.database.begin() as session:
-                await expire_seller_link(session, link_id=credential.link_id, encrypted_refresh_token=credential.encrypted_refresh_token)
+                await expire_seller_link(
+                    session,
+                    link_id=credential.link_id,
+                    encrypted_refresh_token=credential.encrypted_refresh_token,
+                )
         return await self.drop_credential().send_request(request)
 
     async def _send_throttled(

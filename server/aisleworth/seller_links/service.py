@@ -71,12 +71,15 @@ async def delete_seller_link(session: AsyncSession, *, user_id: UUID) -> None:
     await publish_change(session, user_id=user_id, topic=Topic.ACCOUNT)
 
 
-async def expire_seller_link(session: AsyncSession, *, link_id: UUID, encrypted_refresh_token: str) -> None:
+async def expire_seller_link(
+    session: AsyncSession, *, link_id: UUID, encrypted_refresh_token: str
+) -> None:
     """Discard a revoked token and queue one notice, unless it was discarded or replaced already."""
     user_id = await session.scalar(
         update(SellerLinkRecord)
         .where(
-            SellerLinkRecord.id == link_id, SellerLinkRecord.encrypted_refresh_token == encrypted_refresh_token
+            SellerLinkRecord.id == link_id,
+            SellerLinkRecord.encrypted_refresh_token == encrypted_refresh_token,
         )
         .values(encrypted_refresh_token=None, expiry_notice_due_at=datetime.now(UTC))
         .returning(SellerLinkRecord.user_id)

@@ -6,13 +6,20 @@ import type {
   ProductInputs,
   ProductRecord,
 } from '../../models/product/productRecord';
+import type {SalesOverview} from '../../models/sales/salesOverview';
 import type {PendingPurchase, Scan} from '../../models/scans/scan';
 import type {OutboxEntry} from '../../models/sync/outbox';
 import type {KeyValueStorage} from '../../platform/platform';
-import type {Account, BuyItem, BuyList, UserParameters} from '../../types/api';
+import type {
+  Account,
+  BuyItem,
+  BuyList,
+  ProductSales,
+  UserParameters,
+} from '../../types/api';
 import {getUserKeyPrefix} from './storageKeys';
 
-/** The id of the one value in `account`, `parameters` and `preferences`. */
+/** The id of the one value in a collection such as `account`. */
 export const SINGLETON_ID = 'current';
 
 /** Limits how long parsing one read's values blocks the JavaScript thread. */
@@ -47,6 +54,8 @@ interface Collections {
   pendingPurchases: PendingPurchase;
   products: ProductRecord;
   productInputs: Partial<ProductInputs>;
+  salesOverview: SalesOverview | null;
+  productSales: ProductSales;
   queryCache: {queryKey: QueryKey; data: unknown; updatedAtMs: number};
 }
 

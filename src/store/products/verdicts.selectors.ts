@@ -16,6 +16,7 @@ import {
   type Scan,
   type ScanInputs,
 } from '../../models/scans/scan';
+import type {Ownership} from '../../models/verdict/ownership';
 import {
   combineVerdicts,
   evaluateVerdict,
@@ -24,6 +25,7 @@ import {
 } from '../../models/verdict/verdict';
 import type {UserParameters} from '../../types/api';
 import {selectParameters} from '../records.selectors';
+import {selectOwnership} from '../sales/sales.selectors';
 import {selectLookupError, selectScans} from '../scans/scans.selectors';
 import type {RootState} from '../store';
 import {selectProductInputs, selectProductState} from './products.selectors';
@@ -67,6 +69,7 @@ export function selectProductVerdict(
     inputs,
     selectProductInputs(state, asin),
     selectParameters(state),
+    selectOwnership(state, asin),
     asOf,
     queuedParts,
   );
@@ -118,6 +121,7 @@ const evaluateProduct = weakMapMemoize(
     scanInputs: ScanInputs,
     productInputs: Partial<ProductInputs> | undefined,
     parameters: UserParameters,
+    ownership: Ownership | null,
     asOf: string,
     queuedParts: readonly PartName[],
   ): Verdict | null => {
@@ -139,7 +143,7 @@ const evaluateProduct = weakMapMemoize(
     return evaluateVerdict(listing, inputs, {
       parameters,
       sellerLinkStatus: sellerLink.status,
-      ownership: null,
+      ownership,
       asOf: new Date(asOf),
     });
   },

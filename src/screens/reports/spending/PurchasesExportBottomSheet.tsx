@@ -1,10 +1,10 @@
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
+import {useBottomSheetControls} from '../../../components/bottomSheet/BottomSheetModal';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
 import {AppText} from '../../../components/ui/AppText';
 import {Card} from '../../../components/ui/Card';
 import {Notice} from '../../../components/ui/feedback/Notice';
-import {IconTile} from '../../../components/ui/IconTile';
 import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {
   buildPurchasesFile,
@@ -19,15 +19,14 @@ import {joinDetails} from '../../../utils/text';
 interface PurchasesExportBottomSheetProps {
   report: SpendingReport;
   scopes: readonly ReportScope[];
-  onClose: () => void;
 }
 
 export function PurchasesExportBottomSheet({
   report,
   scopes,
-  onClose,
 }: PurchasesExportBottomSheetProps) {
   const {year, currency, totals} = report;
+  const {requestClose} = useBottomSheetControls();
   const title = formatExportTitle(report);
   const otherCurrencyScope = scopes.find(
     scope => scope.year === year && scope.currency !== currency,
@@ -41,12 +40,12 @@ export function PurchasesExportBottomSheet({
         <ExportButtons
           title={title}
           buildFiles={() => [buildPurchasesFile(report)]}
-          onExported={onClose}
+          onExported={requestClose}
         />
       }>
       <Card isInset>
         <SummaryRow
-          leading={<IconTile icon="document-text-outline" />}
+          icon="document-text-outline"
           title={title}
           subtitle={joinDetails([
             formatCount(totals.itemCount, 'row'),

@@ -7,15 +7,15 @@ import {
   findClosestScope,
   type ReportScope,
   splitByScope,
-} from '../../models/buyLists/spending';
-import {useAppSelector} from '../../store/hooks';
-import {selectCurrency} from '../../store/profile.slice';
+} from '../../../models/buyLists/spending';
+import {useAppSelector} from '../../../store/hooks';
+import {selectCurrency} from '../../../store/profile.slice';
 import {
   selectHasPulledLists,
   selectItems,
   selectLists,
-} from '../../store/records.selectors';
-import type {RootState} from '../../store/store';
+} from '../../../store/records.selectors';
+import type {RootState} from '../../../store/store';
 
 /**
  * Selects the purchases of each year and currency. There are none until every

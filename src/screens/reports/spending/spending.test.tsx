@@ -1,23 +1,23 @@
 import {screen} from '@testing-library/react-native';
 
-import {CHART_WIDTH, layOutChart, touchChart} from '../../testing/charts';
-import {sendLiveUpdate, setOnline} from '../../testing/deviceEvents';
+import {CHART_WIDTH, layOutChart, touchChart} from '../../../testing/charts';
+import {sendLiveUpdate, setOnline} from '../../../testing/deviceEvents';
 import {
   buildAccount,
   buildItem,
   buildList,
   CANADIAN_SELLER,
-} from '../../testing/factories';
-import {listSentWrites} from '../../testing/fakeRecordRoutes';
-import {installFakeServer} from '../../testing/fakeServer';
+} from '../../../testing/factories';
+import {listSentWrites} from '../../../testing/fakeRecordRoutes';
+import {installFakeServer} from '../../../testing/fakeServer';
 import {
   getBottomSheet,
   openTab,
   pressControl,
   renderApp,
   type RenderOptions,
-} from '../../testing/renderApp';
-import {renderAddBottomSheet} from '../../testing/userFlows';
+} from '../../../testing/renderApp';
+import {renderAddBottomSheet} from '../../../testing/userFlows';
 
 const LISTS = [
   buildList(),
@@ -40,8 +40,8 @@ const CANADIAN_ITEM = buildItem({
 const ITEMS = [JANUARY_ITEM, LAST_YEAR_ITEM, CANADIAN_ITEM];
 
 async function openReport(): Promise<void> {
-  await openTab('Buy Lists');
-  await pressControl('Spending report');
+  await openTab('Reports');
+  await pressControl('Spending', 'radio');
 }
 
 async function renderReport(options?: RenderOptions) {
@@ -64,14 +64,14 @@ describe('breakdown', () => {
     await renderReport();
 
     expect(getBreakdownRow()).toHaveTextContent(
-      ['January', '$30.00', '3 units · 100% of cost', 'Profit $21.00'].join(''),
+      ['January', '$30.00', '3 units · $21.00 projected profit'].join(''),
     );
   });
 
   it('groups by supplier', async () => {
     await renderReport();
 
-    await pressControl('By supplier', 'radio');
+    await pressControl('By supplier');
 
     expect(getBreakdownRow()).toHaveTextContent(/^Northgate Mart\$30\.00/);
   });
@@ -79,6 +79,7 @@ describe('breakdown', () => {
   it('switches to another year', async () => {
     await renderReport();
 
+    await pressControl(/^Spent in 2027/);
     await pressControl('2026', 'radio');
 
     expect(getBreakdownRow()).toHaveTextContent(/^November\$4\.25/);
@@ -87,7 +88,9 @@ describe('breakdown', () => {
   it('switches to another currency', async () => {
     await renderReport();
 
+    await pressControl(/^Spent in 2027/);
     await pressControl('CAD', 'radio');
+    await pressControl('2027', 'radio');
 
     expect(getBreakdownRow()).toHaveTextContent(/^JanuaryCA\$55\.00/);
   });
@@ -95,22 +98,24 @@ describe('breakdown', () => {
   it("starts in the marketplace's currency", async () => {
     await renderReport({account: buildAccount({sellerLink: CANADIAN_SELLER})});
 
-    expect(screen.getByRole('radio', {name: 'CAD'})).toBeChecked();
+    expect(getBreakdownRow()).toHaveTextContent(/^JanuaryCA\$55\.00/);
   });
 
   it('starts in the latest year with purchases when this year has none', async () => {
     await renderReport({items: [LAST_YEAR_ITEM]});
 
-    expect(screen.getByRole('radio', {name: '2026'})).toBeChecked();
+    expect(screen.getByText('Spent in 2026')).toBeOnTheScreen();
   });
 
   it('offers no currency choice when all purchases share one', async () => {
     await renderReport({items: [JANUARY_ITEM]});
 
+    await pressControl(/^Spent in 2027/);
+
     expect(screen.queryByRole('radio', {name: 'USD'})).toBeNull();
   });
 
-  it('shows an unknown profit as a dash and not as zero', async () => {
+  it('does not show an unknown profit as zero', async () => {
     await renderReport({
       items: [buildItem({feeEstimate: null})],
       // With no listing, the app cannot backfill the profit.
@@ -118,7 +123,7 @@ describe('breakdown', () => {
     });
 
     expect(getBreakdownRow()).toHaveTextContent(
-      /Profit —Profit leaves out 1 item/,
+      /1 unit · 1 item with no profit figure$/,
     );
   });
 
@@ -134,48 +139,24 @@ describe('breakdown', () => {
   });
 });
 
-describe('chart', () => {
-  it.each([
-    [0, 'Jan · Cost $30.00 · Profit $21.00'],
-    [CHART_WIDTH, 'Dec · No purchases'],
-  ])('reads a touch at x=%d as "%s"', async (x, expected) => {
-    await renderReport();
-    layOutChart();
+it.each([
+  [0, 'January · $30.00'],
+  [CHART_WIDTH, 'December · $0.00'],
+])('reads a touch on the chart at x=%d as "%s"', async (x, expected) => {
+  await renderReport();
+  layOutChart();
 
-    touchChart(x);
+  touchChart(x);
 
-    expect(
-      screen.getByText(expected, {includeHiddenElements: true}),
-    ).toBeOnTheScreen();
-  });
-
-  it('draws bars in proportion to their amounts', async () => {
-    await renderReport({
-      items: [buildItem({buyCost: '10.00'})],
-    });
-
-    layOutChart();
-
-    const [costBar, profitBar] = screen.getAllByTestId('month-bar');
-    expect(profitBar?.props.height / costBar?.props.height).toBeCloseTo(0.7);
-  });
-
-  it("draws a loss downward from the cost bar's base", async () => {
-    await renderReport({items: [buildItem({buyCost: '22.00'})]});
-
-    layOutChart();
-
-    const [costBar, lossBar] = screen.getAllByTestId('month-bar');
-    expect(lossBar?.props.y).toBeCloseTo(
-      costBar?.props.y + costBar?.props.height,
-    );
-  });
+  expect(
+    screen.getByText(expected, {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
 });
 
 describe('export', () => {
   it('shares the shown year and currency as one CSV', async () => {
     const {platform} = await renderReport();
-    await pressControl('Export 2027 purchases');
+    await pressControl('Export');
 
     await pressControl('Share');
 
@@ -193,7 +174,7 @@ describe('export', () => {
   it('emails the CSV', async () => {
     const {server} = await renderReport();
     server.setHandler('POST /exports/email', () => null);
-    await pressControl('Export 2027 purchases');
+    await pressControl('Export');
 
     await pressControl('Email to me');
 
@@ -209,7 +190,7 @@ describe('export', () => {
 
   it('does not mark the items as exported', async () => {
     const {server} = await renderReport();
-    await pressControl('Export 2027 purchases');
+    await pressControl('Export');
 
     await pressControl('Share');
 
@@ -219,7 +200,7 @@ describe('export', () => {
   it('says that the year has purchases in another currency', async () => {
     await renderReport();
 
-    await pressControl('Export 2027 purchases');
+    await pressControl('Export');
 
     expect(
       getBottomSheet().getByText(/You also bought in CAD in 2027/),
@@ -243,7 +224,7 @@ describe('states', () => {
     await renderReport({server});
 
     expect(
-      screen.getByRole('progressbar', {name: 'Loading chart'}),
+      screen.getByRole('progressbar', {name: 'Loading'}),
     ).toBeOnTheScreen();
   });
 

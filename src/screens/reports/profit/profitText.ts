@@ -1,0 +1,66 @@
+import dayjs from 'dayjs';
+
+import {formatMoney} from '../../../models/pricing/money';
+import {calculatePercent} from '../../../models/pricing/profit';
+import type {Period} from '../../../models/sales/periods';
+import type {ProfitGroup} from '../../../models/sales/profitReport';
+import type {Currency, SalesSummary} from '../../../types/api';
+import {formatCount, formatNumber, formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+
+const BAR_DATE_FORMATS = {day: 'MMM D', week: '[Week of] MMM D', month: 'MMMM'};
+
+export function formatPeriod(period: Period): string {
+  switch (period.type) {
+    case 'days':
+      return `Last ${period.dayCount} days`;
+    case 'month':
+      return period.monthsAgo === 0 ? 'This month' : 'Last month';
+    case 'year':
+      return String(period.year);
+  }
+}
+
+/** For example "Last 30 days, on 412 of 421 units" while some sales have no cost. */
+export function formatProfitLabel(
+  period: Period,
+  summary: SalesSummary | undefined,
+): string {
+  if (!summary?.uncostedUnitCount) {
+    return formatPeriod(period);
+  }
+  const costedCount = Math.max(summary.costedSales.unitCount, 0);
+  const totalText = formatCount(
+    costedCount + summary.uncostedUnitCount,
+    'unit',
+  );
+  return `${formatPeriod(period)}, on ${formatNumber(costedCount)} of ${totalText}`;
+}
+
+export function formatBarDate(
+  date: string,
+  unit: keyof typeof BAR_DATE_FORMATS,
+): string {
+  return dayjs(date).format(BAR_DATE_FORMATS[unit]);
+}
+
+/** For example "188 units · 94% of what you projected". */
+export function describeGroup(
+  {unitCount, comparison}: ProfitGroup,
+  currency: Currency,
+): string {
+  const unitsText =
+    unitCount < 0
+      ? `${formatNumber(-unitCount)} refunded`
+      : formatCount(unitCount, 'unit');
+  if (comparison === null || unitCount <= 0) {
+    return unitsText;
+  }
+  const {realized, projected} = comparison;
+  // A percentage would mislead if either amount were a loss.
+  const comparisonText =
+    realized.gte(0) && projected.gt(0)
+      ? `${formatPercent(calculatePercent(realized, projected))} of what you projected`
+      : `You projected ${formatMoney(projected, currency)}`;
+  return joinDetails([unitsText, comparisonText]);
+}

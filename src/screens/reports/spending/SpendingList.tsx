@@ -1,0 +1,106 @@
+import {useState} from 'react';
+
+import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
+import {getProfitTone} from '../../../components/purchase/profitTone';
+import {OfflineNotice} from '../../../components/sync/OfflineNotice';
+import {Card} from '../../../components/ui/Card';
+import {Metric, MetricRow} from '../../../components/ui/Metric';
+import {ScreenList} from '../../../components/ui/screen/ScreenContent';
+import {SectionTitle} from '../../../components/ui/SectionTitle';
+import type {
+  SpendingGroup,
+  SpendingReport,
+} from '../../../models/buyLists/spending';
+import {formatMoney} from '../../../models/pricing/money';
+import {calculatePercent} from '../../../models/pricing/profit';
+import {formatCount, formatNumber, formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import {ShareRow} from '../components/ShareRow';
+
+const GROUPING_LABELS = {month: 'By month', supplier: 'By supplier'};
+
+export function SpendingList({report}: {report: SpendingReport}) {
+  const [grouping, setGrouping] =
+    useState<keyof typeof GROUPING_LABELS>('month');
+  const otherGrouping = grouping === 'month' ? 'supplier' : 'month';
+  const groups =
+    grouping === 'month'
+      ? report.months.filter(month => month.totals.itemCount > 0).reverse()
+      : report.suppliers;
+
+  return (
+    <ScreenList
+      isGrouped
+      header={
+        <>
+          <OfflineNotice detail="Showing saved purchases." />
+          <YearTotalsCard report={report} />
+          <PendingPurchasesNotice />
+          <SectionTitle
+            title={GROUPING_LABELS[grouping]}
+            action={{
+              label: GROUPING_LABELS[otherGrouping],
+              onPress: () => setGrouping(otherGrouping),
+            }}
+          />
+        </>
+      }
+      data={groups}
+      keyExtractor={group => group.id}
+      renderItem={({item: group}) => <GroupRow group={group} report={report} />}
+    />
+  );
+}
+
+function YearTotalsCard({
+  report: {totals, currency},
+}: {
+  report: SpendingReport;
+}) {
+  const {itemCount, unitCount, cost, profit, roiPercent} = totals;
+  return (
+    <Card>
+      <MetricRow>
+        <Metric
+          label="Units"
+          value={formatNumber(unitCount)}
+          note={formatCount(itemCount, 'item')}
+        />
+        <Metric
+          label="Average cost"
+          value={formatMoney(cost.div(unitCount), currency)}
+          note="a unit"
+        />
+        <Metric
+          label="Projected profit"
+          value={formatMoney(profit, currency)}
+          note={`${formatPercent(roiPercent)} ROI`}
+          color={getProfitTone(profit)}
+        />
+      </MetricRow>
+    </Card>
+  );
+}
+
+interface GroupRowProps {
+  group: SpendingGroup;
+  report: SpendingReport;
+}
+
+/** The totals of a month or a supplier. Its bar is its share of the year's cost. */
+function GroupRow({group: {name, totals}, report}: GroupRowProps) {
+  const {unitCount, cost, profit, missingProfitCount} = totals;
+  return (
+    <ShareRow
+      title={name || 'No supplier'}
+      amount={formatMoney(cost, report.currency)}
+      barPercent={calculatePercent(cost, report.totals.cost)}
+      caption={joinDetails([
+        formatCount(unitCount, 'unit'),
+        profit && `${formatMoney(profit, report.currency)} projected profit`,
+        missingProfitCount > 0 &&
+          `${formatCount(missingProfitCount, 'item')} with no profit figure`,
+      ])}
+    />
+  );
+}
