@@ -1,6 +1,8 @@
 import type {Condition} from '../types/api';
 import type {ExportFormat} from './buyLists/buyListExport';
 
+export type SourcingType = 'clearance' | 'usedBooks' | 'wholesale';
+
 /** Choices that this phone remembers. They are not synced. */
 export interface Preferences {
   lastListId: string | null;
@@ -8,6 +10,13 @@ export interface Preferences {
   bookCondition: Condition;
   exportFormat: ExportFormat;
   isContinuousScanEnabled: boolean;
+  isSoundEnabled: boolean;
+  /** The answer to the set-up card's first step. Empty until it is answered. */
+  sourcingTypes: SourcingType[];
+  hasReviewedCosts: boolean;
+  isSetupDismissed: boolean;
+  /** The scans whose lookup had to wait, and whose results the user has not opened. */
+  deferredScanIds: string[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -16,4 +25,9 @@ export const DEFAULT_PREFERENCES: Preferences = {
   bookCondition: 'new',
   exportFormat: 'standard',
   isContinuousScanEnabled: false,
+  isSoundEnabled: true,
+  sourcingTypes: [],
+  hasReviewedCosts: false,
+  isSetupDismissed: false,
+  deferredScanIds: [],
 };

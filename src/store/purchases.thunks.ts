@@ -9,6 +9,7 @@ import {createItem} from './edits.thunks';
 import {selectCurrency, selectPreferences} from './profile.slice';
 import {selectLists, selectParameters} from './records.selectors';
 import type {AppThunk, RootState} from './store';
+import {selectCurrentTrip} from './trips/trips.selectors';
 
 /** A list and a supplier, such as a trip's, that replace the user's defaults. */
 export interface PurchaseOverrides {
@@ -26,16 +27,20 @@ export function selectPurchaseDefaults(
 ) {
   const {lastListId, lastSupplier} = selectPreferences(state);
   const {defaultSupplier} = selectParameters(state);
+  const trip = selectCurrentTrip(state);
   const openLists = selectLists(state).filter(
     list => list.currency === selectCurrency(state) && !list.archived,
   );
   const list =
-    openLists.find(({id}) => id === overrides.listId) ??
+    openLists.find(({id}) => id === (overrides.listId ?? trip?.listId)) ??
     openLists.find(({id}) => id === lastListId) ??
     openLists[0];
   return {
     listId: list?.id ?? null,
-    supplier: overrides.supplier ?? (defaultSupplier || lastSupplier),
+    supplier:
+      overrides.supplier ??
+      trip?.storeName ??
+      (defaultSupplier || lastSupplier),
   };
 }
 

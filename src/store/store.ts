@@ -14,6 +14,7 @@ import {profileSlice} from './profile.slice';
 import {recordsSlice} from './records.slice';
 import {salesSlice} from './sales/sales.slice';
 import {scansSlice} from './scans/scans.slice';
+import {tripsSlice} from './trips/trips.slice';
 
 export interface ThunkServices {
   apiClient: ApiClient;
@@ -28,6 +29,7 @@ const rootReducer = combineSlices(
   recordsSlice,
   salesSlice,
   scansSlice,
+  tripsSlice,
 );
 
 /**

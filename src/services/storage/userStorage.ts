@@ -8,6 +8,7 @@ import type {
 } from '../../models/product/productRecord';
 import type {SalesOverview} from '../../models/sales/salesOverview';
 import type {PendingPurchase, Scan} from '../../models/scans/scan';
+import type {Trip} from '../../models/scans/trip';
 import type {OutboxEntry} from '../../models/sync/outbox';
 import type {KeyValueStorage} from '../../platform/platform';
 import type {
@@ -51,6 +52,7 @@ interface Collections {
   serverState: ServerState;
   outbox: OutboxEntry;
   scans: Scan;
+  trips: Trip;
   pendingPurchases: PendingPurchase;
   products: ProductRecord;
   productInputs: Partial<ProductInputs>;

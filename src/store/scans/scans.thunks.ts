@@ -34,6 +34,8 @@ const ISBN_PATTERN = /^097[89]/;
 export interface ScanContext {
   tripId: string | null;
   inputs: Partial<ScanInputs>;
+  /** When the trip's values last changed. */
+  updatedAt?: string;
 }
 
 export const NO_SCAN_CONTEXT: ScanContext = {tripId: null, inputs: {}};
@@ -45,7 +47,8 @@ export interface RemovedScan {
 
 /**
  * Stores a scan of `gtins` and queues its lookup. A rescan on the same day and
- * trip keeps its record and inputs. A code seen before starts with its saved listings.
+ * trip keeps its record, and copies the trip's values again only if they have
+ * changed since. A code seen before starts with its saved listings.
  */
 export function recordScan(
   gtins: string[],
@@ -61,9 +64,14 @@ export function recordScan(
       const currentScan =
         earlierScans.find(scan => isCurrentScan(scan, context.tripId)) ??
         createScan(getState(), {gtins, asins}, context);
+      const hasTripChanged =
+        context.updatedAt !== undefined &&
+        context.updatedAt > currentScan.scannedAt;
       const now = new Date().toISOString();
       const scan: Scan = {
-        ...currentScan,
+        ...(hasTripChanged
+          ? copyTripInputs(currentScan, context)
+          : currentScan),
         stage: 'lookup',
         scannedAt: now,
         checkedAt: now,
@@ -157,6 +165,14 @@ export function restoreScan({scan, purchases}: RemovedScan): AppThunk {
       );
       dispatch(pendingPurchasesSaved(purchases));
     });
+}
+
+function copyTripInputs(scan: Scan, {inputs}: ScanContext): Scan {
+  return {
+    ...scan,
+    inputs: {...scan.inputs, ...inputs},
+    isConditionChosen: scan.isConditionChosen || inputs.condition !== undefined,
+  };
 }
 
 function createScan(

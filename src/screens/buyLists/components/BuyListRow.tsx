@@ -4,6 +4,7 @@ import {ListRow} from '../../../components/ui/ListRow';
 import {TrailingFigure} from '../../../components/ui/SummaryRow';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useToday} from '../../../hooks/useToday';
+import {useCurrentTrip} from '../../../hooks/useTrip';
 import {groupByExportStatus} from '../../../models/buyLists/exportStatus';
 import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
 import type {ColorName} from '../../../theme/colors';
@@ -16,6 +17,8 @@ import {useArchiveAction} from '../useArchiveAction';
 import {useListItems} from '../useListItems';
 import {ListThumbnail} from './ListThumbnail';
 import {SwipeRow} from './SwipeRow';
+
+const TRIP_STATUS = {text: 'Current trip', color: 'accent'} as const;
 
 interface BuyListRowProps {
   list: BuyList;
@@ -64,6 +67,7 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         ])}
         detail={
           <ListStatus
+            listId={list.id}
             items={items}
             missingProfitCount={profit ? missingProfitCount : 0}
           />
@@ -79,16 +83,18 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
 }
 
 interface ListStatusProps {
+  listId: string;
   items: readonly BuyItem[];
   /** How many of `items` the shown profit leaves out. */
   missingProfitCount: number;
 }
 
-function ListStatus({items, missingProfitCount}: ListStatusProps) {
-  if (items.length === 0) {
+function ListStatus({listId, items, missingProfitCount}: ListStatusProps) {
+  const isTripList = useCurrentTrip()?.listId === listId;
+  if (items.length === 0 && !isTripList) {
     return null;
   }
-  const {text, color} = describeExportStatus(items);
+  const {text, color} = isTripList ? TRIP_STATUS : describeExportStatus(items);
   return (
     <AppText variant="footnoteStrong" color={color}>
       {text}
