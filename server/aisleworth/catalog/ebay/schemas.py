@@ -26,7 +26,7 @@ class EbaySummary(ApiModel):
     currency: Currency
     listing_count: int
     sampled_listing_count: int = Field(
-        description="The listings behind the three prices: those fetched that have a shippingCost"
+        description="The listings behind the three prices: those that have a shippingCost"
     )
     low_price: Money | None
     median_price: Money | None

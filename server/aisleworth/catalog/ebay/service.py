@@ -1,12 +1,13 @@
 """Serves eBay summaries within the operator's daily call limit."""
 
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from pydantic import TypeAdapter
 
 from aisleworth.catalog.ebay.schemas import EbaySummary
-from aisleworth.catalog.ebay.summary import MAX_CALLS_PER_SUMMARY, fetch_summary
+from aisleworth.catalog.ebay.summary import BASE_CALL_COUNT, fetch_summary
 from aisleworth.catalog.products.response_cache import ResponseCache
 from aisleworth.catalog.products.response_store import CacheScope
 from aisleworth.catalog.products.schemas import Product
@@ -38,22 +39,23 @@ async def get_summary(
     is_used = condition is not Condition.NEW
 
     async def fetch_on_cache_miss(_query: object) -> EbaySummary:
-        await _acquire_user_share(context, user_id)
-        return await fetch_summary(client, product, is_used=is_used)
+        reserve_calls = partial(_reserve_user_calls, context, user_id)
+        return await fetch_summary(client, product, is_used=is_used, reserve_calls=reserve_calls)
 
     scope = CacheScope(context.autocommit_database, product.marketplace_id)
     entry = await _summary_cache.get_entry(scope, (product.asin, is_used), fetch_on_cache_miss)
     return entry.value
 
 
-async def _acquire_user_share(context: AppContext, user_id: UUID) -> None:
+async def _reserve_user_calls(context: AppContext, user_id: UUID, call_count: int) -> None:
+    """Take `call_count` calls from the user's share of the daily limit, or raise."""
     daily_call_count = context.settings.ebay_daily_call_limit * DAILY_LIMIT_SHARE_PER_USER
-    daily_summary_count = daily_call_count / MAX_CALLS_PER_SUMMARY
     bucket = TokenBucket(
         context.autocommit_database,
         key=f"ebay:{user_id}",
-        rate_per_second=daily_summary_count / timedelta(days=1).total_seconds(),
-        burst=max(1, int(daily_summary_count)),
+        rate_per_second=daily_call_count / timedelta(days=1).total_seconds(),
+        burst=max(BASE_CALL_COUNT, int(daily_call_count)),
     )
-    if not await bucket.try_acquire():
-        raise UpstreamRateLimitError("The user's share of the daily eBay call limit is used up")
+    for _ in range(call_count):
+        if not await bucket.try_acquire():
+            raise UpstreamRateLimitError("The user's share of the daily eBay call limit is used up")

@@ -12,10 +12,10 @@ from aisleworth.core.gtin import remove_gtin_padding
 from aisleworth.core.money import round_to_cents
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.integrations.ebay.listings import (
-    MAX_PAGE_COUNT,
-    Listing,
-    ListingSearch,
-    SearchResult,
+    ReserveCalls,
+    EbaySearchHit,
+    EbaySearch,
+    EbaySearchResult,
     build_sold_listings_url,
     convert_to_keywords,
     fetch_sold_quantity,
@@ -24,12 +24,19 @@ from aisleworth.integrations.ebay.listings import (
 from aisleworth.marketplaces import MarketplaceId
 
 CHEAPEST_LISTING_COUNT = 5
-# A barcode search that finds nothing, a title search, and getItem for each of the cheapest.
-MAX_CALLS_PER_SUMMARY = 1 + MAX_PAGE_COUNT + CHEAPEST_LISTING_COUNT
+# The first page of a barcode search and of a title search, and getItem for each of the cheapest.
+BASE_CALL_COUNT = 2 + CHEAPEST_LISTING_COUNT
 
 
-async def fetch_summary(client: EbayClient, product: Product, *, is_used: bool) -> EbaySummary:
-    search, result = await _search_by_barcode_then_title(client, product, is_used=is_used)
+async def fetch_summary(
+    client: EbayClient, product: Product, *, is_used: bool, reserve_calls: ReserveCalls
+) -> EbaySummary:
+    """Return the price statistics and the cheapest eBay listings of `product`."""
+    await reserve_calls(BASE_CALL_COUNT)
+    for search in _list_searches(product, is_used=is_used):
+        result = await search_listings(client, search, reserve_calls)
+        if result.listings:
+            break
     total_prices = [
         _calculate_total_price(listing)
         for listing in result.listings
@@ -45,39 +52,37 @@ async def fetch_summary(client: EbayClient, product: Product, *, is_used: bool) 
             for listing in listings_by_price[:CHEAPEST_LISTING_COUNT]
         )
     )
+    has_every_price = bool(total_prices) and not result.is_truncated
     return EbaySummary(
         match_type=EbayMatchType.BARCODE if search.parameter == "gtin" else EbayMatchType.TITLE,
         currency=product.currency,
         listing_count=result.total_count,
         sampled_listing_count=len(total_prices),
         low_price=min(total_prices, default=None),
-        median_price=round_to_cents(median(total_prices)) if total_prices else None,
-        high_price=max(total_prices, default=None),
+        median_price=round_to_cents(median(total_prices)) if has_every_price else None,
+        high_price=max(total_prices) if has_every_price else None,
         cheapest_listings=cheapest_listings,
         sold_listings_url=build_sold_listings_url(search),
     )
 
 
-async def _search_by_barcode_then_title(
-    client: EbayClient, product: Product, *, is_used: bool
-) -> tuple[ListingSearch, SearchResult]:
+def _list_searches(product: Product, *, is_used: bool) -> list[EbaySearch]:
+    """Return the searches to try in order: by barcode where it is reliable, then by title."""
+    keywords = convert_to_keywords(product.title)
+    title_search = EbaySearch(product.marketplace_id, is_used, "q", keywords)
     # A multipack usually carries the barcode of a single unit, which would match the wrong prices.
-    if product.upc and product.pack_size is None:
-        barcode = remove_gtin_padding(product.upc[0])
-        search = ListingSearch(product.marketplace_id, is_used, "gtin", barcode)
-        result = await search_listings(client, search)
-        if result.listings:
-            return search, result
-    search = ListingSearch(product.marketplace_id, is_used, "q", convert_to_keywords(product.title))
-    return search, await search_listings(client, search)
+    if not product.upc or product.pack_size is not None:
+        return [title_search]
+    barcode = remove_gtin_padding(product.upc[0])
+    return [EbaySearch(product.marketplace_id, is_used, "gtin", barcode), title_search]
 
 
-def _calculate_total_price(listing: Listing) -> Decimal:
+def _calculate_total_price(listing: EbaySearchHit) -> Decimal:
     return listing.item_price + (listing.shipping_cost or 0)
 
 
 async def _add_sold_quantity(
-    client: EbayClient, listing: Listing, marketplace_id: MarketplaceId
+    client: EbayClient, listing: EbaySearchHit, marketplace_id: MarketplaceId
 ) -> EbayListing:
     try:
         sold_quantity = await fetch_sold_quantity(

@@ -1,6 +1,8 @@
 """The Browse API's search and getItem operations."""
 
 import re
+from collections.abc import Awaitable, Callable
+from math import ceil
 from dataclasses import dataclass
 from decimal import Decimal
 from textwrap import shorten
@@ -10,6 +12,7 @@ from urllib.parse import quote, urlencode
 import structlog
 from pydantic import Field, OnErrorOmit
 
+from aisleworth.core.concurrency import map_concurrently
 from aisleworth.core.errors import UpstreamUnavailableError
 from aisleworth.core.schemas import ApiModel, Currency, Money
 from aisleworth.integrations.ebay.client import EbayClient
@@ -17,16 +20,23 @@ from aisleworth.integrations.transport import parse_response
 from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
 PAGE_SIZE = 200
-# Results come cheapest first, so a single page would understate the median and the high.
-MAX_PAGE_COUNT = 3
+# eBay returns at most 10,000 listings of one search.
+MAX_PAGE_COUNT = 50
+MAX_CONCURRENT_PAGE_COUNT = 10
 MAX_KEYWORDS_LENGTH = 100
 INVALID_GTIN_WARNING_ID = 12022
+# eBay's condition ids. The used ones are Like New, Used, Very Good, Good and Acceptable.
+NEW_CONDITION_IDS = "1000"
+USED_CONDITION_IDS = "2750|3000|4000|5000|6000"
+
+# Counts the given number of eBay calls against a limit, or raises if they exceed it.
+ReserveCalls = Callable[[int], Awaitable[None]]
 
 logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
-class ListingSearch:
+class EbaySearch:
     marketplace_id: MarketplaceId
     is_used: bool
     parameter: Literal["gtin", "q"]
@@ -34,7 +44,7 @@ class ListingSearch:
 
 
 @dataclass(frozen=True)
-class Listing:
+class EbaySearchHit:
     id: str
     title: str
     image_url: str | None
@@ -44,9 +54,11 @@ class Listing:
 
 
 @dataclass(frozen=True)
-class SearchResult:
+class EbaySearchResult:
     total_count: int
-    listings: list[Listing]
+    listings: list[EbaySearchHit]
+    # True if the most expensive listings are missing, because there are over MAX_PAGE_COUNT pages.
+    is_truncated: bool
 
 
 class _Amount(ApiModel):
@@ -99,29 +111,40 @@ def convert_to_keywords(title: str) -> str:
     return shorten(keywords, MAX_KEYWORDS_LENGTH, placeholder="")
 
 
-def build_sold_listings_url(search: ListingSearch) -> str:
+def build_sold_listings_url(search: EbaySearch) -> str:
     """Return eBay's own page of sold listings, since no open API gives sold prices."""
-    query = urlencode({"_nkw": search.term, "LH_Sold": 1, "LH_Complete": 1})
+    condition_ids = USED_CONDITION_IDS if search.is_used else NEW_CONDITION_IDS
+    query = urlencode({"_nkw": search.term, "LH_Sold": 1, "LH_Complete": 1, "LH_ItemCondition": condition_ids})
     return f"{MARKETPLACES[search.marketplace_id].ebay_site.url}/sch/i.html?{query}"
 
 
-async def search_listings(client: EbayClient, search: ListingSearch) -> SearchResult:
-    """Return the cheapest active fixed-price listings, from at most MAX_PAGE_COUNT pages."""
+async def search_listings(
+    client: EbayClient, search: EbaySearch, reserve_calls: ReserveCalls
+) -> EbaySearchResult:
+    """Return every active fixed-price listing. Pages after the first go through `reserve_calls`."""
+    first_page = await _fetch_page(client, search, offset=0)
+    page_count = ceil(first_page.total / PAGE_SIZE) if first_page.next else 1
+    further_page_indexes = range(1, min(page_count, MAX_PAGE_COUNT))
+    await reserve_calls(len(further_page_indexes))
+    further_pages = await map_concurrently(
+        lambda page_index: _fetch_page(client, search, offset=page_index * PAGE_SIZE),
+        further_page_indexes,
+        max_concurrency=MAX_CONCURRENT_PAGE_COUNT,
+    )
     currency = search.marketplace_id.currency
     # Keyed by id because a listing can move to the next page between two requests.
-    listings_by_id: dict[str, Listing] = {}
-    for page_index in range(MAX_PAGE_COUNT):
-        page = await _fetch_page(client, search, offset=page_index * PAGE_SIZE)
-        listings_by_id |= {
-            summary.item_id: _read_listing(summary, currency)
-            for summary in page.item_summaries
-            if summary.price.currency == currency
-        }
-        if page.next is None:
-            break
-    listings = list(listings_by_id.values())
-    # eBay's total is approximate.
-    return SearchResult(total_count=max(page.total, len(listings)), listings=listings)
+    listings_by_id = {
+        summary.item_id: _read_listing(summary, currency)
+        for page in (first_page, *further_pages.values())
+        for summary in page.item_summaries
+        if summary.price.currency == currency
+    }
+    return EbaySearchResult(
+        # eBay's total is approximate.
+        total_count=max(first_page.total, len(listings_by_id)),
+        listings=list(listings_by_id.values()),
+        is_truncated=page_count > MAX_PAGE_COUNT,
+    )
 
 
 async def fetch_sold_quantity(
@@ -136,7 +159,7 @@ async def fetch_sold_quantity(
     return availabilities[0].estimated_sold_quantity if availabilities else None
 
 
-async def _fetch_page(client: EbayClient, search: ListingSearch, *, offset: int) -> _SearchResponse:
+async def _fetch_page(client: EbayClient, search: EbaySearch, *, offset: int) -> _SearchResponse:
     condition = "USED" if search.is_used else "NEW"
     params = {
         search.parameter: search.term,
@@ -159,13 +182,13 @@ async def _fetch_page(client: EbayClient, search: ListingSearch, *, offset: int)
     return page
 
 
-def _read_listing(summary: _ItemSummary, currency: Currency) -> Listing:
+def _read_listing(summary: _ItemSummary, currency: Currency) -> EbaySearchHit:
     shipping_costs = [
         option.shipping_cost.value
         for option in summary.shipping_options
         if option.shipping_cost and option.shipping_cost.currency == currency
     ]
-    return Listing(
+    return EbaySearchHit(
         id=summary.item_id,
         title=summary.title,
         image_url=summary.image.image_url,
