@@ -2,10 +2,8 @@
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
-from datetime import UTC
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -33,6 +31,7 @@ from aisleworth.core.http.error_handlers import register_error_handlers
 from aisleworth.core.http.health import router as health_router
 from aisleworth.core.http.request_logging import RequestLoggingMiddleware
 from aisleworth.core.jobs import cleanup as core_jobs
+from aisleworth.core.jobs.scheduler import JobScheduler
 from aisleworth.core.mail import MailSender
 from aisleworth.core.settings import Settings
 from aisleworth.exports.router import router as exports_router
@@ -120,8 +119,8 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_scheduler(app: FastAPI) -> AsyncIOScheduler:
-    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+def create_scheduler(app: FastAPI) -> JobScheduler:
+    scheduler = JobScheduler()
     core_jobs.schedule_jobs(scheduler, app.state.context)
     auth_jobs.schedule_jobs(scheduler, app.state.context)
     seller_link_jobs.schedule_jobs(scheduler, app.state.context)
@@ -140,8 +139,6 @@ async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(cancel_background_tasks)
         await stack.enter_async_context(app.state.change_listener.run_in_background())
         if context.settings.scheduler_enabled:
-            scheduler = create_scheduler(app)
-            scheduler.start()
-            stack.callback(scheduler.shutdown)
+            await stack.enter_async_context(create_scheduler(app).run_in_background())
         logger.info("server_started")
         yield

@@ -61,7 +61,7 @@ async def test_large_response_is_compressed(client, create_item):
 
 
 def test_every_job_is_scheduled(app):
-    assert {job.name for job in create_scheduler(app).get_jobs()} == {
+    assert create_scheduler(app).get_job_names() == {
         "take_due_snapshots",
         "log_backlog",
         "process_due_price_sheets",

@@ -1,13 +1,13 @@
 from datetime import UTC, datetime
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from aisleworth.auth.models import AuthorizationCodeRecord, AuthorizationRequestRecord, SignInRecord
 from aisleworth.core.context import AppContext
+from aisleworth.core.jobs.scheduler import JobScheduler
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
+def schedule_jobs(scheduler: JobScheduler, context: AppContext) -> None:
     scheduler.add_job(purge_expired_sign_ins, "cron", minute=0, args=[context])
 
 

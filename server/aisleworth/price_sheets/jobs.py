@@ -5,9 +5,9 @@ from contextlib import aclosing
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.core.jobs.scheduler import JobScheduler
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.parameters.service import get_parameters
 from aisleworth.price_sheets.lookup.checks import generate_check_chunks
@@ -31,7 +31,7 @@ RETRY_DELAY = timedelta(seconds=15)
 logger = structlog.get_logger()
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, client: AmazonClient) -> None:
+def schedule_jobs(scheduler: JobScheduler, client: AmazonClient) -> None:
     scheduler.add_job(
         process_due_price_sheets,
         "interval",

@@ -1,12 +1,12 @@
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete, select, update
 
 from aisleworth.auth.models import UserRecord
 from aisleworth.core.context import AppContext
 from aisleworth.core.jobs.claims import claim_due_records
+from aisleworth.core.jobs.scheduler import JobScheduler
 from aisleworth.core.mail import Mail, MailDeliveryError
 from aisleworth.integrations.mail.rendering import render_template
 from aisleworth.seller_links.models import (
@@ -20,7 +20,7 @@ NOTICE_RETRY_DELAY = timedelta(minutes=15)
 logger = structlog.get_logger()
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
+def schedule_jobs(scheduler: JobScheduler, context: AppContext) -> None:
     scheduler.add_job(send_expiry_notices, "interval", seconds=5, args=[context])
     scheduler.add_job(purge_expired_consents, "cron", minute=0, args=[context])
 

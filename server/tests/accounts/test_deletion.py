@@ -15,10 +15,11 @@ TABLES_WITHOUT_USER_DATA = {
     "category_curves",
     "code_matches",
     "fee_price_bands",
-    "leases",
+    "placement_fees",
     "products",
     "rank_snapshots",
     "restores",
+    "size_tiers",
     "token_buckets",
     "tracked_products",
 }

@@ -12,10 +12,9 @@ from aisleworth.core.gtin import remove_gtin_padding
 from aisleworth.core.money import round_to_cents
 from aisleworth.integrations.ebay.client import EbayClient
 from aisleworth.integrations.ebay.listings import (
-    ReserveCalls,
-    EbaySearchHit,
     EbaySearch,
-    EbaySearchResult,
+    EbaySearchHit,
+    ReserveCalls,
     build_sold_listings_url,
     convert_to_keywords,
     fetch_sold_quantity,

@@ -1,6 +1,5 @@
 from datetime import UTC, datetime, timedelta
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from aisleworth.catalog.products.models import (
@@ -10,6 +9,7 @@ from aisleworth.catalog.products.models import (
     get_cache_cutoff,
 )
 from aisleworth.core.context import AppContext
+from aisleworth.core.jobs.scheduler import JobScheduler
 
 # A lookup reads a code's match and then its products, which must not be purged in between.
 PRODUCT_GRACE_PERIOD = timedelta(minutes=15)
@@ -17,7 +17,7 @@ PRODUCT_GRACE_PERIOD = timedelta(minutes=15)
 CODE_MATCH_RETENTION = timedelta(days=180)
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, context: AppContext) -> None:
+def schedule_jobs(scheduler: JobScheduler, context: AppContext) -> None:
     scheduler.add_job(purge_stale_caches, "cron", minute=0, args=[context])
 
 

@@ -9,7 +9,6 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +18,7 @@ from aisleworth.core.database.engine import Database
 from aisleworth.core.database.statements import execute_inserts
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.jobs.claims import claim_due_records
+from aisleworth.core.jobs.scheduler import JobScheduler
 from aisleworth.core.schemas import Condition
 from aisleworth.integrations.amazon.buy_boxes import fetch_buy_boxes
 from aisleworth.integrations.amazon.catalog import fetch_items
@@ -38,7 +38,7 @@ MAX_CONSECUTIVE_FAILURE_COUNT = 3
 logger = structlog.get_logger()
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, amazon_client: AmazonClient) -> None:
+def schedule_jobs(scheduler: JobScheduler, amazon_client: AmazonClient) -> None:
     scheduler.add_job(take_due_snapshots, "interval", minutes=1, args=[amazon_client])
     scheduler.add_job(log_backlog, "cron", minute=55, args=[amazon_client.context.database])
 

@@ -2,9 +2,9 @@
 
 import re
 from collections.abc import Awaitable, Callable
-from math import ceil
 from dataclasses import dataclass
 from decimal import Decimal
+from math import ceil
 from textwrap import shorten
 from typing import Annotated, Literal
 from urllib.parse import quote, urlencode
@@ -114,7 +114,9 @@ def convert_to_keywords(title: str) -> str:
 def build_sold_listings_url(search: EbaySearch) -> str:
     """Return eBay's own page of sold listings, since no open API gives sold prices."""
     condition_ids = USED_CONDITION_IDS if search.is_used else NEW_CONDITION_IDS
-    query = urlencode({"_nkw": search.term, "LH_Sold": 1, "LH_Complete": 1, "LH_ItemCondition": condition_ids})
+    query = urlencode(
+        {"_nkw": search.term, "LH_Sold": 1, "LH_Complete": 1, "LH_ItemCondition": condition_ids}
+    )
     return f"{MARKETPLACES[search.marketplace_id].ebay_site.url}/sch/i.html?{query}"
 
 
