@@ -12,7 +12,7 @@ import type {
 } from '../../types/navigation';
 import {ProductContent} from './components/ProductContent';
 import {ProductDetailSkeleton} from './skeleton';
-import {useScanInputs} from './useScanInputs';
+import {useScanInputs} from './inputs/useScanInputs';
 
 export function ProductDetailScreen({route}: RootScreenProps<'ProductDetail'>) {
   const {asin} = route.params;

@@ -9,7 +9,7 @@ import {formatMoney} from '../../../models/pricing/money';
 import {addItem} from '../../../store/purchases.thunks';
 import {selectListRecord} from '../../../store/records.selectors';
 import type {Condition} from '../../../types/api';
-import type {ProfitCalculator} from '../useProfitCalculator';
+import type {ProfitCalculator} from '../profit/useProfitForm';
 import {EligibilityAlert} from './ProductAlerts';
 
 interface AddItemBottomSheetProps {

@@ -3,11 +3,11 @@ import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBo
 import type {Condition} from '../../../types/api';
 import {EbayBottomSheet} from '../ebay/EbayBottomSheet';
 import {RankHistoryBottomSheet} from '../rankHistory/RankHistoryBottomSheet';
-import type {ProfitCalculator} from '../useProfitCalculator';
+import type {ProfitCalculator} from '../profit/useProfitForm';
 import {AddItemBottomSheet} from './AddItemBottomSheet';
-import {ConditionBottomSheet} from './ConditionBottomSheet';
+import {ConditionBottomSheet} from '../inputs/ConditionBottomSheet';
 import {OffersBottomSheet} from './OffersBottomSheet';
-import {PackBottomSheet} from './PackBottomSheet';
+import {PackBottomSheet} from '../inputs/PackBottomSheet';
 
 export type ProductBottomSheetName =
   | 'addItem'

@@ -20,7 +20,7 @@ import type {Condition} from '../../../types/api';
 import {
   type CalculatorOptions,
   useProfitCalculator,
-} from '../useProfitCalculator';
+} from '../profit/useProfitForm';
 import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
 import {OffersRow} from './OffersRow';
@@ -30,8 +30,8 @@ import {
   type ProductBottomSheetName,
 } from './ProductBottomSheet';
 import {ProductFooter} from './ProductFooter';
-import {ProductHeader} from './ProductHeader';
-import {ProfitCard} from './ProfitCard';
+import {ProductHeader} from './ProductSummary';
+import {ProfitCard} from '../profit/ProfitCard';
 import {ResearchButtons} from './ResearchButtons';
 
 export function ProductContent(props: CalculatorOptions) {

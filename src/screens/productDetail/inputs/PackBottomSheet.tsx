@@ -7,7 +7,7 @@ import {
   MAX_UNITS_PER_LISTING,
   packFormSchema,
 } from '../../../validations/profit.validation';
-import type {ProfitCalculator} from '../useProfitCalculator';
+import type {ProfitCalculator} from '../profit/useProfitForm';
 
 interface PackBottomSheetProps {
   calculator: ProfitCalculator;

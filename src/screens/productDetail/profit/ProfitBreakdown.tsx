@@ -13,8 +13,8 @@ import {getFeeLabel} from '../../../models/pricing/fees';
 import {formatMoney} from '../../../models/pricing/money';
 import {sumUnitCosts} from '../../../models/pricing/unitCosts';
 import {size, spacing} from '../../../theme/layout';
-import {getUnitName, isMaxPriceFeatured} from '../profitVerdict';
-import type {ProfitCalculator} from '../useProfitCalculator';
+import {getUnitName, isMaxPriceFeatured} from './profitText';
+import type {ProfitCalculator} from './useProfitForm';
 
 interface Deduction {
   label: string;

@@ -13,8 +13,8 @@ import {VerdictCard} from '../../../components/product/VerdictCard';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {Row} from '../../../components/ui/Row';
 import {MAX_QUANTITY} from '../../../validations/fields.validation';
-import {getHeadline} from '../profitVerdict';
-import type {ProfitCalculator} from '../useProfitCalculator';
+import {getHeadline} from './profitText';
+import type {ProfitCalculator} from './useProfitForm';
 import {ProfitBreakdown} from './ProfitBreakdown';
 import {ProfitSummary} from './ProfitSummary';
 

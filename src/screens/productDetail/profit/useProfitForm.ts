@@ -1,29 +1,29 @@
-import {useChangeEffect} from '../../hooks/useChangeEffect';
-import {useForm} from '../../hooks/useForm';
-import {useShowError} from '../../hooks/useShowError';
-import {formatMoneyInput} from '../../models/pricing/money';
-import type {ProductInputs} from '../../models/product/productRecord';
+import {useChangeEffect} from '../../../hooks/useChangeEffect';
+import {useForm} from '../../../hooks/useForm';
+import {useShowError} from '../../../hooks/useShowError';
+import {formatMoneyInput} from '../../../models/pricing/money';
+import type {ProductInputs} from '../../../models/product/productRecord';
 import {
   getKnownValue,
   hasFailed,
   isKnownAbsent,
   isLoading,
-} from '../../models/product/remoteData';
-import type {ScanInputs} from '../../models/scans/scan';
-import type {Verdict} from '../../models/verdict/verdict';
-import {useAppDispatch} from '../../store/hooks';
-import {saveProductInputs} from '../../store/products/products.thunks';
-import {toBigOrNull} from '../../utils/number';
+} from '../../../models/product/remoteData';
+import type {ScanInputs} from '../../../models/scans/scan';
+import type {Verdict} from '../../../models/verdict/verdict';
+import {useAppDispatch} from '../../../store/hooks';
+import {saveProductInputs} from '../../../store/products/products.thunks';
+import {toBigOrNull} from '../../../utils/number';
 import {
   moneySchema,
   parseField,
   priceSchema,
   quantitySchema,
-} from '../../validations/fields.validation';
+} from '../../../validations/fields.validation';
 import {
   profitFormSchema,
   weightSchema,
-} from '../../validations/profit.validation';
+} from '../../../validations/profit.validation';
 
 export interface CalculatorOptions {
   verdict: Verdict;

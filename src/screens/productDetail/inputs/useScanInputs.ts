@@ -1,15 +1,15 @@
 import {useState} from 'react';
 
-import {useShowError} from '../../hooks/useShowError';
-import type {ScanInputs} from '../../models/scans/scan';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectInputs} from '../../store/products/products.selectors';
-import {selectScan, selectTodaysScan} from '../../store/scans/scans.selectors';
+import {useShowError} from '../../../hooks/useShowError';
+import type {ScanInputs} from '../../../models/scans/scan';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectInputs} from '../../../store/products/products.selectors';
+import {selectScan, selectTodaysScan} from '../../../store/scans/scans.selectors';
 import {
   recordProductScan,
   updateScanInputs,
-} from '../../store/scans/scans.thunks';
-import type {ProductDetailParams} from '../../types/navigation';
+} from '../../../store/scans/scans.thunks';
+import type {ProductDetailParams} from '../../../types/navigation';
 
 /**
  * Holds the inputs of Product Detail. They start from the route's `inputs`, its

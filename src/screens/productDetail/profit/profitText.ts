@@ -1,12 +1,12 @@
 import Big from 'big.js';
 
-import type {IconName} from '../../components/ui/Icon';
-import {formatMoney} from '../../models/pricing/money';
-import {getMaxRank, type Threshold} from '../../models/pricing/thresholds';
-import type {Tone} from '../../theme/colors';
-import {formatNumber, formatPercent} from '../../utils/number';
-import {joinDetails} from '../../utils/text';
-import type {ProfitCalculator} from './useProfitCalculator';
+import type {IconName} from '../../../components/ui/Icon';
+import {formatMoney} from '../../../models/pricing/money';
+import {getMaxRank, type Threshold} from '../../../models/pricing/thresholds';
+import type {Tone} from '../../../theme/colors';
+import {formatNumber, formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import type {ProfitCalculator} from './useProfitForm';
 
 interface Headline {
   tone: Tone;

@@ -16,8 +16,8 @@ import {
   getFigureCaption,
   getHeadline,
   isMaxPriceFeatured,
-} from '../profitVerdict';
-import type {ProfitCalculator} from '../useProfitCalculator';
+} from './profitText';
+import type {ProfitCalculator} from './useProfitForm';
 
 const MAX_FULL_SIZE_LENGTH = 7;
 
