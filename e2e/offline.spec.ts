@@ -40,7 +40,7 @@ test.describe('a cold start offline', () => {
     await getField(page, 'Buy cost').fill('10');
 
     await expect(getVisibleText(page, /offline, from /)).toBeVisible();
-    await expect(getMetric(page, 'per unit')).toContainText('$7.00');
+    await expect(getMetric(page, 'profit each')).toContainText('$7.00');
   });
 });
 

@@ -5,7 +5,6 @@ import {
   getButton,
   getField,
   getMetric,
-  getProfitCard,
   openProduct,
   saveSettings,
   saveSheet,
@@ -31,8 +30,7 @@ test('"Pay up to" is 13.07 with prep 1.00 and the default thresholds', async ({
 
   await openProduct(page, DEFAULT_PRODUCT.code);
 
-  await expect(getProfitCard(page)).toContainText('Pay up to');
-  await expect(getMetric(page, 'to meet your targets')).toContainText('$13.07');
+  await expect(getMetric(page, 'Pay up to')).toContainText('$13.07');
 });
 
 test('a used book is priced and saved by its own grade', async ({

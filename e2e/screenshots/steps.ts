@@ -7,6 +7,7 @@ import {
   getBottomSheet,
   getButton,
   getField,
+  getProfitCard,
 } from '../support/actions';
 import {API_URL} from '../support/addresses';
 
@@ -46,10 +47,11 @@ export async function closeBottomSheet(page: Page) {
   await getBottomSheet(page).waitFor({state: 'hidden'});
 }
 
-/** Opens Product Detail and waits for its last row, with or without a price. */
+/** Opens Product Detail and waits for its final verdict. */
 export async function loadProduct(page: Page, code: string) {
   await enterBarcode(page, code);
-  await waitForText(page, 'Your share');
+  await getProfitCard(page).waitFor();
+  await page.getByRole('heading', {name: /^(Buy|Check|Skip)$/}).waitFor();
 }
 
 /** Leaves requests to `pathPattern` unanswered until the result is called. */

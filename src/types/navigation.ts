@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Condition, Currency, FulfillmentChannel} from './api';
+import type {VerdictAction} from './verdictAction';
 
 export type TabParamList = {
   Scan: undefined;
@@ -28,6 +29,10 @@ export interface ProductDetailParams {
     fulfillmentChannel?: FulfillmentChannel;
     quantity?: number;
   };
+  /** Replaces the default supplier of a purchase, even if it is empty. */
+  supplier?: string;
+  /** Runs once the product is shown. */
+  action?: VerdictAction;
 }
 
 export type RootStackParamList = {

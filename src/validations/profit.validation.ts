@@ -32,8 +32,9 @@ export const discountSchema = v.pipe(
 
 export const profitFormSchema = v.object({
   shelfPrice: allowBlank(moneySchema),
-  // Null follows the listing's price.
+  // These two are null until the user types over the prefilled amount.
   sellPrice: v.nullable(allowBlank(priceSchema)),
+  postage: v.nullable(allowBlank(moneySchema)),
   quantity: quantitySchema,
   weightLb: allowBlank(weightSchema),
 });

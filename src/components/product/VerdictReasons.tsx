@@ -2,15 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Verdict} from '../../models/verdict/verdict';
 import {spacing} from '../../theme/layout';
+import type {VerdictAction} from '../../types/verdictAction';
 import {AppText} from '../ui/AppText';
 import {BadgeButton} from '../ui/Badge';
 import {Icon, type IconName} from '../ui/Icon';
 import {Row} from '../ui/Row';
-import {
-  ACTION_LABELS,
-  type ReasonText,
-  type VerdictAction,
-} from './fixedReasonText';
+import {ACTION_LABELS, type ReasonText} from './fixedReasonText';
 import {describeReasons, describeSuggestedQuantity} from './verdictText';
 
 const ICON_SIZE = 17;

@@ -18,6 +18,17 @@ export function getQuantityLabel({unitsPerListing}: CostAdjustment): string {
   return unitsPerListing > 1 ? 'Packs' : 'Quantity';
 }
 
+/** For example "3-pack" or "Whole 3-pack". Returns null for a single item. */
+export function getPackLabel(
+  packSize: number | null,
+  unitsPerListing: number,
+): string | null {
+  if (unitsPerListing > 1) {
+    return `${unitsPerListing}-pack`;
+  }
+  return packSize === null ? null : `Whole ${packSize}-pack`;
+}
+
 /** Spells out `adjustment`, for example "3 × $20.00 − 50% + 8.25% tax". */
 export function formatCostFormula(
   priceText: string,

@@ -1,6 +1,7 @@
+import type {VerdictAction} from '../../types/verdictAction';
 import type {IconName} from '../ui/Icon';
 
-export const ACTION_LABELS = {
+export const ACTION_LABELS: Record<VerdictAction, string> = {
   retry: 'Retry',
   link: 'Link account',
   relink: 'Relink',
@@ -13,9 +14,6 @@ export const ACTION_LABELS = {
   selfShip: 'Price as I ship',
   showVariations: 'Variations',
 };
-
-/** What the user can do to settle a reason. */
-export type VerdictAction = keyof typeof ACTION_LABELS;
 
 export interface ReasonText {
   icon: IconName;

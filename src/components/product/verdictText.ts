@@ -14,6 +14,7 @@ import type {GradientName} from '../../theme/gradients';
 import {formatNumber} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../ui/Icon';
+import {getPackLabel} from './costText';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 import {describeReason} from './reasonText';
 
@@ -72,10 +73,7 @@ export function describeOverrides({listing, inputs}: Verdict): string | null {
   const {packSize, currency} = listing.product;
   const {unitsPerListing, weightLb, sellPrice} = inputs;
   const overrides = compact([
-    unitsPerListing === 1 && packSize !== null && `Whole ${packSize}-pack`,
-    unitsPerListing !== null &&
-      unitsPerListing > 1 &&
-      `${unitsPerListing}-pack`,
+    unitsPerListing !== null && getPackLabel(packSize, unitsPerListing),
     weightLb !== null && `${Number(weightLb)} lb`,
     sellPrice !== null && `Sell at ${formatMoney(sellPrice, currency)}`,
     inputs.fulfillmentChannel === 'merchant' && 'I ship',

@@ -5,13 +5,6 @@ import {roundToCent, sumAmounts} from './money';
 
 const REFERRAL_FEE_TYPE = 'ReferralFee';
 
-const FEE_LABELS: Record<string, string> = {
-  [REFERRAL_FEE_TYPE]: 'Referral fee',
-  FBAFees: 'FBA fulfillment fee',
-  VariableClosingFee: 'Closing fee',
-  PerItemFee: 'Per-item fee',
-};
-
 export interface Fees {
   lines: {type: string; amount: Big}[];
   total: Big;
@@ -19,11 +12,12 @@ export interface Fees {
   isExact: boolean;
 }
 
+/** Returns whether `estimate` gives exact fees at `sellPrice`. */
 export function coversPrice(estimate: FeeEstimate, sellPrice: Big): boolean {
   return sellPrice.gte(estimate.minPrice) && sellPrice.lte(estimate.maxPrice);
 }
 
-/** Moves `estimate` to `sellPrice`. Only the referral fee depends on price. */
+/** Calculates the fees at `sellPrice` from `estimate`. Only the referral fee depends on price. */
 export function calculateFees(estimate: FeeEstimate, sellPrice: Big): Fees {
   const isRepriced = !sellPrice.eq(estimate.price);
   const lines = estimate.lines.map(({type, amount}) => ({
@@ -38,9 +32,4 @@ export function calculateFees(estimate: FeeEstimate, sellPrice: Big): Fees {
     total: sumAmounts(lines.map(line => line.amount)),
     isExact: coversPrice(estimate, sellPrice),
   };
-}
-
-/** Amazon adds fee types without notice, so an unknown one is split into words. */
-export function getFeeLabel(feeType: string): string {
-  return FEE_LABELS[feeType] ?? feeType.replace(/\B(?=[A-Z][a-z])/g, ' ');
 }

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
-import type {FeeEstimate, UnitCosts, UserParameters} from '../../types/api';
+import type {FeeEstimate, UserParameters} from '../../types/api';
 import {calculateFees} from './fees';
-import {CENT, HALF_CENT, roundDownToCent, serializeMoney} from './money';
+import {CENT, HALF_CENT, roundDownToCent} from './money';
 
 export interface Sale {
   sellPrice: Big;
@@ -17,25 +17,6 @@ export interface Profit {
   roiPercent: Big | null;
   /** Null when the sell price is zero. */
   marginPercent: Big | null;
-}
-
-/** Returns null when shipping depends on a `weightLb` that is unknown. */
-export function calculateUnitCosts(
-  parameters: UserParameters,
-  weightLb: Big | null,
-): UnitCosts | null {
-  const shippingPerLb = new Big(parameters.inboundShippingPerLb);
-  if (weightLb === null && shippingPerLb.gt(0)) {
-    return null;
-  }
-  return {
-    inboundShipping: serializeMoney(shippingPerLb.times(weightLb ?? 0)),
-    prep: parameters.prepCostPerUnit,
-    misc: parameters.miscCostPerUnit,
-    storage: '0.00',
-    placement: '0.00',
-    postage: null,
-  };
 }
 
 export function calculateProfit(sale: Sale, buyCost: Big): Profit {

@@ -1,4 +1,4 @@
-import type {Condition, Product} from '../../types/api';
+import type {Condition} from '../../types/api';
 
 export const CONDITIONS = [
   'new',
@@ -20,14 +20,3 @@ export const CONDITION_OPTIONS = CONDITIONS.map(condition => ({
   value: condition,
   label: CONDITION_LABELS[condition],
 }));
-
-export function isBook(product: Product): boolean {
-  return product.category === 'Books';
-}
-
-export function getDefaultCondition(
-  product: Product | undefined,
-  bookCondition: Condition,
-): Condition {
-  return product && isBook(product) ? bookCondition : 'new';
-}

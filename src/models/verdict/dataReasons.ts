@@ -40,7 +40,8 @@ function listNeededParts({
   ] as const);
 }
 
-function getDataProblem(
+/** Returns why `part` cannot be relied on, or null if it can. */
+export function getDataProblem(
   {listing, evaluation, asOf}: VerdictFacts,
   part: DataPart,
 ): DataProblem | null {

@@ -3,6 +3,7 @@ import type Big from 'big.js';
 import {evaluatePurchase} from '../pricing/evaluation';
 import type {PurchaseInputs} from '../pricing/purchaseInputs';
 import type {ListingData} from '../product/listingData';
+import {isLoading} from '../product/remoteData';
 import {listCheckReasons} from './checkReasons';
 import {getDataReason, isRefreshingData} from './dataReasons';
 import {calculateSuggestedQuantity} from './ownership';
@@ -111,13 +112,13 @@ export function getRecommendedMaxPrice(verdict: Verdict): Big | null {
  * Returns whether to request the offers and FBA eligibility, which have low
  * rate limits. It is false until the price and fees have ruled out a Skip.
  */
-export function shouldRequestScarceData({status, reasons}: Verdict): boolean {
-  const isLoadingFigures = reasons.some(
-    reason =>
-      reason.code === 'loading' &&
-      (reason.parts.includes('price') || reason.parts.includes('feeEstimate')),
-  );
-  return status !== 'skip' && !isLoadingFigures;
+export function shouldRequestScarceData(verdict: Verdict): boolean {
+  return verdict.status !== 'skip' && !isLoadingFigures(verdict);
+}
+
+/** Returns whether a request for the price or the fees is in flight. */
+export function isLoadingFigures({listing}: Verdict): boolean {
+  return isLoading(listing.price) || isLoading(listing.feeEstimate);
 }
 
 /** Orders verdicts best first: by status, then by profit, then by "Pay up to". */

@@ -11,8 +11,8 @@ import type {
   RootScreenProps,
 } from '../../types/navigation';
 import {ProductContent} from './components/ProductContent';
-import {ProductDetailSkeleton} from './skeleton';
 import {useScanInputs} from './inputs/useScanInputs';
+import {ProductDetailSkeleton} from './skeleton';
 
 export function ProductDetailScreen({route}: RootScreenProps<'ProductDetail'>) {
   const {asin} = route.params;
@@ -47,6 +47,8 @@ function ProductLoader(params: ProductDetailParams) {
     <ProductContent
       verdict={verdict}
       inputs={inputs}
+      supplier={params.supplier}
+      initialAction={params.action}
       error={error}
       onRetry={retry}
       onInputsChange={changeInputs}

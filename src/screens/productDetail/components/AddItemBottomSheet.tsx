@@ -1,43 +1,50 @@
+import {useState} from 'react';
+
 import {PurchaseBottomSheet} from '../../../components/purchase/PurchaseBottomSheet';
 import {usePurchaseDefaults} from '../../../components/purchase/usePurchaseDefaults';
+import {Notice} from '../../../components/ui/feedback/Notice';
 import {usePlatform} from '../../../context/platform.context';
 import {useSession} from '../../../context/session.context';
 import {useShowToast} from '../../../context/toast.context';
 import type {Purchase, SellingCosts} from '../../../models/buyLists/buyItem';
 import {calculateShippingCosts} from '../../../models/buyLists/itemShipping';
-import {formatMoney} from '../../../models/pricing/money';
+import {formatMoneyInput} from '../../../models/pricing/money';
+import {getKnownValue} from '../../../models/product/remoteData';
+import type {ScanInputs} from '../../../models/scans/scan';
+import type {Verdict} from '../../../models/verdict/verdict';
 import {addItem} from '../../../store/purchases.thunks';
 import {selectListRecord} from '../../../store/records.selectors';
-import type {Condition} from '../../../types/api';
-import type {ProfitCalculator} from '../profit/useProfitForm';
-import {EligibilityAlert} from './ProductAlerts';
+import {useAlternativeVerdict} from '../inputs/useAlternativeVerdict';
 
 interface AddItemBottomSheetProps {
-  calculator: ProfitCalculator;
-  condition: Condition;
-  /** Replaces the default list. */
-  listId?: string;
+  verdict: Verdict;
+  inputs: ScanInputs;
   /** Replaces the default supplier, even if it is empty. */
-  supplier?: string;
-  onConditionChange: (condition: Condition) => void;
-  onClose: () => void;
+  supplier: string | undefined;
+  onSaved: (purchase: Purchase) => void;
 }
 
 export function AddItemBottomSheet({
-  calculator,
-  condition,
-  listId,
+  verdict,
+  inputs,
   supplier,
-  onConditionChange,
-  onClose,
+  onSaved,
 }: AddItemBottomSheetProps) {
-  const {product, form, figures, evaluation} = calculator;
+  const {product} = verdict.listing;
+  const {asin, currency} = product;
   const {triggerHaptic} = usePlatform();
   const {store} = useSession();
   const showToast = useShowToast();
+  // The form's condition is separate from the screen's, so that Discard drops it.
+  const [condition, setCondition] = useState(inputs.condition);
+  const {listing, evaluation} =
+    useAlternativeVerdict(asin, inputs, {condition}) ?? verdict;
   const {defaultValues, saveDefaults} = usePurchaseDefaults(
     evaluation.costAdjustment,
-    {listId, supplier},
+    {supplier},
+  );
+  const fbaRefusal = verdict.reasons.find(
+    reason => reason.code === 'fbaIneligible',
   );
 
   async function saveItem(
@@ -47,7 +54,7 @@ export function AddItemBottomSheet({
     await store.dispatch(addItem(product, {...purchase, ...sellingCosts}));
     const list = selectListRecord(store.getState(), purchase.listId);
     saveDefaults(purchase);
-    onClose();
+    onSaved(purchase);
     triggerHaptic('success');
     showToast({text: `Added to ${list?.name}`});
   }
@@ -58,24 +65,33 @@ export function AddItemBottomSheet({
       subtitle={product.title}
       initialValues={{
         ...defaultValues,
-        condition,
-        quantity: form.values.quantity,
-        shelfPrice: figures.shelfPrice
-          ? formatMoney(figures.shelfPrice, product.currency)
-          : form.values.shelfPrice,
-        listPrice: calculator.sellPriceText,
-        weightLb: form.values.weightLb,
+        condition: inputs.condition,
+        fulfillmentChannel: inputs.fulfillmentChannel,
+        quantity: String(inputs.quantity),
+        shelfPrice: formatMoneyInput(inputs.shelfPrice, currency),
+        listPrice: formatMoneyInput(evaluation.sellPrice, currency),
+        postage: formatMoneyInput(inputs.postage, currency),
+        weightLb: verdict.inputs.weightLb ?? '',
       }}
-      asin={product.asin}
-      currency={product.currency}
-      duplicateCheck={{asin: product.asin, gtins: product.upc}}
-      feeEstimate={calculator.feeState.estimate}
-      calculateShippingCosts={inputs =>
-        calculateShippingCosts(product, inputs, calculator.parameters)
+      asin={asin}
+      currency={currency}
+      duplicateCheck={{asin, gtins: product.upc}}
+      feeEstimate={getKnownValue(listing.feeEstimate)}
+      calculateShippingCosts={shippingInputs =>
+        calculateShippingCosts(product, shippingInputs, verdict.parameters)
       }
-      onConditionChange={onConditionChange}
+      onConditionChange={setCondition}
       onSave={saveItem}>
-      <EligibilityAlert listing={calculator.verdict.listing} />
+      {fbaRefusal && (
+        <Notice
+          tone="danger"
+          icon="ban"
+          text={[
+            "FBA won't accept this item.",
+            ...fbaRefusal.explanations,
+          ].join(' ')}
+        />
+      )}
     </PurchaseBottomSheet>
   );
 }

@@ -3,66 +3,78 @@ import {Keyboard} from 'react-native';
 
 import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
 import type {ViewHandle} from '../../../components/forms/FormScrollView';
-import {RestrictionNotice} from '../../../components/product/RestrictionNotice';
+import {RateLimitHint} from '../../../components/product/RateLimitHint';
+import {VerdictReasons} from '../../../components/product/VerdictReasons';
+import {getVerdictAppearance} from '../../../components/product/verdictText';
+import {VerdictTitle} from '../../../components/product/VerdictTitle';
+import {OwnStockCard} from '../../../components/sales/OwnershipRows';
 import {Screen} from '../../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
-import {useOpenLink} from '../../../hooks/useOpenLink';
-import {useRestriction} from '../../../hooks/useRestriction';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {useSavePreferences} from '../../../hooks/useSavePreferences';
-import {isBook} from '../../../models/product/condition';
-import {
-  getKnownValue,
-  hasFailed,
-  isLoading,
-} from '../../../models/product/remoteData';
-import type {Condition} from '../../../types/api';
-import {
-  type CalculatorOptions,
-  useProfitCalculator,
-} from '../profit/useProfitForm';
+import type {ScanInputs} from '../../../models/scans/scan';
+import type {Verdict} from '../../../models/verdict/verdict';
+import {useAppSelector} from '../../../store/hooks';
+import {selectOwnedProduct} from '../../../store/sales/sales.selectors';
+import type {VerdictAction} from '../../../types/verdictAction';
+import {useInputEditor} from '../inputs/useInputEditor';
+import {OffersCard} from '../offers/OffersCard';
+import {ProfitCard} from '../profit/ProfitCard';
+import {HistoryCard} from '../rankHistory/HistoryCard';
+import {useVerdictActions} from '../useVerdictActions';
 import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
-import {OffersRow} from './OffersRow';
-import {EligibilityAlert, MarketAlerts} from './ProductAlerts';
+import {MoreOptionsCard} from './MoreOptionsCard';
 import {
   ProductBottomSheet,
   type ProductBottomSheetName,
 } from './ProductBottomSheet';
+import {ProductChips} from './ProductChips';
 import {ProductFooter} from './ProductFooter';
-import {ProductHeader} from './ProductSummary';
-import {ProfitCard} from '../profit/ProfitCard';
+import {ProductSummary} from './ProductSummary';
 import {ResearchButtons} from './ResearchButtons';
 
-export function ProductContent(props: CalculatorOptions) {
-  const {verdict, error, onRetry, onInputsChange} = props;
-  const {condition} = verdict.inputs;
-  const {product, price, offers} = verdict.listing;
-  const detail =
-    price.status === 'known'
-      ? {
-          ...product,
-          condition,
-          price: price.value?.amount ?? null,
-          priceSource: price.value?.source ?? null,
-          offerSummary: getKnownValue(offers),
-          fetchedAt: price.fetchedAt,
-        }
-      : undefined;
-  const isLoadingDetail = isLoading(price) || isLoading(offers);
-  const hasDetailFailed = hasFailed(price) || hasFailed(offers);
-  const navigation = useRootNavigation();
-  const savePreferences = useSavePreferences();
-  const openLink = useOpenLink();
-  const restrictionState = useRestriction(product.asin, condition);
-  const approvalUrl = restrictionState.restriction?.approvalUrl;
-  const openApprovalPage = approvalUrl ? () => openLink(approvalUrl) : null;
-  const calculator = useProfitCalculator(props);
-  const profitCardRef = useRef<ViewHandle>(null);
-  const [sheetName, setBottomSheetName] =
-    useState<ProductBottomSheetName | null>(null);
+interface ProductContentProps {
+  verdict: Verdict;
+  inputs: ScanInputs;
+  supplier: string | undefined;
+  initialAction: VerdictAction | undefined;
+  /** The error of a failed part. */
+  error: Error | null;
+  onRetry: () => void;
+  onInputsChange: (changes: Partial<ScanInputs>) => void;
+}
 
-  function openSheet(name: ProductBottomSheetName): void {
+/** Product Detail for a product whose catalog data is known. */
+export function ProductContent({
+  verdict,
+  inputs,
+  supplier,
+  initialAction,
+  error,
+  onRetry,
+  onInputsChange,
+}: ProductContentProps) {
+  const {product} = verdict.listing;
+  const {label, gradient} = getVerdictAppearance(verdict);
+  const navigation = useRootNavigation();
+  const ownedProduct = useAppSelector(state =>
+    selectOwnedProduct(state, product.asin),
+  );
+  const profitCardRef = useRef<ViewHandle>(null);
+  const [bottomSheetName, setBottomSheetName] =
+    useState<ProductBottomSheetName | null>(null);
+  const editor = useInputEditor(verdict, inputs, onInputsChange);
+  const actionHandlers = useVerdictActions({
+    verdict,
+    editor,
+    openBottomSheet,
+    retry: onRetry,
+    initialAction,
+  });
+  useAnnouncement(verdict.isFinal ? label : undefined);
+
+  function openBottomSheet(name: ProductBottomSheetName): void {
     Keyboard.dismiss();
     setBottomSheetName(name);
   }
@@ -71,73 +83,80 @@ export function ProductContent(props: CalculatorOptions) {
     setBottomSheetName(null);
   }
 
-  function changeCondition(newCondition: Condition): void {
-    if (newCondition !== condition) {
-      onInputsChange({condition: newCondition, sellPrice: null});
-      calculator.setSellPrice(null);
-    }
-    if (isBook(product)) {
-      savePreferences({bookCondition: newCondition});
-    }
-  }
-
   return (
     <Screen
       title="Product"
+      gradient={gradient}
+      titleContent={<VerdictTitle verdict={verdict} />}
+      headerContent={
+        <VerdictReasons verdict={verdict} actionHandlers={actionHandlers} />
+      }
       onBack={navigation.goBack}
-      actions={[
-        {
-          icon: 'open-outline',
-          label: 'Open on Amazon',
-          onPress: () => openLink(product.listingUrl),
-        },
-      ]}
-      footer={<ProductFooter onAdd={() => openSheet('addItem')} />}>
-      <ScreenScrollView keyboardTargetRef={profitCardRef}>
-        <ProductHeader
-          product={product}
-          restrictionState={restrictionState}
-          condition={condition}
-          unitsPerListing={calculator.figures.unitsPerListing}
-          onOpenBottomSheet={openSheet}
+      footer={
+        <ProductFooter
+          isSkip={verdict.status === 'skip'}
+          onAdd={() => openBottomSheet('addItem')}
         />
-        <MarketCard
-          product={product}
-          detail={detail}
-          isLoadingDetail={isLoadingDetail}
-        />
-        <DetailNotice
-          detail={detail}
-          error={hasDetailFailed ? error : null}
+      }>
+      <ScreenScrollView
+        testID="product-detail"
+        keyboardTargetRef={profitCardRef}>
+        <ProductSummary product={product} />
+        <ProductChips
+          verdict={verdict}
+          onOpenBottomSheet={openBottomSheet}
           onRetry={onRetry}
         />
-        <RestrictionNotice restriction={restrictionState.restriction} />
-        <EligibilityAlert
-          listing={verdict.listing}
-          onRetry={hasDetailFailed ? undefined : onRetry}
+        <MarketCard verdict={verdict} />
+        <ProfitCard
+          ref={profitCardRef}
+          verdict={verdict}
+          form={editor.form}
+          quantity={inputs.quantity}
+          onEditDiscount={() => openBottomSheet('discount')}
         />
-        <ProfitCard calculator={calculator} ref={profitCardRef} />
-        <MarketAlerts product={product} detail={detail} />
+        <DetailNotice verdict={verdict} error={error} onRetry={onRetry} />
+        <RateLimitHint
+          error={error}
+          onLink={() => openBottomSheet('sellerLink')}
+        />
         <ResearchButtons
-          onOpenRankHistory={() => openSheet('rankHistory')}
-          onOpenEbay={() => openSheet('ebay')}
-          onCheckApproval={openApprovalPage}
+          onOpenRankHistory={() => openBottomSheet('rankHistory')}
+          onOpenEbay={() => openBottomSheet('ebay')}
+          onCheckApproval={actionHandlers.checkApproval}
         />
-        <OffersRow
-          detail={detail}
-          isLoading={isLoadingDetail}
-          onPress={() => openSheet('offers')}
+        {ownedProduct?.sales && (
+          <OwnStockCard
+            sales={ownedProduct.sales}
+            onPress={() => openBottomSheet('ownership')}
+          />
+        )}
+        <HistoryCard product={product} />
+        <OffersCard
+          verdict={verdict}
+          onSelect={editor.selectOffer}
+          onRetry={onRetry}
+        />
+        <MoreOptionsCard
+          lastPurchase={ownedProduct?.purchases[0]}
+          verdict={verdict}
+          editor={editor}
+          onOpenBottomSheet={openBottomSheet}
         />
       </ScreenScrollView>
-      <BottomSheetModal isOpen={sheetName !== null} onClose={closeBottomSheet}>
-        <ProductBottomSheet
-          name={sheetName}
-          calculator={calculator}
-          detail={detail}
-          condition={condition}
-          onConditionChange={changeCondition}
-          onClose={closeBottomSheet}
-        />
+      <BottomSheetModal
+        isOpen={bottomSheetName !== null}
+        onClose={closeBottomSheet}>
+        {bottomSheetName && (
+          <ProductBottomSheet
+            name={bottomSheetName}
+            verdict={verdict}
+            editor={editor}
+            ownedProduct={ownedProduct}
+            supplier={supplier}
+            onClose={closeBottomSheet}
+          />
+        )}
       </BottomSheetModal>
     </Screen>
   );

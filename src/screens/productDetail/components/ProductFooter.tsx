@@ -4,33 +4,45 @@ import {Button} from '../../../components/ui/Button';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 
-export function ProductFooter({onAdd}: {onAdd: () => void}) {
+interface ProductFooterProps {
+  /** Makes leaving the product the primary action. */
+  isSkip: boolean;
+  onAdd: () => void;
+}
+
+export function ProductFooter({isSkip, onAdd}: ProductFooterProps) {
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <>
-      <SecondaryButton />
-      <Button label="Add to buy list" icon="add" isWide onPress={onAdd} />
+      {isKeyboardVisible ? (
+        <Button label="Done" variant="secondary" onPress={Keyboard.dismiss} />
+      ) : (
+        <NextButton variant={isSkip ? 'primary' : 'secondary'} />
+      )}
+      <Button
+        label="Add to buy list"
+        icon="add"
+        variant={isSkip ? 'secondary' : 'primary'}
+        isWide
+        onPress={onAdd}
+      />
     </>
   );
 }
 
-function SecondaryButton() {
+/** Returns to the price sheet that the product was opened from, or else to the Scan tab. */
+function NextButton({variant}: {variant: 'primary' | 'secondary'}) {
   const navigation = useRootNavigation();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const isFromPriceSheet = navigation
     .getState()
     .routes.some(route => route.name === 'PriceSheetDetail');
 
-  if (isKeyboardVisible) {
-    return (
-      <Button label="Done" variant="secondary" onPress={Keyboard.dismiss} />
-    );
-  }
   if (isFromPriceSheet) {
     return (
       <Button
         label="Results"
         icon="list-outline"
-        variant="secondary"
+        variant={variant}
         onPress={navigation.goBack}
       />
     );
@@ -39,7 +51,7 @@ function SecondaryButton() {
     <Button
       label="Scan next"
       icon="barcode-outline"
-      variant="secondary"
+      variant={variant}
       onPress={() => navigation.popTo('Tabs', {screen: 'Scan'})}
     />
   );

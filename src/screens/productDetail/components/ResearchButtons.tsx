@@ -10,7 +10,7 @@ import {spacing} from '../../../theme/layout';
 interface ResearchButtonsProps {
   onOpenRankHistory: () => void;
   onOpenEbay: () => void;
-  onCheckApproval: (() => void) | null;
+  onCheckApproval: (() => void) | undefined;
 }
 
 export function ResearchButtons({
@@ -42,15 +42,15 @@ export function ResearchButtons({
 interface TileButtonProps {
   icon: IconName;
   label: string;
-  /** Null disables the button. */
-  onPress: (() => void) | null;
+  /** Undefined disables the button. */
+  onPress: (() => void) | undefined;
 }
 
 function TileButton({icon, label, onPress}: TileButtonProps) {
   return (
     <Touchable
       aria-label={label}
-      disabled={onPress === null}
+      disabled={onPress === undefined}
       onPress={onPress}
       style={styles.button}>
       <Card style={styles.tile}>

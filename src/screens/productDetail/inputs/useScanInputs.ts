@@ -4,7 +4,10 @@ import {useShowError} from '../../../hooks/useShowError';
 import type {ScanInputs} from '../../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectInputs} from '../../../store/products/products.selectors';
-import {selectScan, selectTodaysScan} from '../../../store/scans/scans.selectors';
+import {
+  selectScan,
+  selectTodaysScan,
+} from '../../../store/scans/scans.selectors';
 import {
   recordProductScan,
   updateScanInputs,

@@ -9,106 +9,96 @@ import {Icon} from '../../../components/ui/Icon';
 import {LabeledFigure} from '../../../components/ui/LabeledFigure';
 import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
-import {getFeeLabel} from '../../../models/pricing/fees';
 import {formatMoney} from '../../../models/pricing/money';
-import {sumUnitCosts} from '../../../models/pricing/unitCosts';
+import type {Verdict} from '../../../models/verdict/verdict';
 import {size, spacing} from '../../../theme/layout';
-import {getUnitName, isMaxPriceFeatured} from './profitText';
-import type {ProfitCalculator} from './useProfitForm';
+import {formatNumber} from '../../../utils/number';
+import {formatBreakEvenPrice, listDeductions} from './breakdownLines';
+import {markApproximation} from './profitText';
 
-interface Deduction {
-  label: string;
-  amount: Big | string | null;
+interface ProfitBreakdownProps {
+  verdict: Verdict;
+  quantity: number;
 }
 
-/** The card's last line, which opens into every amount behind the profit. */
-export function ProfitBreakdown({calculator}: {calculator: ProfitCalculator}) {
-  const {evaluation, feeState, product} = calculator;
-  const {unitCosts, maxShelfPrice} = evaluation;
+/** The card's last line, which expands into every amount behind the profit. */
+export function ProfitBreakdown({verdict, quantity}: ProfitBreakdownProps) {
+  const {fees, totalUnitCosts} = verdict.evaluation;
+  const {currency} = verdict.listing.product;
   const [isExpanded, setIsExpanded] = useState(false);
-  const approximationSign = feeState.fees?.isExact === false ? '≈' : '';
-  const formatAmount = (amount: Big | null) =>
-    formatMoney(amount, product.currency);
 
   return (
     <>
       <Touchable
-        accessibilityHint="Shows the fee breakdown"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}>
-        <View style={styles.maxPrice}>
-          {maxShelfPrice && !isMaxPriceFeatured(calculator) && (
-            <LabeledFigure
-              label="Pay up to"
-              value={formatAmount(maxShelfPrice)}
-            />
-          )}
-        </View>
-        <Row gap={spacing.tiny}>
+        <Row gap={spacing.tiny} style={styles.totals}>
           <LabeledFigure
             label="Fees"
-            value={`${approximationSign}${formatAmount(feeState.fees?.total ?? null)}`}
+            value={markApproximation(
+              formatMoney(fees?.total ?? null, currency),
+              fees?.isExact,
+            )}
           />
           <LabeledFigure
             label="· Your costs"
-            value={formatAmount(unitCosts && sumUnitCosts(unitCosts, 'amazon'))}
+            value={formatMoney(totalUnitCosts, currency)}
           />
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={15} />
         </Row>
+        <AppText variant="captionStrong" color="accent">
+          Breakdown
+        </AppText>
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={14}
+          color="accent"
+        />
       </Touchable>
       {isExpanded && (
         <ScrollTarget>
-          <View style={styles.lines}>
-            <Divider />
-            <AmountLine
-              label="Sell price"
-              value={formatAmount(calculator.figures.sellPrice)}
-            />
-            {listDeductions(calculator).map(({label, amount}) => (
-              <AmountLine
-                key={label}
-                label={label}
-                value={formatAmount(
-                  amount === null ? null : new Big(amount).neg(),
-                )}
-              />
-            ))}
-            <Divider />
-            <AmountLine
-              label={`Profit per ${getUnitName(calculator)}`}
-              value={formatAmount(evaluation.profit?.profitPerUnit ?? null)}
-              isTotal
-            />
-          </View>
+          <AmountLines verdict={verdict} quantity={quantity} />
         </ScrollTarget>
       )}
     </>
   );
 }
 
-function listDeductions({
-  evaluation,
-  feeState,
-  figures,
-}: ProfitCalculator): Deduction[] {
-  const {unitCosts, buyCost} = evaluation;
-  const feeLines = feeState.fees?.lines.map(({type, amount}) => ({
-    label: getFeeLabel(type),
-    amount,
-  })) ?? [{label: 'Amazon fees', amount: null}];
-  const weight = figures.weightLb ? ` (${figures.weightLb.round(2)} lb)` : '';
-
-  return [
-    ...feeLines,
-    {
-      label: `Inbound shipping${weight}`,
-      amount: unitCosts?.inboundShipping ?? null,
-    },
-    {label: 'Prep', amount: unitCosts?.prep ?? null},
-    {label: 'Other costs', amount: unitCosts?.misc ?? null},
-    {label: 'Buy cost', amount: buyCost},
-  ];
+function AmountLines({verdict, quantity}: ProfitBreakdownProps) {
+  const {sellPrice, profit} = verdict.evaluation;
+  const {currency} = verdict.listing.product;
+  return (
+    <View style={styles.lines}>
+      <Divider />
+      <AmountLine label="Sell price" value={formatMoney(sellPrice, currency)} />
+      {listDeductions(verdict).map(({label, amount}) => (
+        <AmountLine
+          key={label}
+          label={label}
+          value={formatMoney(
+            amount === null ? null : new Big(amount).neg(),
+            currency,
+          )}
+        />
+      ))}
+      <Divider />
+      <AmountLine
+        label="Profit each"
+        value={formatMoney(profit?.profitPerUnit ?? null, currency)}
+        isTotal
+      />
+      {profit && quantity > 1 && (
+        <AmountLine
+          label={`Profit for ${formatNumber(quantity)}`}
+          value={formatMoney(profit.profitPerUnit.times(quantity), currency)}
+        />
+      )}
+      <AmountLine
+        label="Break-even price"
+        value={formatBreakEvenPrice(verdict)}
+      />
+    </View>
+  );
 }
 
 interface AmountLineProps {
@@ -119,10 +109,11 @@ interface AmountLineProps {
 
 function AmountLine({label, value, isTotal}: AmountLineProps) {
   return (
-    <Row accessible style={styles.line}>
+    <Row accessible>
       <AppText
         variant={isTotal ? 'bodyStrong' : 'caption'}
-        color={isTotal ? 'text' : 'textMuted'}>
+        color={isTotal ? 'text' : 'textMuted'}
+        style={styles.label}>
         {label}
       </AppText>
       <AppText
@@ -135,21 +126,17 @@ function AmountLine({label, value, isTotal}: AmountLineProps) {
 }
 
 const styles = StyleSheet.create({
-  // A full touch target that takes the height of one line of text.
+  // Negative margins give a full touch target the height of one line of text.
   toggle: {
     minHeight: size.touchTarget,
-    paddingVertical: 10,
-    marginTop: -spacing.small,
-    marginBottom: -10,
+    paddingVertical: spacing.gap,
+    marginVertical: -spacing.gap,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    columnGap: 10,
-    rowGap: 2,
+    gap: 2,
   },
-  maxPrice: {flexGrow: 1},
+  totals: {flex: 1, flexWrap: 'wrap', rowGap: 0},
   lines: {gap: spacing.small, paddingBottom: 2},
-  line: {justifyContent: 'space-between'},
+  label: {flex: 1},
   amount: {fontVariant: ['tabular-nums']},
 });

@@ -1,88 +1,80 @@
 import type {Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import type {ViewHandle} from '../../../components/forms/FormScrollView';
-import {MoneyField} from '../../../components/forms/MoneyField';
-import {StepperField} from '../../../components/forms/StepperField';
-import {TextField} from '../../../components/forms/TextField';
 import {CostDerivation} from '../../../components/product/CostDerivation';
-import {
-  getCostLabel,
-  getQuantityLabel,
-} from '../../../components/product/costText';
-import {VerdictCard} from '../../../components/product/VerdictCard';
-import {Notice} from '../../../components/ui/feedback/Notice';
-import {Row} from '../../../components/ui/Row';
-import {MAX_QUANTITY} from '../../../validations/fields.validation';
-import {getHeadline} from './profitText';
-import type {ProfitCalculator} from './useProfitForm';
+import {AppText} from '../../../components/ui/AppText';
+import {Card} from '../../../components/ui/Card';
+import {Icon} from '../../../components/ui/Icon';
+import {Touchable} from '../../../components/ui/Touchable';
+import {useColors} from '../../../context/appearance.context';
+import {isCostAdjusted} from '../../../models/pricing/shelfPrice';
+import type {Verdict} from '../../../models/verdict/verdict';
+import {spacing} from '../../../theme/layout';
+import {toBigOrNull} from '../../../utils/number';
 import {ProfitBreakdown} from './ProfitBreakdown';
+import {ProfitFields} from './ProfitFields';
 import {ProfitSummary} from './ProfitSummary';
-
-// The screen's footer has Done, so iOS needs no toolbar above the number pad.
-const SHARED_FIELD_PROPS = {isWide: true, returnKeyType: 'default'} as const;
+import {describeFailedThreshold, getThresholdStatus} from './profitText';
+import type {ProfitForm} from './useProfitForm';
 
 interface ProfitCardProps {
   ref: Ref<ViewHandle>;
-  calculator: ProfitCalculator;
+  verdict: Verdict;
+  form: ProfitForm;
+  quantity: number;
+  onEditDiscount: () => void;
 }
 
-export function ProfitCard({ref, calculator}: ProfitCardProps) {
-  const {product, form, figures, evaluation, feeState} = calculator;
-  const {currency} = product;
+export function ProfitCard({
+  ref,
+  verdict,
+  form,
+  quantity,
+  onEditDiscount,
+}: ProfitCardProps) {
+  const colors = useColors();
+  const {costAdjustment, failedThresholds} = verdict.evaluation;
+  const borderColor = colors[`${getThresholdStatus(verdict).tone}Outline`];
 
   return (
-    <VerdictCard
-      testID="profit-card"
-      tone={getHeadline(calculator).tone}
-      header={<ProfitSummary calculator={calculator} />}
-      ref={ref}>
-      <Row align="flex-start">
-        <MoneyField
-          label={getCostLabel(evaluation.costAdjustment)}
-          currency={currency}
-          {...SHARED_FIELD_PROPS}
-          {...form.getFieldProps('shelfPrice')}
-        />
-        <MoneyField
-          label="Sell price"
-          placeholder="—"
-          currency={currency}
-          {...SHARED_FIELD_PROPS}
-          {...form.getFieldProps('sellPrice')}
-          value={calculator.sellPriceText}
-        />
-        <StepperField
-          label={getQuantityLabel(evaluation.costAdjustment)}
-          maxValue={MAX_QUANTITY}
-          {...SHARED_FIELD_PROPS}
-          {...form.getFieldProps('quantity')}
-        />
-      </Row>
-      {product.weightLb === null && (
-        <Row>
-          <TextField
-            label="Weight in lb"
-            placeholder="Amazon lists no weight"
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-            {...SHARED_FIELD_PROPS}
-            {...form.getFieldProps('weightLb')}
-          />
-        </Row>
-      )}
-      <CostDerivation
-        shelfPrice={figures.shelfPrice}
-        adjustment={evaluation.costAdjustment}
-        currency={currency}
-      />
-      {feeState.error && (
-        <Notice
-          tone="warning"
-          text="Couldn't get exact fees for this price."
-          action={{label: 'Retry', onPress: feeState.refetchFees}}
-        />
-      )}
-      <ProfitBreakdown calculator={calculator} />
-    </VerdictCard>
+    <View ref={ref} collapsable={false}>
+      <Card testID="profit-card" style={[styles.card, {borderColor}]}>
+        <ProfitSummary verdict={verdict} />
+        <ProfitFields verdict={verdict} form={form} />
+        {isCostAdjusted(costAdjustment) && (
+          <Touchable
+            accessibilityHint="Changes the discount and tax"
+            hitSlop={spacing.gap}
+            onPress={onEditDiscount}
+            style={styles.derivation}>
+            <View style={styles.formula}>
+              <CostDerivation
+                shelfPrice={toBigOrNull(verdict.inputs.shelfPrice)}
+                adjustment={costAdjustment}
+                currency={verdict.listing.product.currency}
+              />
+            </View>
+            <Icon name="create-outline" size={16} color="accent" />
+          </Touchable>
+        )}
+        {failedThresholds.length > 0 && (
+          <View>
+            {failedThresholds.map(threshold => (
+              <AppText key={threshold} variant="caption" color="warning">
+                {describeFailedThreshold(threshold, verdict)}
+              </AppText>
+            ))}
+          </View>
+        )}
+        <ProfitBreakdown verdict={verdict} quantity={quantity} />
+      </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.tightGap, paddingVertical: spacing.gap, borderWidth: 1.5},
+  derivation: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  formula: {flex: 1},
+});

@@ -4,109 +4,99 @@ import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {formatMoney} from '../../../models/pricing/money';
+import {isLoadingFigures, type Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
 import {formatPercent} from '../../../utils/number';
 import {
-  describeFailure,
   describeMissingFigure,
   formatRoi,
-  getFigureCaption,
-  getHeadline,
-  isMaxPriceFeatured,
+  getThresholdStatus,
+  markApproximation,
 } from './profitText';
-import type {ProfitCalculator} from './useProfitForm';
 
-const MAX_FULL_SIZE_LENGTH = 7;
+const FIGURE_HEIGHT = typography.verdict.lineHeight;
 
-export function ProfitSummary({calculator}: {calculator: ProfitCalculator}) {
-  const {profit, failedThresholds} = calculator.evaluation;
-  const {tone, icon, text} = getHeadline(calculator);
-  useAnnouncement(profit ? text : undefined);
+/** The top of the profit card. Its height is the same in every state, so that the fields stay in position. */
+export function ProfitSummary({verdict}: {verdict: Verdict}) {
+  const {tone, icon, text} = getThresholdStatus(verdict);
+  const marginPercent = verdict.evaluation.profit?.marginPercent ?? null;
 
   return (
-    <View style={styles.summary}>
-      <Row gap={6}>
-        <Icon name={icon} size={17} color={tone} />
-        <AppText variant="bodyStrong" color={tone}>
-          {text}
-        </AppText>
-      </Row>
-      <Row align="flex-end">
-        <View accessible style={styles.mainFigure}>
-          <MainFigure calculator={calculator} />
-          <AppText variant="caption" color="textMuted">
-            {getFigureCaption(calculator)}
+    <Row gap={spacing.gap} align="flex-end">
+      <View style={styles.main}>
+        <Row gap={spacing.tiny}>
+          <Icon name={icon} size={16} color={tone} />
+          <AppText
+            variant="captionStrong"
+            color={tone}
+            isFitted
+            style={styles.shrink}>
+            {text}
           </AppText>
-        </View>
-        <Row gap={spacing.gutter}>
-          <Ratio label="ROI" value={formatRoi(calculator)} />
-          <Ratio
-            label="Margin"
-            value={formatPercent(profit?.marginPercent ?? null)}
-          />
         </Row>
-      </Row>
-      {failedThresholds.map(threshold => (
-        <AppText
-          key={threshold}
-          variant="caption"
-          color={tone}
-          style={styles.failure}>
-          {describeFailure(threshold, calculator)}
-        </AppText>
-      ))}
-    </View>
+        <ProfitFigure verdict={verdict} />
+      </View>
+      <Ratio label="ROI" value={formatRoi(verdict)} />
+      <Ratio label="Margin" value={formatPercent(marginPercent)} />
+    </Row>
   );
 }
 
-function MainFigure({calculator}: {calculator: ProfitCalculator}) {
-  const {profit, maxShelfPrice} = calculator.evaluation;
-  const figure = isMaxPriceFeatured(calculator)
-    ? maxShelfPrice
-    : profit?.profitPerUnit;
+function ProfitFigure({verdict}: {verdict: Verdict}) {
+  const {listing, evaluation} = verdict;
+  const {profit, fees} = evaluation;
 
-  if (calculator.isLoading) {
-    return <Placeholder width={120} height={typography.display.lineHeight} />;
-  }
-  if (!figure) {
+  if (fees === null && isLoadingFigures(verdict)) {
     return (
-      <AppText variant="title" style={styles.missingFigure}>
-        {describeMissingFigure(calculator).text}
+      <View accessible role="progressbar" aria-label="Checking price and fees">
+        <Placeholder width={120} height={FIGURE_HEIGHT} />
+      </View>
+    );
+  }
+  if (profit === null) {
+    return (
+      <AppText variant="title" isFitted style={styles.missingFigure}>
+        {describeMissingFigure(verdict)}
       </AppText>
     );
   }
-  const text = formatMoney(figure, calculator.product.currency);
+  const isLoss = profit.profitPerUnit.lt(0);
+  const amountText = formatMoney(
+    profit.profitPerUnit,
+    listing.product.currency,
+  );
   return (
-    <AppText
-      variant="display"
-      color={figure.lt(0) ? 'danger' : getHeadline(calculator).tone}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={text.length > MAX_FULL_SIZE_LENGTH && styles.longFigure}>
-      {text}
-    </AppText>
+    <Row accessible gap={5} align="baseline" style={styles.figure}>
+      <AppText
+        variant="verdict"
+        color={isLoss ? 'danger' : getThresholdStatus(verdict).tone}
+        isFitted>
+        {markApproximation(amountText, fees?.isExact)}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {isLoss ? 'loss each' : 'profit each'}
+      </AppText>
+    </Row>
   );
 }
 
 function Ratio({label, value}: {label: string; value: string}) {
   return (
     <View accessible aria-label={`${label} ${value}`} style={styles.ratio}>
-      <AppText variant="title">{value}</AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="label" color="textMuted">
         {label}
       </AppText>
+      <AppText variant="value">{value}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: 2},
-  mainFigure: {flex: 1},
-  longFigure: {fontSize: 26},
-  missingFigure: {lineHeight: typography.display.lineHeight},
-  ratio: {alignItems: 'flex-end'},
-  failure: {fontWeight: '600'},
+  main: {flex: 1},
+  shrink: {flexShrink: 1},
+  figure: {flexWrap: 'wrap', rowGap: 0},
+  missingFigure: {lineHeight: FIGURE_HEIGHT},
+  ratio: {minWidth: 40, alignItems: 'flex-end', paddingBottom: 2},
 });

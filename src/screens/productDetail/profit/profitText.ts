@@ -3,110 +3,51 @@ import Big from 'big.js';
 import type {IconName} from '../../../components/ui/Icon';
 import {formatMoney} from '../../../models/pricing/money';
 import {getMaxRank, type Threshold} from '../../../models/pricing/thresholds';
+import type {Verdict} from '../../../models/verdict/verdict';
 import type {Tone} from '../../../theme/colors';
 import {formatNumber, formatPercent} from '../../../utils/number';
-import {joinDetails} from '../../../utils/text';
-import type {ProfitCalculator} from './useProfitForm';
 
-interface Headline {
+interface ThresholdStatus {
   tone: Tone;
   icon: IconName;
   text: string;
 }
 
-/** True while "Pay up to" is the card's main figure, before a cost is typed. */
-export function isMaxPriceFeatured({evaluation}: ProfitCalculator): boolean {
+/** Returns the profit card's color and heading: green if every threshold is met, amber if one fails. */
+export function getThresholdStatus({evaluation}: Verdict): ThresholdStatus {
   const {profit, maxShelfPrice, failedThresholds} = evaluation;
-  return (
-    profit === null &&
-    failedThresholds.length === 0 &&
-    Boolean(maxShelfPrice?.gt(0))
-  );
-}
-
-export function getHeadline(calculator: ProfitCalculator): Headline {
-  const {profit, maxShelfPrice, failedThresholds} = calculator.evaluation;
   if (failedThresholds.length > 0) {
     const text = `Misses ${failedThresholds.length} of your targets`;
-    return {tone: 'warning', icon: 'alert-circle', text};
+    return {tone: 'warning', icon: 'alert-circle-outline', text};
   }
   if (profit) {
-    return {
-      tone: 'success',
-      icon: 'checkmark-circle',
-      text: 'Meets your targets',
-    };
+    return {tone: 'success', icon: 'checkmark', text: 'Meets your targets'};
   }
   if (maxShelfPrice?.eq(0)) {
-    return {
-      tone: 'warning',
-      icon: 'alert-circle',
-      text: 'No cost meets your targets',
-    };
+    const text = 'No cost meets your targets';
+    return {tone: 'warning', icon: 'alert-circle-outline', text};
   }
-  if (maxShelfPrice || calculator.isLoading) {
-    return {tone: 'accent', icon: 'pricetag', text: 'Pay up to'};
-  }
-  return {tone: 'neutral', icon: 'help-circle', text: 'No profit figure'};
+  return {tone: 'neutral', icon: 'calculator-outline', text: 'Your profit'};
 }
 
-export function getUnitName({figures}: ProfitCalculator): string {
-  return figures.unitsPerListing > 1 ? 'pack' : 'unit';
+/** Names the first missing figure that the profit needs. */
+export function describeMissingFigure({evaluation, inputs}: Verdict): string {
+  if (evaluation.sellPrice === null) {
+    return 'Enter a sell price';
+  }
+  if (evaluation.fees === null) {
+    return 'fees unavailable';
+  }
+  if (evaluation.totalUnitCosts === null) {
+    return inputs.fulfillmentChannel === 'amazon'
+      ? 'Enter the weight'
+      : 'Enter the postage';
+  }
+  return 'Enter your cost';
 }
 
-export function getFigureCaption(calculator: ProfitCalculator): string {
-  const {evaluation, feeState, quantity, product} = calculator;
-  const {profit} = evaluation;
-  const approximation = feeState.fees?.isExact === false && 'approx.';
-
-  if (profit) {
-    const unitName = getUnitName(calculator);
-    const total = profit.profitPerUnit.times(quantity ?? 1);
-    return joinDetails([
-      profit.profitPerUnit.lt(0) ? `loss per ${unitName}` : `per ${unitName}`,
-      quantity !== null &&
-        quantity > 1 &&
-        `${formatMoney(total, product.currency)} for ${formatNumber(quantity)}`,
-      approximation,
-    ]);
-  }
-  if (calculator.isLoading) {
-    return 'Checking price and fees…';
-  }
-  if (isMaxPriceFeatured(calculator)) {
-    return joinDetails(['to meet your targets', approximation]);
-  }
-  return describeMissingFigure(calculator).caption;
-}
-
-/** Says what the profit is waiting for. */
-export function describeMissingFigure({
-  figures,
-  evaluation,
-  hasNoOffers,
-}: ProfitCalculator) {
-  if (figures.sellPrice === null) {
-    return {
-      text: 'Enter a sell price',
-      caption: hasNoOffers
-        ? 'or choose another condition'
-        : 'to see your profit',
-    };
-  }
-  if (figures.totalFees === null) {
-    return {
-      text: 'fees unavailable',
-      caption: 'You can still add it to a list',
-    };
-  }
-  if (evaluation.unitCosts === null) {
-    return {text: 'Enter the weight', caption: 'to work out shipping'};
-  }
-  return {text: 'Enter your cost', caption: 'to see your profit'};
-}
-
-/** A failing ROI is never rounded up to the minimum that it misses. */
-export function formatRoi({evaluation, parameters}: ProfitCalculator): string {
+/** Formats the ROI, with a decimal if rounding would reach the minimum that it misses. */
+export function formatRoi({evaluation, parameters}: Verdict): string {
   const roiPercent = evaluation.profit?.roiPercent ?? null;
   const {minRoiPercent} = parameters;
   return roiPercent?.lt(minRoiPercent) && roiPercent.round().gte(minRoiPercent)
@@ -114,9 +55,9 @@ export function formatRoi({evaluation, parameters}: ProfitCalculator): string {
     : formatPercent(roiPercent);
 }
 
-export function describeFailure(
+export function describeFailedThreshold(
   threshold: Threshold,
-  {product, parameters}: ProfitCalculator,
+  {listing: {product}, parameters}: Verdict,
 ): string {
   switch (threshold) {
     case 'minProfit':
@@ -130,4 +71,9 @@ export function describeFailure(
         : `Rank is over your ${maxRank} maximum`;
     }
   }
+}
+
+/** Marks `text` as approximate when it depends on fees from another price range. */
+export function markApproximation(text: string, isExact = true): string {
+  return isExact ? text : `≈${text}`;
 }

@@ -1,19 +1,16 @@
-import {useChangeEffect} from '../../../hooks/useChangeEffect';
-import {useForm} from '../../../hooks/useForm';
-import {useShowError} from '../../../hooks/useShowError';
-import {formatMoneyInput} from '../../../models/pricing/money';
-import type {ProductInputs} from '../../../models/product/productRecord';
+import type Big from 'big.js';
+import {useRef} from 'react';
+
+import type {TextInputHandle} from '../../../components/forms/TextField';
+import {type FieldProps, useForm} from '../../../hooks/useForm';
 import {
-  getKnownValue,
-  hasFailed,
-  isKnownAbsent,
-  isLoading,
-} from '../../../models/product/remoteData';
+  formatMoney,
+  formatMoneyInput,
+  serializeMoney,
+} from '../../../models/pricing/money';
+import type {ProductInputs} from '../../../models/product/productRecord';
 import type {ScanInputs} from '../../../models/scans/scan';
 import type {Verdict} from '../../../models/verdict/verdict';
-import {useAppDispatch} from '../../../store/hooks';
-import {saveProductInputs} from '../../../store/products/products.thunks';
-import {toBigOrNull} from '../../../utils/number';
 import {
   moneySchema,
   parseField,
@@ -25,87 +22,89 @@ import {
   weightSchema,
 } from '../../../validations/profit.validation';
 
-export interface CalculatorOptions {
-  verdict: Verdict;
-  inputs: ScanInputs;
-  error: Error | null;
-  onRetry: () => void;
-  onInputsChange: (changes: Partial<ScanInputs>) => void;
+type FieldName = keyof typeof profitFormSchema.entries;
+
+interface ChangeHandlers {
+  changeScanInputs: (changes: Partial<ScanInputs>) => void;
+  changeProductInputs: (changes: Partial<ProductInputs>) => void;
 }
 
-export type ProfitCalculator = ReturnType<typeof useProfitCalculator>;
+export type ProfitForm = ReturnType<typeof useProfitForm>;
 
-/** Holds the text of the profit card's fields, and reports each change of their values. */
-export function useProfitCalculator({
-  verdict,
-  inputs,
-  error,
-  onRetry,
-  onInputsChange,
-}: CalculatorOptions) {
-  const {listing, evaluation, parameters} = verdict;
-  const {product} = listing;
-  const {currency} = product;
-  const dispatch = useAppDispatch();
-  const showError = useShowError();
+/**
+ * Holds the text of the profit card's fields, and reports the value on each
+ * keystroke. Blank or invalid text counts as nothing entered.
+ */
+export function useProfitForm(
+  {listing, inputs}: Verdict,
+  quantity: number,
+  {changeScanInputs, changeProductInputs}: ChangeHandlers,
+) {
+  const {currency} = listing.product;
+  const postageFieldRef = useRef<TextInputHandle>(null);
+  const weightFieldRef = useRef<TextInputHandle>(null);
   const form = useForm({
     schema: profitFormSchema,
     initialValues: {
       shelfPrice: formatMoneyInput(inputs.shelfPrice, currency),
-      sellPrice:
-        inputs.sellPrice && formatMoneyInput(inputs.sellPrice, currency),
-      quantity: String(inputs.quantity),
-      weightLb: verdict.inputs.weightLb ?? '',
+      sellPrice: null,
+      postage: null,
+      quantity: String(quantity),
+      weightLb: inputs.weightLb ?? '',
     },
   });
 
-  function changeProductInputs(changes: Partial<ProductInputs>): void {
-    dispatch(saveProductInputs(product.asin, changes)).catch(showError);
+  function reportChange(name: FieldName, text: string): void {
+    if (name === 'weightLb') {
+      const weightLb = parseField(weightSchema, text);
+      changeProductInputs({weightLb: weightLb && weightLb.toFixed()});
+    } else if (name === 'quantity') {
+      changeScanInputs({quantity: parseField(quantitySchema, text) ?? 1});
+    } else {
+      const schema = name === 'sellPrice' ? priceSchema : moneySchema;
+      const amount = parseField(schema, text);
+      changeScanInputs({[name]: amount && serializeMoney(amount)});
+    }
   }
 
-  const {values} = form;
-  const shelfPrice =
-    parseField(moneySchema, values.shelfPrice)?.toFixed(2) ?? null;
-  const sellPrice =
-    parseField(priceSchema, values.sellPrice ?? '')?.toFixed(2) ?? null;
-  const weightLb = parseField(weightSchema, values.weightLb)?.toFixed() ?? null;
-  const quantity = parseField(quantitySchema, values.quantity);
-  useChangeEffect(shelfPrice, () => onInputsChange({shelfPrice}));
-  useChangeEffect(sellPrice, () => onInputsChange({sellPrice}));
-  useChangeEffect(quantity, () => onInputsChange({quantity: quantity ?? 1}));
-  useChangeEffect(weightLb, () => changeProductInputs({weightLb}));
+  function getFieldProps(name: FieldName): FieldProps<string> {
+    const fieldProps = form.getFieldProps(name);
+    return {
+      ...fieldProps,
+      value: fieldProps.value ?? '',
+      onChange: text => {
+        fieldProps.onChange(text);
+        reportChange(name, text);
+      },
+    };
+  }
+
+  /** For a field that shows `amount` until the user types, and again if it is left blank. */
+  function getPrefilledFieldProps(
+    name: 'sellPrice' | 'postage',
+    amount: Big | string | null,
+  ) {
+    const text = form.values[name];
+    const fieldProps = getFieldProps(name);
+    return {
+      ...fieldProps,
+      value: text ?? formatMoneyInput(amount, currency),
+      placeholder: formatMoney(amount, currency),
+      onBlur: () => {
+        fieldProps.onBlur?.();
+        if (text?.trim() === '') {
+          form.setValues({[name]: null});
+        }
+      },
+    };
+  }
 
   return {
-    verdict,
-    product,
-    parameters,
-    form,
-    sellPriceText:
-      values.sellPrice ??
-      formatMoneyInput(getKnownValue(listing.price)?.amount ?? null, currency),
-    hasNoOffers: isKnownAbsent(listing.price),
-    quantity,
-    figures: {
-      shelfPrice: toBigOrNull(inputs.shelfPrice),
-      unitsPerListing: evaluation.costAdjustment.unitsPerListing,
-      sellPrice: evaluation.sellPrice,
-      totalFees: evaluation.fees?.total ?? null,
-      weightLb: toBigOrNull(verdict.inputs.weightLb ?? product.weightLb),
-    },
-    feeState: {
-      estimate: getKnownValue(listing.feeEstimate),
-      fees: evaluation.fees,
-      error: hasFailed(listing.feeEstimate) ? error : null,
-      refetchFees: onRetry,
-    },
-    evaluation,
-    isLoading:
-      evaluation.fees === null &&
-      (isLoading(listing.price) || isLoading(listing.feeEstimate)),
-    setUnitsPerListing: (unitsPerListing: number) =>
-      changeProductInputs({unitsPerListing}),
-    /** Null returns to the listing's own price. */
-    setSellPrice: (price: string | null) =>
-      form.setValues({sellPrice: price && formatMoneyInput(price, currency)}),
+    postageFieldRef,
+    weightFieldRef,
+    getFieldProps,
+    getPrefilledFieldProps,
+    /** Discards the typed text, so that the field shows a price that was set elsewhere. */
+    clearSellPriceText: () => form.setValues({sellPrice: null}),
   };
 }

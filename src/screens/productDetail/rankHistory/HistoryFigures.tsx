@@ -1,71 +1,75 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Chart, ChartPlaceholder} from '../../../components/chart/Chart';
+import {ChartPlaceholder} from '../../../components/chart/Chart';
 import {AppText} from '../../../components/ui/AppText';
+import {Badge} from '../../../components/ui/Badge';
 import {Card} from '../../../components/ui/Card';
+import {EmptyState} from '../../../components/ui/feedback/EmptyState';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Metric, MetricRow} from '../../../components/ui/Metric';
 import {Row} from '../../../components/ui/Row';
-import type {
-  HistoryMetric,
-  HistorySeries,
-} from '../../../models/product/historySeries';
+import {formatMoney} from '../../../models/pricing/money';
+import {MIN_HISTORY_DAYS} from '../../../models/product/history';
 import {typography} from '../../../theme/typography';
-import {HistoryPlot} from './HistoryPlot';
+import type {RankHistory} from '../../../types/api';
+import {formatCount, formatRank} from '../../../utils/number';
+import {HistoryChart} from './HistoryChart';
+import type {HistoryMetric} from './historyDays';
 import {METRIC_TEXT} from './metricText';
 
 interface HistoryFiguresProps {
   metric: HistoryMetric;
-  /** Undefined while loading. Otherwise it has at least one point. */
-  series: HistorySeries | undefined;
+  /** Undefined while loading. */
+  history: RankHistory | undefined;
 }
 
-export function HistoryFigures({metric, series}: HistoryFiguresProps) {
-  const {chartLabel, minLabel, maxLabel} = METRIC_TEXT[metric];
+/** The average, chart, minimum, maximum and day count of one metric. */
+export function HistoryFigures({metric, history}: HistoryFiguresProps) {
+  const {minLabel, maxLabel, emptyTitle, emptyText} = METRIC_TEXT[metric];
+  const statistics = history && formatStatistics(history, metric);
+
+  if (statistics?.dayCount === 0) {
+    return (
+      <EmptyState
+        icon="analytics-outline"
+        title={emptyTitle}
+        text={emptyText}
+      />
+    );
+  }
   return (
     <>
-      <View accessible>
-        <AppText variant="label" color="textMuted">
-          Average
-        </AppText>
-        <Row style={styles.average}>
-          {series ? (
-            <AppText variant="display">{series.averageText}</AppText>
+      <Row style={styles.summary}>
+        <View accessible>
+          <AppText variant="label" color="textMuted">
+            Average
+          </AppText>
+          {statistics ? (
+            <AppText variant="display">{statistics.average}</AppText>
           ) : (
-            <Placeholder width={140} height={30} />
+            <Placeholder width={140} height={typography.display.lineHeight} />
           )}
-          {series?.isLimited && (
-            <AppText
-              variant="footnote"
-              color="textMuted"
-              align="right"
-              style={styles.hint}>
-              We add a point daily
-            </AppText>
-          )}
-        </Row>
-      </View>
-      {series ? (
-        <Chart
-          key={metric}
-          label={chartLabel}
-          points={series.points}
-          values={series.points.map(point => point.value)}
-          tickPrefix={series.tickPrefix}
-          isInverted={metric === 'rank'}
-          xLabels={series.dayLabels}
-          renderPlot={plot => <HistoryPlot plot={plot} />}
-        />
+        </View>
+        {statistics && statistics.dayCount < MIN_HISTORY_DAYS && (
+          <Badge
+            tone="warning"
+            icon="time-outline"
+            label={`Limited history (${formatCount(statistics.dayCount, 'day')})`}
+          />
+        )}
+      </Row>
+      {history ? (
+        <HistoryChart history={history} metric={metric} />
       ) : (
         <ChartPlaceholder />
       )}
       <Card isInset>
         <MetricRow>
-          <Metric label={minLabel} value={series?.minText} />
-          <Metric label={maxLabel} value={series?.maxText} />
+          <Metric label={minLabel} value={statistics?.min} />
+          <Metric label={maxLabel} value={statistics?.max} />
           <Metric
             label="Days of data"
-            value={series?.points.length.toString()}
+            value={statistics?.dayCount.toString()}
           />
         </MetricRow>
       </Card>
@@ -73,7 +77,23 @@ export function HistoryFigures({metric, series}: HistoryFiguresProps) {
   );
 }
 
+function formatStatistics(history: RankHistory, metric: HistoryMetric) {
+  if (metric === 'rank') {
+    return {
+      dayCount: history.dayCount,
+      average: formatRank(history.averageRank),
+      min: formatRank(history.minRank),
+      max: formatRank(history.maxRank),
+    };
+  }
+  return {
+    dayCount: history.priceDayCount,
+    average: formatMoney(history.averagePrice, history.currency),
+    min: formatMoney(history.minPrice, history.currency),
+    max: formatMoney(history.maxPrice, history.currency),
+  };
+}
+
 const styles = StyleSheet.create({
-  average: {minHeight: typography.display.lineHeight},
-  hint: {flex: 1},
+  summary: {flexWrap: 'wrap', justifyContent: 'space-between'},
 });

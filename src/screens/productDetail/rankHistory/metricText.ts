@@ -1,8 +1,7 @@
-import type {HistoryMetric} from '../../../models/product/historySeries';
+import type {HistoryMetric} from './historyDays';
 
 export const METRIC_TEXT = {
   rank: {
-    chartLabel: 'Rank by day',
     minLabel: 'Min (best)',
     maxLabel: 'Max (worst)',
     emptyTitle: 'No rank history yet',
@@ -10,7 +9,6 @@ export const METRIC_TEXT = {
       "Amazon hasn't ranked this product lately. We check every day and will chart it once it has a rank.",
   },
   price: {
-    chartLabel: 'Price by day',
     minLabel: 'Lowest',
     maxLabel: 'Highest',
     emptyTitle: 'No price history yet',

@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/ui/AppText';
+import {Badge} from '../../../components/ui/Badge';
+import {CardRow} from '../../../components/ui/GroupedCard';
+import {Row} from '../../../components/ui/Row';
+import {Touchable} from '../../../components/ui/Touchable';
+import {evaluatePurchase} from '../../../models/pricing/evaluation';
+import {formatMoney} from '../../../models/pricing/money';
+import {CONDITION_LABELS} from '../../../models/product/condition';
+import type {Verdict} from '../../../models/verdict/verdict';
+import type {Offer} from '../../../types/api';
+import {joinDetails} from '../../../utils/text';
+import {AlternativeProfit} from '../profit/AlternativeProfit';
+import {formatFeedback} from './offerText';
+
+interface OfferRowProps {
+  offer: Offer;
+  verdict: Verdict;
+  onPress: () => void;
+}
+
+export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
+  const {listing, inputs} = verdict;
+  const {currency} = listing.product;
+  const evaluation = evaluatePurchase(
+    listing,
+    {...inputs, sellPrice: offer.price},
+    verdict,
+  );
+  const isUsed = offer.condition !== 'new';
+
+  return (
+    <Touchable onPress={onPress}>
+      <CardRow>
+        <Row>
+          <View style={styles.details}>
+            <Row gap={6} style={styles.wrap}>
+              <AppText variant="bodyStrong" style={styles.price}>
+                {formatMoney(offer.price, currency)}
+              </AppText>
+              <SellerBadge offer={offer} />
+              {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
+              <AppText variant="footnote" color="textMuted">
+                {joinDetails([
+                  isUsed && CONDITION_LABELS[offer.condition],
+                  formatFeedback(offer),
+                ])}
+              </AppText>
+            </Row>
+          </View>
+          <AlternativeProfit evaluation={evaluation} currency={currency} />
+        </Row>
+      </CardRow>
+    </Touchable>
+  );
+}
+
+function SellerBadge({offer}: {offer: Offer}) {
+  if (offer.isAmazon) {
+    return <Badge label="Amazon" tone="warning" />;
+  }
+  return offer.isFba ? (
+    <Badge label="FBA" tone="accent" />
+  ) : (
+    <Badge label="Seller" tone="neutral" />
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {flex: 1},
+  wrap: {flexWrap: 'wrap', rowGap: 2},
+  price: {marginRight: 2, fontVariant: ['tabular-nums']},
+});

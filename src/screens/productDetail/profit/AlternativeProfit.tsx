@@ -1,0 +1,54 @@
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import type {Evaluation} from '../../../models/pricing/evaluation';
+import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
+import type {Tone} from '../../../theme/colors';
+import type {Currency} from '../../../types/api';
+import {formatPercent} from '../../../utils/number';
+import {markApproximation} from './profitText';
+
+interface AlternativeProfitProps {
+  evaluation: Evaluation;
+  currency: Currency;
+  hasRoi?: boolean;
+}
+
+/** The profit at another price or on the other channel, or "Pay up to" while no cost is entered. */
+export function AlternativeProfit({
+  evaluation,
+  currency,
+  hasRoi,
+}: AlternativeProfitProps) {
+  const {profit, maxShelfPrice, fees} = evaluation;
+  if (profit) {
+    return (
+      <TrailingFigure
+        value={markApproximation(
+          formatSignedMoney(profit.profitPerUnit, currency),
+          fees?.isExact,
+        )}
+        color={getProfitTone(evaluation)}
+        caption={hasRoi ? `${formatPercent(profit.roiPercent)} ROI` : undefined}
+      />
+    );
+  }
+  return (
+    maxShelfPrice && (
+      <TrailingFigure
+        value={markApproximation(
+          formatMoney(maxShelfPrice, currency),
+          fees?.isExact,
+        )}
+        caption="pay up to"
+      />
+    )
+  );
+}
+
+function getProfitTone({profit, failedThresholds}: Evaluation): Tone {
+  if (profit?.profitPerUnit.lt(0)) {
+    return 'danger';
+  }
+  return failedThresholds.some(threshold => threshold !== 'maxRank')
+    ? 'warning'
+    : 'success';
+}
