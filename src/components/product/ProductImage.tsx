@@ -21,6 +21,7 @@ export function ProductImage({url, size = 48}: ProductImageProps) {
   const frameStyle = {
     width: size,
     height: size,
+    borderRadius: Math.min(radius.input, size * 0.3),
     borderColor: colors.border,
     backgroundColor: hasImage ? colors.imageBackground : colors.surfaceRaised,
   };
@@ -45,7 +46,6 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.input,
     borderWidth: 1,
     overflow: 'hidden',
   },

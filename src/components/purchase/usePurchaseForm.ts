@@ -57,7 +57,7 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
   const {fulfillmentChannel} = values;
   const listPrice = parseField(schema.entries.listPrice, values.listPrice);
   const feeState = useFees({
-    channel: values.fulfillmentChannel,
+    channel: fulfillmentChannel,
     asin,
     sellPrice: toBigOrNull(listPrice),
     knownEstimate: options.feeEstimate,

@@ -22,8 +22,6 @@ export type ShippingInputs = Pick<
   'fulfillmentChannel' | 'weightLb' | 'postage'
 >;
 
-const UNKNOWN_PACKAGE = {storageRates: null, placementFee: null};
-
 /** Calculates the unit costs of a new item from the current `parameters`. */
 export function calculateShippingCosts(
   product: Product,
@@ -32,7 +30,7 @@ export function calculateShippingCosts(
 ): ShippingCosts {
   return {
     weightLb: inputs.weightLb ?? product.weightLb,
-    unitCosts: calculateUnitCosts({...UNKNOWN_PACKAGE, ...product}, inputs, {
+    unitCosts: calculateUnitCosts(product, inputs, {
       parameters,
       asOf: new Date(),
     }),
@@ -100,7 +98,11 @@ function calculateMissingUnitCosts(
   inputs: ShippingInputs,
   parameters: UserParameters,
 ): UnitCosts | null {
-  const product = {...UNKNOWN_PACKAGE, weightLb: item.weightLb};
+  const product = {
+    storageRates: null,
+    placementFee: null,
+    weightLb: item.weightLb,
+  };
   const areInputsSufficient =
     inputs.fulfillmentChannel === 'merchant'
       ? inputs.postage !== null

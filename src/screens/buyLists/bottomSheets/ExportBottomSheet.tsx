@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
@@ -24,7 +25,8 @@ import {recordExport} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {formatCount} from '../../../utils/number';
+import {formatCount, formatNumber} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 import {useListItems} from '../useListItems';
 import {ChangedItems} from './ChangedItems';
 
@@ -39,6 +41,12 @@ const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
 };
 
 type ExportScope = 'newAndChanged' | 'new' | 'all';
+
+interface ScopeOption {
+  value: ExportScope;
+  label: string;
+  description: string;
+}
 
 interface ExportBottomSheetProps {
   list: BuyList;
@@ -132,31 +140,27 @@ function buildScopeOptions(
   changedCount: number,
   itemCount: number,
 ) {
-  const newText =
-    newCount > 0 ? formatCount(newCount, 'item') : 'Nothing new to export';
-  const options: {value: ExportScope; label: string; description: string}[] = [
-    {
+  const hasOnlyChanges = changedCount > 0 && newCount === 0;
+  return compact<ScopeOption | false>([
+    changedCount > 0 && {
+      value: 'newAndChanged',
+      label: 'New and changed',
+      description: `${formatNumber(newCount)} new, ${formatNumber(changedCount)} changed since export`,
+    },
+    !hasOnlyChanges && {
       value: 'new',
       label: 'New since last export',
-      description:
-        changedCount > 0
-          ? `${formatCount(newCount, 'item')}. Leaves out the ${changedCount} changed`
-          : newText,
+      description: joinDetails([
+        newCount > 0 ? formatCount(newCount, 'item') : 'Nothing new to export',
+        changedCount > 0 && `Leaves out ${formatNumber(changedCount)} changed`,
+      ]),
     },
     {
       value: 'all',
       label: 'All items',
       description: `${formatCount(itemCount, 'item')}, with those already exported`,
     },
-  ];
-  if (changedCount > 0) {
-    options.unshift({
-      value: 'newAndChanged',
-      label: 'New and changed',
-      description: formatCount(newCount + changedCount, 'item'),
-    });
-  }
-  return options;
+  ]);
 }
 
 /** Returns null if InventoryLab can import all of `items`. */

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import {getProfitTone} from '../../../components/purchase/profitTone';
 import {AppText} from '../../../components/ui/AppText';
 import {ListRow} from '../../../components/ui/ListRow';
@@ -6,10 +8,11 @@ import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useToday} from '../../../hooks/useToday';
 import {useCurrentTrip} from '../../../hooks/useTrip';
 import {groupByExportStatus} from '../../../models/buyLists/exportStatus';
+import type {Totals} from '../../../models/buyLists/totals';
 import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
 import type {ColorName} from '../../../theme/colors';
 import type {BuyItem, BuyList} from '../../../types/api';
-import {formatShortDate, toCalendarDate} from '../../../utils/calendarDate';
+import {formatShortDate} from '../../../utils/calendarDate';
 import {formatCount, formatNumber} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
 import type {OpenBottomSheet} from '../bottomSheets/BuyListBottomSheet';
@@ -29,8 +32,8 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
   const navigation = useRootNavigation();
   const archiveAction = useArchiveAction(list);
   const {items, totals} = useListItems(list.id);
-  const {itemCount, unitCount, cost, profit, missingProfitCount} = totals;
-  const isFromToday = toCalendarDate(new Date(list.createdAt)) === useToday();
+  const {itemCount, cost, profit, missingProfitCount} = totals;
+  const today = useToday();
   const profitText = profit
     ? `${formatSignedMoney(profit, list.currency)} proj.`
     : 'No profit figure';
@@ -60,17 +63,16 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         leading={<ListThumbnail items={items} />}
         title={list.name}
         maxTitleLines={2}
-        subtitle={joinDetails([
-          formatCount(itemCount, 'item'),
-          unitCount > itemCount && formatCount(unitCount, 'unit'),
-          isFromToday ? 'today' : formatShortDate(list.createdAt),
-        ])}
+        subtitle={formatSubtitle(list, totals, today)}
         detail={
-          <ListStatus
-            listId={list.id}
-            items={items}
-            missingProfitCount={profit ? missingProfitCount : 0}
-          />
+          <>
+            <ListStatus listId={list.id} items={items} />
+            {profit && missingProfitCount > 0 && (
+              <AppText variant="footnote" color="textMuted">
+                {`Profit leaves out ${formatCount(missingProfitCount, 'item')}`}
+              </AppText>
+            )}
+          </>
         }>
         <TrailingFigure
           value={formatMoney(cost, list.currency)}
@@ -82,14 +84,29 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
   );
 }
 
+function formatSubtitle(
+  {createdAt}: BuyList,
+  {itemCount, unitCount}: Totals,
+  today: string,
+): string {
+  // An earlier year's date includes the year, and leaves no width for the unit count.
+  const isUnitCountShown =
+    unitCount > itemCount && dayjs(createdAt).isSame(today, 'year');
+  return joinDetails([
+    formatCount(itemCount, 'item'),
+    isUnitCountShown && formatCount(unitCount, 'unit'),
+    dayjs(createdAt).isSame(today, 'day')
+      ? 'today'
+      : formatShortDate(createdAt),
+  ]);
+}
+
 interface ListStatusProps {
   listId: string;
   items: readonly BuyItem[];
-  /** How many of `items` the shown profit leaves out. */
-  missingProfitCount: number;
 }
 
-function ListStatus({listId, items, missingProfitCount}: ListStatusProps) {
+function ListStatus({listId, items}: ListStatusProps) {
   const isTripList = useCurrentTrip()?.listId === listId;
   if (items.length === 0 && !isTripList) {
     return null;
@@ -98,11 +115,6 @@ function ListStatus({listId, items, missingProfitCount}: ListStatusProps) {
   return (
     <AppText variant="footnoteStrong" color={color}>
       {text}
-      {missingProfitCount > 0 && (
-        <AppText variant="footnote" color="textMuted">
-          {` · ${formatNumber(missingProfitCount)} with no profit figure`}
-        </AppText>
-      )}
     </AppText>
   );
 }
