@@ -141,7 +141,7 @@ test('3 units at cost 10 in a new list show as 1 item with total cost 30', async
 
   const listCard = getButton(page, /^Clearance/);
   await expect(listCard).toContainText('1 item · 3 units');
-  await expect(listCard).toContainText('Cost $30.00');
+  await expect(listCard).toContainText('$30.00');
 });
 
 test('the export of 2 items has a header row and 2 rows', async ({
@@ -153,6 +153,7 @@ test('the export of 2 items has a header row and 2 rows', async ({
   await getButton(page, 'Add to buy list').click();
   await getButton(page, /^Expiration date/).click();
   await device.pickDate('2027-03-01');
+  await getButton(page, 'More details').click();
   await saveSheet(page, {
     'List name': 'Clearance',
     Quantity: '3',

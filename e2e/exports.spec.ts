@@ -30,8 +30,36 @@ test('"Email to me" sends the CSV to the address of the account', async ({
   expect(sentMail[0]).toMatchObject({
     recipient: session.email,
     subject: expect.stringContaining('Clearance'),
-    attachments: [{content: expect.stringContaining('B0DEMO0001,,1,10.00,')}],
+    attachments: [
+      {
+        content: expect.stringMatching(
+          /^\ufeffASIN,.*\r\nB0DEMO0001,,1,10\.00,/,
+        ),
+      },
+    ],
   });
+});
+
+test('a quantity changed on a second phone is in the next export', async ({
+  page,
+  secondDevice,
+}) => {
+  await addItem(page, DEFAULT_PRODUCT.code, {
+    'List name': 'Clearance',
+    'Buy cost': '10',
+  });
+  await openList(page, 'Clearance');
+  await getButton(page, 'Export').click();
+  await shareExport(page);
+  await openList(secondDevice.page, 'Clearance');
+  await getButton(secondDevice.page, /Magnetic Tiles/).click();
+  await saveSheet(secondDevice.page, {Quantity: '5'});
+  await expect(getButton(page, /Magnetic Tiles/)).toContainText('5 × $10.00');
+
+  await getButton(page, 'Export').click();
+
+  await expect(getBottomSheet(page)).toContainText('Quantity 1 → 5');
+  expect(parseCsv(await shareExport(page))).toMatchObject([{Quantity: '5'}]);
 });
 
 test.describe('at 11 pm in Pacific/Honolulu', () => {

@@ -67,5 +67,5 @@ test('a purchase recorded offline survives a restart and becomes an item', async
     .poll(() => fetchServerItems(session))
     .toMatchObject([{asin: 'B0DEMO0001', quantity: 2, profitPerUnit: '8.00'}]);
   await openTab(page, 'Buy Lists');
-  await expect(getButton(page, /^Clearance/)).toContainText('Profit $16.00');
+  await expect(getButton(page, /^Clearance/)).toContainText('+$16.00 proj.');
 });

@@ -101,7 +101,7 @@ test('changed, pending and deleted', async ({page, device, session}) => {
   await device.goOffline();
   await openTab(page, 'Scan');
   await enterBarcode(page, DEFAULT_PRODUCT.code);
-  await pressButton(page, /^Record purchase/);
+  await pressButton(page, /Record purchase/);
   await fillField(page, 'Buy cost', '31.96');
   await pressButton(page, 'Save');
   await openTab(page, 'Buy Lists');

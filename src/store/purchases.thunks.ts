@@ -19,20 +19,11 @@ import {savePendingPurchase} from './scans/pendingPurchases.thunks';
 import type {AppThunk, RootState} from './store';
 import {selectCurrentTrip} from './trips/trips.selectors';
 
-/** A list and a supplier, such as a trip's, that replace the user's defaults. */
-export interface PurchaseOverrides {
-  listId?: string;
-  supplier?: string;
-}
-
 /**
  * Selects the list and the supplier of a new purchase. The list is always an open
  * one in the marketplace's currency, and `listId` is null if there is none.
  */
-export function selectPurchaseDefaults(
-  state: RootState,
-  overrides: PurchaseOverrides,
-) {
+export function selectPurchaseDefaults(state: RootState) {
   const {lastListId, lastSupplier} = selectPreferences(state);
   const {defaultSupplier} = selectParameters(state);
   const trip = selectCurrentTrip(state);
@@ -40,15 +31,12 @@ export function selectPurchaseDefaults(
     list => list.currency === selectCurrency(state) && !list.archived,
   );
   const list =
-    openLists.find(({id}) => id === (overrides.listId ?? trip?.listId)) ??
+    openLists.find(({id}) => id === trip?.listId) ??
     openLists.find(({id}) => id === lastListId) ??
     openLists[0];
   return {
     listId: list?.id ?? null,
-    supplier:
-      overrides.supplier ??
-      trip?.storeName ??
-      (defaultSupplier || lastSupplier),
+    supplier: trip?.storeName ?? (defaultSupplier || lastSupplier),
   };
 }
 
@@ -126,7 +114,7 @@ function preparePurchase(
     Pick<PurchaseInputs, 'sellPrice' | 'condition' | 'fulfillmentChannel'>,
 ): AppThunk<Promise<Purchase>> {
   return async (dispatch, getState) => {
-    const {listId, supplier} = selectPurchaseDefaults(getState(), {});
+    const {listId, supplier} = selectPurchaseDefaults(getState());
     const currency = selectCurrency(getState());
     return {
       ...buildPurchaseCost(inputs.quantity, {...inputs, leftoverUnitCount: 0}),

@@ -6,7 +6,6 @@ import type {CostAdjustment} from '../../models/pricing/shelfPrice';
 import {useAppSelector} from '../../store/hooks';
 import {
   getDefaultListName,
-  type PurchaseOverrides,
   selectPurchaseDefaults,
 } from '../../store/purchases.thunks';
 import {getToday} from '../../utils/calendarDate';
@@ -19,17 +18,15 @@ import {toAdjustmentValues} from './purchaseValues';
  */
 export function usePurchaseDefaults(
   costAdjustment: CostAdjustment,
-  overrides: PurchaseOverrides = {},
+  overrides: {supplier?: string} = {},
 ) {
   const savePreferences = useSavePreferences();
-  const defaults = useAppSelector(
-    state => selectPurchaseDefaults(state, overrides),
-    shallowEqual,
-  );
+  const defaults = useAppSelector(selectPurchaseDefaults, shallowEqual);
 
   const defaultValues: PurchaseFormValues = {
-    ...defaults,
     ...toAdjustmentValues(costAdjustment),
+    supplier: overrides.supplier ?? defaults.supplier,
+    listId: defaults.listId,
     newListName: defaults.listId === null ? getDefaultListName() : null,
     quantity: '1',
     shelfPrice: '',

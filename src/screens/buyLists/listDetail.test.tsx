@@ -3,7 +3,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {type ReactNode} from 'react';
 
 import {failStorage, setOnline} from '../../testing/deviceEvents';
-import {buildItem, buildList, buildParameters} from '../../testing/factories';
+import {
+  buildFeeEstimate,
+  buildItem,
+  buildList,
+  buildParameters,
+} from '../../testing/factories';
 import {buildCostBasis} from '../../testing/purchaseFactories';
 import {
   advanceTime,
@@ -179,6 +184,24 @@ describe('editing', () => {
     await pressControl('Save');
 
     expect(screen.getByText('+$5.00')).toBeOnTheScreen();
+  });
+
+  it('uses the other channel\'s fees and the typed postage for "I ship"', async () => {
+    const {server} = await renderListDetail();
+    server.setHandler('GET /products/*/fees', () => ({
+      feeEstimate: buildFeeEstimate({
+        fulfillmentChannel: 'merchant',
+        lines: [{type: 'ReferralFee', amount: '3.75'}],
+      }),
+    }));
+    await pressControl('Magnetic Tiles');
+    await pressControl('More details');
+    await pressControl('I ship', 'radio');
+    await fillField('Postage', '4.50');
+
+    await pressControl('Save');
+
+    expect(getRow('Magnetic Tiles')).toHaveTextContent(/You ship\+\$5\.75/);
   });
 
   it('moves the item to another list', async () => {
