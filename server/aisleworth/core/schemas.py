@@ -23,6 +23,7 @@ from aisleworth.core.money import round_to_cents
 
 MAX_MONEY = Decimal("999999999.99")
 MAX_MONEY_INPUT = Decimal("99999.99")
+MAX_TAX_PERCENT = 30
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 ASIN_PATTERN = r"^[A-Z0-9]{10}$"
@@ -61,6 +62,11 @@ def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def publish_maximum(maximum: Decimal | int) -> WithJsonSchema:
+    """Return a decimal's JSON Schema with `x-maximum`, since a string has no `maximum`."""
+    return WithJsonSchema({"type": "string", "format": "decimal", "x-maximum": str(maximum)})
+
+
 _TWO_PLACES = PlainSerializer(lambda amount: f"{amount:.2f}", when_used="json")
 # One schema for requests and responses; a bare Decimal would split a model into Input and Output.
 _DECIMAL_SCHEMA = WithJsonSchema({"type": "string", "format": "decimal"})
@@ -77,7 +83,7 @@ MoneyInput = Annotated[
     Field(ge=0, le=MAX_MONEY_INPUT, decimal_places=2),
     AfterValidator(_normalize_money),
     _TWO_PLACES,
-    _DECIMAL_SCHEMA,
+    publish_maximum(MAX_MONEY_INPUT),
 ]
 DecimalString = Annotated[
     Decimal,
@@ -86,7 +92,7 @@ DecimalString = Annotated[
 ]
 # Turns a zero such as 0e-99999, which PostgreSQL cannot parse, into 0.
 NORMALIZE_DECIMAL = AfterValidator(lambda value: value.normalize())
-TaxPercent = Annotated[DecimalString, Field(ge=0, le=30, decimal_places=3), NORMALIZE_DECIMAL]
+TaxPercent = Annotated[DecimalString, Field(ge=0, le=MAX_TAX_PERCENT, decimal_places=3), NORMALIZE_DECIMAL, publish_maximum(MAX_TAX_PERCENT)]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=EPOCH, le=MAX_TIMESTAMP),

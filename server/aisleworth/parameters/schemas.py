@@ -11,13 +11,15 @@ from aisleworth.core.schemas import (
     TaxPercent,
     Text,
     Timestamp,
+    publish_maximum,
 )
 from aisleworth.sync.schemas import FieldVersions, Omittable, Write
 
 MAX_CATEGORY_COUNT = 100
 
 Rank = Annotated[int, Field(strict=True, ge=1, le=99_999_999)]
-RoiPercent = Annotated[DecimalString, Field(ge=0, le=9999, decimal_places=2), NORMALIZE_DECIMAL]
+MAX_ROI_PERCENT = 9999
+RoiPercent = Annotated[DecimalString, Field(ge=0, le=MAX_ROI_PERCENT, decimal_places=2), NORMALIZE_DECIMAL, publish_maximum(MAX_ROI_PERCENT)]
 StorageMonths = Annotated[int, Field(strict=True, ge=0, le=12)]
 CategoryName = Annotated[Text, Field(min_length=1, max_length=100)]
 RankByCategory = Annotated[
