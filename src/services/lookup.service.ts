@@ -41,25 +41,27 @@ export type LookupApi = ReturnType<typeof createLookupApi>;
 export function createLookupApi(apiClient: ApiClient, sellerLink: SellerLink) {
   const {marketplaceId} = sellerLink;
 
-  /** Finds the listings of `gtins`. The server then prefetches their price and fees. */
+  /** Finds the listings of `gtins`. A single match comes with its detail if the server has it ready. */
   async function fetchMatches(
     gtins: string[],
     options: BatchOptions,
   ): Promise<MatchResponse> {
-    const entries = await Promise.all(
+    const results = await Promise.all(
       gtins.map(async gtin => {
-        const {products} = await apiClient.get('/products/by-upc/{upc}', {
+        const {products, detail} = await apiClient.get('/products/by-upc/{upc}', {
           path: {upc: gtin},
           query: {...options, prefetch: true},
         });
-        return [gtin, products] as const;
+        return {gtin, products, detail};
       }),
     );
     return {
-      matchesByCode: Object.fromEntries(entries),
-      updates: entries
-        .flatMap(([, products]) => products)
-        .map(product => buildCatalogUpdate(sellerLink, product)),
+      matchesByCode: Object.fromEntries(results.map(({gtin, products}) => [gtin, products])),
+      updates: results.flatMap(({products, detail}) =>
+        products.map(product =>
+          product.asin === detail?.asin ? buildDetailUpdate(sellerLink, detail) : buildCatalogUpdate(sellerLink, product),
+        ),
+      ),
     };
   }
 

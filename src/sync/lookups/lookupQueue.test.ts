@@ -101,7 +101,30 @@ it('shows the saved figures of a code that is scanned again offline', async () =
   });
 });
 
+it('completes a scan that is the first request to succeed after being offline', async () => {
+  const {store, server, scanAndSettle} = await startScanSession();
+  server.setReachable(false);
+  await scanAndSettle();
+  server.setReachable(true);
+
+  await scanAndSettle();
+
+  expect(getLatestResult(store).verdict.status).toBe('buy');
+});
+
 describe('a direct lookup', () => {
+  it('requests no detail when its response has one', async () => {
+    const {store, server} = await startScanSession();
+    const {products} = server.data;
+    server.setHandler('GET /products/by-upc/*', () => ({products, detail: products[0]}));
+
+    await store.dispatch(lookUpCode([TEST_GTIN]));
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(getLatestResult(store).verdict.status).toBe('buy');
+    expect(server.listRequests('GET /products/*')).toEqual([]);
+  });
+
   it('finds the listing without a batch', async () => {
     const {store, server} = await startScanSession();
 

@@ -50,6 +50,7 @@ export function lookUpBatch(scans: Scan[], options: BatchOptions): AppThunk {
     const response = await dispatch(
       sendLookupRequest(api => api.fetchBatch(codes, options)),
     );
+    dispatch(lookupErrorChanged(null));
     await dispatch(
       updateScans(
         scans.map(scan => scan.id),

@@ -73,7 +73,8 @@ async function writeConvertedValues(
 
 /**
  * Converts the value that is stored as `name`, which is `<collection>:<id>`.
- * Returns null if its collection has no step or `json` is invalid.
+ * Returns null if its collection has no step or the value is corrupt, which
+ * must not keep the other values from opening.
  */
 function convertValue(
   name: string,
@@ -82,10 +83,8 @@ function convertValue(
 ): StoredValues | null {
   const [collection = '', ...idParts] = name.split(':');
   const migrateValue = MIGRATION_STEPS[collection];
-  if (!migrateValue || parseJson(json) === null) {
-    return null;
-  }
-  return migrateValue({id: idParts.join(':'), json, settings});
+  const [, values] = attempt(() => migrateValue?.({id: idParts.join(':'), json, settings}));
+  return values ?? null;
 }
 
 async function readSettings(
