@@ -1,16 +1,10 @@
-import assert from 'node:assert';
 import {setImmediate as flushMicrotasks} from 'node:timers/promises';
 
-import {createApiClient} from '../../src/services/api/apiClient';
 import {hasErrorCode} from '../../src/services/api/apiError';
-import {createAuthClient} from '../../src/services/api/httpClient';
-import {createQueryClient} from '../../src/services/api/queryClient';
-import {createSessionStore} from '../../src/services/auth/sessionStore';
-import {createUserStorage} from '../../src/services/storage/userStorage';
 import {loadStore} from '../../src/sync/loadStore';
 import {createSyncEngine} from '../../src/sync/syncEngine';
 import type {SessionTokens} from '../../src/types/api';
-import {API_URL} from '../support/addresses';
+import {createAppServices} from '../support/appServices';
 import type {CrashingStorage} from './crashingStorage';
 import {ManualNetwork} from './manualNetwork';
 
@@ -26,31 +20,15 @@ export async function startAppProcess(
   serverClock: {timeMs: number},
   newTokens?: SessionTokens,
 ) {
-  const authClient = createAuthClient(API_URL);
-  const sessionStore = createSessionStore(
-    {keychain: storage, storage, removeSharedFiles: async () => {}},
-    authClient,
-  );
-  await (newTokens
-    ? sessionStore.startSession(newTokens)
-    : sessionStore.restoreSession());
-  const session = sessionStore.getState();
-  assert(session.status === 'signedIn');
-
-  const apiClient = createApiClient(API_URL, sessionStore, session.userId);
-  apiClient.axiosInstance.defaults.proxy =
-    authClient.axiosInstance.defaults.proxy = false;
+  const {authClient, services} = await createAppServices(storage, newTokens);
+  const {apiClient} = services;
   apiClient.axiosInstance.interceptors.response.use(response => {
     if (response.config.url === '/sync/state') {
       response.data.serverTime = new Date(serverClock.timeMs).toISOString();
     }
     return response;
   });
-  const store = await loadStore({
-    apiClient,
-    queryClient: createQueryClient(),
-    storage: createUserStorage(storage, session.userId),
-  });
+  const store = await loadStore(services);
 
   const network = new ManualNetwork();
   apiClient.axiosInstance.defaults.adapter =

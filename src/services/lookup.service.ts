@@ -48,18 +48,25 @@ export function createLookupApi(apiClient: ApiClient, sellerLink: SellerLink) {
   ): Promise<MatchResponse> {
     const results = await Promise.all(
       gtins.map(async gtin => {
-        const {products, detail} = await apiClient.get('/products/by-upc/{upc}', {
-          path: {upc: gtin},
-          query: {...options, prefetch: true},
-        });
+        const {products, detail} = await apiClient.get(
+          '/products/by-upc/{upc}',
+          {
+            path: {upc: gtin},
+            query: {...options, prefetch: true},
+          },
+        );
         return {gtin, products, detail};
       }),
     );
     return {
-      matchesByCode: Object.fromEntries(results.map(({gtin, products}) => [gtin, products])),
+      matchesByCode: Object.fromEntries(
+        results.map(({gtin, products}) => [gtin, products]),
+      ),
       updates: results.flatMap(({products, detail}) =>
         products.map(product =>
-          product.asin === detail?.asin ? buildDetailUpdate(sellerLink, detail) : buildCatalogUpdate(sellerLink, product),
+          product.asin === detail?.asin
+            ? buildDetailUpdate(sellerLink, detail)
+            : buildCatalogUpdate(sellerLink, product),
         ),
       ),
     };

@@ -4,8 +4,19 @@ import * as v from 'valibot';
 
 import openApi from '../../server/openapi.json';
 import {createPurchaseFormSchema, listFormSchema} from './buyList.validation';
-import {moneySchema, priceSchema, quantitySchema, supplierSchema} from './fields.validation';
-import {amountSchema, defaultSupplierSchema, rankSchema, roiSchema, salesTaxSchema} from './parameters.validation';
+import {
+  moneySchema,
+  priceSchema,
+  quantitySchema,
+  supplierSchema,
+} from './fields.validation';
+import {
+  amountSchema,
+  defaultSupplierSchema,
+  rankSchema,
+  roiSchema,
+  salesTaxSchema,
+} from './parameters.validation';
 
 const {sku, notes} = createPurchaseFormSchema('2100-12-31').entries;
 
@@ -44,5 +55,7 @@ it.each([
   const serverSchema = getServerSchema(field);
   const maximum = new Big(serverSchema.maximum ?? serverSchema['x-maximum']);
 
-  expect(validateTexts(schema, [maximum, maximum.plus(step)].map(String))).toEqual([true, false]);
+  expect(
+    validateTexts(schema, [maximum, maximum.plus(step)].map(String)),
+  ).toEqual([true, false]);
 });

@@ -92,7 +92,12 @@ DecimalString = Annotated[
 ]
 # Turns a zero such as 0e-99999, which PostgreSQL cannot parse, into 0.
 NORMALIZE_DECIMAL = AfterValidator(lambda value: value.normalize())
-TaxPercent = Annotated[DecimalString, Field(ge=0, le=MAX_TAX_PERCENT, decimal_places=3), NORMALIZE_DECIMAL, publish_maximum(MAX_TAX_PERCENT)]
+TaxPercent = Annotated[
+    DecimalString,
+    Field(ge=0, le=MAX_TAX_PERCENT, decimal_places=3),
+    NORMALIZE_DECIMAL,
+    publish_maximum(MAX_TAX_PERCENT),
+]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=EPOCH, le=MAX_TIMESTAMP),

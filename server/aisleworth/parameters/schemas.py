@@ -16,10 +16,15 @@ from aisleworth.core.schemas import (
 from aisleworth.sync.schemas import FieldVersions, Omittable, Write
 
 MAX_CATEGORY_COUNT = 100
+MAX_ROI_PERCENT = 9999
 
 Rank = Annotated[int, Field(strict=True, ge=1, le=99_999_999)]
-MAX_ROI_PERCENT = 9999
-RoiPercent = Annotated[DecimalString, Field(ge=0, le=MAX_ROI_PERCENT, decimal_places=2), NORMALIZE_DECIMAL, publish_maximum(MAX_ROI_PERCENT)]
+RoiPercent = Annotated[
+    DecimalString,
+    Field(ge=0, le=MAX_ROI_PERCENT, decimal_places=2),
+    NORMALIZE_DECIMAL,
+    publish_maximum(MAX_ROI_PERCENT),
+]
 StorageMonths = Annotated[int, Field(strict=True, ge=0, le=12)]
 CategoryName = Annotated[Text, Field(min_length=1, max_length=100)]
 RankByCategory = Annotated[

@@ -1,9 +1,9 @@
+import {NO_COST_ADJUSTMENT} from '../../models/pricing/shelfPrice';
 import {
   buildProductDetail,
   buildPurchase,
   TEST_GTIN,
 } from '../../testing/factories';
-import {NO_COST_ADJUSTMENT} from '../../models/pricing/shelfPrice';
 import {startScanSession} from '../../testing/scanSession';
 import {startSyncedStore} from '../../testing/testSession';
 import {selectItems} from '../records.selectors';
@@ -42,12 +42,19 @@ it('makes an item of each purchase of one code', async () => {
 
 it("keeps a purchase's cost basis in its item", async () => {
   const {store} = await startScanSession();
-  const costBasis = {...NO_COST_ADJUSTMENT, shelfPrice: '5.00', salesTaxPercent: '8.25', leftoverUnitCount: 0};
+  const costBasis = {
+    ...NO_COST_ADJUSTMENT,
+    shelfPrice: '5.00',
+    salesTaxPercent: '8.25',
+    leftoverUnitCount: 0,
+  };
 
   await recordPurchase(store, {buyCost: '5.41', costBasis});
   await jest.advanceTimersByTimeAsync(3000);
 
-  expect(selectItems(store.getState())).toMatchObject([{costBasis: {shelfPrice: '5.00', salesTaxPercent: '8.25'}}]);
+  expect(selectItems(store.getState())).toMatchObject([
+    {costBasis: {shelfPrice: '5.00', salesTaxPercent: '8.25'}},
+  ]);
 });
 
 it('converts a purchase that is saved after its lookup has finished', async () => {

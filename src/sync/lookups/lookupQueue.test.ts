@@ -116,7 +116,10 @@ describe('a direct lookup', () => {
   it('requests no detail when its response has one', async () => {
     const {store, server} = await startScanSession();
     const {products} = server.data;
-    server.setHandler('GET /products/by-upc/*', () => ({products, detail: products[0]}));
+    server.setHandler('GET /products/by-upc/*', () => ({
+      products,
+      detail: products[0],
+    }));
 
     await store.dispatch(lookUpCode([TEST_GTIN]));
     await jest.advanceTimersByTimeAsync(3000);

@@ -83,7 +83,9 @@ function convertValue(
 ): StoredValues | null {
   const [collection = '', ...idParts] = name.split(':');
   const migrateValue = MIGRATION_STEPS[collection];
-  const [, values] = attempt(() => migrateValue?.({id: idParts.join(':'), json, settings}));
+  const [, values] = attempt(() =>
+    migrateValue?.({id: idParts.join(':'), json, settings}),
+  );
   return values ?? null;
 }
 
