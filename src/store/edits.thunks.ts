@@ -10,7 +10,6 @@ import {
 } from '../models/sync/outbox';
 import type {BuyItem, Currency, Product} from '../types/api';
 import {enqueueMutation, enqueueMutations} from './outbox.thunks';
-import {selectItems} from './records.selectors';
 import type {AppThunk} from './store';
 
 const MAX_TITLE_LENGTH = 500;
@@ -104,15 +103,6 @@ export function recordExport(items: BuyItem[]): AppThunk {
       ),
     })),
   );
-}
-
-export function markItemsExported(itemIds: string[]): AppThunk {
-  return (dispatch, getState) =>
-    dispatch(
-      recordExport(
-        selectItems(getState()).filter(({id}) => itemIds.includes(id)),
-      ),
-    );
 }
 
 export function updateParameters(changes: ParameterChanges): AppThunk {

@@ -5,17 +5,16 @@ import dayjs from 'dayjs';
 import {calculateItemProfit} from '../models/buyLists/itemProfit';
 import {coversPrice} from '../models/pricing/fees';
 import {serializeMoney} from '../models/pricing/money';
-import {
-  calculatePostage,
-  calculateUnitCosts,
-  sumUnitCosts,
-} from '../models/pricing/unitCosts';
+import {calculateUnitCosts} from '../models/pricing/unitCosts';
 import type {ApiClient} from '../services/api/apiClient';
 import {ApiError} from '../services/api/apiError';
 import type {
   BuyItem,
+  Currency,
   FeeEstimate,
   ItemEstimate,
+  ProductDetail,
+  UnitCosts,
   UserParameters,
 } from '../types/api';
 
@@ -34,68 +33,75 @@ export function buildItemEstimate(item: BuyItem): ItemEstimate {
   };
 }
 
-/** Returns `item` with the inputs of its profit that it lacks and Amazon knows. */
+/** Returns `item`, bought in `currency`, with the missing inputs of its profit. */
 export async function fetchProfitInputs(
   apiClient: ApiClient,
   item: BuyItem,
-  parameters: UserParameters,
-): Promise<BuyItem> {
-  const totalUnitCosts =
-    item.unitCosts && sumUnitCosts(item.unitCosts, item.fulfillmentChannel);
-  const completedItem =
-    item.listPrice === null || totalUnitCosts === null
-      ? await fetchListingInputs(apiClient, item, parameters)
-      : item;
-  const feeEstimate = await fetchFeeEstimate(apiClient, completedItem);
-  return {...completedItem, feeEstimate};
-}
-
-async function fetchListingInputs(
-  apiClient: ApiClient,
-  item: BuyItem,
+  currency: Currency,
   parameters: UserParameters,
 ): Promise<BuyItem> {
   const product = await apiClient.get('/products/{asin}', {
     path: {asin: item.asin},
     query: {condition: item.condition, channel: item.fulfillmentChannel},
   });
-  if (product.priceStatus.failure !== null) {
+  if (product.currency !== currency) {
+    throw new ApiError('marketplace_changed', null);
+  }
+  const listPrice = item.listPrice ?? product.price;
+  if (listPrice === null && product.priceStatus.failure !== null) {
     throw new ApiError('upstream_unavailable', HttpStatusCode.BadGateway);
   }
-  const weightLb = item.weightLb ?? product.weightLb;
-  const postage =
-    item.unitCosts?.postage ?? calculatePostage(weightLb, parameters);
-  const unitCosts = item.unitCosts
-    ? {...item.unitCosts, postage}
-    : calculateUnitCosts(
-        product,
-        {...item, postage},
-        {parameters, asOf: dayjs(item.purchaseDate).toDate()},
-      );
+  const feeEstimate = await fetchFeeEstimate(
+    apiClient,
+    {...item, listPrice},
+    product,
+  );
   return {
     ...item,
-    weightLb,
-    unitCosts,
-    listPrice: item.listPrice ?? product.price,
-    feeEstimate: item.feeEstimate ?? product.feeEstimate,
+    listPrice,
+    feeEstimate: feeEstimate ?? item.feeEstimate,
+    weightLb: item.weightLb ?? product.weightLb,
+    unitCosts: completeUnitCosts(item, product, parameters),
   };
 }
 
-/** Returns fees for the item's list price and channel: its own, if they hold for both. */
+/** Returns the item's stored costs with any missing postage, or new ones if it has none. */
+function completeUnitCosts(
+  item: BuyItem,
+  product: ProductDetail,
+  parameters: UserParameters,
+): UnitCosts | null {
+  const newCosts = calculateUnitCosts(
+    product,
+    {...item, postage: item.unitCosts?.postage ?? null},
+    {parameters, asOf: dayjs(item.purchaseDate).toDate()},
+  );
+  return item.unitCosts && newCosts
+    ? {...item.unitCosts, postage: newCosts.postage}
+    : (item.unitCosts ?? newCosts);
+}
+
+/** Returns the fees at the item's price and channel, with no request if they are known. */
 async function fetchFeeEstimate(
   apiClient: ApiClient,
-  {asin, listPrice, fulfillmentChannel, feeEstimate}: BuyItem,
+  item: BuyItem,
+  product: ProductDetail,
 ): Promise<FeeEstimate | null> {
+  const {asin, listPrice, fulfillmentChannel: channel} = item;
   const price = new Big(listPrice ?? 0);
-  const isEstimateValid =
-    feeEstimate?.fulfillmentChannel === fulfillmentChannel &&
-    coversPrice(feeEstimate, price);
-  if (isEstimateValid || price.eq(0)) {
-    return feeEstimate;
+  if (price.eq(0)) {
+    return null;
   }
-  const fees = await apiClient.get('/products/{asin}/fees', {
+  const knownEstimate = [item.feeEstimate, product.feeEstimate].find(
+    estimate =>
+      estimate?.fulfillmentChannel === channel && coversPrice(estimate, price),
+  );
+  if (knownEstimate) {
+    return knownEstimate;
+  }
+  const {feeEstimate} = await apiClient.get('/products/{asin}/fees', {
     path: {asin},
-    query: {price: serializeMoney(price), channel: fulfillmentChannel},
+    query: {price: serializeMoney(price), channel},
   });
-  return fees.feeEstimate ?? feeEstimate;
+  return feeEstimate;
 }

@@ -1,3 +1,4 @@
+import {buildUnreadableEntry, type OutboxEntry} from '../models/sync/outbox';
 import {SINGLETON_ID} from '../services/storage/userStorage';
 import {outboxEntriesAdded} from '../store/outbox.slice';
 import {restoreProducts} from '../store/products/products.thunks';
@@ -21,6 +22,7 @@ import {pullServerState} from './serverState';
 export async function loadStore(services: ThunkServices): Promise<AppStore> {
   const readCollection = await services.storage.openReader();
   let hasInvalidList = false;
+  const unreadableEntries: OutboxEntry[] = [];
   const [
     {[SINGLETON_ID]: account},
     {[SINGLETON_ID]: parameters},
@@ -42,13 +44,15 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
       hasInvalidList = true;
     }),
     readCollection('cursors'),
-    readCollection('outbox'),
+    readCollection('outbox', sequence =>
+      unreadableEntries.push(buildUnreadableEntry(Number(sequence))),
+    ),
     readCollection('pendingPurchases'),
     readCollection('scans'),
     readCollection('products'),
     readCollection('productInputs'),
   ]);
-  const outboxEntries = Object.values(outbox).sort(
+  const outboxEntries = [...Object.values(outbox), ...unreadableEntries].sort(
     (first, second) => first.sequence - second.sequence,
   );
 

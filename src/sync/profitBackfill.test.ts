@@ -1,6 +1,11 @@
-import {updateItem} from '../store/edits.thunks';
+import {updateItem, updateParameters} from '../store/edits.thunks';
 import {selectItemRecord} from '../store/records.selectors';
-import {buildFeeEstimate, buildItem, buildList} from '../testing/factories';
+import {
+  buildFeeEstimate,
+  buildItem,
+  buildList,
+  buildProductDetail,
+} from '../testing/factories';
 import {FakeErrorResponse} from '../testing/fakeApi';
 import {startSyncedStore} from '../testing/testSession';
 
@@ -106,6 +111,32 @@ it("does not price an item in another currency with this marketplace's fees", as
   expect(
     selectItemRecord(store.getState(), 'item-1')?.profitPerUnit,
   ).toBeNull();
+});
+
+it('stores nothing from a marketplace that another phone switched to', async () => {
+  const {server} = await startSyncedStore({
+    lists: [buildList()],
+    items: [buildItem(UNPRICED_FIELDS)],
+    products: [buildProductDetail({currency: 'CAD'})],
+  });
+
+  expect(server.data.items).toMatchObject([UNPRICED_FIELDS]);
+});
+
+it('fills in the profit of a self-shipped item once postage is set', async () => {
+  const fulfillmentChannel = 'merchant';
+  const feeEstimate = buildFeeEstimate({fulfillmentChannel});
+  const {store, server, syncAndSettle} = await startSyncedStore({
+    lists: [buildList()],
+    items: [buildItem({profitPerUnit: null, fulfillmentChannel, feeEstimate})],
+  });
+
+  await store.dispatch(
+    updateParameters({postageFirstLb: '4.00', postagePerAdditionalLb: '1.00'}),
+  );
+  await syncAndSettle();
+
+  expect(server.data.items).toMatchObject([{profitPerUnit: '3.00'}]);
 });
 
 it('continues past an item whose listing is gone', async () => {

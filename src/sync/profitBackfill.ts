@@ -1,6 +1,7 @@
 import {chunk, isEqual, partition} from 'es-toolkit';
 
 import {calculateItemProfit} from '../models/buyLists/itemProfit';
+import {calculatePostage} from '../models/pricing/unitCosts';
 import {ApiError} from '../services/api/apiError';
 import {selectCurrency} from '../store/profile.slice';
 import {
@@ -36,14 +37,7 @@ interface FailedAttempt {
 export function createProfitBackfill(): AppThunk {
   const failedAttempts = new Map<string, FailedAttempt>();
 
-  function isDue(item: BuyItem): boolean {
-    return (
-      Date.now() >= (failedAttempts.get(getAttemptKey(item))?.retryAtMs ?? 0)
-    );
-  }
-
-  function recordFailure(item: BuyItem, error: ApiError | null): void {
-    const key = getAttemptKey(item);
+  function recordFailure(key: string, error: ApiError | null): void {
     const backoff =
       failedAttempts.get(key)?.backoff ??
       createBackoff(MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
@@ -59,21 +53,25 @@ export function createProfitBackfill(): AppThunk {
     );
     await dispatch(saveEstimates(completeItems));
 
-    for (const item of incompleteItems.filter(isDue)) {
+    for (const item of incompleteItems) {
+      const key = getAttemptKey(getState(), item);
+      if (Date.now() < (failedAttempts.get(key)?.retryAtMs ?? 0)) {
+        continue;
+      }
       try {
         if (!(await dispatch(completeItem(item)))) {
-          recordFailure(item, null);
+          recordFailure(key, null);
         }
       } catch (error) {
         if (!(error instanceof ApiError) || affectsEveryItem(error)) {
           throw error;
         }
-        recordFailure(item, error.code === 'not_found' ? null : error);
+        recordFailure(key, error.code === 'not_found' ? null : error);
       }
     }
 
     for (const item of selectItemsWithoutProfit(getState())) {
-      const error = failedAttempts.get(getAttemptKey(item))?.error;
+      const error = failedAttempts.get(getAttemptKey(getState(), item))?.error;
       if (error) {
         throw error;
       }
@@ -81,9 +79,10 @@ export function createProfitBackfill(): AppThunk {
   };
 }
 
-/** Changes when the user edits an input of the item's profit. */
-function getAttemptKey({id, pricingUpdatedAt}: BuyItem): string {
-  return `${id} ${pricingUpdatedAt}`;
+/** Returns a key that changes when the user edits an input of the item's profit. */
+function getAttemptKey(state: RootState, item: BuyItem): string {
+  const postage = calculatePostage(item.weightLb, selectParameters(state));
+  return `${item.id} ${item.pricingUpdatedAt} ${postage}`;
 }
 
 function affectsEveryItem({code, status}: ApiError): boolean {
@@ -100,7 +99,7 @@ function selectItemsWithoutProfit(state: RootState): BuyItem[] {
   );
 }
 
-/** Fees are only ever stored with a list price, so the user must have removed it. */
+/** Returns whether the user removed the list price: fees are only stored with one. */
 function isListPriceCleared({listPrice, feeEstimate}: BuyItem): boolean {
   return listPrice === null && feeEstimate !== null;
 }
@@ -111,6 +110,7 @@ function completeItem(item: BuyItem): AppThunk<Promise<boolean>> {
     const completedItem = await fetchProfitInputs(
       apiClient,
       item,
+      selectCurrency(getState()),
       selectParameters(getState()),
     );
     if (!isEqual(completedItem, item)) {

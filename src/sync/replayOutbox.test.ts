@@ -155,6 +155,20 @@ it.each([
   },
 );
 
+it('reports an unparsable entry as rejected, and sends the next', async () => {
+  const {store, platform, launchStore} = await startWithItem();
+  await store.dispatch(updateItem('item-1', {quantity: 5}));
+  await store.dispatch(renameList('list-1', 'March'));
+  await platform.storage.setMany({'v2:user-1:outbox:1': '{"seq'});
+  const relaunch = await launchStore();
+
+  await relaunch.engine.syncAll();
+
+  expect(relaunch.store.getState().outbox).toMatchObject([
+    {sequence: 1, rejectionCode: 'unreadable'},
+  ]);
+});
+
 it('still shows a list that a full account refused', async () => {
   const {store, server, syncAndSettle} = await startSyncedStore();
   server.failRoute(

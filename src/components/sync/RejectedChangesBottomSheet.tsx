@@ -2,7 +2,11 @@ import {StyleSheet} from 'react-native';
 
 import {useShowError} from '../../hooks/useShowError';
 import {formatMoney} from '../../models/pricing/money';
-import type {Mutation, OutboxEntry} from '../../models/sync/outbox';
+import type {
+  Mutation,
+  OutboxEntry,
+  RejectionCode,
+} from '../../models/sync/outbox';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {removeOutboxEntries, setRejectionCode} from '../../store/outbox.thunks';
 import {selectCurrency} from '../../store/profile.slice';
@@ -12,7 +16,6 @@ import {
 } from '../../store/records.selectors';
 import type {RootState} from '../../store/store';
 import {spacing} from '../../theme/layout';
-import type {ErrorCode} from '../../types/api';
 import {formatTimestamp} from '../../utils/calendarDate';
 import {formatCount} from '../../utils/number';
 import {BottomSheet} from '../bottomSheet/BottomSheet';
@@ -21,9 +24,10 @@ import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Row} from '../ui/Row';
 
-const REJECTION_REASONS: Partial<Record<ErrorCode, string>> = {
+const REJECTION_REASONS: Partial<Record<RejectionCode, string>> = {
   record_limit_reached:
     'Your account is full: it holds up to 20,000 lists and 200,000 items. You can still export this from this phone.',
+  validation_error: 'Aisleworth refused one of its values.',
   not_found: "Its list or item isn't in your account, only on this phone.",
 };
 
@@ -35,10 +39,14 @@ export function RejectedChangesBottomSheet({
   return (
     <BottomSheet
       title="Changes that didn't sync"
-      subtitle="Aisleworth refused these. They stay on this phone until you discard them.">
-      {entries.map(entry => (
-        <RejectedChange key={entry.sequence} entry={entry} />
-      ))}
+      subtitle="These stay on this phone until you discard them.">
+      {entries.map(entry =>
+        entry.rejectionCode === 'unreadable' ? (
+          <UnreadableChange key={entry.sequence} entry={entry} />
+        ) : (
+          <RejectedChange key={entry.sequence} entry={entry} />
+        ),
+      )}
     </BottomSheet>
   );
 }
@@ -77,6 +85,25 @@ function RejectedChange({entry}: {entry: OutboxEntry}) {
           }
         />
       </Row>
+    </Card>
+  );
+}
+
+function UnreadableChange({entry}: {entry: OutboxEntry}) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  return (
+    <Card isInset style={styles.card}>
+      <AppText variant="bodyStrong">A change was damaged on this phone</AppText>
+      <AppText>
+        Check your latest edits, and make the missing one again.
+      </AppText>
+      <Button
+        label="Discard"
+        variant="secondaryDestructive"
+        isCompact
+        onPress={() => dispatch(removeOutboxEntries([entry])).catch(showError)}
+      />
     </Card>
   );
 }

@@ -1,3 +1,5 @@
+import {NIL as NIL_UUID} from 'uuid';
+
 import type {
   BuyItem,
   BuyItemUpdate,
@@ -43,12 +45,25 @@ export type Mutation =
     }
   | {type: 'updateParameters'; changes: ParameterChanges};
 
+/** The server's error code, or `unreadable` for an entry corrupted in storage. */
+export type RejectionCode = ErrorCode | 'unreadable';
+
 export interface OutboxEntry {
   sequence: number;
   stamp: WriteStamp;
   mutation: Mutation;
   /** Set when the server refused the entry. Only the user can send it again. */
-  rejectionCode: ErrorCode | null;
+  rejectionCode: RejectionCode | null;
+}
+
+/** Returns an entry that changes nothing, and tells the user that an edit was lost. */
+export function buildUnreadableEntry(sequence: number): OutboxEntry {
+  return {
+    sequence,
+    stamp: {updatedAt: new Date(0).toISOString(), writeId: NIL_UUID},
+    mutation: {type: 'updateParameters', changes: {}},
+    rejectionCode: 'unreadable',
+  };
 }
 
 /** Identifies the user's one parameters record among list and item ids. */
