@@ -82,7 +82,6 @@ test('report', async ({page, device, session}) => {
   await page.getByRole('radio', {name: 'CAD'}).click();
   await closeBottomSheet(page);
   await pressButton(page, 'By supplier');
-  await page.mouse.wheel(0, 300);
   await captureScreen(page, 'spending-by-supplier');
 
   await pressButton(page, 'Export');

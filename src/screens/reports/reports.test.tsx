@@ -16,6 +16,7 @@ import {
 } from '../../testing/renderApp';
 import {
   buildFirstImport,
+  buildProductSales,
   buildSalesImport,
   buildSalesSummary,
   buildSkuSales,
@@ -164,11 +165,22 @@ describe('Stock', () => {
     await renderReports();
     await pressControl('Stock', 'radio');
 
-    await pressControl(/5 days left · paid \$10\.00\sNorthgate Mart/);
+    await pressControl(/5 days left · Northgate Mart/);
 
     expect(
       screen.getByRole('button', {name: 'Add to buy list'}),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the rest of a section after "See all"', async () => {
+    await renderReports({
+      products: ['A', 'B', 'C', 'D'].map(asin => buildProductSales({asin})),
+    });
+    await pressControl('Stock', 'radio');
+
+    await pressControl('See all 4');
+
+    expect(screen.getAllByText('30 a month')).toHaveLength(4);
   });
 
   it('shows no figures for stock that Amazon never reported', async () => {

@@ -151,7 +151,7 @@ function ProductRow({group, currency}: GroupRowProps) {
       asin={group.asin}
       title={group.title || 'Bought on another phone'}
       imageUrl={group.imageUrl}
-      subtitle={describeGroup(group, currency)}>
+      subtitle={describeGroup(group, currency, 'projected')}>
       <TrailingFigure
         value={formatMoney(group.profit, currency)}
         color={getProfitTone(group.profit)}

@@ -76,7 +76,8 @@ export function ExcludedAmounts({summary}: {summary: SalesSummary}) {
       </GroupedCard>
       {accountLines.length > 0 && (
         <AppText variant="footnote" color="textMuted" style={styles.note}>
-          Charges and reimbursements count once every sale has a cost.
+          Charges and reimbursements belong to all of your sales, so they count
+          once every sale has a cost.
         </AppText>
       )}
     </>

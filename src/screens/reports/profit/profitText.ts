@@ -48,6 +48,7 @@ export function formatBarDate(
 export function describeGroup(
   {unitCount, comparison}: ProfitGroup,
   currency: Currency,
+  projectionText = 'what you projected',
 ): string {
   const unitsText =
     unitCount < 0
@@ -60,7 +61,7 @@ export function describeGroup(
   // A percentage would mislead if either amount were a loss.
   const comparisonText =
     realized.gte(0) && projected.gt(0)
-      ? `${formatPercent(calculatePercent(realized, projected))} of what you projected`
+      ? `${formatPercent(calculatePercent(realized, projected))} of ${projectionText}`
       : `You projected ${formatMoney(projected, currency)}`;
   return joinDetails([unitsText, comparisonText]);
 }

@@ -1,3 +1,6 @@
+import {View} from 'react-native';
+
+import {AppText} from '../../../components/ui/AppText';
 import {TrailingFigure} from '../../../components/ui/SummaryRow';
 import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
 import type {
@@ -14,21 +17,27 @@ export function RestockRow({candidate}: {candidate: RestockCandidate}) {
   const {sales, lastPurchase, profitPerUnit, daysOfSupply} = candidate;
   const currency = useAppSelector(selectCurrency);
   const dayCount = Math.max(Math.floor(daysOfSupply), 1);
-  const supplyText = joinDetails([
-    daysOfSupply === 0 ? 'Sold out' : `${formatCount(dayCount, 'day')} left`,
-    lastPurchase && `paid ${formatMoney(lastPurchase.buyCost, currency)}`,
-  ]);
   return (
     <ReportProductRow
       {...getProductProps(candidate)}
-      subtitle={[supplyText, lastPurchase?.supplier]
-        .filter(Boolean)
-        .join('\n')}>
-      <TrailingFigure
-        value={formatSignedMoney(profitPerUnit, currency)}
-        color="success"
-        caption={`${formatNumber(sales.recentSoldCount)} a month`}
-      />
+      subtitle={joinDetails([
+        daysOfSupply === 0
+          ? 'Sold out'
+          : `${formatCount(dayCount, 'day')} left`,
+        lastPurchase?.supplier,
+      ])}>
+      <View>
+        <TrailingFigure
+          value={formatSignedMoney(profitPerUnit, currency)}
+          color="success"
+          caption={`${formatNumber(sales.recentSoldCount)} a month`}
+        />
+        {lastPurchase && (
+          <AppText variant="footnote" color="textMuted" align="right">
+            paid {formatMoney(lastPurchase.buyCost, currency)}
+          </AppText>
+        )}
+      </View>
     </ReportProductRow>
   );
 }
