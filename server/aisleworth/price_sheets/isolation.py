@@ -13,7 +13,9 @@ from typing import TypeVar
 
 from aisleworth.price_sheets.errors import FileTooComplexError
 
-TIME_LIMIT_SECONDS = 12
+# CPU time is limited tightly, and elapsed time loosely, so a busy machine refuses no ordinary file.
+CPU_LIMIT_SECONDS = 12
+TIMEOUT_SECONDS = 50
 MEMORY_LIMIT_BYTES = 768 * 1024 * 1024
 MAX_PROCESS_COUNT = 4
 NICENESS_INCREMENT = 10
@@ -33,7 +35,7 @@ async def run_isolated(function: Callable[[], Result]) -> Result:
         return await asyncio.wrap_future(_waiting_threads.submit(_run_in_process, function))
     except BrokenProcessPool as error:
         raise FileTooComplexError(
-            f"That file takes over {TIME_LIMIT_SECONDS} seconds to read. "
+            f"That file takes over {CPU_LIMIT_SECONDS} seconds to read. "
             "Save the tab you need as CSV."
         ) from error
     except MemoryError as error:
@@ -47,15 +49,16 @@ def _run_in_process(function: Callable[[], Result]) -> Result:
         max_workers=1,
         mp_context=_process_context,
         initializer=_apply_limits,
-        initargs=(TIME_LIMIT_SECONDS, MEMORY_LIMIT_BYTES),
+        initargs=(CPU_LIMIT_SECONDS,),
     ) as executor:
         return executor.submit(function).result()
 
 
-def _apply_limits(time_limit_seconds: int, memory_limit_bytes: int) -> None:
+def _apply_limits(cpu_limit_seconds: float) -> None:
     os.nice(NICENESS_INCREMENT)
-    # With no handler, SIGALRM terminates the process, even during a call into a C library.
-    signal.alarm(time_limit_seconds)
+    # With no handler, both signals terminate the process, even during a call into a C library.
+    signal.setitimer(signal.ITIMER_PROF, cpu_limit_seconds)
+    signal.alarm(TIMEOUT_SECONDS)
     # macOS does not support a limit on the address space.
     if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (memory_limit_bytes, memory_limit_bytes))
+        resource.setrlimit(resource.RLIMIT_AS, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))

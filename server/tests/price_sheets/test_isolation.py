@@ -1,6 +1,5 @@
 import os
 import sys
-import time
 from functools import partial
 
 import pytest
@@ -15,10 +14,10 @@ async def test_runs_in_another_process():
 
 
 async def test_refuses_work_above_the_time_limit(monkeypatch):
-    monkeypatch.setattr(isolation, "TIME_LIMIT_SECONDS", 1)
+    monkeypatch.setattr(isolation, "CPU_LIMIT_SECONDS", 0.1)
 
     with pytest.raises(FileTooComplexError, match="seconds"):
-        await run_isolated(partial(time.sleep, 60))
+        await run_isolated(partial(sum, range(10**12)))
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux limits the address space")

@@ -20,6 +20,9 @@ MAX_UNPACKED_MB = 64
 
 TOO_MANY_ROWS_MESSAGE = f"That file has over {MAX_ROW_COUNT:,} rows. Split it into smaller files."
 
+# A row number, and the values in that row.
+Record = tuple[int, Sequence[object]]
+
 
 @dataclass(frozen=True, slots=True)
 class Row:
@@ -45,12 +48,12 @@ class Table:
 
 
 def build_table(
-    records: Iterable[Sequence[object]],
+    records: Iterable[Record],
     *,
     worksheet_name: str | None = None,
     is_delimited: bool = False,
 ) -> Table:
-    """Convert the values of `records`, one record for each row number, to text."""
+    """Convert the values of `records` to text."""
     name = worksheet_name and normalize_text(worksheet_name)
     try:
         return Table(name, _build_rows(records, is_delimited=is_delimited), is_delimited)
@@ -58,11 +61,9 @@ def build_table(
         return Table(name, [], refusal=error)
 
 
-def _build_rows(records: Iterable[Sequence[object]], *, is_delimited: bool) -> list[Row]:
+def _build_rows(records: Iterable[Record], *, is_delimited: bool) -> list[Row]:
     rows = []
-    for row_number, values in enumerate(records, start=1):
-        if not values:
-            continue
+    for row_number, values in records:
         cells = ["" if value is None else _format_cell(value) for value in values]
         trimmed_cells = trim_trailing_blanks(cells)
         if len(trimmed_cells) > MAX_COLUMN_COUNT:

@@ -21,7 +21,7 @@ def read_delimited_text(text: str) -> Table:
     first_line = QUOTED_TEXT_PATTERN.sub("", _find_first_table_line(lines[:SAMPLE_LINE_COUNT]))
     delimiter = _choose_delimiter(first_line)
     records = _read_records(lines, delimiter, column_count=first_line.count(delimiter) + 1)
-    return build_table(records, is_delimited=True)
+    return build_table(enumerate(records, 1), is_delimited=True)
 
 
 def _find_first_table_line(lines: Sequence[str]) -> str:

@@ -8,7 +8,8 @@ import charset_normalizer
 from aisleworth.price_sheets.errors import UnsupportedFormatError
 from aisleworth.price_sheets.reader.formats.delimited_text import read_delimited_text
 from aisleworth.price_sheets.reader.formats.html_tables import read_html_table
-from aisleworth.price_sheets.reader.formats.workbooks import read_xls, read_xlsx
+from aisleworth.price_sheets.reader.formats.xls import read_xls
+from aisleworth.price_sheets.reader.formats.xlsx import read_xlsx
 from aisleworth.price_sheets.reader.tables import Table
 
 ZIP_SIGNATURE = b"PK\x03\x04"

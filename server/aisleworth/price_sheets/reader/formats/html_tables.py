@@ -14,7 +14,7 @@ def read_html_table(text: str) -> Table:
     """Return the rows of all tables in `text` as one table. Refuse a page that lists no codes."""
     parser = lxml.html.HTMLParser(encoding="utf-8", huge_tree=True)
     document = lxml.etree.fromstring(text.encode(), parser)
-    table = build_table([] if document is None else _read_records(document))
+    table = build_table([] if document is None else enumerate(_read_records(document), 1))
     if table.refusal or any(resembles_code(cell) for row in table.rows for cell in row.cells):
         return table
     raise UnsupportedFormatError(
