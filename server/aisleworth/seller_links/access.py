@@ -1,7 +1,9 @@
 """Sends a caller's requests to Amazon with the right credential."""
 
+import time
 from contextlib import suppress
 from dataclasses import dataclass, replace
+from functools import partial
 from typing import Self
 from uuid import UUID
 
@@ -69,11 +71,24 @@ class AmazonAccess:
         if not is_reserved:
             await throttle.acquire_token(request.operation)
         if self.priority is Priority.BACKGROUND:
-            # Network jitter can still cause a 429. A job retries once here, as the app does.
-            with suppress(UpstreamRateLimitError):
-                return await self.client.send_request(request, refresh_token=refresh_token)
-            await throttle.acquire_token(request.operation)
+            return await self._send_with_retries(request, refresh_token)
         return await self.client.send_request(request, refresh_token=refresh_token)
+
+    async def _send_with_retries(self, request: ApiRequest, refresh_token: str) -> bytes:
+        """Send a job's request. After a 429, repeat it at once, and then with a new token.
+
+        A job calls at the full rate, so network jitter makes some calls arrive milliseconds early.
+        """
+        send = partial(self.client.send_request, request, refresh_token=refresh_token)
+        throttle = self.build_throttle()
+        start_time = time.monotonic()
+        with suppress(UpstreamRateLimitError):
+            return await send()
+        await throttle.build_bucket(request.operation).postpone(time.monotonic() - start_time)
+        with suppress(UpstreamRateLimitError):
+            return await send()
+        await throttle.acquire_token(request.operation)
+        return await send()
 
 
 async def load_amazon_access(

@@ -6,6 +6,7 @@ because they share the operator's credential. Each server process has its own qu
 """
 
 import asyncio
+from collections import Counter
 from collections.abc import Awaitable, Callable, Hashable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
@@ -59,7 +60,8 @@ class ReservedApi:
 class _Waiter(Generic[Query, Value]):
     query: Query
     user_id: UUID | None
-    sort_key: tuple[bool, Priority, int]
+    is_optional: bool
+    priority: Priority
     result: asyncio.Future[Value] = field(default_factory=asyncio.Future)
 
 
@@ -95,11 +97,7 @@ class RequestBatcher(Generic[Query, Value]):
             start_background_task(self._drain_queue(shared_access))
         queue = self._queues[shared_access]
 
-        user_id = access.caller.user_id
-        user_query_count = sum(waiter.user_id == user_id for waiter in queue)
-        waiter = _Waiter[Query, Value](
-            query, user_id, sort_key=(is_optional, access.priority, user_query_count)
-        )
+        waiter = _Waiter[Query, Value](query, access.caller.user_id, is_optional, access.priority)
         queue.append(waiter)
         try:
             return await waiter.result
@@ -160,8 +158,13 @@ def _take_waiters(
     queue: list[_Waiter[Query, Value]], *, max_query_count: int
 ) -> list[_Waiter[Query, Value]]:
     """Remove and return the waiters of the first `max_query_count` distinct queries."""
-    queue.sort(key=lambda waiter: waiter.sort_key)
-    queries = list(dict.fromkeys(waiter.query for waiter in queue))[:max_query_count]
+    query_counts: Counter[UUID | None] = Counter()
+    sort_keys = {}
+    for waiter in queue:
+        query_counts[waiter.user_id] += 1
+        sort_keys[waiter] = (waiter.is_optional, waiter.priority, query_counts[waiter.user_id])
+    sorted_queue = sorted(queue, key=lambda waiter: sort_keys[waiter])
+    queries = list(dict.fromkeys(waiter.query for waiter in sorted_queue))[:max_query_count]
     waiters = [waiter for waiter in queue if waiter.query in queries]
     for waiter in waiters:
         queue.remove(waiter)

@@ -111,3 +111,9 @@ async def test_purge_deletes_only_full_buckets(
     await purge_full_buckets(empty_bucket.database)
 
     assert await count_rows(context, TokenBucketRecord) == expected_row_count
+
+
+async def test_postponing_delays_the_next_token(empty_bucket):
+    await empty_bucket.postpone(500)
+
+    assert await empty_bucket.estimate_wait_seconds() == pytest.approx(1500, abs=60)

@@ -113,3 +113,15 @@ async def test_cancelled_query_is_not_sent(batcher, build_access, calls):
     await batcher.fetch_value(build_access(), "a")
 
     assert calls == [["a"]]
+
+
+async def test_later_query_does_not_overtake_the_same_users_earlier_ones(
+    batcher, build_access, calls
+):
+    access = build_access()
+    tasks = [asyncio.create_task(batcher.fetch_value(access, str(index))) for index in range(100)]
+    await tasks[20]
+
+    await asyncio.gather(batcher.fetch_value(access, "later"), *tasks)
+
+    assert calls[-1][-1] == "later"

@@ -12,7 +12,7 @@ from aisleworth.catalog.products.fetching import (
     get_fetched_value,
 )
 from aisleworth.catalog.products.offers import get_offers, summarize_offers
-from aisleworth.catalog.products.pricing import get_prices
+from aisleworth.catalog.products.pricing import PriceResults, get_buy_box_prices, get_prices
 from aisleworth.catalog.products.schemas import PriceSource, Product
 from aisleworth.catalog.products.service import match_codes
 from aisleworth.catalog.rank_history.recording import build_snapshot_upsert, build_tracking_upsert
@@ -36,8 +36,30 @@ async def look_up_figures(
     Only a failure of the catalog raises. A failed price or fee is reported in its status.
     """
     products_by_code = await match_raw_codes(context, access, codes)
-    details = await get_details(context, access, list_unique_products(products_by_code), options)
+    products = list_unique_products(products_by_code)
+    async with create_task_group() as task_group:
+        task_group.create_task(_prefetch_buy_box_fees(context, access, products, options))
+        details = await get_details(context, access, products, options)
     return {code: [details[product.asin] for product in products_by_code[code]] for code in codes}
+
+
+async def _prefetch_buy_box_fees(
+    context: AppContext, access: AmazonAccess, products: Sequence[Product], options: LookupOptions
+) -> None:
+    """Cache the fees of the products with a buy box, while the others wait 10 s for offers."""
+    prices = await get_buy_box_prices(context, access, list(map(options.build_key, products)))
+    queries = _build_fees_queries(prices, options.channel)
+    await get_fee_estimates(context, access, list(queries.values()))
+
+
+def _build_fees_queries(
+    prices: PriceResults, channel: FulfillmentChannel
+) -> dict[AsinCondition, FeesQuery]:
+    return {
+        key: FeesQuery(key.asin, price.amount, channel)
+        for key, result in prices.items()
+        if (price := get_fetched_value(result))
+    }
 
 
 async def match_raw_codes(
@@ -116,11 +138,7 @@ async def _get_quotes(
 ) -> dict[str, Quote]:
     offers_deadline = time.monotonic() + calculate_timeout_seconds(access.priority, len(keys))
     prices, offers = await get_prices(context, access, keys)
-    fees_queries = {
-        key: FeesQuery(key.asin, price.amount, channel)
-        for key in keys
-        if (price := get_fetched_value(prices[key]))
-    }
+    fees_queries = _build_fees_queries(prices, channel)
     keys_without_offers = [key for key in keys if include_offers and key not in offers]
     timeout_seconds = offers_deadline - time.monotonic()
     async with create_task_group() as task_group:

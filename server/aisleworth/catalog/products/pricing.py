@@ -57,7 +57,7 @@ async def get_prices(
     deadline = time.monotonic() + timeout_seconds
     offers = await get_available_offers(context, access, keys)
     keys_without_offers = [key for key in keys if not isinstance(offers.get(key), CacheEntry)]
-    prices = await _get_buy_box_prices(context, access, keys_without_offers)
+    prices = await get_buy_box_prices(context, access, keys_without_offers)
     unpriced_keys = [key for key in keys if key not in prices]
     offers |= await get_offers(
         context,
@@ -96,7 +96,7 @@ def _select_price(item_offers: ItemOffers, condition: Condition) -> Price | None
     return None
 
 
-async def _get_buy_box_prices(
+async def get_buy_box_prices(
     context: AppContext, access: AmazonAccess, keys: Sequence[AsinCondition]
 ) -> PriceResults:
     """Return the prices of the keys whose condition holds a buy box. Failures are omitted too."""

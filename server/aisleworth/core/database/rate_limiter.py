@@ -10,7 +10,7 @@ import time
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, bindparam, delete, func, select, type_coerce
+from sqlalchemy import Interval, bindparam, delete, func, select, type_coerce, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -77,6 +77,15 @@ class TokenBucket:
             if time.monotonic() + wait_seconds > deadline:
                 raise RateLimitExceededError(max_wait_seconds)
             await asyncio.sleep(wait_seconds)
+
+    async def postpone(self, seconds: float) -> None:
+        """Make every later token available `seconds` later."""
+        async with self.database.begin() as session:
+            await session.execute(
+                update(TokenBucketRecord)
+                .filter_by(key_hash=hash_token(self.key))
+                .values(full_at=TokenBucketRecord.full_at + timedelta(seconds=seconds))
+            )
 
     async def estimate_wait_seconds(self, token_count: int = 1) -> float:
         """Return the wait for the last of `token_count` tokens, without taking any."""
