@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 
-import {getButton, openTab} from './support/actions';
+import {getButton, getField} from './support/actions';
 import {devClient} from './support/devServer';
 import {expect, test} from './support/fixtures';
 import {openPriceSheets, uploadFile} from './support/priceSheets';
+import {fetchServerItems} from './support/records';
 
 const SUPPLIER_CSV = `Acme Wholesale price list
 
@@ -18,12 +19,16 @@ test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 async function checkPriceSheet(page: Page) {
   await openPriceSheets(page);
   await uploadFile(page, 'acme.csv', SUPPLIER_CSV);
+  await getButton(page, /^Supplier/).click();
+  await getField(page, 'Supplier').fill('Acme Wholesale');
+  await getButton(page, 'Save').click();
   await getButton(page, 'Check 3 rows').click();
-  await page.getByRole('tab', {name: 'Matched: 1'}).waitFor();
+  await page.getByRole('radio', {name: 'Buy 1'}).waitFor();
 }
 
-test('a row of an uploaded sheet reaches a buy list at its cost', async ({
+test('a row reaches a buy list with its cost and supplier', async ({
   page,
+  session,
 }) => {
   await checkPriceSheet(page);
 
@@ -31,14 +36,10 @@ test('a row of an uploaded sheet reaches a buy list at its cost', async ({
   await getButton(page, 'Add to buy list').click();
   await page.getByLabel('List name').fill('Acme order');
   await getButton(page, 'Save').click();
-  await getButton(page, 'Results').click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Buy Lists');
 
-  await expect(
-    getButton(page, /Acme order.*Cost \$10\.00 Profit \$8\.00/),
-  ).toBeVisible();
+  await expect
+    .poll(() => fetchServerItems(session))
+    .toMatchObject([{buyCost: '10.00', supplier: 'Acme Wholesale'}]);
 });
 
 test('the results are emailed to the account', async ({page, session}) => {

@@ -18,7 +18,7 @@ export async function downloadFiles(files: CsvFile[]): Promise<ShareResult> {
 export async function pickSpreadsheet(): Promise<PickedDocument | null> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = '.csv,.tsv,.txt,.xlsx';
+  input.accept = '.csv,.tsv,.txt,.xls,.xlsx';
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);

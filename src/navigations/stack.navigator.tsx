@@ -10,6 +10,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAppearance} from '../context/appearance.context';
 import {usePlatform} from '../context/platform.context';
 import {ListDetailScreen} from '../screens/buyLists/listDetail.screen';
+import {PriceSheetColumnsScreen} from '../screens/priceSheets/priceSheetColumns.screen';
 import {PriceSheetDetailScreen} from '../screens/priceSheets/priceSheetDetail.screen';
 import {PriceSheetsScreen} from '../screens/priceSheets/priceSheets.screen';
 import {ProductDetailScreen} from '../screens/productDetail/productDetail.screen';
@@ -54,6 +55,10 @@ export function StackNavigator() {
         <Stack.Screen
           name="PriceSheetDetail"
           component={PriceSheetDetailScreen}
+        />
+        <Stack.Screen
+          name="PriceSheetColumns"
+          component={PriceSheetColumnsScreen}
         />
       </Stack.Navigator>
     </NavigationContainer>

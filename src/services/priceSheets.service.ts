@@ -1,13 +1,13 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
 
 import type {PickedDocument} from '../platform/platform';
-import type {ColumnMapping, PriceSheet} from '../types/api';
+import type {ColumnMapping, PriceSheet, PriceSheetUpdate} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {ApiError} from './api/apiError';
 import {PRICE_SHEETS_QUERY_ROOT} from './api/queryClient';
 
-const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
-const UPLOAD_TIMEOUT_MS = 180_000;
+export const MAX_FILE_SIZE_MB = 30;
+const UPLOAD_TIMEOUT_MS = 300_000;
 const READ_TIMEOUT_MS = 60_000;
 
 export type PriceSheetApi = ReturnType<typeof createPriceSheetApi>;
@@ -23,9 +23,12 @@ export function createPriceSheetApi(apiClient: ApiClient) {
       staleTime: 0,
     }),
 
-    getPreviewQuery: (id: string, columnMapping: ColumnMapping) =>
+    getPreviewQuery: (
+      {id, worksheetIndex}: PriceSheet,
+      columnMapping: ColumnMapping,
+    ) =>
       queryOptions({
-        queryKey: ['priceSheetPreview', id, columnMapping],
+        queryKey: ['priceSheetPreview', id, worksheetIndex, columnMapping],
         queryFn: () =>
           apiClient.post('/price-sheets/{sheet_id}/preview', {
             path: {sheet_id: id},
@@ -34,29 +37,23 @@ export function createPriceSheetApi(apiClient: ApiClient) {
           }),
       }),
 
-    /** Results never change, so a page is fetched once and later ones are appended. */
-    getResultsQuery: (id: string) =>
+    /** Each page is fetched once. A row whose result changes recurs in a later page. */
+    getResultsQuery: ({id, columnMapping}: PriceSheet, checkedOnly: boolean) =>
       infiniteQueryOptions({
-        queryKey: ['priceSheetResults', id],
-        queryFn: async ({pageParam}) => {
-          const response = await apiClient.get(
-            '/price-sheets/{sheet_id}/results',
-            {
-              path: {sheet_id: id},
-              query: {after: pageParam},
-              timeoutMs: READ_TIMEOUT_MS,
-            },
-          );
-          return response.rows;
-        },
+        queryKey: ['priceSheetResults', id, columnMapping, checkedOnly],
+        queryFn: ({pageParam}) =>
+          apiClient.get('/price-sheets/{sheet_id}/results', {
+            path: {sheet_id: id},
+            query: {afterRevision: pageParam, checkedOnly},
+            timeoutMs: READ_TIMEOUT_MS,
+          }),
         initialPageParam: 0,
-        getNextPageParam: (rows, _pages, afterRowNumber) =>
-          rows.at(-1)?.rowNumber ?? afterRowNumber,
+        getNextPageParam: page => page.revision,
         staleTime: 'static',
       }),
 
-    async uploadSheet(document: PickedDocument): Promise<PriceSheet> {
-      if ((document.sizeBytes ?? 0) > MAX_FILE_SIZE_BYTES) {
+    async uploadFile(document: PickedDocument): Promise<PriceSheet> {
+      if ((document.sizeBytes ?? 0) > MAX_FILE_SIZE_MB * 1024 * 1024) {
         throw new ApiError('payload_too_large', null);
       }
       const formData = new FormData();
@@ -67,16 +64,25 @@ export function createPriceSheetApi(apiClient: ApiClient) {
       });
     },
 
-    startSheet: (id: string, columnMapping: ColumnMapping) =>
-      apiClient.post('/price-sheets/{sheet_id}/start', {
+    updatePriceSheet: (id: string, changes: PriceSheetUpdate) =>
+      apiClient.patch('/price-sheets/{sheet_id}', {
         path: {sheet_id: id},
-        body: columnMapping,
+        body: changes,
       }),
-    cancelSheet: (id: string) =>
+
+    /** Starts a draft, or looks up every row of any other price sheet again. */
+    startLookup: ({id, status}: PriceSheet, columnMapping: ColumnMapping) =>
+      apiClient.post(
+        status === 'draft'
+          ? '/price-sheets/{sheet_id}/start'
+          : '/price-sheets/{sheet_id}/restart',
+        {path: {sheet_id: id}, body: columnMapping, timeoutMs: READ_TIMEOUT_MS},
+      ),
+    cancelLookup: (id: string) =>
       apiClient.post('/price-sheets/{sheet_id}/cancel', {path: {sheet_id: id}}),
-    resumeSheet: (id: string) =>
+    resumeLookup: (id: string) =>
       apiClient.post('/price-sheets/{sheet_id}/resume', {path: {sheet_id: id}}),
-    deleteSheet: (id: string) =>
+    deletePriceSheet: (id: string) =>
       apiClient.delete('/price-sheets/{sheet_id}', {path: {sheet_id: id}}),
   };
 }

@@ -61,6 +61,7 @@ export function installFakeServer(overrides: Partial<ServerData> = {}) {
   addSellerLinkHandlers(api, data);
   addProductHandlers(api, data);
   addRecordHandlers(api, data);
+  api.setHandler('GET /price-sheets', () => ({priceSheets: []}));
   setSalesHandlers(api, {salesImport: buildFirstImport()});
 
   return {...api, data};

@@ -1,3 +1,9 @@
+import {
+  buildEvaluatedRow,
+  type EvaluatedRow,
+  evaluateMatch,
+} from '../models/priceSheets/priceSheetResults';
+import type {ProductInputs} from '../models/product/productRecord';
 import type {
   ColumnMapping,
   PriceSheet,
@@ -7,7 +13,12 @@ import type {
   RowMatch,
   RowResult,
 } from '../types/api';
-import {buildProductDetail, buildRestriction, TEST_GTIN} from './factories';
+import {
+  buildParameters,
+  buildProductDetail,
+  buildRestriction,
+  TEST_GTIN,
+} from './factories';
 
 export const COLUMN_MAPPING: ColumnMapping = {
   codeIndex: 0,
@@ -106,4 +117,21 @@ export function buildRowResult(overrides: Partial<RowResult> = {}): RowResult {
     lookedUpAt: match.product.fetchedAt,
     ...overrides,
   };
+}
+
+/** Builds a row and judges it for a linked seller with the default parameters. */
+export function evaluateRow(
+  overrides: Partial<RowResult> = {},
+  productInputs?: Partial<ProductInputs>,
+): EvaluatedRow {
+  const row = buildRowResult(overrides);
+  const context = {
+    parameters: buildParameters(),
+    sellerLinkStatus: 'linked',
+    ownership: null,
+  } as const;
+  const verdicts = row.matches.map(match =>
+    evaluateMatch({row, match, productInputs}, context),
+  );
+  return buildEvaluatedRow(row, verdicts);
 }

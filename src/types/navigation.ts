@@ -46,6 +46,7 @@ export type RootStackParamList = {
   CategoryRanks: undefined;
   PriceSheets: undefined;
   PriceSheetDetail: {priceSheetId: string};
+  PriceSheetColumns: {priceSheetId: string};
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -1,54 +1,53 @@
-import type {ColumnMapping, Currency} from '../../types/api';
+import type {ColumnMapping, PriceSheetPreview} from '../../types/api';
 
-export type ColumnField = 'codeIndex' | 'costIndex' | 'casePackIndex';
+export type ColumnField =
+  | 'codeIndex'
+  | 'costIndex'
+  | 'casePackIndex'
+  | 'descriptionIndex'
+  | 'itemNumberIndex';
 
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+/** A field of the column mapping that the user must set before the lookup. */
+export type OpenQuestion =
+  'codeIndex' | 'costIndex' | 'casePackIndex' | 'decimalSeparator';
 
-const FOREIGN_CURRENCY_PATTERNS: Record<Currency, RegExp> = {
-  USD: /[€£]|\b(EUR|GBP|CAD)\b|\bCA?\$/i,
-  CAD: /[€£]|\b(EUR|GBP|USD)\b|\bUS\$/i,
-};
-
-/** Returns the column's header or, if it has none, its spreadsheet name. */
-export function getColumnName(headers: string[], index: number): string {
-  const firstLetter = COLUMN_LETTERS.charAt(
-    Math.floor(index / COLUMN_LETTERS.length) - 1,
-  );
-  const lastLetter = COLUMN_LETTERS.charAt(index % COLUMN_LETTERS.length);
-  return headers[index] || `Column ${firstLetter}${lastLetter}`;
-}
-
-/** Returns the fields that need a column before the sheet can start. */
-export function listMissingColumns(
-  columnMapping: ColumnMapping,
-): ColumnField[] {
-  const requiredFields: ColumnField[] = columnMapping.isCostPerCase
-    ? ['codeIndex', 'casePackIndex']
-    : ['codeIndex'];
-  return requiredFields.filter(field => columnMapping[field] === null);
-}
-
-export function assignColumn(
-  columnMapping: ColumnMapping,
-  field: ColumnField,
-  index: number | null,
-): ColumnMapping {
-  if (field === 'costIndex' && index !== columnMapping.costIndex) {
-    // Dividing a unit cost by the previous column's case pack would overstate the profit.
-    return {
-      ...columnMapping,
-      costIndex: index,
-      isCostPerCase: false,
-      decimalSeparator: null,
-    };
+export function findOpenQuestion(
+  mapping: ColumnMapping,
+  preview: PriceSheetPreview,
+): OpenQuestion | null {
+  if (mapping.codeIndex === null) {
+    return 'codeIndex';
   }
-  return {...columnMapping, [field]: index};
+  if (mapping.costIndex === null) {
+    const hasCandidates = preview.costCandidateIndexes.length > 0;
+    return hasCandidates && !mapping.isCostDeclined ? 'costIndex' : null;
+  }
+  if (mapping.isCostPerCase && mapping.casePackIndex === null) {
+    return 'casePackIndex';
+  }
+  const isAmbiguous = preview.ambiguousCost !== null;
+  return isAmbiguous && !mapping.decimalSeparator ? 'decimalSeparator' : null;
 }
 
-/** Returns the sign or code in `text` of a currency other than `currency`. */
-export function findForeignCurrency(
-  text: string,
-  currency: Currency,
-): string | null {
-  return FOREIGN_CURRENCY_PATTERNS[currency].exec(text)?.[0] ?? null;
+/** Sets `field` to `index`. A new cost column also sets whether it is per case. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  {field, index}: {field: ColumnField; index: number | null},
+  preview: PriceSheetPreview,
+): ColumnMapping {
+  if (field !== 'costIndex') {
+    return {...mapping, [field]: index};
+  }
+  if (index !== null && index === mapping.costIndex) {
+    return mapping;
+  }
+  return {
+    ...mapping,
+    costIndex: index,
+    isCostDeclined: index === null,
+    isCostPerCase: false,
+    caseCostIndex: null,
+    decimalSeparator: null,
+    ...(index !== null && preview.columns[index]?.costOptions),
+  };
 }

@@ -1,37 +1,91 @@
-import type {
-  PriceSheet,
-  ProductMatch,
-  RowResult,
-  UserParameters,
-} from '../../types/api';
-import {toBigOrNull} from '../../utils/number';
+import {countBy} from 'es-toolkit';
+
+import type {RowMatch, RowResult} from '../../types/api';
+import {getDefaultInputs} from '../pricing/purchaseInputs';
 import {
-  evaluateListing,
-  type Evaluation,
-  meetsThresholds,
-} from '../pricing/evaluation';
+  parseProductDetail,
+  parseRestriction,
+  toRequiredData,
+} from '../product/listingData';
+import type {ProductInputs} from '../product/productRecord';
+import type {VerdictContext} from '../verdict/reason';
+import {
+  combineVerdicts,
+  compareVerdicts,
+  evaluateVerdict,
+  type Verdict,
+} from '../verdict/verdict';
 
 export type RowOutcome = 'matched' | 'unmatched' | 'unreadable';
-export type SortKey = 'profit' | 'roi' | 'maxShelfPrice' | 'sales';
+/** Every row is in exactly one category. */
+type RowCategory = 'buy' | 'check' | 'skip' | 'unmatched' | 'unreadable';
+export type ResultFilter = 'all' | RowCategory;
+export type SortKey = 'verdict' | 'profit' | 'roi' | 'maxShelfPrice' | 'sales';
 
-/** One listing of one row. A row whose code has several listings gives several. */
-export interface EvaluatedMatch extends ProductMatch {
+export interface EvaluatedRow {
   row: RowResult;
-  evaluation: Evaluation;
-  /** Plain numbers, because comparing big.js values is too slow for 20,000 rows. */
-  sortValues: Record<SortKey, number>;
+  /** One for each of the row's listings, best first. */
+  listingVerdicts: Verdict[];
+  /** Null if the row has no listing. */
+  verdict: Verdict | null;
+}
+
+interface RowListing {
+  row: RowResult;
+  match: RowMatch;
+  /** The weight and pack size that the user saved for the product. */
+  productInputs?: Partial<ProductInputs>;
 }
 
 export interface ResultView {
+  filter: ResultFilter;
   sortKey: SortKey;
-  isCandidatesOnly: boolean;
-  isAllowedOnly: boolean;
 }
 
-const UNKNOWN_SORT_VALUE = Number.MIN_SAFE_INTEGER;
+const SORT_VALUE_GETTERS = {
+  profit: ({evaluation}: Verdict) => evaluation.profit?.profitPerUnit,
+  roi: ({evaluation}: Verdict) => evaluation.profit?.roiPercent,
+  maxShelfPrice: ({evaluation}: Verdict) => evaluation.maxShelfPrice,
+  sales: ({listing}: Verdict) => listing.product.salesEstimate,
+};
 
-export function isSheetActive({status}: PriceSheet): boolean {
-  return status === 'queued' || status === 'running';
+/** Judges one listing of `row` at the row's own cost, as of the row's lookup. */
+export function evaluateMatch(
+  {row, match, productInputs}: RowListing,
+  context: Omit<VerdictContext, 'asOf'>,
+): Verdict {
+  const listing = {
+    ...parseProductDetail(match.product),
+    restriction: parseRestriction(match.restriction),
+    eligibility: toRequiredData(match.eligibility, match.eligibilityStatus),
+  };
+  const inputs = {
+    ...getDefaultInputs(context.parameters),
+    ...getRowInputs(row),
+    ...productInputs,
+  };
+  const asOf = new Date(row.lookedUpAt);
+  return evaluateVerdict(listing, inputs, {...context, asOf});
+}
+
+/** Returns the inputs that belong to `row`. The server looks every row up as new, for FBA. */
+export function getRowInputs({unitCost}: RowResult) {
+  return {
+    shelfPrice: unitCost,
+    condition: 'new',
+    fulfillmentChannel: 'amazon',
+  } as const;
+}
+
+export function buildEvaluatedRow(
+  row: RowResult,
+  verdicts: Verdict[],
+): EvaluatedRow {
+  return {
+    row,
+    listingVerdicts: [...verdicts].sort(compareVerdicts),
+    verdict: combineVerdicts(verdicts),
+  };
 }
 
 export function getRowOutcome({error, matches}: RowResult): RowOutcome {
@@ -41,48 +95,47 @@ export function getRowOutcome({error, matches}: RowResult): RowOutcome {
   return matches.length > 0 ? 'matched' : 'unmatched';
 }
 
-export function evaluateRows(
-  rows: RowResult[],
-  parameters: UserParameters,
-): EvaluatedMatch[] {
-  return rows.flatMap(row =>
-    row.matches.map(({product, restriction}) => {
-      const shelfPrice = toBigOrNull(row.unitCost);
-      const evaluation = evaluateListing(product, {shelfPrice}, parameters);
-      const {profit, maxShelfPrice} = evaluation;
-      const sortValues = {
-        profit: profit?.profitPerUnit.toNumber() ?? UNKNOWN_SORT_VALUE,
-        roi: profit?.roiPercent?.toNumber() ?? UNKNOWN_SORT_VALUE,
-        maxShelfPrice: maxShelfPrice?.toNumber() ?? UNKNOWN_SORT_VALUE,
-        sales: product.salesEstimate ?? UNKNOWN_SORT_VALUE,
-      };
-      return {row, product, restriction, evaluation, sortValues};
-    }),
+export function countRows(rows: EvaluatedRow[]): Record<ResultFilter, number> {
+  const counts: Partial<Record<RowCategory, number>> = countBy(
+    rows,
+    getRowCategory,
   );
+  const zeroCounts = {buy: 0, check: 0, skip: 0, unmatched: 0, unreadable: 0};
+  return {all: rows.length, ...zeroCounts, ...counts};
 }
 
-/** Filters `matches` and sorts them, highest first and unknown figures last. */
+/** Filters `rows` and sorts them best first. Rows with no listing come last. */
 export function applyResultView(
-  matches: EvaluatedMatch[],
-  {sortKey, isCandidatesOnly, isAllowedOnly}: ResultView,
-  hasCostColumn: boolean,
-): EvaluatedMatch[] {
-  return matches
-    .filter(match => !isCandidatesOnly || isCandidate(match, hasCostColumn))
-    .filter(match => !isAllowedOnly || match.restriction.status === 'allowed')
-    .sort(
-      (first, second) => second.sortValues[sortKey] - first.sortValues[sortKey],
-    );
+  rows: EvaluatedRow[],
+  {filter, sortKey}: ResultView,
+): EvaluatedRow[] {
+  const visibleRows = rows.filter(
+    row => filter === 'all' || getRowCategory(row) === filter,
+  );
+  if (sortKey === 'verdict') {
+    return visibleRows.sort(compareRowVerdicts);
+  }
+  const getValue = SORT_VALUE_GETTERS[sortKey];
+  return visibleRows
+    .map(row => ({
+      row,
+      value: Number(
+        (row.verdict && getValue(row.verdict)) ?? -Number.MAX_VALUE,
+      ),
+    }))
+    .sort((first, second) => second.value - first.value)
+    .map(({row}) => row);
 }
 
-/** Without costs there is no profit to test, so rapid scan's rule applies. */
-function isCandidate(
-  {evaluation, restriction}: EvaluatedMatch,
-  hasCostColumn: boolean,
-): boolean {
-  return hasCostColumn
-    ? meetsThresholds(evaluation)
-    : restriction.status !== 'restricted' &&
-        Boolean(evaluation.maxShelfPrice?.gt(0)) &&
-        !evaluation.failedThresholds.includes('maxRank');
+function compareRowVerdicts(first: EvaluatedRow, second: EvaluatedRow): number {
+  return first.verdict && second.verdict
+    ? compareVerdicts(first.verdict, second.verdict)
+    : Number(!first.verdict) - Number(!second.verdict);
+}
+
+function getRowCategory({row, verdict}: EvaluatedRow): RowCategory {
+  if (verdict === null) {
+    return row.error ? 'unreadable' : 'unmatched';
+  }
+  return verdict.status === 'checking' ? 'check' : verdict.status;
 }

@@ -76,13 +76,21 @@ export function combineVerdicts(verdicts: Verdict[]): Verdict | null {
   if (bestVerdict.status === 'skip') {
     return {...bestVerdict, isFinal: verdicts.every(({isFinal}) => isFinal)};
   }
+  return requireListingChoice(bestVerdict, verdicts.length);
+}
+
+/** Returns Check for one of several listings of a barcode, unless it is a Skip. */
+export function requireListingChoice(
+  verdict: Verdict,
+  listingCount: number,
+): Verdict {
+  if (listingCount === 1 || verdict.status === 'skip') {
+    return verdict;
+  }
   return {
-    ...bestVerdict,
+    ...verdict,
     status: 'check',
-    reasons: [
-      {code: 'multipleListings', listingCount: verdicts.length},
-      ...bestVerdict.reasons,
-    ],
+    reasons: [{code: 'multipleListings', listingCount}, ...verdict.reasons],
   };
 }
 

@@ -2,66 +2,120 @@ import {screen} from '@testing-library/react-native';
 
 import {buildAccount, UNLINKED_SELLER} from '../../testing/factories';
 import {
+  buildRowResult,
   COLUMN_MAPPING,
+} from '../../testing/priceSheetFactories';
+import {
   type PriceSheetOptions,
   renderPriceSheetDetail,
 } from '../../testing/priceSheets';
 import {pressControl} from '../../testing/renderApp';
 
-function renderDraft(options: PriceSheetOptions = {}) {
+function renderDraft({priceSheet, ...options}: PriceSheetOptions = {}) {
   return renderPriceSheetDetail({
-    sheet: {status: 'draft', processedRowCount: 0},
+    priceSheet: {status: 'draft', processedRowCount: 0, ...priceSheet},
     ...options,
   });
 }
 
-it('shows the first rows as they will be read', async () => {
-  await renderDraft();
+function getCheckButton() {
+  return screen.getByRole('button', {name: 'Check 1 row'});
+}
 
-  expect(screen.getByText('Row 2 · Tile set')).toBeOnTheScreen();
-  expect(screen.getByText('036000291452')).toBeOnTheScreen();
-  expect(screen.getByText('$10.00')).toBeOnTheScreen();
+it('shows the division of a case cost', async () => {
+  await renderDraft({
+    rows: [
+      buildRowResult({
+        isCostPerCase: true,
+        caseCost: '48.00',
+        casePack: 12,
+        unitCost: '4.00',
+      }),
+    ],
+  });
+
+  expect(screen.getByText('48.00 / 12 = 4.00')).toBeOnTheScreen();
 });
 
-it('starts the sheet with a changed column', async () => {
-  const {server} = await renderDraft();
+it('disables Check until the question about the cost is answered', async () => {
+  const {server} = await renderDraft({
+    priceSheet: {columnMapping: {...COLUMN_MAPPING, costIndex: null}},
+  });
+  expect(getCheckButton()).toBeDisabled();
 
-  await pressControl('Cost: Dealer Price');
-  await pressControl(/MSRP/, 'radio');
+  await pressControl(/Case Cost/, 'radio');
   await pressControl('Check 1 row');
 
   expect(server.listRequests('POST /price-sheets/*/start')).toMatchObject([
-    {body: {...COLUMN_MAPPING, costIndex: 2}},
+    {body: {costIndex: 2, isCostPerCase: true, casePackIndex: 3}},
   ]);
 });
 
-it('needs a case pack column for a cost per case', async () => {
+it('disables Check when no row is readable', async () => {
+  await renderDraft({preview: {unreadableRowCount: 1}});
+
+  expect(getCheckButton()).toBeDisabled();
+});
+
+it("keeps a draft's choices after Back", async () => {
   await renderDraft();
+  await pressControl('Cost: Dealer Price');
+  await pressControl(/Case Cost/, 'radio');
 
-  await pressControl('Case', 'radio');
+  await pressControl('Back');
+  await pressControl(/acme\.csv/);
 
-  expect(screen.getByText('Choose a column')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Check 1 row'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Cost: Case Cost'})).toBeEnabled();
+});
+
+it('switches to the worksheet that the user picks', async () => {
+  const worksheets = ['Toys', 'Pets'].map(name => ({name, rowCount: 1}));
+  const {priceSheet} = await renderDraft({
+    priceSheet: {
+      worksheetName: 'Toys',
+      workbook: {worksheets, oversizedWorksheetNames: []},
+    },
+  });
+
+  await pressControl('Tab: Toys');
+  await pressControl(/Pets/, 'radio');
+
+  expect(priceSheet.worksheetIndex).toBe(1);
 });
 
 it('previews an ambiguous cost in the number format that the user picks', async () => {
   const {server} = await renderDraft({preview: {ambiguousCost: '1.250'}});
 
-  await pressControl('Like 1.234,50', 'radio');
+  await pressControl(/Like 1\.234,50/, 'radio');
 
   const requests = server.listRequests('POST /price-sheets/*/preview');
   expect(requests.map(({body}) => body.decimalSeparator)).toEqual([null, ',']);
 });
 
 it('warns that costs in another currency are not converted', async () => {
-  await renderDraft({preview: {sampleCells: ['036000291452', '2,55 €', '']}});
+  await renderDraft({preview: {foreignCurrency: 'EUR'}});
 
-  expect(screen.getByText(/in €\. They'll count as USD/)).toBeOnTheScreen();
+  expect(screen.getByText(/in EUR\. They count as USD/)).toBeOnTheScreen();
 });
 
 it('offers the seller link instead of starting when unlinked', async () => {
   await renderDraft({account: buildAccount({sellerLink: UNLINKED_SELLER})});
 
-  expect(screen.getByRole('button', {name: 'Check 1 row'})).toBeDisabled();
+  expect(getCheckButton()).toBeDisabled();
   expect(screen.getByRole('button', {name: 'Link account'})).toBeEnabled();
+});
+
+it('restarts a finished lookup with corrected columns', async () => {
+  const {server} = await renderPriceSheetDetail();
+
+  await pressControl('Sheet options');
+  await pressControl(/Change columns/);
+  await pressControl('Cost: Dealer Price');
+  await pressControl(/Case Cost/, 'radio');
+  await pressControl('Check 1 row again');
+
+  expect(server.listRequests('POST /price-sheets/*/restart')).toMatchObject([
+    {body: {costIndex: 2}},
+  ]);
+  expect(screen.getByText('To buy')).toBeOnTheScreen();
 });

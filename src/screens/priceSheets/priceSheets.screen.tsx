@@ -3,38 +3,46 @@ import {useQuery} from '@tanstack/react-query';
 import {ErrorState} from '../../components/sync/ErrorState';
 import {OfflineNotice} from '../../components/sync/OfflineNotice';
 import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
+import {GroupedCard} from '../../components/ui/GroupedCard';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
 import {SectionTitle} from '../../components/ui/SectionTitle';
 import type {RootScreenProps} from '../../types/navigation';
-import {Introduction} from './components/Introduction';
 import {LinkRequiredNotice} from './components/LinkRequiredNotice';
-import {PriceSheetCard} from './components/PriceSheetCard';
-import {UploadCard} from './components/UploadCard';
+import {Introduction} from './components/list/Introduction';
+import {
+  PriceSheetRow,
+  RECENT_PRICE_SHEET_COUNT,
+} from './components/list/PriceSheetRow';
+import {UploadCard} from './components/list/UploadCard';
 import {usePriceSheetApi} from './hooks/usePriceSheetApi';
 
 export function PriceSheetsScreen({
   navigation,
 }: RootScreenProps<'PriceSheets'>) {
-  function openSheet(priceSheetId: string): void {
-    navigation.navigate('PriceSheetDetail', {priceSheetId});
-  }
-
   return (
     <Screen title="Price sheets" onBack={navigation.goBack}>
       <ScreenScrollView>
         <LinkRequiredNotice />
-        <UploadCard onUploaded={openSheet} />
-        <SheetList onOpen={openSheet} />
+        <UploadCard
+          onUploaded={priceSheetId =>
+            navigation.navigate('PriceSheetDetail', {priceSheetId})
+          }
+        />
+        <PriceSheetList />
       </ScreenScrollView>
     </Screen>
   );
 }
 
-function SheetList({onOpen}: {onOpen: (priceSheetId: string) => void}) {
-  const {data: sheets, error, refetch} = useQuery(usePriceSheetApi().listQuery);
+function PriceSheetList() {
+  const {
+    data: priceSheets,
+    error,
+    refetch,
+  } = useQuery(usePriceSheetApi().listQuery);
 
-  if (!sheets && error) {
+  if (!priceSheets && error) {
     return (
       <ErrorState
         title="Couldn't load your sheets"
@@ -45,23 +53,25 @@ function SheetList({onOpen}: {onOpen: (priceSheetId: string) => void}) {
       />
     );
   }
-  if (!sheets) {
-    return <PlaceholderRows rowCount={3} />;
+  if (!priceSheets) {
+    return <PlaceholderRows rowCount={3} imageSize={40} />;
   }
-  if (sheets.length === 0) {
+  if (priceSheets.length === 0) {
     return <Introduction />;
   }
   return (
     <>
       <SectionTitle title="Your sheets" />
       <OfflineNotice detail="Started sheets keep running." />
-      {sheets.map(sheet => (
-        <PriceSheetCard
-          key={sheet.id}
-          sheet={sheet}
-          onPress={() => onOpen(sheet.id)}
-        />
-      ))}
+      <GroupedCard>
+        {priceSheets.map((priceSheet, index) => (
+          <PriceSheetRow
+            key={priceSheet.id}
+            priceSheet={priceSheet}
+            isRecent={index < RECENT_PRICE_SHEET_COUNT}
+          />
+        ))}
+      </GroupedCard>
     </>
   );
 }

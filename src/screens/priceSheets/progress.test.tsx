@@ -1,15 +1,16 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildAccount, buildSellerLink} from '../../testing/factories';
 import {FakeErrorResponse} from '../../testing/fakeApi';
 import {FakeWebSocket} from '../../testing/fakeWebSocket';
+import {buildPriceSheet} from '../../testing/priceSheetFactories';
 import {
   renderPriceSheetDetail,
   renderPriceSheets,
 } from '../../testing/priceSheets';
 import {advanceTime, pressControl} from '../../testing/renderApp';
 
-const RUNNING_SHEET = {status: 'running', rowCount: 1000} as const;
+const RUNNING = {status: 'running', rowCount: 1000} as const;
 
 async function publishChange(): Promise<void> {
   FakeWebSocket.latestInstance.receiveTopic('price_sheets');
@@ -18,26 +19,26 @@ async function publishChange(): Promise<void> {
 
 it('shows the progress and the time left', async () => {
   await renderPriceSheetDetail({
-    sheet: {...RUNNING_SHEET, remainingSeconds: 200},
+    priceSheet: {...RUNNING, remainingSeconds: 200},
   });
 
   expect(screen.getByText('1 of 1,000 rows')).toBeOnTheScreen();
-  expect(screen.getByText('About 3 min left')).toBeOnTheScreen();
+  expect(screen.getByText('Getting prices · 4 min left')).toBeOnTheScreen();
 });
 
 it('adds results when the server publishes progress', async () => {
-  const {sheet} = await renderPriceSheetDetail({
-    sheet: {...RUNNING_SHEET, processedRowCount: 0},
+  const {priceSheet} = await renderPriceSheetDetail({
+    priceSheet: {...RUNNING, resultRevision: 0},
   });
 
-  sheet.processedRowCount = 1;
+  priceSheet.resultRevision = 1;
   await publishChange();
 
   expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
 });
 
 it('does not fetch loaded results again', async () => {
-  const {server} = await renderPriceSheetDetail({sheet: RUNNING_SHEET});
+  const {server} = await renderPriceSheetDetail({priceSheet: RUNNING});
 
   await publishChange();
 
@@ -45,7 +46,7 @@ it('does not fetch loaded results again', async () => {
 });
 
 it('waits for Retry after results fail to load', async () => {
-  const {server} = await renderPriceSheets();
+  const {server} = await renderPriceSheets({priceSheet: RUNNING});
   server.setHandler(
     'GET /price-sheets/*/results',
     () => new FakeErrorResponse(500, 'internal_error'),
@@ -58,7 +59,7 @@ it('waits for Retry after results fail to load', async () => {
 });
 
 it('loads the results on reconnect', async () => {
-  const {server} = await renderPriceSheets();
+  const {server} = await renderPriceSheets({priceSheet: RUNNING});
   server.setReachable(false);
   await pressControl(/acme\.csv/);
 
@@ -68,25 +69,53 @@ it('loads the results on reconnect', async () => {
   expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
 });
 
-it('cancels a running sheet', async () => {
-  await renderPriceSheetDetail({sheet: RUNNING_SHEET});
+it('cancels a running lookup', async () => {
+  await renderPriceSheetDetail({priceSheet: RUNNING});
 
   await pressControl('Cancel');
 
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });
 
-it('resumes a failed sheet', async () => {
-  await renderPriceSheetDetail({sheet: {status: 'failed', rowCount: 1000}});
+it('resumes a failed lookup', async () => {
+  await renderPriceSheetDetail({
+    priceSheet: {status: 'failed', rowCount: 1000},
+  });
 
   await pressControl('Resume');
 
-  expect(screen.getByText('Waiting to start')).toBeOnTheScreen();
+  expect(screen.getByText('Getting prices')).toBeOnTheScreen();
 });
 
-it('asks for a relink before a paused sheet can resume', async () => {
+it('does not cancel on the second tap of a double tap on Resume', async () => {
+  const {server} = await renderPriceSheetDetail({
+    priceSheet: {status: 'cancelled', rowCount: 1000},
+  });
+
+  fireEvent.press(screen.getByRole('button', {name: 'Resume'}));
+  await advanceTime(150);
+  await pressControl('Cancel');
+
+  expect(server.listRequests('POST /price-sheets/*/cancel')).toEqual([]);
+});
+
+it('names the price sheet that a queued one is waiting for', async () => {
+  const {server, priceSheet} = await renderPriceSheetDetail({
+    priceSheet: {status: 'queued', rowCount: 1000},
+  });
+  const other = buildPriceSheet({...RUNNING, id: 'other', supplier: 'Globex'});
+
+  server.setHandler('GET /price-sheets', () => ({
+    priceSheets: [priceSheet, other],
+  }));
+  await publishChange();
+
+  expect(screen.getByText('Waiting for Globex')).toBeOnTheScreen();
+});
+
+it('asks for a relink before a paused lookup can resume', async () => {
   await renderPriceSheetDetail({
-    sheet: {status: 'link_required', rowCount: 1000},
+    priceSheet: {status: 'link_required', rowCount: 1000},
     account: buildAccount({sellerLink: buildSellerLink({status: 'expired'})}),
   });
 
@@ -94,7 +123,7 @@ it('asks for a relink before a paused sheet can resume', async () => {
   expect(screen.getByRole('button', {name: 'Relink'})).toBeEnabled();
 });
 
-it('says so when another device deletes the open sheet', async () => {
+it('says so when another device deletes the open price sheet', async () => {
   const {server} = await renderPriceSheetDetail();
 
   server.setHandler('GET /price-sheets', () => ({priceSheets: []}));

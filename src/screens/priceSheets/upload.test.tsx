@@ -13,7 +13,7 @@ async function chooseFile(platform: Platform, sizeBytes = 100): Promise<void> {
 }
 
 it('opens the column confirmation after an upload', async () => {
-  const {platform} = await renderPriceSheets({sheet: {status: 'draft'}});
+  const {platform} = await renderPriceSheets({priceSheet: {status: 'draft'}});
 
   await chooseFile(platform);
 
@@ -28,12 +28,12 @@ it('sends nothing when the picker is cancelled', async () => {
   expect(server.listRequests('POST /price-sheets')).toEqual([]);
 });
 
-it('refuses a file above 10 MB without sending it', async () => {
+it('refuses a file above 30 MB without sending it', async () => {
   const {platform, server} = await renderPriceSheets();
 
-  await chooseFile(platform, 10 * 1024 * 1024 + 1);
+  await chooseFile(platform, 30 * 1024 * 1024 + 1);
 
-  expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(/over 30 MB/)).toBeOnTheScreen();
   expect(server.listRequests('POST /price-sheets')).toEqual([]);
 });
 
@@ -41,17 +41,21 @@ it('names the cause of a refused upload', async () => {
   const {platform, server} = await renderPriceSheets();
   server.setHandler(
     'POST /price-sheets',
-    () => new FakeErrorResponse(422, 'sheet_too_many_rows'),
+    () =>
+      new FakeErrorResponse(
+        422,
+        'sheet_too_many_columns',
+        'Row 7 has over 200 columns.',
+      ),
   );
 
   await chooseFile(platform);
 
-  expect(screen.getByText(/over 20,000 rows/)).toBeOnTheScreen();
+  expect(screen.getByText('Row 7 has over 200 columns.')).toBeOnTheScreen();
 });
 
-it('explains the steps when there is no sheet', async () => {
-  const {server} = await renderApp();
-  server.setHandler('GET /price-sheets', () => ({priceSheets: []}));
+it('explains the steps when there is no price sheet', async () => {
+  await renderApp();
 
   await openTab('Search');
   await pressControl(/Check a price sheet/);
@@ -59,7 +63,7 @@ it('explains the steps when there is no sheet', async () => {
   expect(screen.getByText('How it works')).toBeOnTheScreen();
 });
 
-it('shows an error, not an empty list, when the sheets fail to load', async () => {
+it('shows an error, not an empty list, when the price sheets fail to load', async () => {
   const {server} = await renderApp();
   server.setHandler(
     'GET /price-sheets',

@@ -1,9 +1,8 @@
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
-import {IconTile} from '../../components/ui/IconTile';
 import {Screen} from '../../components/ui/screen/Screen';
-import {SummaryCard} from '../../components/ui/SummaryRow';
 import {useOpenProduct} from '../../hooks/useOpenProduct';
 import type {TabScreenProps} from '../../types/navigation';
+import {PriceSheetsSection} from '../priceSheets/components/list/PriceSheetsSection';
 import {TitleSearch} from './components/TitleSearch';
 
 export function SearchScreen({navigation}: TabScreenProps<'Search'>) {
@@ -21,12 +20,7 @@ export function SearchScreen({navigation}: TabScreenProps<'Search'>) {
         },
       ]}>
       <TitleSearch onSelect={openProduct}>
-        <SummaryCard
-          leading={<IconTile icon="document-text-outline" />}
-          title="Check a price sheet"
-          subtitle="Find the rows that make money"
-          onPress={openPriceSheets}
-        />
+        <PriceSheetsSection />
         <EmptyState
           icon="search-outline"
           title="Find a listing by title"

@@ -10,7 +10,6 @@ const API_ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   payload_too_large: "That's too large to send.",
   seller_link_required: 'Link your Amazon seller account first.',
   mail_unavailable: "Couldn't send the email. Use Share instead.",
-  sheet_limit_reached: 'You can keep 50 price sheets. Delete one first.',
 };
 
 /** Describes `error` in the user's words. */

@@ -13,16 +13,19 @@ export function usePriceSheetApi(): PriceSheetApi {
 }
 
 /**
- * A mutation that stays pending until the list of sheets is refetched. That
- * happens after a failure too, since only the response may have been lost.
+ * Returns a mutation that stays pending until the price sheets are refetched,
+ * also after a failure, since only the response may have been lost. Mutations
+ * with the same `priceSheetId` run in order.
  */
 export function usePriceSheetMutation<Result, Variables = void>(
   sendRequest: (api: PriceSheetApi, variables: Variables) => Promise<Result>,
+  priceSheetId?: string,
 ) {
   const {queryClient} = useSession();
   const api = usePriceSheetApi();
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(api, variables),
+    scope: priceSheetId ? {id: priceSheetId} : undefined,
     onSettled: () =>
       queryClient.invalidateQueries({queryKey: api.listQuery.queryKey}),
   });

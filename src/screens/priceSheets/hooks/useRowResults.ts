@@ -1,47 +1,43 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useInfiniteQuery} from '@tanstack/react-query';
+import {sortBy} from 'es-toolkit';
 import {useEffect, useMemo} from 'react';
 
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {
-  evaluateRows,
-  getRowOutcome,
-} from '../../../models/priceSheets/priceSheetResults';
+import {countRows} from '../../../models/priceSheets/priceSheetResults';
 import {hasErrorCode} from '../../../services/api/apiError';
 import {useAppSelector} from '../../../store/hooks';
-import {selectParameters} from '../../../store/records.selectors';
+import {createEvaluatedRowsSelector} from '../../../store/products/priceSheetRows.selectors';
 import type {PriceSheet} from '../../../types/api';
 import {usePriceSheetApi} from './usePriceSheetApi';
 
-// Each page is evaluated once, so a new page costs the same however many precede it.
-const evaluatePage = weakMapMemoize(evaluateRows);
-
 export type RowResults = ReturnType<typeof useRowResults>;
 
-/** Fetches pages until it has every row that `sheet` reports as processed. */
-export function useRowResults(sheet: PriceSheet) {
-  const api = usePriceSheetApi();
-  const parameters = useAppSelector(selectParameters);
+/**
+ * Downloads the results of `priceSheet` up to its latest revision, and judges
+ * them. `checkedOnly` limits them to the rows that can be a Buy.
+ */
+export function useRowResults(
+  priceSheet: PriceSheet,
+  {checkedOnly = false} = {},
+) {
   const isOnline = useIsOnline();
   const {data, error, isFetching, fetchNextPage} = useInfiniteQuery(
-    api.getResultsQuery(sheet.id),
+    usePriceSheetApi().getResultsQuery(priceSheet, checkedOnly),
   );
 
-  const results = useMemo(() => {
-    const pages = data?.pages ?? [];
-    const rows = pages.flat();
-    return {
-      loadedRowCount: rows.length,
-      matches: pages.flatMap(page => evaluatePage(page, parameters)),
-      rowsByOutcome: {
-        matched: rows.filter(row => getRowOutcome(row) === 'matched'),
-        unmatched: rows.filter(row => getRowOutcome(row) === 'unmatched'),
-        unreadable: rows.filter(row => getRowOutcome(row) === 'unreadable'),
-      },
-    };
-  }, [data, parameters]);
+  const selectRows = useMemo(() => {
+    const results = data?.pages.flatMap(page => page.rows) ?? [];
+    // A later result of a row replaces the earlier one.
+    const latestResults = new Map(results.map(row => [row.rowNumber, row]));
+    return createEvaluatedRowsSelector(
+      sortBy([...latestResults.values()], ['rowNumber']),
+    );
+  }, [data]);
+  const rows = useAppSelector(selectRows);
+  const counts = useMemo(() => countRows(rows), [rows]);
 
-  const hasUnloadedRows = results.loadedRowCount < sheet.processedRowCount;
+  const loadedRevision = data?.pages.at(-1)?.revision ?? 0;
+  const hasUnloadedRows = loadedRevision < priceSheet.resultRevision;
   const hasReconnected = isOnline && hasErrorCode(error, 'offline');
   const shouldFetch =
     hasUnloadedRows && !isFetching && (error === null || hasReconnected);
@@ -49,11 +45,11 @@ export function useRowResults(sheet: PriceSheet) {
     if (shouldFetch) {
       void fetchNextPage();
     }
-  }, [shouldFetch, data, fetchNextPage]);
+  }, [shouldFetch, loadedRevision, fetchNextPage]);
 
   function retryFetch(): void {
     void fetchNextPage();
   }
 
-  return {...results, hasUnloadedRows, error, retryFetch};
+  return {rows, counts, hasUnloadedRows, error, retryFetch};
 }

@@ -1,5 +1,5 @@
-import {type Feature, FeatureList} from '../../../components/ui/FeatureList';
-import {SectionTitle} from '../../../components/ui/SectionTitle';
+import {type Feature, FeatureList} from '../../../../components/ui/FeatureList';
+import {SectionTitle} from '../../../../components/ui/SectionTitle';
 
 const STEPS: Feature[] = [
   {
@@ -18,7 +18,7 @@ const STEPS: Feature[] = [
     icon: 'trending-up',
     tone: 'success',
     title: 'See what makes money',
-    subtitle: 'Profit, sales and what you can sell',
+    subtitle: 'Buy, Check or Skip for every row',
   },
 ];
 

@@ -1,34 +1,24 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/ui/AppText';
-import {Card} from '../../../components/ui/Card';
-import {Notice} from '../../../components/ui/feedback/Notice';
-import {IconTile} from '../../../components/ui/IconTile';
-import {Touchable} from '../../../components/ui/Touchable';
-import {useColors} from '../../../context/appearance.context';
-import {usePlatform} from '../../../context/platform.context';
-import {useShowError} from '../../../hooks/useShowError';
-import type {PickedDocument} from '../../../platform/platform';
-import {ApiError, type ApiErrorCode} from '../../../services/api/apiError';
-import {getErrorMessage} from '../../../services/api/errorMessage';
-import {radius, spacing} from '../../../theme/layout';
-import {usePriceSheetMutation} from '../hooks/usePriceSheetApi';
+import {AppText} from '../../../../components/ui/AppText';
+import {Card} from '../../../../components/ui/Card';
+import {Notice} from '../../../../components/ui/feedback/Notice';
+import {IconTile} from '../../../../components/ui/IconTile';
+import {Touchable} from '../../../../components/ui/Touchable';
+import {useColors} from '../../../../context/appearance.context';
+import {usePlatform} from '../../../../context/platform.context';
+import {useShowError} from '../../../../hooks/useShowError';
+import type {PickedDocument} from '../../../../platform/platform';
+import {ApiError} from '../../../../services/api/apiError';
+import {getErrorMessage} from '../../../../services/api/errorMessage';
+import {MAX_FILE_SIZE_MB} from '../../../../services/priceSheets.service';
+import {radius, spacing} from '../../../../theme/layout';
+import {usePriceSheetMutation} from '../../hooks/usePriceSheetApi';
 
 const ICON_SIZE = 56;
 
-const UPLOAD_ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
-  payload_too_large:
-    'That file is over 10 MB, or over 64 MB once unpacked. Split it or remove its pictures.',
-  sheet_too_many_rows:
-    'That file has over 20,000 rows. Split it into smaller files.',
-  sheet_too_many_columns:
-    "That file has over 200 columns. Remove the ones you don't need.",
-  sheet_unsupported_format:
-    "That kind of file can't be read. Save it as XLSX or CSV, with no password.",
-  sheet_unreadable:
-    'That file is damaged or has a stray quotation mark. Open it in a spreadsheet and save it again.',
-  sheet_empty: 'That file has no product rows.',
-};
+const REFUSAL_CODE_PATTERN = /^(sheet_.*|payload_too_large|conflict)$/;
+const FILE_TOO_LARGE_MESSAGE = `That file is over ${MAX_FILE_SIZE_MB} MB. Split it or remove its pictures.`;
 
 export function UploadCard({
   onUploaded,
@@ -39,13 +29,13 @@ export function UploadCard({
   const {pickSpreadsheet} = usePlatform();
   const showError = useShowError();
   const upload = usePriceSheetMutation((api, document: PickedDocument) =>
-    api.uploadSheet(document),
+    api.uploadFile(document),
   );
 
   async function chooseFile(): Promise<void> {
     const document = await pickSpreadsheet();
     if (document) {
-      upload.mutate(document, {onSuccess: sheet => onUploaded(sheet.id)});
+      upload.mutate(document, {onSuccess: ({id}) => onUploaded(id)});
     }
   }
 
@@ -77,7 +67,7 @@ export function UploadCard({
             <IconTile icon="cloud-upload-outline" size={ICON_SIZE} />
             <CardText
               title="Choose a supplier's file"
-              caption="CSV, TSV or XLSX, up to 20,000 rows"
+              caption="Excel, CSV or TSV, up to 20,000 rows"
             />
           </Card>
         </Touchable>
@@ -106,10 +96,13 @@ function CardText({title, caption}: {title: string; caption: string}) {
   );
 }
 
+/** Returns the cause of a refusal, which the server writes in the user's words. */
 function describeUploadError(error: Error): string {
-  const message =
-    error instanceof ApiError && UPLOAD_ERROR_MESSAGES[error.code];
-  return message || getErrorMessage(error);
+  const isRefusal =
+    error instanceof ApiError && REFUSAL_CODE_PATTERN.test(error.code);
+  return isRefusal
+    ? (error.serverMessage ?? FILE_TOO_LARGE_MESSAGE)
+    : getErrorMessage(error);
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,41 @@
+import {AppText} from '../../../components/ui/AppText';
+import {ListRow} from '../../../components/ui/ListRow';
+import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {formatMoney} from '../../../models/pricing/money';
+import type {Currency, ParsedRow} from '../../../types/api';
+import {joinDetails} from '../../../utils/text';
+import {describeRowError, formatRowCode} from '../priceSheetText';
+
+interface FileRowProps {
+  row: ParsedRow;
+  currency: Currency;
+}
+
+/** A row as it was read from the file, without a listing. */
+export function FileRow({row, currency}: FileRowProps) {
+  const {error, unitCost} = row;
+  const costCaption = row.isCostPerCase
+    ? `${row.caseCost} / ${row.casePack} = ${unitCost}`
+    : 'a unit';
+  return (
+    <ListRow
+      icon={error ? 'alert-circle-outline' : 'barcode-outline'}
+      tone={error ? 'warning' : 'accent'}
+      title={joinDetails([`Row ${row.rowNumber}`, row.description])}
+      subtitle={!error && formatRowCode(row)}
+      detail={
+        error && (
+          <AppText variant="caption" color="warning">
+            {describeRowError(error)}
+          </AppText>
+        )
+      }>
+      {unitCost !== null && (
+        <TrailingFigure
+          value={formatMoney(unitCost, currency)}
+          caption={costCaption}
+        />
+      )}
+    </ListRow>
+  );
+}
