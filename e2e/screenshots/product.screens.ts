@@ -1,6 +1,19 @@
-import {enterBarcode, openTab} from '../support/actions';
+import type {Page} from '@playwright/test';
+
+import {
+  enterBarcode,
+  getBottomSheet,
+  openTab,
+  saveSettings,
+  saveSheet,
+} from '../support/actions';
 import {createSession, setSwitches} from '../support/devServer';
 import {test} from '../support/fixtures';
+import {
+  BOOK_CODE,
+  DEFAULT_PRODUCT,
+  RESTRICTED_PRODUCT,
+} from '../support/samples';
 import {
   captureScreen,
   closeBottomSheet,
@@ -26,26 +39,37 @@ const PRODUCT_STATES = [
   {name: 'amazon-sells', code: '071234000203', cost: '4'},
   {name: 'variation', code: '071234000227', cost: '5'},
   {name: 'price-spike', code: '071234000234', cost: '15'},
+  {name: 'four-reasons', code: '071234000333', cost: ''},
   {name: 'no-rank', code: '9781999123413', cost: '2'},
   {name: 'high-rank', code: '9781999123420', cost: ''},
 ];
+
+const COST_LABEL = /^(Buy cost|Tag price)$/;
+
+async function scrollPage(page: Page, top: number) {
+  await page
+    .getByTestId('product-detail')
+    .evaluate((element, offset) => element.scrollTo({top: offset}), top);
+}
+
+async function selectOption(page: Page, name: RegExp) {
+  await page.getByRole('radio', {name}).click();
+}
 
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 
 test('listings', async ({page}) => {
   for (const {name, code, cost} of PRODUCT_STATES) {
     await loadProduct(page, code);
-    await fillField(page, 'Buy cost', cost);
+    await page.getByRole('textbox', {name: COST_LABEL}).fill(cost);
+    await page.getByRole('textbox', {name: COST_LABEL}).blur();
     await captureScreen(page, `product-${name}`);
     await pressButton(page, 'Scan next');
   }
 });
 
 test('profit card', async ({page, device}) => {
-  await openTab(page, 'Settings');
-  await fillField(page, 'Prep per unit', '1');
-  await fillField(page, 'Maximum rank', '100000');
-  await waitForText(page, 'Saved: Maximum rank');
+  await saveSettings(page, {'Prep per unit': '1', 'Maximum rank': '100000'});
   await device.launchApp();
 
   await loadProduct(page, '071234000074');
@@ -53,7 +77,7 @@ test('profit card', async ({page, device}) => {
   await captureScreen(page, 'profit-amber');
   await pressButton(page, 'Scan next');
 
-  await loadProduct(page, '036000291452');
+  await loadProduct(page, DEFAULT_PRODUCT.code);
   await captureScreen(page, 'profit-no-cost');
   for (const [name, cost] of Object.entries({
     loss: '19',
@@ -66,45 +90,87 @@ test('profit card', async ({page, device}) => {
   await fillField(page, 'Buy cost', '10');
   await fillField(page, 'Quantity', '3');
   await captureScreen(page, 'profit-green');
-  await pressButton(page, /Your costs/);
-  await captureScreen(page, 'profit-breakdown');
-  await pressButton(page, /Your costs/);
 
   await device.goOffline();
-  await fillField(page, 'Sell price', '60');
-  await waitForText(page, 'exact fees');
+  await captureScreen(page, 'product-offline');
+  await fillField(page, 'Sell price', '9');
+  await waitForText(page, "Couldn't check fees");
   await captureScreen(page, 'product-offline-approximate');
 });
 
-test('pack, tax, condition and offers', async ({page, device}) => {
+test('breakdown and the other channel', async ({page}) => {
   await openTab(page, 'Settings');
-  await fillField(page, 'Sales tax you pay', '8.25');
-  await waitForText(page, 'saved');
-  await device.launchApp();
+  await pressButton(page, /^Storage and placement/);
+  await page.getByRole('switch').check();
+  await saveSheet(page, {'Months in storage': '2'});
+  await pressButton(page, /^Your postage/);
+  await saveSheet(page, {'First pound': '6', 'Each further pound': '1.50'});
+  await openTab(page, 'Scan');
 
+  await loadProduct(page, DEFAULT_PRODUCT.code);
+  await fillField(page, 'Buy cost', '10');
+  await pressButton(page, /Breakdown/);
+  await captureScreen(page, 'profit-breakdown');
+  await scrollPage(page, 2000);
+  await captureScreen(page, 'product-other-channel');
+});
+
+test('pack, discount and self-shipping', async ({page}) => {
   await loadProduct(page, '071234000050');
   await fillField(page, 'Tag price', '4');
-  await captureScreen(page, 'product-multipack-tax');
+  await captureScreen(page, 'product-multipack');
   await pressButton(page, /^Pack size/);
-  await captureScreen(page, 'pack-sheet');
+  await captureScreen(page, 'product-pack-sheet');
   await closeBottomSheet(page);
   await pressButton(page, 'Scan next');
 
-  await loadProduct(page, '9781999123406');
+  await loadProduct(page, RESTRICTED_PRODUCT.code);
+  await pressButton(page, /^Discount and tax/);
+  await selectOption(page, /^50%/);
+  await fillField(page, 'Sales tax', '8.25');
+  await captureScreen(page, 'product-discount-sheet');
+  await pressButton(page, 'Apply');
+  await pressButton(page, /^Shipping/);
+  await captureScreen(page, 'product-channel-sheet');
+  await selectOption(page, /^I ship/);
+  await getBottomSheet(page).waitFor({state: 'hidden'});
+  await fillField(page, 'Tag price', '20');
+  await fillField(page, 'Postage', '7.50');
+  await scrollPage(page, 0);
+  await captureScreen(page, 'product-self-shipped');
+});
+
+test('condition, offers, variations and history', async ({page}) => {
+  await loadProduct(page, BOOK_CODE);
   await pressButton(page, /^Condition/);
-  await captureScreen(page, 'condition-sheet');
-  await page.getByRole('radio', {name: 'Used, good'}).click();
-  await waitForText(page, 'Your share');
-  await captureScreen(page, 'product-used-book');
-  await pressButton(page, /Your share/);
-  await captureScreen(page, 'offers-sheet');
+  await waitForText(page, 'From $28.00');
+  await captureScreen(page, 'product-condition-sheet');
+  await selectOption(page, /^Used, good/);
+  await pressButton(page, 'See all offers');
+  await captureScreen(page, 'product-used-offers');
+  await pressButton(page, 'Scan next');
+
+  await loadProduct(page, '071234000227');
+  await pressButton(page, /^Other sizes/);
+  await waitForText(page, 'This one ·');
+  await getBottomSheet(page)
+    .getByText('Checking')
+    .first()
+    .waitFor({state: 'hidden'});
+  await captureScreen(page, 'product-variations');
+  await closeBottomSheet(page);
+  await pressButton(page, 'Scan next');
+
+  await loadProduct(page, '071234000135');
+  await scrollPage(page, 400);
+  await captureScreen(page, 'product-no-history');
 });
 
 test('loading and failure', async ({page}) => {
   await failRequests(page, '/products/B0**');
   const releaseRequests = await holdRequests(page, '/products/B0**');
-  await enterBarcode(page, '036000291452');
-  await waitForText(page, 'Checking price');
+  await enterBarcode(page, DEFAULT_PRODUCT.code);
+  await waitForText(page, 'Asking Amazon for');
   await captureScreen(page, 'product-loading');
   releaseRequests();
   await waitForText(page, "isn't answering");
@@ -132,12 +198,34 @@ test.describe('in Canada', () => {
   });
 });
 
-test.describe('unlinked', () => {
+test.describe('another account', () => {
   test.use({isSignedIn: false});
 
-  test('product', async ({page, device}) => {
+  test('unlinked', async ({page, device}) => {
     await device.signIn(await createSession());
-    await loadProduct(page, '036000291452');
+    await loadProduct(page, DEFAULT_PRODUCT.code);
     await captureScreen(page, 'product-unlinked');
+    await pressButton(page, 'Scan next');
+
+    await failRequests(page, '/products/B0*', {
+      status: 429,
+      code: 'rate_limited',
+    });
+    await loadProduct(page, '071234000203');
+    await waitForText(page, 'Busy, try again');
+    await captureScreen(page, 'product-busy');
+  });
+
+  test('with purchases, stock and sales', async ({page, device}) => {
+    await device.signIn(await createSession({email: 'linked@example.com'}));
+    await loadProduct(page, DEFAULT_PRODUCT.code);
+    await page.getByRole('textbox', {name: COST_LABEL}).fill('10');
+    await page.getByRole('textbox', {name: COST_LABEL}).blur();
+    await waitForText(page, 'Yours:');
+    await captureScreen(page, 'product-owned');
+    await scrollPage(page, 550);
+    await captureScreen(page, 'product-scrolled');
+    await pressButton(page, /^Your purchases/);
+    await captureScreen(page, 'product-ownership-sheet');
   });
 });

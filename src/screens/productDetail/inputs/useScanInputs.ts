@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
 import {useShowError} from '../../../hooks/useShowError';
+import {useScanContext} from '../../../hooks/useTrip';
 import type {ScanInputs} from '../../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectInputs} from '../../../store/products/products.selectors';
@@ -15,9 +16,9 @@ import {
 import type {ProductDetailParams} from '../../../types/navigation';
 
 /**
- * Holds the inputs of Product Detail. They start from the route's `inputs`, its
- * scan or today's scan of the product. Nothing is stored until the user changes
- * one, and inputs that came from the route are never stored.
+ * Holds the inputs of Product Detail. They start from the first of: the route's
+ * `inputs`, its scan, today's scan of the product, and the trip. Nothing is stored
+ * until the user changes one, and inputs that came from the route are never stored.
  */
 export function useScanInputs({
   asin,
@@ -26,11 +27,12 @@ export function useScanInputs({
 }: ProductDetailParams) {
   const dispatch = useAppDispatch();
   const showError = useShowError();
+  const {tripId, inputs: tripInputs} = useScanContext();
   const storedScan = useAppSelector(state =>
-    scanId ? selectScan(state, scanId) : selectTodaysScan(state, asin, null),
+    scanId ? selectScan(state, scanId) : selectTodaysScan(state, asin, tripId),
   );
   const [enteredInputs, setEnteredInputs] = useState(
-    routeInputs ?? storedScan?.inputs ?? {},
+    routeInputs ?? storedScan?.inputs ?? tripInputs,
   );
   const inputs = useAppSelector(state =>
     selectInputs(state, asin, enteredInputs),
@@ -38,8 +40,7 @@ export function useScanInputs({
 
   async function saveChanges(changes: Partial<ScanInputs>): Promise<void> {
     const scan =
-      storedScan ??
-      (await dispatch(recordProductScan(asin, {tripId: null, inputs})));
+      storedScan ?? (await dispatch(recordProductScan(asin, {tripId, inputs})));
     await dispatch(updateScanInputs(scan.id, changes));
   }
 

@@ -11,6 +11,7 @@ import {GroupedCard} from '../../../components/ui/GroupedCard';
 import {useCatalog} from '../../../hooks/useCatalog';
 import {useProductVerdicts} from '../../../hooks/useProductVerdicts';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {useScanContext} from '../../../hooks/useTrip';
 import type {Verdict} from '../../../models/verdict/verdict';
 import {formatNumber} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
@@ -83,7 +84,10 @@ function VariationList({
   onClose,
 }: VariationsBottomSheetProps & {asins: string[]}) {
   const navigation = useRootNavigation();
-  const {verdicts, error, retry} = useProductVerdicts(asins);
+  const {verdicts, error, retry} = useProductVerdicts(
+    asins,
+    useScanContext().inputs,
+  );
   const openAsin = openVerdict.listing.product.asin;
 
   function openVariation(asin: string): void {
