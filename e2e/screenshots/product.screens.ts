@@ -47,9 +47,9 @@ const PRODUCT_STATES = [
 const COST_LABEL = /^(Buy cost|Tag price)$/;
 
 async function scrollPage(page: Page, top: number) {
-  await page
-    .getByTestId('product-detail')
-    .evaluate((element, offset) => element.scrollTo({top: offset}), top);
+  await page.getByTestId('product-detail').evaluate((element, offset) => {
+    element.scrollTop = offset;
+  }, top);
 }
 
 async function selectOption(page: Page, name: RegExp) {
@@ -116,7 +116,7 @@ test('breakdown and the other channel', async ({page}) => {
 });
 
 test('pack, discount and self-shipping', async ({page}) => {
-  await loadProduct(page, '071234000050');
+  await loadProduct(page, '071234000333');
   await fillField(page, 'Tag price', '4');
   await captureScreen(page, 'product-multipack');
   await pressButton(page, /^Pack size/);

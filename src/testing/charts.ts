@@ -3,8 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 export const CHART_WIDTH = 300;
 const CHART_PAGE_X = 50;
 
+/** Returns the last chart, which is the one in the open bottom sheet if there is one. */
 export function getChart() {
-  return screen.getByRole('adjustable');
+  return screen.getAllByRole('adjustable').reduce((_previous, chart) => chart);
 }
 
 /** A chart draws nothing until it has a width. */

@@ -24,6 +24,7 @@ export function buildDailyHistory(
   return buildRankHistory({
     snapshots,
     dayCount: snapshots.length,
+    priceDayCount: snapshots.filter(({price}) => price !== null).length,
     spanDays: days.length,
     ...overrides,
   });

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -24,6 +25,8 @@ interface ProductRowProps {
   title?: string;
   /** Replaces the rank and price under the title, for example "Scan 14". */
   caption?: string;
+  /** Puts the reason on its own line, below a long `caption`. */
+  hasReasonLine?: boolean;
   maxTitleLines?: number;
   onPress: () => void;
   /** Replaces the verdict at the end of the row. */
@@ -36,6 +39,7 @@ export function ProductRow({
   verdict,
   title = product.title,
   caption = describeRankAndPrice(product, verdict),
+  hasReasonLine,
   maxTitleLines = 2,
   onPress,
   children = verdict && <VerdictFigure verdict={verdict} />,
@@ -46,11 +50,12 @@ export function ProductRow({
       describeReasons(verdict)[0]?.shortText,
       describeOverrides(verdict),
     ]);
+  const details = compact([caption, reasonText]);
   return (
     <ListRow
       leading={<ProductImage url={product.imageUrl} />}
       title={title}
-      subtitle={joinDetails([caption, reasonText])}
+      subtitle={hasReasonLine ? details.join('\n') : joinDetails(details)}
       maxTitleLines={maxTitleLines}
       maxSubtitleLines={3}
       onPress={onPress}>

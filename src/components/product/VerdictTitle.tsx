@@ -20,6 +20,7 @@ interface VerdictTitleProps {
 /** The verdict's word and its main figure, in one row, for use on its gradient. */
 export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
   const {label, icon} = getVerdictAppearance(verdict);
+  const {currency} = verdict.listing.product;
   const figure =
     (isProfitPreferred && getProfitFigure(verdict)) ||
     getMaxPriceFigure(verdict);
@@ -31,12 +32,15 @@ export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
         {label}
       </AppText>
       {figure && (
-        <View accessible style={styles.figure}>
+        <View
+          accessible
+          aria-label={`${figure.label} ${formatMoney(figure.amount, currency)}`}
+          style={styles.figure}>
           <AppText variant="label" isFitted>
             {figure.label}
           </AppText>
           <AppText variant="headline" isFitted style={styles.amount}>
-            {formatMoney(figure.amount, verdict.listing.product.currency)}
+            {formatMoney(figure.amount, currency)}
           </AppText>
         </View>
       )}

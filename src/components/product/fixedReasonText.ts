@@ -11,7 +11,7 @@ export const ACTION_LABELS: Record<VerdictAction, string> = {
   enterPostage: 'Enter postage',
   confirmPack: 'Confirm',
   changeCondition: 'Switch condition',
-  selfShip: 'Price as I ship',
+  selfShip: 'Ship it myself',
   showVariations: 'Variations',
 };
 

@@ -28,9 +28,8 @@ export function describeReason(
     case 'restricted':
       return {
         icon: 'ban-outline',
-        text: "Your account can't sell this",
+        text: reason.explanation ?? "Your account can't sell this",
         shortText: "You can't sell this",
-        explanation: reason.explanation ?? undefined,
       };
     case 'fbaIneligible':
       return {
@@ -99,7 +98,11 @@ function describeDataProblem(
     case 'loading':
       return {
         icon: 'time-outline',
-        text: `Asking Amazon for ${partNames}`,
+        // Several names would wrap, and move the page when they are answered.
+        text:
+          parts.length > 2
+            ? 'Asking Amazon…'
+            : `Asking Amazon for ${partNames}`,
         shortText: 'Asking Amazon',
       };
     case 'failed':

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {
   buildList,
+  buildOffer,
   buildProductDetail,
   buildRestriction,
   buildSecondProduct,
@@ -10,6 +11,7 @@ import {
 } from '../../testing/factories';
 import {type FakeServer} from '../../testing/fakeServer';
 import {
+  advanceTime,
   enterBarcode,
   getBottomSheet,
   getField,
@@ -20,17 +22,26 @@ import {
 
 /** The listing costs 25.00 and is allowed when new, and 22.00 and restricted when used. */
 async function renderListingIn(category: string) {
+  const isBook = category === 'Books';
   const app = await renderApp({
     lists: [buildList()],
     products: [
-      buildProductDetail({category}),
+      buildProductDetail({category, isBook}),
       buildProductDetail({
         category,
+        isBook,
         upc: [],
         condition: 'used_good',
         price: '22.00',
+        priceCondition: 'used_very_good',
+        offerSummary: {
+          offerCount: 1,
+          fbaOfferCount: 1,
+          isSoldByAmazon: false,
+          offers: [buildOffer({price: '22.00', condition: 'used_very_good'})],
+        },
       }),
-      buildSecondProduct({category: 'Books'}),
+      buildSecondProduct({category: 'Books', isBook: true}),
     ],
   });
   app.server.setHandler('GET /products/*/restriction', ({params}) =>
@@ -65,6 +76,18 @@ describe('a used grade on Product Detail', () => {
     expect(getField('Sell price')).toHaveDisplayValue('$22.00');
   });
 
+  it('names the grade that its price belongs to', () => {
+    expect(screen.getByText('Used, very good')).toBeOnTheScreen();
+  });
+
+  it('changes to the grade of a tapped offer', async () => {
+    await pressControl('$22.00');
+
+    expect(
+      screen.getByLabelText('Condition: Used, very good'),
+    ).toBeOnTheScreen();
+  });
+
   it('sets the restriction', () => {
     expect(screen.getByText('Restricted')).toBeOnTheScreen();
   });
@@ -77,6 +100,19 @@ describe('a used grade on Product Detail', () => {
     ).toBeOnTheScreen();
     expect(getField('List price')).toHaveDisplayValue('$22.00');
   });
+});
+
+it('gives the lowest offer of each condition', async () => {
+  await renderListingIn('Books');
+
+  await pressControl('Condition: New');
+
+  expect(
+    screen.getByRole('radio', {name: 'Used, very good'}),
+  ).toHaveTextContent(/From \$22\.00/);
+  expect(screen.getByRole('radio', {name: 'Used, good'})).toHaveTextContent(
+    /No offers listed/,
+  );
 });
 
 it('shows neither the New price nor its offers while a used grade loads', async () => {
@@ -103,6 +139,16 @@ describe('a used grade in the Add sheet', () => {
     expect(
       getBottomSheet().getByText('Used copies are gated.'),
     ).toBeOnTheScreen();
+  });
+
+  it('is dropped by Discard', async () => {
+    await pressControl('Close');
+    await advanceTime(1000);
+
+    await pressControl('Discard');
+
+    expect(screen.getByLabelText('Condition: New')).toBeOnTheScreen();
+    expect(getField('Sell price')).toHaveDisplayValue('$25.00');
   });
 
   it('saves the item at the used price', async () => {

@@ -34,10 +34,13 @@ it("lists each of Amazon's fee lines and the user's costs in the breakdown", asy
     ['Closing fee', '-$1.80'],
     ['Fuel Surcharge', '-$0.30'],
     ['Inbound shipping (2 lb)', '-$1.00'],
+    ['Storage (0 months)', '$0.00'],
+    ['Placement', '$0.00'],
     ['Prep', '-$1.00'],
     ['Other costs', '$0.00'],
     ['Buy cost', '-$10.00'],
-    ['Profit per unit', '$4.90'],
+    ['Profit each', '$4.90'],
+    ['Break-even price', '≈$19.23'],
   ];
   expect(screen.getByTestId('profit-card')).toHaveTextContent(
     expectedLines.flat().join(''),
@@ -52,7 +55,7 @@ it('shows no profit when fees are unavailable', async () => {
 
   await fillField('Buy cost', '10');
 
-  expect(screen.getByText('No profit figure')).toBeOnTheScreen();
+  expect(screen.getByText('fees unavailable')).toBeOnTheScreen();
   expect(screen.getByLabelText('ROI —')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildProductDetail} from '../../testing/factories';
+import {
+  buildAccount,
+  buildProductDetail,
+  UNLINKED_SELLER,
+} from '../../testing/factories';
+import {FakeErrorResponse} from '../../testing/fakeApi';
 import {
   advanceTime,
   enterBarcode,
@@ -14,8 +19,9 @@ import {
 import {renderProductDetail} from '../../testing/userFlows';
 
 const DETAIL_ROUTE = 'GET /products/*';
+const RESTRICTION_ROUTE = 'GET /products/*/restriction';
 
-describe('while the offers load', () => {
+describe('while the price and fees load', () => {
   let resumeRoute: () => void;
 
   beforeEach(async () => {
@@ -27,7 +33,10 @@ describe('while the offers load', () => {
   it('already shows the rank and the restriction', () => {
     expect(screen.getByText('#18,420')).toBeOnTheScreen();
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
-    expect(screen.getByText('Checking price and fees…')).toBeOnTheScreen();
+  });
+
+  it('is Checking, and not Skip', () => {
+    expect(screen.getByTestId('verdict')).toHaveTextContent('Checking');
   });
 
   it('accepts a cost, and uses it when they arrive', async () => {
@@ -58,35 +67,52 @@ describe('a failed request', () => {
     restoreRoute();
   }
 
-  it.each([
-    [DETAIL_ROUTE, '#18,420'],
-    ['GET /products/*/restriction', '$13.07'],
-    ['GET /products/*/eligibility', '$13.07'],
-    ['GET /products/*/rank-history', '$13.07'],
-  ])('to %s leaves "%s" on the screen', async (pattern, expectedText) => {
-    await renderWithFailure(pattern);
+  describe.each([
+    [DETAIL_ROUTE, "Couldn't check price and offers"],
+    [RESTRICTION_ROUTE, "Couldn't check restrictions"],
+    ['GET /products/*/eligibility', "Couldn't check FBA eligibility"],
+  ])('to %s', (pattern, expectedReason) => {
+    beforeEach(() => renderWithFailure(pattern));
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    it('is Check, and names what failed', () => {
+      expect(screen.getByTestId('verdict')).toHaveTextContent('Check');
+      expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+    });
+
+    it('becomes Buy on Retry', async () => {
+      await pressControl('Retry');
+
+      expect(screen.getByTestId('verdict')).toHaveTextContent('Buy');
+    });
   });
 
-  it.each([
-    [DETAIL_ROUTE, '$13.07'],
-    ['GET /products/*/restriction', 'Allowed'],
-  ])('to %s loads "%s" on Retry', async (pattern, expectedText) => {
-    await renderWithFailure(pattern);
+  it('for the chart leaves the verdict Buy', async () => {
+    await renderWithFailure('GET /products/*/rank-history');
 
-    await pressControl(/Retry$/);
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByTestId('verdict')).toHaveTextContent('Buy');
   });
+});
 
-  it('for the FBA eligibility is not read as acceptance', async () => {
-    await renderWithFailure('GET /products/*/eligibility');
+it('is not Buy while the restriction check hangs', async () => {
+  const {server} = await renderApp();
+  server.suspendRoute(RESTRICTION_ROUTE);
 
-    expect(
-      screen.getByText("Couldn't check that FBA accepts it."),
-    ).toBeOnTheScreen();
+  await enterBarcode();
+
+  expect(screen.getByTestId('verdict')).toHaveTextContent('Checking');
+});
+
+it('tells a busy unlinked user that linking helps', async () => {
+  const {server} = await renderApp({
+    account: buildAccount({sellerLink: UNLINKED_SELLER}),
   });
+  server.failRoute(DETAIL_ROUTE, new FakeErrorResponse(429, 'rate_limited'));
+
+  await enterBarcode();
+  await advanceTime(2000);
+
+  expect(screen.getByText('Busy, try again')).toBeOnTheScreen();
+  expect(screen.getByText(/Link yours for faster lookups/)).toBeOnTheScreen();
 });
 
 describe('a product that was opened at 9:41', () => {
@@ -95,11 +121,11 @@ describe('a product that was opened at 9:41', () => {
   beforeEach(async () => {
     app = await renderProductDetail();
     await pressControl('Scan next');
-    app.server.data.products = [buildProductDetail({currentRank: 555})];
   });
 
   async function scanAgainAt(hour: number, minute: number) {
     jest.setSystemTime(new Date(2027, 0, 8, hour, minute));
+    app.server.data.products = [buildProductDetail({currentRank: 555})];
     await enterBarcode();
   }
 
@@ -132,6 +158,15 @@ describe('a product that was opened at 9:41', () => {
     await typeText('Sell price', '30');
 
     expect(screen.getByText('$11.25')).toBeOnTheScreen();
+  });
+
+  it('does not show its old "Allowed" when the new check fails', async () => {
+    app.server.failRoute(RESTRICTION_ROUTE);
+
+    await scanAgainAt(14, 0);
+
+    expect(screen.queryByText('Allowed')).toBeNull();
+    expect(screen.getByText('Unknown – Retry')).toBeOnTheScreen();
   });
 
   it('gives the age of its figures when Amazon fails to update them', async () => {

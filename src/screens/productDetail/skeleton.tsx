@@ -7,8 +7,9 @@ export function ProductDetailSkeleton() {
     <ScreenScrollView>
       <PlaceholderRows rowCount={1} imageSize={60} />
       <Placeholder height={84} />
-      <Placeholder height={224} />
-      <Placeholder height={60} />
+      <Placeholder height={188} />
+      <Placeholder height={58} />
+      <Placeholder height={240} />
     </ScreenScrollView>
   );
 }

@@ -8,6 +8,7 @@ import {VerdictReasons} from '../../../components/product/VerdictReasons';
 import {getVerdictAppearance} from '../../../components/product/verdictText';
 import {VerdictTitle} from '../../../components/product/VerdictTitle';
 import {OwnStockCard} from '../../../components/sales/OwnershipRows';
+import {ErrorNotice} from '../../../components/sync/ErrorNotice';
 import {Screen} from '../../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -22,7 +23,6 @@ import {OffersCard} from '../offers/OffersCard';
 import {ProfitCard} from '../profit/ProfitCard';
 import {HistoryCard} from '../rankHistory/HistoryCard';
 import {useVerdictActions} from '../useVerdictActions';
-import {DetailNotice} from './DetailNotice';
 import {MarketCard} from './MarketCard';
 import {MoreOptionsCard} from './MoreOptionsCard';
 import {
@@ -33,6 +33,7 @@ import {ProductChips} from './ProductChips';
 import {ProductFooter} from './ProductFooter';
 import {ProductSummary} from './ProductSummary';
 import {ResearchButtons} from './ResearchButtons';
+import {SavedFiguresNotice} from './SavedFiguresNotice';
 
 interface ProductContentProps {
   verdict: Verdict;
@@ -57,6 +58,7 @@ export function ProductContent({
 }: ProductContentProps) {
   const {product} = verdict.listing;
   const {label, gradient} = getVerdictAppearance(verdict);
+  const hasRetryInHeader = verdict.reasons.some(({code}) => code === 'failed');
   const navigation = useRootNavigation();
   const ownedProduct = useAppSelector(state =>
     selectOwnedProduct(state, product.asin),
@@ -107,6 +109,7 @@ export function ProductContent({
           onOpenBottomSheet={openBottomSheet}
           onRetry={onRetry}
         />
+        <SavedFiguresNotice price={verdict.listing.price} />
         <MarketCard verdict={verdict} />
         <ProfitCard
           ref={profitCardRef}
@@ -115,7 +118,10 @@ export function ProductContent({
           quantity={inputs.quantity}
           onEditDiscount={() => openBottomSheet('discount')}
         />
-        <DetailNotice verdict={verdict} error={error} onRetry={onRetry} />
+        <ErrorNotice
+          error={error}
+          onRetry={hasRetryInHeader ? undefined : onRetry}
+        />
         <RateLimitHint
           error={error}
           onLink={() => openBottomSheet('sellerLink')}

@@ -10,7 +10,6 @@ import {formatMoney} from '../../../models/pricing/money';
 import {CONDITION_LABELS} from '../../../models/product/condition';
 import type {Verdict} from '../../../models/verdict/verdict';
 import type {Offer} from '../../../types/api';
-import {joinDetails} from '../../../utils/text';
 import {AlternativeProfit} from '../profit/AlternativeProfit';
 import {formatFeedback} from './offerText';
 
@@ -28,7 +27,6 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
     {...inputs, sellPrice: offer.price},
     verdict,
   );
-  const isUsed = offer.condition !== 'new';
 
   return (
     <Touchable onPress={onPress}>
@@ -42,12 +40,14 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
               <SellerBadge offer={offer} />
               {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
               <AppText variant="footnote" color="textMuted">
-                {joinDetails([
-                  isUsed && CONDITION_LABELS[offer.condition],
-                  formatFeedback(offer),
-                ])}
+                {formatFeedback(offer)}
               </AppText>
             </Row>
+            {offer.condition !== 'new' && (
+              <AppText variant="footnote" color="textMuted">
+                {CONDITION_LABELS[offer.condition]}
+              </AppText>
+            )}
           </View>
           <AlternativeProfit evaluation={evaluation} currency={currency} />
         </Row>
@@ -68,7 +68,7 @@ function SellerBadge({offer}: {offer: Offer}) {
 }
 
 const styles = StyleSheet.create({
-  details: {flex: 1},
+  details: {flex: 1, gap: 2},
   wrap: {flexWrap: 'wrap', rowGap: 2},
   price: {marginRight: 2, fontVariant: ['tabular-nums']},
 });

@@ -1,3 +1,4 @@
+import {LabeledFigure} from '../../../components/ui/LabeledFigure';
 import {TrailingFigure} from '../../../components/ui/SummaryRow';
 import type {Evaluation} from '../../../models/pricing/evaluation';
 import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
@@ -31,16 +32,15 @@ export function AlternativeProfit({
       />
     );
   }
+  if (maxShelfPrice === null) {
+    return null;
+  }
+  const amountText = formatMoney(maxShelfPrice, currency);
   return (
-    maxShelfPrice && (
-      <TrailingFigure
-        value={markApproximation(
-          formatMoney(maxShelfPrice, currency),
-          fees?.isExact,
-        )}
-        caption="pay up to"
-      />
-    )
+    <LabeledFigure
+      label="up to"
+      value={markApproximation(amountText, fees?.isExact)}
+    />
   );
 }
 

@@ -50,8 +50,12 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
 
   if (fees === null && isLoadingFigures(verdict)) {
     return (
-      <View accessible role="progressbar" aria-label="Checking price and fees">
-        <Placeholder width={120} height={FIGURE_HEIGHT} />
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Checking price and fees"
+        style={styles.placeholder}>
+        <Placeholder width={120} height={24} />
       </View>
     );
   }
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
   main: {flex: 1},
   shrink: {flexShrink: 1},
   figure: {flexWrap: 'wrap', rowGap: 0},
+  placeholder: {height: FIGURE_HEIGHT, justifyContent: 'center'},
   missingFigure: {lineHeight: FIGURE_HEIGHT},
   ratio: {minWidth: 40, alignItems: 'flex-end', paddingBottom: 2},
 });

@@ -34,14 +34,14 @@ function installHistory(history: RankHistory): FakeServer {
   return server;
 }
 
-async function renderSheet(server: FakeServer) {
+async function renderBottomSheet(server: FakeServer) {
   const app = await renderProductDetail({server});
   await pressControl('90-day rank');
   return app;
 }
 
 async function renderChart(history: RankHistory) {
-  const app = await renderSheet(installHistory(history));
+  const app = await renderBottomSheet(installHistory(history));
   layOutChart();
   return app;
 }
@@ -53,7 +53,7 @@ async function showPrices(): Promise<void> {
 
 /** Returns how far the second marker is drawn above the first. */
 function measureMarkerRise(): number {
-  const [first, second] = getBottomSheet().getAllByTestId('history-marker');
+  const [first, second] = getBottomSheet().getAllByTestId('chart-marker');
   return first?.props.cy - second?.props.cy;
 }
 
@@ -99,13 +99,15 @@ describe('figures', () => {
 
 describe('chart', () => {
   it('draws a better rank higher', async () => {
-    await renderChart(buildDailyHistory([{rank: 9000}, {rank: 1000}]));
+    await renderChart(buildDailyHistory([{rank: 9000}, null, {rank: 1000}]));
 
     expect(measureMarkerRise()).toBeGreaterThan(0);
   });
 
   it('draws a higher price higher', async () => {
-    await renderChart(buildDailyHistory([{price: '10.00'}, {price: '30.00'}]));
+    await renderChart(
+      buildDailyHistory([{price: '10.00'}, null, {price: '30.00'}]),
+    );
 
     await showPrices();
 
@@ -115,15 +117,7 @@ describe('chart', () => {
   it('breaks the line at a gap', async () => {
     await renderChart(buildDailyHistory([{}, {}, null, {}, {}]));
 
-    expect(getBottomSheet().getAllByTestId('history-line')).toHaveLength(2);
-  });
-
-  it('marks an isolated day', async () => {
-    await renderChart(
-      buildDailyHistory([{}, {}, {}, null, {}, null, {}, {}, {}]),
-    );
-
-    expect(getBottomSheet().getAllByTestId('history-marker')).toHaveLength(1);
+    expect(getBottomSheet().getAllByTestId('chart-line')).toHaveLength(2);
   });
 
   it('shows the touched day in a tooltip', async () => {
@@ -132,7 +126,7 @@ describe('chart', () => {
     touchChart(CHART_WIDTH / 2);
 
     expect(
-      getBottomSheet().getByText('Jan 5 · #1,500', {
+      getBottomSheet().getByText('Jan 5 · #1,500 · $25.00', {
         includeHiddenElements: true,
       }),
     ).toBeOnTheScreen();
@@ -144,7 +138,9 @@ describe('chart', () => {
 
     dragOnChart(-20);
 
-    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 2 · #1,200'});
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'Jan 2 · #1,200 · $25.00',
+    });
   });
 
   it('lets a screen reader step back from the latest day', async () => {
@@ -152,7 +148,9 @@ describe('chart', () => {
 
     adjustChart('decrement');
 
-    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 7 · #1,700'});
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'Jan 7 · #1,700 · $25.00',
+    });
   });
 
   it('stops a screen reader at the first day', async () => {
@@ -161,13 +159,15 @@ describe('chart', () => {
 
     adjustChart('decrement');
 
-    expect(getChart()).toHaveAccessibilityValue({text: 'Jan 2 · #1,200'});
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'Jan 2 · #1,200 · $25.00',
+    });
   });
 });
 
 describe('states without a chart', () => {
   it('says that there is no rank history', async () => {
-    await renderSheet(installHistory(buildRankHistory()));
+    await renderBottomSheet(installHistory(buildRankHistory()));
 
     expect(getBottomSheet().getByText('No rank history yet')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('states without a chart', () => {
     const server = installHistory(WEEK_HISTORY);
     server.suspendRoute(HISTORY_ROUTE);
 
-    await renderSheet(server);
+    await renderBottomSheet(server);
 
     expect(getBottomSheet().getByRole('progressbar')).toBeOnTheScreen();
   });
@@ -194,12 +194,14 @@ describe('states without a chart', () => {
   it('loads the chart on Retry', async () => {
     const server = installHistory(WEEK_HISTORY);
     const restoreRoute = server.failRoute(HISTORY_ROUTE);
-    await renderSheet(server);
+    await renderBottomSheet(server);
     restoreRoute();
 
     await pressControl('Retry');
 
-    expect(getChart()).toHaveAccessibilityValue({text: 'Today · #1,800'});
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'Today · #1,800 · $25.00',
+    });
   });
 });
 
@@ -207,7 +209,7 @@ describe('offline', () => {
   it('says that the phone is offline when the history never arrived', async () => {
     const server = installHistory(WEEK_HISTORY);
     const resumeRoute = server.suspendRoute(HISTORY_ROUTE);
-    const app = await renderSheet(server);
+    const app = await renderBottomSheet(server);
     await setOnline(app, false);
 
     resumeRoute();

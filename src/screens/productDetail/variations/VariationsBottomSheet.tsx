@@ -115,6 +115,7 @@ function VariationList({
                 isOpen && 'This one',
                 describePriceAndOffers(verdict),
               ])}
+              hasReasonLine
               onPress={() => openVariation(product.asin)}
             />
           );

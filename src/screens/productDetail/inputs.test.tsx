@@ -1,0 +1,242 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  buildFeeEstimate,
+  buildList,
+  buildParameters,
+  buildProductDetail,
+} from '../../testing/factories';
+import {type FakeServer, installFakeServer} from '../../testing/fakeServer';
+import {
+  enterBarcode,
+  fillField,
+  getField,
+  openTab,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
+import {
+  editItemField,
+  openDefaultList,
+  renderProductDetail,
+  searchByTitle,
+} from '../../testing/userFlows';
+
+const NEXT_DAY = new Date(2027, 0, 9, 9);
+
+function renderTaxedListing(packSize: number | null) {
+  return renderProductDetail({
+    lists: [buildList()],
+    products: [buildProductDetail({packSize})],
+    parameters: buildParameters({salesTaxPercent: '8.25'}),
+  });
+}
+
+async function scanOnNextDay() {
+  await pressControl('Scan next');
+  jest.setSystemTime(NEXT_DAY);
+  await enterBarcode();
+}
+
+async function setUnitsPerListing(text: string) {
+  await pressControl(/^Pack size/);
+  await typeText('Shelf units in one listing', text);
+  await pressControl('Apply');
+}
+
+it("shows the listing's pack size", async () => {
+  await renderTaxedListing(3);
+
+  expect(screen.getByText('3-pack')).toBeOnTheScreen();
+});
+
+it('shows how the shelf price becomes the buy cost', async () => {
+  await renderTaxedListing(3);
+
+  await typeText('Tag price', '4');
+
+  expect(
+    screen.getByText('3 × $4.00 + 8.25% tax = $12.99 buy cost'),
+  ).toBeOnTheScreen();
+});
+
+it('calculates the profit from the buy cost', async () => {
+  await renderTaxedListing(3);
+
+  await typeText('Tag price', '4');
+
+  expect(screen.getByText('$4.01')).toBeOnTheScreen();
+});
+
+it('multiplies by a unit count that the user sets', async () => {
+  await renderProductDetail();
+  await typeText('Buy cost', '4');
+
+  await setUnitsPerListing('2');
+
+  expect(screen.getByText('2 × $4.00 = $8.00 buy cost')).toBeOnTheScreen();
+});
+
+it('names a remembered whole pack beside "Pay up to"', async () => {
+  await renderTaxedListing(3);
+  await pressControl('Confirm');
+  await pressControl('The whole pack', 'radio');
+  await pressControl('Apply');
+
+  await scanOnNextDay();
+
+  expect(
+    screen.getByLabelText('Pay up to, whole pack $12.07'),
+  ).toBeOnTheScreen();
+});
+
+it('applies a discount for this product', async () => {
+  await renderTaxedListing(null);
+  await typeText('Tag price', '20');
+
+  await pressControl('Discount and tax');
+  await pressControl('50%', 'radio');
+  await typeText('Then a further', '10');
+  await pressControl('Apply');
+
+  expect(
+    screen.getByText('$20.00 − 50% − 10% + 8.25% tax = $9.74 buy cost'),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a unit count of zero', async () => {
+  await renderProductDetail();
+
+  await setUnitsPerListing('0');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 999');
+});
+
+describe('a saved item', () => {
+  let server: FakeServer;
+
+  beforeEach(async () => {
+    ({server} = await renderTaxedListing(3));
+    await typeText('Tag price', '4');
+    await pressControl('Add to buy list');
+    await pressControl('Save');
+  });
+
+  it('holds the final buy cost', () => {
+    expect(server.data.items).toMatchObject([
+      {buyCost: '12.99', profitPerUnit: '4.01'},
+    ]);
+  });
+
+  it.each([
+    ['Quantity', '2', {quantity: 2, buyCost: '12.99'}],
+    ['List price', '30', {listPrice: '30.00', buyCost: '12.99'}],
+    ['Buy cost', '12', {buyCost: '12.00'}],
+  ])(
+    'is not taxed again by an edit of %s',
+    async (label, text, expectedFields) => {
+      await pressControl('Scan next');
+      await openDefaultList();
+
+      await editItemField(label, text);
+
+      expect(server.data.items).toMatchObject([expectedFields]);
+    },
+  );
+});
+
+describe('a scan with typed inputs', () => {
+  beforeEach(async () => {
+    await renderProductDetail({
+      products: [buildProductDetail({weightLb: null})],
+    });
+    await fillField('Buy cost', '12');
+    await fillField('Sell price', '21');
+    await fillField('Weight in lb', '6');
+  });
+
+  it('keeps them all on a rescan', async () => {
+    await pressControl('Scan next');
+
+    await enterBarcode();
+
+    expect(screen.getByText('-$0.40')).toBeOnTheScreen();
+  });
+
+  it('passes only the weight to a scan on the next day', async () => {
+    await scanOnNextDay();
+
+    expect(getField('Buy cost')).toHaveDisplayValue('');
+    expect(getField('Sell price')).toHaveDisplayValue('$25.00');
+    expect(getField('Weight in lb')).toHaveDisplayValue('6');
+  });
+
+  it('keeps its cost when the product is opened from Search on the next day', async () => {
+    await pressControl('Scan next');
+    jest.setSystemTime(NEXT_DAY);
+    await openTab('Search');
+    await searchByTitle('tiles');
+    await pressControl(/Magnetic Tiles/);
+    await pressControl('Scan next');
+
+    await pressControl('Scan history');
+    await pressControl(/Magnetic Tiles/);
+
+    expect(getField('Buy cost')).toHaveDisplayValue('$12.00');
+  });
+});
+
+describe('self-shipping', () => {
+  const POSTAGE_RATES = {
+    postageFirstLb: '6.00',
+    postagePerAdditionalLb: '1.50',
+  };
+
+  async function renderWithCost(parameters = buildParameters()) {
+    const server = installFakeServer({lists: [buildList()], parameters});
+    server.setHandler('GET /products/*/fees', () => ({
+      feeEstimate: buildFeeEstimate({
+        fulfillmentChannel: 'merchant',
+        total: '3.75',
+        lines: [{type: 'ReferralFee', amount: '3.75'}],
+      }),
+    }));
+    await renderProductDetail({server});
+    await fillField('Buy cost', '10');
+    return server;
+  }
+
+  it("shows its profit beside FBA's", async () => {
+    await renderWithCost(buildParameters(POSTAGE_RATES));
+
+    expect(
+      screen.getByRole('button', {name: 'If you ship it yourself'}),
+    ).toHaveTextContent(/Postage \$7\.50\+\$2\.7528% ROI/);
+  });
+
+  it('has no profit until the postage is entered', async () => {
+    await renderWithCost();
+
+    await pressControl('Shipping: FBA');
+    await pressControl('I ship', 'radio');
+
+    expect(screen.getByText('Enter the postage')).toBeOnTheScreen();
+  });
+
+  it('saves an item with its channel and typed postage', async () => {
+    const server = await renderWithCost();
+    await pressControl('If you ship it yourself');
+    await fillField('Postage', '5');
+
+    await pressControl('Add to buy list');
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([
+      {
+        fulfillmentChannel: 'merchant',
+        unitCosts: {postage: '5.00'},
+        profitPerUnit: '5.25',
+      },
+    ]);
+  });
+});
