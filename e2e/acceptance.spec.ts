@@ -121,10 +121,10 @@ test('the search button is disabled until the title has 3 characters', async ({
 }) => {
   await openTab(page, 'Search');
 
-  await getField(page, 'Product title').fill('xq');
+  await getField(page, 'Title, ASIN or Amazon link').fill('xq');
   await expect(getButton(page, 'Search')).toBeDisabled();
 
-  await getField(page, 'Product title').fill('xqz');
+  await getField(page, 'Title, ASIN or Amazon link').fill('xqz');
   await expect(getButton(page, 'Search')).toBeEnabled();
 });
 

@@ -9,7 +9,7 @@ from fastapi.staticfiles import StaticFiles
 
 from aisleworth.app import create_app
 from aisleworth.core.settings import Settings
-from dev.server import backups, controls, fake_ebay, index_page
+from dev.server import backups, controls, fake_ebay, fake_short_links, index_page
 from dev.server.api_faults import ApiFaultMiddleware
 from dev.server.fake_amazon.router import router as fake_amazon_router
 from dev.server.fake_oidc import FakeOidcProvider
@@ -47,6 +47,7 @@ def create_fake_services(state: DevState, addresses: DevAddresses) -> FastAPI:
     app.state.dev = state
     app.include_router(fake_amazon_router)
     app.include_router(fake_ebay.router)
+    app.include_router(fake_short_links.router)
     for name, cancellation_error in CANCELLATION_ERRORS_BY_PROVIDER.items():
         provider = FakeOidcProvider(
             name=name, cancellation_error=cancellation_error, internal_url=addresses.internal_url

@@ -68,6 +68,8 @@ def build_settings(addresses: DevAddresses) -> Settings:
         "amazon_client_id": CLIENT_ID,
         "amazon_client_secret": CLIENT_SECRET,
         "amazon_refresh_token": AMAZON_REFRESH_TOKEN_PREFIX + OPERATOR_SELLER_ID,
+        "amazon_a_co_url": f"{fakes_url}/short-links",
+        "amazon_amzn_to_url": f"{fakes_url}/short-links",
         "ebay_api_url": f"{fakes_url}/ebay",
         "ebay_token_url": f"{fakes_url}/ebay/identity/v1/oauth2/token",
         "ebay_client_id": CLIENT_ID,

@@ -12,13 +12,14 @@ import {
 } from './steps';
 
 async function searchTitle(page: Page, text: string) {
-  await fillField(page, 'Product title', text);
+  await fillField(page, 'Title, ASIN or Amazon link', text);
   await pressButton(page, 'Search');
 }
 
 test('search', async ({page, device}) => {
   await openTab(page, 'Search');
-  await fillField(page, 'Product title', 'xq');
+  await captureScreen(page, 'search-first-use');
+  await fillField(page, 'Title, ASIN or Amazon link', 'xq');
   await captureScreen(page, 'search-too-short');
 
   const releaseRequests = await holdRequests(page, '/products/search*');
@@ -40,6 +41,12 @@ test('search', async ({page, device}) => {
   await searchTitle(page, 'left-handed kettle');
   await waitForText(page, 'No listings found');
   await captureScreen(page, 'search-no-results');
+
+  await searchTitle(page, 'https://a.co/d/demo');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Clear text');
+  await waitForText(page, 'Recently viewed');
+  await captureScreen(page, 'search-recent');
 
   await device.goOffline();
   await searchTitle(page, 'coffee');

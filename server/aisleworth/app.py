@@ -20,6 +20,7 @@ from aisleworth.catalog.products.router import router as products_router
 from aisleworth.catalog.rank_history import jobs as rank_history_jobs
 from aisleworth.catalog.rank_history.router import router as rank_history_router
 from aisleworth.catalog.restrictions.router import router as restrictions_router
+from aisleworth.catalog.short_links.router import router as short_links_router
 from aisleworth.core.concurrency import cancel_background_tasks
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.timeouts import set_request_statement_timeout
@@ -69,6 +70,7 @@ UPSTREAM_ROUTERS = [
     products_router,
     lookups_router,
     restrictions_router,
+    short_links_router,
     ebay_listings_router,
 ]
 BODY_LIMITS_BY_PATH = {

@@ -15,6 +15,7 @@ SAMPLES_BY_NAME = {
     "codeChallenge": "a" * 43,
     "codeVerifier": "a" * 43,
     "name": "sample.csv",
+    "url": "https://a.co/d/sample",
     "redirectUri": "aisleworth://callback",
     "timeZone": "America/Chicago",
     "restoreId": 0,

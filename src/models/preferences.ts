@@ -17,6 +17,10 @@ export interface Preferences {
   isSetupDismissed: boolean;
   /** The scans whose lookup had to wait, and whose results the user has not opened. */
   deferredScanIds: string[];
+  /** Newest first. */
+  recentSearches: string[];
+  /** Newest first. */
+  recentlyViewedAsins: string[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -30,4 +34,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasReviewedCosts: false,
   isSetupDismissed: false,
   deferredScanIds: [],
+  recentSearches: [],
+  recentlyViewedAsins: [],
 };

@@ -15,9 +15,9 @@ import {PriceSheetDetailScreen} from '../screens/priceSheets/priceSheetDetail.sc
 import {PriceSheetsScreen} from '../screens/priceSheets/priceSheets.screen';
 import {ProductDetailScreen} from '../screens/productDetail/productDetail.screen';
 import {SkuCostsScreen} from '../screens/reports/profit/skuCosts.screen';
-import {ProductResultsScreen} from '../screens/scan/productResults.screen';
-import {ScanHistoryScreen} from '../screens/scan/scanHistory.screen';
+import {ScanHistoryScreen} from '../screens/scanHistory/scanHistory.screen';
 import {ListingPickerScreen} from '../screens/search/listingPicker.screen';
+import {ProductResultsScreen} from '../screens/search/productResults.screen';
 import {CategoryRanksScreen} from '../screens/settings/categoryRanks.screen';
 import type {RootStackParamList} from '../types/navigation';
 import {TabNavigator} from './tab.navigator';

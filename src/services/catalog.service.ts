@@ -1,8 +1,10 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
 
+import type {SearchTerm} from '../models/barcode/searchTerm';
 import type {Condition, MarketplaceId, Product} from '../types/api';
 import type {ApiClient} from './api/apiClient';
 import {assertMarketplace} from './productUpdates';
+import {fetchSearchPage} from './search.service';
 import {PERSISTED_QUERY_ROOT} from './storage/queryPersister';
 
 export type CatalogQueries = ReturnType<typeof createCatalogQueries>;
@@ -26,15 +28,11 @@ export function createCatalogQueries(
   }
 
   return {
-    getSearchQuery: (searchText: string) =>
+    getSearchQuery: (term: SearchTerm) =>
       infiniteQueryOptions({
-        queryKey: [marketplaceId, 'search', searchText],
+        queryKey: [marketplaceId, 'search', term],
         queryFn: async ({pageParam}: {pageParam: string | null}) =>
-          extractProducts(
-            await apiClient.get('/products/search', {
-              query: {q: searchText, pageToken: pageParam},
-            }),
-          ),
+          extractProducts(await fetchSearchPage(apiClient, term, pageParam)),
         initialPageParam: null,
         getNextPageParam: page => page.nextPageToken,
       }),

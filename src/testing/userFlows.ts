@@ -70,7 +70,7 @@ export async function editItemField(
 }
 
 export async function searchByTitle(text: string): Promise<void> {
-  await fillField('Product title', text);
+  await fillField('Title, ASIN or Amazon link', text);
   await pressControl('Search');
 }
 

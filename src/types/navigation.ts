@@ -10,7 +10,8 @@ import type {VerdictAction} from './verdictAction';
 
 export type TabParamList = {
   Scan: undefined;
-  Search: undefined;
+  /** `scanId` is the scan whose barcode matched no listing. */
+  Search: {scanId: string} | undefined;
   BuyLists: undefined;
   Reports: undefined;
   Settings: undefined;
@@ -39,7 +40,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProductResults: {scanId: string};
   ProductDetail: ProductDetailParams;
-  ScanHistory: undefined;
+  ScanHistory: {isBestFirst: boolean} | undefined;
   ListingPicker: {scanId: string};
   ListDetail: {listId: string};
   SkuCosts: {from: string; to: string; currency: Currency};

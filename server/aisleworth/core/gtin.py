@@ -8,6 +8,8 @@ GTIN14_LENGTH = 14
 GTIN_LENGTHS = (8, 12, 13, GTIN14_LENGTH)
 UPC_E_PATTERN = re.compile(r"[01][0-9]{7}")
 SEPARATOR_PATTERN = re.compile(r"[\s\u2010-\u2015-]")
+# Hardware scanners can prefix a code with its symbology, such as "]E0".
+SYMBOLOGY_PREFIX_PATTERN = re.compile(r"^\][A-Z]\d")
 # The price or issue number that books and magazines print after the main code.
 SEPARATED_ADD_ON_PATTERN = re.compile(r"[\s+]+(\d{2}|\d{5})$")
 JOINED_ADD_ON_PATTERN = re.compile(r"^(?:(\d{12,13})\d{5}|(\d{13})\d{2})$")
@@ -48,8 +50,9 @@ def parse_barcode(text: str) -> list[str]:
 
     There are none for an invalid code, and two for digits that are valid as UPC-E and as EAN-8.
     """
-    code = text.strip().upper()
-    return _parse_main_code(code) or _parse_main_code(_remove_add_on(code))
+    code = SYMBOLOGY_PREFIX_PATTERN.sub("", text.strip().upper())
+    # The add-on goes first, because a code and its add-on can also be valid as one longer code.
+    return _parse_main_code(_remove_add_on(code)) or _parse_main_code(code)
 
 
 def _remove_add_on(code: str) -> str:

@@ -89,6 +89,8 @@ class Settings(DatabaseSettings):
     amazon_token_url: BaseUrl = Field(default="https://api.amazon.com/auth/o2/token")
     amazon_seller_central_us_url: BaseUrl = "https://sellercentral.amazon.com"
     amazon_seller_central_ca_url: BaseUrl = "https://sellercentral.amazon.ca"
+    amazon_a_co_url: BaseUrl = "https://a.co"
+    amazon_amzn_to_url: BaseUrl = "https://amzn.to"
 
     ebay_client_id: str
     ebay_client_secret: Secret

@@ -1,8 +1,9 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from uuid import uuid4
 
 import pytest
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import INTERVAL
 
 from aisleworth.migrations.runner import create_migration_engine
 from tests.fixtures.identity_providers import enable_apple, get_last_form
@@ -35,6 +36,7 @@ def build_sample_value(column):
         sa.Date: date(2027, 1, 2),
         sa.DateTime: datetime(2027, 1, 2, tzinfo=UTC),
         sa.JSON: {},
+        INTERVAL: timedelta(),
     }
     return next(value for type_, value in samples_by_type.items() if isinstance(column.type, type_))
 

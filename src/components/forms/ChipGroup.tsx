@@ -10,8 +10,8 @@ import {Touchable} from '../ui/Touchable';
 interface ChipProps {
   label: string;
   icon?: IconName;
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
+  role: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
   onPress: () => void;
 }
 

@@ -23,6 +23,10 @@ describe('parseBarcode', () => {
     expect(parseBarcode(input, symbology)).toEqual(['00050000463916']);
   });
 
+  it('reads a UPC-E that a scanner sent without its check digit', () => {
+    expect(parseBarcode('0425261')).toEqual(['00042100005264']);
+  });
+
   it('uses the symbology to choose between UPC-E and EAN-8', () => {
     expect(parseBarcode('01234572', 'ean-8')).toEqual(['00000001234572']);
   });

@@ -2,6 +2,10 @@ import type {Symbology} from '../../platform/platform';
 
 const GTIN_14_LENGTH = 14;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
+// Hardware scanners can prefix a code with its symbology, such as "]E0".
+const SYMBOLOGY_PREFIX_PATTERN = /^\][A-Z]\d/;
+// They can also be set to omit the check digit of a UPC-E.
+const SHORT_UPC_E_PATTERN = /^0(?!0{6})\d{6}$/;
 const SEPARATED_ADD_ON_PATTERN = /[\s+]+(\d{2}|\d{5})$/;
 // Hardware scanners send a UPC-A or EAN-13 and its add-on as one run of digits.
 const JOINED_ADD_ON_PATTERN = /^(?:(\d{12,13})\d{5}|(\d{13})\d{2})$/;
@@ -22,9 +26,14 @@ export function parseBarcode(
   input: string,
   symbology?: Symbology | null,
 ): string[] {
-  const text = input.trim().toUpperCase();
-  const gtins = parseMainCode(text, symbology);
-  return gtins.length > 0 ? gtins : parseMainCode(removeAddOn(text), symbology);
+  const text = input.trim().toUpperCase().replace(SYMBOLOGY_PREFIX_PATTERN, '');
+  if (SHORT_UPC_E_PATTERN.test(text)) {
+    const payload = expandUpcE(text);
+    return parseMainCode(`${payload}${calculateCheckDigit(payload)}`);
+  }
+  // The add-on goes first, because a code and its add-on can also be valid as one longer code.
+  const gtins = parseMainCode(removeAddOn(text), symbology);
+  return gtins.length > 0 ? gtins : parseMainCode(text, symbology);
 }
 
 /** Returns `gtin` with as many digits as its label shows. */
@@ -55,8 +64,8 @@ function listCandidates(code: string, symbology?: Symbology | null): string[] {
   if (/^\d{12,14}$/.test(code)) {
     return [code];
   }
-  if (/^\d{9}[\dX]$/.test(code)) {
-    return isValidIsbn10(code) ? [convertIsbn10ToEan13(code)] : [];
+  if (isValidIsbn10(code)) {
+    return [convertIsbn10ToEan13(code)];
   }
   if (/^\d{8}$/.test(code)) {
     return listEightDigitCandidates(code, symbology);
@@ -110,11 +119,11 @@ function hasValidCheckDigit(gtin: string): boolean {
   return calculateCheckDigit(gtin.slice(0, -1)) === Number(gtin.slice(-1));
 }
 
-function isValidIsbn10(isbn: string): boolean {
+export function isValidIsbn10(isbn: string): boolean {
   const weightedSum = [...isbn]
     .map(character => (character === 'X' ? 10 : Number(character)))
     .reduce((sum, value, index) => sum + value * (10 - index), 0);
-  return weightedSum % 11 === 0;
+  return /^\d{9}[\dX]$/.test(isbn) && weightedSum % 11 === 0;
 }
 
 function convertIsbn10ToEan13(isbn: string): string {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {RecordsGate} from '../../components/sync/RecordsGate';
 import {Screen} from '../../components/ui/screen/Screen';
+import {useHeaderSearch} from '../../components/ui/screen/useHeaderSearch';
 import {useAppSelector} from '../../store/hooks';
 import {selectLists} from '../../store/records.selectors';
 import {
@@ -13,7 +14,6 @@ import {ListOverview} from './components/ListOverview';
 import {ListSearchResults} from './components/ListSearchResults';
 import {MonthTotals} from './components/MonthTotals';
 import {BuyListsSkeleton} from './skeleton';
-import {useHeaderSearch} from './useHeaderSearch';
 
 export function BuyListsScreen() {
   const lists = useAppSelector(selectLists);

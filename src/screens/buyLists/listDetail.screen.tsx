@@ -5,6 +5,7 @@ import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {HeaderFigures} from '../../components/ui/screen/HeaderFigures';
 import {Screen} from '../../components/ui/screen/Screen';
+import {useHeaderSearch} from '../../components/ui/screen/useHeaderSearch';
 import {useSavePreferences} from '../../hooks/useSavePreferences';
 import type {Totals} from '../../models/buyLists/totals';
 import {formatMoney} from '../../models/pricing/money';
@@ -18,7 +19,6 @@ import {
   type OpenBottomSheet,
 } from './bottomSheets/BuyListBottomSheet';
 import {EmptyItemList, ItemList} from './components/ItemList';
-import {useHeaderSearch} from './useHeaderSearch';
 import {useListItems} from './useListItems';
 
 export function ListDetailScreen({

@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {ErrorState} from '../../components/sync/ErrorState';
 import {Screen} from '../../components/ui/screen/Screen';
+import {useAddRecentEntry} from '../../hooks/useAddRecentEntry';
 import {useProduct} from '../../hooks/useProduct';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useAppSelector} from '../../store/hooks';
@@ -27,6 +28,16 @@ function ProductLoader(params: ProductDetailParams) {
   const navigation = useRootNavigation();
   const {inputs, changeInputs} = useScanInputs(params);
   const {verdict, error, retry} = useProduct(params.asin, inputs);
+  const isLoaded = verdict !== null;
+  const addRecentlyViewed = useEffectEvent(
+    useAddRecentEntry('recentlyViewedAsins'),
+  );
+
+  useEffect(() => {
+    if (isLoaded) {
+      addRecentlyViewed(params.asin);
+    }
+  }, [isLoaded, params.asin]);
 
   if (!verdict) {
     return (

@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {shallowEqual} from 'react-redux';
 
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
-import {ProductCard} from '../../components/product/ProductCard';
 import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
+import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {useShowToast} from '../../context/toast.context';
+import {useProductVerdicts} from '../../hooks/useProductVerdicts';
 import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode/barcode';
+import type {SearchTerm} from '../../models/barcode/searchTerm';
 import type {PendingPurchase} from '../../models/scans/scan';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectProduct} from '../../store/products/products.selectors';
 import {convertPendingPurchase} from '../../store/scans/pendingPurchases.thunks';
 import {
   selectPendingPurchasesByScan,
@@ -21,7 +21,9 @@ import {chooseListing} from '../../store/scans/scans.thunks';
 import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
 import {PackQuestionBottomSheet} from './components/PackQuestionBottomSheet';
-import {TitleSearch} from './components/TitleSearch';
+import {SearchBar} from './components/SearchBar';
+import {SearchResultRow} from './components/SearchResultRow';
+import {SearchResults} from './components/SearchResults';
 
 /** Attaches a scan's purchases to a listing when its barcode alone could not. */
 export function ListingPickerScreen({
@@ -39,11 +41,9 @@ export function ListingPickerScreen({
     selectPurchaseCurrency(state, purchase),
   );
   const [multipack, setMultipack] = useState<Product | null>(null);
-  const matches = useAppSelector(
-    state =>
-      (scan?.asins ?? []).flatMap(asin => selectProduct(state, asin) ?? []),
-    shallowEqual,
-  );
+  const [text, setText] = useState('');
+  const [term, setTerm] = useState<SearchTerm | null>(null);
+  const {verdicts} = useProductVerdicts(scan?.asins ?? [], scan?.inputs);
 
   function closeScreen(): void {
     setMultipack(null);
@@ -74,24 +74,34 @@ export function ListingPickerScreen({
   }
 
   return (
-    <Screen title="Choose a listing" onBack={navigation.goBack}>
-      <TitleSearch onSelect={chooseProduct}>
-        <Notice
-          tone="accent"
-          icon="information-circle"
-          text={describeMatches(
-            matches.length,
-            formatGtin(scan?.gtins[0] ?? ''),
+    <Screen
+      title="Choose a listing"
+      onBack={navigation.goBack}
+      pinnedContent={
+        <SearchBar text={text} onTextChange={setText} onSearch={setTerm} />
+      }>
+      {term ? (
+        <SearchResults term={term} onSelect={chooseProduct} />
+      ) : (
+        <ScreenList
+          header={
+            <Notice
+              tone="accent"
+              icon="information-circle"
+              text={describeMatches(
+                verdicts.length,
+                formatGtin(scan?.gtins[0] ?? ''),
+              )}
+            />
+          }
+          data={verdicts}
+          isGrouped
+          keyExtractor={verdict => verdict.listing.product.asin}
+          renderItem={({item}) => (
+            <SearchResultRow verdict={item} onSelect={chooseProduct} />
           )}
         />
-        {matches.map(product => (
-          <ProductCard
-            key={product.asin}
-            product={product}
-            onPress={chooseProduct}
-          />
-        ))}
-      </TitleSearch>
+      )}
       <BottomSheetModal
         isOpen={multipack !== null}
         onClose={() => setMultipack(null)}>

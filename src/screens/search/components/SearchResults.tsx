@@ -1,11 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {uniq} from 'es-toolkit';
-import {shallowEqual} from 'react-redux';
+import {useEffect, useEffectEvent} from 'react';
 
-import {
-  PRODUCT_CARD_IMAGE_SIZE,
-  ProductCard,
-} from '../../../components/product/ProductCard';
 import {ErrorNotice} from '../../../components/sync/ErrorNotice';
 import {ErrorState} from '../../../components/sync/ErrorState';
 import {EmptyState} from '../../../components/ui/feedback/EmptyState';
@@ -15,23 +11,47 @@ import {
   ScreenScrollView,
 } from '../../../components/ui/screen/ScreenContent';
 import {useCatalog} from '../../../hooks/useCatalog';
-import {useAppSelector} from '../../../store/hooks';
-import {selectProduct} from '../../../store/products/products.selectors';
+import {useChangeEffect} from '../../../hooks/useChangeEffect';
+import {useProductVerdicts} from '../../../hooks/useProductVerdicts';
+import {useScanContext} from '../../../hooks/useTrip';
+import type {SearchTerm} from '../../../models/barcode/searchTerm';
 import type {Product} from '../../../types/api';
+import {SearchResultRow} from './SearchResultRow';
 
 interface SearchResultsProps {
-  searchText: string;
+  term: SearchTerm;
   onSelect: (product: Product) => void;
+  /** Called when a barcode or a link matches exactly one listing. */
+  onExactMatch?: (product: Product) => void;
 }
 
-export function SearchResults({searchText, onSelect}: SearchResultsProps) {
+/** The listings that match `term`, in Amazon's order, each with its price and verdict. */
+export function SearchResults({
+  term,
+  onSelect,
+  onExactMatch,
+}: SearchResultsProps) {
   const queries = useCatalog();
-  const query = useInfiniteQuery(queries.getSearchQuery(searchText));
+  const query = useInfiniteQuery(queries.getSearchQuery(term));
   const asins = uniq(query.data?.pages.flatMap(page => page.asins) ?? []);
-  const products = useAppSelector(
-    state => asins.flatMap(asin => selectProduct(state, asin) ?? []),
-    shallowEqual,
+  const {verdicts, error, retry} = useProductVerdicts(
+    asins,
+    useScanContext().inputs,
   );
+  const exactMatch =
+    term.type !== 'title' && asins.length === 1
+      ? verdicts[0]?.listing.product
+      : undefined;
+
+  const reportExactMatch = useEffectEvent(
+    () => exactMatch && onExactMatch?.(exactMatch),
+  );
+  useEffect(() => {
+    reportExactMatch();
+  }, [term, exactMatch?.asin]);
+
+  // Submitting a failed search again repeats it.
+  useChangeEffect(term, () => query.isError && query.refetch());
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -42,7 +62,7 @@ export function SearchResults({searchText, onSelect}: SearchResultsProps) {
   if (query.isPending) {
     return (
       <ScreenScrollView>
-        <PlaceholderRows rowCount={5} imageSize={PRODUCT_CARD_IMAGE_SIZE} />
+        <PlaceholderRows rowCount={5} />
       </ScreenScrollView>
     );
   }
@@ -55,7 +75,7 @@ export function SearchResults({searchText, onSelect}: SearchResultsProps) {
       />
     );
   }
-  if (products.length === 0) {
+  if (asins.length === 0) {
     return (
       <EmptyState
         icon="search-outline"
@@ -69,13 +89,19 @@ export function SearchResults({searchText, onSelect}: SearchResultsProps) {
     query.isFetchNextPageError && !query.isFetching ? (
       <ErrorNotice error={query.error} onRetry={loadNextPage} />
     ) : (
-      <PlaceholderRows rowCount={1} imageSize={PRODUCT_CARD_IMAGE_SIZE} />
+      <PlaceholderRows rowCount={1} />
     );
   return (
     <ScreenList
-      data={products}
-      keyExtractor={product => product.asin}
-      renderItem={({item}) => <ProductCard product={item} onPress={onSelect} />}
+      // A new search starts at the top.
+      key={asins[0]}
+      header={error && <ErrorNotice error={error} onRetry={retry} />}
+      data={verdicts}
+      isGrouped
+      keyExtractor={verdict => verdict.listing.product.asin}
+      renderItem={({item}) => (
+        <SearchResultRow verdict={item} onSelect={onSelect} />
+      )}
       keyboardDismissMode="on-drag"
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       footer={query.hasNextPage && nextPageState}

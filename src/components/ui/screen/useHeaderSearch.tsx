@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import type {IconAction} from '../../components/ui/IconButton';
-import {HeaderSearchField} from '../../components/ui/screen/HeaderSearchField';
+import type {IconAction} from '../IconButton';
+import {HeaderSearchField} from './HeaderSearchField';
 
 /** Returns a header `action` that shows and hides a search `field`, and the `query` typed in it. */
 export function useHeaderSearch(label: string) {

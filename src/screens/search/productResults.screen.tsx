@@ -1,4 +1,4 @@
-import {ProductCard} from '../../components/product/ProductCard';
+import {ErrorNotice} from '../../components/sync/ErrorNotice';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
@@ -6,12 +6,14 @@ import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {useProductVerdicts} from '../../hooks/useProductVerdicts';
 import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode/barcode';
+import {compareVerdicts} from '../../models/verdict/verdict';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
 import {selectScan} from '../../store/scans/scans.selectors';
 import {chooseListing} from '../../store/scans/scans.thunks';
 import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
+import {SearchResultRow} from './components/SearchResultRow';
 
 export function ProductResultsScreen({
   navigation,
@@ -23,11 +25,10 @@ export function ProductResultsScreen({
   const scan = useAppSelector(state => selectScan(state, scanId));
   const {marketplaceId} = useAppSelector(selectSellerLink);
   const isOutdated = scan?.marketplaceId !== marketplaceId;
-  const {verdicts} = useProductVerdicts(
+  const {verdicts, error, retry} = useProductVerdicts(
     isOutdated ? [] : (scan.asins ?? []),
     scan?.inputs,
   );
-  const products = verdicts.map(verdict => verdict.listing.product);
   const gtin = scan?.gtins[0] ?? '';
 
   function openProduct({asin}: Product): void {
@@ -50,16 +51,20 @@ export function ProductResultsScreen({
       ) : (
         <ScreenList
           header={
-            <Notice
-              tone="accent"
-              icon="copy-outline"
-              text={`${products.length} listings match ${formatGtin(gtin)}. Check the pack size and choose yours.`}
-            />
+            <>
+              {error && <ErrorNotice error={error} onRetry={retry} />}
+              <Notice
+                tone="accent"
+                icon="copy-outline"
+                text={`${verdicts.length} listings match ${formatGtin(gtin)}. Check the pack size and choose yours.`}
+              />
+            </>
           }
-          data={products}
-          keyExtractor={product => product.asin}
+          data={[...verdicts].sort(compareVerdicts)}
+          isGrouped
+          keyExtractor={verdict => verdict.listing.product.asin}
           renderItem={({item}) => (
-            <ProductCard product={item} onPress={openProduct} />
+            <SearchResultRow verdict={item} onSelect={openProduct} />
           )}
         />
       )}
