@@ -12,6 +12,7 @@ export function FakeBarcodeCamera({
   apiUrl,
   isActive,
   isTorchOn,
+  scanArea,
   onBarcodesRead,
 }: FakeBarcodeCameraProps) {
   const {areSamplesVisible} = useCameraSettings();
@@ -23,8 +24,12 @@ export function FakeBarcodeCamera({
 
   return (
     <div className="viewfinder" data-active={isActive} data-torch={isTorchOn}>
-      {isActive && <div className="barcode-label" />}
-      {areSamplesVisible && <SampleStrip apiUrl={apiUrl} />}
+      <div
+        className="scan-area"
+        style={{top: scanArea.top, height: scanArea.height}}>
+        <div className="barcode-label" />
+        {areSamplesVisible && <SampleStrip apiUrl={apiUrl} />}
+      </div>
     </div>
   );
 }

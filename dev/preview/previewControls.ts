@@ -1,9 +1,11 @@
-import type {HapticType} from '../../src/platform/platform';
+import type {HapticType, SoundName} from '../../src/platform/platform';
 import {isCameraActive, reportFrames, updateCameraSettings} from './fakeCamera';
+import {setKeyboardVisible} from './fakeKeyboard';
 import {fakeKeychain, fakeStorage} from './fakeStorage';
 
 const openedUrls: string[] = [];
 const triggeredHaptics: HapticType[] = [];
+const playedSounds: SoundName[] = [];
 
 /** Controls the fakes from end-to-end tests and the browser's console. */
 export const previewControls = {
@@ -11,9 +13,11 @@ export const previewControls = {
   storage: fakeStorage,
   openedUrls,
   triggeredHaptics,
+  playedSounds,
   isCameraActive,
   reportFrames,
   updateCameraSettings,
+  setKeyboardVisible,
 };
 
 declare global {

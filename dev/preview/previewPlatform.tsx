@@ -45,5 +45,6 @@ export function createPreviewPlatform(apiUrl: string): Platform {
     removeSharedFiles: async () => {},
     pickSpreadsheet,
     triggerHaptic: type => previewControls.triggeredHaptics.push(type),
+    playSound: name => previewControls.playedSounds.push(name),
   };
 }

@@ -16,10 +16,19 @@ export interface CameraState {
   requestPermission: () => Promise<void>;
 }
 
+/** A rectangle in the coordinates of the camera's preview. */
+export interface ScanArea {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export interface BarcodeCameraProps {
   isActive: boolean;
   isTorchOn: boolean;
-  /** Called for every frame that holds at least one barcode. */
+  scanArea: ScanArea;
+  /** Called for every frame with the barcodes, at least one, that are in `scanArea`. */
   onBarcodesRead: (reads: BarcodeRead[]) => void;
   onError: (error: Error) => void;
 }
@@ -68,7 +77,17 @@ export interface PickedDocument {
   appendTo: (formData: FormData, fieldName: string) => void;
 }
 
-export type HapticType = 'light' | 'success' | 'warning' | 'error';
+export type HapticType = 'light' | 'heavy' | 'success' | 'warning' | 'error';
+
+export const SOUND_NAMES = [
+  'buy',
+  'check',
+  'skip',
+  'unsellable',
+  'unlisted',
+] as const;
+
+export type SoundName = (typeof SOUND_NAMES)[number];
 
 export interface CrashReporter {
   reportError: (error: unknown) => void;
@@ -102,4 +121,5 @@ export interface Platform {
   /** Picks a CSV, TSV or XLSX file. Resolves to null if the user cancels. */
   pickSpreadsheet: () => Promise<PickedDocument | null>;
   triggerHaptic: (type: HapticType) => void;
+  playSound: (name: SoundName) => void;
 }

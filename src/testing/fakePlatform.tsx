@@ -46,6 +46,7 @@ export function createFakePlatform(cameraOverrides: Partial<CameraState> = {}) {
     removeSharedFiles: jest.fn(async () => {}),
     pickSpreadsheet: jest.fn(async () => null),
     triggerHaptic: jest.fn(),
+    playSound: jest.fn(),
   };
 
   function reportNetworkState(isConnected: boolean): void {

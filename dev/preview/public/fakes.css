@@ -3,19 +3,25 @@
 .viewfinder {
   position: absolute;
   inset: 0;
-  display: flex;
   background: #000;
 }
 .viewfinder[data-active='true'] {
-  background: radial-gradient(circle at 35% 35%, #57534c, #292724 55%, #0f0e0d);
+  background: radial-gradient(circle at 50% 52%, #62574f, #2b2723 55%, #0b0a09);
 }
 .viewfinder[data-torch='true'] {
   filter: brightness(1.4);
 }
 
+.scan-area {
+  position: absolute;
+  inset-inline: 0;
+  display: flex;
+}
+
 .barcode-label {
-  width: 150px;
-  height: 18%;
+  box-sizing: border-box;
+  width: 180px;
+  height: 68%;
   margin: auto;
   padding: 12px 16px;
   border-radius: 5px;

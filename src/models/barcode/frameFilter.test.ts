@@ -75,3 +75,59 @@ it('does not report a code that is still in view after a pause', () => {
 
   expect(readFrames(holdCode(FIRST_CODE, 60_500), filter)).toEqual([]);
 });
+
+it('reports an earlier code again after a pause on another code', () => {
+  const filter = createFrameFilter();
+  readFrames(holdCode(FIRST_CODE, 0), filter);
+  filter.resumeReading(10_000);
+  readFrames(holdCode(SECOND_CODE, 10_500), filter);
+
+  filter.resumeReading(20_000);
+
+  expect(readFrames(holdCode(FIRST_CODE, 20_500), filter)).toEqual([
+    ['00036000291452'],
+  ]);
+});
+
+it('reports an earlier code again once the latest one has left the view', () => {
+  const events = readFrames([
+    ...holdCode(FIRST_CODE, 0),
+    ...holdCode(SECOND_CODE, 500),
+    ...holdCode(FIRST_CODE, 1000, 100),
+  ]);
+
+  expect(events).toEqual([
+    ['00036000291452'],
+    ['00050000463916'],
+    ['00036000291452'],
+  ]);
+});
+
+describe('a store label', () => {
+  const STORE_LABEL = '212345678909';
+
+  it("loses to the maker's code in the same frames", () => {
+    const filter = createFrameFilter();
+    const reads = [STORE_LABEL, FIRST_CODE].map(value => ({
+      value,
+      symbology: 'upc-a' as const,
+    }));
+
+    const events = [0, 33, 66].map(timeMs => filter.readFrame(reads, timeMs));
+
+    expect(events).toEqual([null, ['00036000291452'], null]);
+  });
+
+  it("is ignored just after the maker's code", () => {
+    const events = readFrames([
+      ...holdCode(FIRST_CODE, 0),
+      ...holdCode(STORE_LABEL, 500),
+    ]);
+
+    expect(events).toEqual([['00036000291452']]);
+  });
+
+  it('is reported when it is alone', () => {
+    expect(readFrames(holdCode(STORE_LABEL, 0))).toEqual([['00212345678909']]);
+  });
+});

@@ -1,10 +1,11 @@
 import type {BarcodeRead} from '../../platform/platform';
-import {parseBarcode} from './barcode';
+import {isStoreOrCouponCode, parseBarcode} from './barcode';
+import {isSharedPaperbackUpc} from './paperbackUpc';
 
 /** Two reads further apart than this do not confirm each other. */
 const CONFIRMATION_WINDOW_MS = 1000;
-/** An accepted code must be out of view this long before it is accepted again. */
-const REPEAT_DELAY_MS = 2500;
+/** A code counts as out of view once no frame has held it for this long. */
+const VISIBILITY_TIMEOUT_MS = 2500;
 
 export interface FrameFilter {
   /**
@@ -12,25 +13,33 @@ export interface FrameFilter {
    * unreadable), or null if the frame confirms nothing new.
    */
   readFrame: (reads: BarcodeRead[], nowMs: number) => string[] | null;
-  /** Restarts the repeat delay, because a paused camera sees nothing leave. */
+  /** Treats the codes of the last frame before a pause as still in view. */
   resumeReading: (nowMs: number) => void;
 }
 
-/** Reduces the camera's stream of frames to one event per barcode. */
+/**
+ * Reduces the camera's frames to one event per barcode. A code is accepted when
+ * two consecutive frames hold it. One that identifies no product, such as a
+ * store label, is ignored while a product's code is in view.
+ */
 export function createFrameFilter(): FrameFilter {
   const lastSeenMsByAcceptedKey = new Map<string, number>();
+  let latestAcceptedKey = '';
+  let productLastSeenMs = -Infinity;
   let previousFrame = {keys: new Set<string>(), timeMs: 0};
 
   function readFrame(reads: BarcodeRead[], nowMs: number): string[] | null {
-    const codes = reads.map(({value, symbology}) => {
-      const gtins = parseBarcode(value, symbology);
-      return {key: gtins[0] ?? value, gtins};
-    });
+    const codes = reads.map(parseRead);
     const keys = new Set(codes.map(code => code.key));
     updateAcceptedKeys(keys, nowMs);
+    if (codes.some(code => code.isProductCode)) {
+      productLastSeenMs = nowMs;
+    }
+    const isProductInView = nowMs - productLastSeenMs <= VISIBILITY_TIMEOUT_MS;
 
     const confirmedCode = codes.find(
-      ({key}) =>
+      ({key, isProductCode}) =>
+        (isProductCode || !isProductInView) &&
         previousFrame.keys.has(key) &&
         nowMs - previousFrame.timeMs <= CONFIRMATION_WINDOW_MS &&
         !lastSeenMsByAcceptedKey.has(key),
@@ -39,25 +48,45 @@ export function createFrameFilter(): FrameFilter {
     if (!confirmedCode) {
       return null;
     }
+    latestAcceptedKey = confirmedCode.key;
     lastSeenMsByAcceptedKey.set(confirmedCode.key, nowMs);
     return confirmedCode.gtins;
   }
 
+  /** Expires the accepted codes that are out of view, and all of them once the latest is. */
   function updateAcceptedKeys(visibleKeys: Set<string>, nowMs: number): void {
     for (const [key, lastSeenMs] of lastSeenMsByAcceptedKey) {
-      if (nowMs - lastSeenMs > REPEAT_DELAY_MS) {
+      if (nowMs - lastSeenMs > VISIBILITY_TIMEOUT_MS) {
         lastSeenMsByAcceptedKey.delete(key);
       } else if (visibleKeys.has(key)) {
         lastSeenMsByAcceptedKey.set(key, nowMs);
       }
     }
+    if (!lastSeenMsByAcceptedKey.has(latestAcceptedKey)) {
+      lastSeenMsByAcceptedKey.clear();
+    }
   }
 
   function resumeReading(nowMs: number): void {
     for (const key of lastSeenMsByAcceptedKey.keys()) {
-      lastSeenMsByAcceptedKey.set(key, nowMs);
+      if (previousFrame.keys.has(key)) {
+        lastSeenMsByAcceptedKey.set(key, nowMs);
+      } else {
+        lastSeenMsByAcceptedKey.delete(key);
+      }
     }
   }
 
   return {readFrame, resumeReading};
+}
+
+function parseRead({value, symbology}: BarcodeRead) {
+  const gtins = parseBarcode(value, symbology);
+  return {
+    key: gtins[0] ?? value,
+    gtins,
+    isProductCode: gtins.some(
+      gtin => !isStoreOrCouponCode(gtin) && !isSharedPaperbackUpc(gtin),
+    ),
+  };
 }

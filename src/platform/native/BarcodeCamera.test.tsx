@@ -1,4 +1,5 @@
 import {act, render} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {
   type CameraDevice,
   type CameraViewProps,
@@ -20,12 +21,17 @@ jest.mock('./useBarcodeOutput', () => ({useBarcodeOutput: jest.fn()}));
 const props: BarcodeCameraProps = {
   isActive: true,
   isTorchOn: true,
+  scanArea: {left: 75, top: 100, width: 240, height: 100},
   onBarcodesRead: jest.fn(),
   onError: jest.fn(),
 };
 
-function renderCamera({hasTorch = true} = {}) {
-  jest.mocked(useCameraDevice).mockReturnValue({hasTorch} as CameraDevice);
+function renderCamera({hasTorch = true, lensTypes = ['wide-angle']} = {}) {
+  jest.mocked(useCameraDevice).mockReturnValue({
+    hasTorch,
+    physicalDevices: lensTypes.map(type => ({type})),
+    zoomLensSwitchFactors: [2, 6],
+  } as CameraDevice);
   return render(<BarcodeCamera {...props} />);
 }
 
@@ -33,8 +39,11 @@ function getCameraProps() {
   return mockCamera.mock.lastCall?.[0];
 }
 
-function getOutputCallbacks() {
-  return jest.mocked(useBarcodeOutput).mock.lastCall?.[0];
+function locateBarcode(x: number, y: number) {
+  const options = jest.mocked(useBarcodeOutput).mock.lastCall?.[0];
+  options?.onBarcodesLocated([
+    {read: {value: '96385074', symbology: 'ean-8'}, center: {x, y}},
+  ]);
 }
 
 function startSession() {
@@ -42,24 +51,39 @@ function startSession() {
 }
 
 describe('BarcodeCamera', () => {
-  it('reports a frame that holds a barcode', () => {
+  it('reports a barcode in the scan area', () => {
     renderCamera();
 
-    getOutputCallbacks()?.onBarcodesRead([
-      {value: '96385074', symbology: 'ean-8'},
-    ]);
+    locateBarcode(195, 150);
 
     expect(props.onBarcodesRead).toHaveBeenCalledWith([
       {value: '96385074', symbology: 'ean-8'},
     ]);
   });
 
-  it('does not report an empty frame', () => {
+  it.each([
+    ['above', 195, 40],
+    ['below', 195, 400],
+    ['left of', 20, 150],
+    ['right of', 370, 150],
+  ])('ignores a barcode %s the scan area', (_position, x, y) => {
     renderCamera();
 
-    getOutputCallbacks()?.onBarcodesRead([]);
+    locateBarcode(x, y);
 
     expect(props.onBarcodesRead).not.toHaveBeenCalled();
+  });
+
+  it('zooms an ultra-wide device to its main lens on iOS only', () => {
+    renderCamera({lensTypes: ['ultra-wide-angle', 'wide-angle']});
+
+    expect(getCameraProps()?.zoom).toBe(Platform.select({ios: 2}));
+  });
+
+  it('does not zoom to a telephoto lens', () => {
+    renderCamera({lensTypes: ['wide-angle', 'telephoto']});
+
+    expect(getCameraProps()?.zoom).toBeUndefined();
   });
 
   it('sets no torch mode before the session starts', () => {

@@ -7,12 +7,18 @@ jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 describe('triggerHaptic', () => {
   it.each([
     ['light', 'impactLight'],
+    ['heavy', 'impactHeavy'],
     ['success', 'notificationSuccess'],
     ['warning', 'notificationWarning'],
     ['error', 'notificationError'],
-  ] as const)('plays %s as %s', (type, expectedFeedbackType) => {
-    triggerHaptic(type);
+  ] as const)(
+    'plays %s as %s, even with a silent ringer',
+    (type, expectedFeedbackType) => {
+      triggerHaptic(type);
 
-    expect(trigger).toHaveBeenCalledWith(expectedFeedbackType);
-  });
+      expect(trigger).toHaveBeenCalledWith(expectedFeedbackType, {
+        ignoreAndroidSystemSettings: true,
+      });
+    },
+  );
 });

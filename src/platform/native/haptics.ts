@@ -4,11 +4,13 @@ import type {HapticType} from '../platform';
 
 const FEEDBACK_TYPES: Record<HapticType, keyof typeof HapticFeedbackTypes> = {
   light: 'impactLight',
+  heavy: 'impactHeavy',
   success: 'notificationSuccess',
   warning: 'notificationWarning',
   error: 'notificationError',
 };
 
 export function triggerHaptic(type: HapticType) {
-  trigger(FEEDBACK_TYPES[type]);
+  // Without this option, Android plays no haptic while the ringer is silent.
+  trigger(FEEDBACK_TYPES[type], {ignoreAndroidSystemSettings: true});
 }

@@ -12,12 +12,14 @@ import {keychain} from './keychain';
 import {subscribeToNetwork} from './network';
 import {pickSpreadsheet} from './pickSpreadsheet';
 import {removeSharedFiles, shareFiles} from './shareFiles';
+import {createSoundPlayer} from './sounds';
 import {storage} from './storage';
 import {useCameraState} from './useCameraState';
 
 export function createNativePlatform(sentryDsn: string | undefined): Platform {
+  const crashReporter = startCrashReporter(sentryDsn);
   return {
-    crashReporter: startCrashReporter(sentryDsn),
+    crashReporter,
     useCameraState,
     BarcodeCamera,
     DatePicker,
@@ -33,5 +35,6 @@ export function createNativePlatform(sentryDsn: string | undefined): Platform {
     removeSharedFiles,
     pickSpreadsheet,
     triggerHaptic,
+    playSound: createSoundPlayer(crashReporter.reportError),
   };
 }

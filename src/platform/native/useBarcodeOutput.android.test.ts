@@ -7,15 +7,25 @@ import {
 import {useBarcodeOutput} from './useBarcodeOutput';
 
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(),
+  useBarcodeScannerOutput: jest.fn(() => ({
+    currentResolution: {width: 1280, height: 720},
+  })),
 }));
 
-const onBarcodesRead = jest.fn();
+const onBarcodesLocated = jest.fn();
 
 function scanBarcode(barcode: Pick<Barcode, 'format' | 'rawValue'>) {
-  renderHook(() => useBarcodeOutput({onBarcodesRead, onError: jest.fn()}));
+  renderHook(() =>
+    useBarcodeOutput({
+      cameraRef: {current: null},
+      previewSize: {width: 360, height: 300},
+      onBarcodesLocated,
+      onError: jest.fn(),
+    }),
+  );
   const options = jest.mocked(useBarcodeScannerOutput).mock.lastCall?.[0];
-  options?.onBarcodeScanned([barcode as Barcode]);
+  const boundingBox = {left: 100, right: 300, top: 500, bottom: 580};
+  options?.onBarcodeScanned([{...barcode, boundingBox} as Barcode]);
 }
 
 describe('useBarcodeOutput', () => {
@@ -28,18 +38,28 @@ describe('useBarcodeOutput', () => {
   ] as const)('reads %s %s as %s', (format, value, symbology) => {
     scanBarcode({format, rawValue: value});
 
-    expect(onBarcodesRead).toHaveBeenCalledWith([{value, symbology}]);
+    expect(onBarcodesLocated).toHaveBeenCalledWith([
+      expect.objectContaining({read: {value, symbology}}),
+    ]);
+  });
+
+  it('converts the center from image pixels to the cropped preview', () => {
+    scanBarcode({format: 'ean-8', rawValue: '96385074'});
+
+    expect(onBarcodesLocated).toHaveBeenCalledWith([
+      expect.objectContaining({center: {x: 100, y: 100}}),
+    ]);
   });
 
   it('drops a partial ITF code', () => {
     scanBarcode({format: 'itf', rawValue: '036000291459'});
 
-    expect(onBarcodesRead).toHaveBeenCalledWith([]);
+    expect(onBarcodesLocated).toHaveBeenCalledWith([]);
   });
 
   it('drops a barcode with no value', () => {
     scanBarcode({format: 'upc-a', rawValue: undefined});
 
-    expect(onBarcodesRead).toHaveBeenCalledWith([]);
+    expect(onBarcodesLocated).toHaveBeenCalledWith([]);
   });
 });

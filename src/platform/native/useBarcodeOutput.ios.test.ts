@@ -1,5 +1,10 @@
 import {renderHook} from '@testing-library/react-native';
-import {type ScannedCode, useObjectOutput} from 'react-native-vision-camera';
+import {
+  type CameraRef,
+  type Point,
+  type ScannedCode,
+  useObjectOutput,
+} from 'react-native-vision-camera';
 
 import {useBarcodeOutput} from './useBarcodeOutput';
 
@@ -8,12 +13,28 @@ jest.mock('react-native-vision-camera', () => ({
   useObjectOutput: jest.fn(),
 }));
 
-const onBarcodesRead = jest.fn();
+const onBarcodesLocated = jest.fn();
+const camera = {
+  preview: {
+    convertCameraPointToViewPoint: ({x, y}: Point) => ({
+      x: x * 400,
+      y: y * 400,
+    }),
+  },
+} as CameraRef;
 
 function scanCode(code: Pick<ScannedCode, 'type' | 'value'>) {
-  renderHook(() => useBarcodeOutput({onBarcodesRead, onError: jest.fn()}));
+  renderHook(() =>
+    useBarcodeOutput({
+      cameraRef: {current: camera},
+      previewSize: {width: 400, height: 400},
+      onBarcodesLocated,
+      onError: jest.fn(),
+    }),
+  );
   const options = jest.mocked(useObjectOutput).mock.lastCall?.[0];
-  options?.onObjectsScanned?.([code as ScannedCode]);
+  const boundingBox = {x: 0.25, y: 0.5, width: 0.5, height: 0.25};
+  options?.onObjectsScanned?.([{...code, boundingBox} as ScannedCode]);
 }
 
 describe('useBarcodeOutput', () => {
@@ -25,12 +46,22 @@ describe('useBarcodeOutput', () => {
   ] as const)('reads %s %s', (symbology, value) => {
     scanCode({type: symbology, value});
 
-    expect(onBarcodesRead).toHaveBeenCalledWith([{value, symbology}]);
+    expect(onBarcodesLocated).toHaveBeenCalledWith([
+      expect.objectContaining({read: {value, symbology}}),
+    ]);
+  });
+
+  it('converts the center from camera to preview coordinates', () => {
+    scanCode({type: 'ean-8', value: '96385074'});
+
+    expect(onBarcodesLocated).toHaveBeenCalledWith([
+      expect.objectContaining({center: {x: 200, y: 250}}),
+    ]);
   });
 
   it('drops a code with no value', () => {
     scanCode({type: 'ean-13', value: undefined});
 
-    expect(onBarcodesRead).toHaveBeenCalledWith([]);
+    expect(onBarcodesLocated).toHaveBeenCalledWith([]);
   });
 });

@@ -6,7 +6,8 @@ import {
   useObjectOutput,
 } from 'react-native-vision-camera';
 
-import type {BarcodeCameraProps, BarcodeRead, Symbology} from '../platform';
+import type {BarcodeRead, Symbology} from '../platform';
+import type {BarcodeOutputOptions, LocatedBarcode} from './barcodeOutput';
 
 // A new array would recreate the output and restart the camera session.
 const OBJECT_TYPES: (ScannedObjectType & Symbology)[] = [
@@ -24,11 +25,22 @@ function readObject(object: ScannedObject): BarcodeRead | null {
 
 /** Scans with AVFoundation, which reports UPC-A as EAN-13 with a leading zero. */
 export function useBarcodeOutput({
-  onBarcodesRead,
-}: Pick<BarcodeCameraProps, 'onBarcodesRead'>): CameraOutput {
+  cameraRef,
+  onBarcodesLocated,
+}: BarcodeOutputOptions): CameraOutput {
+  function locateBarcode(object: ScannedObject): LocatedBarcode[] {
+    const read = readObject(object);
+    const {x, y, width, height} = object.boundingBox;
+    const center = cameraRef.current?.preview?.convertCameraPointToViewPoint({
+      x: x + width / 2,
+      y: y + height / 2,
+    });
+    return read && center ? [{read, center}] : [];
+  }
+
   return useObjectOutput({
     types: OBJECT_TYPES,
     onObjectsScanned: objects =>
-      onBarcodesRead(objects.map(readObject).filter(read => read !== null)),
+      onBarcodesLocated(objects.flatMap(locateBarcode)),
   });
 }

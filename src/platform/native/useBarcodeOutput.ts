@@ -1,11 +1,12 @@
-import type {CameraOutput} from 'react-native-vision-camera';
+import type {CameraOutput, Point, Size} from 'react-native-vision-camera';
 import {
   type Barcode,
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
 
-import type {BarcodeCameraProps, BarcodeRead} from '../platform';
+import type {BarcodeRead} from '../platform';
+import type {BarcodeOutputOptions, LocatedBarcode} from './barcodeOutput';
 
 // A new array would recreate the output and restart the camera session.
 const BARCODE_FORMATS: TargetBarcodeFormat[] = [
@@ -37,15 +38,49 @@ function readBarcode({format, rawValue: value}: Barcode): BarcodeRead | null {
   }
 }
 
+/**
+ * Converts the center of a barcode from pixels of the upright image to the
+ * preview, which scales that image to cover `previewSize` and centers it.
+ */
+function calculateCenter(
+  {boundingBox: box}: Barcode,
+  sensorSize: Size,
+  previewSize: Size,
+): Point {
+  const imageWidth = Math.min(sensorSize.width, sensorSize.height);
+  const imageHeight = Math.max(sensorSize.width, sensorSize.height);
+  const scale = Math.max(
+    previewSize.width / imageWidth,
+    previewSize.height / imageHeight,
+  );
+  const offsetX = (box.left + box.right - imageWidth) / 2;
+  const offsetY = (box.top + box.bottom - imageHeight) / 2;
+  return {
+    x: previewSize.width / 2 + offsetX * scale,
+    y: previewSize.height / 2 + offsetY * scale,
+  };
+}
+
 /** Scans with ML Kit on Android. iOS resolves useBarcodeOutput.ios.ts. */
 export function useBarcodeOutput({
-  onBarcodesRead,
+  previewSize,
+  onBarcodesLocated,
   onError,
-}: Pick<BarcodeCameraProps, 'onBarcodesRead' | 'onError'>): CameraOutput {
-  return useBarcodeScannerOutput({
+}: BarcodeOutputOptions): CameraOutput {
+  const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned: barcodes =>
-      onBarcodesRead(barcodes.map(readBarcode).filter(read => read !== null)),
+      onBarcodesLocated(barcodes.flatMap(locateBarcode)),
     onError,
   });
+
+  function locateBarcode(barcode: Barcode): LocatedBarcode[] {
+    const read = readBarcode(barcode);
+    const sensorSize = output.currentResolution;
+    return read && sensorSize
+      ? [{read, center: calculateCenter(barcode, sensorSize, previewSize)}]
+      : [];
+  }
+
+  return output;
 }
