@@ -6,11 +6,13 @@ import {
   enterBarcode,
   getButton,
   getField,
+  getMetric,
   getProfitCard,
   getVisibleText,
 } from './support/actions';
 import {resetSwitches, setSwitches} from './support/devServer';
 import {expect, test} from './support/fixtures';
+import {fetchServerItems} from './support/records';
 import {
   APPROVAL_PRODUCT,
   DEFAULT_PRODUCT,
@@ -18,6 +20,7 @@ import {
   getGeneratedProduct,
   RESTRICTED_PRODUCT,
 } from './support/samples';
+import {getScanCard, startClearanceTrip} from './support/trips';
 
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 
@@ -28,22 +31,46 @@ test('a camera read opens Product Detail', async ({page, device}) => {
   await expect(getVisibleText(page, DEFAULT_PRODUCT.title)).toBeVisible();
 });
 
-test('rapid scan gives each read a verdict with no tap between reads', async ({
+test('a discounted clearance trip records a purchase at its real cost', async ({
   page,
   device,
+  session,
 }) => {
+  const card = getScanCard(page);
   await enableContinuousScan(page);
-
-  await device.scanBarcode(DEFAULT_PRODUCT.code);
-  await expect(getButton(page, /^Worth a look/)).toContainText(
-    DEFAULT_PRODUCT.title,
-  );
+  await startClearanceTrip(page);
 
   await device.scanBarcode(RESTRICTED_PRODUCT.code);
-  await expect(getButton(page, /^Restricted/)).toContainText(
-    RESTRICTED_PRODUCT.title,
+  await expect(card.getByTestId('verdict')).toHaveText('Skip');
+  await device.scanBarcode(DEFAULT_PRODUCT.code);
+  await expect(card.getByTestId('verdict')).toHaveText('Buy');
+  await expect(getMetric(card, 'Pay up to, on the tag')).toContainText(
+    '$25.57',
   );
-  await expect(getButton(page, /Magnetic Tiles/)).toContainText('$13.84');
+  await getButton(card, 'Add').click();
+  await expect(getField(card, 'Tag price')).toBeFocused();
+  await page.keyboard.type('20');
+  await getField(card, 'Quantity').fill('3');
+  await getButton(card, 'Add').click();
+
+  await expect(card).toContainText('Added 3 × $10.83');
+  await expect(getButton(page, /^Friday clearance/)).toContainText(
+    '1 item · $32.48',
+  );
+  await expect
+    .poll(() => fetchServerItems(session))
+    .toMatchObject([
+      {
+        supplier: 'Northgate Mart',
+        quantity: 3,
+        buyCost: '10.83',
+        profitPerUnit: '7.17',
+      },
+    ]);
+  expect(await page.evaluate(() => window.preview.playedSounds)).toEqual([
+    'unsellable',
+    'buy',
+  ]);
 });
 
 test('a Bluetooth scanner loses no code while a lookup is running', async ({
@@ -70,7 +97,7 @@ test('a Bluetooth scanner loses no code while a lookup is running', async ({
 });
 
 test.describe('with a busy upstream', () => {
-  // The server's product cache outlives a test, and would hide the upstream.
+  // The server's product cache is shared between tests, and a cached product needs no upstream call.
   const getUncachedProduct = () =>
     getGeneratedProduct(randomInt(GENERATED_PRODUCT_COUNT));
 

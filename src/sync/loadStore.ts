@@ -12,6 +12,7 @@ import {
 import {loadStoredItems} from '../store/records.thunks';
 import {pendingPurchasesSaved, scansSaved} from '../store/scans/scans.slice';
 import {type AppStore, createStore, type ThunkServices} from '../store/store';
+import {tripsSaved} from '../store/trips/trips.slice';
 import {pullAccount, pullParameters} from './pull';
 import {pullServerState} from './serverState';
 
@@ -33,6 +34,7 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
     outbox,
     pendingPurchases,
     scans,
+    trips,
     products,
     productInputs,
   ] = await Promise.all([
@@ -49,6 +51,7 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
     ),
     readCollection('pendingPurchases'),
     readCollection('scans'),
+    readCollection('trips'),
     readCollection('products'),
     readCollection('productInputs'),
   ]);
@@ -68,6 +71,7 @@ export async function loadStore(services: ThunkServices): Promise<AppStore> {
   dispatch(outboxEntriesAdded(outboxEntries));
   dispatch(pendingPurchasesSaved(Object.values(pendingPurchases)));
   dispatch(scansSaved(Object.values(scans)));
+  dispatch(tripsSaved(trips));
   await dispatch(restoreProducts(products, productInputs));
 
   if (account && parameters) {

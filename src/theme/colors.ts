@@ -10,7 +10,6 @@ export const fixedColors = {
   scrim: 'rgba(2, 6, 23, 0.62)',
   cameraBackground: '#0B0B0F',
   cameraControl: 'rgba(0, 0, 0, 0.6)',
-  cameraScanLine: '#818CF8',
   accentOutline: '#6366F1',
   successOutline: '#10B981',
   warningOutline: '#F59E0B',

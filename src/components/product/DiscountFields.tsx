@@ -1,10 +1,9 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {FieldProps} from '../../hooks/useForm';
-import {spacing} from '../../theme/layout';
 import {ChipGroup} from '../forms/ChipGroup';
-import {TextField, type TextFieldProps} from '../forms/TextField';
+import {PercentField} from '../forms/PercentField';
 import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
 
@@ -60,24 +59,3 @@ export function DiscountFields({getFieldProps}: DiscountFieldsProps) {
     </>
   );
 }
-
-function PercentField(fieldProps: TextFieldProps) {
-  return (
-    <TextField
-      isWide
-      keyboardType="decimal-pad"
-      placeholder="0"
-      selectTextOnFocus
-      trailing={
-        <AppText aria-hidden color="textMuted" style={styles.percentSign}>
-          %
-        </AppText>
-      }
-      {...fieldProps}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  percentSign: {paddingRight: spacing.gap},
-});

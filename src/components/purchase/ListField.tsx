@@ -1,6 +1,7 @@
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 
+import type {FieldProps} from '../../hooks/useForm';
 import {useAppSelector} from '../../store/hooks';
 import {getDefaultListName} from '../../store/purchases.thunks';
 import {selectLists} from '../../store/records.selectors';
@@ -8,14 +9,23 @@ import {spacing} from '../../theme/layout';
 import type {Currency} from '../../types/api';
 import {ChipGroup} from '../forms/ChipGroup';
 import {TextField} from '../forms/TextField';
-import type {PurchaseForm} from './usePurchaseForm';
 
 const NEW_LIST_OPTION = {value: null, label: 'New list', icon: 'add'} as const;
 /** Keeps "New list" near the start of the row, however many lists there are. */
 const NEW_LIST_OPTION_INDEX = 2;
 
+/** Exactly one of the two is null. */
+interface ListValues {
+  listId: string | null;
+  newListName: string | null;
+}
+
 interface ListFieldProps {
-  form: PurchaseForm;
+  form: {
+    values: ListValues;
+    setValues: (values: ListValues) => void;
+    getFieldProps: (name: 'newListName') => FieldProps<string | null>;
+  };
   currency: Currency;
 }
 

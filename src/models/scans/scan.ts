@@ -1,5 +1,6 @@
 import type {MarketplaceId} from '../../types/api';
 import {isToday} from '../../utils/calendarDate';
+import {formatGtin} from '../barcode/barcode';
 import type {Purchase} from '../buyLists/buyItem';
 import type {PurchaseInputs} from '../pricing/purchaseInputs';
 import {buildProductId, type ProductInputs} from '../product/productRecord';
@@ -22,6 +23,8 @@ export interface Scan {
   id: string;
   marketplaceId: MarketplaceId;
   tripId: string | null;
+  /** Counts from 1 within its day and trip. Null for a scan migrated from storage v1. */
+  sequenceNumber: number | null;
   /** The readings of the code. Empty for a product that was opened without one. */
   gtins: string[];
   /** The matching listings, best rank first. Null until the code is looked up. */
@@ -53,6 +56,12 @@ export interface PendingPurchase extends Purchase {
 export function getScanAsin({chosenAsin, asins}: Scan): string | null {
   const [firstAsin = null, ...otherAsins] = asins ?? [];
   return chosenAsin ?? (otherAsins.length === 0 ? firstAsin : null);
+}
+
+/** Returns the scanned code as its label shows it, or the ASIN of a product that was opened without one. */
+export function formatScanCode(scan: Scan): string {
+  const [gtin] = scan.gtins;
+  return gtin === undefined ? (getScanAsin(scan) ?? '') : formatGtin(gtin);
 }
 
 /** Returns the listings that `scan` is judged by: the chosen one, or else every match. */

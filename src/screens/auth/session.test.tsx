@@ -86,7 +86,8 @@ describe('a session that expired with a scan and an unsent edit', () => {
   it('shows a second user no scans', async () => {
     await signInSecondUser();
 
-    expect(screen.getByText('No results yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Barcode')).toBeOnTheScreen();
+    expect(screen.queryByText('Recent scans')).toBeNull();
   });
 
   it('shows a second user no lists', async () => {

@@ -52,6 +52,31 @@ describe('a pending lookup', () => {
     expect(screen.getByText('Pending lookups · 1')).toBeOnTheScreen();
   });
 
+  it('is confirmed again on a rescan', async () => {
+    await renderPendingLookup();
+    await enterBarcode(SECOND_UPC);
+
+    await enterBarcode();
+
+    expect(
+      screen.getByText('036000291452 is saved for later'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens no product under the purchase form when it ends', async () => {
+    const {server, platform} = await renderApp();
+    const resumeLookup = server.suspendRoute('GET /products/by-upc/*');
+    await enterBarcode();
+    await pressControl('Record purchase');
+
+    resumeLookup();
+    await advanceTime();
+
+    expect(platform.crashReporter.recordNavigation).toHaveBeenLastCalledWith(
+      'Scan',
+    );
+  });
+
   it('survives a restart', async () => {
     const {restartApp} = await renderPendingLookup();
 
@@ -94,7 +119,7 @@ describe('a pending lookup', () => {
     await setOnline(app, true);
 
     expect(app.server.listRequests('POST /products/batch')).toMatchObject([
-      {body: {codes: ['00036000291452', '00050000463916']}},
+      {body: {codes: ['00050000463916', '00036000291452']}},
     ]);
   });
 
@@ -107,5 +132,28 @@ describe('a pending lookup', () => {
     await pressControl('Retry');
 
     expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
+  });
+});
+
+describe('the notice of resolved offline scans', () => {
+  const NOTICE_TITLE = '1 of 2 saved scans worth buying';
+
+  beforeEach(async () => {
+    const app = await renderPendingLookup();
+    await enterBarcode(UNKNOWN_UPC);
+    await app.restartApp();
+    await setOnline(app, true);
+  });
+
+  it('counts those worth buying, even after a restart', () => {
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is gone once it has opened the history', async () => {
+    await pressControl(NOTICE_TITLE);
+
+    await pressControl('Back');
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
   });
 });

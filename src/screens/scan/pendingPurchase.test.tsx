@@ -33,7 +33,7 @@ it('survives a restart', async () => {
 
   await restartApp();
 
-  expect(screen.getByText('3 × $10.00')).toBeOnTheScreen();
+  expect(screen.getByText('Bought 3 × $10.00')).toBeOnTheScreen();
 });
 
 it('survives another scan of its code', async () => {
@@ -41,7 +41,7 @@ it('survives another scan of its code', async () => {
 
   await enterBarcode();
 
-  expect(screen.getByText('3 × $10.00')).toBeOnTheScreen();
+  expect(screen.getByText('Bought 3 × $10.00')).toBeOnTheScreen();
 });
 
 it('is restored by Undo after its lookup was removed', async () => {
@@ -50,17 +50,29 @@ it('is restored by Undo after its lookup was removed', async () => {
 
   await pressControl('Undo');
 
-  expect(screen.getByText('3 × $10.00')).toBeOnTheScreen();
+  expect(screen.getByText('Bought 3 × $10.00')).toBeOnTheScreen();
 });
 
-it('is counted in its list while it waits', async () => {
+it('is listed beside an earlier purchase of the same code', async () => {
   await renderRecordedPurchase();
+  await pressControl('Record purchase');
+  await typeText('Quantity', '2');
+  await typeText('Buy cost', '4');
 
-  await openDefaultList();
+  await pressControl('Save');
 
-  expect(
-    screen.getByText(/1 purchase waiting for a listing/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Bought 3 × $10.00')).toBeOnTheScreen();
+  expect(screen.getByText('Bought 2 × $4.00')).toBeOnTheScreen();
+});
+
+it('can be deleted without its scan', async () => {
+  await renderRecordedPurchase();
+  await pressControl(/^Bought/);
+
+  await pressControl('Delete purchase');
+
+  expect(screen.queryByText(/^Bought/)).toBeNull();
+  expect(screen.getByText('Pending lookups · 1')).toBeOnTheScreen();
 });
 
 it('becomes an item with a profit when the lookup finds one listing', async () => {
@@ -123,20 +135,26 @@ it('becomes an item of a listing that the user finds by title', async () => {
   ]);
 });
 
-it('is not taxed again by an edit', async () => {
-  await renderPendingLookup({
-    parameters: buildParameters({salesTaxPercent: '8.25'}),
-  });
-  await pressControl('Record purchase');
-  await typeText('Tag price', '4');
-  await pressControl('Save');
+it.each([
+  ['Quantity', '2', 'Bought 2 × $4.33'],
+  ['Tag price', '5', 'Bought 1 × $5.41'],
+])(
+  'is taxed exactly once after an edit of %s',
+  async (label, text, expectedText) => {
+    await renderPendingLookup({
+      parameters: buildParameters({salesTaxPercent: '8.25'}),
+    });
+    await pressControl('Record purchase');
+    await typeText('Tag price', '4');
+    await pressControl('Save');
 
-  await pressControl('Bought');
-  await typeText('Quantity', '2');
-  await pressControl('Save');
+    await pressControl(/^Bought/);
+    await typeText(label, text);
+    await pressControl('Save');
 
-  expect(screen.getByText('2 × $4.33')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('waits for the user when its one listing is a multipack', async () => {
   const app = await renderRecordedPurchase({

@@ -1,131 +1,166 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
-import {OfflineNotice} from '../../components/sync/OfflineNotice';
-import {Screen} from '../../components/ui/screen/Screen';
+import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
-import {usePlatform} from '../../context/platform.context';
-import type {PendingPurchase, Scan} from '../../models/scans/scan';
-import {useAppSelector} from '../../store/hooks';
-import {selectPreferences} from '../../store/profile.slice';
-import {selectScans} from '../../store/scans/scans.selectors';
-import {opacity} from '../../theme/layout';
-import type {TabScreenProps} from '../../types/navigation';
-import {BarcodeField} from './components/BarcodeField';
-import {CameraPanel} from './components/CameraPanel';
-import {LatestScanCard} from './components/LatestScanCard';
-import {NoMatchNotice} from './components/LookupNotice';
-import {PendingLookupRow} from './components/PendingLookupRow';
-import {PendingLookupsHeader} from './components/PendingLookupsHeader';
-import {PendingPurchaseBottomSheet} from './components/PendingPurchaseBottomSheet';
-import {RecentScans} from './components/RecentScans';
+import {ScreenFrame} from '../../components/ui/screen/ScreenFrame';
+import {ScreenPage} from '../../components/ui/screen/ScreenPage';
+import {SectionTitle} from '../../components/ui/SectionTitle';
+import {
+  type OpenBottomSheet,
+  ScanBottomSheet,
+} from './bottomSheets/ScanBottomSheet';
+import {CameraHeader} from './camera/CameraHeader';
+import {ScanCard} from './card/ScanCard';
+import {useContinuousScan} from './card/useContinuousScan';
+import {BarcodeField, type BarcodeFieldHandle} from './components/BarcodeField';
+import {BottomBars} from './components/BottomBars';
+import {SetupCard, useSetupSteps} from './components/SetupCard';
+import {CodeNotice} from './notices/CodeNotice';
+import {DeferredResultsCard} from './notices/DeferredResultsCard';
+import {LookupNotices} from './notices/LookupNotices';
+import {PendingLookupRow} from './rows/PendingLookupRow';
+import {RecentScans} from './rows/RecentScans';
+import {useScanSections} from './rows/useScanSections';
 import {useBarcodeLookup} from './useBarcodeLookup';
-import {usePendingLookups} from './usePendingLookups';
-import {useVerdictHaptic} from './useVerdictHaptic';
+import {useCardScroll} from './useCardScroll';
 
-export function ScanScreen({navigation}: TabScreenProps<'Scan'>) {
-  const {KeepAwake} = usePlatform();
-  const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
-  const scans = useAppSelector(selectScans).filter(scan => scan.asins !== null);
-  const {listedLookups, runningCount} = usePendingLookups(
-    isContinuousScanEnabled,
-  );
-  const [purchaseLookup, setPurchaseLookup] = useState<{
-    scan: Scan;
-    purchase?: PendingPurchase;
-  } | null>(null);
-  const isBottomSheetOpen = purchaseLookup !== null;
-  const {lookupState, submitCode, clearLookupState} = useBarcodeLookup({
-    isBottomSheetOpen,
-  });
-  const isScanningContinuously = useIsFocused() && isContinuousScanEnabled;
-  useVerdictHaptic(scans[0], isScanningContinuously);
+export function ScanScreen() {
+  const barcodeFieldRef = useRef<BarcodeFieldHandle>(null);
+  const [bottomSheet, setBottomSheet] = useState<OpenBottomSheet | null>(null);
+  const [purchaseIdsByScan, setPurchaseIdsByScan] = useState<
+    Record<string, string>
+  >({});
+  const isBottomSheetOpen = bottomSheet !== null;
+  const continuousScan = useContinuousScan();
+  const {cardScan, missedBuyIds} = continuousScan;
+  const {lookupState, submitCode, retryLookups, clearLookupState} =
+    useBarcodeLookup(continuousScan, isBottomSheetOpen);
+  const {pendingScans, recentScans} = useScanSections(cardScan);
+  const {listRef, scrollToTop, handleViewportLayout, handleCardLayout} =
+    useCardScroll(barcodeFieldRef);
+  const setupSteps = useSetupSteps();
 
-  const featuredScan = isContinuousScanEnabled
-    ? getFeaturedScan(scans, listedLookups)
-    : undefined;
   const isLookingUp = lookupState.status === 'loading';
-  const closeBottomSheet = () => setPurchaseLookup(null);
-  const openHistory = () => navigation.navigate('ScanHistory');
+  const isIdle = !cardScan && pendingScans.length === 0;
+  const closeBottomSheet = () => setBottomSheet(null);
+  const linkSeller = () => setBottomSheet({name: 'sellerLink'});
+
+  function handleCode(gtins: string[]): void {
+    scrollToTop();
+    submitCode(gtins);
+  }
+
+  function showCard(scanId: string): void {
+    scrollToTop();
+    continuousScan.showCard(scanId);
+  }
+
+  function handlePurchaseAdded(scanId: string, purchaseId: string): void {
+    setPurchaseIdsByScan(purchaseIds => ({
+      ...purchaseIds,
+      [scanId]: purchaseId,
+    }));
+    barcodeFieldRef.current?.prepareForNextCode();
+  }
+
+  const listHeader = (
+    <>
+      <BarcodeField
+        ref={barcodeFieldRef}
+        isUnreadable={lookupState.status === 'unreadable'}
+        isLoading={isLookingUp}
+        onEdit={clearLookupState}
+        onCode={handleCode}
+      />
+      <CodeNotice lookupState={lookupState} />
+      {cardScan && (
+        <View onLayout={handleCardLayout}>
+          <ScanCard
+            key={`${cardScan.id}:${cardScan.scannedAt}`}
+            scan={cardScan}
+            purchaseId={purchaseIdsByScan[cardScan.id]}
+            onAdded={purchaseId => handlePurchaseAdded(cardScan.id, purchaseId)}
+            onLinkSeller={linkSeller}
+          />
+        </View>
+      )}
+      <LookupNotices
+        cardScan={cardScan}
+        onRetry={retryLookups}
+        onLinkSeller={linkSeller}
+      />
+      <DeferredResultsCard onOpen={continuousScan.markSeen} />
+      {isIdle && setupSteps && (
+        <SetupCard steps={setupSteps} onOpenBottomSheet={setBottomSheet} />
+      )}
+      {isIdle && !setupSteps && recentScans.length === 0 && (
+        <EmptyState
+          icon="barcode-outline"
+          title="No results yet"
+          text="Scan a product to see whether it's worth buying."
+        />
+      )}
+      {pendingScans.length > 0 && (
+        <SectionTitle title={`Pending lookups · ${pendingScans.length}`} />
+      )}
+    </>
+  );
 
   return (
-    <Screen
-      title="Scan"
-      actions={[
-        {icon: 'time-outline', label: 'Scan history', onPress: openHistory},
-      ]}>
-      {isScanningContinuously && <KeepAwake />}
-      <ScreenList
-        header={
-          <>
-            <OfflineNotice detail="Scans are saved for later." />
-            <CameraPanel
-              isPaused={isBottomSheetOpen}
-              lookupCount={runningCount + Number(isLookingUp)}
-              onCode={submitCode}
-            />
-            <BarcodeField
-              isUnreadable={lookupState.status === 'unreadable'}
-              isLoading={isLookingUp || runningCount > 0}
-              onEdit={clearLookupState}
-              onCode={submitCode}
-            />
-            {lookupState.status === 'noMatch' && (
-              <NoMatchNotice gtin={lookupState.gtin} />
-            )}
-            {featuredScan && (
-              <View style={runningCount > 0 && styles.superseded}>
-                <LatestScanCard scan={featuredScan} />
-              </View>
-            )}
-            <PendingLookupsHeader lookupCount={listedLookups.length} />
-          </>
-        }
-        data={listedLookups}
-        keyExtractor={lookup => lookup.id}
-        renderItem={({item}) => (
-          <PendingLookupRow
-            scan={item}
-            onEditPurchase={purchase =>
-              setPurchaseLookup({scan: item, purchase})
-            }
-          />
-        )}
-        footer={
-          <RecentScans
-            scans={featuredScan ? scans.slice(1) : scans}
-            isTitleHidden={
-              featuredScan !== undefined && listedLookups.length === 0
-            }
-            onSeeAll={openHistory}
-          />
-        }
+    <ScreenFrame
+      bottomBar={
+        <BottomBars
+          missedBuyIds={missedBuyIds.filter(id => !(id in purchaseIdsByScan))}
+          onShowCard={showCard}
+        />
+      }>
+      <CameraHeader
+        isPaused={isBottomSheetOpen}
+        isLookingUp={isLookingUp}
+        onCode={handleCode}
+        onEditTrip={() => setBottomSheet({name: 'trip'})}
       />
+      <ScreenPage>
+        <View onLayout={handleViewportLayout} style={styles.viewport}>
+          <ScreenList
+            ref={listRef}
+            isGrouped
+            header={listHeader}
+            data={pendingScans}
+            keyExtractor={scan => scan.id}
+            renderItem={({item}) => (
+              <PendingLookupRow
+                scan={item}
+                onOpenBottomSheet={setBottomSheet}
+              />
+            )}
+            footer={
+              <RecentScans
+                scans={recentScans}
+                purchaseIdsByScan={purchaseIdsByScan}
+                isTitleHidden={
+                  cardScan !== undefined && pendingScans.length === 0
+                }
+                onOpenBottomSheet={setBottomSheet}
+              />
+            }
+          />
+        </View>
+      </ScreenPage>
       <BottomSheetModal isOpen={isBottomSheetOpen} onClose={closeBottomSheet}>
-        {purchaseLookup && (
-          <PendingPurchaseBottomSheet
-            scan={purchaseLookup.scan}
-            savedPurchase={purchaseLookup.purchase}
+        {bottomSheet && (
+          <ScanBottomSheet
+            bottomSheet={bottomSheet}
             onClose={closeBottomSheet}
           />
         )}
       </BottomSheetModal>
-    </Screen>
+    </ScreenFrame>
   );
 }
 
-/** A card would be read as the verdict of a newer code that is still waiting. */
-function getFeaturedScan(
-  [latestScan]: Scan[],
-  [latestLookup]: Scan[],
-): Scan | undefined {
-  const isSuperseded =
-    latestScan && latestLookup && latestLookup.scannedAt > latestScan.scannedAt;
-  return isSuperseded ? undefined : latestScan;
-}
-
 const styles = StyleSheet.create({
-  superseded: {opacity: opacity.disabled},
+  viewport: {flex: 1},
 });

@@ -115,7 +115,7 @@ describe('with two scans', () => {
     await pressControl('Scan history');
 
     const row = within(screen.getByRole('button', {name: /Magnetic Tiles/}));
-    expect(row.getByText('Cost $10.00 · #18,420')).toBeOnTheScreen();
+    expect(row.getByText('Scan 1 · Cost $10.00 · #18,420')).toBeOnTheScreen();
     expect(row.getByText('+$7.00')).toBeOnTheScreen();
   });
 });

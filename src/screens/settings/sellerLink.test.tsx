@@ -173,7 +173,8 @@ describe('a change from the US to Canada', () => {
 
     await relinkOnAnotherPhone();
 
-    expect(screen.getByText('No results yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Barcode')).toBeOnTheScreen();
+    expect(screen.queryByText('Recent scans')).toBeNull();
   });
 
   it('shows no US figure from a lookup that was in flight', async () => {

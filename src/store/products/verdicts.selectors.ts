@@ -26,7 +26,11 @@ import {
 import type {UserParameters} from '../../types/api';
 import {selectParameters} from '../records.selectors';
 import {selectOwnership} from '../sales/sales.selectors';
-import {selectLookupError, selectScans} from '../scans/scans.selectors';
+import {
+  selectLookupError,
+  selectScan,
+  selectScans,
+} from '../scans/scans.selectors';
 import type {RootState} from '../store';
 import {selectProductInputs, selectProductState} from './products.selectors';
 
@@ -93,6 +97,16 @@ export function selectScanResult(
 /** Evaluates the whole history. The array is new on each call: compare it with `shallowEqual`. */
 export function selectScanResults(state: RootState): ScanResult[] {
   return selectScans(state).map(scan => selectScanResult(state, scan));
+}
+
+/** Like `selectScanResults`, for those of `scanIds` that still exist. */
+export function selectScanResultsByIds(
+  state: RootState,
+  scanIds: string[],
+): ScanResult[] {
+  return scanIds
+    .flatMap(scanId => selectScan(state, scanId) ?? [])
+    .map(scan => selectScanResult(state, scan));
 }
 
 /** Returns null unless `asin` has stale parts and could be worth buying at `inputs`. */

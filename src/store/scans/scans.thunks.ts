@@ -183,11 +183,15 @@ function createScan(
   const isBook = asins
     ? asins.some(asin => selectProduct(state, asin)?.isBook)
     : gtins.some(gtin => ISBN_PATTERN.test(gtin));
+  const usedNumbers = selectScans(state)
+    .filter(scan => isCurrentScan(scan, tripId))
+    .map(scan => scan.sequenceNumber ?? 0);
   const now = new Date().toISOString();
   return {
     id: createUuid(),
     marketplaceId: selectSellerLink(state).marketplaceId,
     tripId,
+    sequenceNumber: Math.max(0, ...usedNumbers) + 1,
     gtins,
     asins,
     chosenAsin: null,

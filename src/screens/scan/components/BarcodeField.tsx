@@ -1,35 +1,45 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
 import {
-  ActivityIndicator,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {ActivityIndicator, Keyboard, Platform, StyleSheet} from 'react-native';
 
 import {FieldIcon} from '../../../components/forms/FieldIcon';
 import {
   TextField,
   type TextInputHandle,
 } from '../../../components/forms/TextField';
-import {IconButton} from '../../../components/ui/IconButton';
+import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
 import {TextButton} from '../../../components/ui/TextButton';
+import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {parseBarcode} from '../../../models/barcode/barcode';
+import {fixedColors} from '../../../theme/colors';
 import {size, spacing} from '../../../theme/layout';
 
+export interface BarcodeFieldHandle {
+  isFocused: () => boolean;
+  /** Focuses the field if a hardware scanner is in use, and otherwise closes the keyboard. */
+  prepareForNextCode: () => void;
+}
+
 interface BarcodeFieldProps {
+  ref: Ref<BarcodeFieldHandle>;
   isUnreadable: boolean;
   isLoading: boolean;
   onEdit: () => void;
   onCode: (gtins: string[]) => void;
 }
 
-/** Takes a code from the keypad, or from a scanner that types digits and Enter. */
+/** Takes a code from the keypad, or from a hardware scanner that types digits and Enter. */
 export function BarcodeField({
+  ref,
   isUnreadable,
   isLoading,
   onEdit,
@@ -38,35 +48,63 @@ export function BarcodeField({
   const colors = useColors();
   const inputRef = useRef<TextInputHandle>(null);
   const isScannerInUse = useRef(false);
+  const hasUnsubmittedText = useRef(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
   const [selection, setSelection] = useState<{start: number; end: number}>();
   // The number pad has no X, which ends some ISBNs.
   const isMissingFinalX = parseBarcode(`${text}X`).length > 0;
 
+  const prepareForNextCode = useCallback(() => {
+    if (isScannerInUse.current) {
+      inputRef.current?.focus();
+    } else {
+      Keyboard.dismiss();
+    }
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    isFocused: () => inputRef.current?.isFocused() ?? false,
+    prepareForNextCode,
+  }));
   useFocusEffect(
     useCallback(() => {
-      if (isScannerInUse.current) {
-        inputRef.current?.focus();
-      }
+      prepareForNextCode();
       return Keyboard.dismiss;
-    }, []),
+    }, [prepareForNextCode]),
   );
 
   function changeText(newText: string): void {
+    hasUnsubmittedText.current = true;
     setText(newText);
     setSelection(undefined);
     onEdit();
   }
 
-  function submitText(
-    submittedText: string,
-    source: 'enterKey' | 'button',
-  ): void {
-    // Only Android's on-screen number pad has an Enter key.
-    isScannerInUse.current =
-      source === 'enterKey' &&
-      !(Platform.OS === 'android' && isKeyboardVisible);
+  function handleEnterKey(submittedText: string): void {
+    // Android can report one press of a hardware Enter key twice.
+    if (!hasUnsubmittedText.current) {
+      return;
+    }
+    hasUnsubmittedText.current = false;
+    // Of the on-screen number pads, only Android's has an Enter key.
+    isScannerInUse.current = !(Platform.OS === 'android' && isKeyboardVisible);
+    if (parseBarcode(submittedText).length === 0) {
+      // Selects the unreadable code, so that the scanner's next one replaces it.
+      setSelection({start: 0, end: submittedText.length});
+    }
+    submitText(submittedText);
+  }
+
+  function handleButtonPress(): void {
+    isScannerInUse.current = false;
+    if (parseBarcode(text).length > 0) {
+      Keyboard.dismiss();
+    }
+    submitText(text);
+  }
+
+  function submitText(submittedText: string): void {
     if (submittedText.trim() === '') {
       inputRef.current?.focus();
       return;
@@ -74,64 +112,57 @@ export function BarcodeField({
     const gtins = parseBarcode(submittedText);
     if (gtins.length > 0) {
       setText('');
-    } else if (source === 'enterKey') {
-      // The scanner's next code then replaces the bad one instead of joining it.
-      setSelection({start: 0, end: submittedText.length});
     }
     onCode(gtins);
   }
 
   return (
-    <Row align="flex-start">
-      <TextField
-        ref={inputRef}
-        label="Barcode"
-        placeholder="Type a UPC, EAN or ISBN"
-        isLabelHidden
-        isOnBackground
-        isWide
-        keyboardType="number-pad"
-        returnKeyType="default"
-        submitBehavior="submit"
-        autoCorrect={false}
-        value={text}
-        selection={selection}
-        error={isUnreadable ? 'Unreadable code, try again.' : undefined}
-        onChange={changeText}
-        onPressIn={() => setSelection(undefined)}
-        onSubmitEditing={({nativeEvent}) =>
-          submitText(nativeEvent.text, 'enterKey')
-        }
-        leading={<FieldIcon name="keypad" />}
-        trailing={
-          <View style={styles.trailing}>
-            {isLoading && (
-              <ActivityIndicator
-                aria-label="Looking up"
-                color={colors.accent}
-              />
-            )}
-            {isMissingFinalX && (
-              <TextButton
-                label="Add X"
-                onPress={() => changeText(`${text}X`)}
-              />
-            )}
-          </View>
-        }
-      />
-      <IconButton
-        icon="arrow-forward"
-        label="Look up"
-        color="onPrimary"
-        fill="primary"
-        width={size.input}
-        onPress={() => submitText(text, 'button')}
-      />
-    </Row>
+    <TextField
+      ref={inputRef}
+      label="Barcode"
+      placeholder="Type a barcode or ISBN"
+      isLabelHidden
+      isOnBackground
+      keyboardType="number-pad"
+      returnKeyType="default"
+      submitBehavior="submit"
+      autoCorrect={false}
+      value={text}
+      selection={selection}
+      error={isUnreadable ? 'Unreadable code, try again.' : undefined}
+      onChange={changeText}
+      onPressIn={() => setSelection(undefined)}
+      onSubmitEditing={({nativeEvent}) => handleEnterKey(nativeEvent.text)}
+      leading={<FieldIcon name="keypad-outline" />}
+      trailing={
+        <Row gap={spacing.gutter}>
+          {isLoading && (
+            <ActivityIndicator aria-label="Looking up" color={colors.accent} />
+          )}
+          {isMissingFinalX && (
+            <TextButton label="Add X" onPress={() => changeText(`${text}X`)} />
+          )}
+          <Touchable
+            aria-label="Look up"
+            hitSlop={spacing.tiny}
+            onPress={handleButtonPress}
+            style={styles.button}>
+            <Icon name="arrow-forward" color="onPrimary" />
+          </Touchable>
+        </Row>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: {position: 'absolute', right: spacing.gap, flexDirection: 'row'},
+  button: {
+    width: size.compactInput,
+    height: size.compactInput,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: spacing.tiny,
+    borderRadius: 11,
+    backgroundColor: fixedColors.primary,
+  },
 });

@@ -115,6 +115,7 @@ function convertScan(scan: ScanV1, {salesTaxPercent}: SettingsV1): Scan {
     id,
     marketplaceId,
     tripId: null,
+    sequenceNumber: null,
     gtins: gtin === null ? [] : [gtin],
     asins: scan.products.map(product => product.asin),
     chosenAsin: null,

@@ -1,0 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../../components/ui/Button';
+import {Notice} from '../../../components/ui/feedback/Notice';
+import {Row} from '../../../components/ui/Row';
+import {PurchaseFields, type PurchaseFieldsProps} from './PurchaseFields';
+import {useAddedPurchase} from './useAddedPurchase';
+
+export interface CardPurchaseProps extends PurchaseFieldsProps {
+  /** The purchase that was last added for this scan, on this card or an earlier one. */
+  purchaseId: string | undefined;
+}
+
+/** The bottom of the card. A confirmation replaces its fields after Add, so a double tap adds once. */
+export function CardPurchase({purchaseId, ...fieldProps}: CardPurchaseProps) {
+  const isFocused = useIsFocused();
+  const addedPurchase = useAddedPurchase(purchaseId);
+  const [dismissedPurchaseId, setDismissedPurchaseId] = useState(purchaseId);
+
+  if (addedPurchase === null || purchaseId === dismissedPurchaseId) {
+    // The key reloads the fields on return from Product Detail, which edits the same inputs.
+    return <PurchaseFields key={String(isFocused)} {...fieldProps} />;
+  }
+  return (
+    <Row>
+      <View style={styles.confirmation}>
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          text={addedPurchase.text}
+          action={addedPurchase.undoAction}
+        />
+      </View>
+      <Button
+        label="Add more"
+        variant="secondary"
+        isCompact
+        onPress={() => setDismissedPurchaseId(purchaseId)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  confirmation: {flex: 1},
+});

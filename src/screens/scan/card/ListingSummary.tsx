@@ -1,0 +1,109 @@
+import {mapValues} from 'es-toolkit';
+
+import {ACTION_LABELS} from '../../../components/product/fixedReasonText';
+import {ProductImage} from '../../../components/product/ProductImage';
+import {VerdictBanner} from '../../../components/product/VerdictBanner';
+import type {VerdictActionHandlers} from '../../../components/product/VerdictReasons';
+import {getVerdictAppearance} from '../../../components/product/verdictText';
+import {OwnershipCaption} from '../../../components/sales/OwnershipCaption';
+import {AppText} from '../../../components/ui/AppText';
+import {ListRow} from '../../../components/ui/ListRow';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useShowError} from '../../../hooks/useShowError';
+import {formatMoney} from '../../../models/pricing/money';
+import type {Scan} from '../../../models/scans/scan';
+import {
+  getRecommendedMaxPrice,
+  type Verdict,
+} from '../../../models/verdict/verdict';
+import {useAppDispatch} from '../../../store/hooks';
+import {checkScansAgain} from '../../../store/scans/scans.thunks';
+import {formatTimestamp} from '../../../utils/calendarDate';
+import {formatPercent} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import {useIsLookupPaused} from '../useIsLookupPaused';
+import {useScanNavigation} from '../../../components/product/useScanNavigation';
+import {ListingMetrics} from './ListingMetrics';
+
+export const IMAGE_SIZE = 52;
+
+interface ListingSummaryProps {
+  scan: Scan;
+  verdict: Verdict;
+  onLinkSeller: () => void;
+}
+
+/** The top of the card for a code with a verdict: the verdict, the product and its figures. */
+export function ListingSummary({
+  scan,
+  verdict,
+  onLinkSeller,
+}: ListingSummaryProps) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const {openScan} = useScanNavigation();
+  const {product, price} = verdict.listing;
+  const actionHandlers: VerdictActionHandlers = {
+    ...mapValues(
+      ACTION_LABELS,
+      (_label, action) => () => openScan(scan, action),
+    ),
+    retry: () => dispatch(checkScansAgain([scan.id])).catch(showError),
+    link: onLinkSeller,
+    relink: onLinkSeller,
+  };
+  useAnnouncement(
+    verdict.isFinal
+      ? `${getVerdictAppearance(verdict).label}. ${product.title}`
+      : undefined,
+  );
+
+  return (
+    <>
+      <VerdictBanner verdict={verdict} actionHandlers={actionHandlers} />
+      <ListRow
+        leading={<ProductImage url={product.imageUrl} size={IMAGE_SIZE} />}
+        title={product.title}
+        maxTitleLines={2}
+        subtitle={describeReturn(verdict)}
+        detail={
+          <>
+            <OwnershipCaption asin={product.asin} />
+            {price.status === 'known' && (
+              <PriceAge fetchedAt={price.fetchedAt} />
+            )}
+          </>
+        }
+        onPress={() => openScan(scan)}
+      />
+      <ListingMetrics listing={verdict.listing} />
+    </>
+  );
+}
+
+/** Returns "Pay up to" and the ROI once there is a cost, since the banner then shows the profit. */
+function describeReturn(verdict: Verdict): string | null {
+  const {profit} = verdict.evaluation;
+  const maxPrice = getRecommendedMaxPrice(verdict);
+  if (profit === null || maxPrice === null) {
+    return null;
+  }
+  return joinDetails([
+    `Pay up to ${formatMoney(maxPrice, verdict.listing.product.currency)}`,
+    profit.roiPercent && `${formatPercent(profit.roiPercent)} ROI`,
+  ]);
+}
+
+/** Says when the saved figures were fetched, while they cannot be refreshed. */
+function PriceAge({fetchedAt}: {fetchedAt: string}) {
+  const isOnline = useIsOnline();
+  if (!useIsLookupPaused()) {
+    return null;
+  }
+  return (
+    <AppText variant="footnoteStrong" color="warning">
+      {`${isOnline ? 'Saved figures' : 'Shown offline'}, from ${formatTimestamp(fetchedAt)}`}
+    </AppText>
+  );
+}
