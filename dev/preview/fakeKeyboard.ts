@@ -1,19 +1,18 @@
 // react-native-keyboard-controller reports no keyboard in a browser.
+import {DeviceEventEmitter} from 'react-native';
 import {
   KeyboardController,
-  type KeyboardEventData,
   KeyboardEvents,
 } from 'react-native-keyboard-controller';
 
-const listeners = new Set<(event: KeyboardEventData) => void>();
-
-KeyboardEvents.addListener = (_eventName, listener) => {
-  listeners.add(listener);
-  return {remove: () => listeners.delete(listener)};
-};
+KeyboardEvents.addListener = (eventName, listener) =>
+  DeviceEventEmitter.addListener(eventName, listener);
 
 /** Puts the app in its layout for an open keyboard, or back. It draws no keyboard. */
 export function setKeyboardVisible(isVisible: boolean) {
   KeyboardController.isVisible = () => isVisible;
-  listeners.forEach(listener => listener(KeyboardController.state()));
+  DeviceEventEmitter.emit(
+    isVisible ? 'keyboardWillShow' : 'keyboardDidHide',
+    KeyboardController.state(),
+  );
 }

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 
+import {useScanNavigation} from '../../components/product/useScanNavigation';
 import {usePlatform} from '../../context/platform.context';
 import {useSession} from '../../context/session.context';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
@@ -14,7 +15,6 @@ import {selectScanContext} from '../../store/trips/trips.selectors';
 import {lookUpCode} from '../../sync/lookups/scanLookup';
 import {getToday} from '../../utils/calendarDate';
 import type {ContinuousScan} from './card/useContinuousScan';
-import {useScanNavigation} from '../../components/product/useScanNavigation';
 
 /** What became of the latest code, if it did not open a screen or a card. */
 export type LookupState =

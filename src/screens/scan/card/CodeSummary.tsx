@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {GradientView} from '../../../components/ui/GradientView';
@@ -10,9 +11,8 @@ import {formatScanCode, type Scan} from '../../../models/scans/scan';
 import type {GradientName} from '../../../theme/gradients';
 import {spacing} from '../../../theme/layout';
 import {useIsLookupPaused} from '../useIsLookupPaused';
-import {useScanNavigation} from '../../../components/product/useScanNavigation';
-import {IMAGE_SIZE} from './ListingSummary';
 import {ListingMetrics} from './ListingMetrics';
+import {IMAGE_SIZE} from './ListingSummary';
 
 /** The top of the card for a code with no verdict: pending, or without a listing. */
 export function CodeSummary({scan}: {scan: Scan}) {

@@ -2,6 +2,7 @@ import {mapValues} from 'es-toolkit';
 
 import {ACTION_LABELS} from '../../../components/product/fixedReasonText';
 import {ProductImage} from '../../../components/product/ProductImage';
+import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {VerdictBanner} from '../../../components/product/VerdictBanner';
 import type {VerdictActionHandlers} from '../../../components/product/VerdictReasons';
 import {getVerdictAppearance} from '../../../components/product/verdictText';
@@ -23,7 +24,6 @@ import {formatTimestamp} from '../../../utils/calendarDate';
 import {formatPercent} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
 import {useIsLookupPaused} from '../useIsLookupPaused';
-import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {ListingMetrics} from './ListingMetrics';
 
 export const IMAGE_SIZE = 52;

@@ -1,6 +1,8 @@
 import {union, without} from 'es-toolkit';
 import {useEffect, useState} from 'react';
 
+import {useChangeEffect} from '../../../hooks/useChangeEffect';
+import {useToday} from '../../../hooks/useToday';
 import {useScanContext} from '../../../hooks/useTrip';
 import {isWorthBuying} from '../../../models/verdict/verdict';
 import {useAppSelector} from '../../../store/hooks';
@@ -10,8 +12,6 @@ import {selectScans} from '../../../store/scans/scans.selectors';
 import {isToday} from '../../../utils/calendarDate';
 import {useFinalResults} from './useFinalResults';
 import {useVerdictFeedback} from './useVerdictFeedback';
-import {useChangeEffect} from '../../../hooks/useChangeEffect';
-import {useToday} from '../../../hooks/useToday';
 
 /** A later verdict plays no sound, because the user has put the product down. */
 const MAX_FEEDBACK_DELAY_MS = 20_000;

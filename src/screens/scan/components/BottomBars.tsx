@@ -1,5 +1,5 @@
-import {shallowEqual} from 'react-redux';
 import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
 import {usePendingPurchases} from '../../../components/purchase/usePendingPurchases';
 import {AppText} from '../../../components/ui/AppText';

@@ -1,9 +1,9 @@
+import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {formatScanCode, type Scan} from '../../../models/scans/scan';
 import {useAppSelector} from '../../../store/hooks';
 import {selectScan} from '../../../store/scans/scans.selectors';
 import type {LookupState} from '../useBarcodeLookup';
-import {useScanNavigation} from '../../../components/product/useScanNavigation';
 
 /** Says why the latest code opened no product. */
 export function CodeNotice({lookupState}: {lookupState: LookupState}) {

@@ -5,6 +5,7 @@ import {
   describeRankAndPrice,
   ProductRow,
 } from '../../../components/product/ProductRow';
+import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {AppText} from '../../../components/ui/AppText';
 import {GroupedCard} from '../../../components/ui/GroupedCard';
 import {IconTile} from '../../../components/ui/IconTile';
@@ -19,7 +20,6 @@ import {selectScanResult} from '../../../store/products/verdicts.selectors';
 import {formatShortDate, toCalendarDate} from '../../../utils/calendarDate';
 import {joinDetails} from '../../../utils/text';
 import {useAddedPurchase} from '../card/useAddedPurchase';
-import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {PendingLookupRow, type PendingLookupRowProps} from './PendingLookupRow';
 
 interface RecentScansProps extends Pick<

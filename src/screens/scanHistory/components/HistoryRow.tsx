@@ -2,8 +2,8 @@ import {
   describeRankAndPrice,
   ProductRow,
 } from '../../../components/product/ProductRow';
-import {ListRow} from '../../../components/ui/ListRow';
 import {useScanNavigation} from '../../../components/product/useScanNavigation';
+import {ListRow} from '../../../components/ui/ListRow';
 import {formatMoney} from '../../../models/pricing/money';
 import {formatScanCode} from '../../../models/scans/scan';
 import type {ScanResult} from '../../../store/products/verdicts.selectors';
