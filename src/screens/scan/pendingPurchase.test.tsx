@@ -13,11 +13,7 @@ import {
   type RenderOptions,
   typeText,
 } from '../../testing/renderApp';
-import {
-  openDefaultList,
-  renderPendingLookup,
-  searchByTitle,
-} from '../../testing/userFlows';
+import {renderPendingLookup, searchByTitle} from '../../testing/userFlows';
 
 async function renderRecordedPurchase(options?: RenderOptions) {
   const app = await renderPendingLookup(options);
