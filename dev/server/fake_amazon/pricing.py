@@ -134,7 +134,7 @@ def build_competitive_pricing(asin: str, marketplace: SampleMarketplace) -> Json
 
 
 def serialize_summary(offers: list[SampleOffer], marketplace: SampleMarketplace) -> JsonObject:
-    """`offers` is sorted by price. Amazon omits a list that would be empty."""
+    """Summarize `offers`, which are sorted by price. As on Amazon, empty lists are omitted."""
     groups = defaultdict(list)
     for offer in offers:
         groups[offer.condition, "Amazon" if offer.is_fba else "Merchant"].append(offer)

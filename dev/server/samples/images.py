@@ -149,7 +149,7 @@ DRAW_FUNCTIONS: dict[ImageShape, Callable[[ImageDraw, Palette], None]] = {
 
 @lru_cache
 def render_product_png(shape: ImageShape, color: str) -> bytes:
-    """`color` is six hexadecimal digits."""
+    """Draw `shape` in `color`, given as six hexadecimal digits, and return the PNG."""
     palette = Palette(
         base=f"#{color}",
         dark=blend_color(color, gray_level=0, ratio=0.25),

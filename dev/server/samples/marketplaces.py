@@ -1,4 +1,4 @@
-"""Canadian figures are derived from the US ones, so that the two are easy to tell apart."""
+"""The fake marketplaces. Canada's prices and ranks are scaled from the US ones."""
 
 from dataclasses import dataclass
 from decimal import Decimal

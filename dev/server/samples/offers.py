@@ -57,7 +57,7 @@ def build_new_offers(product: SampleProduct, marketplace: SampleMarketplace) -> 
 
 
 def build_used_offers(product: SampleProduct, marketplace: SampleMarketplace) -> list[SampleOffer]:
-    """The Very Good grade holds the used buy box, which is the wrong price for other grades."""
+    """Return two offers for each used grade. Only the Very Good grade holds the buy box."""
     return [
         SampleOffer(
             seller_id=f"A1USEDSELLER{index}",

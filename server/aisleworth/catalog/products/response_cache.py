@@ -6,12 +6,10 @@ from collections.abc import Awaitable, Callable, Iterable, Sequence
 from datetime import datetime, timedelta
 from typing import Generic, TypeAlias, TypeVar
 
+import structlog
 from pydantic import TypeAdapter
 
-from aisleworth.catalog.products.models import (
-    CACHE_LIFETIME,
-    get_cache_cutoff,
-)
+from aisleworth.catalog.products.models import CACHE_LIFETIME, get_cache_cutoff
 from aisleworth.catalog.products.response_store import CacheEntry, CacheScope, ResponseStore
 from aisleworth.core.concurrency import map_concurrently
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
@@ -26,6 +24,8 @@ Value = TypeVar("Value")
 
 UpstreamError: TypeAlias = UpstreamRateLimitError | UpstreamUnavailableError
 FetchResult: TypeAlias = CacheEntry[Value] | UpstreamError
+
+logger = structlog.get_logger()
 
 
 class ResponseCache(Generic[Query, Value]):
@@ -76,7 +76,7 @@ class ResponseCache(Generic[Query, Value]):
         An entry is a miss unless it is newer than `fetched_after`, by default an hour ago.
         """
         deadline = time.monotonic() + timeout_seconds
-        timeout_error = UpstreamTimeoutError(f"{self._name} timed out after {timeout_seconds:g} s")
+        timeout_error = UpstreamTimeoutError(f"{self._name} timed out after {timeout_seconds:.1f} s")
         fetched_after = fetched_after or get_cache_cutoff()
 
         async def fetch_result(query: Query) -> FetchResult[Value]:
@@ -115,7 +115,15 @@ class ResponseCache(Generic[Query, Value]):
                 query: result for query, result in results.items() if isinstance(result, CacheEntry)
             }
             await self.store.write_entries(scope, entries)
+            _log_outages(results.values())
             return results
         finally:
             if failed_queries := [query for query in queries if query not in entries]:
                 await self.store.release_claims(scope, failed_queries)
+
+
+def _log_outages(results: Iterable[FetchResult[Value]]) -> None:
+    """Log each distinct outage, because a request with a failed part still succeeds."""
+    errors = (result for result in results if isinstance(result, UpstreamUnavailableError))
+    for message in {error.message for error in errors}:
+        logger.warning("upstream_unavailable", reason=message)

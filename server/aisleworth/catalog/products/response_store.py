@@ -136,6 +136,7 @@ class ResponseStore(Generic[Query, Value]):
 
     async def release_claims(self, scope: CacheScope, queries: Sequence[Query]) -> None:
         keys = [self._build_key(scope, query) for query in queries]
+        # Lock the rows in the byte order that `add_rows` uses, which prevents deadlocks.
         locked_keys = (
             select(CachedResponseRecord.key)
             .where(CachedResponseRecord.key.in_(keys))

@@ -23,7 +23,7 @@ logger = structlog.get_logger()
 
 
 class AmazonClient:
-    """One per process. Its callers choose the credential and wait for the rate limiter."""
+    """Sends one process's requests. Callers choose the credential and wait for the rate limit."""
 
     def __init__(self, context: AppContext) -> None:
         self.context = context

@@ -17,7 +17,7 @@ class EligibilityPreview:
 
 class _PreviewPayload(CamelCaseModel):
     is_eligible_for_program: bool
-    # Open strings: the live service sends codes that its model does not list.
+    # Not an enum, because the live service sends codes that its model does not list.
     ineligibility_reason_list: list[str] = Field(default_factory=list)
 
 

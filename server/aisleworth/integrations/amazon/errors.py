@@ -1,4 +1,4 @@
-"""Failures that some callers handle. Unhandled, each is an ordinary upstream failure."""
+"""Amazon errors that a caller can handle. An unhandled one becomes an HTTP 502."""
 
 from aisleworth.core.errors import UpstreamUnavailableError
 

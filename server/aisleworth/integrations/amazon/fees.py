@@ -69,7 +69,7 @@ class _BatchResult(_Result):
 
 
 async def fetch_fees(api: AmazonApi, query: FeesQuery) -> Fees | None:
-    """Return None if Amazon has no usable estimate for `query`."""
+    """Return the fees for `query`, or None if Amazon has no usable estimate."""
     request = ApiRequest(
         GET_FEES_ESTIMATE,
         f"/products/fees/v0/items/{query.asin}/feesEstimate",

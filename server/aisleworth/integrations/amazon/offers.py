@@ -199,7 +199,7 @@ def _read_result(
 def _read_offer(
     offer: _Offer, query: OffersQuery, marketplace_id: MarketplaceId
 ) -> ItemOffer | None:
-    """Return None for a used offer in a grade that has no `Condition`, such as "poor"."""
+    """Convert `offer`, or return None if its grade has no `Condition`, such as "poor"."""
     is_new = query.item_condition == "New"
     condition = Condition.NEW if is_new else parse_used_grade(offer.sub_condition)
     if condition is None:

@@ -31,5 +31,5 @@ class PriceFields(PascalCaseModel):
 
 
 def parse_used_grade(subcondition: str) -> Condition | None:
-    """Read "very_good", "VeryGood" and "Very Good" alike; Amazon uses all three spellings."""
+    """Parse a used grade in any of Amazon's spellings: "very_good", "VeryGood", "Very Good"."""
     return USED_GRADES.get(subcondition.lower().replace("_", "").replace(" ", ""))
