@@ -76,7 +76,9 @@ class ResponseCache(Generic[Query, Value]):
         An entry is a miss unless it is newer than `fetched_after`, by default an hour ago.
         """
         deadline = time.monotonic() + timeout_seconds
-        timeout_error = UpstreamTimeoutError(f"{self._name} timed out after {timeout_seconds:.1f} s")
+        timeout_error = UpstreamTimeoutError(
+            f"{self._name} timed out after {timeout_seconds:.1f} s"
+        )
         fetched_after = fetched_after or get_cache_cutoff()
 
         async def fetch_result(query: Query) -> FetchResult[Value]:
