@@ -15,7 +15,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.database.engine import Database
 from aisleworth.core.jobs.claims import claim_due_records
-from aisleworth.sales.ledger import lock_import
+from aisleworth.sales.imports import lock_import
+from aisleworth.sales.ledger import lock_ledger
 from aisleworth.sales.models import SalesImportRecord
 
 CLAIM_DURATION = timedelta(seconds=10)
@@ -35,18 +36,23 @@ class ImportClaim:
 
     @asynccontextmanager
     async def begin_write(self) -> AsyncIterator[tuple[AsyncSession, SalesImportRecord]]:
-        """Open a transaction with the import locked, or raise ClaimLostError."""
+        """Open a transaction with the ledger and the import locked, or raise ClaimLostError."""
         async with self.database.begin() as session:
-            record = await lock_import(session, user_id=self.user_id)
-            if record is None or record.claim_id != self.id:
-                raise ClaimLostError
-            yield session, record
+            await lock_ledger(session, user_id=self.user_id)
+            yield session, await self._lock_claimed_import(session)
 
     async def renew_periodically(self) -> None:
         while True:
             await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
-            async with self.begin_write() as (_, record):
+            async with self.database.begin() as session:
+                record = await self._lock_claimed_import(session)
                 record.due_at = datetime.now(UTC) + CLAIM_DURATION
+
+    async def _lock_claimed_import(self, session: AsyncSession) -> SalesImportRecord:
+        record = await lock_import(session, user_id=self.user_id)
+        if record is None or record.claim_id != self.id:
+            raise ClaimLostError
+        return record
 
 
 async def claim_import(database: Database) -> ImportClaim | None:

@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.core.database.engine import Database
-from aisleworth.sales.ledger import flag_skus, lock_import
 from aisleworth.sales.models import SalesImportRecord
 from aisleworth.sales.schemas import ImportStatus, SalesImport
 from aisleworth.seller_links.models import SellerLinkRecord
@@ -65,9 +64,12 @@ async def request_import(
         record.requested_at = now
         if record.claim_id is None:
             record.due_at = now
-        if time_zone and time_zone != record.time_zone:
-            record.time_zone = time_zone
-            await flag_skus(session, user_id=user_id)
+        record.time_zone = time_zone or record.time_zone
+
+
+async def lock_import(session: AsyncSession, *, user_id: UUID) -> SalesImportRecord | None:
+    """Return the user's import, and block other updates of it until `session` ends."""
+    return await session.get(SalesImportRecord, user_id, with_for_update={"key_share": True})
 
 
 async def _create_import_if_missing(session: AsyncSession, user_id: UUID, now: datetime) -> None:

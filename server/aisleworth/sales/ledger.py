@@ -20,9 +20,12 @@ from aisleworth.sales.schemas import SkuCost
 SKUS_PER_BATCH = 50
 
 
-async def lock_import(session: AsyncSession, *, user_id: UUID) -> SalesImportRecord | None:
-    """Block other writes to the user's imported data and ledger until `session` ends."""
-    return await session.get(SalesImportRecord, user_id, with_for_update={"key_share": True})
+async def lock_ledger(session: AsyncSession, *, user_id: UUID) -> None:
+    """Block other writes to the user's lines, SKUs and ledger entries until `session` ends.
+
+    It locks no row, so an import can be requested and renewed during a long rebuild.
+    """
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"ledger:{user_id}"))))
 
 
 async def flag_skus(session: AsyncSession, *conditions: ColumnElement[bool], user_id: UUID) -> None:
@@ -37,6 +40,7 @@ async def flag_skus(session: AsyncSession, *conditions: ColumnElement[bool], use
 def build_outdated_condition() -> ColumnElement[bool]:
     """Return the SQL condition under which a SalesImportRecord needs `update_ledger`."""
     return or_(
+        SalesImportRecord.time_zone.is_distinct_from(SalesImportRecord.matched_time_zone),
         exists().where(
             BuyItemRecord.user_id == SalesImportRecord.user_id,
             BuyItemRecord.revision > SalesImportRecord.matched_revision,
@@ -54,11 +58,12 @@ async def update_ledger(database: Database, *, user_id: UUID) -> None:
     """
     while True:
         async with database.begin() as session:
-            sales_import = await lock_import(session, user_id=user_id)
-            if sales_import is None:
-                return
-            await _flag_skus_of_changed_items(session, sales_import)
-            if not await _rebuild_next_batch(session, sales_import):
+            if sales_import := await _lock_ledger_of_import(session, user_id):
+                await _flag_skus_of_changed_items(session, sales_import)
+                await _flag_skus_if_time_zone_changed(session, sales_import)
+        async with database.begin() as session:
+            sales_import = await _lock_ledger_of_import(session, user_id)
+            if sales_import is None or not await _rebuild_next_batch(session, sales_import):
                 return
 
 
@@ -66,12 +71,28 @@ async def save_sku_cost(database: Database, *, user_id: UUID, request: SkuCost) 
     """Store or remove the unit cost of a SKU's units that match no purchase."""
     key = {"user_id": user_id, "currency": request.currency, "sku": request.sku}
     async with database.begin() as session:
-        await lock_import(session, user_id=user_id)
+        await lock_ledger(session, user_id=user_id)
         await session.execute(delete(SkuCostRecord).filter_by(**key))
         if request.unit_cost is not None:
             session.add(SkuCostRecord(**key, unit_cost=request.unit_cost))
         await flag_skus(session, SellerSkuRecord.sku == request.sku, user_id=user_id)
         await publish_change(session, user_id=user_id, topic=Topic.SALES)
+
+
+async def _lock_ledger_of_import(session: AsyncSession, user_id: UUID) -> SalesImportRecord | None:
+    """Lock the ledger, and return the user's import, which an unlink then cannot delete."""
+    await lock_ledger(session, user_id=user_id)
+    return await session.get(
+        SalesImportRecord, user_id, with_for_update={"read": True, "key_share": True}
+    )
+
+
+async def _flag_skus_if_time_zone_changed(
+    session: AsyncSession, sales_import: SalesImportRecord
+) -> None:
+    if sales_import.time_zone != sales_import.matched_time_zone:
+        await flag_skus(session, user_id=sales_import.user_id)
+        sales_import.matched_time_zone = sales_import.time_zone
 
 
 async def _flag_skus_of_changed_items(

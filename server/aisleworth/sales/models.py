@@ -47,8 +47,9 @@ class SalesImportRecord(Base):
 
     imported_at: Mapped[datetime.datetime | None]
     inventory_imported_at: Mapped[datetime.datetime | None]
-    # Changes to buy items up to this revision are in the ledger, or flagged by `needs_matching`.
+    # The buy item revision and time zone that the ledger reflects, apart from flagged SKUs.
     matched_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    matched_time_zone: Mapped[str | None]
 
     def convert_to_date(self, timestamp: datetime.datetime) -> datetime.date:
         """Return the seller's calendar date at `timestamp`."""

@@ -47,8 +47,6 @@ export interface ChartLayoutProps<Point> {
 
 interface ChartProps<Point> extends ChartLayoutProps<Point>, AxisOptions {
   rightAxis?: AxisOptions;
-  /** Centers `xLabels` in equal columns instead of spreading them edge to edge. */
-  hasColumns?: boolean;
   /** Returns the SVG elements to draw over the grid. */
   renderPlot: (plot: Plot<Point>) => ReactNode;
 }
@@ -60,7 +58,6 @@ export function Chart<Point extends ChartPoint>({
   xLabels,
   height = DEFAULT_PLOT_HEIGHT,
   rightAxis: rightAxisOptions,
-  hasColumns = false,
   renderPlot,
   ...leftAxisOptions
 }: ChartProps<Point>) {
@@ -110,7 +107,7 @@ export function Chart<Point extends ChartPoint>({
             </Svg>
           )}
         </View>
-        <XAxis labels={xLabels} hasColumns={hasColumns} />
+        <XAxis labels={xLabels} />
       </View>
       {rightAxis && <YAxis axis={rightAxis} height={height} />}
       {selectedPoint && <ChartTooltip {...selectedPoint} />}

@@ -56,21 +56,11 @@ export function YAxis({axis, height}: {axis: Axis; height: number}) {
   );
 }
 
-interface XAxisProps {
-  labels: string[];
-  hasColumns: boolean;
-}
-
-export function XAxis({labels, hasColumns}: XAxisProps) {
+export function XAxis({labels}: {labels: string[]}) {
   return (
     <Row aria-hidden gap={0} style={styles.xAxis}>
       {labels.map((text, index) => (
-        <AppText
-          key={index}
-          variant="label"
-          color="textMuted"
-          align="center"
-          style={hasColumns && styles.column}>
+        <AppText key={index} variant="label" color="textMuted" align="center">
           {text}
         </AppText>
       ))}
@@ -82,5 +72,4 @@ const styles = StyleSheet.create({
   yAxis: {justifyContent: 'space-between'},
   tickLabel: {height: TICK_LABEL_HEIGHT, justifyContent: 'center'},
   xAxis: {justifyContent: 'space-between', paddingHorizontal: HORIZONTAL_INSET},
-  column: {flex: 1},
 });

@@ -35,6 +35,7 @@ def upgrade() -> None:
         sa.Column("imported_at", TIMESTAMP),
         sa.Column("inventory_imported_at", TIMESTAMP),
         sa.Column("matched_revision", sa.BigInteger, nullable=False),
+        sa.Column("matched_time_zone", sa.Text),
     )
     op.create_table(
         "seller_skus",
