@@ -2,6 +2,7 @@ from uuid import UUID
 
 from aisleworth.buy_lists import item_service, list_service
 from aisleworth.buy_lists.models import BuyItemRecord, BuyListRecord
+from aisleworth.buy_lists.queries import load_items
 from aisleworth.core.context import AppContext
 from aisleworth.parameters.models import ParametersRecord
 from aisleworth.parameters.service import update_parameters
@@ -11,6 +12,9 @@ from aisleworth.sync.service import WriteTransaction, begin_write
 
 async def apply_writes(context: AppContext, *, user_id: UUID, batch: WriteBatch) -> WrittenRecords:
     async with begin_write(context, user_id) as transaction:
+        # One query loads the updated items, so that no write needs its own query and flush.
+        item_ids = [write.id for write in batch.writes if write.type == "updateItem"]
+        transaction.written_records.update(await load_items(transaction, item_ids))
         for write in batch.writes:
             await _apply_write(transaction, write)
     records = sorted(transaction.written_records, key=lambda record: record.revision)

@@ -10,7 +10,7 @@ import {ErrorState} from './ErrorState';
 
 interface RecordsGateProps extends PropsWithChildren {
   placeholder: ReactNode;
-  /** Does not wait for the first pull. */
+  /** Shows `children` before the first pull has finished. */
   isPartialCopyAllowed?: boolean;
 }
 

@@ -39,7 +39,7 @@ export function RejectedChangesBottomSheet({
   return (
     <BottomSheet
       title="Changes that didn't sync"
-      subtitle="These stay on this phone until you discard them.">
+      subtitle="Kept here until you discard them.">
       {entries.map(entry =>
         entry.rejectionCode === 'unreadable' ? (
           <UnreadableChange key={entry.sequence} entry={entry} />
