@@ -165,7 +165,7 @@ def _take_waiters(
         sort_keys[waiter] = (waiter.is_optional, waiter.priority, query_counts[waiter.user_id])
     sorted_queue = sorted(queue, key=lambda waiter: sort_keys[waiter])
     queries = list(dict.fromkeys(waiter.query for waiter in sorted_queue))[:max_query_count]
-    waiters = [waiter for waiter in queue if waiter.query in queries]
+    waiters = [waiter for waiter in sorted_queue if waiter.query in queries]
     for waiter in waiters:
         queue.remove(waiter)
     return waiters
