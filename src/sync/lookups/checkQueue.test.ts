@@ -58,6 +58,22 @@ it('checks a new scan before a more promising backlog', async () => {
   ]);
 });
 
+it('checks a backlog only after its last batch', async () => {
+  const {store, server, engine} = await startSyncedStore({
+    products: BACKLOG_PRODUCTS,
+  });
+  await store.dispatch(
+    recordScan(['code-1'], {tripId: null, inputs: {condition: 'new'}}),
+  );
+  await recordCodes(store, 1);
+  jest.advanceTimersByTime(60_000);
+  engine.subscribeToQueues();
+
+  await Promise.all([engine.syncAll(), jest.advanceTimersByTimeAsync(10_000)]);
+
+  expect(listCheckedAsins(server)).toEqual(['B0BEST0001', 'B0GOOD0001']);
+});
+
 it('reports no final verdict before the Buy', async () => {
   const {store, scanAndSettle} = await startScanSession();
   const finalStatuses = new Set();

@@ -22,7 +22,7 @@ const RECENT_SCAN_AGE_MS = 15_000;
 type ScanCandidate = CheckCandidate & {scan: Scan};
 
 /**
- * Returns a function that works off the scans in the `checks` stage. It requests
+ * Returns a function that processes the scans in the `checks` stage. It requests
  * the offers and eligibility of one product at a time, most promising first.
  */
 export function createCheckQueue(
@@ -67,7 +67,14 @@ export function createCheckQueue(
     if (completeScanIds.length > 0) {
       processScans(completeScanIds, finishChecks(completeScanIds));
     }
-    const [nextCandidate] = candidates.sort(compareCandidates);
+    // A backlog is checked only after its last batch. Batches need the offers
+    // rate limit for products with no buy box, and may find a better product.
+    const isBacklogLoading = selectScans(state).some(
+      scan => scan.stage === 'lookup' && !isRecent(scan),
+    );
+    const [nextCandidate] = candidates
+      .filter(({scan}) => isRecent(scan) || !isBacklogLoading)
+      .sort(compareCandidates);
     if (nextCandidate && !isWaitingForRateLimit) {
       runTask(waitForRateLimit());
       processScans([nextCandidate.scan.id], runChecks(nextCandidate));
