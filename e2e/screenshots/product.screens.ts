@@ -101,7 +101,7 @@ test('profit card', async ({page, device}) => {
 test('breakdown and the other channel', async ({page}) => {
   await openTab(page, 'Settings');
   await pressButton(page, /^Storage and placement/);
-  await page.getByRole('switch').check();
+  await selectOption(page, /^I pay for placement/);
   await saveSheet(page, {'Months in storage': '2'});
   await pressButton(page, /^Your postage/);
   await saveSheet(page, {'First pound': '6', 'Each further pound': '1.50'});

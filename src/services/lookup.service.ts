@@ -147,11 +147,10 @@ export function createLookupApi(apiClient: ApiClient, sellerLink: SellerLink) {
   async function fetchRestriction(
     asin: string,
     options: ListingOptions,
-    refresh?: boolean,
   ): Promise<LookupResponse> {
     const restriction = await apiClient.get('/products/{asin}/restriction', {
       path: {asin},
-      query: {condition: options.condition, refresh},
+      query: {condition: options.condition},
     });
     return {
       updates: [buildRestrictionUpdate(sellerLink, asin, options, restriction)],

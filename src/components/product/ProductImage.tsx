@@ -14,7 +14,7 @@ interface ProductImageProps {
 
 export function ProductImage({url, size = 48}: ProductImageProps) {
   const colors = useColors();
-  // A URL and not a flag, because FlashList reuses this component for other rows.
+  // Stores which URL failed, because FlashList reuses this component for other rows.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   useChangeEffect(useIsOnline(), () => setFailedUrl(null));
   const hasImage = url !== null && url !== failedUrl;

@@ -18,8 +18,8 @@ export function RateLimitHint({error, onLink}: RateLimitHintProps) {
     <Notice
       tone="accent"
       icon="flash-outline"
-      text="Unlinked accounts share one queue at Amazon. Link yours for faster lookups."
-      action={{label: 'Link Amazon', onPress: onLink}}
+      text="Unlinked accounts share one queue. Link yours for faster lookups."
+      action={{label: 'Link', onPress: onLink}}
     />
   );
 }

@@ -1,6 +1,6 @@
-import {RESTRICTION_LABELS} from '../../models/product/restriction';
 import type {Restriction} from '../../types/api';
 import {Badge, type BadgeProps} from '../ui/Badge';
+import {RESTRICTION_LABELS} from './restrictionText';
 
 const BADGE_STYLES: Record<Restriction['status'], Omit<BadgeProps, 'label'>> = {
   allowed: {tone: 'success', icon: 'lock-open'},

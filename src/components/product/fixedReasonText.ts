@@ -3,7 +3,7 @@ import type {IconName} from '../ui/Icon';
 
 export const ACTION_LABELS: Record<VerdictAction, string> = {
   retry: 'Retry',
-  link: 'Link account',
+  link: 'Link',
   relink: 'Relink',
   checkApproval: 'Check approval',
   chooseListing: 'Choose',

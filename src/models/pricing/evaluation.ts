@@ -1,17 +1,12 @@
 import type Big from 'big.js';
 
-import type {
-  Product,
-  ProductDetail,
-  UnitCosts,
-  UserParameters,
-} from '../../types/api';
+import type {Product, UnitCosts} from '../../types/api';
 import {toBigOrNull} from '../../utils/number';
 import type {ListingData} from '../product/listingData';
 import {getKnownValue} from '../product/remoteData';
 import {calculateFees, type Fees} from './fees';
 import {calculateMaxBuyCost, calculateProfit, type Profit} from './profit';
-import {getDefaultInputs, type PurchaseInputs} from './purchaseInputs';
+import type {PurchaseInputs} from './purchaseInputs';
 import {
   calculateBuyCost,
   calculateMaxShelfPrice,
@@ -100,35 +95,4 @@ function getCostAdjustment(
     extraDiscountPercent: inputs.extraDiscountPercent,
     salesTaxPercent: inputs.salesTaxPercent,
   };
-}
-
-/** Evaluates a purchase at the listing's own price, fees and weight. */
-export function evaluateListing(
-  product: Product & Pick<ProductDetail, 'price' | 'feeEstimate'>,
-  purchase: {shelfPrice: Big | null; unitsPerListing?: number},
-  parameters: UserParameters,
-): Evaluation {
-  return evaluatePurchase(
-    {
-      product,
-      price: {status: 'notRequested'},
-      feeEstimate: {
-        status: 'known',
-        value: product.feeEstimate,
-        fetchedAt: product.fetchedAt,
-        refreshStatus: 'idle',
-      },
-    },
-    {
-      ...getDefaultInputs(parameters),
-      sellPrice: product.price,
-      shelfPrice: purchase.shelfPrice?.toFixed() ?? null,
-      unitsPerListing: purchase.unitsPerListing ?? null,
-    },
-    {parameters, asOf: new Date()},
-  );
-}
-
-export function meetsThresholds(evaluation: Evaluation): boolean {
-  return evaluation.profit !== null && evaluation.failedThresholds.length === 0;
 }

@@ -41,7 +41,7 @@ export function serializeMoney(amount: Big): string {
   return roundToCent(amount).toFixed(CENT_DECIMAL_PLACES);
 }
 
-/** For example "$1,299.90" or "-$1.00". An unknown amount is a dash. */
+/** Formats `amount`, for example "$1,299.90" or "-$1.00". An unknown amount is a dash. */
 export function formatMoney(
   amount: Big | string | null,
   currency: Currency,

@@ -3,8 +3,9 @@ import type {Profit} from './profit';
 
 export type Threshold = 'minProfit' | 'minRoi' | 'maxRank';
 
-export type RankedProduct = Pick<Product, 'category' | 'currentRank'>;
+type RankedProduct = Pick<Product, 'category' | 'currentRank'>;
 
+/** Returns the rank limit of the product's category, or else the general one. */
 export function getMaxRank(
   {category}: RankedProduct,
   {maxRank, maxRankByCategory}: UserParameters,
@@ -22,6 +23,7 @@ export function isOverMaxRank(
   );
 }
 
+/** Lists the missed profit and ROI targets. A null ROI, of a free item, passes. */
 export function listFailedProfitThresholds(
   {profitPerUnit, roiPercent}: Omit<Profit, 'marginPercent'>,
   parameters: UserParameters,
@@ -36,7 +38,7 @@ export function listFailedProfitThresholds(
   return failedThresholds;
 }
 
-/** A missing rank fails `maxRank`. An unknown `profit` fails nothing yet. */
+/** Lists the missed targets. A missing rank fails `maxRank`; an unknown `profit` fails nothing. */
 export function listFailedThresholds(
   product: RankedProduct,
   profit: Profit | null,

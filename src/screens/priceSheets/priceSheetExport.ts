@@ -1,3 +1,4 @@
+import {RESTRICTION_LABELS} from '../../components/product/restrictionText';
 import {
   describeOverrides,
   describeReasons,
@@ -8,7 +9,6 @@ import {
   getRowOutcome,
 } from '../../models/priceSheets/priceSheetResults';
 import {getKnownValue} from '../../models/product/remoteData';
-import {RESTRICTION_LABELS} from '../../models/product/restriction';
 import {
   getRecommendedMaxPrice,
   requireListingChoice,

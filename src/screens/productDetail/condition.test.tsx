@@ -77,7 +77,9 @@ describe('a used grade on Product Detail', () => {
   });
 
   it('names the grade that its price belongs to', () => {
-    expect(screen.getByText('Used, very good')).toBeOnTheScreen();
+    expect(screen.getByTestId('product-detail')).toHaveTextContent(
+      /Buy box\$22\.00Used, very good/,
+    );
   });
 
   it('changes to the grade of a tapped offer', async () => {
@@ -94,6 +96,7 @@ describe('a used grade on Product Detail', () => {
 
   it('prefills the Add sheet', async () => {
     await pressControl('Add to buy list');
+    await pressControl('More details');
 
     expect(
       getBottomSheet().getByLabelText('Condition: Used, good'),
@@ -132,6 +135,7 @@ describe('a used grade in the Add sheet', () => {
     ({server} = await renderListingIn('Books'));
     await typeText('Buy cost', '10');
     await pressControl('Add to buy list');
+    await pressControl('More details');
     await selectUsedCondition();
   });
 

@@ -129,9 +129,9 @@ describe('a saved item', () => {
   });
 
   it.each([
-    ['Quantity', '2', {quantity: 2, buyCost: '12.99'}],
+    ['Packs', '2', {quantity: 2, buyCost: '12.99'}],
     ['List price', '30', {listPrice: '30.00', buyCost: '12.99'}],
-    ['Buy cost', '12', {buyCost: '12.00'}],
+    ['Tag price', '2', {buyCost: '6.50'}],
   ])(
     'is not taxed again by an edit of %s',
     async (label, text, expectedFields) => {

@@ -18,6 +18,7 @@ import {
 } from '../../testing/renderApp';
 import {renderProductDetail} from '../../testing/userFlows';
 
+const BATCH_ROUTE = 'POST /products/batch';
 const DETAIL_ROUTE = 'GET /products/*';
 const RESTRICTION_ROUTE = 'GET /products/*/restriction';
 
@@ -161,6 +162,7 @@ describe('a product that was opened at 9:41', () => {
   });
 
   it('does not show its old "Allowed" when the new check fails', async () => {
+    app.server.failRoute(BATCH_ROUTE);
     app.server.failRoute(RESTRICTION_ROUTE);
 
     await scanAgainAt(14, 0);
@@ -170,6 +172,7 @@ describe('a product that was opened at 9:41', () => {
   });
 
   it('gives the age of its figures when Amazon fails to update them', async () => {
+    app.server.failRoute(BATCH_ROUTE);
     app.server.failRoute(DETAIL_ROUTE);
 
     await scanAgainAt(14, 0);

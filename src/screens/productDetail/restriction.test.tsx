@@ -7,6 +7,7 @@ import {
   UNLINKED_SELLER,
 } from '../../testing/factories';
 import {
+  enterBarcode,
   fillField,
   getField,
   pressControl,

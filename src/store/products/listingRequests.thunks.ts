@@ -32,7 +32,6 @@ export function requestParts(
   asin: string,
   options: ListingOptions,
   listParts: (state: ProductState, options: ListingOptions) => PartName[],
-  {bypassCache}: {bypassCache?: boolean} = {},
 ): AppThunk<Promise<ApiError[]>> {
   return async (dispatch, getState) => {
     const state = selectProductState(getState(), asin);
@@ -44,7 +43,7 @@ export function requestParts(
     if (partNames.includes('restriction')) {
       requests.push({
         partNames: ['restriction'],
-        sendRequest: api => api.fetchRestriction(asin, options, bypassCache),
+        sendRequest: api => api.fetchRestriction(asin, options),
       });
     }
     if (partNames.includes('eligibility')) {

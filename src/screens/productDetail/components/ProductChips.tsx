@@ -26,13 +26,13 @@ export function ProductChips({
 }: ProductChipsProps) {
   const {listing, inputs, evaluation} = verdict;
   return (
-    <Row gap={6} style={styles.row}>
+    <Row gap={spacing.tiny} style={styles.row}>
       <RestrictionStatus
         verdict={verdict}
         onLink={() => onOpenBottomSheet('sellerLink')}
         onRetry={onRetry}
       />
-      <Row gap={6} style={styles.choices}>
+      <Row gap={spacing.tiny} style={styles.choices}>
         <DropdownChip
           label="Condition"
           valueText={CONDITION_LABELS[inputs.condition]}

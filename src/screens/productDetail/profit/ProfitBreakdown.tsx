@@ -33,7 +33,7 @@ export function ProfitBreakdown({verdict, quantity}: ProfitBreakdownProps) {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}>
-        <Row gap={spacing.tiny} style={styles.totals}>
+        <Row gap={spacing.tightGap} style={styles.totals}>
           <LabeledFigure
             label="Fees"
             value={markApproximation(
@@ -42,7 +42,7 @@ export function ProfitBreakdown({verdict, quantity}: ProfitBreakdownProps) {
             )}
           />
           <LabeledFigure
-            label="· Your costs"
+            label="Your costs"
             value={formatMoney(totalUnitCosts, currency)}
           />
         </Row>

@@ -72,14 +72,15 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
     listing.product.currency,
   );
   return (
-    <Row accessible gap={5} align="baseline" style={styles.figure}>
+    <Row accessible gap={5} align="flex-end">
       <AppText
         variant="verdict"
         color={isLoss ? 'danger' : getThresholdStatus(verdict).tone}
-        isFitted>
+        isFitted
+        style={styles.shrink}>
         {markApproximation(amountText, fees?.isExact)}
       </AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" style={styles.caption}>
         {isLoss ? 'loss each' : 'profit each'}
       </AppText>
     </Row>
@@ -100,7 +101,8 @@ function Ratio({label, value}: {label: string; value: string}) {
 const styles = StyleSheet.create({
   main: {flex: 1},
   shrink: {flexShrink: 1},
-  figure: {flexWrap: 'wrap', rowGap: 0},
+  // Beside a long amount, the caption wraps within the amount's height.
+  caption: {flex: 1, minWidth: 36, lineHeight: 14, paddingBottom: 5},
   placeholder: {height: FIGURE_HEIGHT, justifyContent: 'center'},
   missingFigure: {lineHeight: FIGURE_HEIGHT},
   ratio: {minWidth: 40, alignItems: 'flex-end', paddingBottom: 2},
