@@ -3,7 +3,6 @@
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import select
 
 from aisleworth.core.concurrency import create_task_group
@@ -14,6 +13,7 @@ from aisleworth.core.errors import (
     UpstreamRateLimitError,
     UpstreamUnavailableError,
 )
+from aisleworth.core.jobs.scheduler import JobScheduler
 from aisleworth.integrations.amazon.client import AmazonClient
 from aisleworth.integrations.amazon.errors import MissingRoleError
 from aisleworth.integrations.amazon.inventory import fetch_inventory
@@ -37,7 +37,7 @@ FIRST_RETRY_DELAY_SECONDS = 5
 logger = structlog.get_logger()
 
 
-def schedule_jobs(scheduler: AsyncIOScheduler, client: AmazonClient) -> None:
+def schedule_jobs(scheduler: JobScheduler, client: AmazonClient) -> None:
     database = client.context.database
     scheduler.add_job(request_imports_of_new_links, "interval", seconds=10, args=[database])
     scheduler.add_job(
