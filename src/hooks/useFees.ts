@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 
-import {calculateFees, coversPrice, type Fees} from '../models/pricing/fees';
+import {coversPrice} from '../models/pricing/fees';
 import {serializeMoney} from '../models/pricing/money';
 import {
   getListingParts,
@@ -19,18 +19,15 @@ interface FeeOptions {
   channel: FulfillmentChannel;
 }
 
-export interface FeeState {
+interface FeeState {
   estimate: FeeEstimate | null;
-  fees: Fees | null;
   /** True until Amazon returns the estimate for this price. */
   isLoading: boolean;
-  error: Error | null;
-  refetchFees: () => void;
 }
 
 /**
- * Returns the fees at `sellPrice`. If an estimate on the phone covers that price,
- * it makes no request. Otherwise the fees are approximate until Amazon answers.
+ * Returns the fee estimate for `sellPrice`. If none on the phone covers that price,
+ * it requests one, and meanwhile returns the estimate for another price.
  */
 export function useFees({
   asin,
@@ -50,7 +47,7 @@ export function useFees({
     fulfillmentChannel: channel,
     sellPrice: needsEstimate ? serializeMoney(sellPrice) : null,
   };
-  const {productState, queuedParts, error, retry} = usePartRequests(
+  const {productState, queuedParts} = usePartRequests(
     asin ?? '',
     options,
     needsEstimate ? ['feeEstimate'] : [],
@@ -63,9 +60,6 @@ export function useFees({
 
   return {
     estimate,
-    fees: estimate && sellPrice && calculateFees(estimate, sellPrice),
     isLoading: needsEstimate && isLoading(feeEstimate),
-    error,
-    refetchFees: retry,
   };
 }

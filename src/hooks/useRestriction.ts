@@ -6,8 +6,6 @@ import {getKnownValue, isLoading} from '../models/product/remoteData';
 import type {Condition} from '../types/api';
 import {usePartRequests} from './usePartRequests';
 
-export type RestrictionState = ReturnType<typeof useRestriction>;
-
 /** Returns the last known restriction of `asin`, and requests it if the account is linked. */
 export function useRestriction(asin: string, condition: Condition) {
   const options: ListingOptions = {
@@ -22,7 +20,6 @@ export function useRestriction(asin: string, condition: Condition) {
 
   return {
     restriction: getKnownValue(restriction) ?? undefined,
-    linkStatus: productState.sellerLink.status,
     isChecking: isLoading(restriction),
     error,
     retryCheck: retry,

@@ -143,7 +143,6 @@ export function createLookupApi(apiClient: ApiClient, sellerLink: SellerLink) {
     };
   }
 
-  /** `refresh` bypasses the server's cache. */
   async function fetchRestriction(
     asin: string,
     options: ListingOptions,

@@ -81,7 +81,7 @@ export function findExactFeeAnswer(
 }
 
 /** Lists the parts that Amazon can be asked for, given the link and the channel. */
-export function listRequestableParts(
+function listRequestableParts(
   {record, sellerLink}: ProductState,
   options: ListingOptions,
 ): PartName[] {

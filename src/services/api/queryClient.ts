@@ -1,6 +1,6 @@
 import {QueryClient} from '@tanstack/react-query';
 
-export const CACHE_DURATION_MS = 60 * 60 * 1000;
+const CACHE_DURATION_MS = 60 * 60 * 1000;
 
 /** Queries whose key starts with this refetch on a live price sheet update. */
 export const PRICE_SHEETS_QUERY_ROOT = 'priceSheets';
