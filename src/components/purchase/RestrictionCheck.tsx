@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {useRestriction} from '../../hooks/useRestriction';
+import {useRestriction} from '../../hooks/products/useRestriction';
 import type {Condition} from '../../types/api';
 import {RestrictionNotice} from '../product/RestrictionNotice';
 import {Notice} from '../ui/feedback/Notice';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import {useFees} from '../../hooks/products/useFees';
 import {useChangeEffect} from '../../hooks/useChangeEffect';
-import {useFees} from '../../hooks/useFees';
 import {type Form, useForm} from '../../hooks/useForm';
 import {useToday} from '../../hooks/useToday';
 import type {Purchase, SellingCosts} from '../../models/buyLists/buyItem';

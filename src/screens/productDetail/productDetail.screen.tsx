@@ -2,8 +2,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 
 import {ErrorState} from '../../components/sync/ErrorState';
 import {Screen} from '../../components/ui/screen/Screen';
+import {useProduct} from '../../hooks/products/useProduct';
 import {useAddRecentEntry} from '../../hooks/useAddRecentEntry';
-import {useProduct} from '../../hooks/useProduct';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';

@@ -5,7 +5,7 @@ import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {useShowToast} from '../../context/toast.context';
-import {useProductVerdicts} from '../../hooks/useProductVerdicts';
+import {useProductVerdicts} from '../../hooks/products/useProductVerdicts';
 import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode/barcode';
 import type {SearchTerm} from '../../models/barcode/searchTerm';

@@ -3,7 +3,7 @@ import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {Notice} from '../../components/ui/feedback/Notice';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenList} from '../../components/ui/screen/ScreenContent';
-import {useProductVerdicts} from '../../hooks/useProductVerdicts';
+import {useProductVerdicts} from '../../hooks/products/useProductVerdicts';
 import {useShowError} from '../../hooks/useShowError';
 import {formatGtin} from '../../models/barcode/barcode';
 import {compareVerdicts} from '../../models/verdict/verdict';

@@ -5,7 +5,7 @@ import {AppText} from '../../components/ui/AppText';
 import {PlaceholderRows} from '../../components/ui/feedback/PlaceholderRows';
 import {Screen} from '../../components/ui/screen/Screen';
 import {ScreenScrollView} from '../../components/ui/screen/ScreenContent';
-import {useCatalog} from '../../hooks/useCatalog';
+import {useCatalog} from '../../hooks/products/useCatalog';
 import type {RootScreenProps} from '../../types/navigation';
 import {CategoryRankList} from './components/CategoryRankList';
 

@@ -5,7 +5,7 @@ import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {ErrorState} from '../../../components/sync/ErrorState';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/feedback/Notice';
-import {useCatalog} from '../../../hooks/useCatalog';
+import {useCatalog} from '../../../hooks/products/useCatalog';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {hasErrorCode} from '../../../services/api/apiError';
 import type {Condition} from '../../../types/api';

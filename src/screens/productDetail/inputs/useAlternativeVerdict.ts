@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {useProduct} from '../../../hooks/useProduct';
+import {useProduct} from '../../../hooks/products/useProduct';
 import type {ScanInputs} from '../../../models/scans/scan';
 
 /**

@@ -8,7 +8,7 @@ import {BadgeButton} from '../../../components/ui/Badge';
 import {Card} from '../../../components/ui/Card';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {Row} from '../../../components/ui/Row';
-import {useCatalog} from '../../../hooks/useCatalog';
+import {useCatalog} from '../../../hooks/products/useCatalog';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {buildHistoryUrls} from '../../../models/product/history';
 import {spacing} from '../../../theme/layout';

@@ -6,7 +6,7 @@ import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {SegmentedControl} from '../../../components/forms/SegmentedControl';
 import {ErrorState} from '../../../components/sync/ErrorState';
 import {OfflineNotice} from '../../../components/sync/OfflineNotice';
-import {useCatalog} from '../../../hooks/useCatalog';
+import {useCatalog} from '../../../hooks/products/useCatalog';
 import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
 import type {HistoryMetric} from './historyDays';

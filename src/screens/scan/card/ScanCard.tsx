@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 
 import {Card} from '../../../components/ui/Card';
-import {useCurrentScanResult} from '../../../hooks/useCurrentScanResult';
+import {useCurrentScanResult} from '../../../hooks/products/useCurrentScanResult';
 import type {Scan} from '../../../models/scans/scan';
 import {spacing, TRANSITION_DURATION_MS} from '../../../theme/layout';
 import {CardPurchase, type CardPurchaseProps} from './CardPurchase';

@@ -10,9 +10,9 @@ import {
   ScreenList,
   ScreenScrollView,
 } from '../../../components/ui/screen/ScreenContent';
-import {useCatalog} from '../../../hooks/useCatalog';
+import {useCatalog} from '../../../hooks/products/useCatalog';
+import {useProductVerdicts} from '../../../hooks/products/useProductVerdicts';
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
-import {useProductVerdicts} from '../../../hooks/useProductVerdicts';
 import {useScanContext} from '../../../hooks/useTrip';
 import type {SearchTerm} from '../../../models/barcode/searchTerm';
 import type {Product} from '../../../types/api';

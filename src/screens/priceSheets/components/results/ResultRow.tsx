@@ -1,7 +1,7 @@
 import {BottomSheet} from '../../../../components/bottomSheet/BottomSheet';
 import {ProductRow} from '../../../../components/product/ProductRow';
 import {GroupedCard} from '../../../../components/ui/GroupedCard';
-import {useOpenProduct} from '../../../../hooks/useOpenProduct';
+import {useOpenProduct} from '../../../../hooks/products/useOpenProduct';
 import {useRootNavigation} from '../../../../hooks/useRootNavigation';
 import {
   type EvaluatedRow,

@@ -1,8 +1,8 @@
-import {PART_NAMES} from '../models/product/listingParts';
-import type {ScanInputs} from '../models/scans/scan';
-import {useAppSelector} from '../store/hooks';
-import {selectProductVerdict} from '../store/products/verdicts.selectors';
-import {useCurrentTime} from './useCurrentTime';
+import {PART_NAMES} from '../../models/product/listingParts';
+import type {ScanInputs} from '../../models/scans/scan';
+import {useAppSelector} from '../../store/hooks';
+import {selectProductVerdict} from '../../store/products/verdicts.selectors';
+import {useCurrentTime} from '../useCurrentTime';
 import {usePartRequests} from './usePartRequests';
 
 /**

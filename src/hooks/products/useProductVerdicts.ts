@@ -2,17 +2,17 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {shallowEqual} from 'react-redux';
 
-import {NO_PARTS, PART_NAMES} from '../models/product/listingParts';
-import type {ScanInputs} from '../models/scans/scan';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {NO_PARTS, PART_NAMES} from '../../models/product/listingParts';
+import type {ScanInputs} from '../../models/scans/scan';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   checkListedProducts,
   loadListFigures,
-} from '../store/products/productList.thunks';
-import {selectInputs} from '../store/products/products.selectors';
-import {selectProductVerdict} from '../store/products/verdicts.selectors';
-import {selectSellerLink} from '../store/profile.slice';
-import {useCurrentTime} from './useCurrentTime';
+} from '../../store/products/productList.thunks';
+import {selectInputs} from '../../store/products/products.selectors';
+import {selectProductVerdict} from '../../store/products/verdicts.selectors';
+import {selectSellerLink} from '../../store/profile.slice';
+import {useCurrentTime} from '../useCurrentTime';
 
 const NO_OVERRIDES: Partial<ScanInputs> = {};
 

@@ -1,13 +1,13 @@
 import type Big from 'big.js';
 
-import {coversPrice} from '../models/pricing/fees';
-import {serializeMoney} from '../models/pricing/money';
+import {coversPrice} from '../../models/pricing/fees';
+import {serializeMoney} from '../../models/pricing/money';
 import {
   getListingParts,
   type ListingOptions,
-} from '../models/product/listingParts';
-import {isLoading} from '../models/product/remoteData';
-import type {FeeEstimate, FulfillmentChannel} from '../types/api';
+} from '../../models/product/listingParts';
+import {isLoading} from '../../models/product/remoteData';
+import type {FeeEstimate, FulfillmentChannel} from '../../types/api';
 import {usePartRequests} from './usePartRequests';
 
 interface FeeOptions {

@@ -1,8 +1,8 @@
-import {useAppDispatch} from '../store/hooks';
-import {addProducts} from '../store/products/products.thunks';
-import type {Product} from '../types/api';
-import type {ProductDetailParams} from '../types/navigation';
-import {useRootNavigation} from './useRootNavigation';
+import {useAppDispatch} from '../../store/hooks';
+import {addProducts} from '../../store/products/products.thunks';
+import type {Product} from '../../types/api';
+import type {ProductDetailParams} from '../../types/navigation';
+import {useRootNavigation} from '../useRootNavigation';
 
 /**
  * Returns a function that opens Product Detail for a product that may not be in

@@ -9,12 +9,12 @@ import {
   listPartsToRecheck,
   NO_PARTS,
   type PartName,
-} from '../models/product/listingParts';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {requestParts} from '../store/products/listingRequests.thunks';
-import {selectProductState} from '../store/products/products.selectors';
-import {useDebouncedValue} from './useDebouncedValue';
-import {useShowError} from './useShowError';
+} from '../../models/product/listingParts';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {requestParts} from '../../store/products/listingRequests.thunks';
+import {selectProductState} from '../../store/products/products.selectors';
+import {useDebouncedValue} from '../useDebouncedValue';
+import {useShowError} from '../useShowError';
 
 const FEE_REQUEST_DEBOUNCE_MS = 400;
 const FEE_PARTS = ['feeEstimate'] as const;

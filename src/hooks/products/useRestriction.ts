@@ -1,9 +1,9 @@
 import {
   getListingParts,
   type ListingOptions,
-} from '../models/product/listingParts';
-import {getKnownValue, isLoading} from '../models/product/remoteData';
-import type {Condition} from '../types/api';
+} from '../../models/product/listingParts';
+import {getKnownValue, isLoading} from '../../models/product/remoteData';
+import type {Condition} from '../../types/api';
 import {usePartRequests} from './usePartRequests';
 
 /** Returns the last known restriction of `asin`, and requests it if the account is linked. */
