@@ -52,7 +52,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('closes the sheet with a toast', async () => {
+  it('closes the bottom sheet with a toast', async () => {
     await renderAddBottomSheet();
 
     await pressControl('Save');

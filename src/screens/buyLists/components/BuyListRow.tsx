@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {useWindowDimensions} from 'react-native';
 
 import {getProfitTone} from '../../../components/purchase/profitTone';
 import {AppText} from '../../../components/ui/AppText';
@@ -21,6 +22,8 @@ import {useListItems} from '../useListItems';
 import {ListThumbnail} from './ListThumbnail';
 import {SwipeRow} from './SwipeRow';
 
+const MIN_WIDTH_FOR_UNIT_COUNT = 380;
+const NO_BREAK_SPACE = '\u00a0';
 const TRIP_STATUS = {text: 'Current trip', color: 'accent'} as const;
 
 interface BuyListRowProps {
@@ -33,7 +36,6 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
   const archiveAction = useArchiveAction(list);
   const {items, totals} = useListItems(list.id);
   const {itemCount, cost, profit, missingProfitCount} = totals;
-  const today = useToday();
   const profitText = profit
     ? `${formatSignedMoney(profit, list.currency)} proj.`
     : 'No profit figure';
@@ -63,7 +65,7 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         leading={<ListThumbnail items={items} />}
         title={list.name}
         maxTitleLines={2}
-        subtitle={formatSubtitle(list, totals, today)}
+        subtitle={<ListSubtitle list={list} totals={totals} />}
         detail={
           <>
             <ListStatus listId={list.id} items={items} />
@@ -84,20 +86,23 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
   );
 }
 
-function formatSubtitle(
-  {createdAt}: BuyList,
-  {itemCount, unitCount}: Totals,
-  today: string,
-): string {
-  // An earlier year's date includes the year, and leaves no width for the unit count.
+function ListSubtitle({list, totals}: {list: BuyList; totals: Totals}) {
+  const {itemCount, unitCount} = totals;
+  const {width} = useWindowDimensions();
+  const today = useToday();
+  const createdAt = dayjs(list.createdAt);
+  const dateText = createdAt.isSame(today, 'day')
+    ? 'today'
+    : formatShortDate(list.createdAt);
+  // The unit count does not fit on a narrow phone, or beside a date with its year.
   const isUnitCountShown =
-    unitCount > itemCount && dayjs(createdAt).isSame(today, 'year');
+    unitCount > itemCount &&
+    width >= MIN_WIDTH_FOR_UNIT_COUNT &&
+    createdAt.isSame(today, 'year');
   return joinDetails([
     formatCount(itemCount, 'item'),
     isUnitCountShown && formatCount(unitCount, 'unit'),
-    dayjs(createdAt).isSame(today, 'day')
-      ? 'today'
-      : formatShortDate(createdAt),
+    dateText.replace(/ /g, NO_BREAK_SPACE),
   ]);
 }
 
