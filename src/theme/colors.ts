@@ -8,7 +8,7 @@ export const fixedColors = {
   logoHighlight: '#34D399',
   imageBackground: '#FFFFFF',
   scrim: 'rgba(2, 6, 23, 0.62)',
-  cameraBackground: '#0B0B0F',
+  cameraBackground: '#272B36',
   cameraControl: 'rgba(0, 0, 0, 0.6)',
   accentOutline: '#6366F1',
   successOutline: '#10B981',

@@ -39,7 +39,7 @@ export function ScanScreen() {
     useBarcodeLookup(continuousScan, isBottomSheetOpen);
   const {pendingScans, recentScans} = useScanSections(cardScan);
   const {listRef, scrollToTop, handleViewportLayout, handleCardLayout} =
-    useCardScroll(barcodeFieldRef);
+    useCardScroll(cardScan !== undefined, barcodeFieldRef);
   const setupSteps = useSetupSteps();
 
   const isLookingUp = lookupState.status === 'loading';
@@ -76,9 +76,10 @@ export function ScanScreen() {
       />
       <CodeNotice lookupState={lookupState} />
       {cardScan && (
-        <View onLayout={handleCardLayout}>
+        <View
+          key={`${cardScan.id}:${cardScan.scannedAt}`}
+          onLayout={handleCardLayout}>
           <ScanCard
-            key={`${cardScan.id}:${cardScan.scannedAt}`}
             scan={cardScan}
             purchaseId={purchaseIdsByScan[cardScan.id]}
             onAdded={purchaseId => handlePurchaseAdded(cardScan.id, purchaseId)}
@@ -99,7 +100,7 @@ export function ScanScreen() {
         <EmptyState
           icon="barcode-outline"
           title="No results yet"
-          text="Scan a product to see whether it's worth buying."
+          text="Scan a product to get its verdict."
         />
       )}
       {pendingScans.length > 0 && (

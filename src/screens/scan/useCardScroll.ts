@@ -8,25 +8,35 @@ import type {Scan} from '../../models/scans/scan';
 import {spacing} from '../../theme/layout';
 import type {BarcodeFieldHandle} from './components/BarcodeField';
 
-/** Scrolls the Scan tab's list, so that the card's fields stay above the keyboard. */
+const CARD_MARGIN = spacing.small;
+
+/** Scrolls the Scan tab's list, so that the card's fields show on a small screen and above the keyboard. */
 export function useCardScroll(
+  hasCard: boolean,
   barcodeFieldRef: RefObject<BarcodeFieldHandle | null>,
 ) {
   const listRef = useRef<FlashListRef<Scan>>(null);
-  const layout = useRef({viewportHeight: 0, cardBottom: 0});
+  const layout = useRef({viewportHeight: 0, cardTop: 0, cardHeight: 0});
   const isKeyboardVisible = useIsKeyboardVisible();
 
   useChangeEffect(isKeyboardVisible, revealCardFields);
 
   function revealCardFields(): void {
-    const {cardBottom, viewportHeight} = layout.current;
-    const offset = cardBottom + spacing.small - viewportHeight;
-    if (
-      isKeyboardVisible &&
-      offset > 0 &&
-      !barcodeFieldRef.current?.isFocused()
-    ) {
-      listRef.current?.scrollToOffset({offset, animated: false});
+    const list = listRef.current;
+    const isTypingBarcode =
+      isKeyboardVisible && barcodeFieldRef.current?.isFocused();
+    if (!list || !hasCard || isTypingBarcode) {
+      return;
+    }
+    const {cardTop, cardHeight, viewportHeight} = layout.current;
+    const bottomAlignedOffset =
+      cardTop + cardHeight + CARD_MARGIN - viewportHeight;
+    // A card that does not fit shows its verdict, unless one of its fields is being edited.
+    const offset = isKeyboardVisible
+      ? bottomAlignedOffset
+      : Math.min(bottomAlignedOffset, cardTop - CARD_MARGIN);
+    if (offset > list.getAbsoluteLastScrollOffset()) {
+      list.scrollToOffset({offset, animated: true});
     }
   }
 
@@ -36,9 +46,9 @@ export function useCardScroll(
   }
 
   function handleCardLayout({nativeEvent}: LayoutChangeEvent): void {
-    const {y, height} = nativeEvent.layout;
     // `y` is relative to the list's header, which starts below the list's padding.
-    layout.current.cardBottom = spacing.gutter + y + height;
+    layout.current.cardTop = spacing.gutter + nativeEvent.layout.y;
+    layout.current.cardHeight = nativeEvent.layout.height;
     revealCardFields();
   }
 

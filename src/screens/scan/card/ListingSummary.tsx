@@ -13,7 +13,7 @@ import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useShowError} from '../../../hooks/useShowError';
 import {formatMoney} from '../../../models/pricing/money';
-import type {Scan} from '../../../models/scans/scan';
+import {getScanAsin, type Scan} from '../../../models/scans/scan';
 import {
   getRecommendedMaxPrice,
   type Verdict,
@@ -49,7 +49,11 @@ export function ListingSummary({
       ACTION_LABELS,
       (_label, action) => () => openScan(scan, action),
     ),
-    retry: () => dispatch(checkScansAgain([scan.id])).catch(showError),
+    // The queue checks no code with several listings, so those offer only Choose.
+    retry:
+      getScanAsin(scan) === null
+        ? undefined
+        : () => dispatch(checkScansAgain([scan.id])).catch(showError),
     link: onLinkSeller,
     relink: onLinkSeller,
   };

@@ -26,6 +26,8 @@ export type ContinuousScan = ReturnType<typeof useContinuousScan>;
  */
 export function useContinuousScan() {
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
+  const scanContext = useScanContext();
+  const today = useToday();
   const [cardScanId, setCardScanId] = useState<string | null>(null);
   const [unseenBuyIds, setUnseenBuyIds] = useState<string[]>([]);
   const cardScan = useAppSelector(state =>
@@ -39,8 +41,9 @@ export function useContinuousScan() {
 
   useChangeEffect(isContinuousScanEnabled, hideCard);
   // The card's figures use the trip's values at the time of the scan.
-  useChangeEffect(useScanContext(), hideCard);
-  useChangeEffect(useToday(), () => setUnseenBuyIds([]));
+  useChangeEffect(scanContext, hideCard);
+  // Add would record a Buy of another day or trip with today's date and store.
+  useChangeEffect(`${today}:${scanContext.tripId}`, () => setUnseenBuyIds([]));
 
   useEffect(() => {
     if (!isCardUnseen) {

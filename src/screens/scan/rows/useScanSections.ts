@@ -1,4 +1,4 @@
-import {difference, union} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import {useEffect} from 'react';
 
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
@@ -27,16 +27,16 @@ export function useScanSections(cardScan: Scan | undefined) {
   const waitingScanIds = useIsLookupPaused()
     ? scans.filter(scan => scan.stage === 'lookup').map(scan => scan.id)
     : [];
-  const allDeferredIds = union(deferredScanIds, waitingScanIds);
+  const allDeferredIds = new Set([...deferredScanIds, ...waitingScanIds]);
 
   useEffect(() => {
-    if (allDeferredIds.length > deferredScanIds.length) {
-      savePreferences({deferredScanIds: allDeferredIds});
+    if (allDeferredIds.size > deferredScanIds.length) {
+      savePreferences({deferredScanIds: [...allDeferredIds]});
     }
   });
 
   const pendingScans = useAppSelector(selectPendingScans).filter(
-    ({id}) => id in purchasesByScan || allDeferredIds.includes(id),
+    ({id}) => id in purchasesByScan || allDeferredIds.has(id),
   );
   const recentScans = difference(scans, pendingScans)
     .filter(scan => scan !== cardScan)
