@@ -138,7 +138,7 @@ test.describe('with a seller link', () => {
       status: 500,
       code: 'internal_error',
     });
-    await uploadFile(page, 'Manifest.csv', 'UPC\n036000291452\n071234000029\n');
+    await uploadFile(page, 'Manifest.csv', 'UPC\n036000291452\n071234000043\n');
     await pressButton(page, 'Check 2 rows');
     await waitForText(page, 'Retry');
     await captureScreen(page, 'price-sheet-results-error');

@@ -72,6 +72,8 @@ def test_prefers_the_currency_of_the_account():
         pytest.param("Dealer,Distributor", "3.00,2.60", [1, 2], id="equal fit"),
         pytest.param("Last Cost,Price", "3.00,6.00", [1, 2], id="each better in one way"),
         pytest.param("Handling Cost", "0.40", [1], id="unknown word"),
+        pytest.param("Price per 100", "45.00", [1], id="per quantity"),
+        pytest.param("UOM,Price", "CS,48.00", [2], id="sold by the case"),
         pytest.param("Tarifa", "$3.00", [1], id="unknown header"),
         pytest.param("Cost,Price", ",6.00", [2], id="blank cost column"),
         pytest.param("Cost,MSRP", "48.00,9.99", [1], id="above retail"),
@@ -161,3 +163,7 @@ def test_price_does_not_replace_a_cost_that_is_mostly_on_request():
     table = build_table("Cost,Price", "call,9.00", "call,8.00", "3.00,7.00")
 
     assert get_proposed_header("cost_index", table) is None
+
+
+def test_case_price_close_to_an_unnamed_price_is_not_divided():
+    assert read_costs(build_table("Tier A,Case Qty,Case Price", "$10.00,12,$9.50")) == ["9.50"]

@@ -18,11 +18,16 @@ from aisleworth.price_sheets.reader.columns.headers import (
     UNIT_WORDS,
     ColumnKind,
 )
-from aisleworth.price_sheets.reader.columns.samples import Column, is_ratio_within
+from aisleworth.price_sheets.reader.columns.samples import (
+    MONEY_FORMAT_PATTERN,
+    Column,
+    is_ratio_within,
+)
 from aisleworth.price_sheets.reader.schemas import CostOptions
 
-CURRENCY_SIGN_PATTERN = re.compile(r"[$€£]")
-MONEY_FORMAT_PATTERN = re.compile(r"[$€£]|[.,]\d{2}\b")
+# "Price per 100", "Cost/1000"
+PER_QUANTITY_PATTERN = re.compile(r"(\bper|[a-z] ?/) ?\d", re.IGNORECASE)
+CASE_WORD_PATTERN = re.compile(r"case|cs|carton|ctn", re.IGNORECASE)
 # Ranges of the ratio between two columns, as (low, high).
 COST_TO_RETAIL_RANGE = (0.25, 0.9)
 LOWER_RANGE = (0, 0.99)
@@ -59,7 +64,7 @@ def list_cost_candidates(columns: Sequence[Column]) -> list[Column]:
         for column in columns
         if column.header.kind in (None, ColumnKind.CASE_PACK)
         and not column.header.has_any(NON_PRICE_WORDS)
-        and _has_money_format(column)
+        and column.has_money_format
     ]
 
 
@@ -102,7 +107,7 @@ def _is_named_cost(column: Column) -> bool:
     if _has_clear_header(column):
         # A supplier can write "call" in most rows, and a cost in the others.
         return column.has_prices or any(map(MONEY_FORMAT_PATTERN.search, column.cells))
-    return column.header.kind is ColumnKind.COST and _has_money_format(column)
+    return column.header.kind is ColumnKind.COST and column.has_money_format
 
 
 def _calculate_fit(column: Column, account_currency: str) -> CostFit:
@@ -120,7 +125,7 @@ def _get_header_fit(column: Column) -> HeaderFit:
         return HeaderFit.COST if header.has_any(TRADE_WORDS) else HeaderFit.PRICE
     # "Acme Cost" ties with a clear "Price", which beside it may be the shopper's. "Net Vol" loses.
     names_money = "cost" in header.words or header.has_any(PRICE_WORDS)
-    is_money = names_money or column.calculate_share(CURRENCY_SIGN_PATTERN.search) > 0
+    is_money = names_money or column.has_currency_signs
     return HeaderFit.PRICE if header.has_any(TRADE_WORDS) and is_money else HeaderFit.UNCLEAR
 
 
@@ -154,12 +159,15 @@ def _is_supported_by_table(cost: Column, columns: Sequence[Column]) -> bool:
         # A whole case that costs less than one unit's retail price may be a unit's price.
         case_amounts = _list_multi_unit_amounts(cost, columns)
         return not is_ratio_within(case_amounts, retail_prices, LOWER_RANGE)
-    return not is_ratio_within(cost.amounts, retail_prices, HIGHER_RANGE)
+    if any(retail_prices) or cost.header.has_any(UNIT_WORDS):
+        return not is_ratio_within(cost.amounts, retail_prices, HIGHER_RANGE)
+    # If the unit of measure is "CS", only the user knows whether the cost is that of a case.
+    return all(column.calculate_share(CASE_WORD_PATTERN.fullmatch) < 0.25 for column in columns)
 
 
 def _is_per_case(cost: Column, columns: Sequence[Column]) -> bool:
     case_amounts = _list_multi_unit_amounts(cost, columns)
-    unit_costs = [column for column in list_cost_candidates(columns) if not _names_case(column)]
+    unit_costs = list(filter(_may_be_unit_cost, columns))
     if _names_case(cost):
         # Beside a similar unit cost, "Case Price" is the price of a unit when a case is bought.
         return not any(
@@ -171,6 +179,14 @@ def _is_per_case(cost: Column, columns: Sequence[Column]) -> bool:
     return is_ratio_within(case_amounts, retail_prices, MUCH_HIGHER_RANGE) or any(
         is_case_cost_of(cost, column, columns) for column in unit_costs
     )
+
+
+def _may_be_unit_cost(column: Column) -> bool:
+    """Return whether `column` is a named cost, or money under a header such as "Each"."""
+    header = column.header
+    is_money = header.has_only(UNIT_WORDS) or column.has_currency_signs
+    is_unnamed_cost = header.kind is None and is_money and column.has_money_format
+    return not _names_case(column) and (_is_named_cost(column) or is_unnamed_cost)
 
 
 def _list_multi_unit_amounts(cost: Column, columns: Sequence[Column]) -> list[float]:
@@ -199,11 +215,12 @@ def _list_retail_prices(cost: Column, columns: Sequence[Column]) -> list[float]:
 
 
 def _has_clear_header(column: Column) -> bool:
-    return column.header.kind is ColumnKind.COST and column.header.has_only(*QUALIFIER_PATTERNS)
-
-
-def _has_money_format(column: Column) -> bool:
-    return column.has_prices and column.calculate_share(MONEY_FORMAT_PATTERN.search) >= 0.25
+    header = column.header
+    return (
+        header.kind is ColumnKind.COST
+        and header.has_only(*QUALIFIER_PATTERNS)
+        and not PER_QUANTITY_PATTERN.search(header.text)
+    )
 
 
 def _names_case(column: Column) -> bool:

@@ -16,6 +16,8 @@ SAMPLE_ROW_COUNT = 300
 MIN_AGREEING_ROW_SHARE = 0.6
 # Above this median, numbers are identifiers or a workbook's dates.
 MAX_MEDIAN_PRICE = 20_000
+CURRENCY_SIGN_PATTERN = re.compile(r"[$€£]")
+MONEY_FORMAT_PATTERN = re.compile(r"[$€£]|[.,]\d{2}\b")
 NEGATIVE_NUMBER_PATTERN = re.compile(r"\$?[-(]\$?[\d.,]+\)?")
 
 
@@ -55,6 +57,15 @@ class Column:
             and self.calculate_share(parse_amounts) >= 0.5
             and self.calculate_share(NEGATIVE_NUMBER_PATTERN.fullmatch) < 0.1
         )
+
+    @cached_property
+    def has_money_format(self) -> bool:
+        """Whether the values are prices, of which many have cents or a currency sign."""
+        return self.has_prices and self.calculate_share(MONEY_FORMAT_PATTERN.search) >= 0.25
+
+    @cached_property
+    def has_currency_signs(self) -> bool:
+        return any(map(CURRENCY_SIGN_PATTERN.search, self.filled_cells))
 
     @property
     def is_unused(self) -> bool:

@@ -92,18 +92,22 @@ function useOpenListing({supplier}: PriceSheet, row: RowResult) {
   };
 }
 
-/** For example "Row 4 · Cost $10.00 · 70% ROI · 411 a month". */
+/** Returns "Row 4 · Cost $10.00" and, for a Buy, a line such as "70% ROI · 411 a month". */
 function describeRow(
   {rowNumber, unitCost}: RowResult,
   {status, evaluation, listing: {product}}: Verdict,
 ): string {
   const roiPercent = evaluation.profit?.roiPercent;
   const {salesEstimate, currency} = product;
-  const isBuy = status === 'buy';
-  return joinDetails([
+  const costLine = joinDetails([
     `Row ${rowNumber}`,
     unitCost === null ? 'No cost' : `Cost ${formatMoney(unitCost, currency)}`,
-    isBuy && roiPercent && `${formatPercent(roiPercent)} ROI`,
-    isBuy && salesEstimate !== null && `${formatNumber(salesEstimate)} a month`,
   ]);
+  const returnLine = joinDetails([
+    roiPercent && `${formatPercent(roiPercent)} ROI`,
+    salesEstimate !== null && `${formatNumber(salesEstimate)} a month`,
+  ]);
+  return status === 'buy' && returnLine
+    ? `${costLine}\n${returnLine}`
+    : costLine;
 }
