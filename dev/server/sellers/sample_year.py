@@ -33,6 +33,8 @@ class SalesPlan(SampleModel):
     supplier: str | None = None
     buy_cost: Decimal | None = None
     """With it, a month's units are bought on each monthly trip."""
+    monthly_purchases: int | None = None
+    """Defaults to `monthly_sales`."""
     unlisted_unit_count: int = 0
 
 
@@ -58,7 +60,7 @@ def build_monthly_lists(seed_date: date) -> list[SampleBuyList]:
             purchases=[
                 SamplePurchase(
                     asin=plan.asin,
-                    quantity=plan.monthly_sales,
+                    quantity=plan.monthly_purchases or plan.monthly_sales,
                     buy_cost=vary_amount(plan.buy_cost, random, 0.92, 1.06),
                     supplier=plan.supplier,
                 )
