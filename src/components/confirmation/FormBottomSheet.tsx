@@ -9,7 +9,7 @@ interface FormBottomSheetProps<
   Values extends FormikValues,
 > extends PropsWithChildren {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   form: Form<Values>;
 }
 

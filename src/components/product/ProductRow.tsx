@@ -1,5 +1,4 @@
 import {compact} from 'es-toolkit';
-import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatMoney, formatSignedMoney} from '../../models/pricing/money';
@@ -29,8 +28,6 @@ interface ProductRowProps {
   hasReasonLine?: boolean;
   maxTitleLines?: number;
   onPress: () => void;
-  /** Replaces the verdict at the end of the row. */
-  children?: ReactNode;
 }
 
 /** A product with its price, verdict and first reason, as a row of a grouped card. */
@@ -42,7 +39,6 @@ export function ProductRow({
   hasReasonLine,
   maxTitleLines = 2,
   onPress,
-  children = verdict && <VerdictFigure verdict={verdict} />,
 }: ProductRowProps) {
   const reasonText =
     verdict &&
@@ -59,7 +55,7 @@ export function ProductRow({
       maxTitleLines={maxTitleLines}
       maxSubtitleLines={3}
       onPress={onPress}>
-      {children}
+      {verdict && <VerdictFigure verdict={verdict} />}
     </ListRow>
   );
 }

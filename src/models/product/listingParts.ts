@@ -64,7 +64,7 @@ export function getSellPrice(
 }
 
 /** Returns the newest fee answer that is exact at the sell price. */
-export function findExactFeeAnswer(
+function findExactFeeAnswer(
   record: ProductRecord,
   options: ListingOptions,
 ): FeeAnswer | undefined {

@@ -9,14 +9,12 @@ import type {IconName} from '../Icon';
 import {IconTile} from '../IconTile';
 import type {Action} from '../TextButton';
 
-export interface EmptyStateProps extends PropsWithChildren {
+interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   tone?: Tone;
   title: string;
   text: string;
   action?: Action;
-  /** For use inside a card. */
-  isCompact?: boolean;
 }
 
 export function EmptyState({
@@ -25,12 +23,11 @@ export function EmptyState({
   title,
   text,
   action,
-  isCompact,
   children,
 }: EmptyStateProps) {
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 76} />
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={76} />
       <AppText
         role="heading"
         variant="title"
@@ -59,7 +56,6 @@ const styles = StyleSheet.create({
     gap: 6,
     padding: spacing.section,
   },
-  compact: {paddingHorizontal: 0, paddingVertical: spacing.small},
   title: {marginTop: 6},
   action: {minWidth: 168, marginVertical: 10},
 });

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
-import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../../../components/confirmation/BottomSheetActions';
+import {FormBottomSheet} from '../../../components/confirmation/FormBottomSheet';
 import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
 import type {PriceSheet} from '../../../types/api';
@@ -29,18 +28,10 @@ export function SupplierBottomSheet({
   });
 
   return (
-    <BottomSheet
+    <FormBottomSheet
       title="Whose sheet is this?"
       subtitle="What you buy from it gets this supplier"
-      hasUnsavedInput={form.isDirty}
-      footer={
-        <BottomSheetActions
-          label="Save"
-          isLoading={form.isSubmitting}
-          error={form.submitError}
-          onPress={form.submitForm}
-        />
-      }>
+      form={form}>
       <TextField
         label="Supplier"
         placeholder="Wholesaler or distributor"
@@ -49,6 +40,6 @@ export function SupplierBottomSheet({
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('supplier')}
       />
-    </BottomSheet>
+    </FormBottomSheet>
   );
 }

@@ -1,5 +1,4 @@
-import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../../../components/confirmation/BottomSheetActions';
+import {FormBottomSheet} from '../../../components/confirmation/FormBottomSheet';
 import {MoneyField} from '../../../components/forms/MoneyField';
 import {AppText} from '../../../components/ui/AppText';
 import {GroupedCard} from '../../../components/ui/GroupedCard';
@@ -46,17 +45,9 @@ export function SkuCostBottomSheet({
   }
 
   return (
-    <BottomSheet
+    <FormBottomSheet
       title="What did it cost?"
-      hasUnsavedInput={form.isDirty}
-      footer={
-        <BottomSheetActions
-          label="Save"
-          isLoading={form.isSubmitting}
-          error={form.submitError}
-          onPress={form.submitForm}
-        />
-      }>
+      form={form}>
       <GroupedCard isInset>
         <ListRow
           title={title ?? sku}
@@ -76,6 +67,6 @@ export function SkuCostBottomSheet({
         Include tax, shipping and prep. It applies to every unit of this SKU
         that has no purchase, and adds nothing to your lists.
       </AppText>
-    </BottomSheet>
+    </FormBottomSheet>
   );
 }
