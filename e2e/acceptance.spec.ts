@@ -10,8 +10,8 @@ import {
   openList,
   openProduct,
   openTab,
+  saveBottomSheet,
   saveSettings,
-  saveSheet,
   shareExport,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
@@ -154,7 +154,7 @@ test('the export of 2 items has a header row and 2 rows', async ({
   await getButton(page, /^Expiration date/).click();
   await device.pickDate('2027-03-01');
   await getButton(page, 'More details').click();
-  await saveSheet(page, {
+  await saveBottomSheet(page, {
     'List name': 'Clearance',
     Quantity: '3',
     'Buy cost': '10',
@@ -208,7 +208,7 @@ test('a quantity edited in airplane mode reaches a second device on reconnect', 
   await device.goOffline();
   await openList(page, 'Clearance');
   await getButton(page, /Magnetic Tiles/).click();
-  await saveSheet(page, {Quantity: '5'});
+  await saveBottomSheet(page, {Quantity: '5'});
   await expect(
     getVisibleText(page, '1 change saved on this phone, waiting to sync'),
   ).toBeVisible();

@@ -4,7 +4,7 @@ import {
   getButton,
   openList,
   openProduct,
-  saveSheet,
+  saveBottomSheet,
   shareExport,
 } from './support/actions';
 import {devClient} from './support/devServer';
@@ -53,7 +53,7 @@ test('a quantity changed on a second phone is in the next export', async ({
   await shareExport(page);
   await openList(secondDevice.page, 'Clearance');
   await getButton(secondDevice.page, /Magnetic Tiles/).click();
-  await saveSheet(secondDevice.page, {Quantity: '5'});
+  await saveBottomSheet(secondDevice.page, {Quantity: '5'});
   await expect(getButton(page, /Magnetic Tiles/)).toContainText('5 × $10.00');
 
   await getButton(page, 'Export').click();
@@ -81,7 +81,7 @@ test.describe('at 11 pm in Pacific/Honolulu', () => {
     await expect(getButton(page, 'Purchase date: Today')).toBeVisible();
     await expect(getButton(page, 'Expiration date: Mar 1, 2027')).toBeVisible();
 
-    await saveSheet(page, {'List name': 'Clearance', 'Buy cost': '10'});
+    await saveBottomSheet(page, {'List name': 'Clearance', 'Buy cost': '10'});
     await expect
       .poll(() => fetchServerItems(session))
       .toMatchObject([

@@ -7,8 +7,8 @@ import {
   getVisibleText,
   openList,
   openProduct,
+  saveBottomSheet,
   saveSettings,
-  saveSheet,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 import {fetchServerItems} from './support/records';
@@ -59,7 +59,7 @@ test.describe('a linked seller', () => {
     await device.goOffline();
     await getButton(page, /^What do you source/).click();
     await page.getByRole('checkbox', {name: 'Used books'}).click();
-    await saveSheet(page, {});
+    await saveBottomSheet(page, {});
     await enableContinuousScan(page);
     await fillTrip(page, 'None', {
       Store: 'Library sale',

@@ -6,8 +6,8 @@ import {
   getField,
   getMetric,
   openProduct,
+  saveBottomSheet,
   saveSettings,
-  saveSheet,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 import {fetchServerItems} from './support/records';
@@ -42,7 +42,7 @@ test('a used book is priced and saved by its own grade', async ({
   await selectUsedGoodCondition(page);
   await expect(getField(page, 'Sell price')).toHaveValue('$28.00');
   await getButton(page, 'Add to buy list').click();
-  await saveSheet(page, {'Buy cost': '2'});
+  await saveBottomSheet(page, {'Buy cost': '2'});
 
   await expect
     .poll(() => fetchServerItems(session))

@@ -8,7 +8,7 @@ import {
   openAuthBrowser,
   openProduct,
   openTab,
-  saveSheet,
+  saveBottomSheet,
   shareExport,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
@@ -24,7 +24,10 @@ import {DEFAULT_PRODUCT} from './support/samples';
 
 const {asin, code} = DEFAULT_PRODUCT;
 
-/** The fake backdates a sale by minutes, which at noon cannot put it before today's purchase. */
+/**
+ * Returns a time zone in which it is noon now, so that a sale that the fake
+ * Amazon backdates by minutes still has today's date.
+ */
 function findTimeZoneAtNoon() {
   const hoursBehindUtc = new Date().getUTCHours() - 12;
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
@@ -70,7 +73,7 @@ test('an entered cost brings a sale into the profit and the export', async ({
 
   await getButton(page, /2 sales have no cost/).click();
   await getButton(page, /Add cost/).click();
-  await saveSheet(page, {'Cost of one unit': '4'});
+  await saveBottomSheet(page, {'Cost of one unit': '4'});
   await getButton(page, 'Back').click();
 
   await expect(getProfitHeadline(page)).toContainText('$30.00');

@@ -17,7 +17,7 @@ import {
   RESTRICTED_PRODUCT,
 } from './support/samples';
 
-/** Completes the open seller link sheet. */
+/** Completes the open seller link bottom sheet. */
 async function authorizeSellerLink(page: Page) {
   const authBrowser = await openAuthBrowser(page, 'Continue to Amazon');
   await getButton(authBrowser, 'Authorize').click();

@@ -15,7 +15,7 @@ function scrollHorizontally(event: WheelEvent) {
   event.currentTarget.scrollLeft += event.deltaY;
 }
 
-/** The dev server's sample barcodes. Tapping one holds it up to the camera. */
+/** The dev server's sample barcodes. Tapping one makes the fake camera read it. */
 export function SampleStrip({apiUrl}: {apiUrl: string}) {
   const [samples, setSamples] = useState<Sample[]>([]);
 

@@ -19,7 +19,7 @@ const DEFAULT_SETTINGS: CameraSettings = {
 const settingsListeners = new Set<() => void>();
 const frameListeners = new Set<(reads: BarcodeRead[]) => void>();
 
-// Stored, because a phone's permission outlives the app's process.
+// Stored, because a phone keeps the permission when the app restarts.
 let settings: CameraSettings = {
   ...DEFAULT_SETTINGS,
   ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),

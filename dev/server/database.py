@@ -4,7 +4,10 @@ from psycopg.sql import SQL, Identifier
 
 
 def create_database_if_missing(database_url: str) -> None:
-    """Raises psycopg.Error if the server is unreachable or the role may not create databases."""
+    """Create the database unless it exists.
+
+    Raises psycopg.Error if the server is unreachable or the role may not create databases.
+    """
     try:
         psycopg.connect(database_url).close()
     except psycopg.OperationalError:

@@ -106,7 +106,7 @@ class FakeOidcProvider:
     async def submit_sign_in(
         self, request: Annotated[AuthorizationRequest, Query()], email: Annotated[str, Form()] = ""
     ) -> Response:
-        """An empty `email` means that the user cancelled."""
+        """Redirect with a code for `email`. An empty `email` means that the user cancelled."""
         fields = {"state": request.state}
         if email:
             fields["code"] = secrets.token_urlsafe()

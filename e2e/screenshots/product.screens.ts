@@ -4,8 +4,8 @@ import {
   enterBarcode,
   getBottomSheet,
   openTab,
+  saveBottomSheet,
   saveSettings,
-  saveSheet,
 } from '../support/actions';
 import {createSession, setSwitches} from '../support/devServer';
 import {test} from '../support/fixtures';
@@ -102,9 +102,12 @@ test('breakdown and the other channel', async ({page}) => {
   await openTab(page, 'Settings');
   await pressButton(page, /^Storage and placement/);
   await selectOption(page, /^I pay for placement/);
-  await saveSheet(page, {'Months in storage': '2'});
+  await saveBottomSheet(page, {'Months in storage': '2'});
   await pressButton(page, /^Your postage/);
-  await saveSheet(page, {'First pound': '6', 'Each further pound': '1.50'});
+  await saveBottomSheet(page, {
+    'First pound': '6',
+    'Each further pound': '1.50',
+  });
   await openTab(page, 'Scan');
 
   await loadProduct(page, DEFAULT_PRODUCT.code);
@@ -120,7 +123,7 @@ test('pack, discount and self-shipping', async ({page}) => {
   await fillField(page, 'Tag price', '4');
   await captureScreen(page, 'product-multipack');
   await pressButton(page, /^Pack size/);
-  await captureScreen(page, 'product-pack-sheet');
+  await captureScreen(page, 'product-pack-bottom-sheet');
   await closeBottomSheet(page);
   await pressButton(page, 'Scan next');
 
@@ -128,10 +131,10 @@ test('pack, discount and self-shipping', async ({page}) => {
   await pressButton(page, /^Discount and tax/);
   await selectOption(page, /^50%/);
   await fillField(page, 'Sales tax', '8.25');
-  await captureScreen(page, 'product-discount-sheet');
+  await captureScreen(page, 'product-discount-bottom-sheet');
   await pressButton(page, 'Apply');
   await pressButton(page, /^Shipping/);
-  await captureScreen(page, 'product-channel-sheet');
+  await captureScreen(page, 'product-channel-bottom-sheet');
   await selectOption(page, /^I ship/);
   await getBottomSheet(page).waitFor({state: 'hidden'});
   await fillField(page, 'Tag price', '20');
@@ -144,7 +147,7 @@ test('condition, offers, variations and history', async ({page}) => {
   await loadProduct(page, BOOK_CODE);
   await pressButton(page, /^Condition/);
   await waitForText(page, 'From $28.00');
-  await captureScreen(page, 'product-condition-sheet');
+  await captureScreen(page, 'product-condition-bottom-sheet');
   await selectOption(page, /^Used, good/);
   await pressButton(page, 'See all offers');
   await captureScreen(page, 'product-used-offers');
@@ -226,6 +229,6 @@ test.describe('another account', () => {
     await scrollPage(page, 550);
     await captureScreen(page, 'product-scrolled');
     await pressButton(page, /^Your purchases/);
-    await captureScreen(page, 'product-ownership-sheet');
+    await captureScreen(page, 'product-ownership-bottom-sheet');
   });
 });

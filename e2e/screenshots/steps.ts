@@ -31,7 +31,7 @@ export async function waitForText(page: Page, text: string) {
   await page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
-/** Presses the last match, which is the one in the topmost screen or sheet. */
+/** Presses the last match, which is the one in the topmost screen or bottom sheet. */
 export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).last().click();
 }

@@ -63,17 +63,17 @@ export async function saveSettings(
   await openTab(page, 'Scan');
 }
 
-/** Fills fields of the open sheet, saves it and waits until it has closed. */
-export async function saveSheet(
+/** Fills fields of the open bottom sheet, saves it and waits until it has closed. */
+export async function saveBottomSheet(
   page: Page,
   valuesByLabel: Record<string, string>,
 ) {
-  const sheet = getBottomSheet(page);
+  const bottomSheet = getBottomSheet(page);
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    await getField(sheet, label).fill(value);
+    await getField(bottomSheet, label).fill(value);
   }
-  await getButton(sheet, 'Save').click();
-  await expect(sheet).toBeHidden();
+  await getButton(bottomSheet, 'Save').click();
+  await expect(bottomSheet).toBeHidden();
 }
 
 /** Adds the product with `code` to a buy list, from and back to the Scan tab. */
@@ -84,7 +84,7 @@ export async function addItem(
 ) {
   await openProduct(page, code);
   await getButton(page, 'Add to buy list').click();
-  await saveSheet(page, valuesByLabel);
+  await saveBottomSheet(page, valuesByLabel);
   await getButton(page, 'Scan next').click();
 }
 
@@ -93,7 +93,7 @@ export async function openList(page: Page, listName: string) {
   await getVisibleText(page, listName).click();
 }
 
-/** Presses Share in the open export sheet and returns the file's content. */
+/** Presses Share in the open export bottom sheet and returns the file's content. */
 export async function shareExport(page: Page) {
   const downloadPromise = page.waitForEvent('download');
   await getButton(page, 'Share').click();

@@ -3,8 +3,8 @@ import type {Keychain, KeyValueStorage} from '../../src/platform/platform';
 const SECRET_KEY = 'keychainSecret';
 
 /**
- * One app process's access to `values`, which outlive it. After the crash no
- * write applies and none returns, which stops the process's tasks.
+ * One app process's access to `values`, which persist between processes. After
+ * the crash, writes neither apply nor resolve, which stops the process's tasks.
  */
 export class CrashingStorage implements KeyValueStorage, Keychain {
   writeCountUntilCrash = Infinity;

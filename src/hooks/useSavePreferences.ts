@@ -3,7 +3,10 @@ import type {Preferences} from '../models/preferences';
 import {useAppDispatch} from '../store/hooks';
 import {savePreferences} from '../store/profile.thunks';
 
-/** A preference applies even if storing it fails, so the failure is only reported. */
+/**
+ * Returns a function that saves preferences. They apply even if storing fails,
+ * so that failure is only reported.
+ */
 export function useSavePreferences(): (changes: Partial<Preferences>) => void {
   const {crashReporter} = usePlatform();
   const dispatch = useAppDispatch();

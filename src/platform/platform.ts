@@ -118,7 +118,7 @@ export interface Platform {
   openSettings: () => Promise<void>;
   shareFiles: (files: CsvFile[]) => Promise<ShareResult>;
   removeSharedFiles: () => Promise<void>;
-  /** Picks a CSV, TSV or XLSX file. Resolves to null if the user cancels. */
+  /** Picks a CSV, TSV, XLS or XLSX file. Resolves to null if the user cancels. */
   pickSpreadsheet: () => Promise<PickedDocument | null>;
   triggerHaptic: (type: HapticType) => void;
   playSound: (name: SoundName) => void;

@@ -12,6 +12,7 @@ const READ_TIMEOUT_MS = 60_000;
 
 export type PriceSheetApi = ReturnType<typeof createPriceSheetApi>;
 
+/** Creates the query options and requests of the price sheet routes. */
 export function createPriceSheetApi(apiClient: ApiClient) {
   return {
     listQuery: queryOptions({

@@ -83,6 +83,10 @@ export function buildCatalogUpdate(
   };
 }
 
+/**
+ * Converts `detail` to an answer for each known part, and a failed request for
+ * each failed one.
+ */
 export function buildDetailUpdate(
   sellerLink: SellerLink,
   detail: ProductDetail,

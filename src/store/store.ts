@@ -42,7 +42,7 @@ export function createStore(services: ThunkServices) {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: services},
-        // Both checks walk every stored item on every action.
+        // Disabled, because both traverse every stored item on every action.
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -60,7 +60,8 @@ export function createSyncEngine(
 
   async function syncAll(): Promise<void> {
     await Promise.all([
-      // A new clock offset corrects the stamps of the unsent entries.
+      // The state is pulled first, because a new clock offset corrects the stamps
+      // of the unsent entries.
       updateServerState().then(syncOutbox, onError),
       syncBuyLists(),
       syncParameters(),

@@ -85,7 +85,7 @@ export function createSyncScheduler({
       onTopic: topic => {
         void tasksByTopic[topic]?.();
       },
-      // An HTTP request refreshes the token, or ends the session.
+      // Any HTTP request will do: it refreshes the token, or ends the session.
       onUnauthorized: () => {
         void engine.syncAccount();
       },

@@ -22,7 +22,7 @@ const TEST_CONFIG = {
   apiUrl: 'https://api.test',
   privacyPolicyUrl: 'https://aisleworth.test/privacy',
 };
-/** Longer than a sheet's transition, and shorter than any debounce or retry. */
+/** Longer than a bottom sheet's transition, and shorter than any debounce or retry. */
 const SETTLE_DURATION_MS = 300;
 
 export interface RenderOptions extends Partial<ServerData> {
@@ -80,7 +80,7 @@ export async function advanceTime(
   }
 }
 
-/** Presses the last match, which is the one in the topmost screen or sheet. */
+/** Presses the last match, which is the one in the topmost screen or bottom sheet. */
 export async function pressControl(
   name: string | RegExp,
   role = 'button',
@@ -97,7 +97,7 @@ export function getField(label: string) {
   return getLast(screen.getAllByLabelText(label));
 }
 
-/** Returns queries that see only the open sheet, and not the screen behind it. */
+/** Returns queries that see only the open bottom sheet, and not the screen behind it. */
 export function getBottomSheet() {
   return within(screen.UNSAFE_getByType(Modal));
 }

@@ -21,7 +21,7 @@ export async function renderProductDetail(options?: RenderOptions) {
   return app;
 }
 
-/** Renders the app and opens the Add sheet with a cost of 10.00. */
+/** Renders the app and opens the purchase form with a cost of 10.00. */
 export async function renderAddBottomSheet(options?: RenderOptions) {
   const app = await renderProductDetail({lists: [buildList()], ...options});
   await fillField('Buy cost', '10');
@@ -91,7 +91,7 @@ export async function signIn({platform}: RenderedApp): Promise<void> {
   await pressControl('Continue with Google');
 }
 
-/** Gives consent on Amazon's page, from the open seller link sheet. */
+/** Gives consent on Amazon's page, from the open seller link bottom sheet. */
 export async function authorizeSellerLink({
   platform,
 }: RenderedApp): Promise<void> {

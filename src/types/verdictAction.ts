@@ -1,4 +1,4 @@
-/** What the user can do to settle a reason of a verdict. */
+/** An action with which the user can resolve one of a verdict's reasons. */
 export type VerdictAction =
   | 'retry'
   | 'link'

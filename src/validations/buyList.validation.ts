@@ -57,6 +57,10 @@ export const purchaseCostSchema = v.object({
   quantity: quantitySchema,
 });
 
+/**
+ * Creates the purchase form's schema, which refuses a date after
+ * `maxPurchaseDate`.
+ */
 export function createPurchaseFormSchema(maxPurchaseDate: string) {
   return v.pipe(
     v.object({

@@ -32,7 +32,8 @@ export const discountSchema = v.pipe(
 
 export const profitFormSchema = v.object({
   shelfPrice: allowBlank(moneySchema),
-  // These two are null until the user types over the prefilled amount.
+  // `sellPrice` and `postage` are null until the user types over the prefilled
+  // amount.
   sellPrice: v.nullable(allowBlank(priceSchema)),
   postage: v.nullable(allowBlank(moneySchema)),
   quantity: quantitySchema,

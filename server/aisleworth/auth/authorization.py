@@ -33,6 +33,7 @@ logger = structlog.get_logger()
 async def start_authorization(
     context: AppContext, clients: OidcClientsByProvider, *, start: SignInStart
 ) -> RedirectResponse:
+    """Store a sign-in request, and redirect the browser to the identity provider."""
     check_redirect_uri(context.settings, start.redirect_uri)
     state = generate_token()
     request = AuthorizationRequestRecord(

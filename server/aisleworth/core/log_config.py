@@ -12,6 +12,7 @@ from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
 
 def configure_logging() -> None:
+    """Send the logs of structlog and of the standard library through one JSON formatter."""
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
@@ -37,7 +38,7 @@ def configure_logging() -> None:
     # Otherwise a record that fails to render is printed raw, with its arguments.
     logging.raiseExceptions = False
     logging.getLogger("aisleworth").setLevel(logging.INFO)
-    # It warns on each tick that finds a long job still running.
+    # APScheduler warns on each tick that finds a long job still running.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
 
 

@@ -52,7 +52,7 @@ def _normalize_timestamp(value: datetime) -> datetime:
 
 
 def _reject_unix_time(value: object) -> object:
-    """Pydantic would read a number, also one in a string, as seconds since the epoch."""
+    """Reject a number or numeric string, which Pydantic would read as a Unix time."""
     if isinstance(value, date) or (isinstance(value, str) and ISO_DATE_PATTERN.match(value)):
         return value
     raise ValueError("expected an ISO 8601 string that starts with YYYY-MM-DD")

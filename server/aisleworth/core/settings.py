@@ -83,7 +83,7 @@ class Settings(DatabaseSettings):
     amazon_client_secret: Secret
     amazon_refresh_token: Secret
     amazon_is_draft_application: bool = False
-    # Multiplies Amazon's published rates. Just below 1, network jitter causes no throttling.
+    # Multiplies Amazon's published rates. It is below 1 so that network jitter causes no 429.
     amazon_rate_limit_factor: float = Field(default=0.97, gt=0)
     amazon_api_url: BaseUrl = "https://sellingpartnerapi-na.amazon.com"
     amazon_token_url: BaseUrl = Field(default="https://api.amazon.com/auth/o2/token")

@@ -15,6 +15,7 @@ RESULT_PAGE_SIZE = 500
 async def list_row_results(
     context: AppContext, *, user_id: UUID, sheet_id: UUID, query: RowResultQuery
 ) -> RowResultPage:
+    """Return one page of results: by revision if `query.after_revision` is set, else by row."""
     row_number, revision = PriceSheetRowRecord.row_number, PriceSheetRowRecord.result_revision
     statement = select(PriceSheetRowRecord.result, revision).filter_by(sheet_id=sheet_id)
     if query.checked_only:

@@ -27,7 +27,7 @@ def mark_database_restored(connection: Connection) -> None:
 
     Each phone then uploads its records and pulls all of them again.
     """
-    # Revisions rise by less than one a microsecond, so the time exceeds every earlier revision.
+    # This exceeds every earlier revision, because no user makes one write per microsecond.
     now_microseconds = time.time_ns() // 1000
     connection.execute(insert(RestoreRecord).values(id=now_microseconds))
     for model in (BuyListRecord, BuyItemRecord, ParametersRecord):
@@ -46,7 +46,8 @@ async def merge_uploaded_records(
         for buy_list in records.lists:
             await _merge_record(transaction, BuyListRecord, buy_list)
         for item in records.items:
-            # A phone can pull an item before its list. The phone that wrote it uploads both.
+            # Skip an item whose list this phone had not pulled. The phone that wrote it uploads
+            # both.
             if await transaction.session.get(BuyListRecord, (user_id, item.list_id)):
                 await _merge_record(transaction, BuyItemRecord, item)
         if records.parameters is not None:

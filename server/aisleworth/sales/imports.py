@@ -12,9 +12,9 @@ from aisleworth.sales.models import SalesImportRecord
 from aisleworth.sales.schemas import ImportStatus, SalesImport
 from aisleworth.seller_links.models import SellerLinkRecord
 
-# No span of 18 months is longer.
+# The maximum number of days in 18 months.
 HISTORY_DURATION = timedelta(days=550)
-# Amazon allows 180. Shorter windows give finer progress, and the history still takes only five.
+# Amazon allows 180 days. A shorter window reports progress more often, and five cover the history.
 MAX_WINDOW_DAYS = 120
 
 

@@ -29,7 +29,7 @@ from aisleworth.seller_links.access import load_amazon_access
 from aisleworth.seller_links.models import SellerLinkRecord
 from aisleworth.seller_links.throttling import Priority
 
-# Each can hold a database connection, and requests need the rest of the pool.
+# Each import can hold a database connection, and requests need the rest of the pool.
 MAX_IMPORTS_PER_PROCESS = 4
 IMPORT_INTERVAL_SECONDS = 3600
 FIRST_RETRY_DELAY_SECONDS = 5

@@ -88,7 +88,7 @@ class PurchaseMatcher:
         if movement.unit_count < 0:
             return self._return_units(movement, returnable_units)
         if movement.unit_count == 0:
-            # A refund of money only belongs to the purchase that its order was matched to.
+            # A refund that returns no unit goes to the purchase that its order was matched to.
             purchase = returnable_units[-1] if returnable_units else None
             return [self._move_units(movement.seller_sku, purchase, unit_count=0)]
         return self._take_units(movement, returnable_units)

@@ -38,7 +38,7 @@ class Throttle:
         bucket = self.build_bucket(operation)
         max_wait_seconds = MAX_WAIT_SECONDS[self.priority]
         if self.priority is Priority.BACKGROUND:
-            # Treating the same bucket as half its size leaves the other half for live scans.
+            # A job may use only half of the bucket's burst. The rest is kept for live scans.
             half_bucket = replace(bucket, burst=max(1, bucket.burst // 2))
             await half_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
         elif await self._try_acquire_user_share(bucket):

@@ -22,7 +22,7 @@ async def hang_upstream_calls(upstream, context):
 
     upstream.post(context.settings.amazon_token_url).side_effect = hang_until_recovery
     yield
-    # A shared call outlives its request, and must end before the app closes.
+    # A shared call continues after its request times out, and must end before the app closes.
     recovery.set()
     await asyncio.gather(*asyncio.all_tasks() - {asyncio.current_task()}, return_exceptions=True)
 

@@ -133,7 +133,7 @@ export function ChartPlaceholder({
 }
 
 const styles = StyleSheet.create({
-  // With the gap above the chart, this margin holds the tooltip.
+  // This margin and the parent's gap leave space for the tooltip.
   chart: {marginTop: spacing.small},
   fill: {flex: 1},
   plot: {pointerEvents: 'box-only'},

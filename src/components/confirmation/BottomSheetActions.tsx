@@ -14,7 +14,7 @@ interface BottomSheetActionsProps {
   isDestructive?: boolean;
 }
 
-/** Cancel and a sheet's main action, below that action's last failure. */
+/** A bottom sheet's Cancel and main buttons, with `error` shown above them. */
 export function BottomSheetActions({
   error,
   isDestructive,

@@ -98,7 +98,7 @@ function describeDataProblem(
     case 'loading':
       return {
         icon: 'time-outline',
-        // Several names would wrap, and move the page when they are answered.
+        // A longer text would wrap, and the page would shift as the parts arrive.
         text:
           parts.length > 2
             ? 'Asking Amazon…'

@@ -43,7 +43,7 @@ export function usePurchaseForm(options: PurchaseFormOptions) {
   const {initialValues, currency, asin} = options;
   const dispatch = useAppDispatch();
   const today = useToday();
-  // A date that a phone in a later time zone saved stays valid.
+  // A saved date stays valid, even if another time zone put it after `today`.
   const schema = createPurchaseFormSchema(
     initialValues.purchaseDate > today ? initialValues.purchaseDate : today,
   );

@@ -1,7 +1,7 @@
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Notice} from '../ui/feedback/Notice';
 
-/** `detail` says what being offline means on this screen. */
+/** A notice that shows while offline. `detail` says what that means on this screen. */
 export function OfflineNotice({detail}: {detail: string}) {
   if (useIsOnline()) {
     return null;

@@ -20,8 +20,9 @@ const FEE_REQUEST_DEBOUNCE_MS = 400;
 const FEE_PARTS = ['feeEstimate'] as const;
 
 /**
- * Requests those of `partNames` that `listPartsToRecheck` names: on mount, on
- * reconnection, in the foreground again, and when `options` or the seller link change.
+ * Requests the parts in `partNames` that `listPartsToRecheck` returns. It runs
+ * on mount, on reconnection, on return to the foreground, and when `options` or
+ * the seller link change.
  */
 export function usePartRequests(
   asin: string,
@@ -72,7 +73,7 @@ export function usePartRequests(
 
   return {
     productState,
-    /** The fees, while their request for a typed sell price is being debounced. */
+    /** Holds `feeEstimate` while its request for a typed sell price is debounced. */
     queuedParts: sellPrice === options.sellPrice ? NO_PARTS : FEE_PARTS,
     error: failedRequest?.error ?? null,
     retry: () => recheckParts(partNames),

@@ -110,7 +110,7 @@ function buildInventoryLabFiles(
       parts.length > 1 ? `${title} part ${index + 1}` : title,
       INVENTORY_LAB_COLUMNS,
       partItems,
-      // An importer can read the mark as part of the first header.
+      // An importer can read a byte order mark as part of the first header.
       {hasByteOrderMark: false},
     ),
   );

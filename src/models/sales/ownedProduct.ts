@@ -10,7 +10,7 @@ export interface OwnedProduct {
   purchases: BuyItem[];
   /** Null if Amazon reports neither stock nor sales, or nothing was imported. */
   sales: ProductSales | null;
-  /** The units that are gone from each recent or self-shipped purchase. */
+  /** The units sold or otherwise removed, for each recent or self-shipped purchase. */
   matchedCountsByItemId: Record<string, number>;
 }
 

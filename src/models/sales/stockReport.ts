@@ -18,7 +18,7 @@ export interface RestockCandidate {
   sales: ProductSales;
   lastPurchase: BuyItem | undefined;
   profitPerUnit: Big;
-  /** Of the units at Amazon, inbound and at home. */
+  /** How many days the units at Amazon, inbound and at home will last. */
   daysOfSupply: number;
 }
 
@@ -41,6 +41,10 @@ export interface StockReport {
   staleInventory: StaleProduct[];
 }
 
+/**
+ * Totals the stock of `products`, and lists the restock candidates and stale
+ * inventory.
+ */
 export function buildStockReport(
   products: readonly ImportedProduct[],
   parameters: UserParameters,

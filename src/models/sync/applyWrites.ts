@@ -105,7 +105,10 @@ export function applyWrites(
   return changed;
 }
 
-/** As on the server, `buyCost` alone clears `costBasis`, and `weightLb` `unitCosts`. */
+/**
+ * Clears fields as the server does: `costBasis` if `buyCost` is written without
+ * it, and `unitCosts` if `weightLb` is written without it.
+ */
 function addDependentFields(
   changes: Partial<EditableItemFields>,
 ): Partial<EditableItemFields> {

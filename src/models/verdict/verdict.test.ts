@@ -10,7 +10,7 @@ import {
   getRecommendedMaxPrice,
   isUnsellable,
   isWorthBuying,
-  shouldRequestScarceData,
+  shouldRequestChecks,
 } from './verdict';
 
 const RESTRICTED = {
@@ -122,9 +122,9 @@ it.each<[boolean, string, VerdictOptions]>([
   [false, 'loading fees', {listing: {feeEstimate: {status: 'loading'}}}],
   [false, 'a Skip', SKIP],
 ])(
-  'shouldRequestScarceData is %s for %s',
+  'shouldRequestChecks is %s for %s',
   (expectedResult, _description, options) => {
-    expect(shouldRequestScarceData(buildVerdict(options))).toBe(expectedResult);
+    expect(shouldRequestChecks(buildVerdict(options))).toBe(expectedResult);
   },
 );
 

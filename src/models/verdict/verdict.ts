@@ -120,7 +120,7 @@ export function getRecommendedMaxPrice(verdict: Verdict): Big | null {
  * Returns whether to request the offers and FBA eligibility, which have low
  * rate limits. It is false until the price and fees have ruled out a Skip.
  */
-export function shouldRequestScarceData(verdict: Verdict): boolean {
+export function shouldRequestChecks(verdict: Verdict): boolean {
   return verdict.status !== 'skip' && !isLoadingFigures(verdict);
 }
 

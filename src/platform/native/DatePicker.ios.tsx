@@ -4,8 +4,8 @@ import {StyleSheet, Text, TouchableOpacity, View} from 'react-native';
 import type {DatePickerProps} from '../platform';
 
 /**
- * The inline calendar also reports a date when the user only changes its month
- * or year, so it stays open until Done.
+ * The inline calendar of iOS. It stays open until Done, because it also reports
+ * a date when the user only changes the month or year.
  */
 export function DatePicker({
   value,

@@ -44,7 +44,10 @@ function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   };
 }
 
-/** With no `dsn`, Sentry is not started and the reporter sends nothing. */
+/**
+ * Starts Sentry and returns the crash reporter. With no `dsn`, Sentry stays off
+ * and the reporter sends nothing.
+ */
 export function startCrashReporter(dsn: string | undefined): CrashReporter {
   if (dsn) {
     Sentry.init({

@@ -14,8 +14,8 @@ import type {CsvFile, ShareResult} from '../platform';
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
 /**
- * A receiving app can read a file after the share sheet closes, so an export's
- * files remain until the next export or sign-out.
+ * Removes the files of the last export. It runs at the next export or sign-out,
+ * because a receiving app can read a file after the share sheet closes.
  */
 export async function removeSharedFiles() {
   if (await exists(EXPORT_DIRECTORY)) {

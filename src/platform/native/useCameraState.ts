@@ -6,6 +6,10 @@ import {
 
 import type {CameraPermission, CameraState} from '../platform';
 
+/**
+ * Returns the camera permission, and whether the phone has a back camera and a
+ * torch.
+ */
 export function useCameraState(): CameraState {
   const {
     hasPermission,

@@ -94,7 +94,7 @@ describe('a used grade on Product Detail', () => {
     expect(screen.getByText('Restricted')).toBeOnTheScreen();
   });
 
-  it('prefills the Add sheet', async () => {
+  it('prefills the purchase form', async () => {
     await pressControl('Add to buy list');
     await pressControl('More details');
 
@@ -128,7 +128,7 @@ it('shows neither the New price nor its offers while a used grade loads', async 
   expect(screen.queryByText(/\$25\.00|9 offers/)).toBeNull();
 });
 
-describe('a used grade in the Add sheet', () => {
+describe('a used grade in the purchase form', () => {
   let server: FakeServer;
 
   beforeEach(async () => {

@@ -49,7 +49,7 @@ describe('while the price and fees load', () => {
     expect(screen.getByText('$7.00')).toBeOnTheScreen();
   });
 
-  it('keeps a list price that is typed in the Add sheet', async () => {
+  it('keeps a list price that is typed in the purchase form', async () => {
     await pressControl('Add to buy list');
     await fillField('List price', '27');
 

@@ -67,7 +67,7 @@ export function createSessionStore(
     ]);
     const restored =
       secret === null ? null : readCredentials(JSON.parse(secret));
-    // The iOS keychain outlives an uninstall, and the app's storage does not.
+    // Uninstalling on iOS erases the app's storage, but not its keychain items.
     if (restored && restored.userId === storedValues[USER_ID_KEY]) {
       credentials = restored;
       setState({status: 'signedIn', userId: restored.userId});

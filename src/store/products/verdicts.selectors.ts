@@ -20,7 +20,7 @@ import type {Ownership} from '../../models/verdict/ownership';
 import {
   combineVerdicts,
   evaluateVerdict,
-  shouldRequestScarceData,
+  shouldRequestChecks,
   type Verdict,
 } from '../../models/verdict/verdict';
 import type {UserParameters} from '../../types/api';
@@ -44,7 +44,7 @@ export interface ScanResult {
   isFinal: boolean;
 }
 
-/** A product on which the scarce requests, offers and eligibility, are worth spending. */
+/** A product that could be worth buying, whose offers or FBA eligibility are stale. */
 export interface CheckCandidate {
   asin: string;
   inputs: ScanInputs;
@@ -124,7 +124,7 @@ export function selectCheckCandidate(
     asOf,
     queuedParts: NO_PARTS,
   });
-  return verdict && shouldRequestScarceData(verdict)
+  return verdict && shouldRequestChecks(verdict)
     ? {asin, inputs, verdict}
     : null;
 }

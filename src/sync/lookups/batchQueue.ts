@@ -35,7 +35,10 @@ export function createBatchQueue(
     );
   }
 
-  /** Amazon limits requests and not codes, so concurrent partial batches would waste its rate limit. */
+  /**
+   * Returns whether another batch may start. Amazon limits requests and not
+   * codes, so concurrent partial batches would waste its rate limit.
+   */
   function canStartBatch(): boolean {
     return (
       batchesInFlight.size < MAX_CONCURRENT_BATCHES &&

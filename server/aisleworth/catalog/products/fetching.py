@@ -16,9 +16,9 @@ from aisleworth.integrations.transport import UpstreamTimeoutError
 from aisleworth.seller_links.callers import Caller
 from aisleworth.seller_links.throttling import Priority
 
-# With one item this gives 4.5 s, in which a call that is allowed every 2 s can be tried twice.
+# One item gets 4.5 s in all: enough for two attempts at a call that Amazon allows every 2 s.
 BASE_TIMEOUT_SECONDS = 4
-# Large batches come several at a time, and queue behind each other.
+# A batch gets longer, because the app sends several at once and they wait for one rate limit.
 TIMEOUT_SECONDS_PER_ITEM = 0.5
 
 Value = TypeVar("Value")

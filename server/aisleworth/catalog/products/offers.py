@@ -1,4 +1,4 @@
-"""The cached offers of listings. Amazon's rate limit makes them the scarcest part of a lookup."""
+"""The cached offers of listings, which have the lowest rate limit of any part of a lookup."""
 
 from collections.abc import Sequence
 from functools import partial

@@ -25,8 +25,8 @@ from aisleworth.integrations.amazon.operations import GET_COMPETITIVE_PRICING
 from aisleworth.seller_links.access import AmazonAccess
 from aisleworth.seller_links.batching import BatchCall, RequestBatcher
 
-# A price can need several calls in sequence, which together get this many times a part's timeout.
-# With the fees' timeout added, that must stay within the deadline of the request.
+# Multiplies the timeout for a price, which can need several calls in sequence. The price and fee
+# timeouts together must stay within the request's deadline.
 PRICE_TIMEOUT_FACTOR = 1.5
 
 _buy_box_cache = ResponseCache[str, BuyBoxes]("buy_boxes", TypeAdapter(BuyBoxes))

@@ -1,4 +1,4 @@
-"""The rates that the operator edits. docs/operations.md describes each table."""
+"""The rates that the operator edits. docs/rates.md describes each table."""
 
 from decimal import Decimal
 

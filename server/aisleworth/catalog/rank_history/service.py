@@ -56,6 +56,7 @@ _SELECT_SUMMARIES = (
 async def get_rank_history(
     context: AppContext, *, marketplace_id: MarketplaceId, asin: str
 ) -> RankHistory:
+    """Return the last HISTORY_DAY_COUNT days of snapshots of `asin`, with their statistics."""
     start_date, end_date = _get_start_date(HISTORY_DAY_COUNT), get_utc_today()
     async with context.autocommit_database() as session:
         rows = await session.scalars(

@@ -37,8 +37,8 @@ REASONS_BY_CODE = {
     for reason, numbers in CODE_NUMBERS_BY_REASON.items()
     for number in numbers
 }
-# These describe the calling seller's account or settings (tax documents, standing, barcode
-# preference, brand registry), so the operator's say nothing about the product.
+# These codes describe the calling seller's account (tax documents, standing, barcode preference,
+# brand registry), not the product. They are ignored in a call with the operator's credential.
 ACCOUNT_CODES = {
     f"FBA_INB_{number:04}" for number in (6, 34, 35, 36, 37, 65, 68, 98, 99, 100, 104, 342, 465)
 }

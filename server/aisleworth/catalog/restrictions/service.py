@@ -111,7 +111,7 @@ async def _get_reasons(
         )
 
     reasons = await get_entry(fetched_after=started_at if bypass_cache else None)
-    # An approval can be granted at any moment, so a cached demand for one is checked again.
+    # Approval can be granted at any time, so a cached APPROVAL_REQUIRED is fetched again.
     needs_approval = any(reason.code == "APPROVAL_REQUIRED" for reason in reasons.value)
     if needs_approval and reasons.fetched_at < started_at:
         return await get_entry(fetched_after=started_at)

@@ -23,7 +23,7 @@ class TokenBucketRecord(Base):
     __tablename__ = "token_buckets"
     __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
-    # Hashed because keys contain user and seller ids, which must not outlive an account.
+    # Hashed, because keys contain user and seller ids and can remain after an account's deletion.
     key_hash: Mapped[str] = mapped_column(primary_key=True)
     full_at: Mapped[datetime]
 

@@ -69,7 +69,7 @@ class SmtpMailSender:
 
 
 def create_smtp_sender(settings: Settings) -> MailSender | None:
-    """Return None if SMTP_HOST is not set."""
+    """Create the sender from the SMTP settings, or return None if SMTP_HOST is not set."""
     if not settings.smtp_host or not settings.smtp_from_address:
         return None
     return SmtpMailSender(

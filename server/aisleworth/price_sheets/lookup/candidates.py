@@ -1,4 +1,4 @@
-"""Decides which listings are worth Amazon's scarce calls: restriction, offers and eligibility."""
+"""Decides which listings get the slow checks: restriction, offers and FBA eligibility."""
 
 from decimal import Decimal
 

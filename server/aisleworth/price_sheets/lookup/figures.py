@@ -24,7 +24,7 @@ from aisleworth.seller_links.schemas import SellerLinkStatus
 
 # One of Amazon's batch calls.
 CHUNK_SIZE = 20
-# A chunk can wait 10 s for the offers of a product with no buy box. Later ones go on meanwhile.
+# Chunks overlap, because one can wait 10 s for the offers of a product with no buy box.
 CONCURRENT_CHUNK_COUNT = 10
 # Above this failure ratio, the chunk is retried. Below it, the second pass retries the failed rows.
 MAX_FAILURE_RATIO = 0.1

@@ -26,6 +26,7 @@ class Layout:
 
 
 def build_layout(table: Table) -> Layout:
+    """Split `table` into sections at each new header, merge them, and list the skipped rows."""
     rows = table.rows
     first_header = find_first_header(rows)
     has_several_columns = any(sum(map(bool, row.cells)) > 1 for row in rows)

@@ -87,7 +87,7 @@ def _select_sales(is_in_store: ColumnElement[bool], recent_start: date) -> Subqu
     is_recent = LedgerEntryRecord.date >= recent_start
     is_recent_with_cost = and_(is_recent, LedgerEntryRecord.buy_cost.is_not(None))
     unit_count = func.sum(LedgerEntryRecord.unit_count)
-    # Null unless more units were sold than refunded.
+    # The net units sold with a known cost, or NULL if refunds equal or exceed the sales.
     costed_count = func.nullif(func.greatest(unit_count.filter(is_recent_with_cost), 0), 0)
     profit = func.sum(LedgerEntryRecord.profit).filter(is_recent_with_cost)
     buy_cost = func.sum(LedgerEntryRecord.buy_cost).filter(is_recent_with_cost)
@@ -112,7 +112,10 @@ def _select_sales(is_in_store: ColumnElement[bool], recent_start: date) -> Subqu
 async def _count_matched_units(
     session: AsyncSession, scope: ReportScope, recent_start: date
 ) -> dict[UUID, int]:
-    """Count the matched units of the purchases whose rest may be at the seller's home."""
+    """Count the matched units of each recent or self-shipped purchase, by item id.
+
+    The app subtracts them to find the units that are still at the seller's home.
+    """
     item_ids = select(BuyItemRecord.id).where(
         BuyItemRecord.user_id == scope.user_id,
         or_(

@@ -68,7 +68,7 @@ async def build_summary(database: Database, scope: ReportScope, period: Period) 
     named_skus = [sku for sku in skus if sku.sku != MISSING_IDENTIFIER]
     unnamed_proceeds = sum(sku.net_proceeds for sku in skus if sku.sku == MISSING_IDENTIFIER)
     uncosted_unit_count = sum(
-        # A refund alone, even of money only, also stands for a unit that was sold.
+        # A SKU with only a refund counts as at least one unit, even if none was returned.
         max(sku.sold_count, sku.refunded_count, 1)
         for sku in named_skus
         if sku.unit_cost is None

@@ -26,25 +26,25 @@ async function renderProduct(summary?: Partial<EbaySummary>) {
   return app;
 }
 
-function openSheet(): Promise<void> {
+function openEbayBottomSheet(): Promise<void> {
   return pressControl('Second marketplace');
 }
 
-async function renderSheet(summary?: Partial<EbaySummary>) {
+async function renderEbayBottomSheet(summary?: Partial<EbaySummary>) {
   const app = await renderProduct(summary);
-  await openSheet();
+  await openEbayBottomSheet();
   return app;
 }
 
 describe('results', () => {
-  it('does not request the summary before the sheet opens', async () => {
+  it('does not request the summary before the bottom sheet opens', async () => {
     const {server} = await renderProduct();
 
     expect(server.listRequests(EBAY_ROUTE)).toEqual([]);
   });
 
   it('shows the listing count and the low, median and high price', async () => {
-    await renderSheet({
+    await renderEbayBottomSheet({
       listingCount: 34,
       lowPrice: '18.00',
       medianPrice: '26.99',
@@ -60,7 +60,7 @@ describe('results', () => {
   });
 
   it('says how many listings the figures cover', async () => {
-    await renderSheet({listingCount: 1250, sampledListingCount: 600});
+    await renderEbayBottomSheet({listingCount: 1250, sampledListingCount: 600});
 
     expect(
       getBottomSheet().getByText(/from 600 of 1,250 listings/),
@@ -68,7 +68,7 @@ describe('results', () => {
   });
 
   it('marks a price that lacks its shipping cost', async () => {
-    await renderSheet({
+    await renderEbayBottomSheet({
       cheapestListings: [buildEbayListing({shippingCost: null})],
     });
 
@@ -78,13 +78,13 @@ describe('results', () => {
   });
 
   it('labels a title match', async () => {
-    await renderSheet({matchType: 'title'});
+    await renderEbayBottomSheet({matchType: 'title'});
 
     expect(getBottomSheet().getByText(/Matched by title/)).toBeOnTheScreen();
   });
 
   it('does not label a barcode match', async () => {
-    await renderSheet({matchType: 'barcode'});
+    await renderEbayBottomSheet({matchType: 'barcode'});
 
     expect(getBottomSheet().queryByText(/Matched by title/)).toBeNull();
   });
@@ -94,7 +94,7 @@ describe('results', () => {
     await pressControl('Condition: New');
     await pressControl('Used, good', 'radio');
 
-    await openSheet();
+    await openEbayBottomSheet();
 
     expect(server.listRequests(EBAY_ROUTE)).toMatchObject([
       {params: {condition: 'used_good'}},
@@ -103,7 +103,7 @@ describe('results', () => {
   });
 
   it('offers sold listings when there are no active ones', async () => {
-    await renderSheet({listingCount: 0, cheapestListings: []});
+    await renderEbayBottomSheet({listingCount: 0, cheapestListings: []});
 
     expect(getBottomSheet().getByText('No listings on eBay')).toBeOnTheScreen();
     expect(
@@ -114,7 +114,7 @@ describe('results', () => {
 
 describe('links', () => {
   it('opens a listing in the browser', async () => {
-    const {platform} = await renderSheet();
+    const {platform} = await renderEbayBottomSheet();
 
     await pressControl(/Tiles 60 pc/, 'link');
 
@@ -122,7 +122,7 @@ describe('links', () => {
   });
 
   it('opens the sold listings in the browser', async () => {
-    const {platform} = await renderSheet();
+    const {platform} = await renderEbayBottomSheet();
 
     await pressControl('See sold listings on eBay');
 
@@ -131,8 +131,8 @@ describe('links', () => {
     );
   });
 
-  it('refuses a link that is not https, and says so in the sheet', async () => {
-    const {platform} = await renderSheet({
+  it('refuses a link that is not https, and says so in the bottom sheet', async () => {
+    const {platform} = await renderEbayBottomSheet({
       cheapestListings: [buildEbayListing({url: 'http://www.ebay.com/itm/1'})],
     });
 
@@ -145,7 +145,7 @@ describe('links', () => {
   });
 
   it('clears the failure when another link opens', async () => {
-    await renderSheet({soldListingsUrl: 'http://www.ebay.com/sch'});
+    await renderEbayBottomSheet({soldListingsUrl: 'http://www.ebay.com/sch'});
     await pressControl('See sold listings on eBay');
 
     await pressControl(/Tiles 60 pc/, 'link');
@@ -159,7 +159,7 @@ describe('loading and failures', () => {
     const {server} = await renderProduct();
     server.suspendRoute(EBAY_ROUTE);
 
-    await openSheet();
+    await openEbayBottomSheet();
 
     expect(getBottomSheet().getByRole('progressbar')).toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe('loading and failures', () => {
     const {server} = await renderProduct();
     server.failRoute(EBAY_ROUTE);
 
-    await openSheet();
+    await openEbayBottomSheet();
 
     expect(
       getBottomSheet().getByText(
@@ -181,7 +181,7 @@ describe('loading and failures', () => {
     const {server} = await renderProduct();
     server.failRoute(EBAY_ROUTE, RATE_LIMITED);
 
-    await openSheet();
+    await openEbayBottomSheet();
     await advanceTime(2000);
 
     expect(getBottomSheet().getByText('Busy, try again')).toBeOnTheScreen();
@@ -190,7 +190,7 @@ describe('loading and failures', () => {
   it('loads the listings on Retry', async () => {
     const {server} = await renderProduct();
     const restoreRoute = server.failRoute(EBAY_ROUTE);
-    await openSheet();
+    await openEbayBottomSheet();
     restoreRoute();
 
     await pressControl('Retry');
@@ -201,13 +201,13 @@ describe('loading and failures', () => {
   it('says that the phone is offline', async () => {
     await setOnline(await renderProduct(), false);
 
-    await openSheet();
+    await openEbayBottomSheet();
 
     expect(getBottomSheet().getByText("You're offline")).toBeOnTheScreen();
   });
 
   it('keeps loaded listings offline, with a warning', async () => {
-    await setOnline(await renderSheet(), false);
+    await setOnline(await renderEbayBottomSheet(), false);
 
     expect(getBottomSheet().getByText('Tiles 60 pc, sealed')).toBeOnTheScreen();
     expect(

@@ -26,7 +26,7 @@ export function EbayBottomSheet({asin, condition}: EbayBottomSheetProps) {
     error,
     refetch,
   } = useQuery(queries.getEbayQuery(asin, condition));
-  // The failure is shown in the sheet, which would cover a toast.
+  // The failure is shown in the bottom sheet, which would cover a toast.
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
   const openLink = useOpenLink(() => setHasLinkFailed(true));
   const heading = {

@@ -45,9 +45,7 @@ export function SkuCostBottomSheet({
   }
 
   return (
-    <FormBottomSheet
-      title="What did it cost?"
-      form={form}>
+    <FormBottomSheet title="What did it cost?" form={form}>
       <GroupedCard isInset>
         <ListRow
           title={title ?? sku}

@@ -49,7 +49,8 @@ export function ListingSummary({
       ACTION_LABELS,
       (_label, action) => () => openScan(scan, action),
     ),
-    // The queue checks no code with several listings, so those offer only Choose.
+    // No Retry for a code with several listings: the check queue skips it until
+    // the user chooses one.
     retry:
       getScanAsin(scan) === null
         ? undefined

@@ -42,7 +42,8 @@ export function useContinuousScan() {
   useChangeEffect(isContinuousScanEnabled, hideCard);
   // The card's figures use the trip's values at the time of the scan.
   useChangeEffect(scanContext, hideCard);
-  // Add would record a Buy of another day or trip with today's date and store.
+  // Drops the missed Buys of an earlier day or trip, because Add would record
+  // them with today's date and store.
   useChangeEffect(`${today}:${scanContext.tripId}`, () => setUnseenBuyIds([]));
 
   useEffect(() => {

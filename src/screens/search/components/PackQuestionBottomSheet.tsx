@@ -17,7 +17,7 @@ interface PackQuestionBottomSheetProps {
   onConfirm: (purchase: PendingPurchase) => void;
 }
 
-/** A purchase recorded offline does not say whether it counted units or packs. */
+/** Asks whether a pending purchase of a multipack counted single units or packs. */
 export function PackQuestionBottomSheet({
   purchase,
   packSize,

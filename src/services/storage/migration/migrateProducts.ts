@@ -49,7 +49,7 @@ export const migrateCachedQuery: MigrationStep = ({id, json}) => {
     case 'eligibility':
       return {products: convertEligibility(query)};
     case 'matches':
-      // The scans hold the same listings.
+      // Dropped, because the migrated scans already list these matches.
       return {};
     default:
       return {queryCache: {[id]: query}};

@@ -73,7 +73,8 @@ export const migratePendingLookup: MigrationStep = ({json, settings}) => {
   }: PendingLookupV1 = JSON.parse(json);
   const products = matches ?? [];
   const {marketplaceId} = products[0] ?? settings;
-  // A lookup that has run is in the history too. Its id makes that scan replace this one.
+  // A completed lookup also has a history entry. Both get `historyId`, so that
+  // entry replaces this scan instead of duplicating it.
   const historyId = `${marketplaceId}:${products.length === 1 ? products[0]?.asin : gtin}`;
   const id = matches === null ? `pending:${gtin}` : historyId;
   const scan = convertScan(

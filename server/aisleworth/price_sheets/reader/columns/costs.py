@@ -76,7 +76,7 @@ def find_cost(columns: Sequence[Column], *, account_currency: str) -> Column | N
     best_columns = [
         column for column, fit in fits.items() if all(map(fit.is_at_least, fits.values()))
     ]
-    # A case cost gives way to the unit price that it is a multiple of.
+    # Replace each case cost column with the unit cost column that it is a multiple of, if any.
     best_columns = [
         next((unit for unit in fits if is_case_cost_of(column, unit, columns)), column)
         for column in best_columns
@@ -123,7 +123,8 @@ def _get_header_fit(column: Column) -> HeaderFit:
     header = column.header
     if _has_clear_header(column):
         return HeaderFit.COST if header.has_any(TRADE_WORDS) else HeaderFit.PRICE
-    # "Acme Cost" ties with a clear "Price", which beside it may be the shopper's. "Net Vol" loses.
+    # "Acme Cost" ranks equal to a clear "Price", because "Price" may then be the retail price. "Net
+    # Vol" names no money, so it ranks lower.
     names_money = "cost" in header.words or header.has_any(PRICE_WORDS)
     is_money = names_money or column.has_currency_signs
     return HeaderFit.PRICE if header.has_any(TRADE_WORDS) and is_money else HeaderFit.UNCLEAR

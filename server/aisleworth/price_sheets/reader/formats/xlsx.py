@@ -73,7 +73,7 @@ def _check_archive(archive: zipfile.ZipFile) -> None:
 def _read_elements(
     archive: zipfile.ZipFile, member_name: str, tag: str
 ) -> Iterator[etree.ElementBase]:
-    """Stream the elements named `tag`, in any namespace. Each is emptied after its turn."""
+    """Stream the elements named `tag`, in any namespace, and clear each after yielding it."""
     with archive.open(member_name) as member:
         for _, element in etree.iterparse(member, tag=f"{{*}}{tag}", resolve_entities=False):
             yield element

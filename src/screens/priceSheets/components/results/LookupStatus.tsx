@@ -8,7 +8,7 @@ import {ForeignCurrencyNotice} from '../ForeignCurrencyNotice';
 import {LinkRequiredNotice} from '../LinkRequiredNotice';
 import {ProgressCard} from './ProgressCard';
 
-// A smaller backlog is one quick request, for which a notice would only flash.
+// Fewer rows download in one quick request, so a notice would only flash.
 const MIN_REPORTED_BACKLOG_ROW_COUNT = 500;
 
 interface LookupStatusProps {
