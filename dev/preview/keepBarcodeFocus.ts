@@ -8,10 +8,11 @@ export function keepBarcodeFocus({key, target}: KeyboardEvent): void {
     target instanceof HTMLInputElement &&
     target.ariaLabel === 'Barcode'
   ) {
-    target.addEventListener(
-      'blur',
-      () => queueMicrotask(() => target.focus()),
-      {once: true},
+    const refocus = () => queueMicrotask(() => target.focus());
+    target.addEventListener('blur', refocus);
+    // Each Enter blurs the field in a timer, and the nested timer runs after that one.
+    setTimeout(() =>
+      setTimeout(() => target.removeEventListener('blur', refocus)),
     );
   }
 }
