@@ -52,7 +52,10 @@ it('keeps the saved figures when a pull fails', async () => {
 
 it.each([
   ['an unlink', UNLINKED_SELLER],
-  ['linking another seller', buildSellerLink({sellerId: 'OTHER'})],
+  [
+    'linking another seller',
+    buildSellerLink({sellerId: 'OTHER', linkedAt: '2027-01-08T19:00:00.000Z'}),
+  ],
 ])('removes the stored products after %s', async (_name, sellerLink) => {
   const {server, platform, syncAndSettle} = await startWithSales();
   server.data.account.sellerLink = sellerLink;
