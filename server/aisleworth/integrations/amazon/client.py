@@ -17,7 +17,7 @@ from aisleworth.integrations.amazon.errors import (
 from aisleworth.integrations.amazon.operations import ApiRequest
 from aisleworth.integrations.transport import send_http_request
 
-USER_AGENT = "Aisleworth/1.0 (Language=Python)"
+USER_AGENT = "Aisleworth/2.0 (Language=Python)"
 
 logger = structlog.get_logger()
 
