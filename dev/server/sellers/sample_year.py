@@ -32,7 +32,7 @@ class SalesPlan(SampleModel):
     monthly_sales: int
     supplier: str | None = None
     buy_cost: Decimal | None = None
-    """With it, a month's units are bought on each monthly trip."""
+    """If this is set, each monthly trip buys a month's units at this cost."""
     monthly_purchases: int | None = None
     """Defaults to `monthly_sales`."""
     unlisted_unit_count: int = 0
