@@ -10,7 +10,7 @@ import {
 } from '../models/sync/outbox';
 import {
   calculateWriteTimestamp,
-  correctFutureTimestamp,
+  correctEntryTimes,
   type Timestamped,
 } from '../models/sync/serverClock';
 import {SINGLETON_ID} from '../services/storage/userStorage';
@@ -47,6 +47,7 @@ export function enqueueMutations(
       const firstSequence = (state.outbox.at(-1)?.sequence ?? 0) + 1;
       const entries = mutations.map<OutboxEntry>((mutation, index) => ({
         sequence: firstSequence + index,
+        createdAtMs: estimateServerTimeMs(state),
         stamp:
           stamp ?? createWriteStamp(state, listWrittenRecords(state, mutation)),
         mutation,
@@ -81,7 +82,7 @@ export function setRejectionCode(
     });
 }
 
-/** Stores `clockOffsetMs`, and corrects the stamps that the old one put in the future. */
+/** Stores `clockOffsetMs`, and corrects the entries that a changed clock stamped. */
 export function saveClockOffset(clockOffsetMs: number): AppThunk {
   return (dispatch, getState, {storage}) =>
     storage.runExclusive(async () => {
@@ -91,14 +92,7 @@ export function saveClockOffset(clockOffsetMs: number): AppThunk {
         return;
       }
       const serverTimeMs = Date.now() + clockOffsetMs;
-      const entries = outbox.map(({stamp, ...entry}) => {
-        const updatedAt = correctFutureTimestamp(
-          stamp.updatedAt,
-          offsetChangeMs,
-          serverTimeMs,
-        );
-        return {...entry, stamp: {...stamp, updatedAt}};
-      });
+      const entries = correctEntryTimes(outbox, offsetChangeMs, serverTimeMs);
       await storage.writeCollections({
         outbox: indexBySequence(entries),
         serverState: {[SINGLETON_ID]: {...records.serverState, clockOffsetMs}},
@@ -113,11 +107,15 @@ export function createWriteStamp(
   state: RootState,
   records: (Timestamped | undefined)[],
 ): WriteStamp {
-  const serverTimeMs = Date.now() + state.records.serverState.clockOffsetMs;
+  const serverTimeMs = estimateServerTimeMs(state);
   return {
     updatedAt: calculateWriteTimestamp(compact(records), serverTimeMs),
     writeId: createUuid(),
   };
+}
+
+function estimateServerTimeMs({records}: RootState): number {
+  return Date.now() + records.serverState.clockOffsetMs;
 }
 
 function listWrittenRecords(state: RootState, mutation: Mutation) {

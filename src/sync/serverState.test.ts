@@ -37,18 +37,62 @@ it.each([
   },
 );
 
-it('corrects the stamp of an edit made after the clock was set ahead offline', async () => {
-  const {store, server, engine, setServerState} = await startWithItem();
-  jest.setSystemTime(new Date('2028-01-08T12:00:00.000Z'));
-  await store.dispatch(updateItem('item-1', {quantity: 5}));
-  jest.setSystemTime(new Date('2028-01-08T14:00:00.000Z'));
-  setServerState('2027-01-08T14:00:00.000Z');
+describe('after the clock is changed offline', () => {
+  /** Edits at each of `phoneTimes`, reconnects at 12:00, and lists the sent times. */
+  async function sendEdits(phoneTimes: string[], phoneTimeAtNoon: string) {
+    const {store, server, engine, setServerState} = await startWithItem();
+    for (const phoneTime of phoneTimes) {
+      jest.setSystemTime(new Date(phoneTime));
+      await store.dispatch(updateItem('item-1', {notes: phoneTime}));
+    }
+    jest.setSystemTime(new Date(phoneTimeAtNoon));
+    setServerState('2027-01-09T12:00:00.000Z');
+    await engine.syncAll();
+    return listSentWrites(server).map(({body}) => body.updatedAt);
+  }
 
-  await engine.syncAll();
+  it.each([
+    ['a year ahead', '2028-01-09T10:00Z', '2028-01-09T12:00Z'],
+    ['a year back', '2026-01-09T10:00Z', '2026-01-09T12:00Z'],
+    ['an hour back', '2027-01-09T09:00Z', '2027-01-09T11:00Z'],
+  ])(
+    'sends the true time of an edit made with the clock %s',
+    async (_description, phoneTime, phoneTimeAtNoon) => {
+      expect(await sendEdits([phoneTime], phoneTimeAtNoon)).toEqual([
+        '2027-01-09T10:00:00.000Z',
+      ]);
+    },
+  );
 
-  expect(listSentWrites(server)).toMatchObject([
-    {body: {updatedAt: '2027-01-08T12:00:00.000Z'}},
-  ]);
+  it('keeps the time of an edit made before the clock was set back', async () => {
+    const sentTimes = await sendEdits(
+      ['2027-01-09T10:00Z', '2027-01-09T09:30Z'],
+      '2027-01-09T11:00Z',
+    );
+
+    expect(sentTimes).toEqual([
+      '2027-01-09T10:00:00.000Z',
+      '2027-01-09T10:30:00.000Z',
+    ]);
+  });
+
+  it('keeps two edits in order when only the second is in the future', async () => {
+    const sentTimes = await sendEdits(
+      ['2027-01-09T11:50Z', '2027-01-09T12:30Z'],
+      '2027-01-09T13:00Z',
+    );
+
+    expect(sentTimes).toEqual([
+      '2027-01-09T10:50:00.000Z',
+      '2027-01-09T11:30:00.000Z',
+    ]);
+  });
+
+  it('keeps the time of an edit when the clock only drifted', async () => {
+    expect(
+      await sendEdits(['2027-01-09T10:00Z'], '2027-01-09T11:59:59Z'),
+    ).toEqual(['2027-01-09T10:00:00.000Z']);
+  });
 });
 
 describe('after the database is restored', () => {

@@ -50,6 +50,8 @@ export type RejectionCode = ErrorCode | 'unreadable';
 
 export interface OutboxEntry {
   sequence: number;
+  /** The server's time of the edit, by the phone's clock and its stored offset. */
+  createdAtMs: number;
   stamp: WriteStamp;
   mutation: Mutation;
   /** Set when the server refused the entry. Only the user can send it again. */
@@ -60,6 +62,7 @@ export interface OutboxEntry {
 export function buildUnreadableEntry(sequence: number): OutboxEntry {
   return {
     sequence,
+    createdAtMs: 0,
     stamp: {updatedAt: new Date(0).toISOString(), writeId: NIL_UUID},
     mutation: {type: 'updateParameters', changes: {}},
     rejectionCode: 'unreadable',

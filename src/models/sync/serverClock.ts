@@ -1,6 +1,11 @@
 // Writes are stamped with the server's time, because a phone's clock can be wrong.
 import {clamp} from 'es-toolkit';
 
+import type {OutboxEntry} from './outbox';
+
+/** A smaller change of the offset is drift or network delay, not a changed clock. */
+const MIN_CLOCK_CHANGE_MS = 5000;
+
 export interface Timestamped {
   updatedAt: string;
 }
@@ -44,17 +49,37 @@ export function calculateWriteTimestamp(
 }
 
 /**
- * Corrects a `timestamp` that is in the future because it was calculated with an
- * offset that has since changed by `offsetChangeMs`. Returns any other unchanged.
+ * Restamps the `entries` that were made after the phone's clock was changed. The
+ * moment of that change is unknown, so an entry has two possible times: its own,
+ * and that plus `offsetChangeMs`. It takes the latest that is not after the next
+ * entry or `serverTimeMs`, so the entries keep their order.
  */
-export function correctFutureTimestamp(
-  timestamp: string,
+export function correctEntryTimes(
+  entries: OutboxEntry[],
   offsetChangeMs: number,
   serverTimeMs: number,
-): string {
-  const timestampMs = Date.parse(timestamp);
-  const correctedMs = timestampMs + offsetChangeMs;
-  return timestampMs > serverTimeMs && correctedMs <= serverTimeMs
-    ? new Date(correctedMs).toISOString()
-    : timestamp;
+): OutboxEntry[] {
+  if (Math.abs(offsetChangeMs) < MIN_CLOCK_CHANGE_MS) {
+    return entries;
+  }
+  const correctedEntries = [];
+  let maxTimeMs = serverTimeMs;
+  for (const entry of [...entries].reverse()) {
+    const {createdAtMs} = entry;
+    const possibleTimesMs = [createdAtMs, createdAtMs + offsetChangeMs].filter(
+      possibleTimeMs => possibleTimeMs <= maxTimeMs,
+    );
+    const timeMs =
+      possibleTimesMs.length > 0 ? Math.max(...possibleTimesMs) : maxTimeMs - 1;
+    correctedEntries.push(
+      timeMs === createdAtMs ? entry : restampEntry(entry, timeMs),
+    );
+    maxTimeMs = timeMs;
+  }
+  return correctedEntries.reverse();
+}
+
+function restampEntry(entry: OutboxEntry, createdAtMs: number): OutboxEntry {
+  const updatedAt = new Date(createdAtMs).toISOString();
+  return {...entry, createdAtMs, stamp: {...entry.stamp, updatedAt}};
 }

@@ -12,6 +12,11 @@ const ADDED_FIELDS = {
   feeEstimate: {price: '25.00', fulfillmentChannel: 'amazon'},
   unitCosts: {prep: '1.25', storage: '0.00', placement: '0.00', postage: null},
 };
+const ENTRY_V1 = {
+  sequence: 1,
+  stamp: {updatedAt: '1970-01-01T00:00:05.000Z', writeId: 'write-1'},
+  mutation: {type: 'deleteItem', itemId: 'item-1'},
+};
 
 function runStep(migrateValue: MigrationStep, value: object) {
   return migrateValue({
@@ -40,9 +45,15 @@ it.each([
     {itemIds: ['item-1'], snapshots: {}},
   ],
 ])('migrates an unsent mutation %#', (mutation, expectedMutation) => {
-  const {outbox} = runStep(migrateOutboxEntry, {sequence: 1, mutation});
+  const {outbox} = runStep(migrateOutboxEntry, {...ENTRY_V1, mutation});
 
   expect(outbox).toMatchObject({1: {sequence: 1, mutation: expectedMutation}});
+});
+
+it("takes an unsent entry's time from its stamp", () => {
+  const {outbox} = runStep(migrateOutboxEntry, ENTRY_V1);
+
+  expect(outbox).toMatchObject({1: {createdAtMs: 5000}});
 });
 
 it.each([

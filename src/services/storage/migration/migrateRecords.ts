@@ -11,6 +11,10 @@ import type {MigrationStep} from './migrationStep';
 
 type MutationV1 = Mutation | {type: 'renameList'; listId: string; name: string};
 
+interface OutboxEntryV1 extends Omit<OutboxEntry, 'createdAtMs' | 'mutation'> {
+  mutation: MutationV1;
+}
+
 /** With revision 0, the next pull replaces the record and adds its `versions`. */
 const UNVERSIONED_FIELDS = {revision: 0, versions: {}};
 const ITEM_DEFAULTS = {
@@ -56,11 +60,10 @@ export const migrateItem: MigrationStep = ({id, json}) => {
 };
 
 export const migrateOutboxEntry: MigrationStep = ({id, json}) => {
-  const entry: Omit<OutboxEntry, 'mutation'> & {mutation: MutationV1} =
-    JSON.parse(json);
-  return {
-    outbox: {[id]: {...entry, mutation: migrateMutation(entry.mutation)}},
-  };
+  const entry: OutboxEntryV1 = JSON.parse(json);
+  const createdAtMs = Date.parse(entry.stamp.updatedAt);
+  const mutation = migrateMutation(entry.mutation);
+  return {outbox: {[id]: {...entry, createdAtMs, mutation}}};
 };
 
 function migrateMutation(mutation: MutationV1): Mutation {
