@@ -172,9 +172,17 @@ def test_deletion_state_survives_the_next_merge(load_record, sku, expected_delet
     assert item.deleted is expected_deleted
 
 
-def test_stored_future_timestamp_loses_to_the_next_edit(load_record):
+def test_stored_future_timestamp_loses_to_an_edit_made_offline_before_the_upgrade(load_record):
     item = load_record(BuyItemRecord, sku="future")
 
-    merge_now(item, quantity=9)
+    item.merge_fields({"quantity": 9}, {"quantity": build_version(datetime.fromisoformat(LATER))})
 
     assert item.quantity == 9
+
+
+def test_stored_future_timestamp_wins_over_a_repeated_creation(load_record):
+    item = load_record(BuyItemRecord, sku="future")
+
+    item.merge_fields({"quantity": 3}, {"quantity": f"{CREATED_AT} {SAMPLE_ID}"})
+
+    assert item.quantity == 5

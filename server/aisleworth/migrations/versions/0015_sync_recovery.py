@@ -6,20 +6,27 @@ from alembic import op
 revision = "0015"
 down_revision = "0014"
 
-# A version is a 24-character timestamp, a space and a write id.
+# A version is a 24-character timestamp, a space and a write id. A future one moves to just after
+# the record's latest past one. At the present time, it would win over the edits still on phones.
 CLAMP_FUTURE_VERSIONS = """
-    UPDATE {table_name} SET
-        updated_at = date_trunc('milliseconds', now()),
-        field_versions = (
-            SELECT jsonb_object_agg(
-                key,
-                to_char(
-                    least(CAST(left(value, 24) AS timestamptz), now()) AT TIME ZONE 'UTC',
-                    'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
-                ) || substr(value, 25)
-            )
+    UPDATE {table_name} SET (updated_at, field_versions) = (
+        WITH versions AS (
+            SELECT key, value, CAST(left(value, 24) AS timestamptz) AS written_at
             FROM jsonb_each_text(field_versions)
+        ), bounds AS (
+            SELECT coalesce(max(written_at), 'epoch') + interval '1 millisecond' AS max_time
+            FROM versions
+            WHERE written_at <= now()
         )
+        SELECT max_time, jsonb_object_agg(
+            key,
+            to_char(
+                least(written_at, max_time) AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+            ) || substr(value, 25)
+        )
+        FROM versions, bounds
+        GROUP BY max_time
+    )
     WHERE updated_at > now()
 """
 
