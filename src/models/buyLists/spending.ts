@@ -4,6 +4,7 @@ import {groupBy, orderBy, sortBy} from 'es-toolkit';
 
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, BuyList, Currency} from '../../types/api';
+import {groupByText} from '../../utils/collections';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {CURRENCIES} from '../marketplace';
 import {serializeMoney} from '../pricing/money';
@@ -133,8 +134,7 @@ function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {
 }
 
 function groupBySupplier(items: readonly BuyItem[]): SpendingGroup[] {
-  const itemsBySupplier = groupBy(items, item => getSupplierKey(item.supplier));
-  return Object.entries(itemsBySupplier)
+  return groupByText(items, item => getSupplierKey(item.supplier))
     .map(([id, supplierItems]) => ({
       id,
       name: findMostUsedSpelling(supplierItems),
@@ -144,10 +144,10 @@ function groupBySupplier(items: readonly BuyItem[]): SpendingGroup[] {
 }
 
 function findMostUsedSpelling(supplierItems: readonly BuyItem[]): string {
-  const itemsBySpelling = groupBy(supplierItems, item =>
+  const spellingGroups = groupByText(supplierItems, item =>
     item.supplier.trim().replace(/\s+/g, ' '),
   );
-  const spellings = Object.entries(itemsBySpelling).map(([text, items]) => ({
+  const spellings = spellingGroups.map(([text, items]) => ({
     text,
     useCount: items.length,
   }));

@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import {groupBy, sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
 
 import type {BuyItem, SalesSummary} from '../../types/api';
 import {countDaysBetween} from '../../utils/calendarDate';
+import {groupByText} from '../../utils/collections';
 import {calculateItemProfit} from '../buyLists/itemProfit';
 import {getSupplierKey} from '../buyLists/supplier';
 import {sumAmounts} from '../pricing/money';
@@ -52,12 +53,12 @@ export function groupProfit(
   itemsById: Record<string, BuyItem>,
   grouping: ProfitGrouping,
 ): ProfitGroup[] {
-  const entriesById = groupBy(listEntries(summary, itemsById), entry =>
+  const entryGroups = groupByText(listEntries(summary, itemsById), entry =>
     grouping === 'store'
       ? getSupplierKey(entry.supplier)
       : (entry.asin ?? entry.title),
   );
-  return Object.entries(entriesById)
+  return entryGroups
     .map(([id, entries]) => sumEntries(id, entries))
     .sort((first, second) => second.profit.cmp(first.profit));
 }
