@@ -14,10 +14,12 @@ import type {Product} from '../types/api';
 import {formatFullDate, getToday} from '../utils/calendarDate';
 import {createItem, createList} from './edits.thunks';
 import {selectCurrency, selectPreferences} from './profile.slice';
+import {savePreferences} from './profile.thunks';
 import {selectLists, selectParameters} from './records.selectors';
 import {savePendingPurchase} from './scans/pendingPurchases.thunks';
 import type {AppThunk, RootState} from './store';
 import {selectCurrentTrip} from './trips/trips.selectors';
+import {saveTrip} from './trips/trips.thunks';
 
 /**
  * Selects the list and the supplier of a new purchase. The list is always an open
@@ -27,9 +29,7 @@ export function selectPurchaseDefaults(state: RootState) {
   const {lastListId, lastSupplier} = selectPreferences(state);
   const {defaultSupplier} = selectParameters(state);
   const trip = selectCurrentTrip(state);
-  const openLists = selectLists(state).filter(
-    list => list.currency === selectCurrency(state) && !list.archived,
-  );
+  const openLists = selectOpenLists(state);
   const list =
     openLists.find(({id}) => id === trip?.listId) ??
     openLists.find(({id}) => id === lastListId) ??
@@ -37,6 +37,26 @@ export function selectPurchaseDefaults(state: RootState) {
   return {
     listId: list?.id ?? null,
     supplier: trip?.storeName ?? (defaultSupplier || lastSupplier),
+  };
+}
+
+function selectOpenLists(state: RootState) {
+  return selectLists(state).filter(
+    list => list.currency === selectCurrency(state) && !list.archived,
+  );
+}
+
+/** Makes new purchases go to `listId`, also during a trip, if that list can take them. */
+export function setPurchaseList(listId: string): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectOpenLists(getState()).some(list => list.id === listId)) {
+      return;
+    }
+    await dispatch(savePreferences({lastListId: listId}));
+    const trip = selectCurrentTrip(getState());
+    if (trip && trip.listId !== listId) {
+      await dispatch(saveTrip({...trip, listId}));
+    }
   };
 }
 

@@ -6,10 +6,11 @@ import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {HeaderFigures} from '../../components/ui/screen/HeaderFigures';
 import {Screen} from '../../components/ui/screen/Screen';
 import {useHeaderSearch} from '../../components/ui/screen/useHeaderSearch';
-import {useSavePreferences} from '../../hooks/useSavePreferences';
+import {useShowError} from '../../hooks/useShowError';
 import type {Totals} from '../../models/buyLists/totals';
 import {formatMoney} from '../../models/pricing/money';
-import {useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {setPurchaseList} from '../../store/purchases.thunks';
 import {selectListRecord} from '../../store/records.selectors';
 import type {BuyList, Currency} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
@@ -26,7 +27,8 @@ export function ListDetailScreen({
   route,
 }: RootScreenProps<'ListDetail'>) {
   const {listId} = route.params;
-  const savePreferences = useSavePreferences();
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
   const list = useAppSelector(state => selectListRecord(state, listId));
   const {items, totals} = useListItems(listId);
   const search = useHeaderSearch('Search this list');
@@ -36,7 +38,7 @@ export function ListDetailScreen({
   const closeBottomSheet = () => setBottomSheet(null);
 
   function scanIntoList(): void {
-    savePreferences({lastListId: listId});
+    dispatch(setPurchaseList(listId)).catch(showError);
     navigation.popTo('Tabs', {screen: 'Scan'});
   }
 
