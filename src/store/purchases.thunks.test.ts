@@ -2,7 +2,11 @@ import {buildList, TEST_GTIN} from '../testing/factories';
 import {startSyncedStore} from '../testing/testSession';
 import {buildTripSettings} from '../testing/tripFactories';
 import {buildVerdict} from '../testing/verdictFactories';
-import {recordPendingPurchase, recordPurchase, setPurchaseList} from './purchases.thunks';
+import {
+  recordPendingPurchase,
+  recordPurchase,
+  setPurchaseList,
+} from './purchases.thunks';
 import {selectItems, selectListRecord} from './records.selectors';
 import {selectPendingPurchases} from './scans/scans.selectors';
 import {recordScan} from './scans/scans.thunks';

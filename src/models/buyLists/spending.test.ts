@@ -134,13 +134,16 @@ describe('buildSpendingReport', () => {
     },
   );
 
-  it.each(['__proto__', 'constructor'])('lists a supplier named %s', supplier => {
-    const purchases = buildPurchases([{supplier}]);
+  it.each(['__proto__', 'constructor'])(
+    'lists a supplier named %s',
+    supplier => {
+      const purchases = buildPurchases([{supplier}]);
 
-    expect(listCosts(buildSpendingReport(purchases).suppliers)).toEqual([
-      [supplier, '10.00'],
-    ]);
-  });
+      expect(listCosts(buildSpendingReport(purchases).suppliers)).toEqual([
+        [supplier, '10.00'],
+      ]);
+    },
+  );
 
   it('groups the items that have no supplier', () => {
     const purchases = buildPurchases([{supplier: ''}, {supplier: ' '}]);
