@@ -13,7 +13,7 @@ import {
   waitForText,
 } from './steps';
 
-const SHEETS = [
+const BOTTOM_SHEETS = [
   {
     name: 'rank',
     buttonName: '90-day rank',
@@ -40,7 +40,7 @@ const SHEETS = [
   },
 ];
 
-async function loadSheet(page: Page, buttonName: string) {
+async function loadBottomSheet(page: Page, buttonName: string) {
   await pressButton(page, buttonName);
   await getBottomSheet(page).waitFor();
   await getBottomSheet(page)
@@ -50,11 +50,11 @@ async function loadSheet(page: Page, buttonName: string) {
 
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 
-for (const {name, buttonName, pathPattern, codesByState} of SHEETS) {
+for (const {name, buttonName, pathPattern, codesByState} of BOTTOM_SHEETS) {
   test(`${name} results`, async ({page}) => {
     for (const [state, code] of Object.entries(codesByState)) {
       await loadProduct(page, code);
-      await loadSheet(page, buttonName);
+      await loadBottomSheet(page, buttonName);
       await captureScreen(page, `${name}-${state}`);
       await closeBottomSheet(page);
       await pressButton(page, 'Scan next');
@@ -82,8 +82,8 @@ for (const {name, buttonName, pathPattern, codesByState} of SHEETS) {
 
 test('rank chart', async ({page}) => {
   await loadProduct(page, DEFAULT_PRODUCT.code);
-  await loadSheet(page, '90-day rank');
-  await page.getByRole('slider').click();
+  await loadBottomSheet(page, '90-day rank');
+  await getBottomSheet(page).getByRole('slider').click();
   await captureScreen(page, 'rank-selected-day');
   await page.getByRole('radio', {name: 'Price'}).click();
   await captureScreen(page, 'rank-price');
