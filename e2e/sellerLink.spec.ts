@@ -50,7 +50,7 @@ test('linking in Canada replaces the US figures of a cached product', async ({
   await openProduct(page, DEFAULT_PRODUCT.code);
 
   await expect(getMetric(page, 'Buy box')).toContainText('CA$35.00');
-  await expect(getMetric(page, 'Rank')).toContainText('#4,605');
+  await expect(getMetric(page, 'Rank').first()).toContainText('#4,605');
 });
 
 test.describe('with a linked seller', () => {
