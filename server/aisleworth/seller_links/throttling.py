@@ -11,6 +11,9 @@ from aisleworth.integrations.amazon.operations import Operation
 
 # The fraction of the operator's rate that one user may reserve.
 OPERATOR_SHARE_PER_USER = 0.5
+# The fraction of a rate that a job uses. At the full rate, jitter makes some calls arrive early,
+# and their retries after a 429 cost more time than this margin does.
+JOB_RATE_SHARE = 0.98
 
 
 class Priority(IntEnum):
@@ -39,8 +42,12 @@ class Throttle:
         max_wait_seconds = MAX_WAIT_SECONDS[self.priority]
         if self.priority is Priority.BACKGROUND:
             # A job may use only half of the bucket's burst. The rest is kept for live scans.
-            half_bucket = replace(bucket, burst=max(1, bucket.burst // 2))
-            await half_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
+            job_bucket = replace(
+                bucket,
+                rate_per_second=bucket.rate_per_second * JOB_RATE_SHARE,
+                burst=max(1, bucket.burst // 2),
+            )
+            await job_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
         elif await self._try_acquire_user_share(bucket):
             await bucket.acquire(max_wait_seconds=max_wait_seconds)
         else:

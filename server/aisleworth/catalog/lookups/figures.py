@@ -12,7 +12,7 @@ from aisleworth.catalog.products.fetching import (
     get_fetched_value,
 )
 from aisleworth.catalog.products.offers import get_offers, summarize_offers
-from aisleworth.catalog.products.pricing import PriceResults, get_buy_box_prices, get_prices
+from aisleworth.catalog.products.pricing import get_buy_box_prices, get_prices
 from aisleworth.catalog.products.schemas import PriceSource, Product
 from aisleworth.catalog.products.service import match_codes
 from aisleworth.catalog.rank_history.recording import build_snapshot_upsert, build_tracking_upsert
@@ -37,29 +37,16 @@ async def look_up_figures(
     """
     products_by_code = await match_raw_codes(context, access, codes)
     products = list_unique_products(products_by_code)
-    async with create_task_group() as task_group:
-        task_group.create_task(_prefetch_buy_box_fees(context, access, products, options))
-        details = await get_details(context, access, products, options)
-    return {code: [details[product.asin] for product in products_by_code[code]] for code in codes}
-
-
-async def _prefetch_buy_box_fees(
-    context: AppContext, access: AmazonAccess, products: Sequence[Product], options: LookupOptions
-) -> None:
-    """Cache the fees of the products with a buy box, while the others wait 10 s for offers."""
     prices = await get_buy_box_prices(context, access, list(map(options.build_key, products)))
-    queries = _build_fees_queries(prices, options.channel)
-    await get_fee_estimates(context, access, list(queries.values()))
-
-
-def _build_fees_queries(
-    prices: PriceResults, channel: FulfillmentChannel
-) -> dict[AsinCondition, FeesQuery]:
-    return {
-        key: FeesQuery(key.asin, price.amount, channel)
-        for key, result in prices.items()
-        if (price := get_fetched_value(result))
-    }
+    priced_asins = {key.asin for key in prices}
+    priced_products = [product for product in products if product.asin in priced_asins]
+    unpriced_products = [product for product in products if product.asin not in priced_asins]
+    # A product with no buy box waits up to 10 s for its offers. The others' fees do not wait.
+    async with create_task_group() as task_group:
+        priced_task = task_group.create_task(get_details(context, access, priced_products, options))
+        details = await get_details(context, access, unpriced_products, options)
+    details |= priced_task.result()
+    return {code: [details[product.asin] for product in products_by_code[code]] for code in codes}
 
 
 async def match_raw_codes(
@@ -138,7 +125,11 @@ async def _get_quotes(
 ) -> dict[str, Quote]:
     offers_deadline = time.monotonic() + calculate_timeout_seconds(access.priority, len(keys))
     prices, offers = await get_prices(context, access, keys)
-    fees_queries = _build_fees_queries(prices, channel)
+    fees_queries = {
+        key: FeesQuery(key.asin, price.amount, channel)
+        for key, result in prices.items()
+        if (price := get_fetched_value(result))
+    }
     keys_without_offers = [key for key in keys if include_offers and key not in offers]
     timeout_seconds = offers_deadline - time.monotonic()
     async with create_task_group() as task_group:

@@ -1,5 +1,6 @@
 """The figures and checks as a background job uses them."""
 
+import asyncio
 from collections import Counter
 from unittest.mock import AsyncMock
 
@@ -54,6 +55,22 @@ async def test_figures_use_only_the_batch_operations(amazon, get_figures):
         "getItemOffersBatch": 1,
         "getMyFeesEstimates": 3,
     }
+
+
+async def test_fees_of_a_buy_box_do_not_wait_for_another_products_offers(amazon, get_figures):
+    codes = amazon.add_products(2)
+    amazon.products[build_asin(0)].offers = [build_offer(18)]
+    has_requested_fees = asyncio.Event()
+
+    async def block_offers_until_fees(operation, _request):
+        if operation == "getMyFeesEstimates":
+            has_requested_fees.set()
+        elif operation == "getItemOffersBatch":
+            await has_requested_fees.wait()
+
+    amazon.intercept_call = block_offers_until_fees
+
+    assert [product.price for product in await get_figures(codes)] == [18, 25]
 
 
 async def test_throttled_call_is_retried(amazon, get_figures):
