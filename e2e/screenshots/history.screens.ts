@@ -5,11 +5,10 @@ import {
   BOOK_CODE,
   DEFAULT_PRODUCT,
   RESTRICTED_PRODUCT,
+  SEVERAL_MATCHES_CODE,
 } from '../support/samples';
 import {startClearanceTrip} from '../support/trips';
 import {captureScreen, fillField, pressButton, waitForText} from './steps';
-
-const SEVERAL_MATCHES_CODE = '071234000043';
 
 test.use({linkedMarketplaceId: 'ATVPDKIKX0DER'});
 

@@ -6,6 +6,7 @@ import {
   BOOK_CODE,
   DEFAULT_PRODUCT,
   RESTRICTED_PRODUCT,
+  SEVERAL_MATCHES_CODE,
 } from '../support/samples';
 import {
   fillTrip,
@@ -24,7 +25,6 @@ import {
 } from './steps';
 
 const UNLISTED_CODE = '071234999996';
-const SEVERAL_MATCHES_CODE = '071234000043';
 /** The height of a number pad, less the tab bar that it covers. */
 const KEYBOARD_OVERLAP = 210;
 

@@ -20,6 +20,7 @@ export const APPROVAL_PRODUCT = {
   title: 'Wavecrest Portable Bluetooth Speaker, Waterproof',
 };
 
+export const SEVERAL_MATCHES_CODE = '071234000043';
 export const RANK_150000_CODE = '071234000074';
 export const THREE_SNAPSHOTS_CODE = '071234000128';
 /** 42.00 new and 28.00 in good condition. */

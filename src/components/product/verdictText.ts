@@ -14,7 +14,7 @@ import type {GradientName} from '../../theme/gradients';
 import {formatNumber} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../ui/Icon';
-import {getPackLabel} from './costText';
+import {CHANNEL_LABELS, getPackLabel} from './costText';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 import {describeReason} from './reasonText';
 
@@ -76,7 +76,7 @@ export function describeOverrides({listing, inputs}: Verdict): string | null {
     unitsPerListing !== null && getPackLabel(packSize, unitsPerListing),
     weightLb !== null && `${Number(weightLb)} lb`,
     sellPrice !== null && `Sell at ${formatMoney(sellPrice, currency)}`,
-    inputs.fulfillmentChannel === 'merchant' && 'I ship',
+    inputs.fulfillmentChannel === 'merchant' && CHANNEL_LABELS.merchant,
   ]);
   return overrides.length > 0 ? joinDetails(overrides) : null;
 }

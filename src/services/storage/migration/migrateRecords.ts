@@ -1,5 +1,5 @@
-// A version 1 app stored responses whole. One that pulled from a newer server
-// therefore holds the new fields already, and the defaults here yield to them.
+// Version 1 stored responses whole, so a record that it pulled from a newer server
+// already has the new fields. The defaults here never overwrite those.
 import {
   buildExportSnapshot,
   type EditableItemFields,
