@@ -100,7 +100,8 @@ function addProductHandlers(api: FakeApi, data: ServerData): void {
     'GET /products/*',
     ({id, params}) =>
       data.products.find(
-        ({asin, condition}) => asin === id && condition === params.condition,
+        ({asin, condition}) =>
+          asin === id && condition === (params.condition ?? 'new'),
       ) ?? new FakeErrorResponse(404, 'not_found'),
   );
   api.setHandler('POST /products/batch', ({body}) => ({

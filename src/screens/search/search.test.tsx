@@ -10,6 +10,7 @@ import {
 import {FakeErrorResponse} from '../../testing/fakeApi';
 import {
   advanceTime,
+  enterBarcode,
   getField,
   openTab,
   pressControl,
