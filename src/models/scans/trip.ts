@@ -19,7 +19,7 @@ export interface Trip extends TripSettings {
   date: string;
   /** True if the user ended the trip before midnight. */
   isEnded: boolean;
-  /** When the settings were last saved. */
+  /** When the values that a scan copies last changed. */
   updatedAt: string;
 }
 

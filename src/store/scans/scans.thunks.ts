@@ -1,4 +1,4 @@
-import {keyBy} from 'es-toolkit';
+import {keyBy, pick} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import {listUnrequestedParts} from '../../models/product/listingParts';
@@ -47,7 +47,7 @@ export interface RemovedScan {
 
 /**
  * Stores a scan of `gtins` and queues its lookup. A rescan on the same day and
- * trip keeps its record, and copies the trip's values again only if they have
+ * trip keeps its record, and its inputs are reset only if the trip's values have
  * changed since. A code seen before starts with its saved listings.
  */
 export function recordScan(
@@ -61,17 +61,17 @@ export function recordScan(
       );
       const asins =
         earlierScans.find(scan => scan.asins?.length)?.asins ?? null;
+      const newScan = createScan(getState(), {gtins, asins}, context);
       const currentScan =
         earlierScans.find(scan => isCurrentScan(scan, context.tripId)) ??
-        createScan(getState(), {gtins, asins}, context);
+        newScan;
       const hasTripChanged =
         context.updatedAt !== undefined &&
         context.updatedAt > currentScan.scannedAt;
       const now = new Date().toISOString();
       const scan: Scan = {
-        ...(hasTripChanged
-          ? copyTripInputs(currentScan, context)
-          : currentScan),
+        ...currentScan,
+        ...(hasTripChanged && pick(newScan, ['inputs', 'isConditionChosen'])),
         stage: 'lookup',
         scannedAt: now,
         checkedAt: now,
@@ -165,14 +165,6 @@ export function restoreScan({scan, purchases}: RemovedScan): AppThunk {
       );
       dispatch(pendingPurchasesSaved(purchases));
     });
-}
-
-function copyTripInputs(scan: Scan, {inputs}: ScanContext): Scan {
-  return {
-    ...scan,
-    inputs: {...scan.inputs, ...inputs},
-    isConditionChosen: scan.isConditionChosen || inputs.condition !== undefined,
-  };
 }
 
 function createScan(

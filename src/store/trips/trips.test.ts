@@ -89,6 +89,29 @@ it("keeps one product's own discount on a rescan", async () => {
   expect(listDiscounts(store)).toEqual(['30']);
 });
 
+it('gives a rescan no flat price or condition after they are removed', async () => {
+  const {store} = await startSyncedStore();
+  await setTrip(store, {flatPrice: '2.00', condition: 'used_good'});
+  await scanCode(store);
+  await setTrip(store);
+
+  const {inputs} = await scanCode(store);
+
+  expect(inputs).toMatchObject({shelfPrice: null, condition: 'new'});
+});
+
+it("keeps one product's own discount when only the list changes", async () => {
+  const {store} = await startSyncedStore();
+  await setTrip(store);
+  const scan = await scanCode(store);
+  await store.dispatch(updateScanInputs(scan.id, {discountPercent: '30'}));
+  await setTrip(store, {listId: 'list-2'});
+
+  await scanCode(store);
+
+  expect(listDiscounts(store)).toEqual(['30']);
+});
+
 it('starts a new trip at another store', async () => {
   const {store} = await startSyncedStore();
   await setTrip(store);

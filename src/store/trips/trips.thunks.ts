@@ -1,8 +1,8 @@
-import {keyBy} from 'es-toolkit';
+import {isEqual, keyBy} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import {getSupplierKey} from '../../models/buyLists/supplier';
-import type {Trip, TripSettings} from '../../models/scans/trip';
+import {getTripInputs, type Trip, type TripSettings} from '../../models/scans/trip';
 import {getToday} from '../../utils/calendarDate';
 import {selectSellerLink} from '../profile.slice';
 import {selectAllScans} from '../scans/scans.selectors';
@@ -32,13 +32,15 @@ export function saveTrip(settings: TripSettings): AppThunk {
       const isSameStore =
         getSupplierKey(currentTrip.storeName) ===
         getSupplierKey(trip.storeName);
-      return dispatch(
-        writeTrips(
-          isSameStore
-            ? [{...trip, id: currentTrip.id}]
-            : [{...currentTrip, isEnded: true}, trip],
-        ),
+      if (!isSameStore) {
+        return dispatch(writeTrips([{...currentTrip, isEnded: true}, trip]));
+      }
+      const hasSameInputs = isEqual(
+        getTripInputs(currentTrip),
+        getTripInputs(trip),
       );
+      const {updatedAt} = hasSameInputs ? currentTrip : trip;
+      return dispatch(writeTrips([{...trip, id: currentTrip.id, updatedAt}]));
     });
 }
 
