@@ -30,7 +30,7 @@ import {
   type RenderedApp,
   type RenderOptions,
 } from '../../testing/renderApp';
-import {renderContinuousScan} from '../../testing/scanFlows';
+import {renderContinuousScan, startTrip} from '../../testing/scanFlows';
 
 const BATCH_ROUTE = 'POST /products/batch';
 const DAY_MS = 24 * 3_600_000;
@@ -306,6 +306,19 @@ describe('a Buy that returns in one batch with a later code', () => {
   });
 });
 
+it('offers no card for a Buy that was scanned before the current trip', async () => {
+  const app = await renderContinuousScan();
+  await setOnline(app, false);
+  await enterBarcode();
+  await startTrip();
+
+  await setOnline(app, true);
+  await advanceTime(5000);
+
+  expect(screen.getByText('1 of 1 saved scan worth buying')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Worth buying/)).toBeNull();
+});
+
 describe('Add', () => {
   async function addPurchase(): Promise<void> {
     await enterBarcode();
@@ -369,6 +382,26 @@ describe('Add', () => {
       expect(screen.getByText('0 items · $0.00')).toBeOnTheScreen();
     },
   );
+
+  it('keeps its confirmation after a double tap', async () => {
+    await renderContinuousScan();
+    await addPurchase();
+
+    await pressControl('Add more');
+
+    expect(getCard().getByText('Added 3 × $10.00')).toBeOnTheScreen();
+  });
+
+  it('can be repeated after "Add more"', async () => {
+    await renderContinuousScan();
+    await addPurchase();
+    await advanceTime(300);
+    await pressControl('Add more');
+
+    await pressControl('Add');
+
+    expect(screen.getByText('2 items · $60.00')).toBeOnTheScreen();
+  });
 
   it('can be undone after the next scan', async () => {
     await renderContinuousScan();

@@ -7,7 +7,7 @@ import {
 import {startScanSession} from '../../testing/scanSession';
 import {startSyncedStore} from '../../testing/testSession';
 import {selectItems} from '../records.selectors';
-import {discardPurchase, savePendingPurchase} from './pendingPurchases.thunks';
+import {convertPendingPurchase, discardPurchase, savePendingPurchase} from './pendingPurchases.thunks';
 import {selectPendingPurchases} from './scans.selectors';
 import {recordScan, removeScan, restoreScan} from './scans.thunks';
 
@@ -107,6 +107,18 @@ it('discards a purchase that has already become an item', async () => {
   await syncAndSettle();
 
   await store.dispatch(discardPurchase(purchaseId));
+
+  expect(selectItems(store.getState())).toEqual([]);
+});
+
+it('discards a purchase whose conversion starts at the same time', async () => {
+  const {store} = await startWithPurchase();
+  const [purchase] = selectPendingPurchases(store.getState());
+
+  await Promise.all([
+    store.dispatch(discardPurchase(purchase.id)),
+    store.dispatch(convertPendingPurchase(purchase, buildProductDetail())),
+  ]);
 
   expect(selectItems(store.getState())).toEqual([]);
 });

@@ -37,7 +37,11 @@ export function savePendingPurchase(
 export function discardPurchase(id: string): AppThunk {
   return async (dispatch, getState, {storage}) => {
     await storage.runExclusive(() => dispatch(removePendingPurchase(id)));
-    if (selectItemRecord(getState(), id)) {
+    // Waits for a conversion that was queued during the removal.
+    const item = await storage.runExclusive(async () =>
+      selectItemRecord(getState(), id),
+    );
+    if (item) {
       await dispatch(deleteItem(id));
     }
   };

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useDoubleTapGuard} from '../../../components/bottomSheet/useDoubleTapGuard';
 import {Button} from '../../../components/ui/Button';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {Row} from '../../../components/ui/Row';
@@ -33,13 +34,22 @@ export function CardPurchase({purchaseId, ...fieldProps}: CardPurchaseProps) {
           action={addedPurchase.undoAction}
         />
       </View>
-      <Button
-        label="Add more"
-        variant="secondary"
-        isCompact
-        onPress={() => setDismissedPurchaseId(purchaseId)}
-      />
+      <AddMoreButton onPress={() => setDismissedPurchaseId(purchaseId)} />
     </Row>
+  );
+}
+
+/** Appears where Add was, so it ignores the second tap of a double tap. */
+function AddMoreButton({onPress}: {onPress: () => void}) {
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <Button
+      label="Add more"
+      variant="secondary"
+      isCompact
+      isDisabled={isGuarded}
+      onPress={onPress}
+    />
   );
 }
 

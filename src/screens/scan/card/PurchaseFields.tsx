@@ -18,6 +18,7 @@ import {usePlatform} from '../../../context/platform.context';
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useForm} from '../../../hooks/useForm';
 import {useShowError} from '../../../hooks/useShowError';
+import {isPackUnconfirmed} from '../../../models/pricing/evaluation';
 import {formatMoneyInput} from '../../../models/pricing/money';
 import {getScanAsin, type ScanInputs} from '../../../models/scans/scan';
 import type {Verdict} from '../../../models/verdict/verdict';
@@ -149,8 +150,7 @@ function getConfirmedMatch({scan, verdict}: ScanResult): Verdict | null {
   if (verdict === null || getScanAsin(scan) === null) {
     return null;
   }
-  const isPackUnconfirmed =
-    verdict.listing.product.packSize !== null &&
-    verdict.inputs.unitsPerListing === null;
-  return isPackUnconfirmed ? null : verdict;
+  return isPackUnconfirmed(verdict.listing.product, verdict.inputs)
+    ? null
+    : verdict;
 }

@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import {union, without} from 'es-toolkit';
 import {useEffect, useState} from 'react';
 
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useToday} from '../../../hooks/useToday';
 import {useScanContext} from '../../../hooks/useTrip';
+import {isCurrentScan} from '../../../models/scans/scan';
 import {isWorthBuying} from '../../../models/verdict/verdict';
 import {useAppSelector} from '../../../store/hooks';
 import type {ScanResult} from '../../../store/products/verdicts.selectors';
@@ -28,6 +30,7 @@ export function useContinuousScan() {
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
   const scanContext = useScanContext();
   const today = useToday();
+  const isFocused = useIsFocused();
   const [cardScanId, setCardScanId] = useState<string | null>(null);
   const [unseenBuyIds, setUnseenBuyIds] = useState<string[]>([]);
   const cardScan = useAppSelector(state =>
@@ -47,7 +50,7 @@ export function useContinuousScan() {
   useChangeEffect(`${today}:${scanContext.tripId}`, () => setUnseenBuyIds([]));
 
   useEffect(() => {
-    if (!isCardUnseen) {
+    if (!isCardUnseen || !isFocused) {
       return;
     }
     const timer = setTimeout(
@@ -55,13 +58,13 @@ export function useContinuousScan() {
       MIN_VIEW_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [isCardUnseen, cardScanId]);
+  }, [isCardUnseen, isFocused, cardScanId]);
 
   function handleFinalResult({scan, verdict}: ScanResult): void {
     if (Date.now() - Date.parse(scan.scannedAt) <= MAX_FEEDBACK_DELAY_MS) {
       playFeedback(verdict);
     }
-    if (verdict && isWorthBuying(verdict) && isToday(scan.scannedAt)) {
+    if (verdict && isWorthBuying(verdict) && isCurrentScan(scan, scanContext.tripId)) {
       setUnseenBuyIds(scanIds => union([scan.id], scanIds));
     }
   }
