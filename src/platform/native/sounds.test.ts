@@ -1,28 +1,39 @@
 import {createSoundPlayer} from './sounds';
 
 const mockPlay = jest.fn();
-let mockLoadError: object | null = null;
+const mockRelease = jest.fn();
+let mockFinishLoading: (error: object | null) => void;
 
 jest.mock('react-native-sound', () =>
   jest.fn((fileName, _basePath, onLoad) => {
-    onLoad(mockLoadError);
-    return {play: () => mockPlay(fileName)};
+    mockFinishLoading = onLoad;
+    return {play: onEnd => mockPlay(fileName, onEnd), release: mockRelease};
   }),
 );
 
 it('plays the file of the given sound', () => {
-  const playSound = createSoundPlayer(jest.fn());
+  createSoundPlayer(jest.fn())('check');
 
-  playSound('check');
+  mockFinishLoading(null);
 
-  expect(mockPlay.mock.calls).toEqual([['check.wav']]);
+  expect(mockPlay).toHaveBeenLastCalledWith('check.wav', expect.any(Function));
+});
+
+it('releases a sound when it has ended', () => {
+  createSoundPlayer(jest.fn())('check');
+  mockFinishLoading(null);
+  const [, onEnd] = mockPlay.mock.lastCall;
+
+  onEnd();
+
+  expect(mockRelease).toHaveBeenCalledTimes(1);
 });
 
 it('reports a file that fails to load', () => {
   const onError = jest.fn();
-  mockLoadError = {code: -1};
+  createSoundPlayer(onError)('buy');
 
-  createSoundPlayer(onError);
+  mockFinishLoading({code: -1});
 
   expect(onError.mock.calls[0][0].message).toBe(
     'Loading failed: fileName=buy.wav error={"code":-1}',

@@ -1,10 +1,10 @@
 import Sound from 'react-native-sound';
 
-import {type Platform, SOUND_NAMES} from '../platform';
+import type {Platform} from '../platform';
 
 /**
- * Loads the files of scripts/generateSounds.ts, and returns a function that
- * plays one at media volume, over any music.
+ * Returns a function that plays one of the files of scripts/generateSounds.ts
+ * at media volume, over any music.
  *
  * That is Android's default, and AppDelegate.swift configures it on iOS.
  * `Sound.setCategory('Playback', true)` would stop the user's music, because it
@@ -13,20 +13,20 @@ import {type Platform, SOUND_NAMES} from '../platform';
 export function createSoundPlayer(
   onError: (error: Error) => void,
 ): Platform['playSound'] {
-  function loadSound(fileName: string): Sound {
-    return new Sound(fileName, Sound.MAIN_BUNDLE, (error: unknown) => {
+  return function playSound(name) {
+    const fileName = `${name}.wav`;
+    const sound = new Sound(fileName, Sound.MAIN_BUNDLE, (error: unknown) => {
       if (error) {
         onError(
           new Error(
             `Loading failed: fileName=${fileName} error=${JSON.stringify(error)}`,
           ),
         );
+        return;
       }
+      // On iOS, the library replays an unreleased sound after a phone call or
+      // a change of audio route, such as connecting earphones.
+      sound.play(() => sound.release());
     });
-  }
-
-  const sounds = new Map(
-    SOUND_NAMES.map(name => [name, loadSound(`${name}.wav`)]),
-  );
-  return name => sounds.get(name)?.play();
+  };
 }
