@@ -40,7 +40,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProductResults: {scanId: string};
   ProductDetail: ProductDetailParams;
-  ScanHistory: {isBestFirst: boolean} | undefined;
+  ScanHistory: {filter: 'all' | 'buy'; isBestFirst: boolean} | undefined;
   ListingPicker: {scanId: string};
   ListDetail: {listId: string};
   SkuCosts: {from: string; to: string; currency: Currency};

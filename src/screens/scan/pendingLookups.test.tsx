@@ -149,6 +149,12 @@ describe('the notice of resolved offline scans', () => {
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
   });
 
+  it('opens the history at those worth buying', async () => {
+    await pressControl(NOTICE_TITLE);
+
+    expect(screen.getByRole('radio', {name: 'Buy 1'})).toBeChecked();
+  });
+
   it('is gone once it has opened the history', async () => {
     await pressControl(NOTICE_TITLE);
 

@@ -1,5 +1,5 @@
 import {buildVerdict} from '../../testing/verdictFactories';
-import {filterByQuery, listHistoryEntries} from './historyEntries';
+import {filterByQuery, filterByVerdict, listHistoryEntries} from './historyEntries';
 
 function buildResult(scan = {}, matches = []) {
   const defaults = {
@@ -25,6 +25,18 @@ it("finds a scan by its chosen listing's barcode", () => {
     filterByQuery([buildResult({}, [match])], '050000463916'),
   ).toHaveLength(1);
 });
+
+it.each([
+  ['buy', 1],
+  ['check', 0],
+])(
+  'counts an unlinked user\'s good numbers under "%s" %i times',
+  (filter, expectedCount) => {
+    const verdict = {status: 'check', reasons: [{code: 'unlinked'}]};
+
+    expect(filterByVerdict([{verdict}], filter)).toHaveLength(expectedCount);
+  },
+);
 
 it('groups scans by trip, and those without one by local day', () => {
   const results = [

@@ -1,7 +1,7 @@
 import {groupBy} from 'es-toolkit';
 
 import {parseBarcode} from '../../models/barcode/barcode';
-import {compareVerdicts, type Verdict} from '../../models/verdict/verdict';
+import {compareVerdicts, isWorthBuying, type Verdict} from '../../models/verdict/verdict';
 import type {ScanResult} from '../../store/products/verdicts.selectors';
 import {toCalendarDate} from '../../utils/calendarDate';
 import {matchesQuery} from '../../utils/text';
@@ -20,12 +20,17 @@ export interface ScanGroup {
 export type HistoryEntry =
   ScanGroup | {type: 'scan'; id: string; result: ScanResult};
 
+/** Keeps the scans of one verdict. "buy" includes an unlinked user's "Good numbers". */
 export function filterByVerdict(
   results: ScanResult[],
   filter: VerdictFilter,
 ): ScanResult[] {
+  if (filter === 'all') {
+    return results;
+  }
   return results.filter(
-    ({verdict}) => filter === 'all' || verdict?.status === filter,
+    ({verdict}) =>
+      verdict && filter === (isWorthBuying(verdict) ? 'buy' : verdict.status),
   );
 }
 
