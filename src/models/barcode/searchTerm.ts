@@ -1,8 +1,10 @@
 import {parseAsin, splitIntoWords} from './asin';
 import {parseBarcode} from './barcode';
+import {isSharedPaperbackUpc} from './paperbackUpc';
 
 export const MIN_TITLE_LENGTH = 3;
 const MAX_TITLE_LENGTH = 200;
+const FULL_BARCODE_PATTERN = /^(?:\d-?){12,14}$/;
 const SHORT_LINK_PATTERN =
   /^(?:https?:\/\/)?(?:www\.)?((?:a\.co|amzn\.to)\/[\w/-]+)/i;
 
@@ -12,16 +14,12 @@ export type SearchTerm =
   | {type: 'barcode'; gtins: string[]}
   | {type: 'title'; title: string};
 
-export type SearchTermError = 'tooShort' | 'unreadableBarcode' | 'unknownLink';
+export type SearchTermError = 'tooShort' | 'unreadableBarcode' | 'sharedUpc' | 'unknownLink';
 
 /** Classifies what the user typed or pasted into a search field. */
 export function parseSearchTerm(
   text: string,
 ): SearchTerm | {type: 'error'; error: SearchTermError} {
-  const asin = parseAsin(text);
-  if (asin !== null) {
-    return {type: 'asin', asin};
-  }
   const words = splitIntoWords(text);
   const [shortLink] = words.flatMap(
     word => SHORT_LINK_PATTERN.exec(word)?.[1] ?? [],
@@ -29,15 +27,23 @@ export function parseSearchTerm(
   if (shortLink !== undefined) {
     return {type: 'shortLink', url: `https://${shortLink}`};
   }
+  // After the short link, because a shared title can hold a part number that is a valid ISBN-10.
+  const asin = parseAsin(text);
+  if (asin !== null) {
+    return {type: 'asin', asin};
+  }
   // Inside other text, a shorter number is more likely a model number.
   const gtins = parseBarcode(
-    words.find(word => /^\d{12,14}$/.test(word)) ?? text,
+    words.find(word => FULL_BARCODE_PATTERN.test(word)) ?? text,
   );
+  if (gtins.some(isSharedPaperbackUpc)) {
+    return {type: 'error', error: 'sharedUpc'};
+  }
   if (gtins.length > 0) {
     return {type: 'barcode', gtins};
   }
   const title = text.trim();
-  if (/^\d{12,14}$/.test(title)) {
+  if (FULL_BARCODE_PATTERN.test(title)) {
     return {type: 'error', error: 'unreadableBarcode'};
   }
   if (/https?:\/\//i.test(title)) {

@@ -18,6 +18,13 @@ import type {SearchTerm} from '../../../models/barcode/searchTerm';
 import type {Product} from '../../../types/api';
 import {SearchResultRow} from './SearchResultRow';
 
+const NO_MATCH_MESSAGES: Record<SearchTerm['type'], string> = {
+  title: 'No listings found; try fewer words.',
+  barcode: 'No listing has that barcode. Try its title.',
+  asin: 'No listing has that ASIN. Try its title.',
+  shortLink: "That link doesn't lead to a product. Try its title.",
+};
+
 interface SearchResultsProps {
   term: SearchTerm;
   onSelect: (product: Product) => void;
@@ -80,7 +87,7 @@ export function SearchResults({
       <EmptyState
         icon="search-outline"
         title="Nothing matches"
-        text="No listings found; try fewer words."
+        text={NO_MATCH_MESSAGES[term.type]}
       />
     );
   }
