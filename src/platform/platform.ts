@@ -79,15 +79,7 @@ export interface PickedDocument {
 
 export type HapticType = 'light' | 'heavy' | 'success' | 'warning' | 'error';
 
-export const SOUND_NAMES = [
-  'buy',
-  'check',
-  'skip',
-  'unsellable',
-  'unlisted',
-] as const;
-
-export type SoundName = (typeof SOUND_NAMES)[number];
+export type SoundName = 'buy' | 'check' | 'skip' | 'unsellable' | 'unlisted';
 
 export interface CrashReporter {
   reportError: (error: unknown) => void;

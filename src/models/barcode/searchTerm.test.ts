@@ -7,7 +7,10 @@ it.each([
   ['978-1-9991-2340-6', {type: 'barcode', gtins: ['09781999123406']}],
   ['UPC 036000291452, blue', {type: 'barcode', gtins: ['00036000291452']}],
   ['ISBN-13: 978-1999123406', {type: 'barcode', gtins: ['09781999123406']}],
-  ['Filter 1999123409 https://a.co/d/4xYz', {type: 'shortLink', url: 'https://a.co/d/4xYz'}],
+  [
+    'Filter 1999123409 https://a.co/d/4xYz',
+    {type: 'shortLink', url: 'https://a.co/d/4xYz'},
+  ],
   ['078073003501', {type: 'error', error: 'sharedUpc'}],
   ['036000291453', {type: 'error', error: 'unreadableBarcode'}],
   ['https://example.com/tiles', {type: 'error', error: 'unknownLink'}],

@@ -14,7 +14,8 @@ export type SearchTerm =
   | {type: 'barcode'; gtins: string[]}
   | {type: 'title'; title: string};
 
-export type SearchTermError = 'tooShort' | 'unreadableBarcode' | 'sharedUpc' | 'unknownLink';
+export type SearchTermError =
+  'tooShort' | 'unreadableBarcode' | 'sharedUpc' | 'unknownLink';
 
 /** Classifies what the user typed or pasted into a search field. */
 export function parseSearchTerm(

@@ -7,7 +7,10 @@ let mockFinishLoading: (error: object | null) => void;
 jest.mock('react-native-sound', () =>
   jest.fn((fileName, _basePath, onLoad) => {
     mockFinishLoading = onLoad;
-    return {play: onEnd => mockPlay(fileName, onEnd), release: mockRelease};
+    return {
+      play: (onEnd: () => void) => mockPlay(fileName, onEnd),
+      release: mockRelease,
+    };
   }),
 );
 

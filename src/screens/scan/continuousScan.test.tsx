@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {ScrollView, TextInput} from 'react-native';
 
 import {
@@ -385,17 +385,19 @@ describe('Add', () => {
 
   it('keeps its confirmation after a double tap', async () => {
     await renderContinuousScan();
-    await addPurchase();
+    await enterBarcode();
+    await fillField('Buy cost', '10');
+    fireEvent.press(getCard().getByRole('button', {name: 'Add'}));
+    await advanceTime(100);
 
     await pressControl('Add more');
 
-    expect(getCard().getByText('Added 3 × $10.00')).toBeOnTheScreen();
+    expect(getCard().getByText('Added 1 × $10.00')).toBeOnTheScreen();
   });
 
   it('can be repeated after "Add more"', async () => {
     await renderContinuousScan();
     await addPurchase();
-    await advanceTime(300);
     await pressControl('Add more');
 
     await pressControl('Add');

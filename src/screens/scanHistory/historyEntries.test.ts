@@ -1,5 +1,9 @@
 import {buildVerdict} from '../../testing/verdictFactories';
-import {filterByQuery, filterByVerdict, listHistoryEntries} from './historyEntries';
+import {
+  filterByQuery,
+  filterByVerdict,
+  listHistoryEntries,
+} from './historyEntries';
 
 function buildResult(scan = {}, matches = []) {
   const defaults = {

@@ -1,7 +1,11 @@
 import {groupBy} from 'es-toolkit';
 
 import {parseBarcode} from '../../models/barcode/barcode';
-import {compareVerdicts, isWorthBuying, type Verdict} from '../../models/verdict/verdict';
+import {
+  compareVerdicts,
+  isWorthBuying,
+  type Verdict,
+} from '../../models/verdict/verdict';
 import type {ScanResult} from '../../store/products/verdicts.selectors';
 import {toCalendarDate} from '../../utils/calendarDate';
 import {matchesQuery} from '../../utils/text';

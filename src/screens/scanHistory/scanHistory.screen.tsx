@@ -40,7 +40,9 @@ export function ScanHistoryScreen({
 }: RootScreenProps<'ScanHistory'>) {
   const allResults = useAppSelector(selectScanResults, shallowEqual);
   const search = useHeaderSearch('Search your scans');
-  const [filter, setFilter] = useState<VerdictFilter>(route.params?.filter ?? 'all');
+  const [filter, setFilter] = useState<VerdictFilter>(
+    route.params?.filter ?? 'all',
+  );
   const [order, setOrder] = useState(
     route.params?.isBestFirst ? 'best' : 'newest',
   );

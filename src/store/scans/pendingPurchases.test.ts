@@ -7,7 +7,11 @@ import {
 import {startScanSession} from '../../testing/scanSession';
 import {startSyncedStore} from '../../testing/testSession';
 import {selectItems} from '../records.selectors';
-import {convertPendingPurchase, discardPurchase, savePendingPurchase} from './pendingPurchases.thunks';
+import {
+  convertPendingPurchase,
+  discardPurchase,
+  savePendingPurchase,
+} from './pendingPurchases.thunks';
 import {selectPendingPurchases} from './scans.selectors';
 import {recordScan, removeScan, restoreScan} from './scans.thunks';
 

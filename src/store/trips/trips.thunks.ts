@@ -2,7 +2,11 @@ import {isEqual, keyBy} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
 import {getSupplierKey} from '../../models/buyLists/supplier';
-import {getTripInputs, type Trip, type TripSettings} from '../../models/scans/trip';
+import {
+  getTripInputs,
+  type Trip,
+  type TripSettings,
+} from '../../models/scans/trip';
 import {getToday} from '../../utils/calendarDate';
 import {selectSellerLink} from '../profile.slice';
 import {selectAllScans} from '../scans/scans.selectors';

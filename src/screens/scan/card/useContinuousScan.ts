@@ -64,7 +64,11 @@ export function useContinuousScan() {
     if (Date.now() - Date.parse(scan.scannedAt) <= MAX_FEEDBACK_DELAY_MS) {
       playFeedback(verdict);
     }
-    if (verdict && isWorthBuying(verdict) && isCurrentScan(scan, scanContext.tripId)) {
+    if (
+      verdict &&
+      isWorthBuying(verdict) &&
+      isCurrentScan(scan, scanContext.tripId)
+    ) {
       setUnseenBuyIds(scanIds => union([scan.id], scanIds));
     }
   }

@@ -36,7 +36,10 @@ export function DeferredResultsCard({onOpen}: DeferredResultsCardProps) {
     .map(({scan}) => scan.id);
 
   function openResults(): void {
-    navigation.navigate('ScanHistory', {filter: buyCount > 0 ? 'buy' : 'all', isBestFirst: true});
+    navigation.navigate('ScanHistory', {
+      filter: buyCount > 0 ? 'buy' : 'all',
+      isBestFirst: true,
+    });
     savePreferences({deferredScanIds: unfinishedIds});
     onOpen(results.map(({scan}) => scan.id));
   }

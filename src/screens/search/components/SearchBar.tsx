@@ -18,7 +18,8 @@ const MAX_TEXT_LENGTH = 2000;
 const ERROR_MESSAGES: Record<SearchTermError, string> = {
   tooShort: `Type at least ${MIN_TITLE_LENGTH} characters.`,
   unreadableBarcode: 'Unreadable code, try again.',
-  sharedUpc: 'Many older paperbacks share this barcode. Type the ISBN inside the cover.',
+  sharedUpc:
+    'Many older paperbacks share this barcode. Type the ISBN inside the cover.',
   unknownLink: "That link isn't to a product on Amazon.com or Amazon.ca.",
 };
 
