@@ -5,6 +5,9 @@ import {
   KeyboardEvents,
 } from 'react-native-keyboard-controller';
 
+const KEYBOARD_STATE = {...KeyboardController.state(), height: 300};
+
+KeyboardController.state = () => KEYBOARD_STATE;
 KeyboardEvents.addListener = (eventName, listener) =>
   DeviceEventEmitter.addListener(eventName, listener);
 
@@ -13,6 +16,6 @@ export function setKeyboardVisible(isVisible: boolean) {
   KeyboardController.isVisible = () => isVisible;
   DeviceEventEmitter.emit(
     isVisible ? 'keyboardWillShow' : 'keyboardDidHide',
-    KeyboardController.state(),
+    KEYBOARD_STATE,
   );
 }

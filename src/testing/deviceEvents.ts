@@ -47,8 +47,8 @@ export async function sendLiveUpdate(topic: string): Promise<void> {
   await advanceTime();
 }
 
-export async function showKeyboard(): Promise<void> {
-  await act(async () => setKeyboardVisible(true));
+export async function showKeyboard(height?: number): Promise<void> {
+  await act(async () => setKeyboardVisible(true, height));
 }
 
 export async function hideKeyboard(): Promise<void> {

@@ -2,13 +2,14 @@ import {useSyncExternalStore} from 'react';
 
 interface KeyboardState {
   isVisible: boolean;
+  height: number;
 }
 
-let state: KeyboardState = {isVisible: false};
+let state: KeyboardState = {isVisible: false, height: 0};
 const listeners = new Set<() => void>();
 
-export function setKeyboardVisible(isVisible: boolean): void {
-  state = {isVisible};
+export function setKeyboardVisible(isVisible: boolean, height = 300): void {
+  state = {isVisible, height};
   listeners.forEach(listener => listener());
 }
 

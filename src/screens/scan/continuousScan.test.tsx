@@ -6,6 +6,7 @@ import {
   reportFrames,
   setAppState,
   setOnline,
+  showKeyboard,
 } from '../../testing/deviceEvents';
 import {
   buildAccount,
@@ -61,6 +62,19 @@ describe('the switch', () => {
     await enterBarcode();
 
     expect(getCard().getByText('Buy')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["a hardware scanner's toolbar", 1, 69],
+    ['the on-screen keyboard', 0, 300],
+  ])('with %s shows %i times', async (_description, expectedCount, height) => {
+    await renderContinuousScan();
+
+    await showKeyboard(height);
+
+    expect(screen.queryAllByRole('switch', {name: 'Rapid scan'})).toHaveLength(
+      expectedCount,
+    );
   });
 
   it('stays on after a restart', async () => {
