@@ -12,9 +12,10 @@ interface Switches {
   realRateLimits: boolean;
   sellerTokenRevoked: boolean;
   upstream429: boolean;
+  upstream500: boolean;
   upstreamTimeout: boolean;
   upstreamLatencyMs: number;
-  /** Restricts `upstream429` and `upstreamTimeout` to these operations. */
+  /** Restricts `upstream429`, `upstream500` and `upstreamTimeout` to these operations. */
   failingOperations: string[];
 }
 
