@@ -48,6 +48,17 @@ async def test_checks_the_best_row_first(linked_client, amazon, run_job, monkeyp
     assert list_checked_asins(amazon) == [build_asin(2), build_asin(1), build_asin(0)]
 
 
+async def test_checks_a_listing_with_no_offers_last(linked_client, amazon, run_job, monkeypatch):
+    monkeypatch.setattr(checks, "CHUNK_SIZE", 1)
+    codes = amazon.add_products(2)
+    amazon.products[build_asin(0)].offers = []
+    await start_price_sheet(linked_client, build_csv(codes))
+
+    await run_job()
+
+    assert list_checked_asins(amazon) == [build_asin(1), build_asin(0)]
+
+
 async def test_checks_only_the_best_rows_without_a_cost(
     linked_client, amazon, run_job, monkeypatch
 ):

@@ -32,7 +32,7 @@ async def generate_check_chunks(
             match.product
             for result in results
             for match in result.matches
-            if calculate_margin(match.product, result.unit_cost, parameters)
+            if calculate_margin(match.product, result.unit_cost, parameters) is not None
         ]
         checks_by_asin = await check_products(context, access, products=products)
         row_updates = [
