@@ -157,7 +157,9 @@ test('every screen and the export agree on every sample product', async () => {
       expect.soft(summarizeVerdict(verdict), screenName).toEqual(expected);
     }
     expect.soft(priceSheet.results[asin], 'priceSheet').toEqual(expected);
-    expect.soft(priceSheet.exportedLines[asin], 'export').toMatchObject(expected);
+    expect
+      .soft(priceSheet.exportedLines[asin], 'export')
+      .toMatchObject(expected);
   }
   expect(priceSheet.results).toMatchObject({
     B0DEMO0001: {Verdict: 'Buy', Profit: '9.00'},

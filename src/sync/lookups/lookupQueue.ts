@@ -33,6 +33,7 @@ export function createLookupQueue(
   );
   const backoff = createBackoff(MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
 
   function runTask(task: Promise<unknown>): void {
     task.then(startTasksUnlessPaused, (error: unknown) => {
@@ -44,7 +45,7 @@ export function createLookupQueue(
   }
 
   function startTasksUnlessPaused(): void {
-    if (selectLookupError(getState()) === null) {
+    if (!isStopped && selectLookupError(getState()) === null) {
       startBatches();
       startChecks();
     }
@@ -90,8 +91,9 @@ export function createLookupQueue(
     }
   }
 
-  /** Reacts to each new scan and purchase, and returns the unsubscribe function. */
+  /** Reacts to each new scan and purchase, and returns the function that stops the queue. */
   function subscribe(): () => void {
+    isStopped = false;
     let latestState = getState();
     const unsubscribe = store.subscribe(() => {
       const previousState = latestState;
@@ -101,6 +103,7 @@ export function createLookupQueue(
       }
     });
     return () => {
+      isStopped = true;
       unsubscribe();
       cancelRetry();
     };
