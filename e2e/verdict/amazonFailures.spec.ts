@@ -91,11 +91,11 @@ async function verifyOutage(
   const app = await launchSellerApp();
   const firstIndex =
     randomInt(GENERATED_PRODUCT_COUNT / PRODUCT_PERIOD) * PRODUCT_PERIOD;
-  const products = productTypes.map(({offset, trueStatus}) => ({
-    ...getGeneratedProduct(firstIndex + offset),
-    trueStatus,
-    shownStatuses: new Array<Status>(),
-  }));
+  const products = productTypes.map(({offset, trueStatus}) => {
+    const shownStatuses: Status[] = [];
+    const product = getGeneratedProduct(firstIndex + offset);
+    return {...product, trueStatus, shownStatuses};
+  });
   app.store.subscribe(() => {
     for (const product of products) {
       const status = screen.getVerdict(app, product)?.status ?? 'pending';
