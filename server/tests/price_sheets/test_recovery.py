@@ -4,6 +4,7 @@ import asyncio
 from contextlib import suppress
 from datetime import timedelta
 
+import httpx
 import pytest
 from sqlalchemy.exc import OperationalError
 
@@ -162,6 +163,20 @@ async def test_retries_after_an_amazon_outage(linked_client, amazon, run_job):
 
     assert progress_during_outage == ("running", 0, 0)
     assert await get_progress(linked_client, price_sheet) == ("completed", 1, 1)
+
+
+async def test_chunk_that_always_fails_does_not_block_later_rows(linked_client, amazon, run_job):
+    async def fail_first_product(operation, request):
+        is_first_product = build_asin(0).encode() in request.content
+        return httpx.Response(503) if operation == "getMyFeesEstimates" and is_first_product else None
+
+    price_sheet = await start_price_sheet(linked_client, build_csv(amazon.add_products(2)))
+    amazon.intercept_call = fail_first_product
+
+    for _ in range(3):
+        await run_job()
+
+    assert await get_progress(linked_client, price_sheet) == ("running", 2, 2)
 
 
 async def test_fails_after_too_many_attempts(linked_client, amazon, run_job, monkeypatch):

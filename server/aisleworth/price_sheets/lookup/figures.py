@@ -3,6 +3,7 @@
 import asyncio
 from collections import deque
 from collections.abc import AsyncGenerator, Sequence
+from contextlib import aclosing
 from datetime import UTC, datetime
 
 from aisleworth.catalog.lookups.figures import look_up_figures
@@ -28,12 +29,28 @@ CHUNK_SIZE = 20
 CONCURRENT_CHUNK_COUNT = 10
 # Above this failure ratio, the chunk is retried. Below it, the second pass retries the failed rows.
 MAX_FAILURE_RATIO = 0.1
+# Some listings fail in every call, so this attempt stores the chunk with any failure ratio.
+MAX_CHUNK_ATTEMPT_COUNT = 3
 
 
 async def generate_figure_chunks(
     context: AppContext, access: AmazonAccess, price_sheet: PriceSheetRecord, parameters: Parameters
 ) -> AsyncGenerator[list[RowUpdate]]:
     """Yield the results of the unprocessed rows of `price_sheet`, a chunk at a time."""
+    attempt_count = price_sheet.attempt_count
+    async with aclosing(_look_up_chunks(context, access, price_sheet)) as chunks:
+        async for results in chunks:
+            if attempt_count < MAX_CHUNK_ATTEMPT_COUNT:
+                _check_failure_ratio(results)
+            yield [RowUpdate(row, calculate_check_priority(row, parameters)) for row in results]
+            # Only the first chunk can have had earlier attempts.
+            attempt_count = 1
+
+
+async def _look_up_chunks(
+    context: AppContext, access: AmazonAccess, price_sheet: PriceSheetRecord
+) -> AsyncGenerator[list[RowResult]]:
+    """Look up several chunks concurrently, and yield their results in row order."""
     lookups: deque[asyncio.Task[list[RowResult]]] = deque()
     last_row_number = price_sheet.last_processed_row_number
     try:
@@ -41,9 +58,9 @@ async def generate_figure_chunks(
             last_row_number = rows[-1].row_number
             lookups.append(asyncio.create_task(look_up_rows(context, access, rows)))
             if len(lookups) == CONCURRENT_CHUNK_COUNT:
-                yield _build_row_updates(await lookups.popleft(), parameters)
+                yield await lookups.popleft()
         while lookups:
-            yield _build_row_updates(await lookups.popleft(), parameters)
+            yield await lookups.popleft()
     finally:
         for lookup in lookups:
             lookup.cancel()
@@ -91,8 +108,7 @@ async def _load_chunk(
     return [parser.parse_row(Row(*record)) for record in records]
 
 
-def _build_row_updates(results: Sequence[RowResult], parameters: Parameters) -> list[RowUpdate]:
+def _check_failure_ratio(results: Sequence[RowResult]) -> None:
     failure_count = sum(map(has_failed_figures, results))
     if failure_count > MAX_FAILURE_RATIO * CHUNK_SIZE:
         raise UpstreamUnavailableError(f"Prices or fees failed for {failure_count} rows of a chunk")
-    return [RowUpdate(result, calculate_check_priority(result, parameters)) for result in results]
