@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {getButton, getField} from './support/actions';
+import {getButton, saveBottomSheet} from './support/actions';
 import {devClient} from './support/devServer';
 import {expect, test} from './support/fixtures';
 import {openPriceSheets, uploadFile} from './support/priceSheets';
@@ -20,8 +20,7 @@ async function checkPriceSheet(page: Page) {
   await openPriceSheets(page);
   await uploadFile(page, 'acme.csv', SUPPLIER_CSV);
   await getButton(page, /^Supplier/).click();
-  await getField(page, 'Supplier').fill('Acme Wholesale');
-  await getButton(page, 'Save').click();
+  await saveBottomSheet(page, {Supplier: 'Acme Wholesale'});
   await getButton(page, 'Check 3 rows').click();
   await page.getByRole('radio', {name: 'Buy 1'}).waitFor();
 }
@@ -34,8 +33,7 @@ test('a row reaches a buy list with its cost and supplier', async ({
 
   await getButton(page, /Magnetic Tiles.*\+\$8\.00/).click();
   await getButton(page, 'Add to buy list').click();
-  await page.getByLabel('List name').fill('Acme order');
-  await getButton(page, 'Save').click();
+  await saveBottomSheet(page, {'List name': 'Acme order'});
 
   await expect
     .poll(() => fetchServerItems(session))

@@ -73,6 +73,7 @@ export function buildPreview(
         isCostPerCase: index === 2,
         casePackIndex: 3,
         caseCostIndex: null,
+        unitOfMeasureIndex: null,
       },
     })),
     costCandidateIndexes: [1, 2],

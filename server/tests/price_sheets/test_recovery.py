@@ -168,7 +168,9 @@ async def test_retries_after_an_amazon_outage(linked_client, amazon, run_job):
 async def test_chunk_that_always_fails_does_not_block_later_rows(linked_client, amazon, run_job):
     async def fail_first_product(operation, request):
         is_first_product = build_asin(0).encode() in request.content
-        return httpx.Response(503) if operation == "getMyFeesEstimates" and is_first_product else None
+        return (
+            httpx.Response(503) if operation == "getMyFeesEstimates" and is_first_product else None
+        )
 
     price_sheet = await start_price_sheet(linked_client, build_csv(amazon.add_products(2)))
     amazon.intercept_call = fail_first_product

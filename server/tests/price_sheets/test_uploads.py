@@ -19,6 +19,7 @@ async def test_answers_with_headers_and_a_proposed_mapping(client):
         "decimalSeparator": None,
         "isCostDeclined": False,
         "caseCostIndex": None,
+        "unitOfMeasureIndex": None,
         "descriptionIndex": None,
         "itemNumberIndex": 4,
     }

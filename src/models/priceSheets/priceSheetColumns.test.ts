@@ -29,3 +29,13 @@ it('stops dividing by the case pack when a unit cost is chosen', () => {
 
   expect(isCostPerCase).toBe(false);
 });
+
+it('stops dividing every row when a unit of measure is chosen', () => {
+  const {isCostPerCase} = assignColumn(
+    {...COLUMN_MAPPING, isCostPerCase: true},
+    {field: 'unitOfMeasureIndex', index: 3},
+    buildPreview(),
+  );
+
+  expect(isCostPerCase).toBe(false);
+});

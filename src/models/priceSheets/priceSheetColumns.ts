@@ -4,6 +4,7 @@ export type ColumnField =
   | 'codeIndex'
   | 'costIndex'
   | 'casePackIndex'
+  | 'unitOfMeasureIndex'
   | 'descriptionIndex'
   | 'itemNumberIndex';
 
@@ -35,6 +36,9 @@ export function assignColumn(
   {field, index}: {field: ColumnField; index: number | null},
   preview: PriceSheetPreview,
 ): ColumnMapping {
+  if (field === 'unitOfMeasureIndex' && index !== null) {
+    return {...mapping, unitOfMeasureIndex: index, isCostPerCase: false};
+  }
   if (field !== 'costIndex') {
     return {...mapping, [field]: index};
   }
@@ -47,6 +51,7 @@ export function assignColumn(
     isCostDeclined: index === null,
     isCostPerCase: false,
     caseCostIndex: null,
+    unitOfMeasureIndex: null,
     decimalSeparator: null,
     ...(index !== null && preview.columns[index]?.costOptions),
   };

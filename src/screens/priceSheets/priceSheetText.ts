@@ -11,6 +11,7 @@ export const COLUMN_FIELD_LABELS: Record<ColumnField, string> = {
   codeIndex: 'Barcode or ASIN',
   costIndex: 'Cost',
   casePackIndex: 'Units per case',
+  unitOfMeasureIndex: 'Unit of measure',
   descriptionIndex: 'Description',
   itemNumberIndex: 'Item number',
 };

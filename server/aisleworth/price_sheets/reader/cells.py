@@ -37,6 +37,10 @@ SINGLE_UNIT_PATTERN = re.compile(rf"{UNIT_WORD}|single", re.IGNORECASE)
 DOZEN_PATTERN = re.compile(
     rf"(?P<count>[1-9]\d?)? ?(?:dozen|doz|dz)\.?(?:(?: per | ?/ ?){CASE_WORD})?", re.IGNORECASE
 )
+# "CS", "CS12", "Case of 12", "12/CS". A box or a pack can be the product itself, so it is no case.
+CASE_MEASURE_PATTERN = re.compile(
+    r"(?:\d+ ?/ ?)?(?:case|cs|ca|carton|ctn)\.?(?:(?: of | ?[/-]? ?)\d+)?", re.IGNORECASE
+)
 
 
 class UnreadableCellError(ValueError):
@@ -94,6 +98,16 @@ def is_case_cost(cell: str, *, default: bool) -> bool:
     """Return whether the suffix of `cell` says "per case", or `default` if it has no suffix."""
     match = COST_SUFFIX_PATTERN.search(cell)
     return match["case"] is not None if match else default
+
+
+def is_measure(cell: str) -> bool:
+    """Return whether `cell` is a unit of measure: a unit, pack, box, case or dozen."""
+    return bool(re.fullmatch(PACK_WORD, cell, re.IGNORECASE)) or is_case_measure(cell)
+
+
+def is_case_measure(cell: str) -> bool:
+    """Return whether the unit of measure in `cell` is a case or a dozen."""
+    return bool(CASE_MEASURE_PATTERN.fullmatch(cell) or DOZEN_PATTERN.fullmatch(cell))
 
 
 def parse_case_pack(cell: str) -> int | None:

@@ -7,7 +7,8 @@ from pydantic import TypeAdapter
 
 from aisleworth.price_sheets.reader.cells import infer_decimal_separator, is_ambiguous_amount
 from aisleworth.price_sheets.reader.columns.case_packs import list_case_pack_candidates
-from aisleworth.price_sheets.reader.columns.costs import build_cost_options, list_cost_candidates
+from aisleworth.price_sheets.reader.columns.cost_candidates import list_cost_candidates
+from aisleworth.price_sheets.reader.columns.cost_options import build_cost_options
 from aisleworth.price_sheets.reader.columns.samples import Column, sample_columns
 from aisleworth.price_sheets.reader.currencies import NAMED_CURRENCY_PATTERN, find_currency
 from aisleworth.price_sheets.reader.rows import RowParser

@@ -9,6 +9,7 @@ from aisleworth.core.schemas import MAX_MONEY_INPUT
 from aisleworth.price_sheets.reader.cells import (
     UnreadableCellError,
     is_case_cost,
+    is_case_measure,
     parse_case_pack,
     parse_cost,
 )
@@ -73,8 +74,13 @@ class RowParser:
         cost = self._parse_cost(cell)
         if cost is None:
             return
+        is_per_case = self._mapping.is_cost_per_case
+        unit_of_measure = row.get_cell(self._mapping.unit_of_measure_index)
+        if is_case_measure(unit_of_measure):
+            is_per_case = True
+            parsed_row.case_pack = parse_case_pack(unit_of_measure) or parsed_row.case_pack
         case_pack = parsed_row.case_pack
-        if not is_case_cost(cell, default=self._mapping.is_cost_per_case):
+        if not is_case_cost(cell, default=is_per_case):
             parsed_row.unit_cost = round_to_cents(cost)
             parsed_row.case_cost = self._get_case_cost(row, unit_cost=cost, case_pack=case_pack)
         elif case_pack:

@@ -41,6 +41,9 @@ class ColumnMapping(ApiModel):
     case_cost_index: ColumnIndex | None = Field(
         default=None, description="A case cost beside a unit cost. It is only exported."
     )
+    unit_of_measure_index: ColumnIndex | None = Field(
+        default=None, description="A row with a value such as CS or DZ has a cost per case."
+    )
     description_index: ColumnIndex | None = Field(
         default=None, description="If null, the column is chosen by its header."
     )
@@ -93,6 +96,7 @@ class CostOptions(ApiModel):
     is_cost_per_case: bool
     case_pack_index: int | None
     case_cost_index: int | None
+    unit_of_measure_index: int | None = None
 
 
 class ColumnPreview(ApiModel):

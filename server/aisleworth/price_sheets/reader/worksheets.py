@@ -12,7 +12,7 @@ from aisleworth.price_sheets.errors import (
     TooManyRowsError,
 )
 from aisleworth.price_sheets.reader.codes import resembles_code
-from aisleworth.price_sheets.reader.columns.costs import list_cost_candidates
+from aisleworth.price_sheets.reader.columns.cost_candidates import list_cost_candidates
 from aisleworth.price_sheets.reader.columns.proposal import propose_column_mapping
 from aisleworth.price_sheets.reader.columns.samples import sample_columns
 from aisleworth.price_sheets.reader.formats.detection import read_tables

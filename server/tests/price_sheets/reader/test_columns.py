@@ -78,6 +78,15 @@ def test_prefers_the_currency_of_the_account():
         pytest.param("Cost,Price", ",6.00", [2], id="blank cost column"),
         pytest.param("Cost,MSRP", "48.00,9.99", [1], id="above retail"),
         pytest.param("Pack,Case Price,MSRP", "12,4.00,9.99", [2], id="case below retail"),
+        pytest.param("Price,MSRP", "9.99,9.99", [1], id="equal to retail"),
+        pytest.param("Street Price,MSRP", "7.99,9.99", [1], id="unknown price near retail"),
+        pytest.param("Rebate $,MSRP", "4.00,9.99", [1], id="money that is no price"),
+        pytest.param("Price/Dozen,MSRP", "6.00,9.99", [1], id="per dozen"),
+        pytest.param("Price,Offer", "9.99,4.00", [1, 2], id="lower unnamed money"),
+        pytest.param("Price,Discount Price", "9.99,4.00", [1, 2], id="lower unknown price"),
+        pytest.param("Distributor,Amount", "1042,4.00", [1, 2], id="whole numbers beside money"),
+        pytest.param("Net,Price", "0.40,8.00", [1, 2], id="weight"),
+        pytest.param("Qty,Unit Price,Net", "10,4.00,40.00", [2, 3], id="line total"),
     ],
 )
 def test_asks_when_no_cost_is_certain(header_line, row_line, expected_indexes):
@@ -112,6 +121,9 @@ def test_chosen_case_price_is_per_case_unless_it_is_close_to_the_unit_cost(case_
         ("Pack Size", "100 ct", None),
         ("Case Qty,Case Pack", "40,12", None),
         ("Case Pack", "yes", None),
+        ("Cases", "140", None),
+        ("Case Qty", "137", None),
+        ("# of Cases,Pack", "140,12", "Pack"),
     ],
 )
 def test_proposes_a_case_pack_only_if_one_column_fits_best(header_line, row_line, expected_header):
@@ -167,3 +179,37 @@ def test_price_does_not_replace_a_cost_that_is_mostly_on_request():
 
 def test_case_price_close_to_an_unnamed_price_is_not_divided():
     assert read_costs(build_table("Tier A,Case Qty,Case Price", "$10.00,12,$9.50")) == ["9.50"]
+
+
+@pytest.mark.parametrize(
+    "case_line", ["CS,12,48.00", "CS6,,24.00", "Case of 6,,24.00", "DZ,144,48.00"]
+)
+def test_unit_of_measure_decides_each_rows_division(case_line):
+    table = build_table("UOM,Pack,Unit Price,MSRP", "EA,12,3.00,6.99", f"{case_line},9.99")
+
+    assert read_costs(table) == ["3.00", "4.00"]
+
+
+def test_row_sold_by_the_case_without_a_case_pack_is_unreadable():
+    table = build_table("UOM,Cost,MSRP", "EA,3.00,6.99", "CS,48.00,9.99")
+
+    assert read_costs(table) == ["3.00", "invalid_case_pack"]
+
+
+def test_unit_of_measure_does_not_divide_a_cost_below_the_retail_price():
+    table = build_table("UOM,Pack,Cost,MSRP", "EA,12,3.00,6.99", "CS,12,4.00,9.99")
+
+    assert read_costs(table) == ["3.00", "4.00"]
+
+
+def test_asks_about_mixed_units_of_measure_without_a_retail_price():
+    table = build_table("UOM,Pack,Cost", *["EA,12,3.00"] * 9, "CS,12,48.00")
+
+    assert get_proposed_header("cost_index", table) is None
+    assert read_preview(table).columns[3].cost_options.unit_of_measure_index == 1
+
+
+def test_asks_when_costs_of_boxes_are_mixed_with_costs_of_units():
+    table = build_table("UOM,Pack,Cost,MSRP", *["BX,12,48.00,9.99"] * 2, "EA,12,3.00,6.99")
+
+    assert get_proposed_header("cost_index", table) is None

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 
 from aisleworth.price_sheets.reader.cells import parse_case_pack
 from aisleworth.price_sheets.reader.columns.headers import ColumnKind
@@ -11,6 +12,11 @@ from aisleworth.price_sheets.reader.columns.samples import Column, is_ratio_with
 COUNT_AND_SIZE_PATTERN = re.compile(r"\d+ ?[/x-] ?\d", re.IGNORECASE)
 # Allows for a unit cost that was rounded to cents.
 EQUAL_RATIO_RANGE = (0.98, 1.02)
+CASES_PATTERN = re.compile(r"\b(cases|cartons|ctns)\b|(^|of |qty )(boxes|packs)$")
+# Above this, a case pack is nearly always a multiple of one of CASE_PACK_FACTORS.
+MAX_IRREGULAR_CASE_PACK = 20
+CASE_PACK_FACTORS = (4, 5, 6)
+MAX_IRREGULAR_SHARE = 0.25
 
 
 def list_case_pack_candidates(columns: Sequence[Column]) -> list[Column]:
@@ -26,8 +32,16 @@ def list_case_pack_candidates(columns: Sequence[Column]) -> list[Column]:
 def find_case_pack(columns: Sequence[Column], cost: Column | None) -> Column | None:
     """Return the column that counts the container that `cost` names, unless several could."""
     container = (cost.header.container if cost else None) or "case"
+    return _find_container_count(tuple(columns), container)
+
+
+# Cached, because it is needed for every pair of cost columns.
+@lru_cache(maxsize=16)
+def _find_container_count(columns: tuple[Column, ...], container: str) -> Column | None:
     candidates = [
-        column for column in list_case_pack_candidates(columns) if not _is_retail_pack_size(column)
+        column
+        for column in list_case_pack_candidates(columns)
+        if not _is_retail_pack_size(column) and not _is_stock_count(column)
     ]
     # A bare "Pack" counts whichever container no other column names.
     best_columns = [column for column in candidates if column.header.container == container] or [
@@ -57,3 +71,15 @@ def _is_retail_pack_size(column: Column) -> bool:
     if header.container != "pack" or column.calculate_share(COUNT_AND_SIZE_PATTERN.match) >= 0.5:
         return False
     return "size" in header.words or "count" in header.words
+
+
+def _is_stock_count(column: Column) -> bool:
+    """Return whether `column` may count the cases in stock, and not the units in one case."""
+    counts = [count for count in column.case_packs if count]
+    irregular_count = sum(
+        count > MAX_IRREGULAR_CASE_PACK and all(count % factor for factor in CASE_PACK_FACTORS)
+        for count in counts
+    )
+    return column.header.has_any(CASES_PATTERN) or irregular_count > MAX_IRREGULAR_SHARE * len(
+        counts
+    )

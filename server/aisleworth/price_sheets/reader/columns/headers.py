@@ -33,9 +33,9 @@ RETAIL_WORDS = _compile_words(
 )
 PRICE_WORDS = _compile_words(r"price|pricing|base|\w*preis|prix|precio|prijs")
 NON_PRICE_WORDS = _compile_words(
-    "total|ext|extended|pallet|shipping|freight|discount|margin|profit|fee|percent|change|date|"
-    "code|sku|number|id|weight|wt|lb|kg|oz|content|length|width|height|depth|cube|dimension|order|"
-    "avail|available|stock|hand|qty|quantity|rank|rating"
+    "total|ext|extended|pallet|shipping|freight|discount(?! price)|margin|profit|fee|percent|"
+    "change|date|code|sku|number|id|weight|wt|lb|kg|oz|content|length|width|height|depth|cube|"
+    "dimension|order|avail|available|stock|hand|qty|quantity|rank|rating"
 )
 
 UNIT_WORDS = _compile_words("unit|each|eaches|ea|piece|pc|item|single|bottle|unitaire")

@@ -4,7 +4,8 @@ import re
 from collections.abc import Sequence
 
 from aisleworth.price_sheets.reader.codes import is_code, resembles_code
-from aisleworth.price_sheets.reader.columns.costs import build_cost_options, find_cost
+from aisleworth.price_sheets.reader.columns.cost_options import build_cost_options
+from aisleworth.price_sheets.reader.columns.costs import find_cost
 from aisleworth.price_sheets.reader.columns.headers import (
     DESCRIPTION_WORDS,
     FILLER_WORDS,

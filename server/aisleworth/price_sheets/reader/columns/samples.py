@@ -7,8 +7,15 @@ from dataclasses import dataclass
 from functools import cached_property
 from statistics import median
 
-from aisleworth.price_sheets.reader.cells import is_blank, parse_amounts, parse_case_pack
-from aisleworth.price_sheets.reader.columns.headers import Header, parse_header
+from aisleworth.price_sheets.reader.cells import (
+    SINGLE_UNIT_PATTERN,
+    is_blank,
+    is_case_measure,
+    is_measure,
+    parse_amounts,
+    parse_case_pack,
+)
+from aisleworth.price_sheets.reader.columns.headers import ColumnKind, Header, parse_header
 from aisleworth.price_sheets.reader.currencies import find_currency
 from aisleworth.price_sheets.reader.tables import Row
 
@@ -66,6 +73,21 @@ class Column:
     @cached_property
     def has_currency_signs(self) -> bool:
         return any(map(CURRENCY_SIGN_PATTERN.search, self.filled_cells))
+
+    @cached_property
+    def is_unit_of_measure(self) -> bool:
+        """Whether most values are units of measure such as "CS" or "BX", and some are "EA"."""
+        return (
+            self.header.kind is not ColumnKind.CASE_PACK
+            and any(map(SINGLE_UNIT_PATTERN.fullmatch, self.filled_cells))
+            and self.calculate_share(is_measure) >= 0.5
+        )
+
+    @cached_property
+    def case_measure_share(self) -> float:
+        """The fraction of cells that are a unit of measure such as "CS". 0 for a case pack."""
+        is_case_pack = self.header.kind is ColumnKind.CASE_PACK and any(self.case_packs)
+        return 0 if is_case_pack else self.calculate_share(is_case_measure)
 
     @property
     def is_unused(self) -> bool:

@@ -1,3 +1,4 @@
+import {isNil} from 'es-toolkit';
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../../components/bottomSheet/BottomSheet';
@@ -27,6 +28,7 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
   const {mapping, openQuestion, previewQuery, updateMapping} = columns;
   const [modal, setModal] = useState<ColumnField | 'numberFormat' | null>(null);
   const closeModal = () => setModal(null);
+  const hasCost = mapping.costIndex !== null;
 
   function describeColumn(field: ColumnField) {
     const index = mapping[field] ?? null;
@@ -55,7 +57,7 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
       <GroupedCard>
         {renderField('codeIndex')}
         {renderField('costIndex')}
-        {mapping.costIndex !== null && (
+        {hasCost && isNil(mapping.unitOfMeasureIndex) && (
           <ListRow title="Cost is per">
             <SegmentedControl
               label="Cost is per"
@@ -75,6 +77,7 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
           />
         )}
         {renderField('casePackIndex')}
+        {hasCost && renderField('unitOfMeasureIndex')}
         {renderField('descriptionIndex')}
         {renderField('itemNumberIndex')}
       </GroupedCard>

@@ -16,6 +16,13 @@ const NO_COLUMN_OPTIONS = {
     },
   ],
   casePackIndex: [{value: null, label: 'None'}],
+  unitOfMeasureIndex: [
+    {
+      value: null,
+      label: 'None',
+      description: 'No column says “EA” or “CS” for each cost',
+    },
+  ],
   descriptionIndex: [],
   itemNumberIndex: [],
 };

@@ -39,6 +39,7 @@ export function ResultRow({
       product={product}
       verdict={verdict}
       caption={describeRow(row, verdict)}
+      hasReasonLine
       onPress={
         row.matches.length > 1 ? onChooseListing : () => openListing(product)
       }
