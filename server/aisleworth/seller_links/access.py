@@ -77,7 +77,7 @@ class AmazonAccess:
     async def _send_with_retries(self, request: ApiRequest, refresh_token: str) -> bytes:
         """Send a job's request. After a 429, repeat it at once, and then with a new token.
 
-        A job calls at nearly the full rate, so network jitter can make a call arrive too early.
+        A job calls at the full rate, so network jitter makes some calls arrive milliseconds early.
         """
         send = partial(self.client.send_request, request, refresh_token=refresh_token)
         throttle = self.build_throttle()

@@ -11,9 +11,6 @@ from aisleworth.integrations.amazon.operations import Operation
 
 # The fraction of the operator's rate that one user may reserve.
 OPERATOR_SHARE_PER_USER = 0.5
-# The fraction of the rate that a job uses if the burst is 1. At the full rate, jitter makes some
-# calls arrive early, and their retries after a 429 cost more time than this margin does.
-JOB_RATE_SHARE = 0.98
 
 
 class Priority(IntEnum):
@@ -41,8 +38,9 @@ class Throttle:
         bucket = self.build_bucket(operation)
         max_wait_seconds = MAX_WAIT_SECONDS[self.priority]
         if self.priority is Priority.BACKGROUND:
-            job_bucket = _build_job_bucket(bucket)
-            await job_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
+            # A job may use only half of the bucket's burst. The rest is kept for live scans.
+            half_bucket = replace(bucket, burst=max(1, bucket.burst // 2))
+            await half_bucket.acquire_at_low_priority(max_wait_seconds=max_wait_seconds)
         elif await self._try_acquire_user_share(bucket):
             await bucket.acquire(max_wait_seconds=max_wait_seconds)
         else:
@@ -85,10 +83,3 @@ class Throttle:
             rate_per_second=bucket.rate_per_second * OPERATOR_SHARE_PER_USER,
         )
         return await user_bucket.try_acquire()
-
-
-def _build_job_bucket(bucket: TokenBucket) -> TokenBucket:
-    """Limit a job to half of the burst, which leaves the rest to live scans, or to a lower rate."""
-    if bucket.burst > 1:
-        return replace(bucket, burst=bucket.burst // 2)
-    return replace(bucket, rate_per_second=bucket.rate_per_second * JOB_RATE_SHARE)
