@@ -81,17 +81,22 @@ class PurchaseMatcher:
         self._returnable_units: dict[tuple[str, str | None], list[Purchase | None]] = defaultdict(
             list
         )
+        # The purchase that the last refund of each SKU and order id went to.
+        self._refunded_purchases: dict[tuple[str, str | None], Purchase | None] = {}
 
     def match_movement(self, movement: StockMovement) -> list[Match]:
         """Return at least one match. Their unit counts add up to that of `movement`."""
         returnable_units = self._get_returnable_units(movement)
+        if movement.unit_count > 0:
+            return self._take_units(movement, returnable_units)
+        order_key = movement.seller_sku.sku, movement.order_id
+        if returnable_units:
+            self._refunded_purchases[order_key] = returnable_units[-1]
         if movement.unit_count < 0:
             return self._return_units(movement, returnable_units)
-        if movement.unit_count == 0:
-            # A refund that returns no unit goes to the purchase that its order was matched to.
-            purchase = returnable_units[-1] if returnable_units else None
-            return [self._move_units(movement.seller_sku, purchase, unit_count=0)]
-        return self._take_units(movement, returnable_units)
+        # A refund without units goes to its order's purchase, even after all units came back.
+        purchase = self._refunded_purchases.get(order_key)
+        return [self._move_units(movement.seller_sku, purchase, unit_count=0)]
 
     def match_stock(self, seller_sku: SellerSku, unit_count: int) -> list[Match]:
         """Match units that are still in stock as if they were the next to be sold."""

@@ -132,6 +132,17 @@ def test_refund_without_units_belongs_to_the_purchase_of_its_order():
     assert (match.item_id, match.buy_cost) == (purchase.item_id, 0)
 
 
+def test_shipping_refund_after_a_full_refund_belongs_to_the_same_purchase():
+    purchase = build_purchase(10)
+    matcher = create_matcher(purchase)
+    move_units(matcher, 1)
+    refund_units(matcher, 1)
+
+    [match] = refund_units(matcher, 0)
+
+    assert match.item_id == purchase.item_id
+
+
 @pytest.mark.parametrize(
     "kind",
     [TransactionKind.REIMBURSEMENT, TransactionKind.LIQUIDATION, TransactionKind.MULTI_CHANNEL],
