@@ -19,7 +19,7 @@ from dev.server.samples.buy_lists import load_sample_buy_lists
 from dev.server.samples.catalog import SAMPLE_PRODUCTS
 from dev.server.samples.history import build_snapshots
 from dev.server.seed_buy_lists import seed_buy_list
-from dev.server.sellers.sample_year import build_monthly_lists, build_seller_id
+from dev.server.sellers.sample_year import MONTHLY_LIST_PREFIX, build_monthly_lists, build_seller_id
 from dev.server.users import link_new_seller, upsert_dev_user
 
 LINKED_USER_PARAMETERS = ParametersUpdate(
@@ -65,17 +65,21 @@ async def replace_snapshots(context: AppContext) -> None:
 
 
 async def seed_linked_user(context: AppContext, issuer: str) -> None:
-    """Do nothing for a user who has ever had a list, so that a restart keeps their changes."""
+    """Add only the samples that the user has never had, so that a restart keeps their changes."""
     user_id = await upsert_dev_user(context, issuer=issuer, email=LINKED_USER_EMAIL)
-    first_page = await get_lists(context, user_id=user_id, after=0)
-    if first_page.lists:
+    # Includes deleted lists.
+    buy_lists = (await get_lists(context, user_id=user_id, after=0)).lists
+    if any(buy_list.name.startswith(MONTHLY_LIST_PREFIX) for buy_list in buy_lists):
         return
     today = datetime.now().astimezone().date()
     await link_new_seller(
         context, user_id=user_id, marketplace_id=MarketplaceId.US, seller_id=build_seller_id(today)
     )
-    async with begin_write(context, user_id) as transaction:
-        await update_parameters(transaction, LINKED_USER_PARAMETERS)
+    samples = build_monthly_lists(today)
+    if not buy_lists:
+        samples = load_sample_buy_lists() + samples
+        async with begin_write(context, user_id) as transaction:
+            await update_parameters(transaction, LINKED_USER_PARAMETERS)
     parameters = await get_parameters(context, user_id=user_id)
-    for sample in load_sample_buy_lists() + build_monthly_lists(today):
+    for sample in samples:
         await seed_buy_list(context, user_id=user_id, sample=sample, parameters=parameters)

@@ -16,6 +16,7 @@ from dev.server.samples.product import SampleModel
 from dev.server.sellers.account import InboundShipment, SellerAccount, SellerEvent
 
 SELLER_ID_PREFIX = "ASAMPLE"
+MONTHLY_LIST_PREFIX = "Restock "
 TRIP_AGES_DAYS = range(365, 34, -30)
 UNLISTED_STOCK_AGE_DAYS = 33
 # A purchase is shipped after PREP_DAYS, and is on sale after LEAD_TIME_DAYS.
@@ -52,7 +53,7 @@ def build_monthly_lists(seed_date: date) -> list[SampleBuyList]:
     random = Random(0)
     return [
         SampleBuyList(
-            name=f"Restock {seed_date - timedelta(days=age_days):%b %d, %Y}",
+            name=f"{MONTHLY_LIST_PREFIX}{seed_date - timedelta(days=age_days):%b %d, %Y}",
             age_days=age_days,
             supplier="",
             is_exported=True,

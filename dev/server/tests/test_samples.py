@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from aisleworth.core.gtin import parse_gtin
 from dev.server.samples.catalog import find_products_by_code
 from dev.server.samples.generated_products import generate_product
@@ -26,6 +28,16 @@ async def test_repeated_seed_keeps_the_users_lists(settings, dev_client, sign_in
 
     assert len(seeded_lists) == 17
     assert (await dev_client.get("/lists")).json()["lists"] == seeded_lists
+
+
+async def test_seed_adds_the_sample_year_to_a_user_who_has_lists(settings, dev_client, sign_in):
+    await sign_in("linked@example.com")
+    await dev_client.post("/lists", json={"id": str(uuid4()), "name": "Saturday"})
+
+    await seed_database(settings)
+
+    assert len((await dev_client.get("/lists")).json()["lists"]) == 13
+    assert (await dev_client.get("/account")).json()["sellerLink"]["sellerId"].startswith("ASAMPLE")
 
 
 async def test_product_image_can_be_cached(dev_client):
