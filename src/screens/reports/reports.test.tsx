@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {sendLiveUpdate, setOnline} from '../../testing/deviceEvents';
 import {
@@ -86,6 +86,20 @@ describe('before the first import has completed', () => {
     expect(screen.getByText('Sales, less refunds')).toBeOnTheScreen();
   });
 });
+
+it.each(['Profit', 'Stock'])(
+  'starts an import on pull to refresh in %s',
+  async viewName => {
+    const {server} = await renderReports();
+    await pressControl(viewName, 'radio');
+
+    // The event bubbles from the footer to its list.
+    fireEvent(screen.getByText(/^From Amazon/), 'refresh');
+    await advanceTime();
+
+    expect(server.listRequests('POST /sales/import')).toHaveLength(1);
+  },
+);
 
 describe('Profit', () => {
   it("compares a store's profit with its projection", async () => {
