@@ -20,7 +20,7 @@ export async function saveSkuCost(
   apiClient: ApiClient,
   body: SkuCost,
 ): Promise<void> {
-  await apiClient.put('/sales/sku-cost', {body});
+  await apiClient.put('/sales/sku-cost', {body, timeoutMs: REPORT_TIMEOUT_MS});
 }
 
 export function getSummaryQuery(

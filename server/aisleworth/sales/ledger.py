@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aisleworth.buy_lists.models import BuyItemRecord
 from aisleworth.core.database.engine import Database
 from aisleworth.core.database.notifications import Topic, publish_change
+from aisleworth.core.database.timeouts import extend_statement_timeout
 from aisleworth.sales.ledger_entries import rebuild_products
 from aisleworth.sales.models import (
     LedgerEntryRecord,
@@ -18,6 +19,8 @@ from aisleworth.sales.models import (
 from aisleworth.sales.schemas import SkuCost
 
 SKUS_PER_BATCH = 50
+# A batch can hold the lock for longer than a request's statement timeout. The app waits 60 s.
+LOCK_TIMEOUT_SECONDS = 55
 
 
 async def lock_ledger(session: AsyncSession, *, user_id: UUID) -> None:
@@ -25,7 +28,9 @@ async def lock_ledger(session: AsyncSession, *, user_id: UUID) -> None:
 
     It locks no row, so an import can be requested and renewed during a long rebuild.
     """
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"ledger:{user_id}"))))
+    lock_key = func.hashtext(f"ledger:{user_id}")
+    with extend_statement_timeout(LOCK_TIMEOUT_SECONDS):
+        await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 async def flag_skus(session: AsyncSession, *conditions: ColumnElement[bool], user_id: UUID) -> None:

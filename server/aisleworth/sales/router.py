@@ -8,7 +8,7 @@ from aisleworth.core.context import Context
 from aisleworth.core.errors import SellerLinkRequiredError
 from aisleworth.sales import imports, ledger
 from aisleworth.sales.reports import entries, products, summary
-from aisleworth.sales.reports.scope import ReportScopeDep
+from aisleworth.sales.reports.scope import ExportScopeDep, ReportScopeDep
 from aisleworth.sales.schemas import (
     ImportRequest,
     ImportStatus,
@@ -59,7 +59,7 @@ async def list_product_sales(context: Context, scope: ReportScopeDep) -> Product
 
 @router.get("/entries")
 async def list_ledger_entries(
-    context: Context, scope: ReportScopeDep, period: Annotated[Period, Query()]
+    context: Context, scope: ExportScopeDep, period: Annotated[Period, Query()]
 ) -> list[LedgerEntry]:
     """Return every sale, refund, reimbursement and charge in up to 31 days, with its costs."""
     return await entries.list_entries(context.autocommit_database, scope, period)

@@ -5,6 +5,8 @@ keepalives, so only the client can end the wait. Background jobs have no timeout
 can be long, and no user waits for them.
 """
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from contextvars import ContextVar
 
 import psycopg
@@ -18,6 +20,17 @@ _timeout_seconds = ContextVar[float | None]("statement_timeout_seconds", default
 async def set_request_statement_timeout() -> None:
     """A dependency that applies REQUEST_STATEMENT_TIMEOUT_SECONDS to the current request."""
     _timeout_seconds.set(REQUEST_STATEMENT_TIMEOUT_SECONDS)
+
+
+@contextmanager
+def extend_statement_timeout(timeout_seconds: float) -> Iterator[None]:
+    """Apply `timeout_seconds` to a request's statements in the block. A job still has none."""
+    has_timeout = _timeout_seconds.get() is not None
+    token = _timeout_seconds.set(timeout_seconds if has_timeout else None)
+    try:
+        yield
+    finally:
+        _timeout_seconds.reset(token)
 
 
 class TimeoutConnection(psycopg.AsyncConnection):

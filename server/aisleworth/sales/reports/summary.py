@@ -71,7 +71,7 @@ async def build_summary(database: Database, scope: ReportScope, period: Period) 
         # A SKU with only a refund counts as at least one unit, even if none was returned.
         max(sku.sold_count, sku.refunded_count, 1)
         for sku in named_skus
-        if sku.unit_cost is None
+        if sku.profit is None
     )
     counted = (
         costed_sales if uncosted_unit_count else costed_sales + account_charges + reimbursements
