@@ -90,7 +90,10 @@ export async function addItem(
 
 export async function openList(page: Page, listName: string) {
   await openTab(page, 'Buy Lists');
-  await getVisibleText(page, listName).click();
+  await page
+    .getByRole('button')
+    .filter({has: page.getByText(listName, {exact: true})})
+    .click();
 }
 
 /** Presses Share in the open export bottom sheet and returns the file's content. */

@@ -59,3 +59,18 @@ it('groups scans by trip, and those without one by local day', () => {
     'scan-2',
   ]);
 });
+
+it('puts the best verdict first, and a scan with no verdict last', () => {
+  const results = [
+    buildResult({id: 'pending'}),
+    {
+      ...buildResult({id: 'skip'}),
+      verdict: buildVerdict({inputs: {shelfPrice: '99'}}),
+    },
+    {...buildResult({id: 'buy'}), verdict: buildVerdict()},
+  ];
+
+  const [, ...rows] = listHistoryEntries(results, true);
+
+  expect(rows.map(row => row.id)).toEqual(['buy', 'skip', 'pending']);
+});
