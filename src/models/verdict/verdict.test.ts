@@ -18,6 +18,9 @@ const RESTRICTED = {
     restriction: buildKnownData(buildRestriction({status: 'restricted'})),
   },
 };
+const FBA_REFUSED = {
+  listing: {eligibility: buildKnownData({isEligible: false, reasons: []})},
+};
 const SKIP = {detail: {currentRank: null}};
 const CHECKING: VerdictOptions = {listing: {price: {status: 'loading'}}};
 const CHECK = {detail: {isRankShared: true}};
@@ -121,6 +124,8 @@ it.each<[boolean, string, VerdictOptions]>([
   [false, 'a loading price', CHECKING],
   [false, 'loading fees', {listing: {feeEstimate: {status: 'loading'}}}],
   [false, 'a Skip', SKIP],
+  [false, 'a restricted product', RESTRICTED],
+  [false, 'an FBA refusal and a missed target', {...FBA_REFUSED, ...SKIP}],
 ])(
   'shouldRequestChecks is %s for %s',
   (expectedResult, _description, options) => {

@@ -119,9 +119,12 @@ export function getRecommendedMaxPrice(verdict: Verdict): Big | null {
 /**
  * Returns whether to request the offers and FBA eligibility, which have low
  * rate limits. It is false until the price and fees have ruled out a Skip.
+ * FBA's refusal does not count as one here, because only a new request lifts it.
  */
 export function shouldRequestChecks(verdict: Verdict): boolean {
-  return verdict.status !== 'skip' && !isLoadingFigures(verdict);
+  const isRestricted = verdict.reasons.some(({code}) => code === 'restricted');
+  const missesTarget = listMissedTargetReasons(verdict).length > 0;
+  return !isRestricted && !missesTarget && !isLoadingFigures(verdict);
 }
 
 /** Returns whether a request for the price or the fees is in flight. */

@@ -19,9 +19,9 @@ async function resolveBacklog() {
   });
   await recordCodes(session.store, 3);
   jest.advanceTimersByTime(60_000);
-  session.engine.subscribeToQueues();
+  const stopQueues = session.engine.subscribeToQueues();
   await session.engine.syncAll();
-  return session;
+  return {...session, stopQueues};
 }
 
 function listCheckedAsins(server) {
@@ -42,6 +42,16 @@ it('checks at most one product in 2 s', async () => {
   await jest.advanceTimersByTimeAsync(1999);
 
   expect(listCheckedAsins(server)).toHaveLength(1);
+});
+
+it('starts no check after the queue is stopped', async () => {
+  const {server, stopQueues} = await resolveBacklog();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  stopQueues();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(listCheckedAsins(server)).toEqual(['B0BEST0001']);
 });
 
 it('checks a new scan before a more promising backlog', async () => {

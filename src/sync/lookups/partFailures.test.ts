@@ -127,6 +127,32 @@ it('sees on a rescan that approval was granted', async () => {
   expect(getLatestResult(store).verdict.status).toBe('buy');
 });
 
+it('sees on a later rescan that FBA accepts a product that it refused', async () => {
+  const {store, server, scanAndSettle} = await startScanSession();
+  const eligibility = {isEligible: false, reasons: []};
+  server.setHandler('GET /products/*/eligibility', () => ({...eligibility}));
+  await scanAndSettle();
+  jest.advanceTimersByTime(DAY_MS / 2);
+  eligibility.isEligible = true;
+
+  await scanAndSettle();
+
+  expect(getLatestResult(store).verdict.status).toBe('buy');
+});
+
+it('replaces the last known restriction on a rescan after a relink', async () => {
+  const {store, server, scanAndSettle} = await startScanSession({
+    restriction: buildRestriction({sellerLinkStatus: 'expired'}),
+  });
+  await scanAndSettle();
+  server.data.restriction = buildRestriction({status: 'restricted'});
+  await store.dispatch(saveSellerLink(buildSellerLink()));
+
+  await scanAndSettle();
+
+  expect(getLatestResult(store).verdict.status).toBe('skip');
+});
+
 it('marks the link as expired when a lookup finds it so', async () => {
   const {store, scanAndSettle} = await startScanSession({
     restriction: buildRestriction({
