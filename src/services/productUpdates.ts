@@ -141,7 +141,10 @@ export function buildRestrictionUpdate(
 ): ProductUpdate {
   const answer = createAnswer(sellerLink, restriction, restriction.checkedAt);
   // The server's last known answer can be of any age, so it is stored as already stale.
-  if (restriction.failure !== null || restriction.sellerLinkStatus === 'expired') {
+  if (
+    restriction.failure !== null ||
+    restriction.sellerLinkStatus === 'expired'
+  ) {
     answer.receivedAtMs = 0;
   }
   const isKnown = parseRestriction(restriction).status === 'known';

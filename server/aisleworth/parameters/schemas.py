@@ -63,6 +63,11 @@ class Parameters(ApiModel):
     revision: int
     versions: FieldVersions
 
+    def is_within_max_rank(self, rank: int | None, category: str | None) -> bool:
+        """Return whether `rank` meets the limit of `category`, or else the general limit."""
+        max_rank = self.max_rank_by_category.get(category or "", self.max_rank)
+        return rank is not None and rank <= max_rank
+
 
 class ParametersUpdate(Write):
     inbound_shipping_per_lb: Omittable[MoneyInput] = None

@@ -6,10 +6,13 @@ from aisleworth.catalog.lookups.schemas import BatchLookupRequest, CodeLookup, P
 from aisleworth.catalog.products.catalog_cache import read_code_matches
 from aisleworth.catalog.products.schemas import Product
 from aisleworth.catalog.products.service import resolve_matches
+from aisleworth.catalog.restrictions.eligibility import get_fba_eligibilities
 from aisleworth.catalog.restrictions.service import get_restrictions
-from aisleworth.core.concurrency import create_task_group
+from aisleworth.core.concurrency import create_task_group, start_background_task
 from aisleworth.core.context import AppContext
 from aisleworth.core.gtin import parse_gtin
+from aisleworth.core.schemas import FulfillmentChannel
+from aisleworth.parameters.service import get_parameters
 from aisleworth.seller_links.access import AmazonAccess
 
 
@@ -19,6 +22,8 @@ async def look_up_codes(
     """Return one result for each of `request.codes`, in the same order."""
     products_by_code = await _match_codes(context, access, request)
     products = list_unique_products(products_by_code)
+    if len(products) == 1 and request.channel is FulfillmentChannel.AMAZON:
+        start_background_task(_prefetch_eligibility(context, access, products[0]))
     keys = [request.build_key(product) for product in products]
     async with create_task_group() as task_group:
         restrictions_task = task_group.create_task(get_restrictions(context, access, keys))
@@ -46,3 +51,18 @@ async def _match_codes(
         start_prefetch(context, access, stored_matches[gtin], request)
     matches = await resolve_matches(context, access, codes=[gtin], stored_matches=stored_matches)
     return {first_code: matches[gtin]}
+
+
+async def _prefetch_eligibility(
+    context: AppContext, access: AmazonAccess, product: Product
+) -> None:
+    """Cache the FBA eligibility, which the app requests next unless the rank makes it a Skip.
+
+    Unlinked users get no prefetch, because they share the operator's rate limit.
+    """
+    caller = access.caller
+    if caller.user_id is None or caller.credential is None:
+        return
+    parameters = await get_parameters(context, user_id=caller.user_id)
+    if parameters.is_within_max_rank(product.current_rank, product.category):
+        await get_fba_eligibilities(context, access, [product.asin])

@@ -14,8 +14,7 @@ def calculate_margin(
 
     A listing that has no offers or no fee estimate is not a Skip. It gets 0, to be checked last.
     """
-    max_rank = parameters.max_rank_by_category.get(product.category or "", parameters.max_rank)
-    if product.current_rank is None or product.current_rank > max_rank:
+    if not parameters.is_within_max_rank(product.current_rank, product.category):
         return None
     if _has_failed_figure(product):
         return None

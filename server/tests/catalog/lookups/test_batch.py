@@ -1,3 +1,4 @@
+import asyncio
 from collections import Counter
 
 import httpx
@@ -55,6 +56,42 @@ async def test_results_follow_the_request_for_mixed_codes(amazon, client):
         (result["code"], [match["product"]["asin"] for match in result["matches"]])
         for result in results
     ]
+
+
+async def test_lone_product_prefetches_its_eligibility_before_its_fees_arrive(
+    amazon, linked_client
+):
+    amazon.add_product()
+    eligibility_requested = asyncio.Event()
+
+    async def delay_fees(operation, _request):
+        if operation == "getItemEligibilityPreview":
+            eligibility_requested.set()
+        elif operation == "getMyFeesEstimateForASIN":
+            await eligibility_requested.wait()
+
+    amazon.intercept_call = delay_fees
+
+    [product] = await get_first_products(linked_client, [UPC])
+
+    assert product["feeEstimate"]["total"] == "6.00"
+
+
+async def test_product_over_the_rank_limit_gets_no_eligibility_call(amazon, linked_client):
+    amazon.add_product()
+    (await linked_client.put("/parameters", json={"maxRank": 1})).raise_for_status()
+
+    await post_batch(linked_client, [UPC])
+
+    assert amazon.get_requests("getItemEligibilityPreview") == []
+
+
+async def test_unlinked_user_gets_no_eligibility_call(amazon, client):
+    amazon.add_product()
+
+    await post_batch(client, [UPC])
+
+    assert amazon.get_requests("getItemEligibilityPreview") == []
 
 
 async def test_20_codes_use_the_batch_operations(amazon, linked_client):

@@ -41,7 +41,8 @@ async def test_catalog_offers_fees_and_restriction_run_at_once(amazon, linked_cl
 
     detail = await scan_barcode(linked_client)
 
-    assert (detail["feeEstimate"]["total"], len(amazon.calls)) == ("6.00", 4)
+    call_count = len(amazon.calls) - len(amazon.get_requests("getItemEligibilityPreview"))
+    assert (detail["feeEstimate"]["total"], call_count) == ("6.00", 4)
 
 
 async def test_barcode_lookup_includes_the_detail(linked_client, monkeypatch):
