@@ -55,7 +55,7 @@ test('a UPC with one match opens Product Detail with title and rank', async ({
 
   await expect(page.getByTestId('product-detail')).toBeVisible();
   await expect(getVisibleText(page, DEFAULT_PRODUCT.title)).toBeVisible();
-  await expect(getMetric(page, 'Rank').first()).toContainText('#18,420');
+  await expect(getMetric(page, 'Rank')).toContainText('#18,420');
 });
 
 test('a wrong check digit shows "Unreadable code" and makes no request', async ({

@@ -50,7 +50,7 @@ test('linking in Canada replaces the US figures of a cached product', async ({
   await openProduct(page, DEFAULT_PRODUCT.code);
 
   await expect(getMetric(page, 'Buy box')).toContainText('CA$35.00');
-  await expect(getMetric(page, 'Rank').first()).toContainText('#4,605');
+  await expect(getMetric(page, 'Rank')).toContainText('#4,605');
 });
 
 test.describe('with a linked seller', () => {
@@ -59,7 +59,7 @@ test.describe('with a linked seller', () => {
   test('"Check approval" opens the approval page on Amazon', async ({page}) => {
     await openProduct(page, APPROVAL_PRODUCT.code);
 
-    await getButton(page, 'Check approval').click();
+    await getButton(page, 'Check approval').last().click();
 
     expect(await page.evaluate(() => window.preview.openedUrls)).toEqual([
       'https://sellercentral.amazon.com/hz/approvalrequest/restrictions/approve?asin=B0DEMO0011',
@@ -72,7 +72,7 @@ test.describe('with a linked seller', () => {
   }) => {
     await openProduct(page, APPROVAL_PRODUCT.code);
     await expect(getVisibleText(page, 'Approval available')).toBeVisible();
-    await getButton(page, 'Check approval').click();
+    await getButton(page, 'Check approval').last().click();
     await device.setAppState('background');
 
     await setSwitches({approvalGranted: true});

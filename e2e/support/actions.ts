@@ -26,9 +26,9 @@ export function getProfitCard(page: Page) {
   return page.getByTestId('profit-card');
 }
 
-/** Returns the element that holds `label` together with its figure. */
+/** Returns the first element that holds `label`, together with its figure. */
 export function getMetric(scope: Scope, label: string) {
-  return getVisibleText(scope, label).locator('..');
+  return getVisibleText(scope, label).first().locator('..');
 }
 
 export async function openTab(page: Page, name: string) {
