@@ -53,7 +53,7 @@ export function ProductRow({
       title={title}
       subtitle={hasReasonLine ? details.join('\n') : joinDetails(details)}
       maxTitleLines={maxTitleLines}
-      maxSubtitleLines={3}
+      maxSubtitleLines={hasReasonLine ? 5 : 3}
       onPress={onPress}>
       {verdict && <VerdictFigure verdict={verdict} />}
     </ListRow>

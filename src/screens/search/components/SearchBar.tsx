@@ -52,6 +52,7 @@ export function SearchBar({text, onTextChange, onSearch}: SearchBarProps) {
     <View style={styles.bar}>
       <HeaderSearchField
         label="Title, ASIN or Amazon link"
+        placeholder="Title, ASIN or link"
         maxLength={MAX_TEXT_LENGTH}
         value={text}
         onChange={changeText}

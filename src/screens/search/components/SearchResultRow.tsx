@@ -24,6 +24,7 @@ export function SearchResultRow({verdict, onSelect}: SearchResultRowProps) {
       product={product}
       verdict={verdict}
       caption={lines.filter(Boolean).join('\n')}
+      hasReasonLine
       onPress={() => onSelect(product)}
     />
   );
