@@ -41,15 +41,24 @@ const baseProject = {
   clearMocks: true,
 };
 
-function createPlatformProject(platform) {
+/** Every screen test runs as iOS. These also run as Android, whose code differs there. */
+const ANDROID_SCREEN_TESTS = [
+  '**/App.test.tsx',
+  '**/components/**/*.test.tsx',
+  '**/screens/buyLists/export.test.tsx',
+  '**/screens/productDetail/addItemForm.test.tsx',
+  '**/screens/scan/lookup.test.tsx',
+];
+
+function createPlatformProject(platform, screenTests) {
   const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...baseProject,
     displayName: platform,
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
     testMatch: [
-      '**/*.test.tsx',
-      '**/platform/native/**/*.test.ts',
+      ...screenTests,
+      '**/platform/native/**/*.test.{ts,tsx}',
       `!**/*.${otherPlatform}.test.*`,
     ],
   };
@@ -66,7 +75,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['**/*.test.ts', '!**/platform/native/**'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', ['**/*.test.tsx']),
+    createPlatformProject('android', ANDROID_SCREEN_TESTS),
   ],
 };
