@@ -12,6 +12,7 @@ import {test} from '../support/fixtures';
 import {
   BOOK_CODE,
   DEFAULT_PRODUCT,
+  getGeneratedProduct,
   RESTRICTED_PRODUCT,
 } from '../support/samples';
 import {
@@ -204,7 +205,7 @@ test.describe('in Canada', () => {
 test.describe('another account', () => {
   test.use({isSignedIn: false});
 
-  test('unlinked', async ({page, device}) => {
+  test('unlinked', async ({page, device, viewport}) => {
     await device.signIn(await createSession());
     await loadProduct(page, DEFAULT_PRODUCT.code);
     await captureScreen(page, 'product-unlinked');
@@ -214,7 +215,8 @@ test.describe('another account', () => {
       status: 429,
       code: 'rate_limited',
     });
-    await loadProduct(page, '071234000203');
+    // Each size needs an unseen product: a known one's detail comes with its barcode.
+    await loadProduct(page, getGeneratedProduct(viewport?.width ?? 0).code);
     await waitForText(page, 'Busy, try again');
     await captureScreen(page, 'product-busy');
   });
