@@ -38,7 +38,7 @@ export function ScanScreen() {
   const {lookupState, submitCode, retryLookups, clearLookupState} =
     useBarcodeLookup(continuousScan, isBottomSheetOpen);
   const {pendingScans, recentScans} = useScanSections(cardScan);
-  const {listRef, scrollToTop, handleViewportLayout, handleCardLayout} =
+  const {listRef, scrollToTop, handleViewportLayout, handleCardLayout, handleScrollBeginDrag} =
     useCardScroll(cardScan !== undefined, barcodeFieldRef);
   const setupSteps = useSetupSteps();
 
@@ -127,6 +127,7 @@ export function ScanScreen() {
         <View onLayout={handleViewportLayout} style={styles.viewport}>
           <ScreenList
             ref={listRef}
+            onScrollBeginDrag={handleScrollBeginDrag}
             isGrouped
             header={listHeader}
             data={pendingScans}

@@ -17,6 +17,7 @@ export function useCardScroll(
 ) {
   const listRef = useRef<FlashListRef<Scan>>(null);
   const layout = useRef({viewportHeight: 0, cardTop: 0, cardHeight: 0});
+  const hasUserScrolled = useRef(false);
   const isKeyboardVisible = useIsKeyboardVisible();
 
   useChangeEffect(isKeyboardVisible, revealCardFields);
@@ -35,7 +36,7 @@ export function useCardScroll(
     const offset = isKeyboardVisible
       ? bottomAlignedOffset
       : Math.min(bottomAlignedOffset, cardTop - CARD_MARGIN);
-    if (offset > list.getAbsoluteLastScrollOffset()) {
+    if (offset > 0 && (isKeyboardVisible || !hasUserScrolled.current)) {
       list.scrollToOffset({offset, animated: true});
     }
   }
@@ -52,9 +53,14 @@ export function useCardScroll(
     revealCardFields();
   }
 
+  function handleScrollBeginDrag(): void {
+    hasUserScrolled.current = true;
+  }
+
   function scrollToTop(): void {
+    hasUserScrolled.current = false;
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }
 
-  return {listRef, scrollToTop, handleViewportLayout, handleCardLayout};
+  return {listRef, scrollToTop, handleViewportLayout, handleCardLayout, handleScrollBeginDrag};
 }
