@@ -38,8 +38,13 @@ export function ScanScreen() {
   const {lookupState, submitCode, retryLookups, clearLookupState} =
     useBarcodeLookup(continuousScan, isBottomSheetOpen);
   const {pendingScans, recentScans} = useScanSections(cardScan);
-  const {listRef, scrollToTop, handleViewportLayout, handleCardLayout, handleScrollBeginDrag} =
-    useCardScroll(cardScan !== undefined, barcodeFieldRef);
+  const {
+    listRef,
+    scrollToTop,
+    handleViewportLayout,
+    handleCardLayout,
+    handleScrollBeginDrag,
+  } = useCardScroll(cardScan !== undefined, barcodeFieldRef);
   const setupSteps = useSetupSteps();
 
   const isLookingUp = lookupState.status === 'loading';

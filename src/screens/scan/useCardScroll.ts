@@ -62,5 +62,11 @@ export function useCardScroll(
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }
 
-  return {listRef, scrollToTop, handleViewportLayout, handleCardLayout, handleScrollBeginDrag};
+  return {
+    listRef,
+    scrollToTop,
+    handleViewportLayout,
+    handleCardLayout,
+    handleScrollBeginDrag,
+  };
 }

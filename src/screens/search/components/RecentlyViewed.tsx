@@ -37,6 +37,7 @@ export function RecentlyViewed() {
               key={product.asin}
               product={product}
               verdict={verdict}
+              caption={verdict.reasons.length > 0 ? '' : undefined}
               maxTitleLines={1}
               onPress={() => openProduct(product)}
             />
