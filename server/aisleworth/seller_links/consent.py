@@ -106,7 +106,7 @@ async def redeem_consent(
     token_seller_id = await fetch_seller_id(
         amazon_client, refresh_token=refresh_token, marketplace_id=grant.marketplace_id
     )
-    if token_seller_id is not None and token_seller_id != grant.seller_id:
+    if token_seller_id != grant.seller_id:
         raise InvalidInputError("selling_partner_id: Value is not the seller who consented")
     async with context.database.begin() as session:
         return await save_seller_link(

@@ -3,7 +3,6 @@
 from pydantic import JsonValue
 
 from aisleworth.integrations.amazon.client import AmazonClient
-from aisleworth.integrations.amazon.errors import RequestRejectedError
 from aisleworth.integrations.amazon.operations import GET_FEES_ESTIMATE, ApiRequest
 from aisleworth.integrations.amazon.wire import Envelope, PascalCaseModel
 from aisleworth.integrations.transport import parse_response
@@ -14,11 +13,11 @@ PROBE_ASIN = "0007269706"
 
 
 class _EstimateIdentifier(PascalCaseModel):
-    seller_id: str | None = None
+    seller_id: str
 
 
 class _EstimateResult(PascalCaseModel):
-    fees_estimate_identifier: _EstimateIdentifier = _EstimateIdentifier()
+    fees_estimate_identifier: _EstimateIdentifier
 
 
 class _EstimatePayload(PascalCaseModel):
@@ -27,8 +26,8 @@ class _EstimatePayload(PascalCaseModel):
 
 async def fetch_seller_id(
     client: AmazonClient, *, refresh_token: str, marketplace_id: MarketplaceId
-) -> str | None:
-    """Return the id of the seller that `refresh_token` belongs to, or None if Amazon omits it.
+) -> str:
+    """Return the id of the seller that `refresh_token` belongs to.
 
     The Sellers API does not return that id, so this reads it from a fee estimate.
     """
@@ -44,9 +43,6 @@ async def fetch_seller_id(
         f"/products/fees/v0/items/{PROBE_ASIN}/feesEstimate",
         body={"FeesEstimateRequest": estimate_request},
     )
-    try:
-        body = await client.send_request(request, refresh_token=refresh_token)
-    except RequestRejectedError:
-        return None
+    body = await client.send_request(request, refresh_token=refresh_token)
     result = parse_response(Envelope[_EstimatePayload], body).payload.fees_estimate_result
     return result.fees_estimate_identifier.seller_id
