@@ -50,6 +50,8 @@ export interface PendingPurchase extends Purchase {
   scanId: string;
   /** The stamp of its last edit, so that a repeated conversion overwrites no later edit. */
   stamp: WriteStamp;
+  /** True if it is New only by default. The default for books then applies if the listing is one. */
+  isConditionAssumed?: boolean;
 }
 
 /** Returns the chosen or only listing of `scan`, or null if it has no such listing. */

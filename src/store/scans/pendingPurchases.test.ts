@@ -6,6 +6,8 @@ import {
 } from '../../testing/factories';
 import {startScanSession} from '../../testing/scanSession';
 import {startSyncedStore} from '../../testing/testSession';
+import {savePreferences} from '../profile.thunks';
+import {recordPendingPurchase} from '../purchases.thunks';
 import {selectItems} from '../records.selectors';
 import {
   convertPendingPurchase,
@@ -42,6 +44,18 @@ it('makes an item of each purchase of one code', async () => {
     {quantity: 3, buyCost: '5.00'},
     {quantity: 2, buyCost: '4.00'},
   ]);
+});
+
+it('gives the default book condition to a one-tap purchase that turns out to be a book', async () => {
+  const {store, server, engine, syncAndSettle} = await startSyncedStore({products: [buildProductDetail({isBook: true})]});
+  await store.dispatch(savePreferences({bookCondition: 'used_good'}));
+  const scan = await store.dispatch(recordScan([TEST_GTIN]));
+  await store.dispatch(recordPendingPurchase(scan, {shelfPrice: '2.00', quantity: 1}));
+  engine.subscribeToQueues();
+
+  await syncAndSettle();
+
+  expect(server.data.items).toMatchObject([{condition: 'used_good'}]);
 });
 
 it("keeps a purchase's cost basis in its item", async () => {

@@ -1,7 +1,7 @@
 import {omit} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
-import type {Purchase} from '../../models/buyLists/buyItem';
+import {selectPreferences} from '../profile.slice';
 import type {PendingPurchase} from '../../models/scans/scan';
 import type {Product} from '../../types/api';
 import {createItem, deleteItem} from '../edits.thunks';
@@ -18,7 +18,7 @@ import {pendingPurchasesRemoved, pendingPurchasesSaved} from './scans.slice';
 /** Adds a purchase to the scan `scanId`, or replaces the one with `id`. Returns its id. */
 export function savePendingPurchase(
   scanId: string,
-  purchase: Purchase,
+  purchase: Omit<PendingPurchase, 'id' | 'scanId' | 'stamp'>,
   id = createUuid(),
 ): AppThunk<Promise<string>> {
   return (dispatch, getState, {storage}) =>
@@ -53,7 +53,10 @@ export function convertPendingPurchase(
   product: Product,
 ): AppThunk {
   return async (dispatch, getState, {storage}) => {
-    const fields = omit(purchase, ['scanId', 'stamp']);
+    const fields = omit(purchase, ['scanId', 'stamp', 'isConditionAssumed']);
+    if (purchase.isConditionAssumed && product.isBook) {
+      fields.condition = selectPreferences(getState()).bookCondition;
+    }
     await dispatch(createItem(product, fields, purchase.stamp));
     await storage.runExclusive(async () => {
       // A purchase that was edited in the meantime stays, and is converted again.
