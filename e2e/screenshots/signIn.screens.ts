@@ -1,3 +1,4 @@
+import {API_URL} from '../support/addresses';
 import {setSwitches} from '../support/devServer';
 import {test} from '../support/fixtures';
 import {
@@ -27,10 +28,22 @@ test('sign-in', async ({page, device}) => {
 });
 
 test('expired sign-in', async ({page, device, session}) => {
-  await setSwitches({api401: true});
   await device.signIn(session);
+  await waitForText(page, 'Start a trip');
+  await setSwitches({api401: true});
+  await page.reload();
   await waitForText(page, 'sign-in expired');
   await captureScreen(page, 'sign-in-expired');
+});
+
+test('deleted account', async ({page, device, session, request}) => {
+  await device.signIn(session);
+  await waitForText(page, 'Start a trip');
+  await request.delete(`${API_URL}/account`, {
+    headers: {Authorization: `Bearer ${session.tokens.accessToken}`},
+  });
+  await waitForText(page, 'Your account was deleted');
+  await captureScreen(page, 'sign-in-account-deleted');
 });
 
 test('launch', async ({page, device, session}) => {

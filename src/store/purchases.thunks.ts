@@ -122,8 +122,11 @@ export function recordPendingPurchase(
     const purchase = await dispatch(
       preparePurchase({...scan.inputs, ...amounts, unitsPerListing: 1}),
     );
-    const isConditionAssumed = !scan.isConditionChosen && purchase.condition === 'new';
-    const id = await dispatch(savePendingPurchase(scan.id, {...purchase, isConditionAssumed}));
+    const isConditionAssumed =
+      !scan.isConditionChosen && purchase.condition === 'new';
+    const id = await dispatch(
+      savePendingPurchase(scan.id, {...purchase, isConditionAssumed}),
+    );
     return {id, listId: purchase.listId};
   };
 }

@@ -47,10 +47,14 @@ it('makes an item of each purchase of one code', async () => {
 });
 
 it('gives the default book condition to a one-tap purchase that turns out to be a book', async () => {
-  const {store, server, engine, syncAndSettle} = await startSyncedStore({products: [buildProductDetail({isBook: true})]});
+  const {store, server, engine, syncAndSettle} = await startSyncedStore({
+    products: [buildProductDetail({isBook: true})],
+  });
   await store.dispatch(savePreferences({bookCondition: 'used_good'}));
   const scan = await store.dispatch(recordScan([TEST_GTIN]));
-  await store.dispatch(recordPendingPurchase(scan, {shelfPrice: '2.00', quantity: 1}));
+  await store.dispatch(
+    recordPendingPurchase(scan, {shelfPrice: '2.00', quantity: 1}),
+  );
   engine.subscribeToQueues();
 
   await syncAndSettle();

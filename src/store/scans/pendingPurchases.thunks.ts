@@ -1,11 +1,11 @@
 import {omit} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
-import {selectPreferences} from '../profile.slice';
 import type {PendingPurchase} from '../../models/scans/scan';
 import type {Product} from '../../types/api';
 import {createItem, deleteItem} from '../edits.thunks';
 import {createWriteStamp} from '../outbox.thunks';
+import {selectPreferences} from '../profile.slice';
 import {selectItemRecord} from '../records.selectors';
 import type {AppThunk} from '../store';
 import {
