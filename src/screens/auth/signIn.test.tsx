@@ -123,7 +123,7 @@ it("starts linking Amazon when Amazon's login page opens the app", async () => {
   const [[reportDeepLink]] = jest.mocked(platform.subscribeToDeepLinks).mock
     .calls;
 
-  act(() => reportDeepLink('aisleworth://seller-link'));
+  await act(async () => reportDeepLink('aisleworth://seller-link'));
 
   expect(screen.getByText('United States')).toBeOnTheScreen();
 });

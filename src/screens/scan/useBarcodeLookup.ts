@@ -117,7 +117,7 @@ export function useBarcodeLookup(
     if (lookupState.status === 'queued') {
       void runLookup(lookupState.scan.gtins);
     }
-    syncNow();
+    void syncNow();
   }
 
   function clearLookupState(): void {
