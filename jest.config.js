@@ -69,6 +69,8 @@ module.exports = {
   testTimeout: 60_000,
   // A worker's heap grows with each screen test file, so it is restarted.
   workerIdleMemoryLimit: '1GB',
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...baseProject,
