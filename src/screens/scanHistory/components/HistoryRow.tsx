@@ -3,6 +3,7 @@ import {
   ProductRow,
 } from '../../../components/product/ProductRow';
 import {useScanNavigation} from '../../../components/product/useScanNavigation';
+import {IconTile} from '../../../components/ui/IconTile';
 import {ListRow} from '../../../components/ui/ListRow';
 import {formatMoney} from '../../../models/pricing/money';
 import {isCostAdjusted} from '../../../models/pricing/shelfPrice';
@@ -27,15 +28,13 @@ export function HistoryRow({result}: {result: ScanResult}) {
     const code = formatScanCode(scan);
     return scan.asins === null ? (
       <ListRow
-        icon="hourglass-outline"
-        tone="warning"
+        leading={<IconTile icon="hourglass-outline" tone="warning" size={48} />}
         title={code}
         subtitle={joinDetails([scanText, 'Not looked up yet'])}
       />
     ) : (
       <ListRow
-        icon="help"
-        tone="neutral"
+        leading={<IconTile icon="help" tone="neutral" size={48} />}
         title={code}
         subtitle={joinDetails([scanText, 'No listing. Search by title'])}
         onPress={() => searchByTitle(scan)}
