@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.tiny,
     fontSize: typography.body.fontSize,
   },
-  empty: {fontWeight: '500'},
+  empty: {fontSize: typography.body.fontSize, fontWeight: '500'},
 });
