@@ -12,13 +12,23 @@ interface ChipProps {
   icon?: IconName;
   role: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
+  /** For a chip directly on the screen, outside any card or bottom sheet. */
+  isOnBackground?: boolean;
   onPress: () => void;
 }
 
-export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  role,
+  isSelected,
+  isOnBackground,
+  onPress,
+}: ChipProps) {
   const colors = useColors();
   const contentColor = isSelected ? 'onPrimary' : 'text';
-  const backgroundColor = isSelected ? colors.primary : colors.surfaceRaised;
+  const idleColor = isOnBackground ? colors.surface : colors.surfaceRaised;
+  const backgroundColor = isSelected ? colors.primary : idleColor;
   return (
     <Touchable
       role={role}
@@ -36,7 +46,7 @@ export function Chip({label, icon, role, isSelected, onPress}: ChipProps) {
   );
 }
 
-interface ChipGroupProps<Value> {
+interface ChipGroupProps<Value> extends Pick<ChipProps, 'isOnBackground'> {
   label: string;
   options: readonly {value: Value; label: string; icon?: IconName}[];
   value: Value;
@@ -53,6 +63,7 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
+  isOnBackground,
   isScrollable,
   parentPadding = 0,
 }: ChipGroupProps<Value>) {
@@ -69,6 +80,7 @@ export function ChipGroup<Value>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
+          isOnBackground={isOnBackground}
           onPress={() => onChange(option.value)}
         />
       ))}

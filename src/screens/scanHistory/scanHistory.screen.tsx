@@ -89,6 +89,7 @@ export function ScanHistoryScreen({
               options={filterOptions}
               value={filter}
               onChange={setFilter}
+              isOnBackground
               isScrollable
               parentPadding={spacing.gutter}
             />

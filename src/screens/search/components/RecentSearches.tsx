@@ -33,6 +33,7 @@ export function RecentSearches({
             key={title}
             role="button"
             label={title}
+            isOnBackground
             onPress={() => onSelect(title)}
           />
         ))}

@@ -59,6 +59,7 @@ export function ResultControls({
     <>
       <ChipGroup
         label="Show"
+        isOnBackground
         isScrollable
         parentPadding={spacing.gutter}
         options={FILTER_OPTIONS.map(({value, label}) => ({
