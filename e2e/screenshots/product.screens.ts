@@ -45,6 +45,8 @@ const PRODUCT_STATES = [
   {name: 'high-rank', code: '9781999123420', cost: ''},
 ];
 
+/** Past the generated products that the price sheet screenshots look up. */
+const UNSEEN_PRODUCT_INDEX = 9_000_000;
 const COST_LABEL = /^(Buy cost|Tag price)$/;
 
 async function scrollPage(page: Page, top: number) {
@@ -64,6 +66,8 @@ test('listings', async ({page}) => {
     await loadProduct(page, code);
     await page.getByRole('textbox', {name: COST_LABEL}).fill(cost);
     await page.getByRole('textbox', {name: COST_LABEL}).blur();
+    // Filling the field scrolls it into view, which collapses the header.
+    await scrollPage(page, 0);
     await captureScreen(page, `product-${name}`);
     await pressButton(page, 'Scan next');
   }
@@ -216,7 +220,7 @@ test.describe('another account', () => {
       code: 'rate_limited',
     });
     // Each size needs an unseen product: a known one's detail comes with its barcode.
-    await loadProduct(page, getGeneratedProduct(viewport?.width ?? 0).code);
+    await loadProduct(page, getGeneratedProduct(UNSEEN_PRODUCT_INDEX + (viewport?.width ?? 0)).code);
     await waitForText(page, 'Busy, try again');
     await captureScreen(page, 'product-busy');
   });

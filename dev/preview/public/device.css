@@ -79,8 +79,3 @@ body::after {
   margin: auto;
   color: #5b6b82;
 }
-
-/* A phone does not scroll by itself when content above the viewport grows. */
-* {
-  overflow-anchor: none;
-}
