@@ -220,7 +220,10 @@ test.describe('another account', () => {
       code: 'rate_limited',
     });
     // Each size needs an unseen product: a known one's detail comes with its barcode.
-    await loadProduct(page, getGeneratedProduct(UNSEEN_PRODUCT_INDEX + (viewport?.width ?? 0)).code);
+    await loadProduct(
+      page,
+      getGeneratedProduct(UNSEEN_PRODUCT_INDEX + (viewport?.width ?? 0)).code,
+    );
     await waitForText(page, 'Busy, try again');
     await captureScreen(page, 'product-busy');
   });

@@ -5,7 +5,10 @@ import {ProductImage} from '../../../components/product/ProductImage';
 import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {VerdictBanner} from '../../../components/product/VerdictBanner';
 import type {VerdictActionHandlers} from '../../../components/product/VerdictReasons';
-import {getVerdictAppearance} from '../../../components/product/verdictText';
+import {
+  getMaxPriceLabel,
+  getVerdictAppearance,
+} from '../../../components/product/verdictText';
 import {OwnershipCaption} from '../../../components/sales/OwnershipCaption';
 import {AppText} from '../../../components/ui/AppText';
 import {ListRow} from '../../../components/ui/ListRow';
@@ -95,7 +98,7 @@ function describeReturn(verdict: Verdict): string | null {
     return null;
   }
   return joinDetails([
-    `Pay up to ${formatMoney(maxPrice, verdict.listing.product.currency)}`,
+    `${getMaxPriceLabel(verdict)} ${formatMoney(maxPrice, verdict.listing.product.currency)}`,
     profit.roiPercent && `${formatPercent(profit.roiPercent)} ROI`,
   ]);
 }
