@@ -15,6 +15,9 @@ const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 28;
 /** Keeps the bar of a zero or a small value visible. */
 const MIN_BAR_HEIGHT = 2;
+const UNSELECTED_OPACITY = 0.45;
+/** The loss color has less contrast with the header than white has. */
+const UNSELECTED_LOSS_OPACITY = 0.7;
 
 interface Bar {
   value: number;
@@ -64,6 +67,13 @@ export function HeaderBarChart({
     return bar === selectedBar ? colors.success : colors.text;
   }
 
+  function getBarOpacity(bar: Bar): number {
+    if (bar === selectedBar) {
+      return 1;
+    }
+    return bar.value < 0 ? UNSELECTED_LOSS_OPACITY : UNSELECTED_OPACITY;
+  }
+
   return (
     <View style={styles.chart}>
       <View
@@ -82,7 +92,7 @@ export function HeaderBarChart({
               height={Math.abs(scaleY(bar.value) - scaleY(0)) + MIN_BAR_HEIGHT}
               rx={3}
               fill={getBarColor(bar)}
-              opacity={bar === selectedBar ? 1 : 0.45}
+              opacity={getBarOpacity(bar)}
             />
           ))}
         </Svg>

@@ -48,7 +48,7 @@ export function OptionList<Value>({
                 <Icon
                   name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                   size={24}
-                  color={isSelected ? 'accent' : 'neutralOutline'}
+                  color={isSelected ? 'accent' : 'neutral'}
                 />
               </Row>
             </Card>

@@ -66,7 +66,11 @@ interface FigureValueProps {
 function FigureValue({value, variant}: FigureValueProps) {
   const {fontSize, lineHeight} = typography[variant];
   if (value === undefined) {
-    return <Placeholder width={fontSize * 3.5} height={lineHeight} />;
+    return (
+      <View style={[styles.placeholder, {height: lineHeight}]}>
+        <Placeholder width={fontSize * 3.5} height={fontSize} />
+      </View>
+    );
   }
   return (
     <AppText variant={variant} isFitted>
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
   row: {flexWrap: 'wrap', justifyContent: 'space-between'},
   others: {paddingBottom: 2},
   otherFigure: {alignItems: 'flex-end', gap: 2},
+  placeholder: {justifyContent: 'center'},
 });

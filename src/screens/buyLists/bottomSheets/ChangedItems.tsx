@@ -40,6 +40,7 @@ export function ChangedItems({items, currency}: ChangedItemsProps) {
             key={item.id}
             leading={<ProductImage url={item.imageUrl} size={40} />}
             title={item.title}
+            maxTitleLines={2}
             subtitle={describeChanges(item, currency)}
           />
         ))}

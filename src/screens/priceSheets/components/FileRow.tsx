@@ -22,6 +22,7 @@ export function FileRow({row, currency}: FileRowProps) {
       icon={error ? 'alert-circle-outline' : 'barcode-outline'}
       tone={error ? 'warning' : 'accent'}
       title={joinDetails([`Row ${row.rowNumber}`, row.description])}
+      maxTitleLines={2}
       subtitle={!error && formatRowCode(row)}
       detail={
         error && (

@@ -49,6 +49,7 @@ export function SkuCostBottomSheet({
       <GroupedCard isInset>
         <ListRow
           title={title ?? sku}
+          maxTitleLines={2}
           subtitle={sku}
           // Leaving would lose the typed cost.
           onPress={asin && !form.isDirty ? () => openProduct(asin) : undefined}

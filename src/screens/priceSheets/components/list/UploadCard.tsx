@@ -31,6 +31,7 @@ export function UploadCard({
   const upload = usePriceSheetMutation((api, document: PickedDocument) =>
     api.uploadFile(document),
   );
+  const cardStyle = [styles.card, {borderColor: colors.accentOutline}];
 
   async function chooseFile(): Promise<void> {
     const document = await pickSpreadsheet();
@@ -42,7 +43,7 @@ export function UploadCard({
   return (
     <>
       {upload.isPending ? (
-        <Card aria-live="polite" style={styles.card}>
+        <Card aria-live="polite" style={cardStyle}>
           <ActivityIndicator
             size="large"
             color={colors.accent}
@@ -58,12 +59,7 @@ export function UploadCard({
           onPress={() => {
             chooseFile().catch(showError);
           }}>
-          <Card
-            style={[
-              styles.card,
-              styles.dashed,
-              {borderColor: colors.accentOutline},
-            ]}>
+          <Card style={[cardStyle, styles.dashed]}>
             <IconTile icon="cloud-upload-outline" size={ICON_SIZE} />
             <CardText
               title="Choose a supplier's file"

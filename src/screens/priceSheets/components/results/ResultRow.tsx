@@ -64,6 +64,8 @@ export function ListingsBottomSheet({
             key={verdict.listing.product.asin}
             product={verdict.listing.product}
             verdict={verdict}
+            // These titles often differ only at the end, such as in the pack size.
+            maxTitleLines={4}
             onPress={() => {
               onClose();
               openListing(verdict.listing.product);
