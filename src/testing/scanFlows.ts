@@ -1,7 +1,10 @@
+import {screen, within} from '@testing-library/react-native';
+
 import {buildList} from './factories';
 import {
   pressControl,
   renderApp,
+  type RenderedApp,
   type RenderOptions,
   typeText,
 } from './renderApp';
@@ -22,4 +25,15 @@ export async function startTrip(textsByLabel: Record<string, string> = {}) {
     await typeText(label, text);
   }
   await pressControl('Start trip');
+}
+
+export const BATCH_ROUTE = 'POST /products/batch';
+
+/** Returns queries that see only the rapid scan card. */
+export function getCard() {
+  return within(screen.getByTestId('scan-card'));
+}
+
+export function listSounds({platform}: RenderedApp) {
+  return jest.mocked(platform.playSound).mock.calls.flat();
 }
