@@ -46,36 +46,43 @@ export interface RemovedScan {
 }
 
 /**
- * Stores a scan of `gtins` and queues its lookup. A rescan on the same day and
+ * Returns the scan to store for `gtins`. A rescan on the same day and
  * trip keeps its record, and its inputs are reset only if the trip's values have
  * changed since. A code seen before starts with its saved listings.
  */
-export function recordScan(
+export function prepareScan(
+  state: RootState,
   gtins: string[],
   context = NO_SCAN_CONTEXT,
+): Scan {
+  const earlierScans = selectScans(state).filter(
+    scan => scan.gtins[0] === gtins[0],
+  );
+  const asins = earlierScans.find(scan => scan.asins?.length)?.asins ?? null;
+  const newScan = createScan(state, {gtins, asins}, context);
+  const currentScan =
+    earlierScans.find(scan => isCurrentScan(scan, context.tripId)) ?? newScan;
+  const hasTripChanged =
+    context.updatedAt !== undefined &&
+    context.updatedAt > currentScan.scannedAt;
+  const now = new Date().toISOString();
+  return {
+    ...currentScan,
+    ...(hasTripChanged && pick(newScan, ['inputs', 'isConditionChosen'])),
+    stage: 'lookup',
+    scannedAt: now,
+    checkedAt: now,
+  };
+}
+
+/** Stores the scan that `prepareScan` returns, which queues its lookup. */
+export function recordScan(
+  gtins: string[],
+  context?: ScanContext,
 ): AppThunk<Promise<Scan>> {
   return (dispatch, getState, {storage}) =>
     storage.runExclusive(async () => {
-      const earlierScans = selectScans(getState()).filter(
-        scan => scan.gtins[0] === gtins[0],
-      );
-      const asins =
-        earlierScans.find(scan => scan.asins?.length)?.asins ?? null;
-      const newScan = createScan(getState(), {gtins, asins}, context);
-      const currentScan =
-        earlierScans.find(scan => isCurrentScan(scan, context.tripId)) ??
-        newScan;
-      const hasTripChanged =
-        context.updatedAt !== undefined &&
-        context.updatedAt > currentScan.scannedAt;
-      const now = new Date().toISOString();
-      const scan: Scan = {
-        ...currentScan,
-        ...(hasTripChanged && pick(newScan, ['inputs', 'isConditionChosen'])),
-        stage: 'lookup',
-        scannedAt: now,
-        checkedAt: now,
-      };
+      const scan = prepareScan(getState(), gtins, context);
       await dispatch(writeScans([scan]));
       return scan;
     });

@@ -136,6 +136,18 @@ describe('a direct lookup', () => {
     expect([scan.asins, listBatchSizes(server)]).toEqual([['B0TEST0001'], []]);
   });
 
+  it('sends its request while the scan is still being stored', async () => {
+    const {store, server, platform} = await startScanSession();
+    jest
+      .spyOn(platform.storage, 'setMany')
+      .mockReturnValue(new Promise(() => {}));
+
+    void store.dispatch(lookUpCode([TEST_GTIN]));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.listRequests('GET /products/by-upc/*')).toHaveLength(1);
+  });
+
   it('is completed by the queue after a rate limit', async () => {
     const {store, server} = await startScanSession();
     server.failRoute('GET /products/by-upc/*', RATE_LIMITED);

@@ -16,7 +16,11 @@ import {
   directLookupStarted,
   lookupErrorChanged,
 } from '../../store/scans/scans.slice';
-import {recordScan, type ScanContext} from '../../store/scans/scans.thunks';
+import {
+  prepareScan,
+  recordScan,
+  type ScanContext,
+} from '../../store/scans/scans.thunks';
 import {updateScans} from '../../store/scans/scanStorage.thunks';
 import type {AppThunk, RootState} from '../../store/store';
 import type {Product} from '../../types/api';
@@ -32,9 +36,18 @@ export function lookUpCode(
   return async (dispatch, getState) => {
     dispatch(directLookupStarted(gtins));
     try {
-      const scan = await dispatch(recordScan(gtins, context));
-      if (!scan.asins?.length) {
-        await dispatch(findListings(scan));
+      const preparedScan = prepareScan(getState(), gtins, context);
+      const hasListings = Boolean(preparedScan.asins?.length);
+      // The request does not wait for the scan to be stored and rendered.
+      const [result, scan] = await Promise.all([
+        hasListings ? null : dispatch(requestListings(preparedScan)),
+        dispatch(recordScan(gtins, context)),
+      ]);
+      if (result instanceof ApiError) {
+        dispatch(lookupErrorChanged(result));
+      } else if (result) {
+        dispatch(lookupErrorChanged(null));
+        await dispatch(saveListings(scan.id, result));
       }
       return selectScan(getState(), scan.id) ?? scan;
     } finally {
@@ -99,29 +112,33 @@ function isFoundByBarcode({gtins, chosenAsin}: Scan): boolean {
   return gtins.length > 0 && chosenAsin === null;
 }
 
-function findListings(scan: Scan): AppThunk {
+/** Returns the listings that match `scan`, or the error of the request. */
+function requestListings(scan: Scan): AppThunk<Promise<Product[] | ApiError>> {
   return async (dispatch, getState) => {
     const options = getBatchOptions(getState(), scan);
     try {
       const response = await dispatch(
         sendLookupRequest(api => api.fetchMatches(scan.gtins, options)),
       );
-      const products = listMatches(response, scan.gtins);
-      dispatch(lookupErrorChanged(null));
-      await dispatch(
-        updateScans([scan.id], latestScan => ({
-          ...getMatchChanges(getState(), latestScan, products),
-          // Several listings get their figures from one batch.
-          stage: products.length > 1 ? 'lookup' : 'checks',
-        })),
-      );
+      return listMatches(response, scan.gtins);
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
+      if (error instanceof ApiError) {
+        return error;
       }
-      dispatch(lookupErrorChanged(error));
+      throw error;
     }
   };
+}
+
+function saveListings(scanId: string, products: Product[]): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      updateScans([scanId], scan => ({
+        ...getMatchChanges(getState(), scan, products),
+        // Several listings get their figures from one batch.
+        stage: products.length > 1 ? 'lookup' : 'checks',
+      })),
+    );
 }
 
 /** Returns the changes that give `scan` the listings `products`. */
