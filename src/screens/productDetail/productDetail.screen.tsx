@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useState} from 'react';
 
 import {ErrorState} from '../../components/sync/ErrorState';
 import {Screen} from '../../components/ui/screen/Screen';
@@ -28,7 +28,8 @@ function ProductLoader(params: ProductDetailParams) {
   const navigation = useRootNavigation();
   const {inputs, changeInputs} = useScanInputs(params);
   const {verdict, error, retry} = useProduct(params.asin, inputs);
-  const isLoaded = verdict !== null;
+  // Deferred, because a change of preferences renders every mounted screen again.
+  const isLoaded = useDeferredValue(verdict !== null, false);
   const addRecentlyViewed = useEffectEvent(
     useAddRecentEntry('recentlyViewedAsins'),
   );

@@ -7,6 +7,8 @@ import {ScreenList} from '../../components/ui/screen/ScreenContent';
 import {ScreenFrame} from '../../components/ui/screen/ScreenFrame';
 import {ScreenPage} from '../../components/ui/screen/ScreenPage';
 import {SectionTitle} from '../../components/ui/SectionTitle';
+import {useAppSelector} from '../../store/hooks';
+import {selectScans} from '../../store/scans/scans.selectors';
 import {
   type OpenBottomSheet,
   ScanBottomSheet,
@@ -22,7 +24,7 @@ import {DeferredResultsCard} from './notices/DeferredResultsCard';
 import {LookupNotices} from './notices/LookupNotices';
 import {PendingLookupRow} from './rows/PendingLookupRow';
 import {RecentScans} from './rows/RecentScans';
-import {useScanSections} from './rows/useScanSections';
+import {usePendingScans} from './rows/usePendingScans';
 import {useBarcodeLookup} from './useBarcodeLookup';
 import {useCardScroll} from './useCardScroll';
 
@@ -37,7 +39,8 @@ export function ScanScreen() {
   const {cardScan, missedBuyIds} = continuousScan;
   const {lookupState, submitCode, retryLookups, clearLookupState} =
     useBarcodeLookup(continuousScan, isBottomSheetOpen);
-  const {pendingScans, recentScans} = useScanSections(cardScan);
+  const pendingScans = usePendingScans();
+  const hasScans = useAppSelector(state => selectScans(state).length > 0);
   const {
     listRef,
     scrollToTop,
@@ -101,7 +104,7 @@ export function ScanScreen() {
       {isIdle && setupSteps && (
         <SetupCard steps={setupSteps} onOpenBottomSheet={setBottomSheet} />
       )}
-      {isIdle && !setupSteps && recentScans.length === 0 && (
+      {isIdle && !setupSteps && !hasScans && (
         <EmptyState
           icon="barcode-outline"
           title="No results yet"
@@ -145,11 +148,9 @@ export function ScanScreen() {
             )}
             footer={
               <RecentScans
-                scans={recentScans}
+                cardScan={cardScan}
+                pendingScans={pendingScans}
                 purchaseIdsByScan={purchaseIdsByScan}
-                isTitleHidden={
-                  cardScan !== undefined && pendingScans.length === 0
-                }
                 onOpenBottomSheet={setBottomSheet}
               />
             }

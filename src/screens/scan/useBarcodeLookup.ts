@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {startTransition, useEffect, useRef, useState} from 'react';
 
 import {useScanNavigation} from '../../components/product/useScanNavigation';
 import {usePlatform} from '../../context/platform.context';
@@ -83,12 +83,13 @@ export function useBarcodeLookup(
 
   async function runLookup(gtins: string[]): Promise<void> {
     isLookupRunning.current = true;
-    setLookupState({status: 'loading'});
+    // As transitions, these renders delay neither the request nor the next screen.
+    startTransition(() => setLookupState({status: 'loading'}));
     const scan = await store
       .dispatch(lookUpCode(gtins, getScanContext()))
       .catch(showError);
     isLookupRunning.current = false;
-    setLookupState(IDLE_STATE);
+    startTransition(() => setLookupState(IDLE_STATE));
     if (scan) {
       showLookupResult(scan);
     }
@@ -121,7 +122,7 @@ export function useBarcodeLookup(
   }
 
   function clearLookupState(): void {
-    if (lookupState.status !== 'loading') {
+    if (!isLookupRunning.current) {
       setLookupState(IDLE_STATE);
     }
   }

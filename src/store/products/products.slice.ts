@@ -36,10 +36,8 @@ export const productsSlice = createSlice({
           );
         }
         if (requests) {
-          state.requests[productId] = {
-            ...state.requests[productId],
-            ...requests,
-          };
+          state.requests[productId] ??= {};
+          Object.assign(state.requests[productId], requests);
         }
       }
     },

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useDeferredValue, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
@@ -74,6 +74,9 @@ export function ProductContent({
     retry: onRetry,
     initialAction,
   });
+  // The lower cards mount after the first frame, which they would delay.
+  // `initialAction` runs on mount, and may focus one of their fields.
+  const hasAllCards = useDeferredValue(true, initialAction !== undefined);
   useAnnouncement(verdict.isFinal ? label : undefined);
 
   function openBottomSheet(name: ProductBottomSheetName): void {
@@ -111,44 +114,48 @@ export function ProductContent({
         />
         <SavedFiguresNotice price={verdict.listing.price} />
         <MarketCard verdict={verdict} />
-        <ProfitCard
-          ref={profitCardRef}
-          verdict={verdict}
-          form={editor.form}
-          quantity={inputs.quantity}
-          onEditDiscount={() => openBottomSheet('discount')}
-        />
-        <ErrorNotice
-          error={error}
-          onRetry={hasRetryInHeader ? undefined : onRetry}
-        />
-        <RateLimitHint
-          error={error}
-          onLink={() => openBottomSheet('sellerLink')}
-        />
-        <ResearchButtons
-          onOpenRankHistory={() => openBottomSheet('rankHistory')}
-          onOpenEbay={() => openBottomSheet('ebay')}
-          onCheckApproval={actionHandlers.checkApproval}
-        />
-        {ownedProduct?.sales && (
-          <OwnStockCard
-            sales={ownedProduct.sales}
-            onPress={() => openBottomSheet('ownership')}
-          />
+        {hasAllCards && (
+          <>
+            <ProfitCard
+              ref={profitCardRef}
+              verdict={verdict}
+              form={editor.form}
+              quantity={inputs.quantity}
+              onEditDiscount={() => openBottomSheet('discount')}
+            />
+            <ErrorNotice
+              error={error}
+              onRetry={hasRetryInHeader ? undefined : onRetry}
+            />
+            <RateLimitHint
+              error={error}
+              onLink={() => openBottomSheet('sellerLink')}
+            />
+            <ResearchButtons
+              onOpenRankHistory={() => openBottomSheet('rankHistory')}
+              onOpenEbay={() => openBottomSheet('ebay')}
+              onCheckApproval={actionHandlers.checkApproval}
+            />
+            {ownedProduct?.sales && (
+              <OwnStockCard
+                sales={ownedProduct.sales}
+                onPress={() => openBottomSheet('ownership')}
+              />
+            )}
+            <HistoryCard product={product} />
+            <OffersCard
+              verdict={verdict}
+              onSelect={editor.selectOffer}
+              onRetry={onRetry}
+            />
+            <MoreOptionsCard
+              lastPurchase={ownedProduct?.purchases[0]}
+              verdict={verdict}
+              editor={editor}
+              onOpenBottomSheet={openBottomSheet}
+            />
+          </>
         )}
-        <HistoryCard product={product} />
-        <OffersCard
-          verdict={verdict}
-          onSelect={editor.selectOffer}
-          onRetry={onRetry}
-        />
-        <MoreOptionsCard
-          lastPurchase={ownedProduct?.purchases[0]}
-          verdict={verdict}
-          editor={editor}
-          onOpenBottomSheet={openBottomSheet}
-        />
       </ScreenScrollView>
       <BottomSheetModal
         isOpen={bottomSheetName !== null}

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {union, without} from 'es-toolkit';
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
 import {useToday} from '../../../hooks/useToday';
@@ -30,7 +30,6 @@ export function useContinuousScan() {
   const {isContinuousScanEnabled} = useAppSelector(selectPreferences);
   const scanContext = useScanContext();
   const today = useToday();
-  const isFocused = useIsFocused();
   const [cardScanId, setCardScanId] = useState<string | null>(null);
   const [unseenBuyIds, setUnseenBuyIds] = useState<string[]>([]);
   const cardScan = useAppSelector(state =>
@@ -49,16 +48,18 @@ export function useContinuousScan() {
   // them with today's date and store.
   useChangeEffect(`${today}:${scanContext.tripId}`, () => setUnseenBuyIds([]));
 
-  useEffect(() => {
-    if (!isCardUnseen || !isFocused) {
-      return;
-    }
-    const timer = setTimeout(
-      () => markSeen([cardScanId]),
-      MIN_VIEW_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isCardUnseen, isFocused, cardScanId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isCardUnseen) {
+        return;
+      }
+      const timer = setTimeout(
+        () => markSeen([cardScanId]),
+        MIN_VIEW_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
+    }, [isCardUnseen, cardScanId]),
+  );
 
   function handleFinalResult({scan, verdict}: ScanResult): void {
     if (Date.now() - Date.parse(scan.scannedAt) <= MAX_FEEDBACK_DELAY_MS) {

@@ -1,8 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {delay} from 'es-toolkit';
 import {useRef} from 'react';
 
 import {usePlatform} from '../../../context/platform.context';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {
   isUnsellable,
   isWorthBuying,
@@ -31,11 +31,11 @@ export function useVerdictFeedback() {
   const {triggerHaptic, playSound} = usePlatform();
   const {isContinuousScanEnabled, isSoundEnabled} =
     useAppSelector(selectPreferences);
-  const isEnabled = useIsFocused() && isContinuousScanEnabled;
+  const navigation = useRootNavigation();
   const lastFeedback = useRef(Promise.resolve());
 
   return function playFeedback(verdict: Verdict | null): void {
-    if (!isEnabled) {
+    if (!isContinuousScanEnabled || !navigation.isFocused()) {
       return;
     }
     const soundName = getSoundName(verdict);

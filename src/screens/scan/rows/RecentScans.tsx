@@ -1,4 +1,5 @@
-import {memo} from 'react';
+import {differenceBy} from 'es-toolkit';
+import {memo, useDeferredValue} from 'react';
 
 import {ProductImage} from '../../../components/product/ProductImage';
 import {
@@ -17,35 +18,45 @@ import {useToday} from '../../../hooks/useToday';
 import {formatScanCode, type Scan} from '../../../models/scans/scan';
 import {useAppSelector} from '../../../store/hooks';
 import {selectScanResult} from '../../../store/products/verdicts.selectors';
+import {selectScans} from '../../../store/scans/scans.selectors';
 import {formatShortDate, toCalendarDate} from '../../../utils/calendarDate';
 import {joinDetails} from '../../../utils/text';
 import {useAddedPurchase} from '../card/useAddedPurchase';
 import {PendingLookupRow, type PendingLookupRowProps} from './PendingLookupRow';
 
+const MAX_RECENT_SCANS = 10;
+
 interface RecentScansProps extends Pick<
   PendingLookupRowProps,
   'onOpenBottomSheet'
 > {
-  scans: Scan[];
+  cardScan: Scan | undefined;
+  pendingScans: Scan[];
   /** The purchase that the card last added for each scan. */
   purchaseIdsByScan: Partial<Record<string, string>>;
-  /** For rows that continue directly below the card. */
-  isTitleHidden: boolean;
 }
 
+/** Lists the newest scans other than `cardScan` and `pendingScans`. */
 export function RecentScans({
-  scans,
+  cardScan,
+  pendingScans,
   purchaseIdsByScan,
-  isTitleHidden,
   onOpenBottomSheet,
 }: RecentScansProps) {
   const navigation = useRootNavigation();
+  // Deferred, so that a scan's result is drawn before its row.
+  const allScans = useDeferredValue(useAppSelector(selectScans));
+  const scans = differenceBy(allScans, pendingScans, scan => scan.id)
+    .filter(scan => scan.id !== cardScan?.id)
+    .slice(0, MAX_RECENT_SCANS);
+  const isBelowCard = cardScan !== undefined && pendingScans.length === 0;
+
   if (scans.length === 0) {
     return null;
   }
   return (
     <>
-      {!isTitleHidden && (
+      {!isBelowCard && (
         <SectionTitle
           title="Recent scans"
           action={{

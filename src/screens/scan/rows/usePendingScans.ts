@@ -1,5 +1,5 @@
-import {difference} from 'es-toolkit';
 import {useEffect} from 'react';
+import {shallowEqual} from 'react-redux';
 
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import type {Scan} from '../../../models/scans/scan';
@@ -12,21 +12,23 @@ import {
 } from '../../../store/scans/scans.selectors';
 import {useIsLookupPaused} from '../useIsLookupPaused';
 
-const MAX_RECENT_SCANS = 10;
-
 /**
- * Divides the scans between the Scan tab's two sections, and records which ones
+ * Returns the scans of the "Pending lookups" section, and records which ones
  * had to wait. A lookup that is merely in flight counts as a recent scan, so
- * that the pending section does not appear and vanish with each code.
+ * that the section does not appear and vanish with each code.
  */
-export function useScanSections(cardScan: Scan | undefined) {
+export function usePendingScans(): Scan[] {
   const savePreferences = useSavePreferences();
   const {deferredScanIds} = useAppSelector(selectPreferences);
-  const scans = useAppSelector(selectScans);
   const purchasesByScan = useAppSelector(selectPendingPurchasesByScan);
-  const waitingScanIds = useIsLookupPaused()
-    ? scans.filter(scan => scan.stage === 'lookup').map(scan => scan.id)
-    : [];
+  const isLookupPaused = useIsLookupPaused();
+  const waitingScanIds = useAppSelector(
+    state =>
+      selectScans(state)
+        .filter(scan => isLookupPaused && scan.stage === 'lookup')
+        .map(scan => scan.id),
+    shallowEqual,
+  );
   const allDeferredIds = new Set([...deferredScanIds, ...waitingScanIds]);
 
   useEffect(() => {
@@ -35,11 +37,11 @@ export function useScanSections(cardScan: Scan | undefined) {
     }
   });
 
-  const pendingScans = useAppSelector(selectPendingScans).filter(
-    ({id}) => id in purchasesByScan || allDeferredIds.has(id),
+  return useAppSelector(
+    state =>
+      selectPendingScans(state).filter(
+        ({id}) => id in purchasesByScan || allDeferredIds.has(id),
+      ),
+    shallowEqual,
   );
-  const recentScans = difference(scans, pendingScans)
-    .filter(scan => scan !== cardScan)
-    .slice(0, MAX_RECENT_SCANS);
-  return {pendingScans, recentScans};
 }
