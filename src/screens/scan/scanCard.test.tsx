@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {ScrollView} from 'react-native';
+import {ScrollView, TextInput} from 'react-native';
 
 import {setAppState, setOnline} from '../../testing/deviceEvents';
 import {
   buildAmbiguousMatches,
+  buildProductDetail,
   SECOND_UPC,
   UNKNOWN_UPC,
 } from '../../testing/factories';
@@ -47,6 +48,20 @@ describe('the card', () => {
     await pressControl('Scan next');
 
     expect(getField('Buy cost')).toHaveDisplayValue('$9.00');
+  });
+
+  it('opens Product Detail in the field that a reason asks for', async () => {
+    await renderContinuousScan({
+      products: [buildProductDetail({weightLb: null})],
+    });
+    await enterBarcode();
+    const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await pressControl(/Enter weight/);
+
+    expect(focus.mock.contexts.map(input => input.props['aria-label'])).toEqual(
+      ['Weight in lb'],
+    );
   });
 
   it('opens Product Results when several listings match', async () => {
