@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {useIsTextLong} from '../../hooks/useIsTextLong';
+import {useIsTextLong} from '../../hooks/useFontScale';
 import type {CURRENCIES} from '../../models/marketplace';
 import {formatMoney, parseMoney} from '../../models/pricing/money';
 import {spacing} from '../../theme/layout';
@@ -15,8 +15,9 @@ interface MoneyFieldProps extends TextFieldProps {
 
 /** A field for an amount of money. On blur, it formats the parsed amount. */
 export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
-  const {value, onChange} = fieldProps;
-  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
+  const {value, onChange, placeholder = formatMoney('0', currency)} = fieldProps;
+  const isLong = value.length > MAX_FULL_SIZE_LENGTH;
+  const isLongIfScaled = useIsTextLong(value || placeholder, MAX_FULL_SIZE_LENGTH);
 
   function handleBlur(): void {
     const amount = parseMoney(value);
@@ -31,8 +32,8 @@ export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
     <TextField
       keyboardType="decimal-pad"
       selectTextOnFocus
-      allowFontScaling={!isLong}
-      placeholder={formatMoney('0', currency)}
+      allowFontScaling={!isLongIfScaled}
+      placeholder={placeholder}
       onBlur={handleBlur}
       style={[styles.input, isLong && styles.long]}
       {...fieldProps}

@@ -1,7 +1,7 @@
 import {clamp} from 'es-toolkit';
 import {StyleSheet} from 'react-native';
 
-import {useIsTextLong} from '../../hooks/useIsTextLong';
+import {useIsTextLong} from '../../hooks/useFontScale';
 import {parseDecimal} from '../../utils/number';
 import {Icon} from '../ui/Icon';
 import type {IconAction} from '../ui/IconButton';
@@ -23,7 +23,8 @@ export function StepperField({
   ...fieldProps
 }: StepperFieldProps) {
   const {label, value, onChange} = fieldProps;
-  const isLong = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
+  const isLong = value.length > MAX_FULL_SIZE_LENGTH;
+  const isLongIfScaled = useIsTextLong(value, MAX_FULL_SIZE_LENGTH);
 
   function stepValue(step: number): void {
     const count = parseDecimal(value, 0)?.toNumber() ?? 0;
@@ -34,7 +35,7 @@ export function StepperField({
     <TextField
       keyboardType="number-pad"
       selectTextOnFocus
-      allowFontScaling={!isLong}
+      allowFontScaling={!isLongIfScaled}
       style={[styles.input, isLong && styles.long]}
       leading={
         <StepButton

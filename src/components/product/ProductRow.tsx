@@ -1,3 +1,5 @@
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {spacing} from '../../theme/layout';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
@@ -47,6 +49,9 @@ export function ProductRow({
       describeOverrides(verdict),
     ]);
   const details = compact([caption, reasonText]);
+  // Large text needs the row's full width, so the verdict moves below it.
+  const isStacked = useIsLargeText();
+  const figure = verdict && <VerdictFigure verdict={verdict} isInline={isStacked} />;
   return (
     <ListRow
       leading={<ProductImage url={product.imageUrl} />}
@@ -54,8 +59,9 @@ export function ProductRow({
       subtitle={hasReasonLine ? details.join('\n') : joinDetails(details)}
       maxTitleLines={maxTitleLines}
       maxSubtitleLines={hasReasonLine ? 5 : 3}
+      detail={isStacked && figure}
       onPress={onPress}>
-      {verdict && <VerdictFigure verdict={verdict} />}
+      {!isStacked && figure}
     </ListRow>
   );
 }
@@ -72,10 +78,16 @@ export function describeRankAndPrice(
   ]);
 }
 
-function VerdictFigure({verdict}: {verdict: Verdict}) {
+interface VerdictFigureProps {
+  verdict: Verdict;
+  /** Puts the figure beside the badge instead of below it. */
+  isInline: boolean;
+}
+
+function VerdictFigure({verdict, isInline}: VerdictFigureProps) {
   const figureText = verdict.status === 'skip' ? null : formatFigure(verdict);
   return (
-    <View style={styles.figure}>
+    <View style={isInline ? styles.inlineFigure : styles.figure}>
       <VerdictBadge verdict={verdict} />
       {figureText !== null && (
         <AppText variant="footnote" color="textMuted">
@@ -99,4 +111,5 @@ function formatFigure(verdict: Verdict): string | null {
 
 const styles = StyleSheet.create({
   figure: {alignItems: 'flex-end', gap: 3},
+  inlineFigure: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, paddingTop: spacing.tiny},
 });

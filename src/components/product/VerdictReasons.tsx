@@ -1,3 +1,4 @@
+import {useFontScale} from '../../hooks/useFontScale';
 import {StyleSheet, View} from 'react-native';
 
 import type {Verdict} from '../../models/verdict/verdict';
@@ -11,6 +12,7 @@ import {ACTION_LABELS, type ReasonText} from './fixedReasonText';
 import {describeReasons, describeSuggestedQuantity} from './verdictText';
 
 const ICON_SIZE = 17;
+const LINE_HEIGHT = 19;
 
 /** A reason has a button only if its action has a handler. */
 export type VerdictActionHandlers = Partial<Record<VerdictAction, () => void>>;
@@ -68,9 +70,10 @@ function Reason({reason, actionHandlers}: ReasonProps) {
 }
 
 export function VerdictLine({icon, text}: {icon: IconName; text: string}) {
+  const firstLineHeight = LINE_HEIGHT * useFontScale();
   return (
     <Row gap={spacing.small} align="flex-start">
-      <View style={styles.icon}>
+      <View style={[styles.icon, {height: firstLineHeight}]}>
         <Icon name={icon} size={ICON_SIZE} color="text" />
       </View>
       <AppText variant="bodyStrong" style={[styles.text, styles.lineText]}>
@@ -82,7 +85,7 @@ export function VerdictLine({icon, text}: {icon: IconName; text: string}) {
 
 const styles = StyleSheet.create({
   lines: {gap: spacing.tiny},
-  icon: {paddingTop: 1},
+  icon: {justifyContent: 'center'},
   text: {flex: 1},
-  lineText: {fontSize: 14, lineHeight: 19, fontWeight: '600'},
+  lineText: {fontSize: 14, lineHeight: LINE_HEIGHT, fontWeight: '600'},
 });

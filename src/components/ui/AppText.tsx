@@ -25,9 +25,12 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
+  // Variants above `title` are already larger than body text at `MAX_FONT_SCALE`.
+  const hasFixedSize = typography[variant].fontSize > typography.title.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={!hasFixedSize}
       adjustsFontSizeToFit={isFitted}
       numberOfLines={isFitted ? 1 : undefined}
       style={[

@@ -1,4 +1,5 @@
-import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
 import type {ColorName} from '../../theme/colors';
@@ -20,9 +21,6 @@ const VARIANT_COLORS: Record<
   secondaryDestructive: {content: 'danger', fill: 'dangerTint'},
   contrast: {content: 'background', fill: 'text'},
 };
-
-/** Above this font scale, the icon is hidden so that the label fits. */
-const MAX_ICON_FONT_SCALE = 1.15;
 
 interface ButtonProps {
   label: string;
@@ -47,7 +45,8 @@ export function Button({
   isLoading,
 }: ButtonProps) {
   const colors = useColors();
-  const isIconVisible = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  // A large label needs the icon's width.
+  const isIconVisible = !useIsLargeText();
   const {content, fill} = VARIANT_COLORS[variant];
 
   return (

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../hooks/useFontScale';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -18,8 +19,11 @@ interface MetricProps {
   color?: ColorName;
   captionColor?: ColorName;
   icon?: IconName;
+  /** Uses a smaller font for `value`, in a row of long figures. */
+  isCompact?: boolean;
 }
 
+/** A labeled figure with optional captions, for a `MetricRow`. */
 export function Metric({
   label,
   value,
@@ -28,18 +32,20 @@ export function Metric({
   color,
   captionColor = color ?? 'textMuted',
   icon,
+  isCompact,
 }: MetricProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.metric}>
-      <AppText variant="label" color="textMuted">
+      <AppText variant="label" color="textMuted" isFitted>
         {label}
       </AppText>
       {value === undefined ? (
-        <Placeholder width={72} height={typography.value.lineHeight} />
+        <Placeholder width={56} height={typography.value.lineHeight} />
       ) : (
         <Row gap={3}>
           {icon && <Icon name={icon} size={14} color={color} />}
-          <AppText variant="value" color={color} isFitted style={styles.value}>
+          <AppText variant="value" color={color} isFitted style={[styles.value, (isCompact || isLargeText) && styles.compact]}>
             {value}
           </AppText>
         </Row>
@@ -58,17 +64,17 @@ export function Metric({
   );
 }
 
-/** Lays out metrics in even columns. A long figure widens its own column. */
+/** Lays out metrics on one line. If they do not fit, captions wrap and figures shrink. */
 export function MetricRow({children}: PropsWithChildren) {
   return (
-    <Row align="flex-start" style={styles.row}>
+    <Row align="flex-start">
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexWrap: 'wrap'},
-  metric: {flexGrow: 1, minWidth: '20%', gap: 1},
+  metric: {flexGrow: 1, flexShrink: 1, gap: 1},
   value: {flexShrink: 1},
+  compact: {fontSize: typography.body.fontSize},
 });

@@ -15,7 +15,7 @@ export function Row({
 }: RowProps) {
   return (
     <View
-      style={[styles.row, {gap, alignItems: align}, style]}
+      style={[styles.row, {columnGap: gap, rowGap: gap, alignItems: align}, style]}
       {...viewProps}
     />
   );

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../hooks/useFontScale';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -25,7 +26,10 @@ export interface SummaryRowProps extends PropsWithChildren {
   maxSubtitleLines?: number;
 }
 
-/** An image or icon, lines of text, and `children` at the trailing edge. */
+/**
+ * An image or icon, lines of text, and `children` at the trailing edge. With
+ * large text, the title and the subtitle may each take one more line.
+ */
 export function SummaryRow({
   title,
   subtitle,
@@ -38,21 +42,23 @@ export function SummaryRow({
   maxSubtitleLines = 2,
   children,
 }: SummaryRowProps) {
+  const isLargeText = useIsLargeText();
+  const extraLineCount = isLargeText ? 1 : 0;
   return (
-    <Row gap={spacing.gap}>
+    <Row gap={isLargeText ? spacing.small : spacing.gap}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
           color={titleColor}
-          numberOfLines={maxTitleLines}>
+          numberOfLines={maxTitleLines + extraLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
           <AppText
             variant="caption"
             color="textMuted"
-            numberOfLines={maxSubtitleLines}>
+            numberOfLines={maxSubtitleLines + extraLineCount}>
             {subtitle}
           </AppText>
         )}

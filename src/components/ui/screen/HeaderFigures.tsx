@@ -27,7 +27,7 @@ interface HeaderFiguresProps {
 /** A header's large figure, and smaller ones that wrap below it if they must. */
 export function HeaderFigures({main, others = []}: HeaderFiguresProps) {
   return (
-    <Row align="flex-end" style={styles.row}>
+    <Row gap={spacing.gutter} align="flex-end" style={styles.row}>
       <MainFigure {...main} />
       <Row gap={spacing.gutter} style={styles.others}>
         {others.map(({label, value}) => (
@@ -80,7 +80,7 @@ function FigureValue({value, variant}: FigureValueProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  row: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.small},
   others: {paddingBottom: 2},
   otherFigure: {alignItems: 'flex-end', gap: 2},
   placeholder: {justifyContent: 'center'},

@@ -1,3 +1,4 @@
+import {useIsTextLong} from '../../../hooks/useFontScale';
 import type {ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
@@ -10,6 +11,9 @@ import {GradientView} from '../GradientView';
 import {type IconAction, RoundButton} from '../IconButton';
 import {Row} from '../Row';
 import {useScreenLayout} from './ScreenFrame';
+
+/** A longer title gets a smaller font and two lines, to fit between buttons. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 16;
 
 export interface HeaderProps {
   title: string;
@@ -45,6 +49,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const {top} = useSafeAreaInsets();
   const {scrollOffset} = useScreenLayout();
+  const isTitleCompact =
+    useIsTextLong(title, MAX_FULL_SIZE_TITLE_LENGTH) && actions.length > 0;
+  const fullSizeVariant = onBack ? 'title' : 'headline';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
@@ -70,8 +77,8 @@ export function ScreenHeader({
           {titleContent ?? (
             <AppText
               role="heading"
-              variant={onBack ? 'title' : 'headline'}
-              numberOfLines={1}>
+              variant={isTitleCompact ? 'section' : fullSizeVariant}
+              numberOfLines={2}>
               {title}
             </AppText>
           )}
