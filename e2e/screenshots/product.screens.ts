@@ -45,7 +45,7 @@ const PRODUCT_STATES = [
   {name: 'high-rank', code: '9781999123420', cost: ''},
 ];
 
-/** Past the generated products that the price sheet screenshots look up. */
+/** Greater than the index of any generated product that the price sheet screenshots look up. */
 const UNSEEN_PRODUCT_INDEX = 9_000_000;
 const COST_LABEL = /^(Buy cost|Tag price)$/;
 
@@ -178,7 +178,7 @@ test('loading and failure', async ({page}) => {
   await failRequests(page, '/products/B0**');
   const releaseRequests = await holdRequests(page, '/products/B0**');
   await enterBarcode(page, DEFAULT_PRODUCT.code);
-  await waitForText(page, 'Asking Amazon for');
+  await waitForText(page, 'Asking Amazon');
   await captureScreen(page, 'product-loading');
   releaseRequests();
   await waitForText(page, "isn't answering");

@@ -34,7 +34,7 @@ const BOTTOM_SHEETS = [
     codesByState: {
       listings: DEFAULT_PRODUCT.code,
       'title-match': '071234000241',
-      'partial-coverage': '071234000265',
+      'many-listings': '071234000265',
       none: '071234000258',
     },
   },

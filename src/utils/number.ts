@@ -50,6 +50,15 @@ export function formatRank(rank: number | null): string {
   return rank === null ? 'No rank' : `#${formatNumber(rank)}`;
 }
 
+/** Like `formatRank`, with three significant digits from 100,000: "#172k" or "#12.3M". */
+export function formatShortRank(rank: number | null): string {
+  if (rank === null || rank < 100_000) {
+    return formatRank(rank);
+  }
+  const thousands = new Big(rank).prec(3).div(1000);
+  return thousands.lt(1000) ? `#${thousands}k` : `#${thousands.div(1000)}M`;
+}
+
 export function formatPercent(percent: Big | null, decimalPlaces = 0): string {
   return percent === null ? '—' : `${formatNumber(percent, decimalPlaces)}%`;
 }

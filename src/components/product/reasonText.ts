@@ -100,7 +100,7 @@ function describeDataProblem(
         icon: 'time-outline',
         // A longer text would wrap, and the page would shift as the parts arrive.
         text:
-          parts.length > 2
+          parts.length > 1
             ? 'Asking Amazon…'
             : `Asking Amazon for ${partNames}`,
         shortText: 'Asking Amazon',

@@ -63,10 +63,10 @@ describe('figures', () => {
     expect(getProfitCard()).toHaveTextContent(/Profit for 2\$14\.00/);
   });
 
-  it('names a loss', async () => {
+  it('names a loss, with no minus sign', async () => {
     await typeText('Buy cost', '18');
 
-    expect(getProfitCard()).toHaveTextContent(/-\$1\.00loss each/);
+    expect(getProfitCard()).toHaveTextContent(/targets\$1\.00loss each/);
   });
 
   it('shows a dash as the ROI of a zero cost', async () => {

@@ -8,8 +8,10 @@ import {getKnownValue, isKnownAbsent} from '../../../models/product/remoteData';
 import {calculateSalesRange} from '../../../models/product/salesRange';
 import type {Verdict} from '../../../models/verdict/verdict';
 import type {Product} from '../../../types/api';
-import {formatCount, formatNumber, formatRank} from '../../../utils/number';
+import {formatCount, formatNumber, formatRank, formatShortRank} from '../../../utils/number';
 import {formatOfferCounts} from '../offers/offerText';
+
+const MAX_FULL_SIZE_RANK = 999_999;
 
 /** A listing's rank, sales estimate and price. */
 export function MarketCard({verdict}: {verdict: Verdict}) {
@@ -28,7 +30,7 @@ function RankMetric({verdict}: {verdict: Verdict}) {
   const {product, history} = verdict.listing;
   const averageText =
     history && history.rankDayCount >= MIN_HISTORY_DAYS
-      ? `${history.rankDayCount}-day ${formatRank(history.averageRank)}`
+      ? `${history.rankDayCount}-day ${formatShortRank(history.averageRank)}`
       : undefined;
 
   if (product.currentRank === null) {
@@ -36,12 +38,12 @@ function RankMetric({verdict}: {verdict: Verdict}) {
       <Metric label="Rank" value="—" caption="No rank" note={averageText} />
     );
   }
-  const value = formatRank(product.currentRank);
+  const rankProps = {
+ label: 'Rank', value: formatRank(product.currentRank), isCompact: product.currentRank > MAX_FULL_SIZE_RANK};
   if (isOverMaxRank(product, verdict.parameters)) {
     return (
       <Metric
-        label="Rank"
-        value={value}
+        {...rankProps}
         icon="flag"
         color="danger"
         caption="Over your max"
@@ -50,7 +52,7 @@ function RankMetric({verdict}: {verdict: Verdict}) {
     );
   }
   return (
-    <Metric label="Rank" value={value} caption={averageText ?? 'Current'} />
+    <Metric {...rankProps} caption={averageText ?? 'Current'} />
   );
 }
 

@@ -39,10 +39,10 @@ export function EbayListingRow({
             {describeListing(listing, currency)}
           </AppText>
         </View>
-        <AppText variant="bodyStrong">
+<View style={styles.price}><AppText variant="bodyStrong">
           {formatTotalPrice(listing, currency)}
         </AppText>
-        <Icon name="open-outline" size={17} />
+        <Icon name="open-outline" size={17} /></View>
       </Row>
     </Touchable>
   );
@@ -63,5 +63,6 @@ export function EbayListingPlaceholder() {
 
 const styles = StyleSheet.create({
   text: {flex: 1, marginLeft: spacing.tiny},
+  price: {alignItems: 'flex-end', gap: 2},
   placeholderText: {gap: spacing.small},
 });

@@ -41,7 +41,7 @@ export function ConditionBottomSheet({
       title="Condition"
       subtitle={
         isBook
-          ? 'Your choice is remembered for the next book.'
+          ? 'Remembered for the next book.'
           : 'The price, offers and restriction follow it.'
       }>
       <OptionList

@@ -7,11 +7,10 @@ import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
 import {evaluatePurchase} from '../../../models/pricing/evaluation';
 import {formatMoney} from '../../../models/pricing/money';
-import {CONDITION_LABELS} from '../../../models/product/condition';
 import type {Verdict} from '../../../models/verdict/verdict';
 import type {Offer} from '../../../types/api';
 import {AlternativeProfit} from '../profit/AlternativeProfit';
-import {formatFeedback} from './offerText';
+import {describeOffer} from './offerText';
 
 interface OfferRowProps {
   offer: Offer;
@@ -22,6 +21,7 @@ interface OfferRowProps {
 export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
   const {listing, inputs} = verdict;
   const {currency} = listing.product;
+  const detailText = describeOffer(offer);
   const evaluation = evaluatePurchase(
     listing,
     {...inputs, sellPrice: offer.price},
@@ -39,15 +39,8 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
               </AppText>
               <SellerBadge offer={offer} />
               {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
-              <AppText variant="footnote" color="textMuted">
-                {formatFeedback(offer)}
-              </AppText>
-            </Row>
-            {offer.condition !== 'new' && (
-              <AppText variant="footnote" color="textMuted">
-                {CONDITION_LABELS[offer.condition]}
-              </AppText>
-            )}
+</Row>
+{detailText !== '' && <AppText variant="footnote" color="textMuted">{detailText}</AppText>}
           </View>
           <AlternativeProfit evaluation={evaluation} currency={currency} />
         </Row>

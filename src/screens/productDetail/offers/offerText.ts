@@ -1,3 +1,5 @@
+import {CONDITION_LABELS} from '../../../models/product/condition';
+import {joinDetails} from '../../../utils/text';
 import type {Offer, OfferSummary} from '../../../types/api';
 import {formatCount, formatNumber} from '../../../utils/number';
 
@@ -21,13 +23,17 @@ export function describeOfferCoverage({
     : note;
 }
 
-/** For example "97% (5,720)". Returns null for a seller with no ratings. */
-export function formatFeedback({
+/** For example "Used, good · 97% positive (5,720)". It is empty for a new item from a seller with no ratings. */
+export function describeOffer(offer: Offer): string {
+  return joinDetails([offer.condition !== 'new' && CONDITION_LABELS[offer.condition], formatFeedback(offer)]);
+}
+
+function formatFeedback({
   feedbackCount,
   positiveFeedbackPercent,
 }: Offer): string | null {
   if (!feedbackCount || positiveFeedbackPercent === null) {
     return null;
   }
-  return `${positiveFeedbackPercent}% (${formatNumber(feedbackCount)})`;
+  return `${positiveFeedbackPercent}% positive (${formatNumber(feedbackCount)})`;
 }

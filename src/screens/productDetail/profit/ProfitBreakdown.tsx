@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
-  totals: {flex: 1, flexWrap: 'wrap', rowGap: 0},
+  totals: {flex: 1, flexWrap: 'wrap', rowGap: 0, marginRight: spacing.small},
   lines: {gap: spacing.small, paddingBottom: 2},
   label: {flex: 1},
   amount: {fontVariant: ['tabular-nums']},

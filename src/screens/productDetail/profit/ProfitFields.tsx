@@ -1,3 +1,4 @@
+import {FieldError} from '../../../components/forms/Field';
 import {useState} from 'react';
 
 import {MoneyField} from '../../../components/forms/MoneyField';
@@ -27,6 +28,10 @@ export function ProfitFields({verdict, form}: ProfitFieldsProps) {
   // Read once, so that clearing a remembered weight does not remove its field.
   const [hasRememberedWeight] = useState(inputs.weightLb !== null);
   const hasWeightField = weightLb === null || hasRememberedWeight;
+  // These three fields are too narrow for their errors, which go below the row.
+  const {error: costError, ...costProps} = form.getFieldProps('shelfPrice');
+  const {error: priceError, ...priceProps} = form.getPrefilledFieldProps('sellPrice', evaluation.sellPrice);
+  const {error: quantityError, ...quantityProps} = form.getFieldProps('quantity');
 
   return (
     <>
@@ -35,21 +40,20 @@ export function ProfitFields({verdict, form}: ProfitFieldsProps) {
           label={getCostLabel(evaluation.costAdjustment)}
           currency={currency}
           {...SHARED_FIELD_PROPS}
-          {...form.getFieldProps('shelfPrice')}
+          isInvalid={costError !== undefined} {...costProps}
         />
         <MoneyField
           label="Sell price"
           currency={currency}
           {...SHARED_FIELD_PROPS}
-          {...form.getPrefilledFieldProps('sellPrice', evaluation.sellPrice)}
+          isInvalid={priceError !== undefined} {...priceProps}
         />
         <StepperField
           label={getQuantityLabel(evaluation.costAdjustment)}
           maxValue={MAX_QUANTITY}
           {...SHARED_FIELD_PROPS}
-          {...form.getFieldProps('quantity')}
-        />
-      </Row>
+          isInvalid={quantityError !== undefined} {...quantityProps} /></Row>
+<FieldError error={costError ?? priceError ?? quantityError} />
       {(hasPostageField || hasWeightField) && (
         <Row align="flex-start">
           {hasPostageField && (

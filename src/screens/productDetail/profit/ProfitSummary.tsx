@@ -1,3 +1,4 @@
+import {useFontScale} from '../../../hooks/useFontScale';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/ui/AppText';
@@ -17,6 +18,9 @@ import {
 } from './profitText';
 
 const FIGURE_HEIGHT = typography.verdict.lineHeight;
+const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
+/** Fits the word "profit", so that the caption wraps only between words. */
+const MIN_CAPTION_WIDTH = 36;
 
 /** The top of the profit card. Its height is the same in every state, so that the fields stay in position. */
 export function ProfitSummary({verdict}: {verdict: Verdict}) {
@@ -47,6 +51,7 @@ export function ProfitSummary({verdict}: {verdict: Verdict}) {
 function ProfitFigure({verdict}: {verdict: Verdict}) {
   const {listing, evaluation} = verdict;
   const {profit, fees} = evaluation;
+  const captionMinWidth = MIN_CAPTION_WIDTH * useFontScale();
 
   if (fees === null && isLoadingFigures(verdict)) {
     return (
@@ -54,33 +59,30 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
         accessible
         role="progressbar"
         aria-label="Checking price and fees"
-        style={styles.placeholder}>
+        style={styles.figure}>
         <Placeholder width={120} height={24} />
       </View>
     );
   }
   if (profit === null) {
     return (
-      <AppText variant="title" isFitted style={styles.missingFigure}>
+      <View style={styles.figure}><AppText variant="title" isFitted>
         {describeMissingFigure(verdict)}
-      </AppText>
+      </AppText></View>
     );
   }
   const isLoss = profit.profitPerUnit.lt(0);
-  const amountText = formatMoney(
-    profit.profitPerUnit,
-    listing.product.currency,
-  );
+  const amountText = markApproximation(formatMoney(profit.profitPerUnit.abs(), listing.product.currency), fees?.isExact);
   return (
-    <Row accessible gap={5} align="flex-end">
+    <Row accessible gap={5} align="flex-end" style={styles.figure}>
       <AppText
         variant="verdict"
         color={isLoss ? 'danger' : getThresholdStatus(verdict).tone}
         isFitted
-        style={styles.shrink}>
-        {markApproximation(amountText, fees?.isExact)}
+        style={[styles.shrink, amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH && styles.longAmount]}>
+        {amountText}
       </AppText>
-      <AppText variant="caption" color="textMuted" style={styles.caption}>
+      <AppText variant="caption" color="textMuted" style={[styles.caption, {minWidth: captionMinWidth}]}>
         {isLoss ? 'loss each' : 'profit each'}
       </AppText>
     </Row>
@@ -101,9 +103,9 @@ function Ratio({label, value}: {label: string; value: string}) {
 const styles = StyleSheet.create({
   main: {flex: 1},
   shrink: {flexShrink: 1},
+  longAmount: {fontSize: 24},
   // Beside a long amount, the caption wraps within the amount's height.
-  caption: {flex: 1, minWidth: 36, lineHeight: 14, paddingBottom: 5},
-  placeholder: {height: FIGURE_HEIGHT, justifyContent: 'center'},
-  missingFigure: {lineHeight: FIGURE_HEIGHT},
+  caption: {flex: 1, lineHeight: 13, paddingBottom: 5},
+  figure: {height: FIGURE_HEIGHT, justifyContent: 'center'},
   ratio: {minWidth: 40, alignItems: 'flex-end', paddingBottom: 2},
 });
