@@ -1,3 +1,4 @@
+import {markApproximation} from './costText';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {spacing} from '../../theme/layout';
 import {compact} from 'es-toolkit';
@@ -16,7 +17,7 @@ import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
 import {ProductImage} from './ProductImage';
 import {VerdictBadge} from './VerdictBadge';
-import {describeOverrides, describeReasons} from './verdictText';
+import {describeOverrides, describeReasons, formatVerdictAmount} from './verdictText';
 
 interface ProductRowProps {
   product: Product;
@@ -101,12 +102,12 @@ function VerdictFigure({verdict, isInline}: VerdictFigureProps) {
 /** Returns the profit, or else "Pay up to". */
 function formatFigure(verdict: Verdict): string | null {
   const {currency} = verdict.listing.product;
-  const {profit} = verdict.evaluation;
+  const {profit, fees} = verdict.evaluation;
   if (profit) {
-    return formatSignedMoney(profit.profitPerUnit, currency);
+    return markApproximation(formatSignedMoney(profit.profitPerUnit, currency), fees?.isExact);
   }
   const maxPrice = getRecommendedMaxPrice(verdict);
-  return maxPrice && `up to ${formatMoney(maxPrice, currency)}`;
+  return maxPrice && `up to ${formatVerdictAmount(maxPrice, verdict)}`;
 }
 
 const styles = StyleSheet.create({

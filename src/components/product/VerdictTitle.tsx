@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatMoney} from '../../models/pricing/money';
 import {
   getRecommendedMaxPrice,
   isUnsellable,
@@ -9,7 +8,7 @@ import {
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
-import {getMaxPriceLabel, getVerdictAppearance} from './verdictText';
+import {formatVerdictAmount, getMaxPriceLabel, getVerdictAppearance} from './verdictText';
 
 interface VerdictTitleProps {
   verdict: Verdict;
@@ -20,7 +19,6 @@ interface VerdictTitleProps {
 /** The verdict's word and its main figure, in one row, for use on its gradient. */
 export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
   const {label, icon} = getVerdictAppearance(verdict);
-  const {currency} = verdict.listing.product;
   const figure =
     (isProfitPreferred && getProfitFigure(verdict)) ||
     getMaxPriceFigure(verdict);
@@ -34,13 +32,13 @@ export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
       {figure && (
         <View
           accessible
-          aria-label={`${figure.label} ${formatMoney(figure.amount, currency)}`}
+          aria-label={`${figure.label} ${formatVerdictAmount(figure.amount, verdict)}`}
           style={styles.figure}>
           <AppText variant="label" isFitted>
             {figure.label}
           </AppText>
           <AppText variant="headline" isFitted style={styles.amount}>
-            {formatMoney(figure.amount, currency)}
+            {formatVerdictAmount(figure.amount, verdict)}
           </AppText>
         </View>
       )}

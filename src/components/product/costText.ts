@@ -50,3 +50,8 @@ export function formatCostFormula(
     .filter(Boolean)
     .join(' ');
 }
+
+/** Marks `text` as approximate when it depends on fees from another price range. */
+export function markApproximation(text: string, isExact = true): string {
+  return isExact ? text : `≈${text}`;
+}

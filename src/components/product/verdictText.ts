@@ -1,3 +1,4 @@
+import type Big from 'big.js';
 import {compact} from 'es-toolkit';
 
 import {formatMoney} from '../../models/pricing/money';
@@ -14,7 +15,7 @@ import type {GradientName} from '../../theme/gradients';
 import {formatNumber} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../ui/Icon';
-import {CHANNEL_LABELS, getPackLabel} from './costText';
+import {CHANNEL_LABELS, getPackLabel, markApproximation} from './costText';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 import {describeReason} from './reasonText';
 
@@ -105,4 +106,9 @@ export function describePriceCondition({
   return price.condition === null
     ? 'Used, any grade'
     : CONDITION_LABELS[price.condition];
+}
+
+/** Formats a profit or "Pay up to" of `verdict`, marked as approximate if its fees are. */
+export function formatVerdictAmount(amount: Big, {listing, evaluation}: Verdict): string {
+  return markApproximation(formatMoney(amount, listing.product.currency), evaluation.fees?.isExact);
 }

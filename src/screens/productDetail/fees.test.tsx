@@ -108,6 +108,12 @@ describe('a sell price outside the fee range', () => {
     expect(screen.getByText('Fees ≈$11.25')).toBeOnTheScreen();
   });
 
+  it('has an approximate "Pay up to" until Amazon answers', async () => {
+    await typeText('Sell price', '60');
+
+    expect(screen.getByLabelText('Pay up to ≈$35.96')).toBeOnTheScreen();
+  });
+
   it("has Amazon's fees once it answers", async () => {
     await typePriceAndWait('60');
 

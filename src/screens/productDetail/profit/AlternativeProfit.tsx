@@ -5,7 +5,7 @@ import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
 import type {Tone} from '../../../theme/colors';
 import type {Currency} from '../../../types/api';
 import {formatPercent} from '../../../utils/number';
-import {markApproximation} from './profitText';
+import {markApproximation} from '../../../components/product/costText';
 
 interface AlternativeProfitProps {
   evaluation: Evaluation;

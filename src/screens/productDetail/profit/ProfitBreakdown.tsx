@@ -14,7 +14,7 @@ import type {Verdict} from '../../../models/verdict/verdict';
 import {size, spacing} from '../../../theme/layout';
 import {formatNumber} from '../../../utils/number';
 import {formatBreakEvenPrice, listDeductions} from './breakdownLines';
-import {markApproximation} from './profitText';
+import {markApproximation} from '../../../components/product/costText';
 
 interface ProfitBreakdownProps {
   verdict: Verdict;

@@ -5,7 +5,7 @@ import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
-import {formatMoney} from '../../../models/pricing/money';
+import {formatVerdictAmount} from '../../../components/product/verdictText';
 import {isLoadingFigures, type Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
@@ -14,7 +14,6 @@ import {
   describeMissingFigure,
   formatRoi,
   getThresholdStatus,
-  markApproximation,
 } from './profitText';
 
 const FIGURE_HEIGHT = typography.verdict.lineHeight;
@@ -49,8 +48,7 @@ export function ProfitSummary({verdict}: {verdict: Verdict}) {
 }
 
 function ProfitFigure({verdict}: {verdict: Verdict}) {
-  const {listing, evaluation} = verdict;
-  const {profit, fees} = evaluation;
+  const {profit, fees} = verdict.evaluation;
   const captionMinWidth = MIN_CAPTION_WIDTH * useFontScale();
 
   if (fees === null && isLoadingFigures(verdict)) {
@@ -72,7 +70,7 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
     );
   }
   const isLoss = profit.profitPerUnit.lt(0);
-  const amountText = markApproximation(formatMoney(profit.profitPerUnit.abs(), listing.product.currency), fees?.isExact);
+  const amountText = formatVerdictAmount(profit.profitPerUnit.abs(), verdict);
   return (
     <Row accessible gap={5} align="flex-end" style={styles.figure}>
       <AppText

@@ -7,7 +7,7 @@ import {listOmittedCosts} from '../../../models/pricing/unitCosts';
 import {getKnownValue} from '../../../models/product/remoteData';
 import type {Verdict} from '../../../models/verdict/verdict';
 import {formatCount, toBigOrNull} from '../../../utils/number';
-import {markApproximation} from './profitText';
+import {markApproximation} from '../../../components/product/costText';
 
 const FEE_LABELS: Record<string, string> = {
   ReferralFee: 'Referral fee',

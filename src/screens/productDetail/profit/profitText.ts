@@ -72,8 +72,3 @@ export function describeFailedThreshold(
     }
   }
 }
-
-/** Marks `text` as approximate when it depends on fees from another price range. */
-export function markApproximation(text: string, isExact = true): string {
-  return isExact ? text : `≈${text}`;
-}

@@ -6,6 +6,7 @@ import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {VerdictBanner} from '../../../components/product/VerdictBanner';
 import type {VerdictActionHandlers} from '../../../components/product/VerdictReasons';
 import {
+  formatVerdictAmount,
   getMaxPriceLabel,
   getVerdictAppearance,
 } from '../../../components/product/verdictText';
@@ -15,7 +16,6 @@ import {ListRow} from '../../../components/ui/ListRow';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useShowError} from '../../../hooks/useShowError';
-import {formatMoney} from '../../../models/pricing/money';
 import {getScanAsin, type Scan} from '../../../models/scans/scan';
 import {
   getRecommendedMaxPrice,
@@ -98,7 +98,7 @@ function describeReturn(verdict: Verdict): string | null {
     return null;
   }
   return joinDetails([
-    `${getMaxPriceLabel(verdict)} ${formatMoney(maxPrice, verdict.listing.product.currency)}`,
+    `${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`,
     profit.roiPercent && `${formatPercent(profit.roiPercent)} ROI`,
   ]);
 }
