@@ -15,21 +15,34 @@ import {
 } from './verdictText';
 import {VerdictTitle} from './VerdictTitle';
 
-interface VerdictBannerProps {
+interface VerdictDetailsProps {
   verdict: Verdict;
   actionHandlers: VerdictActionHandlers;
 }
 
+interface VerdictBannerProps extends VerdictDetailsProps {
+  /** Shows only the verdict and its figure. */
+  isCollapsed: boolean;
+}
+
 /** The verdict, its figure and its reasons on its gradient, as the top of a card. */
-export function VerdictBanner({verdict, actionHandlers}: VerdictBannerProps) {
-  const overridesText = describeOverrides(verdict);
-  const otherGradeText = describePriceCondition(verdict);
+export function VerdictBanner({verdict, actionHandlers, isCollapsed}: VerdictBannerProps) {
   return (
     <GradientView
       gradient={getVerdictAppearance(verdict).gradient}
       hasFade
       style={styles.banner}>
       <VerdictTitle verdict={verdict} isProfitPreferred />
+      {!isCollapsed && <VerdictDetails verdict={verdict} actionHandlers={actionHandlers} />}
+    </GradientView>
+  );
+}
+
+function VerdictDetails({verdict, actionHandlers}: VerdictDetailsProps) {
+  const overridesText = describeOverrides(verdict);
+  const otherGradeText = describePriceCondition(verdict);
+  return (
+    <>
       <VerdictReasons verdict={verdict} actionHandlers={actionHandlers} />
       {otherGradeText !== null && (
         <VerdictLine
@@ -40,7 +53,7 @@ export function VerdictBanner({verdict, actionHandlers}: VerdictBannerProps) {
       {overridesText !== null && (
         <VerdictLine icon="create-outline" text={`You set: ${overridesText}`} />
       )}
-    </GradientView>
+    </>
   );
 }
 

@@ -1,3 +1,4 @@
+import {AppText} from '../ui/AppText';
 import {sumBy} from 'es-toolkit';
 import {useMemo} from 'react';
 
@@ -15,6 +16,8 @@ interface DuplicateNoticeProps {
   product: ProductIdentity;
   listId: string | null;
   purchaseDate: string;
+  /** Shows one line of text instead of a `Notice`. */
+  isCompact?: boolean;
 }
 
 /** Warns that the purchase being entered may already be recorded. */
@@ -22,6 +25,7 @@ export function DuplicateNotice({
   product,
   listId,
   purchaseDate,
+  isCompact,
 }: DuplicateNoticeProps) {
   const pendingPurchases = usePendingPurchasesOf(product);
   const allItems = useAppSelector(selectItems);
@@ -46,11 +50,15 @@ export function DuplicateNotice({
   if (descriptions.length === 0) {
     return null;
   }
+  const text = `Already recorded: ${descriptions.join(' and ')}`;
+  if (isCompact) {
+    return <AppText aria-live="polite" variant="footnoteStrong" color="warning">{text}</AppText>;
+  }
   return (
     <Notice
       tone="warning"
       icon="copy-outline"
-      text={`Already recorded: ${descriptions.join(' and ')}. Saving adds more.`}
+      text={`${text}. Saving adds more.`}
     />
   );
 }

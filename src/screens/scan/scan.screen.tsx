@@ -1,3 +1,4 @@
+import {size} from '../../theme/layout';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -43,11 +44,12 @@ export function ScanScreen() {
   const hasScans = useAppSelector(state => selectScans(state).length > 0);
   const {
     listRef,
+    maxCardHeight,
     scrollToTop,
     handleViewportLayout,
     handleCardLayout,
     handleScrollBeginDrag,
-  } = useCardScroll(cardScan !== undefined, barcodeFieldRef);
+  } = useCardScroll({hasCard: cardScan !== undefined, hasCodeMessage: lookupState.status !== 'idle', barcodeFieldRef});
   const setupSteps = useSetupSteps();
 
   const isLookingUp = lookupState.status === 'loading';
@@ -62,6 +64,7 @@ export function ScanScreen() {
 
   function showCard(scanId: string): void {
     scrollToTop();
+    clearLookupState();
     continuousScan.showCard(scanId);
   }
 
@@ -89,6 +92,7 @@ export function ScanScreen() {
           onLayout={handleCardLayout}>
           <ScanCard
             scan={cardScan}
+ maxHeight={maxCardHeight}
             purchaseId={purchaseIdsByScan[cardScan.id]}
             onAdded={purchaseId => handlePurchaseAdded(cardScan.id, purchaseId)}
             onLinkSeller={linkSeller}
@@ -146,6 +150,7 @@ export function ScanScreen() {
                 onOpenBottomSheet={setBottomSheet}
               />
             )}
+            ListFooterComponentStyle={cardScan && styles.footerBelowCard}
             footer={
               <RecentScans
                 cardScan={cardScan}
@@ -171,4 +176,6 @@ export function ScanScreen() {
 
 const styles = StyleSheet.create({
   viewport: {flex: 1},
+  // Lets the barcode field scroll fully out of view when no rows follow the card.
+  footerBelowCard: {minHeight: size.input},
 });

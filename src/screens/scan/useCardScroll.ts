@@ -1,3 +1,4 @@
+import {useSharedValue} from 'react-native-reanimated';
 import type {FlashListRef} from '@shopify/flash-list';
 import {type RefObject, useRef} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
@@ -8,49 +9,51 @@ import type {Scan} from '../../models/scans/scan';
 import {spacing} from '../../theme/layout';
 import type {BarcodeFieldHandle} from './components/BarcodeField';
 
-const CARD_MARGIN = spacing.small;
+const CARD_MARGIN = 6;
 
-/** Scrolls the Scan tab's list, so that the card's fields show on a small screen and above the keyboard. */
-export function useCardScroll(
-  hasCard: boolean,
-  barcodeFieldRef: RefObject<BarcodeFieldHandle | null>,
-) {
+interface CardScrollOptions {
+  hasCard: boolean;
+  /** A message about the latest code is above the card, and must stay visible. */
+  hasCodeMessage: boolean;
+  barcodeFieldRef: RefObject<BarcodeFieldHandle | null>;
+}
+
+/**
+ * Keeps the whole card visible on a small screen and above the keyboard. It limits
+ * the card to the list's height, and scrolls the barcode field away if both do not fit.
+ */
+export function useCardScroll({hasCard, hasCodeMessage, barcodeFieldRef}: CardScrollOptions) {
   const listRef = useRef<FlashListRef<Scan>>(null);
   const layout = useRef({viewportHeight: 0, cardTop: 0, cardHeight: 0});
+  const maxCardHeight = useSharedValue(0);
   const hasUserScrolled = useRef(false);
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  useChangeEffect(isKeyboardVisible, revealCardFields);
+  useChangeEffect(isKeyboardVisible, revealCard);
 
-  function revealCardFields(): void {
-    const list = listRef.current;
-    const isTypingBarcode =
-      isKeyboardVisible && barcodeFieldRef.current?.isFocused();
-    if (!list || !hasCard || isTypingBarcode) {
+  function revealCard(): void {
+    const canScroll = isKeyboardVisible
+      ? !barcodeFieldRef.current?.isFocused()
+      : !hasUserScrolled.current && !hasCodeMessage;
+    if (!hasCard || !canScroll) {
       return;
     }
     const {cardTop, cardHeight, viewportHeight} = layout.current;
-    const bottomAlignedOffset =
-      cardTop + cardHeight + CARD_MARGIN - viewportHeight;
-    // A card that does not fit shows its verdict, unless one of its fields is being edited.
-    const offset = isKeyboardVisible
-      ? bottomAlignedOffset
-      : Math.min(bottomAlignedOffset, cardTop - CARD_MARGIN);
-    if (offset > 0 && (isKeyboardVisible || !hasUserScrolled.current)) {
-      list.scrollToOffset({offset, animated: true});
-    }
+    const fitsBelowField = cardTop + cardHeight + CARD_MARGIN <= viewportHeight;
+    listRef.current?.scrollToOffset({offset: fitsBelowField ? 0 : cardTop - CARD_MARGIN, animated: true});
   }
 
   function handleViewportLayout({nativeEvent}: LayoutChangeEvent): void {
     layout.current.viewportHeight = nativeEvent.layout.height;
-    revealCardFields();
+    maxCardHeight.set(nativeEvent.layout.height - 2 * CARD_MARGIN);
+    revealCard();
   }
 
   function handleCardLayout({nativeEvent}: LayoutChangeEvent): void {
     // `y` is relative to the list's header, which starts below the list's padding.
     layout.current.cardTop = spacing.gutter + nativeEvent.layout.y;
     layout.current.cardHeight = nativeEvent.layout.height;
-    revealCardFields();
+    revealCard();
   }
 
   function handleScrollBeginDrag(): void {
@@ -64,6 +67,7 @@ export function useCardScroll(
 
   return {
     listRef,
+    maxCardHeight,
     scrollToTop,
     handleViewportLayout,
     handleCardLayout,

@@ -11,7 +11,8 @@ import {type Action, TextButton} from '../TextButton';
 interface NoticeProps {
   text: string;
   tone: Tone;
-  icon?: IconName;
+  /** Null omits the icon. */
+  icon?: IconName | null;
   action?: Action;
 }
 
@@ -26,7 +27,7 @@ export function Notice({
     <Row
       aria-live="polite"
       style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <Icon name={icon} size={18} color={tone} />
+      {icon && <Icon name={icon} size={18} color={tone} />}
       <AppText variant="caption" color={tone} style={styles.text}>
         {text}
       </AppText>

@@ -36,7 +36,7 @@ export function CostsBottomSheet({onClose}: {onClose: () => void}) {
   return (
     <FormBottomSheet
       title="Your costs and targets"
-      subtitle="You can change these, and more, in Settings"
+      subtitle="Change these and more in Settings"
       form={form}>
       <Row align="flex-start">
         <MoneyField

@@ -63,7 +63,7 @@ export function TripBottomSheet({onClose}: {onClose: () => void}) {
   return (
     <BottomSheet
       title="This trip"
-      subtitle="Applies to every scan today, until you end it"
+      subtitle="For every scan today, until you end it"
       hasUnsavedInput={form.isDirty}
       footer={
         <>

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.tiny,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: size.pageOverlap + spacing.tightGap,
+    paddingBottom: size.pageOverlap + spacing.small,
     backgroundColor: fixedColors.cameraBackground,
     overflow: 'hidden',
   },

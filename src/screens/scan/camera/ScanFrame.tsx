@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     width: 240,
     minHeight: 60,
     maxHeight: 112,
-    marginVertical: 5,
+    marginVertical: 2,
     pointerEvents: 'none',
   },
   corner: {position: 'absolute'},

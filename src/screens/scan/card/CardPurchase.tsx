@@ -29,7 +29,7 @@ export function CardPurchase({purchaseId, ...fieldProps}: CardPurchaseProps) {
       <View style={styles.confirmation}>
         <Notice
           tone="success"
-          icon="checkmark-circle"
+          icon={null}
           text={addedPurchase.text}
           action={addedPurchase.undoAction}
         />

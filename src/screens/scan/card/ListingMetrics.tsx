@@ -1,14 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Metric} from '../../../components/ui/Metric';
-import {Row} from '../../../components/ui/Row';
+import {Metric, MetricRow} from '../../../components/ui/Metric';
 import {formatMoney} from '../../../models/pricing/money';
 import type {ListingData} from '../../../models/product/listingData';
 import {getKnownValue} from '../../../models/product/remoteData';
 import {spacing} from '../../../theme/layout';
-import {formatNumber, formatRank} from '../../../utils/number';
+import {formatNumber, formatShortRank} from '../../../utils/number';
 
-const LOADING_METRICS = ['Rank', 'Approx. sales', 'Buy box'].map(label => ({
+/** A longer figure makes all four smaller, to fit a small phone's width. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
+const LOADING_METRICS = ['Rank', 'Approx. sales', 'Buy box', 'Offers'].map(label => ({
   label,
   value: undefined,
 }));
@@ -16,14 +18,15 @@ const LOADING_METRICS = ['Rank', 'Approx. sales', 'Buy box'].map(label => ({
 /** The rank, monthly sales, price and offer count. A null `listing` shows placeholders. */
 export function ListingMetrics({listing}: {listing: ListingData | null}) {
   const metrics = listing ? listMetrics(listing) : LOADING_METRICS;
+  const isCompact = metrics.some(({value = ''}) => value.length > MAX_FULL_SIZE_LENGTH);
   return (
-    <Row align="flex-start" style={styles.row}>
+    <View style={styles.metrics}>
+    <MetricRow>
       {metrics.map(metric => (
-        <View key={metric.label}>
-          <Metric {...metric} />
-        </View>
+          <Metric key={metric.label} isCompact={isCompact} {...metric} />
       ))}
-    </Row>
+    </MetricRow>
+    </View>
   );
 }
 
@@ -34,7 +37,7 @@ function listMetrics(listing: ListingData) {
   return [
     {
       label: 'Rank',
-      value: currentRank === null ? '—' : formatRank(currentRank),
+      value: currentRank === null ? '—' : formatShortRank(currentRank),
     },
     {
       label: 'Approx. sales',
@@ -56,10 +59,5 @@ function listMetrics(listing: ListingData) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.card,
-    paddingBottom: spacing.gap,
-  },
+  metrics: {paddingHorizontal: spacing.card},
 });

@@ -1,3 +1,4 @@
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {mapValues} from 'es-toolkit';
 
 import {ACTION_LABELS} from '../../../components/product/fixedReasonText';
@@ -37,7 +38,11 @@ interface ListingSummaryProps {
   onLinkSeller: () => void;
 }
 
-/** The top of the card for a code with a verdict: the verdict, the product and its figures. */
+/**
+ * The top of the card for a code with a verdict: the verdict, the product and its
+ * figures. While the keyboard is open it collapses, so that the profit stays
+ * visible and changing reasons do not move the fields.
+ */
 export function ListingSummary({
   scan,
   verdict,
@@ -46,6 +51,7 @@ export function ListingSummary({
   const dispatch = useAppDispatch();
   const showError = useShowError();
   const {openScan} = useScanNavigation();
+  const isCollapsed = useIsKeyboardVisible();
   const {product, price} = verdict.listing;
   const actionHandlers: VerdictActionHandlers = {
     ...mapValues(
@@ -69,14 +75,14 @@ export function ListingSummary({
 
   return (
     <>
-      <VerdictBanner verdict={verdict} actionHandlers={actionHandlers} />
+      <VerdictBanner verdict={verdict} actionHandlers={actionHandlers} isCollapsed={isCollapsed} />
       <ListRow
         leading={<ProductImage url={product.imageUrl} size={IMAGE_SIZE} />}
         title={product.title}
-        maxTitleLines={2}
+        maxTitleLines={isCollapsed ? 1 : 2}
         subtitle={describeReturn(verdict)}
         detail={
-          <>
+ !isCollapsed && <>
             <OwnershipCaption asin={product.asin} />
             {price.status === 'known' && (
               <PriceAge fetchedAt={price.fetchedAt} />
@@ -85,7 +91,7 @@ export function ListingSummary({
         }
         onPress={() => openScan(scan)}
       />
-      <ListingMetrics listing={verdict.listing} />
+      {!isCollapsed && <ListingMetrics listing={verdict.listing} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
+import {SummaryScrollView} from './SummaryScrollView';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
+import Animated, {FadeInUp, type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
 
 import {Card} from '../../../components/ui/Card';
 import {useCurrentScanResult} from '../../../hooks/products/useCurrentScanResult';
@@ -13,20 +14,24 @@ const SLIDE_IN = FadeInUp.duration(TRANSITION_DURATION_MS);
 
 interface ScanCardProps extends Omit<CardPurchaseProps, 'result'> {
   scan: Scan;
+  /** Above this height the summary scrolls, so that the fields stay visible. */
+  maxHeight: SharedValue<number>;
   onLinkSeller: () => void;
 }
 
 /** The result of a continuous scan, with the fields that add it to a buy list. */
 export function ScanCard({
   scan,
+  maxHeight,
   onLinkSeller,
   ...purchaseProps
 }: ScanCardProps) {
   const result = useCurrentScanResult(scan);
+  const heightStyle = useAnimatedStyle(() => ({maxHeight: maxHeight.get()}));
   return (
-    <Animated.View entering={SLIDE_IN}>
+    <Animated.View entering={SLIDE_IN} style={heightStyle}>
       <Card testID="scan-card" style={styles.card}>
-        {result.verdict ? (
+        <SummaryScrollView>{result.verdict ? (
           <ListingSummary
             scan={scan}
             verdict={result.verdict}
@@ -35,7 +40,7 @@ export function ScanCard({
         ) : (
           <CodeSummary scan={scan} />
         )}
-        <View style={styles.purchase}>
+</SummaryScrollView><View style={styles.purchase}>
           <CardPurchase result={result} {...purchaseProps} />
         </View>
       </Card>
@@ -44,6 +49,6 @@ export function ScanCard({
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 0, overflow: 'hidden'},
-  purchase: {gap: spacing.small, padding: spacing.card, paddingTop: 0},
+  card: {flexShrink: 1, padding: 0, overflow: 'hidden'},
+  purchase: {gap: 6, paddingHorizontal: spacing.card, paddingTop: spacing.small, paddingBottom: spacing.gap},
 });

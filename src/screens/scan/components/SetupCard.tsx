@@ -30,14 +30,14 @@ export function useSetupSteps() {
       title: 'What do you source?',
       subtitle:
         capitalize(sourcingLabels.join(' and ')) ||
-        'Clearance, used books or wholesale',
+        'Clearance, books or wholesale',
       isDone: sourcingTypes.length > 0,
     },
     {
       name: 'costs',
       icon: 'calculator-outline',
       title: 'Your costs and targets',
-      subtitle: 'Tax, prep, storage and minimum profit',
+      subtitle: 'Tax, prep and minimum profit',
       isDone: hasReviewedCosts,
     },
     {
