@@ -12,6 +12,7 @@ import {
   type AxisOptions,
   createYAxis,
   HORIZONTAL_INSET,
+  PLOT_HEIGHT,
   VERTICAL_INSET,
   XAxis,
   YAxis,
@@ -20,9 +21,7 @@ import type {Scale} from './chartScale';
 import {type ChartPoint, ChartTooltip} from './ChartTooltip';
 import {useChartSelection} from './useChartSelection';
 
-const DEFAULT_PLOT_HEIGHT = 128;
-
-export interface Plot<Point> {
+export interface Plot {
   /** Converts a point's `position` to a coordinate. */
   scaleX: Scale;
   /** Converts a value of the left axis to a coordinate. */
@@ -31,40 +30,37 @@ export interface Plot<Point> {
   scaleRightY: Scale | undefined;
   topY: number;
   bottomY: number;
-  points: Point[];
-  selectedPoint: Point | undefined;
+  points: ChartPoint[];
+  selectedPoint: ChartPoint | undefined;
 }
 
-export interface ChartLayoutProps<Point> {
+export interface ChartLayoutProps {
   /** Names the chart for screen readers. */
   label: string;
   /** From left to right. */
-  points: Point[];
+  points: ChartPoint[];
   xLabels: string[];
-  /** The height of the plot, without `xLabels`. */
-  height?: number;
 }
 
-interface ChartProps<Point> extends ChartLayoutProps<Point>, AxisOptions {
+interface ChartProps extends ChartLayoutProps, AxisOptions {
   rightAxis?: AxisOptions;
   /** Returns the SVG elements to draw over the grid. */
-  renderPlot: (plot: Plot<Point>) => ReactNode;
+  renderPlot: (plot: Plot) => ReactNode;
 }
 
 /** Draws the axes, grid and tooltip of a chart, and lets the user select a point. */
-export function Chart<Point extends ChartPoint>({
+export function Chart({
   label,
   points,
   xLabels,
-  height = DEFAULT_PLOT_HEIGHT,
   rightAxis: rightAxisOptions,
   renderPlot,
   ...leftAxisOptions
-}: ChartProps<Point>) {
+}: ChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const leftAxis = createYAxis(leftAxisOptions, height);
-  const rightAxis = rightAxisOptions && createYAxis(rightAxisOptions, height);
+  const leftAxis = createYAxis(leftAxisOptions);
+  const rightAxis = rightAxisOptions && createYAxis(rightAxisOptions);
   const scaleX = scaleLinear([HORIZONTAL_INSET, width - HORIZONTAL_INSET]);
   const {selectedIndex, selectionProps} = useChartSelection(
     points.map(point => scaleX(point.position)),
@@ -76,24 +72,24 @@ export function Chart<Point extends ChartPoint>({
     scaleY: leftAxis.scale,
     scaleRightY: rightAxis?.scale,
     topY: VERTICAL_INSET,
-    bottomY: height - VERTICAL_INSET,
+    bottomY: PLOT_HEIGHT - VERTICAL_INSET,
     points,
     selectedPoint,
   };
 
   return (
     <Row gap={spacing.tiny} align="flex-start" style={styles.chart}>
-      <YAxis axis={leftAxis} height={height} />
+      <YAxis axis={leftAxis} />
       <View style={styles.fill}>
         <View
           aria-label={label}
           aria-valuetext={(selectedPoint ?? points.at(-1))?.text}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          style={[styles.plot, {height}]}
+          style={styles.plot}
           {...selectionProps}>
           {width > 0 && (
-            <Svg width={width} height={height}>
-              {[plot.topY, height / 2, plot.bottomY].map(y => (
+            <Svg width={width} height={PLOT_HEIGHT}>
+              {[plot.topY, PLOT_HEIGHT / 2, plot.bottomY].map(y => (
                 <Line
                   key={y}
                   x1={scaleX(0)}
@@ -109,25 +105,21 @@ export function Chart<Point extends ChartPoint>({
         </View>
         <XAxis labels={xLabels} />
       </View>
-      {rightAxis && <YAxis axis={rightAxis} height={height} />}
+      {rightAxis && <YAxis axis={rightAxis} />}
       {selectedPoint && <ChartTooltip {...selectedPoint} />}
     </Row>
   );
 }
 
 /** A loading state with exactly the height of a `Chart`. */
-export function ChartPlaceholder({
-  height = DEFAULT_PLOT_HEIGHT,
-}: {
-  height?: number;
-}) {
+export function ChartPlaceholder() {
   return (
     <View
       accessible
       role="progressbar"
       aria-label="Loading chart"
       style={styles.chart}>
-      <Placeholder height={height + typography.label.lineHeight} />
+      <Placeholder height={PLOT_HEIGHT + typography.label.lineHeight} />
     </View>
   );
 }
@@ -136,5 +128,5 @@ const styles = StyleSheet.create({
   // This margin and the parent's gap leave space for the tooltip.
   chart: {marginTop: spacing.small},
   fill: {flex: 1},
-  plot: {pointerEvents: 'box-only'},
+  plot: {height: PLOT_HEIGHT, pointerEvents: 'box-only'},
 });

@@ -6,6 +6,8 @@ import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
 import {calculateTicks, formatTick, type Scale} from './chartScale';
 
+/** The height of a chart without its x-axis labels. */
+export const PLOT_HEIGHT = 128;
 const TICK_LABEL_HEIGHT = typography.footnote.lineHeight * MAX_FONT_SCALE;
 /** Centers the top and bottom grid lines on their tick labels. */
 export const VERTICAL_INSET = TICK_LABEL_HEIGHT / 2;
@@ -26,10 +28,9 @@ interface Axis {
   scale: Scale;
 }
 
-/** Builds the tick labels and scale of a vertical axis for a plot of `height`. */
+/** Builds the tick labels and scale of a vertical axis. */
 export function createYAxis(
   {values, tickPrefix, isInverted}: AxisOptions,
-  height: number,
 ): Axis {
   const [low, middle, high] = calculateTicks(values);
   const [top, bottom] = isInverted ? [low, high] : [high, low];
@@ -37,14 +38,14 @@ export function createYAxis(
     tickLabels: [top, middle, bottom].map(tick => formatTick(tick, tickPrefix)),
     scale: scaleLinear(
       [top, bottom],
-      [VERTICAL_INSET, height - VERTICAL_INSET],
+      [VERTICAL_INSET, PLOT_HEIGHT - VERTICAL_INSET],
     ),
   };
 }
 
-export function YAxis({axis, height}: {axis: Axis; height: number}) {
+export function YAxis({axis}: {axis: Axis}) {
   return (
-    <View aria-hidden style={[styles.yAxis, {height}]}>
+    <View aria-hidden style={styles.yAxis}>
       {axis.tickLabels.map(text => (
         <View key={text} style={styles.tickLabel}>
           <AppText variant="label" color="textMuted">
@@ -69,7 +70,7 @@ export function XAxis({labels}: {labels: string[]}) {
 }
 
 const styles = StyleSheet.create({
-  yAxis: {justifyContent: 'space-between'},
+  yAxis: {height: PLOT_HEIGHT, justifyContent: 'space-between'},
   tickLabel: {height: TICK_LABEL_HEIGHT, justifyContent: 'center'},
   xAxis: {justifyContent: 'space-between', paddingHorizontal: HORIZONTAL_INSET},
 });

@@ -15,7 +15,6 @@ import type {ColorName} from '../../theme/colors';
 import {Chart, type ChartLayoutProps, type Plot} from './Chart';
 import type {AxisOptions} from './ChartAxes';
 import type {Scale} from './chartScale';
-import type {ChartPoint} from './ChartTooltip';
 import {
   formatVertices,
   insertStepCorners,
@@ -30,7 +29,7 @@ export interface LineSeries extends Omit<AxisOptions, 'values'> {
   shape: 'area' | 'step';
 }
 
-interface LineChartProps extends ChartLayoutProps<ChartPoint> {
+interface LineChartProps extends ChartLayoutProps {
   series: LineSeries;
   rightSeries?: LineSeries;
 }
@@ -80,7 +79,7 @@ function getAxisOptions({
 interface SeriesLineProps {
   series: LineSeries;
   scaleY: Scale;
-  plot: Plot<ChartPoint>;
+  plot: Plot;
 }
 
 function SeriesLine({series, scaleY, plot}: SeriesLineProps) {
@@ -145,7 +144,7 @@ function SeriesLine({series, scaleY, plot}: SeriesLineProps) {
 interface AreasProps {
   lines: Vertex[][];
   color: string;
-  plot: Plot<ChartPoint>;
+  plot: Plot;
 }
 
 /** Fills the area under each of `lines` with a gradient that fades downward. */
@@ -179,7 +178,7 @@ function Areas({lines, color, plot: {topY, bottomY}}: AreasProps) {
   );
 }
 
-function SelectionLine({plot}: {plot: Plot<ChartPoint>}) {
+function SelectionLine({plot}: {plot: Plot}) {
   const colors = useColors();
   if (!plot.selectedPoint) {
     return null;

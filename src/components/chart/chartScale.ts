@@ -11,7 +11,7 @@ const TICK_UNITS = [
 ];
 
 export type Scale = (value: number) => number;
-export type Ticks = [low: number, middle: number, high: number];
+type Ticks = [low: number, middle: number, high: number];
 
 /** Returns three evenly spaced round integers that enclose the non-empty `values`. */
 export function calculateTicks(values: readonly number[]): Ticks {

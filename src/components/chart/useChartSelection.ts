@@ -5,8 +5,7 @@ import {findNearestIndex} from './chartScale';
 
 /**
  * Selects one of the points at `xCoordinates`, by touch or by a screen reader's
- * swipe. The selection remains after the touch ends. A single
- * point starts selected.
+ * swipe. The selection remains after the touch ends. A single point starts selected.
  */
 export function useChartSelection(xCoordinates: readonly number[]) {
   const [selectedIndex, setSelectedIndex] = useState(

@@ -47,9 +47,7 @@ export function EbayBottomSheet({asin, condition}: EbayBottomSheetProps) {
           title="Couldn't check eBay"
           error={error}
           text={isOutage ? OUTAGE_TEXT : undefined}
-          onRetry={() => {
-            void refetch();
-          }}
+          onRetry={refetch}
         />
       </BottomSheet>
     );

@@ -44,7 +44,7 @@ export function VariationsBottomSheet({
             onRetry={query.refetch}
           />
         ) : (
-          <PlaceholderRows rowCount={4} imageSize={48} />
+          <PlaceholderRows rowCount={4} />
         )}
       </BottomSheet>
     );
