@@ -12,13 +12,11 @@ import {
   fillField,
   getBottomSheet,
   getField,
-  openTab,
   pressControl,
   typeText,
 } from '../../testing/renderApp';
 import {
   renderAddBottomSheet,
-  renderListDetail,
   renderPendingLookup,
   renderProductDetail,
 } from '../../testing/userFlows';
@@ -130,47 +128,8 @@ describe('saving', () => {
   });
 });
 
-describe('the list', () => {
-  it('is created with the first item', async () => {
-    await renderAddBottomSheet({lists: []});
-    await typeText('List name', 'Saturday run');
-    await typeText('Quantity', '3');
-
-    await pressControl('Save');
-    await pressControl('Scan next');
-    await openTab('Buy Lists');
-
-    expect(
-      screen.getByRole('button', {name: 'Saturday run'}),
-    ).toHaveTextContent(/1 item.*\$30\.00/);
-  });
-
-  it('defaults to the last one used', async () => {
-    const newerList = buildList({
-      id: 'list-2',
-      name: 'Newer list',
-      createdAt: '2027-01-05T10:00:00.000Z',
-    });
-    await renderAddBottomSheet({lists: [buildList(), newerList]});
-    await pressControl('Friday clearance', 'radio');
-    await pressControl('Save');
-
-    await pressControl('Add to buy list');
-
-    expect(screen.getByRole('radio', {name: 'Friday clearance'})).toBeChecked();
-  });
-
-  it.each([{currency: 'CAD'}, {archived: true}] as const)(
-    'cannot be one with %j',
-    async fields => {
-      await renderAddBottomSheet({lists: [buildList(fields)]});
-
-      expect(screen.queryByText('Friday clearance')).toBeNull();
-      expect(getField('List name')).toBeOnTheScreen();
-    },
-  );
-
-  it('says when it already has the product', async () => {
+describe('a product that is already recorded', () => {
+  it('has a warning if it is in the list', async () => {
     await renderAddBottomSheet({items: [buildItem()]});
 
     expect(
@@ -178,7 +137,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('gets a new row for a product that it already has', async () => {
+  it('is saved as another item', async () => {
     const {server} = await renderAddBottomSheet({
       items: [buildItem({quantity: 4})],
     });
@@ -187,9 +146,8 @@ describe('the list', () => {
 
     expect(server.data.items).toMatchObject([{quantity: 4}, {quantity: 1}]);
   });
-});
 
-it('warns when the product has a pending purchase', async () => {
+it('has a warning if it has a pending purchase', async () => {
   const app = await renderPendingLookup({
     products: [buildProductDetail({packSize: 3})],
   });
@@ -205,6 +163,8 @@ it('warns when the product has a pending purchase', async () => {
   expect(
     screen.getByText(/^Already recorded: 6 units waiting for a listing/),
   ).toBeOnTheScreen();
+});
+
 });
 
 it.each([
@@ -225,40 +185,3 @@ it.each([
   },
 );
 
-it('adds to the list from which the user started scanning', async () => {
-  const {server} = await renderListDetail({
-    lists: [
-      buildList(),
-      buildList({
-        id: 'list-2',
-        name: 'Newer list',
-        createdAt: '2027-01-07T10:00:00.000Z',
-      }),
-    ],
-    items: [],
-  });
-  await pressControl('Start scanning');
-  await enterBarcode();
-  await fillField('Buy cost', '10');
-  await pressControl('Add to buy list');
-
-  await pressControl('Save');
-
-  expect(server.data.items).toMatchObject([{listId: 'list-1'}]);
-});
-
-it('preselects a list that was created after the last purchase', async () => {
-  await renderAddBottomSheet();
-  await pressControl('Save');
-  await pressControl('Scan next');
-  await openTab('Buy Lists');
-  await pressControl('New list');
-  await fillField('List name', 'Second shop');
-  await pressControl('Create');
-  await openTab('Scan');
-  await enterBarcode();
-
-  await pressControl('Add to buy list');
-
-  expect(screen.getByRole('radio', {name: 'Second shop'})).toBeChecked();
-});

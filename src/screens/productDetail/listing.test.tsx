@@ -53,14 +53,20 @@ it('does not flag a rank that equals the maximum', async () => {
   expect(screen.queryByText('Over your max')).toBeNull();
 });
 
-it('limits a 200-character title to two lines until it is tapped', async () => {
+describe('a 200-character title', () => {
   const title = 'Tiles'.repeat(40);
-  await renderListing({title});
-  expect(screen.getByText(title)).toHaveProp('numberOfLines', 2);
 
+  beforeEach(() => renderListing({title}));
+
+  it('is limited to two lines', () => {
+  expect(screen.getByText(title)).toHaveProp('numberOfLines', 2);
+  });
+
+  it('is shown in full when it is tapped', async () => {
   await pressControl(title);
 
   expect(screen.getByText(title).props.numberOfLines).toBeUndefined();
+});
 });
 
 it.each([

@@ -5,7 +5,7 @@ import {
   buildProductDetail,
   UNLINKED_SELLER,
 } from '../../testing/factories';
-import {FakeErrorResponse} from '../../testing/fakeApi';
+import {RATE_LIMITED} from '../../testing/fakeApi';
 import {
   advanceTime,
   enterBarcode,
@@ -16,9 +16,9 @@ import {
   type RenderedApp,
   typeText,
 } from '../../testing/renderApp';
+import {BATCH_ROUTE} from '../../testing/scanFlows';
 import {renderProductDetail} from '../../testing/userFlows';
 
-const BATCH_ROUTE = 'POST /products/batch';
 const DETAIL_ROUTE = 'GET /products/*';
 const RESTRICTION_ROUTE = 'GET /products/*/restriction';
 
@@ -107,7 +107,7 @@ it('tells a busy unlinked user that linking helps', async () => {
   const {server} = await renderApp({
     account: buildAccount({sellerLink: UNLINKED_SELLER}),
   });
-  server.failRoute(DETAIL_ROUTE, new FakeErrorResponse(429, 'rate_limited'));
+  server.failRoute(DETAIL_ROUTE, RATE_LIMITED);
 
   await enterBarcode();
   await advanceTime(2000);
@@ -185,7 +185,7 @@ describe('a product that was opened at 9:41', () => {
 
 it('does not show a price from another marketplace', async () => {
   const {server} = await renderApp();
-  server.setHandler('GET /products/*', () =>
+  server.setHandler(DETAIL_ROUTE, () =>
     buildProductDetail({
       marketplaceId: 'A2EUQ1WTGCTBG2',
       currency: 'CAD',

@@ -107,11 +107,19 @@ describe('Add', () => {
     expect(screen.getByText('0 items · $0.00')).toBeOnTheScreen();
   });
 
-  it('warns of a product that is already in the list, and still takes one tap', async () => {
+  it('warns of a product that is already in the list', async () => {
+    const {server} = await renderContinuousScan();
+    await addPurchase();
+
+    await enterBarcode();
+
+    expect(getCard().getByText(/3 units in this list/)).toBeOnTheScreen();
+  });
+
+  it('takes one tap for a product that is already in the list', async () => {
     const {server} = await renderContinuousScan();
     await addPurchase();
     await enterBarcode();
-    expect(getCard().getByText(/3 units in this list/)).toBeOnTheScreen();
 
     await pressControl('Add');
 
