@@ -79,6 +79,7 @@ test('profit card', async ({page, device}) => {
 
   await loadProduct(page, '071234000074');
   await fillField(page, 'Buy cost', '8');
+  await scrollPage(page, 0);
   await captureScreen(page, 'profit-amber');
   await pressButton(page, 'Scan next');
 
@@ -126,6 +127,7 @@ test('breakdown and the other channel', async ({page}) => {
 test('pack, discount and self-shipping', async ({page}) => {
   await loadProduct(page, '071234000333');
   await fillField(page, 'Tag price', '4');
+  await scrollPage(page, 0);
   await captureScreen(page, 'product-multipack');
   await pressButton(page, /^Pack size/);
   await captureScreen(page, 'product-pack-bottom-sheet');

@@ -29,9 +29,11 @@ interface Axis {
 }
 
 /** Builds the tick labels and scale of a vertical axis. */
-export function createYAxis(
-  {values, tickPrefix, isInverted}: AxisOptions,
-): Axis {
+export function createYAxis({
+  values,
+  tickPrefix,
+  isInverted,
+}: AxisOptions): Axis {
   const [low, middle, high] = calculateTicks(values);
   const [top, bottom] = isInverted ? [low, high] : [high, low];
   return {

@@ -15,9 +15,16 @@ interface MoneyFieldProps extends TextFieldProps {
 
 /** A field for an amount of money. On blur, it formats the parsed amount. */
 export function MoneyField({currency, onBlur, ...fieldProps}: MoneyFieldProps) {
-  const {value, onChange, placeholder = formatMoney('0', currency)} = fieldProps;
+  const {
+    value,
+    onChange,
+    placeholder = formatMoney('0', currency),
+  } = fieldProps;
   const isLong = value.length > MAX_FULL_SIZE_LENGTH;
-  const isLongIfScaled = useIsTextLong(value || placeholder, MAX_FULL_SIZE_LENGTH);
+  const isLongIfScaled = useIsTextLong(
+    value || placeholder,
+    MAX_FULL_SIZE_LENGTH,
+  );
 
   function handleBlur(): void {
     const amount = parseMoney(value);

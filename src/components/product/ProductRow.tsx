@@ -1,23 +1,27 @@
-import {markApproximation} from './costText';
-import {useIsLargeText} from '../../hooks/useFontScale';
-import {spacing} from '../../theme/layout';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../hooks/useFontScale';
 import {formatMoney, formatSignedMoney} from '../../models/pricing/money';
 import {getKnownValue} from '../../models/product/remoteData';
 import {
   getRecommendedMaxPrice,
   type Verdict,
 } from '../../models/verdict/verdict';
+import {spacing} from '../../theme/layout';
 import type {Product} from '../../types/api';
 import {formatRank} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
+import {markApproximation} from './costText';
 import {ProductImage} from './ProductImage';
 import {VerdictBadge} from './VerdictBadge';
-import {describeOverrides, describeReasons, formatVerdictAmount} from './verdictText';
+import {
+  describeOverrides,
+  describeReasons,
+  formatVerdictAmount,
+} from './verdictText';
 
 interface ProductRowProps {
   product: Product;
@@ -52,7 +56,9 @@ export function ProductRow({
   const details = compact([caption, reasonText]);
   // Large text needs the row's full width, so the verdict moves below it.
   const isStacked = useIsLargeText();
-  const figure = verdict && <VerdictFigure verdict={verdict} isInline={isStacked} />;
+  const figure = verdict && (
+    <VerdictFigure verdict={verdict} isInline={isStacked} />
+  );
   return (
     <ListRow
       leading={<ProductImage url={product.imageUrl} />}
@@ -104,7 +110,10 @@ function formatFigure(verdict: Verdict): string | null {
   const {currency} = verdict.listing.product;
   const {profit, fees} = verdict.evaluation;
   if (profit) {
-    return markApproximation(formatSignedMoney(profit.profitPerUnit, currency), fees?.isExact);
+    return markApproximation(
+      formatSignedMoney(profit.profitPerUnit, currency),
+      fees?.isExact,
+    );
   }
   const maxPrice = getRecommendedMaxPrice(verdict);
   return maxPrice && `up to ${formatVerdictAmount(maxPrice, verdict)}`;
@@ -112,5 +121,10 @@ function formatFigure(verdict: Verdict): string | null {
 
 const styles = StyleSheet.create({
   figure: {alignItems: 'flex-end', gap: 3},
-  inlineFigure: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, paddingTop: spacing.tiny},
+  inlineFigure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingTop: spacing.tiny,
+  },
 });

@@ -5,9 +5,7 @@ import {RESTRICTION_LABELS} from './restrictionText';
 const BADGE_STYLES: Record<Restriction['status'], Omit<BadgeProps, 'label'>> = {
   allowed: {tone: 'success', icon: 'lock-open'},
   restricted: {tone: 'danger', icon: 'lock-closed'},
-  approval_available: {tone: 'warning',
-    icon: 'key',
-  },
+  approval_available: {tone: 'warning', icon: 'key'},
   unknown: {tone: 'neutral', icon: 'help-circle'},
 };
 

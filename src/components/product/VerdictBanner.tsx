@@ -26,14 +26,20 @@ interface VerdictBannerProps extends VerdictDetailsProps {
 }
 
 /** The verdict, its figure and its reasons on its gradient, as the top of a card. */
-export function VerdictBanner({verdict, actionHandlers, isCollapsed}: VerdictBannerProps) {
+export function VerdictBanner({
+  verdict,
+  actionHandlers,
+  isCollapsed,
+}: VerdictBannerProps) {
   return (
     <GradientView
       gradient={getVerdictAppearance(verdict).gradient}
       hasFade
       style={styles.banner}>
       <VerdictTitle verdict={verdict} isProfitPreferred />
-      {!isCollapsed && <VerdictDetails verdict={verdict} actionHandlers={actionHandlers} />}
+      {!isCollapsed && (
+        <VerdictDetails verdict={verdict} actionHandlers={actionHandlers} />
+      )}
     </GradientView>
   );
 }

@@ -1,6 +1,6 @@
-import {useFontScale} from '../../hooks/useFontScale';
 import {StyleSheet, View} from 'react-native';
 
+import {useFontScale} from '../../hooks/useFontScale';
 import type {Verdict} from '../../models/verdict/verdict';
 import {spacing} from '../../theme/layout';
 import type {VerdictAction} from '../../types/verdictAction';

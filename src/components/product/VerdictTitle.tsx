@@ -8,7 +8,11 @@ import {
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
-import {formatVerdictAmount, getMaxPriceLabel, getVerdictAppearance} from './verdictText';
+import {
+  formatVerdictAmount,
+  getMaxPriceLabel,
+  getVerdictAppearance,
+} from './verdictText';
 
 interface VerdictTitleProps {
   verdict: Verdict;

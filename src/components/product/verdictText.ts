@@ -109,6 +109,12 @@ export function describePriceCondition({
 }
 
 /** Formats a profit or "Pay up to" of `verdict`, marked as approximate if its fees are. */
-export function formatVerdictAmount(amount: Big, {listing, evaluation}: Verdict): string {
-  return markApproximation(formatMoney(amount, listing.product.currency), evaluation.fees?.isExact);
+export function formatVerdictAmount(
+  amount: Big,
+  {listing, evaluation}: Verdict,
+): string {
+  return markApproximation(
+    formatMoney(amount, listing.product.currency),
+    evaluation.fees?.isExact,
+  );
 }

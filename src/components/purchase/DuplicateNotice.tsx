@@ -1,4 +1,3 @@
-import {AppText} from '../ui/AppText';
 import {sumBy} from 'es-toolkit';
 import {useMemo} from 'react';
 
@@ -6,6 +5,7 @@ import type {Purchase} from '../../models/buyLists/buyItem';
 import {useAppSelector} from '../../store/hooks';
 import {selectItems} from '../../store/records.selectors';
 import {formatCount} from '../../utils/number';
+import {AppText} from '../ui/AppText';
 import {Notice} from '../ui/feedback/Notice';
 import {
   type ProductIdentity,
@@ -52,7 +52,11 @@ export function DuplicateNotice({
   }
   const text = `Already recorded: ${descriptions.join(' and ')}`;
   if (isCompact) {
-    return <AppText aria-live="polite" variant="footnoteStrong" color="warning">{text}</AppText>;
+    return (
+      <AppText aria-live="polite" variant="footnoteStrong" color="warning">
+        {text}
+      </AppText>
+    );
   }
   return (
     <Notice

@@ -1,7 +1,7 @@
-import {useIsLargeText} from '../../hooks/useFontScale';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {useColors} from '../../context/appearance.context';
+import {useIsLargeText} from '../../hooks/useFontScale';
 import type {ColorName} from '../../theme/colors';
 import {radius, size, spacing} from '../../theme/layout';
 import {AppText} from './AppText';

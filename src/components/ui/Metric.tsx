@@ -1,7 +1,7 @@
-import {useIsLargeText} from '../../hooks/useFontScale';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../hooks/useFontScale';
 import type {ColorName} from '../../theme/colors';
 import {typography} from '../../theme/typography';
 import {AppText} from './AppText';
@@ -45,7 +45,14 @@ export function Metric({
       ) : (
         <Row gap={3}>
           {icon && <Icon name={icon} size={14} color={color} />}
-          <AppText variant="value" color={color} isFitted style={[styles.value, (isCompact || isLargeText) && styles.compact]}>
+          <AppText
+            variant="value"
+            color={color}
+            isFitted
+            style={[
+              styles.value,
+              (isCompact || isLargeText) && styles.compact,
+            ]}>
             {value}
           </AppText>
         </Row>
@@ -66,11 +73,7 @@ export function Metric({
 
 /** Lays out metrics on one line. If they do not fit, captions wrap and figures shrink. */
 export function MetricRow({children}: PropsWithChildren) {
-  return (
-    <Row align="flex-start">
-      {children}
-    </Row>
-  );
+  return <Row align="flex-start">{children}</Row>;
 }
 
 const styles = StyleSheet.create({

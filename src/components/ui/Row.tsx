@@ -15,7 +15,11 @@ export function Row({
 }: RowProps) {
   return (
     <View
-      style={[styles.row, {columnGap: gap, rowGap: gap, alignItems: align}, style]}
+      style={[
+        styles.row,
+        {columnGap: gap, rowGap: gap, alignItems: align},
+        style,
+      ]}
       {...viewProps}
     />
   );

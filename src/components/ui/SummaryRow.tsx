@@ -1,7 +1,7 @@
-import {useIsLargeText} from '../../hooks/useFontScale';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../hooks/useFontScale';
 import type {ColorName, Tone} from '../../theme/colors';
 import {spacing} from '../../theme/layout';
 import {AppText} from './AppText';
@@ -28,7 +28,7 @@ export interface SummaryRowProps extends PropsWithChildren {
 
 /**
  * An image or icon, lines of text, and `children` at the trailing edge. With
- * large text, the title and the subtitle may each take one more line.
+ * large text, the title may always wrap and the subtitle may take one more line.
  */
 export function SummaryRow({
   title,
@@ -43,7 +43,6 @@ export function SummaryRow({
   children,
 }: SummaryRowProps) {
   const isLargeText = useIsLargeText();
-  const extraLineCount = isLargeText ? 1 : 0;
   return (
     <Row gap={isLargeText ? spacing.small : spacing.gap}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -51,14 +50,18 @@ export function SummaryRow({
         <AppText
           variant="bodyStrong"
           color={titleColor}
-          numberOfLines={maxTitleLines + extraLineCount}>
+          numberOfLines={
+            isLargeText ? Math.max(maxTitleLines, 2) : maxTitleLines
+          }>
           {title}
         </AppText>
         {Boolean(subtitle) && (
           <AppText
             variant="caption"
             color="textMuted"
-            numberOfLines={maxSubtitleLines + extraLineCount}>
+            numberOfLines={
+              isLargeText ? maxSubtitleLines + 1 : maxSubtitleLines
+            }>
             {subtitle}
           </AppText>
         )}

@@ -147,24 +147,23 @@ describe('a product that is already recorded', () => {
     expect(server.data.items).toMatchObject([{quantity: 4}, {quantity: 1}]);
   });
 
-it('has a warning if it has a pending purchase', async () => {
-  const app = await renderPendingLookup({
-    products: [buildProductDetail({packSize: 3})],
+  it('has a warning if it has a pending purchase', async () => {
+    const app = await renderPendingLookup({
+      products: [buildProductDetail({packSize: 3})],
+    });
+    await pressControl(/^Record purchase/);
+    await fillField('Quantity', '6');
+    await fillField('Buy cost', '4');
+    await pressControl('Save');
+    await setOnline(app, true);
+    await enterBarcode();
+
+    await pressControl('Add to buy list');
+
+    expect(
+      screen.getByText(/^Already recorded: 6 units waiting for a listing/),
+    ).toBeOnTheScreen();
   });
-  await pressControl(/^Record purchase/);
-  await fillField('Quantity', '6');
-  await fillField('Buy cost', '4');
-  await pressControl('Save');
-  await setOnline(app, true);
-  await enterBarcode();
-
-  await pressControl('Add to buy list');
-
-  expect(
-    screen.getByText(/^Already recorded: 6 units waiting for a listing/),
-  ).toBeOnTheScreen();
-});
-
 });
 
 it.each([
@@ -184,4 +183,3 @@ it.each([
     expect(getField('Supplier')).toHaveDisplayValue(expectedSupplier);
   },
 );
-

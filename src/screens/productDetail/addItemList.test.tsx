@@ -1,10 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildList} from '../../testing/factories';
-import {enterBarcode, fillField, getField, openTab, pressControl, typeText} from '../../testing/renderApp';
+import {
+  enterBarcode,
+  fillField,
+  getField,
+  openTab,
+  pressControl,
+  typeText,
+} from '../../testing/renderApp';
 import {renderAddBottomSheet, renderListDetail} from '../../testing/userFlows';
 
-const NEWER_LIST = buildList({id: 'list-2', name: 'Newer list', createdAt: '2027-01-07T10:00:00.000Z'});
+const NEWER_LIST = buildList({
+  id: 'list-2',
+  name: 'Newer list',
+  createdAt: '2027-01-07T10:00:00.000Z',
+});
 
 describe('the list of a new item', () => {
   it('is created with the first item', async () => {
@@ -41,34 +52,34 @@ describe('the list of a new item', () => {
     },
   );
 
-it('is the one from which the user started scanning', async () => {
-  const {server} = await renderListDetail({
-lists: [buildList(), NEWER_LIST],
-    items: [],
+  it('is the one from which the user started scanning', async () => {
+    const {server} = await renderListDetail({
+      lists: [buildList(), NEWER_LIST],
+      items: [],
+    });
+    await pressControl('Start scanning');
+    await enterBarcode();
+    await fillField('Buy cost', '10');
+    await pressControl('Add to buy list');
+
+    await pressControl('Save');
+
+    expect(server.data.items).toMatchObject([{listId: 'list-1'}]);
   });
-  await pressControl('Start scanning');
-  await enterBarcode();
-  await fillField('Buy cost', '10');
-  await pressControl('Add to buy list');
 
-  await pressControl('Save');
+  it('defaults to one that was created after the last purchase', async () => {
+    await renderAddBottomSheet();
+    await pressControl('Save');
+    await pressControl('Scan next');
+    await openTab('Buy Lists');
+    await pressControl('New list');
+    await fillField('List name', 'Second shop');
+    await pressControl('Create');
+    await openTab('Scan');
+    await enterBarcode();
 
-  expect(server.data.items).toMatchObject([{listId: 'list-1'}]);
-});
+    await pressControl('Add to buy list');
 
-it('defaults to one that was created after the last purchase', async () => {
-  await renderAddBottomSheet();
-  await pressControl('Save');
-  await pressControl('Scan next');
-  await openTab('Buy Lists');
-  await pressControl('New list');
-  await fillField('List name', 'Second shop');
-  await pressControl('Create');
-  await openTab('Scan');
-  await enterBarcode();
-
-  await pressControl('Add to buy list');
-
-  expect(screen.getByRole('radio', {name: 'Second shop'})).toBeChecked();
-});
+    expect(screen.getByRole('radio', {name: 'Second shop'})).toBeChecked();
+  });
 });

@@ -160,7 +160,9 @@ describe('a scan with typed inputs', () => {
 
     await enterBarcode();
 
-    expect(screen.getByTestId('profit-card')).toHaveTextContent(/\$0\.40loss each/);
+    expect(screen.getByTestId('profit-card')).toHaveTextContent(
+      /\$0\.40loss each/,
+    );
   });
 
   it('passes only the weight to a scan on the next day', async () => {

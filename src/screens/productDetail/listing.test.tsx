@@ -59,14 +59,14 @@ describe('a 200-character title', () => {
   beforeEach(() => renderListing({title}));
 
   it('is limited to two lines', () => {
-  expect(screen.getByText(title)).toHaveProp('numberOfLines', 2);
+    expect(screen.getByText(title)).toHaveProp('numberOfLines', 2);
   });
 
   it('is shown in full when it is tapped', async () => {
-  await pressControl(title);
+    await pressControl(title);
 
-  expect(screen.getByText(title).props.numberOfLines).toBeUndefined();
-});
+    expect(screen.getByText(title).props.numberOfLines).toBeUndefined();
+  });
 });
 
 it.each([

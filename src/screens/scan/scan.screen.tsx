@@ -1,4 +1,3 @@
-import {size} from '../../theme/layout';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,6 +9,7 @@ import {ScreenPage} from '../../components/ui/screen/ScreenPage';
 import {SectionTitle} from '../../components/ui/SectionTitle';
 import {useAppSelector} from '../../store/hooks';
 import {selectScans} from '../../store/scans/scans.selectors';
+import {size} from '../../theme/layout';
 import {
   type OpenBottomSheet,
   ScanBottomSheet,
@@ -49,7 +49,11 @@ export function ScanScreen() {
     handleViewportLayout,
     handleCardLayout,
     handleScrollBeginDrag,
-  } = useCardScroll({hasCard: cardScan !== undefined, hasCodeMessage: lookupState.status !== 'idle', barcodeFieldRef});
+  } = useCardScroll({
+    hasCard: cardScan !== undefined,
+    hasCodeMessage: lookupState.status !== 'idle',
+    barcodeFieldRef,
+  });
   const setupSteps = useSetupSteps();
 
   const isLookingUp = lookupState.status === 'loading';
@@ -92,7 +96,7 @@ export function ScanScreen() {
           onLayout={handleCardLayout}>
           <ScanCard
             scan={cardScan}
- maxHeight={maxCardHeight}
+            maxHeight={maxCardHeight}
             purchaseId={purchaseIdsByScan[cardScan.id]}
             onAdded={purchaseId => handlePurchaseAdded(cardScan.id, purchaseId)}
             onLinkSeller={linkSeller}

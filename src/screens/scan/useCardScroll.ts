@@ -1,7 +1,7 @@
-import {useSharedValue} from 'react-native-reanimated';
 import type {FlashListRef} from '@shopify/flash-list';
 import {type RefObject, useRef} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
 
 import {useChangeEffect} from '../../hooks/useChangeEffect';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
@@ -22,7 +22,11 @@ interface CardScrollOptions {
  * Keeps the whole card visible on a small screen and above the keyboard. It limits
  * the card to the list's height, and scrolls the barcode field away if both do not fit.
  */
-export function useCardScroll({hasCard, hasCodeMessage, barcodeFieldRef}: CardScrollOptions) {
+export function useCardScroll({
+  hasCard,
+  hasCodeMessage,
+  barcodeFieldRef,
+}: CardScrollOptions) {
   const listRef = useRef<FlashListRef<Scan>>(null);
   const layout = useRef({viewportHeight: 0, cardTop: 0, cardHeight: 0});
   const maxCardHeight = useSharedValue(0);
@@ -30,6 +34,11 @@ export function useCardScroll({hasCard, hasCodeMessage, barcodeFieldRef}: CardSc
   const isKeyboardVisible = useIsKeyboardVisible();
 
   useChangeEffect(isKeyboardVisible, revealCard);
+  useChangeEffect(hasCard, () => {
+    if (!hasCard) {
+      scrollToTop();
+    }
+  });
 
   function revealCard(): void {
     const canScroll = isKeyboardVisible
@@ -40,7 +49,10 @@ export function useCardScroll({hasCard, hasCodeMessage, barcodeFieldRef}: CardSc
     }
     const {cardTop, cardHeight, viewportHeight} = layout.current;
     const fitsBelowField = cardTop + cardHeight + CARD_MARGIN <= viewportHeight;
-    listRef.current?.scrollToOffset({offset: fitsBelowField ? 0 : cardTop - CARD_MARGIN, animated: true});
+    listRef.current?.scrollToOffset({
+      offset: fitsBelowField ? 0 : cardTop - CARD_MARGIN,
+      animated: true,
+    });
   }
 
   function handleViewportLayout({nativeEvent}: LayoutChangeEvent): void {

@@ -80,7 +80,11 @@ function FigureValue({value, variant}: FigureValueProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.small},
+  row: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.small,
+  },
   others: {paddingBottom: 2},
   otherFigure: {alignItems: 'flex-end', gap: 2},
   placeholder: {justifyContent: 'center'},

@@ -1,9 +1,9 @@
-import {useIsTextLong} from '../../../hooks/useFontScale';
 import type {ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsTextLong} from '../../../hooks/useFontScale';
 import type {GradientName} from '../../../theme/gradients';
 import {size, spacing} from '../../../theme/layout';
 import {AppText} from '../AppText';

@@ -8,7 +8,12 @@ import {getKnownValue, isKnownAbsent} from '../../../models/product/remoteData';
 import {calculateSalesRange} from '../../../models/product/salesRange';
 import type {Verdict} from '../../../models/verdict/verdict';
 import type {Product} from '../../../types/api';
-import {formatCount, formatNumber, formatRank, formatShortRank} from '../../../utils/number';
+import {
+  formatCount,
+  formatNumber,
+  formatRank,
+  formatShortRank,
+} from '../../../utils/number';
 import {formatOfferCounts} from '../offers/offerText';
 
 const MAX_FULL_SIZE_RANK = 999_999;
@@ -39,7 +44,10 @@ function RankMetric({verdict}: {verdict: Verdict}) {
     );
   }
   const rankProps = {
- label: 'Rank', value: formatRank(product.currentRank), isCompact: product.currentRank > MAX_FULL_SIZE_RANK};
+    label: 'Rank',
+    value: formatRank(product.currentRank),
+    isCompact: product.currentRank > MAX_FULL_SIZE_RANK,
+  };
   if (isOverMaxRank(product, verdict.parameters)) {
     return (
       <Metric
@@ -51,9 +59,7 @@ function RankMetric({verdict}: {verdict: Verdict}) {
       />
     );
   }
-  return (
-    <Metric {...rankProps} caption={averageText ?? 'Current'} />
-  );
+  return <Metric {...rankProps} caption={averageText ?? 'Current'} />;
 }
 
 function SalesMetric({product}: {product: Product}) {

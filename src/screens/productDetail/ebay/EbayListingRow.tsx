@@ -39,10 +39,12 @@ export function EbayListingRow({
             {describeListing(listing, currency)}
           </AppText>
         </View>
-<View style={styles.price}><AppText variant="bodyStrong">
-          {formatTotalPrice(listing, currency)}
-        </AppText>
-        <Icon name="open-outline" size={17} /></View>
+        <View style={styles.price}>
+          <AppText variant="bodyStrong">
+            {formatTotalPrice(listing, currency)}
+          </AppText>
+          <Icon name="open-outline" size={17} />
+        </View>
       </Row>
     </Touchable>
   );

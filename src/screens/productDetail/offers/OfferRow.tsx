@@ -39,8 +39,12 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
               </AppText>
               <SellerBadge offer={offer} />
               {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
-</Row>
-{detailText !== '' && <AppText variant="footnote" color="textMuted">{detailText}</AppText>}
+            </Row>
+            {detailText !== '' && (
+              <AppText variant="footnote" color="textMuted">
+                {detailText}
+              </AppText>
+            )}
           </View>
           <AlternativeProfit evaluation={evaluation} currency={currency} />
         </Row>

@@ -1,7 +1,7 @@
 import {CONDITION_LABELS} from '../../../models/product/condition';
-import {joinDetails} from '../../../utils/text';
 import type {Offer, OfferSummary} from '../../../types/api';
 import {formatCount, formatNumber} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
 
 /** For example "9 offers · 5 FBA". */
 export function formatOfferCounts({
@@ -25,7 +25,10 @@ export function describeOfferCoverage({
 
 /** For example "Used, good · 97% positive (5,720)". It is empty for a new item from a seller with no ratings. */
 export function describeOffer(offer: Offer): string {
-  return joinDetails([offer.condition !== 'new' && CONDITION_LABELS[offer.condition], formatFeedback(offer)]);
+  return joinDetails([
+    offer.condition !== 'new' && CONDITION_LABELS[offer.condition],
+    formatFeedback(offer),
+  ]);
 }
 
 function formatFeedback({

@@ -1,3 +1,4 @@
+import {markApproximation} from '../../../components/product/costText';
 import {LabeledFigure} from '../../../components/ui/LabeledFigure';
 import {TrailingFigure} from '../../../components/ui/SummaryRow';
 import type {Evaluation} from '../../../models/pricing/evaluation';
@@ -5,7 +6,6 @@ import {formatMoney, formatSignedMoney} from '../../../models/pricing/money';
 import type {Tone} from '../../../theme/colors';
 import type {Currency} from '../../../types/api';
 import {formatPercent} from '../../../utils/number';
-import {markApproximation} from '../../../components/product/costText';
 
 interface AlternativeProfitProps {
   evaluation: Evaluation;

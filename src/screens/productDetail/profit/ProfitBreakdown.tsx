@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ScrollTarget} from '../../../components/forms/FormScrollView';
+import {markApproximation} from '../../../components/product/costText';
 import {AppText} from '../../../components/ui/AppText';
 import {Divider} from '../../../components/ui/Divider';
 import {Icon} from '../../../components/ui/Icon';
@@ -14,7 +15,6 @@ import type {Verdict} from '../../../models/verdict/verdict';
 import {size, spacing} from '../../../theme/layout';
 import {formatNumber} from '../../../utils/number';
 import {formatBreakEvenPrice, listDeductions} from './breakdownLines';
-import {markApproximation} from '../../../components/product/costText';
 
 interface ProfitBreakdownProps {
   verdict: Verdict;

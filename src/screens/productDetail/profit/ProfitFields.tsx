@@ -1,6 +1,6 @@
-import {FieldError} from '../../../components/forms/Field';
 import {useState} from 'react';
 
+import {FieldError} from '../../../components/forms/Field';
 import {MoneyField} from '../../../components/forms/MoneyField';
 import {StepperField} from '../../../components/forms/StepperField';
 import {TextField} from '../../../components/forms/TextField';
@@ -30,8 +30,12 @@ export function ProfitFields({verdict, form}: ProfitFieldsProps) {
   const hasWeightField = weightLb === null || hasRememberedWeight;
   // These three fields are too narrow for their errors, which go below the row.
   const {error: costError, ...costProps} = form.getFieldProps('shelfPrice');
-  const {error: priceError, ...priceProps} = form.getPrefilledFieldProps('sellPrice', evaluation.sellPrice);
-  const {error: quantityError, ...quantityProps} = form.getFieldProps('quantity');
+  const {error: priceError, ...priceProps} = form.getPrefilledFieldProps(
+    'sellPrice',
+    evaluation.sellPrice,
+  );
+  const {error: quantityError, ...quantityProps} =
+    form.getFieldProps('quantity');
 
   return (
     <>
@@ -40,20 +44,25 @@ export function ProfitFields({verdict, form}: ProfitFieldsProps) {
           label={getCostLabel(evaluation.costAdjustment)}
           currency={currency}
           {...SHARED_FIELD_PROPS}
-          isInvalid={costError !== undefined} {...costProps}
+          isInvalid={costError !== undefined}
+          {...costProps}
         />
         <MoneyField
           label="Sell price"
           currency={currency}
           {...SHARED_FIELD_PROPS}
-          isInvalid={priceError !== undefined} {...priceProps}
+          isInvalid={priceError !== undefined}
+          {...priceProps}
         />
         <StepperField
           label={getQuantityLabel(evaluation.costAdjustment)}
           maxValue={MAX_QUANTITY}
           {...SHARED_FIELD_PROPS}
-          isInvalid={quantityError !== undefined} {...quantityProps} /></Row>
-<FieldError error={costError ?? priceError ?? quantityError} />
+          isInvalid={quantityError !== undefined}
+          {...quantityProps}
+        />
+      </Row>
+      <FieldError error={costError ?? priceError ?? quantityError} />
       {(hasPostageField || hasWeightField) && (
         <Row align="flex-start">
           {hasPostageField && (

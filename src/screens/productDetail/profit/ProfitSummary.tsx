@@ -1,11 +1,11 @@
-import {useFontScale} from '../../../hooks/useFontScale';
 import {StyleSheet, View} from 'react-native';
 
+import {formatVerdictAmount} from '../../../components/product/verdictText';
 import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
-import {formatVerdictAmount} from '../../../components/product/verdictText';
+import {useFontScale} from '../../../hooks/useFontScale';
 import {isLoadingFigures, type Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
@@ -64,9 +64,11 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
   }
   if (profit === null) {
     return (
-      <View style={styles.figure}><AppText variant="title" isFitted>
-        {describeMissingFigure(verdict)}
-      </AppText></View>
+      <View style={styles.figure}>
+        <AppText variant="title" isFitted>
+          {describeMissingFigure(verdict)}
+        </AppText>
+      </View>
     );
   }
   const isLoss = profit.profitPerUnit.lt(0);
@@ -77,10 +79,16 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
         variant="verdict"
         color={isLoss ? 'danger' : getThresholdStatus(verdict).tone}
         isFitted
-        style={[styles.shrink, amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH && styles.longAmount]}>
+        style={[
+          styles.shrink,
+          amountText.length > MAX_FULL_SIZE_AMOUNT_LENGTH && styles.longAmount,
+        ]}>
         {amountText}
       </AppText>
-      <AppText variant="caption" color="textMuted" style={[styles.caption, {minWidth: captionMinWidth}]}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        style={[styles.caption, {minWidth: captionMinWidth}]}>
         {isLoss ? 'loss each' : 'profit each'}
       </AppText>
     </Row>

@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 
+import {markApproximation} from '../../../components/product/costText';
 import {coversPrice} from '../../../models/pricing/fees';
 import {formatMoney} from '../../../models/pricing/money';
 import {calculateBreakEvenPrice} from '../../../models/pricing/profit';
@@ -7,7 +8,6 @@ import {listOmittedCosts} from '../../../models/pricing/unitCosts';
 import {getKnownValue} from '../../../models/product/remoteData';
 import type {Verdict} from '../../../models/verdict/verdict';
 import {formatCount, toBigOrNull} from '../../../utils/number';
-import {markApproximation} from '../../../components/product/costText';
 
 const FEE_LABELS: Record<string, string> = {
   ReferralFee: 'Referral fee',

@@ -39,7 +39,10 @@ export function TripControls({onEditTrip}: {onEditTrip: () => void}) {
           {title}
         </AppText>
         {pricingText !== null && (
-          <AppText variant="bodyStrong" color="onPrimary">
+          <AppText
+            variant="bodyStrong"
+            color="onPrimary"
+            style={styles.pricing}>
             {`· ${pricingText}`}
           </AppText>
         )}
@@ -156,6 +159,7 @@ function CameraButton({
 const styles = StyleSheet.create({
   tripRow: {justifyContent: 'space-between'},
   storeName: {flexShrink: 1},
+  pricing: {flexShrink: 0},
   spacer: {flex: 1},
   button: {
     minWidth: size.touchTarget,

@@ -10,22 +10,26 @@ import {formatNumber, formatShortRank} from '../../../utils/number';
 /** A longer figure makes all four smaller, to fit a small phone's width. */
 const MAX_FULL_SIZE_LENGTH = 7;
 
-const LOADING_METRICS = ['Rank', 'Approx. sales', 'Buy box', 'Offers'].map(label => ({
-  label,
-  value: undefined,
-}));
+const LOADING_METRICS = ['Rank', 'Approx. sales', 'Buy box', 'Offers'].map(
+  label => ({
+    label,
+    value: undefined,
+  }),
+);
 
 /** The rank, monthly sales, price and offer count. A null `listing` shows placeholders. */
 export function ListingMetrics({listing}: {listing: ListingData | null}) {
   const metrics = listing ? listMetrics(listing) : LOADING_METRICS;
-  const isCompact = metrics.some(({value = ''}) => value.length > MAX_FULL_SIZE_LENGTH);
+  const isCompact = metrics.some(
+    ({value = ''}) => value.length > MAX_FULL_SIZE_LENGTH,
+  );
   return (
     <View style={styles.metrics}>
-    <MetricRow>
-      {metrics.map(metric => (
+      <MetricRow>
+        {metrics.map(metric => (
           <Metric key={metric.label} isCompact={isCompact} {...metric} />
-      ))}
-    </MetricRow>
+        ))}
+      </MetricRow>
     </View>
   );
 }

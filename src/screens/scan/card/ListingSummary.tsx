@@ -1,4 +1,3 @@
-import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {mapValues} from 'es-toolkit';
 
 import {ACTION_LABELS} from '../../../components/product/fixedReasonText';
@@ -15,6 +14,7 @@ import {OwnershipCaption} from '../../../components/sales/OwnershipCaption';
 import {AppText} from '../../../components/ui/AppText';
 import {ListRow} from '../../../components/ui/ListRow';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useShowError} from '../../../hooks/useShowError';
 import {getScanAsin, type Scan} from '../../../models/scans/scan';
@@ -75,19 +75,25 @@ export function ListingSummary({
 
   return (
     <>
-      <VerdictBanner verdict={verdict} actionHandlers={actionHandlers} isCollapsed={isCollapsed} />
+      <VerdictBanner
+        verdict={verdict}
+        actionHandlers={actionHandlers}
+        isCollapsed={isCollapsed}
+      />
       <ListRow
         leading={<ProductImage url={product.imageUrl} size={IMAGE_SIZE} />}
         title={product.title}
         maxTitleLines={isCollapsed ? 1 : 2}
         subtitle={describeReturn(verdict)}
         detail={
- !isCollapsed && <>
-            <OwnershipCaption asin={product.asin} />
-            {price.status === 'known' && (
-              <PriceAge fetchedAt={price.fetchedAt} />
-            )}
-          </>
+          !isCollapsed && (
+            <>
+              <OwnershipCaption asin={product.asin} />
+              {price.status === 'known' && (
+                <PriceAge fetchedAt={price.fetchedAt} />
+              )}
+            </>
+          )
         }
         onPress={() => openScan(scan)}
       />

@@ -139,7 +139,7 @@ export function PurchaseFields({result, onAdded}: PurchaseFieldsProps) {
           product={{asin: getScanAsin(scan), gtins: scan.gtins}}
           listId={list?.id ?? null}
           purchaseDate={getToday()}
- isCompact
+          isCompact
         />
       )}
     </>

@@ -1,6 +1,9 @@
-import {SummaryScrollView} from './SummaryScrollView';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInUp, type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  FadeInUp,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
 import {Card} from '../../../components/ui/Card';
 import {useCurrentScanResult} from '../../../hooks/products/useCurrentScanResult';
@@ -9,6 +12,7 @@ import {spacing, TRANSITION_DURATION_MS} from '../../../theme/layout';
 import {CardPurchase, type CardPurchaseProps} from './CardPurchase';
 import {CodeSummary} from './CodeSummary';
 import {ListingSummary} from './ListingSummary';
+import {SummaryScrollView} from './SummaryScrollView';
 
 const SLIDE_IN = FadeInUp.duration(TRANSITION_DURATION_MS);
 
@@ -31,16 +35,18 @@ export function ScanCard({
   return (
     <Animated.View entering={SLIDE_IN} style={heightStyle}>
       <Card testID="scan-card" style={styles.card}>
-        <SummaryScrollView>{result.verdict ? (
-          <ListingSummary
-            scan={scan}
-            verdict={result.verdict}
-            onLinkSeller={onLinkSeller}
-          />
-        ) : (
-          <CodeSummary scan={scan} />
-        )}
-</SummaryScrollView><View style={styles.purchase}>
+        <SummaryScrollView>
+          {result.verdict ? (
+            <ListingSummary
+              scan={scan}
+              verdict={result.verdict}
+              onLinkSeller={onLinkSeller}
+            />
+          ) : (
+            <CodeSummary scan={scan} />
+          )}
+        </SummaryScrollView>
+        <View style={styles.purchase}>
           <CardPurchase result={result} {...purchaseProps} />
         </View>
       </Card>
@@ -50,5 +56,10 @@ export function ScanCard({
 
 const styles = StyleSheet.create({
   card: {flexShrink: 1, padding: 0, overflow: 'hidden'},
-  purchase: {gap: 6, paddingHorizontal: spacing.card, paddingTop: spacing.small, paddingBottom: spacing.gap},
+  purchase: {
+    gap: 6,
+    paddingHorizontal: spacing.card,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.gap,
+  },
 });

@@ -120,7 +120,7 @@ export function BarcodeField({
     <TextField
       ref={inputRef}
       label="Barcode"
-      placeholder="Type a barcode or ISBN"
+      placeholder={isLoading ? 'Looking up…' : 'Type a barcode or ISBN'}
       isLabelHidden
       isOnBackground
       keyboardType="number-pad"

@@ -11,6 +11,7 @@ import {Row} from '../../../components/ui/Row';
 import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useShowToast} from '../../../context/toast.context';
+import {useIsLargeText} from '../../../hooks/useFontScale';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useShowError} from '../../../hooks/useShowError';
 import {
@@ -48,6 +49,8 @@ export function PendingLookupRow({
   const purchases = useAppSelector(selectPendingPurchasesByScan)[scan.id] ?? [];
   const code = formatScanCode(scan);
   const question = getQuestion(scan);
+  // A code in large text needs the icon's width.
+  const isIconVisible = !useIsLargeText();
 
   async function removeLookup(): Promise<void> {
     const removedScan = await dispatch(removeScan(scan));
@@ -71,11 +74,13 @@ export function PendingLookupRow({
           style={styles.fill}>
           <SummaryRow
             leading={
-              <IconTile
-                icon={question ? 'help' : 'hourglass-outline'}
-                tone={question ? 'warning' : 'neutral'}
-                size={size.touchTarget}
-              />
+              isIconVisible && (
+                <IconTile
+                  icon={question ? 'help' : 'hourglass-outline'}
+                  tone={question ? 'warning' : 'neutral'}
+                  size={size.touchTarget}
+                />
+              )
             }
             title={code}
             subtitle={
