@@ -71,7 +71,7 @@ const genericComponentZone = {
     'hooks/useDebouncedValue.ts',
     'hooks/useForm.ts',
     'hooks/useIsKeyboardVisible.ts',
-    'hooks/useIsTextLong.ts',
+    'hooks/useFontScale.ts',
     'hooks/usePresence.ts',
     'models',
     'theme',

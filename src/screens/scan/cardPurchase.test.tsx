@@ -108,7 +108,7 @@ describe('Add', () => {
   });
 
   it('warns of a product that is already in the list', async () => {
-    const {server} = await renderContinuousScan();
+    await renderContinuousScan();
     await addPurchase();
 
     await enterBarcode();
