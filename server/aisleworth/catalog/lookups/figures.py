@@ -15,17 +15,25 @@ from aisleworth.catalog.products.offers import get_offers, summarize_offers
 from aisleworth.catalog.products.pricing import get_buy_box_prices, get_prices
 from aisleworth.catalog.products.schemas import PriceSource, Product
 from aisleworth.catalog.products.service import match_codes
-from aisleworth.catalog.rank_history.recording import build_snapshot_upsert, build_tracking_upsert
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
+from aisleworth.catalog.rank_history.recording import (
+    UPSERT_SNAPSHOTS,
+    UPSERT_TRACKED_PRODUCTS,
+    build_snapshot_rows,
+    build_tracked_product_rows,
+)
 from aisleworth.catalog.rank_history.schemas import HistorySummary
 from aisleworth.catalog.rank_history.service import summarize_histories
 from aisleworth.core.concurrency import create_task_group
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.statements import execute_inserts
+from aisleworth.core.database.statements import bind_rows, combine_inserts
 from aisleworth.core.gtin import parse_gtin
 from aisleworth.core.schemas import Condition, FulfillmentChannel
 from aisleworth.integrations.amazon.fees import FeesQuery
 from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import AmazonAccess
+
+_RECORD_LOOKUPS = combine_inserts(UPSERT_SNAPSHOTS, UPSERT_TRACKED_PRODUCTS)
 
 
 async def look_up_figures(
@@ -77,6 +85,8 @@ async def get_details(
     `include_offers` also requests the offers that no price needed. `track` adds the products to
     the daily job, which spends the operator's rate limit on them from then on.
     """
+    if not products:
+        return {}
     keys = [options.build_key(product) for product in products]
     quotes = await _get_quotes(context, access, keys, options.channel, include_offers)
     await record_lookups(context, access.marketplace_id, products, quotes=quotes, track=track)
@@ -106,14 +116,16 @@ async def record_lookups(
         for asin, quote in new_quotes.items()
         if quote.price_source is PriceSource.BUY_BOX
     }
+    snapshot_rows = build_snapshot_rows(
+        marketplace_id, ranks_by_asin=ranks, prices_by_asin=buy_box_prices
+    )
+    tracked_rows = build_tracked_product_rows(marketplace_id, new_prices) if track else []
+    parameters = {
+        **bind_rows(RankSnapshotRecord, snapshot_rows),
+        **bind_rows(TrackedProductRecord, tracked_rows),
+    }
     async with context.autocommit_database() as session:
-        await execute_inserts(
-            session,
-            build_snapshot_upsert(
-                marketplace_id, ranks_by_asin=ranks, prices_by_asin=buy_box_prices
-            ),
-            build_tracking_upsert(marketplace_id, new_prices) if track else None,
-        )
+        await session.execute(_RECORD_LOOKUPS, parameters)
 
 
 async def _get_quotes(

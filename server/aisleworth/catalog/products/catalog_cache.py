@@ -13,9 +13,10 @@ from aisleworth.catalog.products.pack_size import detect_pack_size
 from aisleworth.catalog.products.rate_models import CategoryCurveRecord, SizeTierRecord
 from aisleworth.catalog.products.rates import get_rates
 from aisleworth.catalog.products.schemas import Product, Variation
-from aisleworth.catalog.rank_history.recording import build_snapshot_upsert
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord
+from aisleworth.catalog.rank_history.recording import UPSERT_SNAPSHOTS, build_snapshot_rows
 from aisleworth.core.context import AppContext
-from aisleworth.core.database.statements import add_rows, build_upsert, execute_inserts
+from aisleworth.core.database.statements import bind_rows, build_upsert, combine_inserts
 from aisleworth.integrations.amazon.catalog_items import CatalogItem
 from aisleworth.marketplaces import MARKETPLACES, MarketplaceId
 
@@ -33,8 +34,13 @@ _SELECT_PRODUCTS = select(
     ProductRecord.marketplace_id == bindparam("marketplace_id"),
     ProductRecord.asin.in_(bindparam("asins")),
 )
-_UPSERT_PRODUCTS = build_upsert(ProductRecord)
-_UPSERT_CODE_MATCHES = build_upsert(CodeMatchRecord)
+_SELECT_CODE_MATCHES = select(CodeMatchRecord).where(
+    CodeMatchRecord.marketplace_id == bindparam("marketplace_id"),
+    CodeMatchRecord.code.in_(bindparam("codes")),
+)
+_WRITE_ITEMS = combine_inserts(
+    build_upsert(ProductRecord), build_upsert(CodeMatchRecord), UPSERT_SNAPSHOTS
+)
 
 
 async def read_products(
@@ -54,11 +60,9 @@ async def read_code_matches(
     context: AppContext, marketplace_id: MarketplaceId, codes: Collection[str]
 ) -> dict[str, CodeMatchRecord]:
     """Return the stored matches by code, including stale ones."""
-    statement = select(CodeMatchRecord).where(
-        CodeMatchRecord.marketplace_id == marketplace_id, CodeMatchRecord.code.in_(codes)
-    )
+    parameters = {"marketplace_id": marketplace_id, "codes": list(codes)}
     async with context.autocommit_database() as session:
-        return {row.code: row for row in await session.scalars(statement)}
+        return {row.code: row for row in await session.scalars(_SELECT_CODE_MATCHES, parameters)}
 
 
 async def write_items(
@@ -67,23 +71,24 @@ async def write_items(
     items_by_code: Mapping[str, Sequence[CatalogItem]],
 ) -> None:
     """Store the items, the match of each code and each item's ASIN, and today's rank snapshots."""
-    items = [item for code_items in items_by_code.values() for item in code_items]
-    asins_by_code = {item.asin: [item.asin] for item in items} | {
-        code: [item.asin for item in code_items] for code, code_items in items_by_code.items()
+    items_by_asin = {item.asin: item for items in items_by_code.values() for item in items}
+    asins_by_code = {asin: [asin] for asin in items_by_asin} | {
+        code: [item.asin for item in items] for code, items in items_by_code.items()
     }
     common_values = {"marketplace_id": marketplace_id, "fetched_at": datetime.now(UTC)}
-    product_rows = [asdict(item) | common_values for item in items]
+    product_rows = [asdict(item) | common_values for item in items_by_asin.values()]
     match_rows = [
         {**common_values, "code": code, "asins": asins} for code, asins in asins_by_code.items()
     ]
-    ranks_by_asin = {item.asin: item.rank for item in items}
+    ranks = {asin: item.rank for asin, item in items_by_asin.items()}
+    snapshot_rows = build_snapshot_rows(marketplace_id, ranks_by_asin=ranks, prices_by_asin={})
+    parameters = {
+        **bind_rows(ProductRecord, product_rows),
+        **bind_rows(CodeMatchRecord, match_rows),
+        **bind_rows(RankSnapshotRecord, snapshot_rows),
+    }
     async with context.autocommit_database() as session:
-        await execute_inserts(
-            session,
-            add_rows(_UPSERT_PRODUCTS, product_rows),
-            add_rows(_UPSERT_CODE_MATCHES, match_rows),
-            build_snapshot_upsert(marketplace_id, ranks_by_asin=ranks_by_asin, prices_by_asin={}),
-        )
+        await session.execute(_WRITE_ITEMS, parameters)
 
 
 def _build_product(

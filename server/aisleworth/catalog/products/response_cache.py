@@ -116,7 +116,8 @@ class ResponseCache(Generic[Query, Value]):
             entries = {
                 query: result for query, result in results.items() if isinstance(result, CacheEntry)
             }
-            await self.store.write_entries(scope, entries)
+            if entries:
+                await self.store.write_entries(scope, entries)
             _log_outages(results.values())
             return results
         finally:

@@ -9,14 +9,11 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import bindparam, case, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
-from aisleworth.catalog.products.models import (
-    CachedResponseRecord,
-)
+from aisleworth.catalog.products.models import CachedResponseRecord
 from aisleworth.core.database.engine import Database
-from aisleworth.core.database.statements import add_rows, build_upsert, execute_inserts
+from aisleworth.core.database.statements import bind_rows, build_insert, build_upsert
 from aisleworth.core.schemas import EPOCH
 from aisleworth.marketplaces import MarketplaceId
 
@@ -30,21 +27,17 @@ _UPSERT_ROWS = build_upsert(CachedResponseRecord)
 _IS_CLAIMABLE = (CachedResponseRecord.fetched_at <= bindparam("fetched_after")) & (
     CachedResponseRecord.claimed_until <= bindparam("now")
 )
-_INSERT_ROWS = insert(CachedResponseRecord)
+_INSERT_ROWS = build_insert(CachedResponseRecord)
 # Returns every requested row, after claiming those that are missing or claimable.
-_READ_OR_CLAIM_ROWS = (
-    _INSERT_ROWS.on_conflict_do_update(
-        index_elements=[CachedResponseRecord.key],
-        set_={
-            "claimed_until": case(
-                (_IS_CLAIMABLE, _INSERT_ROWS.excluded.claimed_until),
-                else_=CachedResponseRecord.claimed_until,
-            )
-        },
-    )
-    .returning(*_INSERT_ROWS.table.columns)
-    .execution_options(dml_strategy="raw")
-)
+_READ_OR_CLAIM_ROWS = _INSERT_ROWS.on_conflict_do_update(
+    index_elements=[CachedResponseRecord.key],
+    set_={
+        "claimed_until": case(
+            (_IS_CLAIMABLE, _INSERT_ROWS.excluded.claimed_until),
+            else_=CachedResponseRecord.claimed_until,
+        )
+    },
+).returning(*_INSERT_ROWS.table.columns)
 
 
 @dataclass(frozen=True)
@@ -98,13 +91,14 @@ class ResponseStore(Generic[Query, Value]):
             self._build_empty_row(scope, query) | {"claimed_until": claimed_until}
             for query in queries
         ]
-        statement = add_rows(_READ_OR_CLAIM_ROWS, new_rows)
-        if statement is None:
-            return {}, []
-        parameters = {"now": now, "fetched_after": fetched_after}
+        parameters = {
+            "now": now,
+            "fetched_after": fetched_after,
+            **bind_rows(CachedResponseRecord, new_rows),
+        }
         try:
             async with scope.database() as session:
-                rows = await session.execute(statement, parameters)
+                rows = await session.execute(_READ_OR_CLAIM_ROWS, parameters)
         except IntegrityError:
             # The seller link was deleted during the request, so its rows cannot exist.
             return {}, queries
@@ -132,15 +126,15 @@ class ResponseStore(Generic[Query, Value]):
         # The foreign key fails if the user unlinked during the fetch; then nothing may be stored.
         with suppress(IntegrityError):
             async with scope.database() as session:
-                await execute_inserts(session, add_rows(_UPSERT_ROWS, rows))
+                await session.execute(_UPSERT_ROWS, bind_rows(CachedResponseRecord, rows))
 
     async def release_claims(self, scope: CacheScope, queries: Sequence[Query]) -> None:
         keys = [self._build_key(scope, query) for query in queries]
-        # Lock the rows in the byte order that `add_rows` uses, which prevents deadlocks.
+        # Lock the rows in key order, as `build_insert` does, which prevents deadlocks.
         locked_keys = (
             select(CachedResponseRecord.key)
             .where(CachedResponseRecord.key.in_(keys))
-            .order_by(CachedResponseRecord.key.collate("C"))
+            .order_by(CachedResponseRecord.key)
             .with_for_update()
         )
         async with scope.database() as session:

@@ -12,10 +12,14 @@ import structlog
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aisleworth.catalog.rank_history.models import TrackedProductRecord
-from aisleworth.catalog.rank_history.recording import build_snapshot_upsert, get_next_utc_midnight
+from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
+from aisleworth.catalog.rank_history.recording import (
+    UPSERT_SNAPSHOTS,
+    build_snapshot_rows,
+    get_next_utc_midnight,
+)
 from aisleworth.core.database.engine import Database
-from aisleworth.core.database.statements import execute_inserts
+from aisleworth.core.database.statements import bind_rows
 from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.core.jobs.claims import claim_due_records
 from aisleworth.core.jobs.scheduler import JobScheduler
@@ -126,13 +130,13 @@ async def _take_snapshots_individually(
 async def _take_snapshots(database: Database, access: AmazonAccess, asins: Sequence[str]) -> None:
     items_by_asin = await fetch_items(access, asins)
     buy_boxes = await fetch_buy_boxes(access, asins)
-    snapshot_upsert = build_snapshot_upsert(
+    snapshot_rows = build_snapshot_rows(
         access.marketplace_id,
         ranks_by_asin={item.asin: item.rank for items in items_by_asin.values() for item in items},
         prices_by_asin={asin: boxes.prices.get(Condition.NEW) for asin, boxes in buy_boxes.items()},
     )
     async with database.begin() as session:
-        await execute_inserts(session, snapshot_upsert)
+        await session.execute(UPSERT_SNAPSHOTS, bind_rows(RankSnapshotRecord, snapshot_rows))
         await _reschedule_products(session, access.marketplace_id, asins, get_next_utc_midnight())
 
 

@@ -1,39 +1,50 @@
-"""Helpers for writing many rows in few round trips."""
+"""INSERT statements that take all of their rows as one JSON parameter.
 
-from collections.abc import Iterable, Mapping
-from typing import TypeVar
+Their SQL is the same for any number of rows, including none, so a module builds each of them once.
+"""
 
-from sqlalchemy import Insert, inspect
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from collections.abc import Mapping, Sequence
+
+from pydantic_core import to_jsonable_python
+from sqlalchemy import bindparam, cast, column, func, select
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 
 from aisleworth.core.database.engine import Base
 
-Statement = TypeVar("Statement", bound=Insert)
+Rows = Sequence[Mapping[str, object]]
+
+
+def build_insert(model: type[Base]) -> Insert:
+    """Build an INSERT of the rows that `bind_rows` gives for `model`."""
+    table = Base.metadata.tables[model.__tablename__]
+    rows = (
+        func.jsonb_to_recordset(bindparam(table.name, type_=JSONB))
+        .table_valued(*(column(source.name, source.type) for source in table.columns))
+        .render_derived(with_types=True)
+    )
+    values = [
+        # jsonb_to_recordset turns a JSON null into SQL NULL, even for a JSONB column.
+        func.coalesce(value, cast(JSONB.NULL, JSONB)) if isinstance(value.type, JSONB) else value
+        for value in rows.columns
+    ]
+    # Locking rows in key order prevents deadlocks between overlapping upserts.
+    key_columns = [rows.columns[key.name] for key in table.primary_key]
+    return insert(table).from_select(table.columns.keys(), select(*values).order_by(*key_columns))
 
 
 def build_upsert(model: type[Base]) -> Insert:
-    """Build an INSERT that replaces any existing row with the same primary key."""
-    statement = insert(model)
+    """Build an INSERT like `build_insert` that replaces any row with the same primary key."""
+    statement = build_insert(model)
     return statement.on_conflict_do_update(
-        index_elements=inspect(model).primary_key, set_=statement.excluded
+        index_elements=statement.table.primary_key, set_=statement.excluded
     )
 
 
-def add_rows(statement: Statement, rows: Iterable[Mapping[str, object]]) -> Statement | None:
-    """Return `statement` with one of `rows` for each primary key, or None if there are no rows."""
-    key_columns = statement.table.primary_key
-    rows_by_key = {tuple(str(row[column.name]) for column in key_columns): row for row in rows}
-    # Locking rows in key order prevents deadlocks between overlapping upserts.
-    sorted_rows = [dict(rows_by_key[key]) for key in sorted(rows_by_key)]
-    if not sorted_rows:
-        return None
-    # SQLAlchemy caches the compiled form of a single row, but not that of a list.
-    return statement.values(sorted_rows if len(sorted_rows) > 1 else sorted_rows[0])
+def combine_inserts(first: Insert, *others: Insert) -> Insert:
+    """Return the inserts as one statement, which is atomic without a transaction."""
+    return first.add_cte(*(statement.cte() for statement in others))
 
 
-async def execute_inserts(session: AsyncSession, *inserts: Insert | None) -> None:
-    """Execute `inserts` as one statement, which is atomic without a transaction. Skips None."""
-    if statements := [statement for statement in inserts if statement is not None]:
-        first, *others = statements
-        await session.execute(first.add_cte(*(statement.cte() for statement in others)))
+def bind_rows(model: type[Base], rows: Rows) -> dict[str, object]:
+    """Return the parameter for `build_insert(model)`. Rows need all columns and distinct keys."""
+    return {model.__tablename__: to_jsonable_python(rows)}

@@ -67,6 +67,12 @@ async def test_unusable_result_gives_no_estimate_and_no_retry(amazon, get_estima
     assert len(amazon.calls) == 1
 
 
+async def test_missing_estimate_is_cached(amazon, get_estimate):
+    await get_estimate({"Status": "ClientError"})
+
+    assert (await get_estimate(), len(amazon.calls)) == (None, 1)
+
+
 @pytest.mark.parametrize("status", ["ServerError", "ServiceError"])
 async def test_server_error_is_retried(get_estimate, status):
     estimate = await get_estimate({"Status": status})

@@ -13,7 +13,6 @@ from aisleworth.catalog.lookups.figures import look_up_figures
 from aisleworth.catalog.lookups.schemas import LookupOptions
 from aisleworth.catalog.rank_history.jobs import take_due_snapshots
 from aisleworth.catalog.rank_history.models import RankSnapshotRecord, TrackedProductRecord
-from aisleworth.core.database.statements import execute_inserts
 from aisleworth.core.schemas import EPOCH
 from aisleworth.marketplaces import MarketplaceId
 from aisleworth.seller_links.access import load_amazon_access
@@ -206,13 +205,12 @@ async def test_killed_job_resumes_without_repeating_finished_batches(
 async def test_batch_lost_with_its_connection_is_taken_again(
     add_due_products, run_job, drop_connections, advance_time
 ):
-    async def drop_before_commit(*args, **kwargs):
-        await execute_inserts(*args, **kwargs)
+    async def drop_before_commit(*_arguments):
         drop_connections()
 
     await add_due_products(25)
     with (
-        patch("aisleworth.catalog.rank_history.jobs.execute_inserts", drop_before_commit),
+        patch("aisleworth.catalog.rank_history.jobs._reschedule_products", drop_before_commit),
         pytest.raises(OperationalError),
     ):
         await run_job()
