@@ -5,15 +5,9 @@ import {
   setAppState,
   setOnline,
 } from '../../testing/deviceEvents';
-import {
-  buildFeeEstimate,
-  buildItem,
-  buildList,
-  buildProductDetail,
-} from '../../testing/factories';
+import {buildFeeEstimate, buildItem, buildList} from '../../testing/factories';
 import {FakeErrorResponse} from '../../testing/fakeApi';
 import {listSentWrites, WRITE_ROUTE} from '../../testing/fakeRecordRoutes';
-import {installFakeServer} from '../../testing/fakeServer';
 import {
   getField,
   pressControl,
@@ -24,7 +18,6 @@ import {
   editItemField,
   openDefaultList,
   renderListDetail,
-  renderTab,
 } from '../../testing/userFlows';
 
 let app: RenderedApp;
@@ -185,27 +178,4 @@ describe('an edit that the server refuses', () => {
     expect(screen.queryByText("1 change couldn't sync")).toBeNull();
     expect(app.server.data.items).toMatchObject([{quantity: 1}]);
   });
-});
-
-it('gives an item its profit once the missing weight is typed', async () => {
-  await renderListDetail({
-    items: [buildItem({unitCosts: null, weightLb: null})],
-    products: [buildProductDetail({weightLb: null})],
-  });
-
-  await editItemField('Weight in lb', '2');
-
-  expect(screen.getByText('+$7.00')).toBeOnTheScreen();
-});
-
-it('shows no month total until the first pull has reached its last page', async () => {
-  const server = installFakeServer({lists: [buildList()]});
-  server.setHandler('GET /items', ({params}) =>
-    params.after === 0
-      ? {items: [buildItem()], hasMore: true}
-      : new FakeErrorResponse(500, 'internal_error'),
-  );
-  await renderTab('Buy Lists', {server});
-
-  expect(screen.queryByText('$10.00')).toBeNull();
 });

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {sendLiveUpdate} from '../../testing/deviceEvents';
 import {buildAccount, buildSellerLink} from '../../testing/factories';
 import {FakeErrorResponse} from '../../testing/fakeApi';
-import {FakeWebSocket} from '../../testing/fakeWebSocket';
 import {buildPriceSheet} from '../../testing/priceSheetFactories';
 import {
   renderPriceSheetDetail,
@@ -11,11 +11,6 @@ import {
 import {advanceTime, pressControl} from '../../testing/renderApp';
 
 const RUNNING = {status: 'running', rowCount: 1000} as const;
-
-async function publishChange(): Promise<void> {
-  FakeWebSocket.latestInstance.receiveTopic('price_sheets');
-  await advanceTime();
-}
 
 it('shows the progress and the time left', async () => {
   await renderPriceSheetDetail({
@@ -32,7 +27,7 @@ it('adds results when the server publishes progress', async () => {
   });
 
   priceSheet.resultRevision = 1;
-  await publishChange();
+  await sendLiveUpdate('price_sheets');
 
   expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
 });
@@ -40,7 +35,7 @@ it('adds results when the server publishes progress', async () => {
 it('does not fetch loaded results again', async () => {
   const {server} = await renderPriceSheetDetail({priceSheet: RUNNING});
 
-  await publishChange();
+  await sendLiveUpdate('price_sheets');
 
   expect(server.listRequests('GET /price-sheets/*/results')).toHaveLength(1);
 });
@@ -64,7 +59,7 @@ it('loads the results on reconnect', async () => {
   await pressControl(/acme\.csv/);
 
   server.setReachable(true);
-  await publishChange();
+  await sendLiveUpdate('price_sheets');
 
   expect(screen.getByText('Magnetic Tiles')).toBeOnTheScreen();
 });
@@ -108,7 +103,7 @@ it('names the price sheet that a queued one is waiting for', async () => {
   server.setHandler('GET /price-sheets', () => ({
     priceSheets: [priceSheet, other],
   }));
-  await publishChange();
+  await sendLiveUpdate('price_sheets');
 
   expect(screen.getByText('Waiting for Globex')).toBeOnTheScreen();
 });
@@ -127,7 +122,7 @@ it('says so when another device deletes the open price sheet', async () => {
   const {server} = await renderPriceSheetDetail();
 
   server.setHandler('GET /price-sheets', () => ({priceSheets: []}));
-  await publishChange();
+  await sendLiveUpdate('price_sheets');
 
   expect(screen.getByText('This sheet was deleted')).toBeOnTheScreen();
 });

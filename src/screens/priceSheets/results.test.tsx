@@ -48,9 +48,14 @@ it('gives the number and cause of an unreadable row', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows the date of the lookup and repeats it on request', async () => {
+it('shows the date of the lookup', async () => {
+  await renderPriceSheetDetail();
+
+  expect(screen.getByText(/Prices as of Jan 2/)).toBeOnTheScreen();
+});
+
+it('repeats the lookup on "Check again"', async () => {
   const {server} = await renderPriceSheetDetail();
-  expect(screen.getByText(/Checked Jan 2/)).toBeOnTheScreen();
 
   await pressControl('Check again');
 

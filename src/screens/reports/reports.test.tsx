@@ -44,7 +44,7 @@ function renderReports(salesData?: SalesData) {
   return renderTab('Reports', {server: createServer(salesData)});
 }
 
-function getHeadline() {
+function getHeaderProfitButton() {
   return screen.getByRole('button', {name: /^Last 30 days/});
 }
 
@@ -132,7 +132,7 @@ describe('Profit', () => {
 
     await sendLiveUpdate('sales');
 
-    expect(getHeadline()).toHaveTextContent(/\$99\.00$/);
+    expect(getHeaderProfitButton()).toHaveTextContent(/\$99\.00$/);
   });
 
   it('shows the last 30 days after a restart with no network', async () => {
@@ -142,13 +142,18 @@ describe('Profit', () => {
 
     await openTab('Reports');
 
-    expect(getHeadline()).toHaveTextContent(/\$12\.60$/);
+    expect(getHeaderProfitButton()).toHaveTextContent(/\$12\.60$/);
   });
 
-  it('says how many units the profit covers, and sets the charges apart', async () => {
+  it('says how many units the profit covers', async () => {
     await renderReports({summary: UNCOSTED_SUMMARY});
 
     expect(screen.getByText('Last 30 days, on 2 of 5 units')).toBeOnTheScreen();
+  });
+
+  it('excludes the account charges while a sale has no cost', async () => {
+    await renderReports({summary: UNCOSTED_SUMMARY});
+
     expect(screen.getByText('Not in this profit')).toBeOnTheScreen();
   });
 
