@@ -115,6 +115,16 @@ export function selectHasPulledLists({records}: RootState): boolean {
   return Boolean(lists?.hasReachedEnd && items?.hasReachedEnd);
 }
 
+/** Selects whether every item is on the phone, which a correct total needs. */
+export function selectRecordsLoadStatus(
+  state: RootState,
+): 'loading' | 'loaded' | 'failed' {
+  if (selectHasPulledLists(state)) {
+    return state.records.itemLoadStatus;
+  }
+  return state.records.hasPullFailed ? 'failed' : 'loading';
+}
+
 /** Counts what signing out would erase: outbox entries and pending purchases. */
 export function selectUnsyncedCount({outbox, scans}: RootState): number {
   return outbox.length + Object.keys(scans.pendingPurchases).length;

@@ -10,11 +10,13 @@ interface FormBottomSheetProps<
 > extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  submitLabel?: string;
   form: Form<Values>;
 }
 
-/** A bottom sheet whose Save submits `form`. */
+/** A bottom sheet whose main button submits `form`. */
 export function FormBottomSheet<Values extends FormikValues>({
+  submitLabel = 'Save',
   form,
   ...bottomSheetProps
 }: FormBottomSheetProps<Values>) {
@@ -23,7 +25,7 @@ export function FormBottomSheet<Values extends FormikValues>({
       hasUnsavedInput={form.isDirty}
       footer={
         <BottomSheetActions
-          label="Save"
+          label={submitLabel}
           isLoading={form.isSubmitting}
           error={form.submitError}
           onPress={form.submitForm}

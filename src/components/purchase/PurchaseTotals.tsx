@@ -8,6 +8,7 @@ import type {Currency} from '../../types/api';
 import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
 import {getProfitTone} from './profitTone';
+import {describeProjectedProfit} from './projectedProfitText';
 
 const MISSING_INPUT_TEXT = {
   weightLb: 'Profit needs the weight',
@@ -34,7 +35,7 @@ export function PurchaseTotals({
 
   function describeProfit(): string {
     if (profit) {
-      return `${formatMoney(profit.abs(), currency)} projected ${profit.lt(0) ? 'loss' : 'profit'}`;
+      return describeProjectedProfit(profit, currency);
     }
     if (missingInput) {
       return MISSING_INPUT_TEXT[missingInput];

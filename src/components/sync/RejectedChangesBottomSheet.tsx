@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {useShowError} from '../../hooks/useShowError';
@@ -19,6 +20,7 @@ import {spacing} from '../../theme/layout';
 import {formatTimestamp} from '../../utils/calendarDate';
 import {formatCount} from '../../utils/number';
 import {BottomSheet} from '../bottomSheet/BottomSheet';
+import {useDoubleTapGuard} from '../bottomSheet/useDoubleTapGuard';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
@@ -40,13 +42,16 @@ export function RejectedChangesBottomSheet({
     <BottomSheet
       title="Changes that didn't sync"
       subtitle="Kept here until you discard them.">
-      {entries.map(entry =>
-        entry.rejectionCode === 'unreadable' ? (
-          <UnreadableChange key={entry.sequence} entry={entry} />
-        ) : (
-          <RejectedChange key={entry.sequence} entry={entry} />
-        ),
-      )}
+      {/* The key restarts each double-tap guard when a removal moves the cards. */}
+      <Fragment key={entries.length}>
+        {entries.map(entry =>
+          entry.rejectionCode === 'unreadable' ? (
+            <UnreadableChange key={entry.sequence} entry={entry} />
+          ) : (
+            <RejectedChange key={entry.sequence} entry={entry} />
+          ),
+        )}
+      </Fragment>
     </BottomSheet>
   );
 }
@@ -67,15 +72,7 @@ function RejectedChange({entry}: {entry: OutboxEntry}) {
         {formatTimestamp(entry.stamp.updatedAt)}
       </AppText>
       <Row>
-        <Button
-          label="Discard"
-          variant="secondaryDestructive"
-          isCompact
-          isWide
-          onPress={() =>
-            dispatch(removeOutboxEntries([entry])).catch(showError)
-          }
-        />
+        <DiscardButton entry={entry} />
         <Button
           label="Try again"
           isCompact
@@ -90,21 +87,32 @@ function RejectedChange({entry}: {entry: OutboxEntry}) {
 }
 
 function UnreadableChange({entry}: {entry: OutboxEntry}) {
-  const dispatch = useAppDispatch();
-  const showError = useShowError();
   return (
     <Card isInset style={styles.card}>
       <AppText variant="bodyStrong">A change was damaged on this phone</AppText>
       <AppText>
         Check your latest edits, and make the missing one again.
       </AppText>
-      <Button
-        label="Discard"
-        variant="secondaryDestructive"
-        isCompact
-        onPress={() => dispatch(removeOutboxEntries([entry])).catch(showError)}
-      />
+      <Row>
+        <DiscardButton entry={entry} />
+      </Row>
     </Card>
+  );
+}
+
+function DiscardButton({entry}: {entry: OutboxEntry}) {
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <Button
+      label="Discard"
+      variant="secondaryDestructive"
+      isCompact
+      isWide
+      isDisabled={isGuarded}
+      onPress={() => dispatch(removeOutboxEntries([entry])).catch(showError)}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   sendLiveUpdate,
@@ -9,6 +9,7 @@ import {buildFeeEstimate, buildItem, buildList} from '../../testing/factories';
 import {FakeErrorResponse} from '../../testing/fakeApi';
 import {listSentWrites, WRITE_ROUTE} from '../../testing/fakeRecordRoutes';
 import {
+  advanceTime,
   getField,
   pressControl,
   type RenderedApp,
@@ -178,4 +179,20 @@ describe('an edit that the server refuses', () => {
     expect(screen.queryByText("1 change couldn't sync")).toBeNull();
     expect(app.server.data.items).toMatchObject([{quantity: 1}]);
   });
+});
+
+it('discards only one of two refused edits on a double tap', async () => {
+  app.server.failRoute(
+    WRITE_ROUTE,
+    new FakeErrorResponse(422, 'validation_error'),
+  );
+  await editItemField('Quantity', '5');
+  await editItemField('Supplier', 'Toy Barn');
+  await pressControl('Review');
+
+  fireEvent.press(screen.getAllByRole('button', {name: 'Discard'})[0]);
+  await advanceTime(150);
+  await pressControl('Discard');
+
+  expect(screen.getByText("1 change couldn't sync")).toBeOnTheScreen();
 });

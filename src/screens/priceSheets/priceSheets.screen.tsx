@@ -47,9 +47,7 @@ function PriceSheetList() {
       <ErrorState
         title="Couldn't load your sheets"
         error={error}
-        onRetry={() => {
-          void refetch();
-        }}
+        onRetry={refetch}
       />
     );
   }

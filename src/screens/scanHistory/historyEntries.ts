@@ -21,8 +21,7 @@ export interface ScanGroup {
   results: ScanResult[];
 }
 
-export type HistoryEntry =
-  ScanGroup | {type: 'scan'; id: string; result: ScanResult};
+type HistoryEntry = ScanGroup | {type: 'scan'; id: string; result: ScanResult};
 
 /** Keeps the scans of one verdict. "buy" includes an unlinked user's "Good numbers". */
 export function filterByVerdict(

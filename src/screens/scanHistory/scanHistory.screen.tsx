@@ -29,9 +29,9 @@ const FILTERS = [
   {value: 'skip', label: 'Skip'},
 ] as const;
 
-const ORDERS = [
-  {value: 'newest', label: 'Newest first'},
-  {value: 'best', label: 'Best first'},
+const ORDER_OPTIONS = [
+  {value: false, label: 'Newest first'},
+  {value: true, label: 'Best first'},
 ];
 
 export function ScanHistoryScreen({
@@ -43,8 +43,8 @@ export function ScanHistoryScreen({
   const [filter, setFilter] = useState<VerdictFilter>(
     route.params?.filter ?? 'all',
   );
-  const [order, setOrder] = useState(
-    route.params?.isBestFirst ? 'best' : 'newest',
+  const [isBestFirst, setIsBestFirst] = useState(
+    route.params?.isBestFirst ?? false,
   );
   const results = filterByQuery(allResults, search.query);
   const filterOptions = FILTERS.map(({value, label}) => ({
@@ -74,9 +74,9 @@ export function ScanHistoryScreen({
         !search.isOpen && (
           <SegmentedControl
             label="Order"
-            options={ORDERS}
-            value={order}
-            onChange={setOrder}
+            options={ORDER_OPTIONS}
+            value={isBestFirst}
+            onChange={setIsBestFirst}
           />
         )
       }>
@@ -95,10 +95,7 @@ export function ScanHistoryScreen({
             />
           </>
         }
-        data={listHistoryEntries(
-          filterByVerdict(results, filter),
-          order === 'best',
-        )}
+        data={listHistoryEntries(filterByVerdict(results, filter), isBestFirst)}
         isGrouped
         isSectionTitle={entry => entry.type === 'group'}
         getItemType={entry => entry.type}

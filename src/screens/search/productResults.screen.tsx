@@ -15,6 +15,7 @@ import type {Product} from '../../types/api';
 import type {RootScreenProps} from '../../types/navigation';
 import {SearchResultRow} from './components/SearchResultRow';
 
+/** Lists the several listings that a scanned barcode matches, the best first. */
 export function ProductResultsScreen({
   navigation,
   route,
@@ -52,7 +53,7 @@ export function ProductResultsScreen({
         <ScreenList
           header={
             <>
-              {error && <ErrorNotice error={error} onRetry={retry} />}
+              <ErrorNotice error={error} onRetry={retry} />
               <Notice
                 tone="accent"
                 icon="copy-outline"

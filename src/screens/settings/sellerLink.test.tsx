@@ -74,6 +74,17 @@ describe('linking', () => {
   });
 });
 
+it('warns that unlinking deletes the imported sales', async () => {
+  await renderTab('Settings');
+  await pressControl('Manage');
+
+  await pressControl('Unlink');
+
+  expect(
+    getBottomSheet().getByText(/imported sales and stock will be deleted/),
+  ).toBeOnTheScreen();
+});
+
 it('unlinks after confirmation', async () => {
   await renderTab('Settings');
   await pressControl('Manage');

@@ -1,5 +1,4 @@
-import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
-import {BottomSheetActions} from '../../../components/confirmation/BottomSheetActions';
+import {FormBottomSheet} from '../../../components/confirmation/FormBottomSheet';
 import {TextField} from '../../../components/forms/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
@@ -77,17 +76,7 @@ function ListNameBottomSheet({
   });
 
   return (
-    <BottomSheet
-      title={title}
-      hasUnsavedInput={form.isDirty}
-      footer={
-        <BottomSheetActions
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          error={form.submitError}
-          onPress={form.submitForm}
-        />
-      }>
+    <FormBottomSheet title={title} submitLabel={submitLabel} form={form}>
       <TextField
         label="List name"
         placeholder="A shop, a trip or a shipment"
@@ -98,6 +87,6 @@ function ListNameBottomSheet({
         // Closing the bottom sheet blurs the field, which must not show an error.
         onBlur={undefined}
       />
-    </BottomSheet>
+    </FormBottomSheet>
   );
 }

@@ -8,15 +8,14 @@ import {formatMoney} from '../../../models/pricing/money';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {
-  selectHasPulledLists,
   selectItemsInCurrency,
+  selectRecordsLoadStatus,
 } from '../../../store/records.selectors';
-import type {RootState} from '../../../store/store';
 
 /** Shows the totals of this month's purchases, in the marketplace's currency. */
 export function MonthTotals() {
   const currency = useAppSelector(selectCurrency);
-  const loadStatus = useAppSelector(selectLoadStatus);
+  const loadStatus = useAppSelector(selectRecordsLoadStatus);
   const items = useAppSelector(state => selectItemsInCurrency(state, currency));
   const today = dayjs(useToday());
   const month = today.format('YYYY-MM');
@@ -44,12 +43,4 @@ export function MonthTotals() {
       others={[{label: 'Projected profit', value: formatTotal('profit')}]}
     />
   );
-}
-
-/** Selects whether every item is on the phone, which a correct total needs. */
-function selectLoadStatus(state: RootState): 'loading' | 'loaded' | 'failed' {
-  if (selectHasPulledLists(state)) {
-    return state.records.itemLoadStatus;
-  }
-  return state.records.hasPullFailed ? 'failed' : 'loading';
 }

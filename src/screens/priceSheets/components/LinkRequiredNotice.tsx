@@ -1,7 +1,4 @@
-import {useState} from 'react';
-
-import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
-import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBottomSheet';
+import {SellerLinkLauncher} from '../../../components/sellerLink/SellerLinkLauncher';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
@@ -19,23 +16,18 @@ const NOTICES = {
 
 export function LinkRequiredNotice() {
   const {status} = useAppSelector(selectSellerLink);
-  const [isLinking, setIsLinking] = useState(false);
   return (
-    <>
-      {status !== 'linked' && (
-        <Notice
-          tone="warning"
-          icon="link-outline"
-          text={NOTICES[status].text}
-          action={{
-            label: NOTICES[status].actionLabel,
-            onPress: () => setIsLinking(true),
-          }}
-        />
-      )}
-      <BottomSheetModal isOpen={isLinking} onClose={() => setIsLinking(false)}>
-        <SellerLinkBottomSheet onClose={() => setIsLinking(false)} />
-      </BottomSheetModal>
-    </>
+    <SellerLinkLauncher>
+      {onPress =>
+        status !== 'linked' && (
+          <Notice
+            tone="warning"
+            icon="link-outline"
+            text={NOTICES[status].text}
+            action={{label: NOTICES[status].actionLabel, onPress}}
+          />
+        )
+      }
+    </SellerLinkLauncher>
   );
 }

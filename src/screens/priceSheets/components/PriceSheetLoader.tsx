@@ -37,9 +37,7 @@ export function PriceSheetLoader({
           <ErrorState
             title="Couldn't load this sheet"
             error={error}
-            onRetry={() => {
-              void refetch();
-            }}
+            onRetry={refetch}
           />
         )}
         {!isFetching && !error && (

@@ -1,7 +1,4 @@
-import {type ReactNode, useState} from 'react';
-
-import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
-import {SellerLinkBottomSheet} from '../../../components/sellerLink/SellerLinkBottomSheet';
+import {SellerLinkLauncher} from '../../../components/sellerLink/SellerLinkLauncher';
 import {type Feature, FeatureList} from '../../../components/ui/FeatureList';
 import {EmptyState} from '../../../components/ui/feedback/EmptyState';
 import {Notice} from '../../../components/ui/feedback/Notice';
@@ -73,23 +70,5 @@ export function RelinkNotice() {
         />
       )}
     </SellerLinkLauncher>
-  );
-}
-
-/** Passes `children` the function that opens the seller link bottom sheet. */
-function SellerLinkLauncher({
-  children,
-}: {
-  children: (openBottomSheet: () => void) => ReactNode;
-}) {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeBottomSheet = () => setIsOpen(false);
-  return (
-    <>
-      {children(() => setIsOpen(true))}
-      <BottomSheetModal isOpen={isOpen} onClose={closeBottomSheet}>
-        <SellerLinkBottomSheet onClose={closeBottomSheet} />
-      </BottomSheetModal>
-    </>
   );
 }

@@ -8,7 +8,7 @@ interface ReportProductRowProps extends PropsWithChildren {
   asin: string | null;
   title: string;
   imageUrl: string | null;
-  subtitle: string;
+  subtitle: string | null;
 }
 
 /** A row that opens its product, with `children` at the trailing edge. */

@@ -7,7 +7,6 @@ import {SectionTitle} from '../../../components/ui/SectionTitle';
 import {SummaryCard, TrailingFigure} from '../../../components/ui/SummaryRow';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {formatMoney} from '../../../models/pricing/money';
-import {calculatePercent} from '../../../models/pricing/profit';
 import {
   groupProfit,
   type ProfitGroup,
@@ -18,12 +17,13 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectItemsById} from '../../../store/sales/sales.selectors';
 import type {Currency} from '../../../types/api';
 import {formatCount} from '../../../utils/number';
+import {joinDetails} from '../../../utils/text';
+import {ComparisonRow} from '../components/ComparisonRow';
 import {ImportNotices, ImportTime} from '../components/ImportStatus';
 import {ReportProductRow} from '../components/ReportProductRow';
-import {ShareRow} from '../components/ShareRow';
 import {useImportRefresh} from '../useImportRefresh';
 import {ExcludedAmounts, ProfitStatement} from './ProfitStatement';
-import {describeGroup} from './profitText';
+import {describeProjection, describeUnits} from './profitText';
 
 const GROUPING_LABELS = {store: 'By store', product: 'By product'};
 
@@ -40,7 +40,7 @@ export function ProfitList({summary, onPeriodPress}: ProfitListProps) {
     [summary, itemsById, grouping],
   );
   const otherGrouping = grouping === 'store' ? 'product' : 'store';
-  const GroupRow = grouping === 'store' ? StoreRow : ProductRow;
+  const GroupRow = grouping === 'store' ? StoreProfitRow : ProductProfitRow;
   const hasActivity = summary.days.length > 0 || summary.skus.length > 0;
 
   return (
@@ -106,7 +106,7 @@ function SkuCostsCard({summary}: {summary: PeriodSummary}) {
       <SummaryCard
         icon="create-outline"
         title="Costs you entered"
-        subtitle={`For ${formatCount(skus.length, 'SKU')} with no purchase`}
+        subtitle={`For ${formatCount(skus.length, 'SKU')} not in your lists`}
         onPress={openSkuCosts}
       />
     );
@@ -129,32 +129,33 @@ interface GroupRowProps {
   currency: Currency;
 }
 
-function StoreRow({group, topGroup, currency}: GroupRowProps) {
+function StoreProfitRow({group, topGroup, currency}: GroupRowProps) {
   return (
-    <ShareRow
+    <ComparisonRow
       title={group.supplier || 'No store'}
-      amount={formatMoney(group.profit, currency)}
+      amount={group.profit}
+      maxAmount={topGroup.profit}
+      currency={currency}
       amountColor={getProfitTone(group.profit)}
-      barPercent={
-        group.profit.gt(0)
-          ? calculatePercent(group.profit, topGroup.profit)
-          : null
-      }
-      caption={describeGroup(group, currency)}
+      caption={joinDetails([
+        describeUnits(group),
+        describeProjection(group, currency),
+      ])}
     />
   );
 }
 
-function ProductRow({group, currency}: GroupRowProps) {
+function ProductProfitRow({group, currency}: GroupRowProps) {
   return (
     <ReportProductRow
       asin={group.asin}
       title={group.title || 'Bought on another phone'}
       imageUrl={group.imageUrl}
-      subtitle={describeGroup(group, currency, 'projected')}>
+      subtitle={describeProjection(group, currency)}>
       <TrailingFigure
         value={formatMoney(group.profit, currency)}
         color={getProfitTone(group.profit)}
+        caption={describeUnits(group)}
       />
     </ReportProductRow>
   );

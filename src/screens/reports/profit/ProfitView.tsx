@@ -23,12 +23,14 @@ export function ProfitView({viewSwitch}: ReportViewProps) {
       viewSwitch={viewSwitch}
       figureLabel={formatPeriod(RECENT_PERIOD)}
       placeholder={<StatementPlaceholder />}>
-      {results => <ProfitReport viewSwitch={viewSwitch} results={results} />}
+      {results => (
+        <LoadedProfitView viewSwitch={viewSwitch} results={results} />
+      )}
     </SalesGate>
   );
 }
 
-function ProfitReport({
+function LoadedProfitView({
   viewSwitch,
   results,
 }: ReportViewProps & {results: SalesResults}) {

@@ -64,7 +64,7 @@ export function SkuCostBottomSheet({
       />
       <AppText variant="caption" color="textMuted">
         Include tax, shipping and prep. It applies to every unit of this SKU
-        that has no purchase, and adds nothing to your lists.
+        that isn't in your lists, and adds nothing to them.
       </AppText>
     </FormBottomSheet>
   );

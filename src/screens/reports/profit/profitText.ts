@@ -6,7 +6,6 @@ import type {Period} from '../../../models/sales/periods';
 import type {ProfitGroup} from '../../../models/sales/profitReport';
 import type {Currency, SalesSummary} from '../../../types/api';
 import {formatCount, formatNumber, formatPercent} from '../../../utils/number';
-import {joinDetails} from '../../../utils/text';
 
 const BAR_DATE_FORMATS = {day: 'MMM D', week: '[Week of] MMM D', month: 'MMMM'};
 
@@ -44,24 +43,24 @@ export function formatBarDate(
   return dayjs(date).format(BAR_DATE_FORMATS[unit]);
 }
 
-/** For example "188 units · 94% of what you projected". */
-export function describeGroup(
+/** For example "188 units", or "2 refunded" if refunds exceed sales. */
+export function describeUnits({unitCount}: ProfitGroup): string {
+  return unitCount < 0
+    ? `${formatNumber(-unitCount)} refunded`
+    : formatCount(unitCount, 'unit');
+}
+
+/** For example "94% of what you projected". Null without a projection or a net sale. */
+export function describeProjection(
   {unitCount, comparison}: ProfitGroup,
   currency: Currency,
-  projectionText = 'what you projected',
-): string {
-  const unitsText =
-    unitCount < 0
-      ? `${formatNumber(-unitCount)} refunded`
-      : formatCount(unitCount, 'unit');
+): string | null {
   if (comparison === null || unitCount <= 0) {
-    return unitsText;
+    return null;
   }
   const {realized, projected} = comparison;
   // A percentage would mislead if either amount were a loss.
-  const comparisonText =
-    realized.gte(0) && projected.gt(0)
-      ? `${formatPercent(calculatePercent(realized, projected))} of ${projectionText}`
-      : `You projected ${formatMoney(projected, currency)}`;
-  return joinDetails([unitsText, comparisonText]);
+  return realized.gte(0) && projected.gt(0)
+    ? `${formatPercent(calculatePercent(realized, projected))} of what you projected`
+    : `You projected ${formatMoney(projected, currency)}`;
 }

@@ -50,7 +50,7 @@ export function SkuCostsScreen({
       <EmptyState
         icon="checkmark-circle-outline"
         tone="success"
-        title="Every sale has a purchase"
+        title="Every sale has a cost"
         text="All of this period's sales count in your profit."
         action={{label: 'Back to Reports', onPress: navigation.goBack}}
       />
@@ -59,7 +59,11 @@ export function SkuCostsScreen({
 
   return (
     <Screen
-      title="Sales with no purchase"
+      title={
+        query.data?.uncostedUnitCount === 0
+          ? 'Costs you entered'
+          : 'Sales with no cost'
+      }
       onBack={navigation.goBack}
       headerContent={
         <AppText variant="caption">

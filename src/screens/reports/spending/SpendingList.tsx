@@ -1,7 +1,11 @@
+import type Big from 'big.js';
+import {maxBy} from 'es-toolkit';
 import {useState} from 'react';
 
+import {MissingProfitNotice} from '../../../components/purchase/MissingProfitNotice';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
 import {getProfitTone} from '../../../components/purchase/profitTone';
+import {describeProjectedProfit} from '../../../components/purchase/projectedProfitText';
 import {OfflineNotice} from '../../../components/sync/OfflineNotice';
 import {Card} from '../../../components/ui/Card';
 import {Metric, MetricRow} from '../../../components/ui/Metric';
@@ -12,10 +16,10 @@ import type {
   SpendingReport,
 } from '../../../models/buyLists/spending';
 import {formatMoney} from '../../../models/pricing/money';
-import {calculatePercent} from '../../../models/pricing/profit';
+import type {Currency} from '../../../types/api';
 import {formatCount, formatNumber, formatPercent} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
-import {ShareRow} from '../components/ShareRow';
+import {ComparisonRow} from '../components/ComparisonRow';
 
 const GROUPING_LABELS = {month: 'By month', supplier: 'By supplier'};
 
@@ -27,6 +31,7 @@ export function SpendingList({report}: {report: SpendingReport}) {
     grouping === 'month'
       ? report.months.filter(month => month.totals.itemCount > 0).reverse()
       : report.suppliers;
+  const topGroup = maxBy(groups, group => group.totals.cost.toNumber());
 
   return (
     <ScreenList
@@ -35,6 +40,7 @@ export function SpendingList({report}: {report: SpendingReport}) {
         <>
           <OfflineNotice detail="Showing saved purchases." />
           <YearTotalsCard report={report} />
+          <MissingProfitNotice itemCount={report.totals.missingProfitCount} />
           <PendingPurchasesNotice />
           <SectionTitle
             title={GROUPING_LABELS[grouping]}
@@ -47,7 +53,13 @@ export function SpendingList({report}: {report: SpendingReport}) {
       }
       data={groups}
       keyExtractor={group => group.id}
-      renderItem={({item: group}) => <GroupRow group={group} report={report} />}
+      renderItem={({item: group}) => (
+        <GroupRow
+          group={group}
+          maxCost={(topGroup ?? group).totals.cost}
+          currency={report.currency}
+        />
+      )}
     />
   );
 }
@@ -84,20 +96,22 @@ function YearTotalsCard({
 
 interface GroupRowProps {
   group: SpendingGroup;
-  report: SpendingReport;
+  maxCost: Big;
+  currency: Currency;
 }
 
-/** The totals of a month or a supplier. Its bar is its share of the year's cost. */
-function GroupRow({group: {name, totals}, report}: GroupRowProps) {
+/** The totals of a month or a supplier. */
+function GroupRow({group: {name, totals}, maxCost, currency}: GroupRowProps) {
   const {unitCount, cost, profit, missingProfitCount} = totals;
   return (
-    <ShareRow
+    <ComparisonRow
       title={name || 'No supplier'}
-      amount={formatMoney(cost, report.currency)}
-      barPercent={calculatePercent(cost, report.totals.cost)}
+      amount={cost}
+      maxAmount={maxCost}
+      currency={currency}
       caption={joinDetails([
         formatCount(unitCount, 'unit'),
-        profit && `${formatMoney(profit, report.currency)} projected profit`,
+        profit && describeProjectedProfit(profit, currency),
         missingProfitCount > 0 &&
           `${formatCount(missingProfitCount, 'item')} with no profit figure`,
       ])}

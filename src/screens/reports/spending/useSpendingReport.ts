@@ -11,24 +11,19 @@ import {
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {
-  selectHasPulledLists,
   selectItems,
   selectLists,
+  selectRecordsLoadStatus,
 } from '../../../store/records.selectors';
-import type {RootState} from '../../../store/store';
 
 /**
  * Selects the purchases of each year and currency. There are none until every
  * item is on the phone, so that no partial year is exported.
  */
 const selectAnnualPurchases = createSelector(
-  [
-    (state: RootState) =>
-      state.records.itemLoadStatus === 'loaded' && selectHasPulledLists(state),
-    selectLists,
-    selectItems,
-  ],
-  (isLoaded, lists, items) => (isLoaded ? splitByScope(lists, items) : []),
+  [selectRecordsLoadStatus, selectLists, selectItems],
+  (loadStatus, lists, items) =>
+    loadStatus === 'loaded' ? splitByScope(lists, items) : [],
 );
 
 /** Returns the `scopes` that have purchases and, if there is one, the chosen scope's `report`. */

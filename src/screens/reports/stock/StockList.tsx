@@ -61,7 +61,7 @@ export function StockList({report}: {report: StockReport}) {
             <Notice
               tone="neutral"
               icon="information-circle"
-              text={`Stock at cost leaves out ${formatCount(report.uncostedCount, 'unit')} with no purchase.`}
+              text={`Stock at cost leaves out ${formatCount(report.uncostedCount, 'unit')} with no cost.`}
             />
           )}
           <ImportTime field="inventoryImportedAt" />

@@ -33,7 +33,7 @@ export function StockView({viewSwitch}: ReportViewProps) {
       placeholder={PLACEHOLDER}>
       {results =>
         isStockKnown ? (
-          <StockReport viewSwitch={viewSwitch} results={results} />
+          <LoadedStockView viewSwitch={viewSwitch} results={results} />
         ) : (
           <ReportFrame viewSwitch={viewSwitch}>
             <ErrorState
@@ -49,7 +49,7 @@ export function StockView({viewSwitch}: ReportViewProps) {
   );
 }
 
-function StockReport({
+function LoadedStockView({
   viewSwitch,
   results,
 }: ReportViewProps & {results: SalesResults}) {

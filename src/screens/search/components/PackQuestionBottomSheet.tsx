@@ -52,7 +52,7 @@ export function PackQuestionBottomSheet({
   return (
     <BottomSheet
       title="What did you buy?"
-      subtitle={`You recorded ${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}. This listing is a pack of ${packSize}.`}
+      subtitle={`You recorded ${purchase.quantity} × ${formatMoney(purchase.buyCost, currency)}.\nThis listing is a pack of ${packSize}.`}
       footer={
         <Button
           label="Add to buy list"

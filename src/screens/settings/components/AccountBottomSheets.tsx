@@ -22,7 +22,7 @@ export function UnlinkBottomSheet({onClose}: {onClose: () => void}) {
   return (
     <ConfirmBottomSheet
       title="Unlink your seller account?"
-      text="Restrictions will show as unknown, and lookups will use Amazon.com. Your lists stay as they are."
+      text="Your imported sales and stock will be deleted from Reports. Restrictions will show as unknown, and lookups will use Amazon.com. Your lists stay as they are."
       confirmLabel="Unlink account"
       onConfirm={unlinkSeller}
     />
@@ -61,7 +61,7 @@ export function DeleteAccountBottomSheet() {
   return (
     <ConfirmBottomSheet
       title="Delete your account?"
-      text="Your lists, price sheets, settings and seller link are deleted for good, and every phone is signed out. Export anything you need first."
+      text="Your lists, sales, price sheets, settings and seller link are deleted for good, and every phone is signed out. Export anything you need first."
       confirmLabel="Delete everything"
       onConfirm={confirmDeletion}
     />

@@ -5,7 +5,7 @@ import {useParameterEditor} from '../../../components/parameters/useParameterEdi
 import {AppText} from '../../../components/ui/AppText';
 import {Row} from '../../../components/ui/Row';
 import {useForm} from '../../../hooks/useForm';
-import {formatMoney} from '../../../models/pricing/money';
+import {formatMoneyInput} from '../../../models/pricing/money';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';
 import {
@@ -41,13 +41,14 @@ export function StorageBottomSheet({onClose}: CostBottomSheetProps) {
 export function PostageBottomSheet({onClose}: CostBottomSheetProps) {
   const currency = useAppSelector(selectCurrency);
   const {parameters, saveParameters} = useParameterEditor(onClose);
-  const formatRate = (rate: string | null) =>
-    rate === null ? '' : formatMoney(rate, currency);
   const form = useForm({
     schema: postageRatesSchema,
     initialValues: {
-      postageFirstLb: formatRate(parameters.postageFirstLb),
-      postagePerAdditionalLb: formatRate(parameters.postagePerAdditionalLb),
+      postageFirstLb: formatMoneyInput(parameters.postageFirstLb, currency),
+      postagePerAdditionalLb: formatMoneyInput(
+        parameters.postagePerAdditionalLb,
+        currency,
+      ),
     },
     onSubmit: saveParameters,
   });

@@ -23,7 +23,7 @@ export function ManageLinkBottomSheet({
   return (
     <BottomSheet
       title="Your seller account"
-      subtitle="Relink to change the account or where you sell."
+      subtitle="Relink to change account or country"
       footer={
         <Row>
           <Button

@@ -12,7 +12,7 @@ import type {PickedDocument} from '../../../../platform/platform';
 import {ApiError} from '../../../../services/api/apiError';
 import {getErrorMessage} from '../../../../services/api/errorMessage';
 import {MAX_FILE_SIZE_MB} from '../../../../services/priceSheets.service';
-import {radius, spacing} from '../../../../theme/layout';
+import {spacing} from '../../../../theme/layout';
 import {usePriceSheetMutation} from '../../hooks/usePriceSheetApi';
 
 const ICON_SIZE = 56;
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.section,
-    borderRadius: radius.card,
     borderWidth: 1.5,
   },
   dashed: {borderStyle: 'dashed'},

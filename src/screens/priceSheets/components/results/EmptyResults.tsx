@@ -1,6 +1,8 @@
 import {ErrorState} from '../../../../components/sync/ErrorState';
 import {EmptyState} from '../../../../components/ui/feedback/EmptyState';
 import {PlaceholderRows} from '../../../../components/ui/feedback/PlaceholderRows';
+import {GroupedCard} from '../../../../components/ui/GroupedCard';
+import {ListRow} from '../../../../components/ui/ListRow';
 import {isLookupActive} from '../../../../models/priceSheets/priceSheetProgress';
 import type {ResultFilter} from '../../../../models/priceSheets/priceSheetResults';
 import type {PriceSheet} from '../../../../types/api';
@@ -35,12 +37,20 @@ export function EmptyResults({
   if (results.rows.length > 0) {
     const {title, text} = EMPTY_TEXTS[filter];
     return (
-      <EmptyState
-        icon="funnel-outline"
-        title={isIncomplete ? `${title} yet` : title}
-        text={isIncomplete ? 'More results are on their way.' : text}
-        action={{label: 'Show all rows', onPress: onShowAll}}
-      />
+      <GroupedCard>
+        <ListRow
+          icon="funnel-outline"
+          tone="neutral"
+          title={isIncomplete ? `${title} yet` : title}
+          subtitle={isIncomplete ? 'More results are on their way.' : text}
+        />
+        <ListRow
+          icon="list-outline"
+          title="Show all rows"
+          titleColor="accent"
+          onPress={onShowAll}
+        />
+      </GroupedCard>
     );
   }
   if (results.error) {

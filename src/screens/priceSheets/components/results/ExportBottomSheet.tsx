@@ -32,7 +32,7 @@ export function ExportBottomSheet({
   return (
     <BottomSheet
       title="Export results"
-      subtitle="With item numbers, case packs and case costs"
+      subtitle="With item numbers and case costs"
       footer={
         <ExportButtons
           title={title}

@@ -13,7 +13,7 @@ import {useAppSelector} from '../../../../store/hooks';
 import {selectCurrency} from '../../../../store/profile.slice';
 import {spacing} from '../../../../theme/layout';
 import type {PriceSheet} from '../../../../types/api';
-import {formatFullDate, formatTimestamp} from '../../../../utils/calendarDate';
+import {formatTimestamp} from '../../../../utils/calendarDate';
 import {joinDetails} from '../../../../utils/text';
 import {usePriceSheetApi} from '../../hooks/usePriceSheetApi';
 import {
@@ -31,7 +31,7 @@ const STAGE_LABELS = {
 export function ProgressCard({priceSheet}: {priceSheet: PriceSheet}) {
   const accountCurrency = useAppSelector(selectCurrency);
   const {data: priceSheets = []} = useQuery(usePriceSheetApi().listQuery);
-  const {status, currency, startedAt, createdAt} = priceSheet;
+  const {status, currency} = priceSheet;
   const subtitle =
     currency === accountCurrency
       ? describeStatus(priceSheet, priceSheets)
@@ -40,9 +40,7 @@ export function ProgressCard({priceSheet}: {priceSheet: PriceSheet}) {
   if (status === 'completed') {
     return (
       <Card>
-        <SummaryRow
-          title={`Checked ${formatFullDate(startedAt ?? createdAt)}`}
-          subtitle={subtitle}>
+        <SummaryRow title="Finished" subtitle={subtitle}>
           <LookupButton
             key="restart"
             priceSheet={priceSheet}

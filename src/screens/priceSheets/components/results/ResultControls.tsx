@@ -69,13 +69,15 @@ export function ResultControls({
         value={view.filter}
         onChange={filter => onChange({...view, filter})}
       />
-      <SectionTitle
-        title={formatCount(counts[view.filter], 'row')}
-        action={{
-          label: SORT_LABELS[view.sortKey],
-          onPress: () => setIsSorting(true),
-        }}
-      />
+      {counts[view.filter] > 0 && (
+        <SectionTitle
+          title={formatCount(counts[view.filter], 'row')}
+          action={{
+            label: SORT_LABELS[view.sortKey],
+            onPress: () => setIsSorting(true),
+          }}
+        />
+      )}
       <BottomSheetModal isOpen={isSorting} onClose={() => setIsSorting(false)}>
         <BottomSheet title="Sort by">
           <OptionList

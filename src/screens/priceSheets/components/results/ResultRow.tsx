@@ -66,6 +66,7 @@ export function ListingsBottomSheet({
             verdict={verdict}
             // These titles often differ only at the end, such as in the pack size.
             maxTitleLines={4}
+            hasReasonLine
             onPress={() => {
               onClose();
               openListing(verdict.listing.product);

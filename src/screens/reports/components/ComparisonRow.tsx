@@ -1,30 +1,37 @@
 import type Big from 'big.js';
-import {clamp} from 'es-toolkit';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/ui/AppText';
 import {CardRow} from '../../../components/ui/GroupedCard';
 import {PercentBar} from '../../../components/ui/PercentBar';
 import {Row} from '../../../components/ui/Row';
+import {formatMoney} from '../../../models/pricing/money';
 import type {ColorName} from '../../../theme/colors';
 import {spacing} from '../../../theme/layout';
+import type {Currency} from '../../../types/api';
 
-interface ShareRowProps {
+interface ComparisonRowProps {
   title: string;
-  amount: string;
+  amount: Big;
+  /** The highest amount of all rows, whose bar is full. */
+  maxAmount: Big;
+  currency: Currency;
   amountColor?: ColorName;
-  barPercent: Big | null;
   caption: string;
 }
 
-/** A row that compares its amount with the other rows' by a bar. */
-export function ShareRow({
+/** A row that compares its amount with the other rows' by a bar. A loss has an empty bar. */
+export function ComparisonRow({
   title,
   amount,
+  maxAmount,
+  currency,
   amountColor,
-  barPercent,
   caption,
-}: ShareRowProps) {
+}: ComparisonRowProps) {
+  const percent = amount.gt(0)
+    ? amount.div(maxAmount).times(100).toNumber()
+    : 0;
   return (
     <CardRow accessible role="listitem" style={styles.row}>
       <Row gap={spacing.gap}>
@@ -32,13 +39,10 @@ export function ShareRow({
           {title}
         </AppText>
         <AppText variant="bodyStrong" color={amountColor}>
-          {amount}
+          {formatMoney(amount, currency)}
         </AppText>
       </Row>
-      <PercentBar
-        color="accentOutline"
-        percent={clamp(barPercent?.toNumber() ?? 0, 0, 100)}
-      />
+      <PercentBar color="accentOutline" percent={percent} />
       <AppText variant="footnote" color="textMuted">
         {caption}
       </AppText>
