@@ -65,9 +65,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.small,
+  bar: {flexDirection: 'row',
     borderTopWidth: 1,
   },
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.small},
@@ -78,5 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.button,
   },
-  label: {fontSize: 11},
+  label: {fontSize: 11, marginHorizontal: spacing.tiny},
 });

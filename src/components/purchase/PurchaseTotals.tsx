@@ -45,13 +45,13 @@ export function PurchaseTotals({
 
   return (
     <Row style={[styles.bar, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <AppText variant="captionStrong" color={tone} style={styles.cost}>
+      <AppText variant="captionStrong" color={tone}>  
         {totals
           ? `${formatMoney(totals.cost, currency)} cost`
           : 'Enter the quantity and cost'}
       </AppText>
       {totals && (
-        <AppText variant="captionStrong" color={tone}>
+        <AppText variant="captionStrong" color={tone} isFitted style={styles.profit}>
           {describeProfit()}
         </AppText>
       )}
@@ -62,11 +62,10 @@ export function PurchaseTotals({
 const styles = StyleSheet.create({
   bar: {
     minHeight: size.touchTarget,
-    flexWrap: 'wrap',
-    alignContent: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.small,
     borderRadius: radius.input,
   },
-  cost: {flexGrow: 1},
+  profit: {flexShrink: 1},
 });

@@ -14,9 +14,7 @@ interface FileRowProps {
 /** A row as it was read from the file, without a listing. */
 export function FileRow({row, currency}: FileRowProps) {
   const {error, unitCost} = row;
-  const costCaption = row.isCostPerCase
-    ? `${row.caseCost} / ${row.casePack} = ${unitCost}`
-    : 'a unit';
+  const divisionText = row.isCostPerCase && unitCost !== null && `${row.caseCost} / ${row.casePack} = ${unitCost}`;
   return (
     <ListRow
       icon={error ? 'alert-circle-outline' : 'barcode-outline'}
@@ -25,16 +23,19 @@ export function FileRow({row, currency}: FileRowProps) {
       maxTitleLines={2}
       subtitle={!error && formatRowCode(row)}
       detail={
-        error && (
+<>
+{divisionText && <AppText variant="caption" color="textMuted">{divisionText}</AppText>}
+{error && (
           <AppText variant="caption" color="warning">
             {describeRowError(error)}
           </AppText>
-        )
+        )}
+</>
       }>
       {unitCost !== null && (
         <TrailingFigure
           value={formatMoney(unitCost, currency)}
-          caption={costCaption}
+          caption="a unit"
         />
       )}
     </ListRow>

@@ -14,9 +14,10 @@ interface SearchResultRowProps {
 /** A listing to choose from, with the brand, category and pack size that tell it from the others. */
 export function SearchResultRow({verdict, onSelect}: SearchResultRowProps) {
   const {product} = verdict.listing;
-  const {packSize, brand, category} = product;
+  const {title, packSize, brand, category} = product;
+  const isBrandInTitle = brand !== null && title.startsWith(brand);
   const lines = [
-    joinDetails([packSize !== null && `Pack of ${packSize}`, brand, category]),
+    joinDetails([packSize !== null && `Pack of ${packSize}`, !isBrandInTitle && brand, category]),
     describeRankAndPrice(product, verdict),
   ];
   return (

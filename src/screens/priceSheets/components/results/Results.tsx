@@ -54,12 +54,11 @@ export function Results({priceSheet}: {priceSheet: PriceSheet}) {
       headerContent={
         <ResultTotals rowCount={priceSheet.rowCount} results={results} />
       }
-      footer={
+      footer={ hasRows &&
         <Button
           label="Export"
           icon="share-outline"
           isWide
-          isDisabled={!hasRows}
           onPress={() => setModal({name: 'export'})}
         />
       }>
