@@ -158,7 +158,9 @@ test.describe('with a seller link', () => {
     await setSwitches({upstreamLatencyMs: 300});
     await uploadFile(page, 'Harbor closeouts.csv', buildLongCsv(200));
     await pressButton(page, 'Check 200 rows');
-    await page.getByText(/^[1-9]\d* of \d+ promising rows$/).waitFor({timeout: 60_000});
+    await page
+      .getByText(/^[1-9]\d* of \d+ promising rows$/)
+      .waitFor({timeout: 60_000});
     await captureScreen(page, 'price-sheet-checking');
     await pressButton(page, 'Cancel');
   });

@@ -65,9 +65,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row',
-    borderTopWidth: 1,
-  },
+  bar: {flexDirection: 'row', borderTopWidth: 1},
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.small},
   iconFrame: {
     width: 54,

@@ -45,13 +45,17 @@ export function PurchaseTotals({
 
   return (
     <Row style={[styles.bar, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <AppText variant="captionStrong" color={tone}>  
+      <AppText variant="captionStrong" color={tone}>
         {totals
           ? `${formatMoney(totals.cost, currency)} cost`
           : 'Enter the quantity and cost'}
       </AppText>
       {totals && (
-        <AppText variant="captionStrong" color={tone} isFitted style={styles.profit}>
+        <AppText
+          variant="captionStrong"
+          color={tone}
+          isFitted
+          style={styles.profit}>
           {describeProfit()}
         </AppText>
       )}

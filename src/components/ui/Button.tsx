@@ -45,8 +45,8 @@ export function Button({
   isLoading,
 }: ButtonProps) {
   const colors = useColors();
-  // A large label needs the icon's width.
-  const isIconVisible = !useIsLargeText();
+  // A large label needs the icon's width, but a sign-in button must keep its logo.
+  const isIconVisible = !useIsLargeText() || variant === 'contrast';
   const {content, fill} = VARIANT_COLORS[variant];
 
   return (

@@ -8,6 +8,7 @@ import {BrandScreen} from '../../components/ui/screen/BrandScreen';
 import {TextButton} from '../../components/ui/TextButton';
 import {useConfig} from '../../context/config.context';
 import {usePlatform} from '../../context/platform.context';
+import {useIsLargeText} from '../../hooks/useFontScale';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import type {ApiClient} from '../../services/api/apiClient';
 import {hasErrorCode} from '../../services/api/apiError';
@@ -55,6 +56,7 @@ export function SignInScreen({
   const {authBrowser} = usePlatform();
   const {privacyPolicyUrl} = useConfig();
   const openLink = useOpenLink();
+  const isLargeText = useIsLargeText();
   const providers = useIdentityProviders(authClient);
   const [activeProvider, setActiveProvider] = useState<IdentityProvider>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -82,17 +84,20 @@ export function SignInScreen({
     }
   }
 
+  function renderIntroduction() {
+    if (errorMessage !== undefined) {
+      return <Notice tone="danger" text={errorMessage} />;
+    }
+    if (signOutReason) {
+      return <SignOutNotice reason={signOutReason} />;
+    }
+    // With large text, the features would push the buttons off the screen.
+    return isLargeText ? null : <FeatureList features={FEATURES} />;
+  }
+
   return (
     <BrandScreen tagline={TAGLINE}>
-      {errorMessage === undefined && !signOutReason && (
-        <FeatureList features={FEATURES} />
-      )}
-      {errorMessage !== undefined && (
-        <Notice tone="danger" text={errorMessage} />
-      )}
-      {errorMessage === undefined && signOutReason && (
-        <SignOutNotice reason={signOutReason} />
-      )}
+      {renderIntroduction()}
       {providers.map(provider => {
         const {name, icon} = IDENTITY_PROVIDERS[provider];
         const isActive = provider === activeProvider;

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsTextLong} from '../../../hooks/useFontScale';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
 import {AppText} from '../AppText';
@@ -7,6 +8,9 @@ import {Placeholder} from '../feedback/Placeholder';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
+
+/** Figures with more characters in all get smaller fonts, to fit a small phone. */
+const MAX_FULL_SIZE_LENGTH = 20;
 
 interface HeaderFigure {
   label: string;
@@ -24,16 +28,23 @@ interface HeaderFiguresProps {
   others?: HeaderFigure[];
 }
 
-/** A header's large figure, and smaller ones that wrap below it if they must. */
+/** A header's large figure, with smaller ones at the trailing edge. */
 export function HeaderFigures({main, others = []}: HeaderFiguresProps) {
+  const valuesText = [main, ...others].map(({value}) => value).join('');
+  const isCompact = useIsTextLong(valuesText, MAX_FULL_SIZE_LENGTH);
   return (
     <Row gap={spacing.gutter} align="flex-end" style={styles.row}>
-      <MainFigure {...main} />
+      <View style={styles.shrinkable}>
+        <MainFigure {...main} variant={isCompact ? 'headline' : 'display'} />
+      </View>
       <Row gap={spacing.gutter} style={styles.others}>
         {others.map(({label, value}) => (
           <View key={label} accessible style={styles.otherFigure}>
             <AppText variant="label">{label}</AppText>
-            <FigureValue value={value} variant="title" />
+            <FigureValue
+              value={value}
+              variant={isCompact ? 'section' : 'title'}
+            />
           </View>
         ))}
       </Row>
@@ -41,14 +52,21 @@ export function HeaderFigures({main, others = []}: HeaderFiguresProps) {
   );
 }
 
-function MainFigure({label, value, onPress}: MainFigureProps) {
+function MainFigure({
+  label,
+  value,
+  variant,
+  onPress,
+}: MainFigureProps & FigureValueProps) {
   const content = (
     <>
       <Row gap={spacing.tiny}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" style={styles.shrinkable}>
+          {label}
+        </AppText>
         {onPress && <Icon name="chevron-down" size={13} />}
       </Row>
-      <FigureValue value={value} variant="display" />
+      <FigureValue value={value} variant={variant} />
     </>
   );
   return onPress ? (
@@ -60,7 +78,7 @@ function MainFigure({label, value, onPress}: MainFigureProps) {
 
 interface FigureValueProps {
   value: string | undefined;
-  variant: 'display' | 'title';
+  variant: 'display' | 'headline' | 'title' | 'section';
 }
 
 function FigureValue({value, variant}: FigureValueProps) {
@@ -80,11 +98,8 @@ function FigureValue({value, variant}: FigureValueProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.small,
-  },
+  row: {justifyContent: 'space-between'},
+  shrinkable: {flexShrink: 1},
   others: {paddingBottom: 2},
   otherFigure: {alignItems: 'flex-end', gap: 2},
   placeholder: {justifyContent: 'center'},

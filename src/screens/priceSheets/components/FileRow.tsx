@@ -14,7 +14,10 @@ interface FileRowProps {
 /** A row as it was read from the file, without a listing. */
 export function FileRow({row, currency}: FileRowProps) {
   const {error, unitCost} = row;
-  const divisionText = row.isCostPerCase && unitCost !== null && `${row.caseCost} / ${row.casePack} = ${unitCost}`;
+  const divisionText =
+    row.isCostPerCase &&
+    unitCost !== null &&
+    `${row.caseCost} / ${row.casePack} = ${unitCost}`;
   return (
     <ListRow
       icon={error ? 'alert-circle-outline' : 'barcode-outline'}
@@ -23,14 +26,18 @@ export function FileRow({row, currency}: FileRowProps) {
       maxTitleLines={2}
       subtitle={!error && formatRowCode(row)}
       detail={
-<>
-{divisionText && <AppText variant="caption" color="textMuted">{divisionText}</AppText>}
-{error && (
-          <AppText variant="caption" color="warning">
-            {describeRowError(error)}
-          </AppText>
-        )}
-</>
+        <>
+          {divisionText && (
+            <AppText variant="caption" color="textMuted">
+              {divisionText}
+            </AppText>
+          )}
+          {error && (
+            <AppText variant="caption" color="warning">
+              {describeRowError(error)}
+            </AppText>
+          )}
+        </>
       }>
       {unitCost !== null && (
         <TrailingFigure

@@ -17,7 +17,11 @@ export function SearchResultRow({verdict, onSelect}: SearchResultRowProps) {
   const {title, packSize, brand, category} = product;
   const isBrandInTitle = brand !== null && title.startsWith(brand);
   const lines = [
-    joinDetails([packSize !== null && `Pack of ${packSize}`, !isBrandInTitle && brand, category]),
+    joinDetails([
+      packSize !== null && `Pack of ${packSize}`,
+      !isBrandInTitle && brand,
+      category,
+    ]),
     describeRankAndPrice(product, verdict),
   ];
   return (

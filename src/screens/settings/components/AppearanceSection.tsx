@@ -2,6 +2,7 @@ import {SegmentedControl} from '../../../components/forms/SegmentedControl';
 import {ListRow} from '../../../components/ui/ListRow';
 import {useAppearance} from '../../../context/appearance.context';
 import {useShowError} from '../../../hooks/useShowError';
+import {useSettingIcon} from '../useSettingIcon';
 import {SettingsSection} from './SettingsSection';
 
 const THEME_OPTIONS = [
@@ -13,10 +14,11 @@ const THEME_OPTIONS = [
 export function AppearanceSection() {
   const {themeChoice, saveThemeChoice} = useAppearance();
   const showError = useShowError();
+  const icon = useSettingIcon('contrast-outline');
 
   return (
     <SettingsSection title="Appearance">
-      <ListRow icon="contrast-outline" title="Theme">
+      <ListRow icon={icon} title="Theme">
         <SegmentedControl
           label="Theme"
           isCompact

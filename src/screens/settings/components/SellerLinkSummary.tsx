@@ -5,6 +5,7 @@ import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
+import {useIsLargeText} from '../../../hooks/useFontScale';
 import {MARKETPLACES} from '../../../models/marketplace';
 import {useAppSelector} from '../../../store/hooks';
 import {selectAccount} from '../../../store/profile.slice';
@@ -21,15 +22,18 @@ interface SellerLinkSummaryProps {
 /** The header's content: the state of the seller link, and who is signed in. */
 export function SellerLinkSummary({onLink, onManage}: SellerLinkSummaryProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const {email, sellerLink} = useAppSelector(selectAccount);
   const {status, marketplaceId} = sellerLink;
   const isUnlinked = status === 'unlinked';
 
   return (
     <Row gap={spacing.gap}>
-      <View style={[styles.icon, {backgroundColor: colors.surfaceRaised}]}>
-        <Icon name={status === 'linked' ? 'link' : 'unlink'} size={24} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.icon, {backgroundColor: colors.surfaceRaised}]}>
+          <Icon name={status === 'linked' ? 'link' : 'unlink'} size={24} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="control">
           {isUnlinked

@@ -3,6 +3,7 @@ import {Chevron, type IconName} from '../../../components/ui/Icon';
 import {ListRow} from '../../../components/ui/ListRow';
 import {Row} from '../../../components/ui/Row';
 import type {Tone} from '../../../theme/colors';
+import {useSettingIcon} from '../useSettingIcon';
 
 interface SettingLinkProps {
   label: string;
@@ -15,9 +16,15 @@ interface SettingLinkProps {
 }
 
 /** A row that summarizes a setting and opens its editor. */
-export function SettingLink({label, valueText, ...rowProps}: SettingLinkProps) {
+export function SettingLink({
+  label,
+  icon,
+  valueText,
+  ...rowProps
+}: SettingLinkProps) {
+  const visibleIcon = useSettingIcon(icon);
   return (
-    <ListRow title={label} maxTitleLines={2} {...rowProps}>
+    <ListRow title={label} icon={visibleIcon} maxTitleLines={2} {...rowProps}>
       <Row>
         <AppText variant="caption" color="textMuted">
           {valueText}

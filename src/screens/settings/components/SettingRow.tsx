@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import * as v from 'valibot';
 
 import {FieldError} from '../../../components/forms/Field';
@@ -12,12 +12,13 @@ import {
 } from '../../../components/ui/SummaryRow';
 import {useShowToast} from '../../../context/toast.context';
 import {useChangeEffect} from '../../../hooks/useChangeEffect';
+import {useFontScale} from '../../../hooks/useFontScale';
 import {useForm} from '../../../hooks/useForm';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {spacing} from '../../../theme/layout';
-import {MAX_FONT_SCALE} from '../../../theme/typography';
 import type {FieldSchema} from '../../../validations/fields.validation';
+import {useSettingIcon} from '../useSettingIcon';
 
 const INPUT_TYPES = {
   decimal: {keyboardType: 'decimal-pad', width: 92},
@@ -41,6 +42,7 @@ interface SettingRowProps<Value> extends Pick<
 /** One setting, which is saved when its field loses focus. */
 export function SettingRow<Value>({
   label,
+  icon,
   value,
   schema,
   formatValue,
@@ -50,7 +52,8 @@ export function SettingRow<Value>({
   ...rowProps
 }: SettingRowProps<Value>) {
   const {keyboardType, width} = INPUT_TYPES[inputType];
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
+  const visibleIcon = useSettingIcon(icon);
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const form = useForm({
@@ -82,8 +85,12 @@ export function SettingRow<Value>({
 
   return (
     <CardRow style={styles.row}>
-      <SummaryRow title={label} maxTitleLines={2} {...rowProps}>
-        <View style={{width: width * Math.min(fontScale, MAX_FONT_SCALE)}}>
+      <SummaryRow
+        title={label}
+        icon={visibleIcon}
+        maxTitleLines={2}
+        {...rowProps}>
+        <View style={{width: width * fontScale}}>
           <TextField
             {...fieldProps}
             label={label}

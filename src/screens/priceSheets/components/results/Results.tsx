@@ -54,13 +54,15 @@ export function Results({priceSheet}: {priceSheet: PriceSheet}) {
       headerContent={
         <ResultTotals rowCount={priceSheet.rowCount} results={results} />
       }
-      footer={ hasRows &&
-        <Button
-          label="Export"
-          icon="share-outline"
-          isWide
-          onPress={() => setModal({name: 'export'})}
-        />
+      footer={
+        hasRows && (
+          <Button
+            label="Export"
+            icon="share-outline"
+            isWide
+            onPress={() => setModal({name: 'export'})}
+          />
+        )
       }>
       <ScreenList
         isGrouped
