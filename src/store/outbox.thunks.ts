@@ -15,6 +15,7 @@ import {
 } from '../models/sync/serverClock';
 import {SINGLETON_ID} from '../services/storage/userStorage';
 import type {ErrorCode} from '../types/api';
+import {getUptimeMs} from '../utils/uptime';
 import {
   outboxEntriesAdded,
   outboxEntriesRemoved,
@@ -48,6 +49,7 @@ export function enqueueMutations(
       const entries = mutations.map<OutboxEntry>((mutation, index) => ({
         sequence: firstSequence + index,
         createdAtMs: estimateServerTimeMs(state),
+        uptimeMs: getUptimeMs(),
         stamp:
           stamp ?? createWriteStamp(state, listWrittenRecords(state, mutation)),
         mutation,
@@ -91,8 +93,10 @@ export function saveClockOffset(clockOffsetMs: number): AppThunk {
       if (offsetChangeMs === 0) {
         return;
       }
-      const serverTimeMs = Date.now() + clockOffsetMs;
-      const entries = correctEntryTimes(outbox, offsetChangeMs, serverTimeMs);
+      const entries = correctEntryTimes(outbox, offsetChangeMs, {
+        serverTimeMs: Date.now() + clockOffsetMs,
+        uptimeMs: getUptimeMs(),
+      });
       await storage.writeCollections({
         outbox: indexBySequence(entries),
         serverState: {[SINGLETON_ID]: {...records.serverState, clockOffsetMs}},

@@ -4,6 +4,8 @@ import {FakeErrorResponse} from '../testing/fakeApi';
 import {listSentWrites} from '../testing/fakeRecordRoutes';
 import {startSyncedStore} from '../testing/testSession';
 
+const HOUR_MS = 60 * 60 * 1000;
+
 async function startWithItem(item = buildItem()) {
   const session = await startSyncedStore({lists: [buildList()], items: [item]});
 
@@ -73,6 +75,21 @@ describe('after the clock is changed offline', () => {
     expect(sentTimes).toEqual([
       '2027-01-09T10:00:00.000Z',
       '2027-01-09T10:30:00.000Z',
+    ]);
+  });
+
+  it('keeps the time of an edit made hours before the clock was set back', async () => {
+    const {store, server, engine, setServerState} = await startWithItem();
+    jest.setSystemTime(new Date('2027-01-09T08:00Z'));
+    await store.dispatch(updateItem('item-1', {quantity: 5}));
+    jest.advanceTimersByTime(4 * HOUR_MS);
+    jest.setSystemTime(new Date('2027-01-09T11:00Z'));
+    setServerState('2027-01-09T12:00:00.000Z');
+
+    await engine.syncAll();
+
+    expect(listSentWrites(server)).toMatchObject([
+      {body: {updatedAt: '2027-01-09T08:00:00.000Z'}},
     ]);
   });
 

@@ -52,6 +52,8 @@ export interface OutboxEntry {
   sequence: number;
   /** The server's time of the edit, by the phone's clock and its stored offset. */
   createdAtMs: number;
+  /** `getUptimeMs` at the edit. Absent from an entry that version 2.0 or earlier stored. */
+  uptimeMs?: number;
   stamp: WriteStamp;
   mutation: Mutation;
   /** Set when the server refused the entry. Only the user can send it again. */

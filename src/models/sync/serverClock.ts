@@ -3,8 +3,8 @@ import {clamp} from 'es-toolkit';
 
 import type {OutboxEntry} from './outbox';
 
-/** A smaller change of the offset is drift or network delay, not a changed clock. */
-const MIN_CLOCK_CHANGE_MS = 5000;
+/** The error that drift and network delay can cause. A larger change of the offset is a changed clock. */
+const MAX_CLOCK_ERROR_MS = 5000;
 
 export interface Timestamped {
   updatedAt: string;
@@ -52,20 +52,22 @@ export function calculateWriteTimestamp(
  * Restamps the `entries` that were made after the phone's clock was changed. The
  * moment of that change is unknown, so an entry has two possible times: its own,
  * and that plus `offsetChangeMs`. It takes the latest that is not after the next
- * entry or `serverTimeMs`, so the entries keep their order.
+ * entry, and that leaves room for the uptime that has passed since the edit.
  */
 export function correctEntryTimes(
   entries: OutboxEntry[],
   offsetChangeMs: number,
-  serverTimeMs: number,
+  now: {serverTimeMs: number; uptimeMs: number},
 ): OutboxEntry[] {
-  if (Math.abs(offsetChangeMs) < MIN_CLOCK_CHANGE_MS) {
+  if (Math.abs(offsetChangeMs) < MAX_CLOCK_ERROR_MS) {
     return entries;
   }
   const correctedEntries = [];
-  let maxTimeMs = serverTimeMs;
+  let nextTimeMs = now.serverTimeMs;
   for (const entry of [...entries].reverse()) {
-    const {createdAtMs} = entry;
+    const {createdAtMs, uptimeMs = now.uptimeMs} = entry;
+    const minAgeMs = now.uptimeMs - uptimeMs - MAX_CLOCK_ERROR_MS;
+    const maxTimeMs = Math.min(nextTimeMs, now.serverTimeMs - minAgeMs);
     const possibleTimesMs = [createdAtMs, createdAtMs + offsetChangeMs].filter(
       possibleTimeMs => possibleTimeMs <= maxTimeMs,
     );
@@ -74,7 +76,7 @@ export function correctEntryTimes(
     correctedEntries.push(
       timeMs === createdAtMs ? entry : restampEntry(entry, timeMs),
     );
-    maxTimeMs = timeMs;
+    nextTimeMs = timeMs;
   }
   return correctedEntries.reverse();
 }
