@@ -3,11 +3,10 @@ from uuid import UUID
 import structlog
 from sqlalchemy import delete
 
-from aisleworth.accounts.models import AccountDeletionRecord
 from aisleworth.accounts.schemas import Account
-from aisleworth.auth.models import IdentityProvider, UserRecord
+from aisleworth.auth.models import AccountDeletionRecord, IdentityProvider, UserRecord
 from aisleworth.auth.providers import OidcClientsByProvider
-from aisleworth.auth.users import lock_user
+from aisleworth.auth.users import is_user_deleted, lock_user
 from aisleworth.core.context import AppContext
 from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.core.encryption import hash_token
@@ -42,7 +41,7 @@ async def delete_account(context: AppContext, *, user: UserRecord) -> None:
 
 async def is_account_deleted(context: AppContext, *, user_id: UUID) -> bool:
     async with context.autocommit_database() as session:
-        return await session.get(AccountDeletionRecord, hash_token(str(user_id))) is not None
+        return await is_user_deleted(session, user_id=user_id)
 
 
 async def revoke_apple_token(

@@ -99,6 +99,7 @@ async def _issue_authorization_code(
     async with context.database.begin() as session:
         user = await upsert_user(
             session,
+            context.settings.encryption_secret,
             issuer=client.issuer_url,
             subject=claims.subject,
             email=claims.email,

@@ -29,6 +29,17 @@ class UserRecord(Base):
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
+class AccountDeletionRecord(Base):
+    """Records that a user deleted their account, so that their phones can erase its data.
+
+    A missing user is no such proof: restoring a backup also removes the users created since.
+    """
+
+    __tablename__ = "account_deletions"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)
+
+
 class AuthorizationRequestRecord(Base):
     """A browser that was sent to an identity provider and has not returned yet."""
 

@@ -7,7 +7,7 @@ from aisleworth.auth.dependencies import CurrentUser
 from aisleworth.core.context import Context
 from aisleworth.replication import batches, recovery
 from aisleworth.replication.schemas import SyncState, UploadedRecords, WriteBatch, WrittenRecords
-from aisleworth.sync.restores import RESTORE_ID_CHECK, load_restore_id
+from aisleworth.sync.restores import RESTORE_ID_CHECK, get_restore_id
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -15,7 +15,7 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 @router.get("/state")
 async def get_sync_state(context: Context, _user: CurrentUser) -> SyncState:
     """Get the server's time, with which a client stamps its writes, and the restore id."""
-    return SyncState(restore_id=await load_restore_id(context), server_time=datetime.now(UTC))
+    return SyncState(restore_id=await get_restore_id(context), server_time=datetime.now(UTC))
 
 
 @router.post("/writes", dependencies=[RESTORE_ID_CHECK])

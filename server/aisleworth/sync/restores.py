@@ -4,6 +4,7 @@ from typing import Annotated
 
 from fastapi import Depends, Query
 from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from aisleworth.auth.dependencies import CurrentUser
 from aisleworth.core.context import AppContext, Context
@@ -22,17 +23,21 @@ RestoreIdParameter = Annotated[
 ]
 
 
-async def load_restore_id(context: AppContext) -> int:
+async def load_restore_id(session: AsyncSession) -> int:
     """Return the id of the latest restore, or 0 if the database was never restored."""
+    return await session.scalar(select(func.max(RestoreRecord.id))) or 0
+
+
+async def get_restore_id(context: AppContext) -> int:
     async with context.autocommit_database() as session:
-        return await session.scalar(select(func.max(RestoreRecord.id))) or 0
+        return await load_restore_id(session)
 
 
 async def check_restore_id(
     context: Context, _user: CurrentUser, restore_id: RestoreIdParameter = None
 ) -> None:
     """Refuse an outdated `restore_id`, so that no restored record replaces the client's copy."""
-    if restore_id is not None and restore_id != await load_restore_id(context):
+    if restore_id is not None and restore_id != await get_restore_id(context):
         raise DatabaseRestoredError(
             "The database was restored. Send the stored records to POST /sync/records"
         )

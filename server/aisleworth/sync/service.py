@@ -14,6 +14,7 @@ from aisleworth.core.database.notifications import Topic, publish_change
 from aisleworth.sync.clamping import TIMESTAMP_RESOLUTION, clamp_write_time
 from aisleworth.sync.errors import RecordLimitError
 from aisleworth.sync.models import SyncedRecord
+from aisleworth.sync.restores import load_restore_id
 from aisleworth.sync.schemas import Write
 from aisleworth.sync.versions import build_version
 
@@ -74,7 +75,12 @@ async def begin_write(context: AppContext, user_id: UUID) -> AsyncIterator[Write
     """Open a transaction under the user's row lock. On commit, publish the changed topics."""
     async with context.database.begin() as session:
         # The lock makes revisions commit in order, so a pull cannot skip one.
-        transaction = WriteTransaction(session, await lock_user(session, user_id=user_id))
+        user = await lock_user(session, user_id=user_id)
+        if user.last_revision == 0:
+            # Phones may hold revisions of this account from before a restore removed it. The
+            # restore id exceeds them all.
+            user.last_revision = await load_restore_id(session)
+        transaction = WriteTransaction(session, user)
         yield transaction
         for model in transaction.inserted_models:
             await _check_record_count(session, model, user_id)
