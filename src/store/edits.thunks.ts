@@ -2,6 +2,7 @@
 import {chunk} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 
+import {getExportedValues} from '../models/buyLists/exportStatus';
 import {
   buildExportSnapshot,
   type EditableItemFields,
@@ -102,6 +103,13 @@ export function recordExport(items: BuyItem[]): AppThunk {
         itemBatch.map(item => [item.id, buildExportSnapshot(item)]),
       ),
     })),
+  );
+}
+
+/** Records that the user removed the exported rows of `items`, as an export of 0 units. */
+export function recordRowRemoval(items: BuyItem[]): AppThunk {
+  return recordExport(
+    items.map(item => ({...item, ...getExportedValues(item), quantity: 0})),
   );
 }
 

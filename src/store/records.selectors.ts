@@ -2,6 +2,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupBy, orderBy} from 'es-toolkit';
 
+import {getExportedValues, isRemovedSinceExport} from '../models/buyLists/exportStatus';
 import {applyWrites} from '../models/sync/applyWrites';
 import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
 import {selectAppliedEntries} from './outbox.slice';
@@ -58,15 +59,30 @@ export function selectIsItemSynced(state: RootState, itemId: string): boolean {
   return !(itemId in selectChangedRecords(state).items);
 }
 
-/** The undeleted items, in no particular order. */
-export const selectItems = createSelector(
+const selectItemRecords = createSelector(
   [selectServerItems, selectChangedRecords],
   (serverItems, changed) =>
     Object.values(serverItems)
       .filter(item => !(item.id in changed.items))
-      .concat(Object.values(changed.items))
-      .filter(item => !item.deleted),
+      .concat(Object.values(changed.items)),
 );
+
+/** The undeleted items, in no particular order. */
+export const selectItems = createSelector(selectItemRecords, items =>
+  items.filter(item => !item.deleted),
+);
+
+const selectRemovedItemsByListId = createSelector(selectItemRecords, items =>
+  groupBy(
+    items.filter(isRemovedSinceExport),
+    item => getExportedValues(item).listId,
+  ),
+);
+
+/** Returns the items that left a list after their export from it. Compare with `shallowEqual`. */
+export function selectRemovedItems(state: RootState, listId: string): BuyItem[] {
+  return selectRemovedItemsByListId(state)[listId] ?? NO_ITEMS;
+}
 
 const selectItemsByListId = createSelector(selectItems, items =>
   groupBy(items, item => item.listId),

@@ -70,7 +70,7 @@ class ExportSnapshot(ApiModel):
     """An item's values in its latest export."""
 
     list_id: UUID
-    quantity: Quantity
+    quantity: UnitCount = Field(description="0 once the user has removed the exported row")
     buy_cost: MoneyInput
     fulfillment_channel: FulfillmentChannel
 

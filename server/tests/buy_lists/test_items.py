@@ -209,10 +209,11 @@ async def test_export_marks_only_the_given_items(client, item, create_item):
     assert exported_at_by_id == {item["id"]: LATER, other_item["id"]: None}
 
 
-async def test_export_stores_the_values_that_the_client_exported(client, item):
+@pytest.mark.parametrize("quantity", [2, 0])
+async def test_export_stores_the_values_that_the_client_exported(client, item, quantity):
     snapshot = {
         "listId": item["listId"],
-        "quantity": 2,
+        "quantity": quantity,
         "buyCost": "9.00",
         "fulfillmentChannel": "amazon",
     }

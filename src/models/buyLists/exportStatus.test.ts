@@ -1,7 +1,7 @@
 import {buildItem} from '../../testing/factories';
 import {buildExportedItem} from '../../testing/purchaseFactories';
 import type {BuyItem} from '../../types/api';
-import {groupByExportStatus, listChangedFields} from './exportStatus';
+import {groupByExportStatus, isRemovedSinceExport, listChangedFields} from './exportStatus';
 
 it('counts an item that was never exported as new', () => {
   expect(groupByExportStatus([buildItem()]).newItems).toHaveLength(1);
@@ -35,3 +35,20 @@ it('lists each field that changed since the export', () => {
 
   expect(listChangedFields(item)).toEqual(['quantity', 'buyCost']);
 });
+
+it.each<[boolean, string, BuyItem]>([
+  [false, 'is unchanged', buildExportedItem()],
+  [false, 'was deleted before any export', buildItem({deleted: true})],
+  [true, 'was deleted', buildExportedItem({deleted: true})],
+  [true, 'was moved', {...buildExportedItem(), listId: 'list-2'}],
+  [
+    true,
+    'was deleted and has no snapshot',
+    {...buildExportedItem({deleted: true}), exportSnapshot: null},
+  ],
+])(
+  'isRemovedSinceExport is %s for an item that %s',
+  (expected, _description, item) => {
+    expect(isRemovedSinceExport(item)).toBe(expected);
+  },
+);

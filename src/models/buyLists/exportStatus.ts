@@ -1,6 +1,6 @@
 import {groupBy} from 'es-toolkit';
 
-import type {BuyItem} from '../../types/api';
+import type {BuyItem, ExportSnapshot} from '../../types/api';
 
 /** The fields whose change makes an exported row wrong in a shipment tool. */
 const TRACKED_FIELDS = ['quantity', 'buyCost', 'fulfillmentChannel'] as const;
@@ -33,6 +33,23 @@ export function wasExportedFromAnotherList({
   exportSnapshot,
 }: BuyItem): boolean {
   return exportSnapshot !== null && exportSnapshot.listId !== listId;
+}
+
+/** Returns the values of the item's exported row, or its own if those are unknown. */
+export function getExportedValues(item: BuyItem): ExportSnapshot {
+  return item.exportSnapshot ?? item;
+}
+
+/**
+ * Returns whether `item` was deleted or moved out of the list that it was exported
+ * from, and the user has not yet removed its row from their shipment tool.
+ */
+export function isRemovedSinceExport(item: BuyItem): boolean {
+  return (
+    item.exportedAt !== null &&
+    getExportedValues(item).quantity > 0 &&
+    (item.deleted || wasExportedFromAnotherList(item))
+  );
 }
 
 type ExportStatus = 'new' | 'changed' | 'exported';

@@ -30,7 +30,7 @@ export function ListDetailScreen({
   const dispatch = useAppDispatch();
   const showError = useShowError();
   const list = useAppSelector(state => selectListRecord(state, listId));
-  const {items, totals} = useListItems(listId);
+  const {items, removedItems, totals} = useListItems(listId);
   const search = useHeaderSearch('Search this list');
   const [bottomSheet, setBottomSheet] = useState<OpenBottomSheet | null>(null);
 
@@ -65,7 +65,7 @@ export function ListDetailScreen({
         )
       }
       footer={
-        hasItems && (
+        (hasItems || removedItems.length > 0) && (
           <FooterButtons
             list={list}
             onScan={scanIntoList}

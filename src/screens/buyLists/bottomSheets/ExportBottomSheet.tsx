@@ -28,7 +28,7 @@ import type {BuyItem, BuyList} from '../../../types/api';
 import {formatCount, formatNumber} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
 import {useListItems} from '../useListItems';
-import {ChangedItems} from './ChangedItems';
+import {ChangedItems, RemovedItems} from './ChangedItems';
 
 const FORMAT_OPTIONS = [
   {value: 'standard', label: 'Standard CSV'},
@@ -57,8 +57,9 @@ export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
   const dispatch = useAppDispatch();
   const savePreferences = useSavePreferences();
   const {exportFormat} = useAppSelector(selectPreferences);
+  const {items: currentItems, removedItems} = useListItems(list.id);
   // A snapshot, so that exactly the values in the file are recorded as exported.
-  const [items] = useState(useListItems(list.id).items);
+  const [items] = useState(currentItems);
   const {newItems, changedItems} = groupByExportStatus(items);
   const [scope, setScope] = useState<ExportScope>(
     changedItems.length > 0 ? 'newAndChanged' : 'new',
@@ -130,6 +131,7 @@ export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
           onChange={setScope}
         />
       )}
+      <RemovedItems items={removedItems} currency={list.currency} />
       <ChangedItems items={changedItems} currency={list.currency} />
     </BottomSheet>
   );

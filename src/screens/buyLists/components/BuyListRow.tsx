@@ -34,7 +34,7 @@ interface BuyListRowProps {
 export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
   const navigation = useRootNavigation();
   const archiveAction = useArchiveAction(list);
-  const {items, totals} = useListItems(list.id);
+  const {items, removedItems, totals} = useListItems(list.id);
   const {itemCount, cost, profit, missingProfitCount} = totals;
   const profitText = profit
     ? `${formatSignedMoney(profit, list.currency)} proj.`
@@ -68,7 +68,7 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         subtitle={<ListSubtitle list={list} totals={totals} />}
         detail={
           <>
-            <ListStatus listId={list.id} items={items} />
+            <ListStatus listId={list.id} items={items} removedCount={removedItems.length} />
             {profit && missingProfitCount > 0 && (
               <AppText variant="footnote" color="textMuted">
                 {`Profit leaves out ${formatCount(missingProfitCount, 'item')}`}
@@ -109,14 +109,15 @@ function ListSubtitle({list, totals}: {list: BuyList; totals: Totals}) {
 interface ListStatusProps {
   listId: string;
   items: readonly BuyItem[];
+  removedCount: number;
 }
 
-function ListStatus({listId, items}: ListStatusProps) {
+function ListStatus({listId, items, removedCount}: ListStatusProps) {
   const isTripList = useCurrentTrip()?.listId === listId;
-  if (items.length === 0 && !isTripList) {
+  if (items.length === 0 && removedCount === 0 && !isTripList) {
     return null;
   }
-  const {text, color} = isTripList ? TRIP_STATUS : describeExportStatus(items);
+  const {text, color} = isTripList ? TRIP_STATUS : describeExportStatus(items, removedCount);
   return (
     <AppText variant="footnoteStrong" color={color}>
       {text}
@@ -124,20 +125,21 @@ function ListStatus({listId, items}: ListStatusProps) {
   );
 }
 
-function describeExportStatus(items: readonly BuyItem[]): {
+function describeExportStatus(items: readonly BuyItem[], removedCount: number): {
   text: string;
   color: ColorName;
 } {
   const {newItems, changedItems, exportedItems} = groupByExportStatus(items);
-  if (newItems.length === items.length) {
+  if (removedCount === 0 && newItems.length === items.length) {
     return {text: 'Not exported', color: 'textMuted'};
   }
-  if (exportedItems.length === items.length) {
+  if (removedCount === 0 && exportedItems.length === items.length) {
     return {text: 'Exported', color: 'success'};
   }
   const counts = [
     newItems.length > 0 && `${formatNumber(newItems.length)} new`,
     changedItems.length > 0 && `${formatNumber(changedItems.length)} changed`,
+    removedCount > 0 && `${formatNumber(removedCount)} removed`,
   ];
   return {
     text: `${counts.filter(Boolean).join(', ')} since export`,
