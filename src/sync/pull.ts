@@ -3,6 +3,9 @@ import {selectRestoreId} from '../store/records.selectors';
 import {type PagedCollection, pullSettled} from '../store/records.slice';
 import {saveCursor, saveServerRecords} from '../store/records.thunks';
 import type {AppThunk} from '../store/store';
+import type {BuyItemPage, BuyListPage} from '../types/api';
+
+type Page = BuyListPage | BuyItemPage;
 
 export function pullAccount(): AppThunk {
   return async (dispatch, _getState, {apiClient}) => {
@@ -41,22 +44,39 @@ export function pullBuyLists(): AppThunk {
  */
 function pullCollection(collection: PagedCollection): AppThunk {
   return async (dispatch, getState, {apiClient}) => {
-    let hasMore = true;
-    while (hasMore) {
-      const cursor = getState().records.cursors[collection];
-      const after = cursor?.revision ?? 0;
-      const page = await apiClient.get(`/${collection}`, {
+    function fetchPage(after: number) {
+      return apiClient.get(`/${collection}`, {
         query: {after, restoreId: selectRestoreId(getState())},
       });
-      const records = 'lists' in page ? page.lists : page.items;
-      hasMore = page.hasMore;
+    }
+
+    async function savePage(page: Page): Promise<void> {
+      const cursor = getState().records.cursors[collection];
       await dispatch(saveServerRecords(page));
       await dispatch(
         saveCursor(collection, {
-          revision: records.at(-1)?.revision ?? after,
-          hasReachedEnd: cursor?.hasReachedEnd || !hasMore,
+          revision: Math.max(getLastRevision(page), cursor?.revision ?? 0),
+          hasReachedEnd: cursor?.hasReachedEnd || !page.hasMore,
         }),
       );
     }
+
+    let page = await fetchPage(
+      getState().records.cursors[collection]?.revision ?? 0,
+    );
+    while (page.hasMore) {
+      // The server builds the next page while the phone stores this one.
+      [page] = await Promise.all([
+        fetchPage(getLastRevision(page)),
+        savePage(page),
+      ]);
+    }
+    await savePage(page);
   };
+}
+
+/** Returns the highest revision in `page`, or 0 if it is empty. */
+function getLastRevision(page: Page): number {
+  const records = 'lists' in page ? page.lists : page.items;
+  return records.at(-1)?.revision ?? 0;
 }

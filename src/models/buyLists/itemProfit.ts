@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type {BuyItem} from '../../types/api';
 import {calculateFees} from '../pricing/fees';
-import {calculateProfit} from '../pricing/profit';
+import {calculateNetProceeds} from '../pricing/profit';
 import {sumUnitCosts} from '../pricing/unitCosts';
 
 export type ProfitInputs = Pick<
@@ -35,5 +35,5 @@ export function calculateItemProfit({
     return null;
   }
   const sale = {sellPrice, totalFees: fees.total, totalUnitCosts};
-  return calculateProfit(sale, new Big(buyCost)).profitPerUnit;
+  return calculateNetProceeds(sale).minus(buyCost);
 }

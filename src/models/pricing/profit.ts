@@ -67,7 +67,8 @@ export function calculatePercent(part: Big, whole: Big): Big | null {
   return whole.eq(0) ? null : part.times(100).div(whole);
 }
 
-function calculateNetProceeds({
+/** Returns what one unit earns before its buy cost. */
+export function calculateNetProceeds({
   sellPrice,
   totalFees,
   totalUnitCosts,

@@ -48,7 +48,9 @@ export function calculateExactBuyCost(
   shelfPrice: Big,
   adjustment: CostAdjustment,
 ): Big {
-  return shelfPrice.times(calculateMultiplier(adjustment));
+  return isCostAdjusted(adjustment)
+    ? shelfPrice.times(calculateMultiplier(adjustment))
+    : shelfPrice;
 }
 
 /**

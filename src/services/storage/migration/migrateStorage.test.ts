@@ -18,7 +18,17 @@ it("replaces only its own user's version 1 keys", async () => {
     'v1:user-2:outbox:1',
     'v2:user-1:cursors:items',
     'v2:user-1:migration:completed',
+    'v2:user-1:migration:sourceRemoved',
   ]);
+});
+
+it('lists the keys only at the first launch', async () => {
+  const storage = createFakeStorage();
+  await migrateStorage(storage, 'user-1');
+
+  await migrateStorage(storage, 'user-1');
+
+  expect(storage.getAllKeys).toHaveBeenCalledTimes(1);
 });
 
 it('completes when repeated after a failed write', async () => {

@@ -25,18 +25,23 @@ export async function migrateStorage(
 ): Promise<void> {
   const sourcePrefix = getUserKeyPrefix(userId, 1);
   const targetPrefix = getUserKeyPrefix(userId, 2);
-  const markerKey = `${targetPrefix}migration:completed`;
-  const allKeys = await storage.getAllKeys();
-  const sourceKeys = allKeys.filter(key => key.startsWith(sourcePrefix));
-  if (sourceKeys.length === 0) {
+  const writtenMarkerKey = `${targetPrefix}migration:completed`;
+  const removedMarkerKey = `${targetPrefix}migration:sourceRemoved`;
+  const markers = await storage.getMany([writtenMarkerKey, removedMarkerKey]);
+  // Listing the keys of a large account would delay every launch.
+  if (markers[removedMarkerKey]) {
     return;
   }
 
-  if (!allKeys.includes(markerKey)) {
+  const allKeys = await storage.getAllKeys();
+  const sourceKeys = allKeys.filter(key => key.startsWith(sourcePrefix));
+  if (sourceKeys.length > 0 && !markers[writtenMarkerKey]) {
     await writeConvertedValues(storage, sourceKeys, sourcePrefix, targetPrefix);
-    await storage.setMany({[markerKey]: 'true'});
+    await storage.setMany({[writtenMarkerKey]: 'true'});
   }
   await storage.removeMany(sourceKeys);
+  // A full disk must not keep the app from opening.
+  await storage.setMany({[removedMarkerKey]: 'true'}).catch(() => {});
 }
 
 async function writeConvertedValues(
