@@ -1,6 +1,6 @@
 import type {Condition} from '../types/api';
-import type {ExportFormat} from './buyLists/buyListExport';
 
+export type ExportFormat = 'standard' | 'inventoryLab';
 export type SourcingType = 'clearance' | 'usedBooks' | 'wholesale';
 
 /** Choices that this phone remembers. They are not synced. */

@@ -1,10 +1,7 @@
-import Papa from 'papaparse';
-
 import {buildItem, buildList} from '../../testing/factories';
 import type {BuyItem} from '../../types/api';
 import {
   type AnnualPurchases,
-  buildPurchasesFile,
   buildSpendingReport,
   findClosestScope,
   type ReportScope,
@@ -22,10 +19,6 @@ function buildPurchases(items: Partial<BuyItem>[]): AnnualPurchases {
 
 function listCosts(groups: SpendingGroup[]): [string, string][] {
   return groups.map(group => [group.name, group.totals.cost.toFixed(2)]);
-}
-
-function parseRows(content: string) {
-  return Papa.parse<Record<string, string>>(content, {header: true}).data;
 }
 
 describe('splitByScope', () => {
@@ -154,47 +147,3 @@ describe('buildSpendingReport', () => {
   });
 });
 
-describe('buildPurchasesFile', () => {
-  it('names the file after the year and the currency', () => {
-    expect(buildPurchasesFile(buildPurchases([{}])).name).toBe(
-      'purchases-2027-usd-2027-01-08-094100.csv',
-    );
-  });
-
-  it("writes each row's total cost and currency", () => {
-    const {content} = buildPurchasesFile(
-      buildPurchases([{quantity: 3, buyCost: '1299.90'}]),
-    );
-
-    expect(parseRows(content)).toMatchObject([
-      {
-        Quantity: '3',
-        Cost: '1299.90',
-        'Total Cost': '3899.70',
-        Currency: 'USD',
-      },
-    ]);
-  });
-
-  it('writes the oldest purchase first', () => {
-    const {content} = buildPurchasesFile(
-      buildPurchases([
-        {purchaseDate: '2027-11-02'},
-        {purchaseDate: '2027-02-11'},
-      ]),
-    );
-
-    expect(parseRows(content).map(row => row['Purchase Date'])).toEqual([
-      '2027-02-11',
-      '2027-11-02',
-    ]);
-  });
-
-  it('writes a supplier that looks like a formula as text', () => {
-    const {content} = buildPurchasesFile(
-      buildPurchases([{supplier: '=SUM(1,2)'}]),
-    );
-
-    expect(parseRows(content)).toMatchObject([{Supplier: "'=SUM(1,2)"}]);
-  });
-});

@@ -1,15 +1,9 @@
-import type Big from 'big.js';
 import dayjs from 'dayjs';
-import {groupBy, orderBy, sortBy} from 'es-toolkit';
+import {groupBy, orderBy} from 'es-toolkit';
 
-import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, BuyList, Currency} from '../../types/api';
 import {groupByText} from '../../utils/collections';
-import {buildCsvFile, type CsvColumn} from '../../utils/csv';
 import {CURRENCIES} from '../marketplace';
-import {serializeMoney} from '../pricing/money';
-import {STANDARD_COLUMNS} from './buyListExport';
-import {addLineCosts} from './purchaseCost';
 import {getSupplierKey} from './supplier';
 import {calculateTotals, type Totals} from './totals';
 
@@ -94,28 +88,6 @@ export function buildSpendingReport(
     months: groupByMonth(purchases),
     suppliers: groupBySupplier(purchases.items),
   };
-}
-
-export function formatExportTitle({year, currency}: ReportScope): string {
-  return `Purchases ${year} ${currency}`;
-}
-
-/** Builds the standard export with each row's total, the oldest purchase first. */
-export function buildPurchasesFile(purchases: AnnualPurchases): CsvFile {
-  const columns: CsvColumn<BuyItem & {lineCost: Big}>[] = [
-    ...STANDARD_COLUMNS,
-    {
-      header: 'Total Cost',
-      getValue: item => serializeMoney(item.lineCost),
-    },
-    {header: 'Currency', getValue: () => purchases.currency},
-  ];
-  const sortedItems = sortBy(purchases.items, ['purchaseDate']);
-  return buildCsvFile(
-    formatExportTitle(purchases),
-    columns,
-    addLineCosts(sortedItems),
-  );
 }
 
 function groupByMonth({year, items}: AnnualPurchases): SpendingGroup[] {

@@ -11,16 +11,16 @@ import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {
   buildBuyListFiles,
-  type ExportFormat,
   hasEscapedSku,
   hasNoListPrice,
   INVENTORY_LAB_ROWS_PER_FILE,
-} from '../../../models/buyLists/buyListExport';
+} from '../../../components/export/buyListExport';
 import {
   groupByExportStatus,
   wasExportedFromAnotherList,
 } from '../../../models/buyLists/exportStatus';
 import {sortItems} from '../../../models/buyLists/itemOrder';
+import type {ExportFormat} from '../../../models/preferences';
 import {recordExport} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectPreferences} from '../../../store/profile.slice';

@@ -13,7 +13,7 @@ import {SummaryRow} from '../../../components/ui/SummaryRow';
 import {useSession} from '../../../context/session.context';
 import {useToday} from '../../../hooks/useToday';
 import {getDateRange, listYears} from '../../../models/sales/periods';
-import {buildSalesFile} from '../../../models/sales/salesExport';
+import {buildSalesFile} from '../../../components/export/salesExport';
 import type {SalesResults} from '../../../models/sales/salesOverview';
 import {getEntriesQuery} from '../../../services/sales.service';
 import {useAppSelector} from '../../../store/hooks';

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
+import type {ExportFormat} from '../../models/preferences';
 import {buildItem} from '../../testing/factories';
 import {
   buildBuyListFiles,
-  type ExportFormat,
   hasNoListPrice,
 } from './buyListExport';
 

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Currency, LedgerEntry} from '../../types/api';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
-import {serializeMoney} from '../pricing/money';
+import {serializeMoney} from '../../models/pricing/money';
 
 interface SalesExport {
   title: string;

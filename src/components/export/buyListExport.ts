@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import {chunk, partition} from 'es-toolkit';
 
+import type {ExportFormat} from '../../models/preferences';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
 import {
@@ -9,10 +10,8 @@ import {
   needsFormulaEscape,
 } from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
-import {CONDITION_LABELS} from '../product/condition';
-import {calculateItemProfit} from './itemProfit';
-
-export type ExportFormat = 'standard' | 'inventoryLab';
+import {CONDITION_LABELS} from '../../models/product/condition';
+import {calculateItemProfit} from '../../models/buyLists/itemProfit';
 
 export const INVENTORY_LAB_ROWS_PER_FILE = 200;
 
