@@ -11,13 +11,12 @@ import type {
   Offer,
   Product,
   ProductDetail,
-  RankHistory,
   Restriction,
   SellerLink,
-  SessionTokens,
   UnitCosts,
   UserParameters,
 } from '../types/api';
+import {createFactory} from './createFactory';
 
 export const TEST_UPC = '036000291452';
 export const TEST_GTIN = '00036000291452';
@@ -25,23 +24,6 @@ const TEST_ASIN = 'B0TEST0001';
 export const SECOND_UPC = '050000463916';
 export const UNKNOWN_UPC = '012345678905';
 const EARLIER_TIMESTAMP = '2027-01-02T10:00:00.000Z';
-const TOKEN_LIFETIME_SECONDS = 900;
-
-function createFactory<Value>(getDefaults: () => Value) {
-  return (overrides: Partial<Value> = {}): Value => ({
-    ...getDefaults(),
-    ...overrides,
-  });
-}
-
-export function buildTokens(
-  userId = 'user-1',
-  refreshToken = 'refresh-1',
-): SessionTokens {
-  const exp = Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SECONDS;
-  const payload = btoa(JSON.stringify({sub: userId, exp}));
-  return {accessToken: `header.${payload}.${refreshToken}`, refreshToken};
-}
 
 export const buildSellerLink = createFactory<SellerLink>(() => ({
   status: 'linked',
@@ -212,23 +194,6 @@ export const buildRestriction = createFactory<Restriction>(() => ({
   checkedAt: new Date().toISOString(),
   sellerLinkStatus: 'linked',
   failure: null,
-}));
-
-export const buildRankHistory = createFactory<RankHistory>(() => ({
-  asin: TEST_ASIN,
-  currency: 'USD',
-  startDate: '2026-10-11',
-  endDate: '2027-01-08',
-  dayCount: 0,
-  spanDays: 0,
-  averageRank: null,
-  minRank: null,
-  maxRank: null,
-  priceDayCount: 0,
-  averagePrice: null,
-  minPrice: null,
-  maxPrice: null,
-  snapshots: [],
 }));
 
 export const buildList = createFactory<BuyList>(() => ({

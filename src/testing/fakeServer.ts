@@ -5,22 +5,24 @@ import type {
   ProductDetail,
   Restriction,
   SellerLink,
+  SessionTokens,
   UserParameters,
 } from '../types/api';
 import {
   buildAccount,
   buildParameters,
   buildProductDetail,
-  buildRankHistory,
   buildRestriction,
   buildSellerLink,
-  buildTokens,
   CANADIAN_SELLER,
   UNLINKED_SELLER,
 } from './factories';
 import {type FakeApi, FakeErrorResponse, installFakeApi} from './fakeApi';
 import {addRecordHandlers} from './fakeRecordRoutes';
+import {buildRankHistory} from './researchFactories';
 import {buildFirstImport, setSalesHandlers} from './salesFactories';
+
+const TOKEN_LIFETIME_SECONDS = 900;
 
 export interface ServerData {
   account: Account;
@@ -32,6 +34,15 @@ export interface ServerData {
 }
 
 export type FakeServer = ReturnType<typeof installFakeServer>;
+
+export function buildTokens(
+  userId = 'user-1',
+  refreshToken = 'refresh-1',
+): SessionTokens {
+  const exp = Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SECONDS;
+  const payload = btoa(JSON.stringify({sub: userId, exp}));
+  return {accessToken: `header.${payload}.${refreshToken}`, refreshToken};
+}
 
 /** Installs a fake API that answers from `data`. */
 export function installFakeServer(overrides: Partial<ServerData> = {}) {

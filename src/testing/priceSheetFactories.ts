@@ -13,6 +13,7 @@ import type {
   RowMatch,
   RowResult,
 } from '../types/api';
+import {createFactory} from './createFactory';
 import {
   buildParameters,
   buildProductDetail,
@@ -28,10 +29,7 @@ export const COLUMN_MAPPING: ColumnMapping = {
   decimalSeparator: null,
 };
 
-export function buildPriceSheet(
-  overrides: Partial<PriceSheet> = {},
-): PriceSheet {
-  return {
+export const buildPriceSheet = createFactory<PriceSheet>(() => ({
     id: 'price-sheet-1',
     fileName: 'acme.csv',
     supplier: null,
@@ -55,9 +53,7 @@ export function buildPriceSheet(
     isRetrying: false,
     createdAt: '2027-01-02T12:00:00.000Z',
     startedAt: '2027-01-02T12:00:00.000Z',
-    ...overrides,
-  };
-}
+}));
 
 /** A preview of the columns of `buildPriceSheet`. */
 export function buildPreview(

@@ -1,17 +1,14 @@
-import {pick} from 'es-toolkit';
-
 import {NO_COST_ADJUSTMENT} from '../models/pricing/shelfPrice';
+import {buildExportSnapshot} from '../models/sync/outbox';
 import type {BuyItem, CostBasis} from '../types/api';
+import {createFactory} from './createFactory';
 import {buildItem} from './factories';
 
-export function buildCostBasis(overrides: Partial<CostBasis> = {}): CostBasis {
-  return {
+export const buildCostBasis = createFactory<CostBasis>(() => ({
     ...NO_COST_ADJUSTMENT,
     shelfPrice: '10.00',
     leftoverUnitCount: 0,
-    ...overrides,
-  };
-}
+}));
 
 /** Builds an item that has not changed since its export. */
 export function buildExportedItem(overrides: Partial<BuyItem> = {}): BuyItem {
@@ -19,11 +16,6 @@ export function buildExportedItem(overrides: Partial<BuyItem> = {}): BuyItem {
   return {
     ...item,
     exportedAt: '2027-01-03T10:00:00.000Z',
-    exportSnapshot: pick(item, [
-      'listId',
-      'quantity',
-      'buyCost',
-      'fulfillmentChannel',
-    ]),
+    exportSnapshot: buildExportSnapshot(item),
   };
 }

@@ -10,9 +10,10 @@ import {Modal} from 'react-native';
 import {App} from '../App';
 import type {Platform} from '../platform/platform';
 import {USER_ID_KEY} from '../services/storage/storageKeys';
-import {buildTokens, TEST_UPC} from './factories';
+import {TEST_UPC} from './factories';
 import {createFakePlatform, type FakePlatform} from './fakePlatform';
 import {
+  buildTokens,
   type FakeServer,
   installFakeServer,
   type ServerData,

@@ -6,7 +6,24 @@ import type {
   RankHistory,
   RankSnapshot,
 } from '../types/api';
-import {buildRankHistory} from './factories';
+import {createFactory} from './createFactory';
+
+export const buildRankHistory = createFactory<RankHistory>(() => ({
+  asin: TEST_ASIN,
+  currency: 'USD',
+  startDate: '2026-10-11',
+  endDate: '2027-01-08',
+  dayCount: 0,
+  spanDays: 0,
+  averageRank: null,
+  minRank: null,
+  maxRank: null,
+  priceDayCount: 0,
+  averagePrice: null,
+  minPrice: null,
+  maxPrice: null,
+  snapshots: [],
+}));
 
 /**
  * Builds a history with one entry of `days` a day, ending on 2027-01-08. A null
@@ -41,10 +58,7 @@ export function buildFlatHistory(
   );
 }
 
-export function buildEbayListing(
-  overrides?: Partial<EbayListing>,
-): EbayListing {
-  return {
+export const buildEbayListing = createFactory<EbayListing>(() => ({
     id: 'v1|1|0',
     title: 'Tiles 60 pc, sealed',
     imageUrl: null,
@@ -53,14 +67,9 @@ export function buildEbayListing(
     shippingCost: '0.00',
     totalPrice: '19.50',
     soldQuantity: null,
-    ...overrides,
-  };
-}
+}));
 
-export function buildEbaySummary(
-  overrides?: Partial<EbaySummary>,
-): EbaySummary {
-  return {
+export const buildEbaySummary = createFactory<EbaySummary>(() => ({
     matchType: 'barcode',
     currency: 'USD',
     listingCount: 34,
@@ -70,6 +79,4 @@ export function buildEbaySummary(
     highPrice: '44.00',
     cheapestListings: [buildEbayListing()],
     soldListingsUrl: 'https://www.ebay.com/sch/i.html?LH_Sold=1',
-    ...overrides,
-  };
-}
+}));

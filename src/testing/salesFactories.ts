@@ -6,6 +6,7 @@ import type {
   SalesSummary,
   SkuSales,
 } from '../types/api';
+import {createFactory} from './createFactory';
 import {buildItem} from './factories';
 import type {FakeApi} from './fakeApi';
 
@@ -39,10 +40,7 @@ export function buildFirstImport(
   });
 }
 
-export function buildProductSales(
-  overrides: Partial<ProductSales> = {},
-): ProductSales {
-  return {
+export const buildProductSales = createFactory<ProductSales>(() => ({
     asin,
     title,
     inStockCount: 4,
@@ -54,15 +52,10 @@ export function buildProductSales(
     recentSoldCount: 30,
     recentProfitPerUnit: '6.72',
     recentBuyCostPerUnit: '10.00',
-    ...overrides,
-  };
-}
+}));
 
 /** Builds the summary of 2 units of the default item, whose projection is 7.00 each. */
-export function buildSalesSummary(
-  overrides: Partial<SalesSummary> = {},
-): SalesSummary {
-  return {
+export const buildSalesSummary = createFactory<SalesSummary>(() => ({
     importStatus: 'completed',
     currency: 'USD',
     unitCount: 2,
@@ -85,12 +78,9 @@ export function buildSalesSummary(
     days: [{date: '2027-01-05', profit: '12.60'}],
     purchases: [{itemId, unitCount: 2, profit: '12.60'}],
     skus: [],
-    ...overrides,
-  };
-}
+}));
 
-export function buildSkuSales(overrides: Partial<SkuSales> = {}): SkuSales {
-  return {
+export const buildSkuSales = createFactory<SkuSales>(() => ({
     sku: 'KITE-1',
     asin: 'B0TEST0009',
     title: 'Box Kite',
@@ -99,14 +89,9 @@ export function buildSkuSales(overrides: Partial<SkuSales> = {}): SkuSales {
     netProceeds: '30.00',
     unitCost: null,
     profit: null,
-    ...overrides,
-  };
-}
+}));
 
-export function buildLedgerEntry(
-  overrides: Partial<LedgerEntry> = {},
-): LedgerEntry {
-  return {
+export const buildLedgerEntry = createFactory<LedgerEntry>(() => ({
     date: '2027-01-05',
     kind: 'sale',
     orderId: '111-1',
@@ -120,9 +105,7 @@ export function buildLedgerEntry(
     buyCost: '10.00',
     ownCosts: '2.00',
     profit: '7.00',
-    ...overrides,
-  };
-}
+}));
 
 export interface SalesData extends Partial<ProductSalesList> {
   salesImport?: SalesImport;

@@ -5,9 +5,8 @@ import {createSessionStore} from '../services/auth/sessionStore';
 import {createUserStorage} from '../services/storage/userStorage';
 import {loadStore} from '../sync/loadStore';
 import {createSyncEngine} from '../sync/syncEngine';
-import {buildTokens} from './factories';
 import {createFakePlatform} from './fakePlatform';
-import {installFakeServer, type ServerData} from './fakeServer';
+import {buildTokens, installFakeServer, type ServerData} from './fakeServer';
 
 const API_URL = 'https://api.test';
 

@@ -1,9 +1,7 @@
 import type {TripSettings} from '../models/scans/trip';
+import {createFactory} from './createFactory';
 
-export function buildTripSettings(
-  overrides: Partial<TripSettings> = {},
-): TripSettings {
-  return {
+export const buildTripSettings = createFactory<TripSettings>(() => ({
     storeName: 'Northgate Mart',
     listId: 'list-1',
     discountPercent: '50',
@@ -11,6 +9,4 @@ export function buildTripSettings(
     salesTaxPercent: '8.25',
     condition: null,
     flatPrice: null,
-    ...overrides,
-  };
-}
+}));

@@ -1,5 +1,5 @@
 import {buildItem, buildList, buildParameters} from '../../testing/factories';
-import {NO_COST_ADJUSTMENT} from '../pricing/shelfPrice';
+import {buildCostBasis} from '../../testing/purchaseFactories';
 import {applyWrites} from './applyWrites';
 import type {Mutation} from './outbox';
 
@@ -32,15 +32,9 @@ it('changes only the named category limits', () => {
 });
 
 it('clears the cost basis when the buy cost is written alone', () => {
-  const costBasis = {
-    ...NO_COST_ADJUSTMENT,
-    shelfPrice: '10.00',
-    leftoverUnitCount: 0,
-  };
-
   const {items} = applyMutation(
     {type: 'updateItem', itemId: 'item-1', changes: {buyCost: '7.00'}},
-    buildItem({costBasis}),
+    buildItem({costBasis: buildCostBasis()}),
   );
 
   expect(items['item-1'].costBasis).toBeNull();

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {buildTokens} from '../../testing/factories';
+import {buildTokens} from '../../testing/fakeServer';
 import {createFakePlatform} from '../../testing/fakePlatform';
 import {pressControl, renderApp} from '../../testing/renderApp';
 import {signIn} from '../../testing/userFlows';

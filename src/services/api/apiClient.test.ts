@@ -1,11 +1,8 @@
 import {onlineManager} from '@tanstack/react-query';
 
-import {buildTokens} from '../../testing/factories';
-import {FakeErrorResponse} from '../../testing/fakeApi';
+import {FakeErrorResponse, FakeProxyResponse, RATE_LIMITED, UNAUTHORIZED} from '../../testing/fakeApi';
+import {buildTokens} from '../../testing/fakeServer';
 import {startTestSession} from '../../testing/testSession';
-
-const UNAUTHORIZED = new FakeErrorResponse(401, 'unauthorized');
-const RATE_LIMITED = new FakeErrorResponse(429, 'rate_limited');
 
 async function startWithRejectedToken() {
   const session = await startTestSession();
@@ -164,7 +161,7 @@ it('treats an error response that is not from the server as offline', async () =
   const {apiClient, server} = await startTestSession();
   server.setHandler(
     'GET /account',
-    () => new FakeErrorResponse(403, undefined),
+    () => new FakeProxyResponse(403),
   );
 
   await expect(apiClient.get('/account')).rejects.toMatchObject({

@@ -7,14 +7,13 @@ import {
   touchChart,
 } from '../../../testing/charts';
 import {setOnline} from '../../../testing/deviceEvents';
-import {buildRankHistory} from '../../../testing/factories';
 import {type FakeServer, installFakeServer} from '../../../testing/fakeServer';
 import {
   advanceTime,
   getBottomSheet,
   pressControl,
 } from '../../../testing/renderApp';
-import {
+import {buildRankHistory, 
   buildDailyHistory,
   buildFlatHistory,
 } from '../../../testing/researchFactories';

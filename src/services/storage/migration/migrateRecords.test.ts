@@ -25,7 +25,6 @@ function runStep(migrateValue: MigrationStep, value: object) {
     settings: {
       marketplaceId: 'ATVPDKIKX0DER',
       salesTaxPercent: '0',
-      bookCondition: 'new',
     },
   });
 }
