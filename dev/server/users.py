@@ -12,7 +12,12 @@ from dev.server.credentials import AMAZON_REFRESH_TOKEN_PREFIX, generate_seller_
 async def upsert_dev_user(context: AppContext, *, issuer: str, email: str) -> UUID:
     async with context.database.begin() as session:
         user = await upsert_user(
-            session, context.settings.encryption_secret, issuer=issuer, subject=email, email=email, is_email_verified=True
+            session,
+            context.settings.encryption_secret,
+            issuer=issuer,
+            subject=email,
+            email=email,
+            is_email_verified=True,
         )
     return user.id
 

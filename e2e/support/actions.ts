@@ -5,7 +5,7 @@ import {expect, type Locator, type Page} from '@playwright/test';
 
 type Scope = Page | Locator;
 
-/** Skips the screens that stay mounted behind the current one. */
+/** Locates `text`, except on the screens that stay mounted behind the current one. */
 export function getVisibleText(scope: Scope, text: string | RegExp) {
   return scope.getByText(text, {exact: true}).filter({visible: true});
 }

@@ -138,7 +138,7 @@ async function runStep(
   }
 }
 
-/** The rounds upload every outbox, then add the missing profits, then pull the result. */
+/** Syncs each device three times: to send its outbox, add the missing profits, and pull the result. */
 async function syncWithoutFaults(devices: SimulatedDevice[]) {
   for (const {app, clockOffsetMs} of [...devices, ...devices, ...devices]) {
     app.storage.writeCountUntilCrash = Infinity;

@@ -12,7 +12,7 @@ import {type Colors, colorsByScheme, type ColorScheme} from '../theme/colors';
 import {usePlatform} from './platform.context';
 import {useRequiredContext} from './useRequiredContext';
 
-export type ThemeChoice = ColorScheme | 'system';
+type ThemeChoice = ColorScheme | 'system';
 
 interface Appearance {
   colors: Colors;

@@ -5,7 +5,7 @@ type AsyncResult<Value> =
   | {status: 'failed'; error: unknown; retryTask: () => void}
   | {status: 'loaded'; value: Value};
 
-/** Runs the memoized `task` on mount. For startup, before a query client exists. */
+/** Runs the memoized `task` on mount. It replaces `useQuery` at startup, before a query client exists. */
 export function useAsyncResult<Value>(
   task: () => Promise<Value>,
 ): AsyncResult<Value> {

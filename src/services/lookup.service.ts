@@ -31,7 +31,7 @@ export interface LookupResponse {
   hasLinkExpired?: boolean;
 }
 
-export interface MatchResponse extends LookupResponse {
+interface MatchResponse extends LookupResponse {
   matchesByCode: Partial<Record<string, Product[]>>;
 }
 

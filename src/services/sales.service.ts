@@ -40,7 +40,7 @@ export function getSummaryQuery(
   });
 }
 
-/** Fetches one month at a time, which is the most that the server returns. */
+/** Returns the query for the ledger entries of `dateRange`. The server returns at most a month per request. */
 export function getEntriesQuery(
   apiClient: ApiClient,
   dateRange: DateRange,

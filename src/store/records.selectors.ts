@@ -2,7 +2,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupBy, orderBy} from 'es-toolkit';
 
-import {getExportedValues, isRemovedSinceExport} from '../models/buyLists/exportStatus';
+import {
+  getExportedValues,
+  isRemovedSinceExport,
+} from '../models/buyLists/exportStatus';
 import {applyWrites} from '../models/sync/applyWrites';
 import type {BuyItem, BuyList, Currency, UserParameters} from '../types/api';
 import {selectAppliedEntries} from './outbox.slice';
@@ -80,7 +83,10 @@ const selectRemovedItemsByListId = createSelector(selectItemRecords, items =>
 );
 
 /** Returns the items that left a list after their export from it. Compare with `shallowEqual`. */
-export function selectRemovedItems(state: RootState, listId: string): BuyItem[] {
+export function selectRemovedItems(
+  state: RootState,
+  listId: string,
+): BuyItem[] {
   return selectRemovedItemsByListId(state)[listId] ?? NO_ITEMS;
 }
 

@@ -32,17 +32,11 @@ export function saveServerRecords(batch: RecordBatch): AppThunk {
           ? batch.parameters
           : undefined;
 
-      await storage.writeValues(
-        'lists',
-        keyBy(lists, list => list.id),
-      );
-      await storage.writeValues(
-        'items',
-        keyBy(items, item => item.id),
-      );
-      if (parameters) {
-        await storage.writeValues('parameters', {[SINGLETON_ID]: parameters});
-      }
+      await storage.writeCollections({
+        lists: keyBy(lists, list => list.id),
+        items: keyBy(items, item => item.id),
+        parameters: parameters ? {[SINGLETON_ID]: parameters} : {},
+      });
       dispatch(recordsReceived({lists, items, parameters}));
     });
 }

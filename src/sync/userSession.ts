@@ -48,7 +48,7 @@ export async function openUserSession({
     reportError,
   });
 
-  /** Returns the function that stops the tasks. */
+  /** Starts syncing and storing queries, and returns the function that stops both. */
   function startBackgroundTasks(): () => void {
     persister.restoreQueries().catch(reportError);
     const stopPersisting = persister.subscribeToResults(reportError);

@@ -5,4 +5,3 @@ export function createFactory<Value>(getDefaults: () => Value) {
     ...overrides,
   });
 }
-

@@ -20,7 +20,7 @@ import {createFactory} from './createFactory';
 
 export const TEST_UPC = '036000291452';
 export const TEST_GTIN = '00036000291452';
-const TEST_ASIN = 'B0TEST0001';
+export const TEST_ASIN = 'B0TEST0001';
 export const SECOND_UPC = '050000463916';
 export const UNKNOWN_UPC = '012345678905';
 const EARLIER_TIMESTAMP = '2027-01-02T10:00:00.000Z';

@@ -5,9 +5,9 @@ import {createFactory} from './createFactory';
 import {buildItem} from './factories';
 
 export const buildCostBasis = createFactory<CostBasis>(() => ({
-    ...NO_COST_ADJUSTMENT,
-    shelfPrice: '10.00',
-    leftoverUnitCount: 0,
+  ...NO_COST_ADJUSTMENT,
+  shelfPrice: '10.00',
+  leftoverUnitCount: 0,
 }));
 
 /** Builds an item that has not changed since its export. */

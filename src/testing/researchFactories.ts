@@ -7,6 +7,7 @@ import type {
   RankSnapshot,
 } from '../types/api';
 import {createFactory} from './createFactory';
+import {TEST_ASIN} from './factories';
 
 export const buildRankHistory = createFactory<RankHistory>(() => ({
   asin: TEST_ASIN,
@@ -59,24 +60,24 @@ export function buildFlatHistory(
 }
 
 export const buildEbayListing = createFactory<EbayListing>(() => ({
-    id: 'v1|1|0',
-    title: 'Tiles 60 pc, sealed',
-    imageUrl: null,
-    url: 'https://www.ebay.com/itm/1',
-    itemPrice: '19.50',
-    shippingCost: '0.00',
-    totalPrice: '19.50',
-    soldQuantity: null,
+  id: 'v1|1|0',
+  title: 'Tiles 60 pc, sealed',
+  imageUrl: null,
+  url: 'https://www.ebay.com/itm/1',
+  itemPrice: '19.50',
+  shippingCost: '0.00',
+  totalPrice: '19.50',
+  soldQuantity: null,
 }));
 
 export const buildEbaySummary = createFactory<EbaySummary>(() => ({
-    matchType: 'barcode',
-    currency: 'USD',
-    listingCount: 34,
-    sampledListingCount: 34,
-    lowPrice: '19.50',
-    medianPrice: '26.99',
-    highPrice: '44.00',
-    cheapestListings: [buildEbayListing()],
-    soldListingsUrl: 'https://www.ebay.com/sch/i.html?LH_Sold=1',
+  matchType: 'barcode',
+  currency: 'USD',
+  listingCount: 34,
+  sampledListingCount: 34,
+  lowPrice: '19.50',
+  medianPrice: '26.99',
+  highPrice: '44.00',
+  cheapestListings: [buildEbayListing()],
+  soldListingsUrl: 'https://www.ebay.com/sch/i.html?LH_Sold=1',
 }));

@@ -1,10 +1,10 @@
 // A calendar date is a "YYYY-MM-DD" string in the phone's time zone. It never
 // passes through UTC, which would move it by a day in the evening.
-import dayjs from 'dayjs';
+import dayjs, {type Dayjs} from 'dayjs';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
-export function toCalendarDate(date: Date): string {
+export function toCalendarDate(date: Date | Dayjs): string {
   return dayjs(date).format(CALENDAR_DATE_FORMAT);
 }
 

@@ -8,13 +8,12 @@ import {
   allowBlank,
   createTextSchema,
   MAX_MONEY,
-  moneySchema,
   priceSchema,
   quantitySchema,
   supplierSchema,
 } from './fields.validation';
-import {salesTaxSchema} from './parameters.validation';
-import {discountSchema, weightSchema} from './profit.validation';
+import {amountSchema} from './parameters.validation';
+import {discountFormSchema, weightSchema} from './profit.validation';
 
 const MAX_LIST_NAME_LENGTH = 60;
 const MAX_SKU_LENGTH = 40;
@@ -44,15 +43,13 @@ export const listFormSchema = v.object({name: listNameSchema});
 
 export const costAdjustmentSchema = v.object({
   unitsPerListing: v.number(),
-  discountPercent: discountSchema,
-  extraDiscountPercent: discountSchema,
-  salesTaxPercent: salesTaxSchema,
+  ...discountFormSchema.entries,
 });
 
 /** The fields that give a purchase's cost: its quantity and its `CostBasis`. */
 export const purchaseCostSchema = v.object({
   ...costAdjustmentSchema.entries,
-  shelfPrice: v.pipe(moneySchema, v.transform(serializeMoney)),
+  shelfPrice: amountSchema,
   leftoverUnitCount: v.number(),
   quantity: quantitySchema,
 });
@@ -73,7 +70,7 @@ export function createPurchaseFormSchema(maxPurchaseDate: string) {
       condition: v.picklist(CONDITIONS),
       fulfillmentChannel: v.picklist(['amazon', 'merchant']),
       weightLb: allowBlank(v.pipe(weightSchema, v.transform(String))),
-      postage: allowBlank(v.pipe(moneySchema, v.transform(serializeMoney))),
+      postage: allowBlank(amountSchema),
       purchaseDate: v.pipe(
         calendarDateSchema,
         v.maxValue(maxPurchaseDate, 'This date is in the future'),

@@ -25,7 +25,7 @@ export const weightSchema = v.pipe(
 );
 
 /** Reads a discount as a decimal string. Blank text is no discount. */
-export const discountSchema = v.pipe(
+const discountSchema = v.pipe(
   allowBlank(createPercentSchema(MAX_DISCOUNT_PERCENT, 2)),
   v.transform(percent => percent?.toString() ?? '0'),
 );

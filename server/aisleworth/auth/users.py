@@ -13,7 +13,13 @@ UUID_BYTE_COUNT = 16
 
 
 async def upsert_user(
-    session: AsyncSession, secret: SecretStr, *, issuer: str, subject: str, email: str, is_email_verified: bool
+    session: AsyncSession,
+    secret: SecretStr,
+    *,
+    issuer: str,
+    subject: str,
+    email: str,
+    is_email_verified: bool,
 ) -> UserRecord:
     """Find or create the user with this `issuer` and `subject`. `email` identifies nobody."""
     profile = {"email": email, "is_email_verified": is_email_verified}

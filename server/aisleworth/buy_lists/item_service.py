@@ -24,7 +24,7 @@ async def get_items(context: AppContext, *, user_id: UUID, after: int) -> BuyIte
 
 
 async def create_item(transaction: WriteTransaction, request: BuyItemCreate) -> BuyItemRecord:
-    # A deleted list is accepted: the app shows it again while it has an undeleted item.
+    """Create an item. Its list may be deleted: the app shows a list while it has an item."""
     await load_list(transaction, request.list_id)
     stamp = await transaction.create_stamp(request)
     item = await transaction.load_or_build_record(BuyItemRecord, request.id)
@@ -35,6 +35,7 @@ async def create_item(transaction: WriteTransaction, request: BuyItemCreate) -> 
 async def update_item(
     transaction: WriteTransaction, item_id: UUID, request: BuyItemUpdate
 ) -> BuyItemRecord:
+    """Merge the given fields. `buy_cost` also sets `cost_basis`, and `weight_lb` `unit_costs`."""
     item = await load_item(transaction, item_id)
     if request.list_id is not None:
         await _check_same_currency(transaction, item.list_id, request.list_id)

@@ -11,8 +11,10 @@ from aisleworth.sync.service import WriteTransaction, begin_write
 
 
 async def apply_writes(context: AppContext, *, user_id: UUID, batch: WriteBatch) -> WrittenRecords:
+    """Apply the writes of `batch` in one transaction, and return the records that they name."""
     async with begin_write(context, user_id) as transaction:
-        # One query loads the updated items, so that no write needs its own query and flush.
+        # One query loads the updated items, so that no write needs its own query and flush. The
+        # session holds records weakly, so `written_records` must refer to them.
         item_ids = [write.id for write in batch.writes if write.type == "updateItem"]
         transaction.written_records.update(await load_items(transaction, item_ids))
         for write in batch.writes:

@@ -42,6 +42,7 @@ def mark_database_restored(connection: Connection) -> None:
 async def merge_uploaded_records(
     context: AppContext, *, user_id: UUID, records: UploadedRecords
 ) -> None:
+    """Merge a phone's copy of `records` into the user's. Each field keeps its newer version."""
     async with begin_write(context, user_id) as transaction:
         for buy_list in records.lists:
             await _merge_record(transaction, BuyListRecord, buy_list)

@@ -2,10 +2,7 @@ import Papa from 'papaparse';
 
 import type {ExportFormat} from '../../models/preferences';
 import {buildItem} from '../../testing/factories';
-import {
-  buildBuyListFiles,
-  hasNoListPrice,
-} from './buyListExport';
+import {buildBuyListFiles, hasNoListPrice} from './buyListExport';
 
 function exportLines(overrides: object, format: ExportFormat = 'standard') {
   return buildBuyListFiles(

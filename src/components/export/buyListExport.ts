@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import {chunk, partition} from 'es-toolkit';
 
+import {calculateItemProfit} from '../../models/buyLists/itemProfit';
 import type {ExportFormat} from '../../models/preferences';
+import {CONDITION_LABELS} from '../../models/product/condition';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
 import {
@@ -10,8 +12,6 @@ import {
   needsFormulaEscape,
 } from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
-import {CONDITION_LABELS} from '../../models/product/condition';
-import {calculateItemProfit} from '../../models/buyLists/itemProfit';
 
 export const INVENTORY_LAB_ROWS_PER_FILE = 200;
 

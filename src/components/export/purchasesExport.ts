@@ -2,7 +2,10 @@ import type Big from 'big.js';
 import {sortBy} from 'es-toolkit';
 
 import {addLineCosts} from '../../models/buyLists/purchaseCost';
-import type {AnnualPurchases, ReportScope} from '../../models/buyLists/spending';
+import type {
+  AnnualPurchases,
+  ReportScope,
+} from '../../models/buyLists/spending';
 import {serializeMoney} from '../../models/pricing/money';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem} from '../../types/api';
@@ -30,4 +33,3 @@ export function buildPurchasesFile(purchases: AnnualPurchases): CsvFile {
     addLineCosts(sortedItems),
   );
 }
-

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
+import {serializeMoney} from '../../models/pricing/money';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Currency, LedgerEntry} from '../../types/api';
 import {buildCsvFile, type CsvColumn} from '../../utils/csv';
-import {serializeMoney} from '../../models/pricing/money';
 
 interface SalesExport {
   title: string;

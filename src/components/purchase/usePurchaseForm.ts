@@ -5,12 +5,10 @@ import {useChangeEffect} from '../../hooks/useChangeEffect';
 import {type Form, useForm} from '../../hooks/useForm';
 import {useToday} from '../../hooks/useToday';
 import type {Purchase, SellingCosts} from '../../models/buyLists/buyItem';
-import type {
-  ShippingCosts,
-  ShippingInputs,
-} from '../../models/buyLists/itemShipping';
+import type {ShippingCosts} from '../../models/buyLists/itemShipping';
 import {buildPurchaseCost} from '../../models/buyLists/purchaseCost';
 import {calculateTotals} from '../../models/buyLists/totals';
+import type {ShippingInputs} from '../../models/pricing/unitCosts';
 import {createList} from '../../store/edits.thunks';
 import {useAppDispatch} from '../../store/hooks';
 import type {Condition, Currency, FeeEstimate} from '../../types/api';

@@ -87,7 +87,7 @@ function listEightDigitCandidates(
   return candidates;
 }
 
-/** The seventh digit of a UPC-E says where the UPC-A's zeros were removed. */
+/** Expands a UPC-E to its UPC-A. The seventh digit says where the zeros were removed. */
 function expandUpcE(code: string): string {
   const modeDigit = code.charAt(6);
   const checkDigit = code.charAt(7);

@@ -7,7 +7,7 @@ const CONFIRMATION_WINDOW_MS = 1000;
 /** A code counts as out of view once no frame has held it for this long. */
 const VISIBILITY_TIMEOUT_MS = 2500;
 
-export interface FrameFilter {
+interface FrameFilter {
   /**
    * Returns the GTIN-14 candidates of a newly confirmed code (none if it is
    * unreadable), or null if the frame confirms nothing new.

@@ -1,7 +1,11 @@
 import {buildItem} from '../../testing/factories';
 import {buildExportedItem} from '../../testing/purchaseFactories';
 import type {BuyItem} from '../../types/api';
-import {groupByExportStatus, isRemovedSinceExport, listChangedFields} from './exportStatus';
+import {
+  groupByExportStatus,
+  isRemovedSinceExport,
+  listChangedFields,
+} from './exportStatus';
 
 it('counts an item that was never exported as new', () => {
   expect(groupByExportStatus([buildItem()]).newItems).toHaveLength(1);

@@ -4,7 +4,8 @@ import {
   buildUnitCosts,
 } from '../../testing/factories';
 import type {BuyItem} from '../../types/api';
-import {type ShippingInputs, updateShippingCosts} from './itemShipping';
+import type {ShippingInputs} from '../pricing/unitCosts';
+import {updateShippingCosts} from './itemShipping';
 
 const PARAMETERS = buildParameters({
   prepCostPerUnit: '5.00',

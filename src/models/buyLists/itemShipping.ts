@@ -5,22 +5,16 @@ import type {
   UnitCosts,
   UserParameters,
 } from '../../types/api';
-import type {PurchaseInputs} from '../pricing/purchaseInputs';
 import {
   calculateInboundShipping,
   calculatePostage,
   calculateUnitCosts,
   listOmittedCosts,
+  type ShippingInputs,
 } from '../pricing/unitCosts';
 import type {SellingCosts} from './buyItem';
 
 export type ShippingCosts = Pick<SellingCosts, 'unitCosts' | 'weightLb'>;
-
-/** `weightLb` and `postage` are null unless the user has typed them. */
-export type ShippingInputs = Pick<
-  PurchaseInputs,
-  'fulfillmentChannel' | 'weightLb' | 'postage'
->;
 
 /** Calculates the unit costs of a new item from the current `parameters`. */
 export function calculateShippingCosts(

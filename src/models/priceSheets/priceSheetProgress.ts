@@ -1,7 +1,7 @@
 import type {PriceSheet} from '../../types/api';
 
 /** A lookup gets figures for every row, then checks for the promising ones. */
-export interface LookupProgress {
+interface LookupProgress {
   stage: 'figures' | 'checks';
   finishedRowCount: number;
   totalRowCount: number;

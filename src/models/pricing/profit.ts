@@ -4,7 +4,7 @@ import type {FeeEstimate, UserParameters} from '../../types/api';
 import {calculateFees} from './fees';
 import {CENT, HALF_CENT, roundDownToCent} from './money';
 
-export interface Sale {
+interface Sale {
   sellPrice: Big;
   totalFees: Big;
   /** The user's own costs, from `sumUnitCosts`. */

@@ -23,7 +23,9 @@ type PackagedProduct = Pick<
   Product,
   'weightLb' | 'storageRates' | 'placementFee'
 >;
-type ShippingInputs = Pick<
+
+/** `weightLb` and `postage` are null unless the user has typed them. */
+export type ShippingInputs = Pick<
   PurchaseInputs,
   'fulfillmentChannel' | 'weightLb' | 'postage'
 >;

@@ -6,7 +6,7 @@ export const LOW_SALES_RATIO = 0.5;
 const HIGH_SALES_RATIO = 1.05;
 const SIGNIFICANT_DIGITS = 2;
 
-export interface SalesRange {
+interface SalesRange {
   low: number;
   high: number;
 }

@@ -33,7 +33,7 @@ export function getDateRange(period: Period, today: string): DateRange {
   switch (period.type) {
     case 'days':
       return {
-        from: formatDay(dayjs(today).subtract(period.dayCount - 1, 'day')),
+        from: toCalendarDate(dayjs(today).subtract(period.dayCount - 1, 'day')),
         to: today,
       };
     case 'month':
@@ -54,8 +54,8 @@ export function splitDateRange(
 ): DateRange[] {
   return range(dayjs(to).diff(from, unit) + 1).map(index => {
     const start = dayjs(from).add(index, unit);
-    const end = formatDay(start.add(1, unit).subtract(1, 'day'));
-    return {from: formatDay(start), to: end < to ? end : to};
+    const end = toCalendarDate(start.add(1, unit).subtract(1, 'day'));
+    return {from: toCalendarDate(start), to: end < to ? end : to};
   });
 }
 
@@ -64,10 +64,9 @@ function getCalendarRange(
   unit: 'month' | 'year',
   today: string,
 ): DateRange {
-  const end = formatDay(day.endOf(unit));
-  return {from: formatDay(day.startOf(unit)), to: end < today ? end : today};
-}
-
-function formatDay(day: Dayjs): string {
-  return toCalendarDate(day.toDate());
+  const end = toCalendarDate(day.endOf(unit));
+  return {
+    from: toCalendarDate(day.startOf(unit)),
+    to: end < today ? end : today,
+  };
 }

@@ -43,7 +43,7 @@ export interface ProfitGroup extends SalesSource {
   comparison: ProfitComparison | null;
 }
 
-export interface ProfitBar extends DateRange {
+interface ProfitBar extends DateRange {
   profit: Big;
 }
 
@@ -113,7 +113,7 @@ function listEntries(
   return [...purchaseEntries, ...skuEntries];
 }
 
-/** The entry with the most units names the group. */
+/** Sums `entries` into a group, which takes its name from the entry with the most units. */
 function sumEntries(id: string, entries: ProfitEntry[]): ProfitGroup {
   const {asin, title, imageUrl, supplier} = entries.reduce((largest, entry) =>
     entry.unitCount > largest.unitCount ? entry : largest,

@@ -7,7 +7,7 @@ import {
 } from './outbox';
 import type {Timestamped} from './serverClock';
 
-export interface Records {
+interface Records {
   lists: Record<string, BuyList>;
   items: Record<string, BuyItem>;
   parameters: UserParameters;

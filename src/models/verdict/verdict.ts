@@ -31,7 +31,7 @@ export function evaluateVerdict(
 ): Verdict {
   const evaluation = evaluatePurchase(listing, inputs, context);
   const facts = {...context, listing, inputs, evaluation};
-  const {status, reasons} = selectStatus(facts);
+  const {status, reasons} = determineStatus(facts);
   return {
     ...facts,
     status,
@@ -42,7 +42,7 @@ export function evaluateVerdict(
 }
 
 /** Returns the first status that has a reason, or "buy" if none has. */
-function selectStatus(
+function determineStatus(
   facts: VerdictFacts,
 ): Pick<Verdict, 'status' | 'reasons'> {
   const unsellableReasons = listUnsellableReasons(facts);

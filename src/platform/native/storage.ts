@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {chunk} from 'es-toolkit';
 
 import type {KeyValueStorage} from '../platform';
 
@@ -11,30 +12,26 @@ const MAX_KEYS_PER_CALL = 999;
 // The package's default export is its legacy store.
 const database = createAsyncStorage('aisleworth');
 
-async function runInBatches<Value>(
-  values: Value[],
-  runBatch: (batch: Value[]) => Promise<void>,
-) {
-  for (let start = 0; start < values.length; start += MAX_KEYS_PER_CALL) {
-    await runBatch(values.slice(start, start + MAX_KEYS_PER_CALL));
-  }
-}
-
 export const storage: KeyValueStorage = {
   getAllKeys: () => database.getAllKeys(),
 
   async getMany(keys) {
     const valuesByKey: Record<string, string | null> = {};
-    await runInBatches(keys, async batch => {
+    for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) {
       Object.assign(valuesByKey, await database.getMany(batch));
-    });
+    }
     return valuesByKey;
   },
 
-  setMany: entries =>
-    runInBatches(Object.entries(entries), batch =>
-      database.setMany(Object.fromEntries(batch)),
-    ),
+  async setMany(entries) {
+    for (const batch of chunk(Object.entries(entries), MAX_KEYS_PER_CALL)) {
+      await database.setMany(Object.fromEntries(batch));
+    }
+  },
 
-  removeMany: keys => runInBatches(keys, batch => database.removeMany(batch)),
+  async removeMany(keys) {
+    for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) {
+      await database.removeMany(batch);
+    }
+  },
 };

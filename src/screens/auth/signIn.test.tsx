@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {buildTokens} from '../../testing/fakeServer';
 import {createFakePlatform} from '../../testing/fakePlatform';
+import {buildTokens} from '../../testing/fakeServer';
 import {pressControl, renderApp} from '../../testing/renderApp';
 import {signIn} from '../../testing/userFlows';
 

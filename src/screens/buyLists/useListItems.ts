@@ -3,7 +3,10 @@ import {shallowEqual} from 'react-redux';
 
 import {calculateTotals} from '../../models/buyLists/totals';
 import {useAppSelector} from '../../store/hooks';
-import {selectListItems, selectRemovedItems} from '../../store/records.selectors';
+import {
+  selectListItems,
+  selectRemovedItems,
+} from '../../store/records.selectors';
 
 export function useListItems(listId: string) {
   const items = useAppSelector(

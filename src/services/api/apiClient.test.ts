@@ -1,6 +1,11 @@
 import {onlineManager} from '@tanstack/react-query';
 
-import {FakeErrorResponse, FakeProxyResponse, RATE_LIMITED, UNAUTHORIZED} from '../../testing/fakeApi';
+import {
+  FakeErrorResponse,
+  FakeProxyResponse,
+  RATE_LIMITED,
+  UNAUTHORIZED,
+} from '../../testing/fakeApi';
 import {buildTokens} from '../../testing/fakeServer';
 import {startTestSession} from '../../testing/testSession';
 
@@ -159,10 +164,7 @@ describe('online state', () => {
 
 it('treats an error response that is not from the server as offline', async () => {
   const {apiClient, server} = await startTestSession();
-  server.setHandler(
-    'GET /account',
-    () => new FakeProxyResponse(403),
-  );
+  server.setHandler('GET /account', () => new FakeProxyResponse(403));
 
   await expect(apiClient.get('/account')).rejects.toMatchObject({
     code: 'offline',

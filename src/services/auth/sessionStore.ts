@@ -111,7 +111,7 @@ export function createSessionStore(
     return getCredentials(userId).tokens.accessToken;
   }
 
-  /** Concurrent callers share one request, because refresh tokens rotate. */
+  /** Replaces both tokens. Concurrent callers share one request, because refresh tokens rotate. */
   function refreshTokens(userId: string): Promise<void> {
     pendingRefresh ??= requestNewTokens(userId).finally(() => {
       pendingRefresh = null;

@@ -10,7 +10,7 @@ import type {ApiClient} from '../api/apiClient';
 import {getUserKeyPrefix, parseUserKey} from '../storage/storageKeys';
 import {SINGLETON_ID} from '../storage/userStorage';
 
-export interface StoredAccount {
+interface StoredAccount {
   /** Null for an account that was last stored by version 1 of the app. */
   identityProvider: IdentityProvider | null;
 }

@@ -1,14 +1,11 @@
 import type {Query, QueryClient} from '@tanstack/react-query';
-import {sortBy} from 'es-toolkit';
 
 import type {UserStorage} from './userStorage';
 
-/** Queries whose key starts with this are stored for offline use. */
+/** Queries whose key starts with this are stored for offline use, and never evicted. */
 export const PERSISTED_QUERY_ROOT = 'persisted';
 
-const MAX_PERSISTED_QUERIES = 200;
-
-/** Keeps the most recently fetched persisted queries in `storage`. */
+/** Keeps the latest result of each persisted query in `storage`. */
 export function createQueryPersister(
   queryClient: QueryClient,
   storage: UserStorage,
@@ -39,17 +36,11 @@ export function createQueryPersister(
   function storeQuery({queryHash, queryKey, state}: Query): Promise<void> {
     const updatedAtMs = state.dataUpdatedAt;
     storedTimesMs.set(queryHash, updatedAtMs);
-    const evictedHashes = sortBy([...storedTimesMs], [([, timeMs]) => timeMs])
-      .slice(0, -MAX_PERSISTED_QUERIES)
-      .map(([hash]) => hash);
-    evictedHashes.forEach(hash => storedTimesMs.delete(hash));
-
-    return storage.runExclusive(async () => {
-      await storage.writeValues('queryCache', {
+    return storage.runExclusive(() =>
+      storage.writeValues('queryCache', {
         [queryHash]: {queryKey, data: state.data, updatedAtMs},
-      });
-      await storage.removeValues('queryCache', evictedHashes);
-    });
+      }),
+    );
   }
 
   /** Stores each result from now on, and returns the unsubscribe function. */

@@ -156,7 +156,7 @@ export function createUserStorage(storage: KeyValueStorage, userId: string) {
     }
   }
 
-  /** The storage may be full, and the query cache is the only expendable data. */
+  /** Repeats a failed write after removing the query cache, in case the storage is full. */
   async function evictAndRetry(jsonByKey: Record<string, string>) {
     await storage.removeMany(await listKeys(buildKey('queryCache', '')));
     await storage.setMany(jsonByKey);

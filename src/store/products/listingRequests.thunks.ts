@@ -59,7 +59,7 @@ export function requestParts(
   };
 }
 
-/** The detail route answers the price, the offers, and the fees at Amazon's price. */
+/** Plans the requests for the price, offers and fees. The detail route has the fees only at Amazon's price. */
 function planPricingRequests(
   asin: string,
   options: ListingOptions,

@@ -1,9 +1,9 @@
-import {NO_COST_ADJUSTMENT} from '../../models/pricing/shelfPrice';
 import {
   buildProductDetail,
   buildPurchase,
   TEST_GTIN,
 } from '../../testing/factories';
+import {buildCostBasis} from '../../testing/purchaseFactories';
 import {startScanSession} from '../../testing/scanSession';
 import {startSyncedStore} from '../../testing/testSession';
 import {savePreferences} from '../profile.thunks';
@@ -64,12 +64,10 @@ it('gives the default book condition to a one-tap purchase that turns out to be 
 
 it("keeps a purchase's cost basis in its item", async () => {
   const {store} = await startScanSession();
-  const costBasis = {
-    ...NO_COST_ADJUSTMENT,
+  const costBasis = buildCostBasis({
     shelfPrice: '5.00',
     salesTaxPercent: '8.25',
-    leftoverUnitCount: 0,
-  };
+  });
 
   await recordPurchase(store, {buyCost: '5.41', costBasis});
   await jest.advanceTimersByTimeAsync(3000);

@@ -40,7 +40,7 @@ export interface ScanContext {
 
 export const NO_SCAN_CONTEXT: ScanContext = {tripId: null, inputs: {}};
 
-export interface RemovedScan {
+interface RemovedScan {
   scan: Scan;
   purchases: PendingPurchase[];
 }

@@ -43,7 +43,9 @@ export function ChangedItems({items, currency}: ChangedItemsProps) {
 export function RemovedItems({items, currency}: ChangedItemsProps) {
   const dispatch = useAppDispatch();
   const removal = useMutation({
-    mutationFn: () => dispatch(recordRowRemoval(items)),
+    // Only the items that the user saw. The next ones are then listed.
+    mutationFn: () =>
+      dispatch(recordRowRemoval(items.slice(0, MAX_LISTED_ITEMS))),
   });
   return (
     <ItemSection
@@ -70,7 +72,13 @@ interface ItemSectionProps extends PropsWithChildren {
   describeItem: (item: BuyItem) => string;
 }
 
-function ItemSection({title, advice, items, describeItem, children}: ItemSectionProps) {
+function ItemSection({
+  title,
+  advice,
+  items,
+  describeItem,
+  children,
+}: ItemSectionProps) {
   if (items.length === 0) {
     return null;
   }

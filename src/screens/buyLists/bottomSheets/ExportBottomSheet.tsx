@@ -2,6 +2,12 @@ import {compact} from 'es-toolkit';
 import {useState} from 'react';
 
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
+import {
+  buildBuyListFiles,
+  hasEscapedSku,
+  hasNoListPrice,
+  INVENTORY_LAB_ROWS_PER_FILE,
+} from '../../../components/export/buyListExport';
 import {ExportButtons} from '../../../components/export/ExportButtons';
 import {OptionList} from '../../../components/forms/OptionList';
 import {SegmentedControl} from '../../../components/forms/SegmentedControl';
@@ -9,12 +15,6 @@ import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurcha
 import {AppText} from '../../../components/ui/AppText';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
-import {
-  buildBuyListFiles,
-  hasEscapedSku,
-  hasNoListPrice,
-  INVENTORY_LAB_ROWS_PER_FILE,
-} from '../../../components/export/buyListExport';
 import {
   groupByExportStatus,
   wasExportedFromAnotherList,

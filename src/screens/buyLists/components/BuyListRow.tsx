@@ -68,7 +68,11 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         subtitle={<ListSubtitle list={list} totals={totals} />}
         detail={
           <>
-            <ListStatus listId={list.id} items={items} removedCount={removedItems.length} />
+            <ListStatus
+              listId={list.id}
+              items={items}
+              removedCount={removedItems.length}
+            />
             {profit && missingProfitCount > 0 && (
               <AppText variant="footnote" color="textMuted">
                 {`Profit leaves out ${formatCount(missingProfitCount, 'item')}`}
@@ -117,7 +121,9 @@ function ListStatus({listId, items, removedCount}: ListStatusProps) {
   if (items.length === 0 && removedCount === 0 && !isTripList) {
     return null;
   }
-  const {text, color} = isTripList ? TRIP_STATUS : describeExportStatus(items, removedCount);
+  const {text, color} = isTripList
+    ? TRIP_STATUS
+    : describeExportStatus(items, removedCount);
   return (
     <AppText variant="footnoteStrong" color={color}>
       {text}
@@ -125,7 +131,10 @@ function ListStatus({listId, items, removedCount}: ListStatusProps) {
   );
 }
 
-function describeExportStatus(items: readonly BuyItem[], removedCount: number): {
+function describeExportStatus(
+  items: readonly BuyItem[],
+  removedCount: number,
+): {
   text: string;
   color: ColorName;
 } {

@@ -13,9 +13,10 @@ import {
   getBottomSheet,
   pressControl,
 } from '../../../testing/renderApp';
-import {buildRankHistory, 
+import {
   buildDailyHistory,
   buildFlatHistory,
+  buildRankHistory,
 } from '../../../testing/researchFactories';
 import {renderProductDetail} from '../../../testing/userFlows';
 import type {RankHistory} from '../../../types/api';

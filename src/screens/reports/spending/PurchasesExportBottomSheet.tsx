@@ -1,13 +1,19 @@
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {useBottomSheetControls} from '../../../components/bottomSheet/BottomSheetModal';
 import {ExportButtons} from '../../../components/export/ExportButtons';
-import {buildPurchasesFile, formatExportTitle} from '../../../components/export/purchasesExport';
+import {
+  buildPurchasesFile,
+  formatExportTitle,
+} from '../../../components/export/purchasesExport';
 import {PendingPurchasesNotice} from '../../../components/purchase/PendingPurchasesNotice';
 import {AppText} from '../../../components/ui/AppText';
 import {Card} from '../../../components/ui/Card';
 import {Notice} from '../../../components/ui/feedback/Notice';
 import {SummaryRow} from '../../../components/ui/SummaryRow';
-import type {ReportScope, SpendingReport} from '../../../models/buyLists/spending';
+import type {
+  ReportScope,
+  SpendingReport,
+} from '../../../models/buyLists/spending';
 import {formatMoney} from '../../../models/pricing/money';
 import {formatCount} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';

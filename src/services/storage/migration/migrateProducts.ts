@@ -68,7 +68,7 @@ export function convertProducts(
   );
 }
 
-/** A `receivedAtMs` of 0 makes the answer stale, so that its next use requests the new fields. */
+/** Creates an answer that is already stale, so that its next use requests the new fields. */
 function createStaleAnswer<Value>(
   value: Value,
   fetchedAt: string,
@@ -91,7 +91,7 @@ function convertCatalog(
   );
 }
 
-/** Version 1 also stored a failure as null, so only the other values become answers. */
+/** Converts the non-null values of `detail` to answers. In version 1, null could also mean a failure. */
 function convertDetail(detail: ProductDetailV1): Record<string, ProductRecord> {
   const {condition, price, priceSource, feeEstimate, offerSummary, fetchedAt} =
     detail;
