@@ -18,7 +18,7 @@ from aisleworth.auth.sign_ins import create_sign_in
 from aisleworth.auth.users import upsert_user
 from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
-from aisleworth.core.errors import InvalidInputError, UnauthorizedError
+from aisleworth.core.errors import UnauthorizedError, UnknownStateError
 from aisleworth.core.http.redirects import build_app_redirect, check_redirect_uri
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.oidc import OidcClient, OidcError
@@ -60,10 +60,11 @@ async def start_authorization(
 async def complete_authorization(
     context: AppContext, clients: OidcClientsByProvider, *, callback: ProviderCallback
 ) -> RedirectResponse:
+    """Verify the provider's `callback`, and redirect to the app with a code or an error."""
     async with context.database.begin() as session:
         request = await consume_token(session, AuthorizationRequestRecord, callback.state)
     if request is None:
-        raise InvalidInputError("state: Value is unknown, expired or already used")
+        raise UnknownStateError
     if callback.error in CANCELLATION_ERRORS:
         return _redirect_to_app(request, error="access_denied")
     if callback.code is None or request.expires_at <= datetime.now(UTC):
@@ -79,6 +80,7 @@ async def complete_authorization(
 async def redeem_authorization_code(
     context: AppContext, *, request: SessionCreate
 ) -> SessionTokens:
+    """Consume `request.code`, check its PKCE verifier, and return a new sign-in's tokens."""
     async with context.database.begin() as session:
         code = await consume_token(session, AuthorizationCodeRecord, request.code)
     if code is None or code.expires_at <= datetime.now(UTC):

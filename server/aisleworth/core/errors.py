@@ -50,6 +50,13 @@ class InvalidInputError(ApiError):
     code = ErrorCode.VALIDATION_ERROR
 
 
+class UnknownStateError(InvalidInputError):
+    """An OAuth callback's `state` matches no stored request, so its redirect URI is unknown."""
+
+    def __init__(self) -> None:
+        super().__init__("state: Value is unknown, expired or already used")
+
+
 class UnauthorizedError(ApiError):
     status_code = HTTPStatus.UNAUTHORIZED
     code = ErrorCode.UNAUTHORIZED

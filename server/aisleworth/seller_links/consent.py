@@ -11,7 +11,7 @@ from fastapi.responses import RedirectResponse
 
 from aisleworth.core.context import AppContext
 from aisleworth.core.encryption import generate_token, hash_token
-from aisleworth.core.errors import InvalidInputError, NotFoundError
+from aisleworth.core.errors import InvalidInputError, NotFoundError, UnknownStateError
 from aisleworth.core.http.redirects import build_app_redirect, check_redirect_uri
 from aisleworth.core.single_use_tokens import consume_token
 from aisleworth.integrations.amazon.authorization import build_consent_url
@@ -65,7 +65,7 @@ async def record_consent(context: AppContext, *, callback: ConsentCallback) -> R
     async with context.database.begin() as session:
         request = await consume_token(session, ConsentRequestRecord, callback.state)
         if request is None:
-            raise InvalidInputError("state: Value is unknown or was already used")
+            raise UnknownStateError
         if callback.error == "access_denied":
             return build_app_redirect(request.app_redirect_uri, error="access_denied")
         if request.expires_at <= now or not (

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from pathlib import Path
 from typing import Annotated
 
 from fastapi import APIRouter, Body, Query
@@ -7,6 +6,7 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 
 from aisleworth.auth.dependencies import CurrentUser
 from aisleworth.core.context import Context
+from aisleworth.core.http.pages import render_page
 from aisleworth.seller_links import consent, service
 from aisleworth.seller_links.dependencies import AmazonClientDep
 from aisleworth.seller_links.schemas import (
@@ -17,7 +17,12 @@ from aisleworth.seller_links.schemas import (
     SellerLinkStart,
 )
 
-LOGIN_PAGE = Path(__file__).with_name("login.html").read_text(encoding="utf-8")
+LOGIN_PAGE = render_page(
+    title="Link your seller account",
+    message="Linking starts in the app, so your Amazon account connects to your own lists.",
+    app_url="aisleworth://seller-link",
+    footnote="On a computer? Open Aisleworth on your phone, go to Settings and link Amazon there.",
+)
 
 router = APIRouter(tags=["seller link"])
 

@@ -166,6 +166,14 @@ async def test_state_is_single_use(client):
     assert_field_error(await send_callback(client, consent_url), "state")
 
 
+@pytest.mark.parametrize("path", ["/seller-link/callback", "/auth/callback"])
+async def test_unknown_state_shows_a_browser_a_page(anonymous_client, path):
+    response = await anonymous_client.get(f"{path}?state=unknown", headers={"Accept": "text/html"})
+
+    assert response.status_code == 422
+    assert "<h1>This page has expired</h1>" in response.text
+
+
 async def test_late_callback_returns_to_the_app_with_an_error(client, advance_time):
     consent_url = await start_link(client)
     advance_time(minutes=31)

@@ -6,12 +6,19 @@ from http import HTTPStatus
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import HTMLResponse, JSONResponse, Response
 from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from aisleworth.core.database.engine import DATABASE_OUTAGE_ERRORS
-from aisleworth.core.errors import ApiError, ErrorCode, ErrorResponse, UpstreamUnavailableError
+from aisleworth.core.errors import (
+    ApiError,
+    ErrorCode,
+    ErrorResponse,
+    UnknownStateError,
+    UpstreamUnavailableError,
+)
+from aisleworth.core.http.pages import render_page
 from aisleworth.core.schemas import NUL_FREE_PATTERN
 
 MAX_REPORTED_ERROR_COUNT = 5
@@ -22,6 +29,12 @@ FRAMEWORK_ERROR_CODES: dict[int, ErrorCode] = {
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+UNKNOWN_STATE_PAGE = render_page(
+    title="This page has expired",
+    message="It was open for too long, or was already used.",
+    app_url="aisleworth://callback?error=expired",
+    footnote="If signing in or linking Amazon didn't finish, start it again from the app.",
+)
 
 logger = structlog.get_logger()
 
@@ -49,6 +62,13 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         if isinstance(error, UpstreamUnavailableError):
             logger.warning("upstream_unavailable", reason=error.message)
+        return build_error_response(error.status_code, error.code, error.message)
+
+    @app.exception_handler(UnknownStateError)
+    async def handle_unknown_state(request: Request, error: UnknownStateError) -> Response:
+        """Answer a browser with a page, because its user sees this response."""
+        if "text/html" in request.headers.get("Accept", ""):
+            return HTMLResponse(UNKNOWN_STATE_PAGE, error.status_code)
         return build_error_response(error.status_code, error.code, error.message)
 
     @app.exception_handler(RequestValidationError)
