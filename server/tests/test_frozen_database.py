@@ -1,12 +1,15 @@
 """Requests while PostgreSQL keeps its connections open but answers nothing."""
 
 import asyncio
+from unittest.mock import patch
 
 import psycopg
 import pytest
 from sqlalchemy import make_url
 
+from aisleworth.catalog.products.response_store import ResponseStore
 from aisleworth.core.database import engine, timeouts
+from tests.amazon.bodies import ASIN
 
 
 class FreezableProxy:
@@ -67,3 +70,18 @@ async def test_request_succeeds_after_the_database_resumes(client, proxy):
     proxy.is_running.set()
 
     assert (await client.get("/items")).status_code == 200
+
+
+async def test_freeze_during_an_amazon_call_is_a_503_without_a_second_timeout(
+    amazon, client, proxy
+):
+    async def freeze_database(_operation, _request):
+        proxy.is_running.clear()
+
+    amazon.add_product()
+    amazon.intercept_call = freeze_database
+
+    with patch.object(ResponseStore, "release_claims") as release_claims:
+        response = await client.get(f"/products/{ASIN}/fees?price=25")
+
+    assert (response.status_code, release_claims.call_count) == (503, 0)

@@ -12,7 +12,7 @@ from pydantic import TypeAdapter
 from aisleworth.catalog.products.models import CACHE_LIFETIME, get_cache_cutoff
 from aisleworth.catalog.products.response_store import CacheEntry, CacheScope, ResponseStore
 from aisleworth.core.concurrency import map_concurrently
-from aisleworth.core.errors import UpstreamRateLimitError, UpstreamUnavailableError
+from aisleworth.core.errors import ApiError, UpstreamRateLimitError, UpstreamUnavailableError
 from aisleworth.integrations.transport import UpstreamTimeoutError
 
 POLL_INTERVAL_SECONDS = 0.05
@@ -109,20 +109,24 @@ class ResponseCache(Generic[Query, Value]):
         queries: Sequence[Query],
         fetch_result: Callable[[Query], Awaitable[FetchResult[Value]]],
     ) -> dict[Query, FetchResult[Value]]:
-        """Fetch `queries`, store the successes, and release the claims of the others."""
-        entries: dict[Query, CacheEntry[Value]] = {}
+        """Fetch `queries`, store the successes, and release the claims of the others.
+
+        After a database error the claims are left to expire, so that the 503 is not delayed.
+        """
         try:
             results = await map_concurrently(fetch_result, queries, max_concurrency=len(queries))
-            entries = {
-                query: result for query, result in results.items() if isinstance(result, CacheEntry)
-            }
-            if entries:
-                await self.store.write_entries(scope, entries)
-            _log_outages(results.values())
-            return results
-        finally:
-            if failed_queries := [query for query in queries if query not in entries]:
-                await self.store.release_claims(scope, failed_queries)
+        except ApiError:
+            await self.store.release_claims(scope, queries)
+            raise
+        entries = {
+            query: result for query, result in results.items() if isinstance(result, CacheEntry)
+        }
+        if entries:
+            await self.store.write_entries(scope, entries)
+        if failed_queries := [query for query in queries if query not in entries]:
+            await self.store.release_claims(scope, failed_queries)
+        _log_outages(results.values())
+        return results
 
 
 def _log_outages(results: Iterable[FetchResult[Value]]) -> None:
