@@ -17,8 +17,10 @@ from aisleworth.sales.models import (
     SkuCostRecord,
 )
 from aisleworth.sales.schemas import SkuCost
+from aisleworth.sync.errors import RecordLimitError
 
 SKUS_PER_BATCH = 50
+MAX_SKU_COSTS_PER_USER = 200_000
 # A batch can hold the lock for longer than a request's statement timeout. The app waits 60 s.
 LOCK_TIMEOUT_SECONDS = 55
 
@@ -79,9 +81,17 @@ async def save_sku_cost(database: Database, *, user_id: UUID, request: SkuCost) 
         await lock_ledger(session, user_id=user_id)
         await session.execute(delete(SkuCostRecord).filter_by(**key))
         if request.unit_cost is not None:
+            await _check_sku_cost_count(session, user_id)
             session.add(SkuCostRecord(**key, unit_cost=request.unit_cost))
         await flag_skus(session, SellerSkuRecord.sku == request.sku, user_id=user_id)
         await publish_change(session, user_id=user_id, topic=Topic.SALES)
+
+
+async def _check_sku_cost_count(session: AsyncSession, user_id: UUID) -> None:
+    """Raise RecordLimitError if the user may not store another SKU cost."""
+    counts = await session.scalars(select(func.count()).where(SkuCostRecord.user_id == user_id))
+    if counts.one() >= MAX_SKU_COSTS_PER_USER:
+        raise RecordLimitError(f"An account can have at most {MAX_SKU_COSTS_PER_USER} SKU costs")
 
 
 async def _lock_ledger_of_import(session: AsyncSession, user_id: UUID) -> SalesImportRecord | None:
