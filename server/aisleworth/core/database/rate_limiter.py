@@ -87,15 +87,15 @@ class TokenBucket:
                 .values(full_at=TokenBucketRecord.full_at + timedelta(seconds=seconds))
             )
 
-    async def estimate_wait_seconds(self, token_count: int = 1) -> float:
-        """Return the wait for the last of `token_count` tokens, without taking any."""
+    async def estimate_wait_seconds(self) -> float:
+        """Return the seconds until the next token is available, without taking it."""
         statement = select(_TIME_UNTIL_FULL).where(
             TokenBucketRecord.key_hash == hash_token(self.key)
         )
         async with self.database() as session:
             time_until_full = await session.scalar(statement) or timedelta()
         return self._calculate_wait_seconds(
-            max(time_until_full, timedelta()) + token_count * self._refill_interval
+            max(time_until_full, timedelta()) + self._refill_interval
         )
 
     @property
