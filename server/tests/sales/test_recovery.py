@@ -1,17 +1,12 @@
 """An import in a real server process, which is killed."""
 
 import asyncio
-import os
-import sys
 from contextlib import asynccontextmanager
-from pathlib import Path
 
 import httpx
 from fastapi import FastAPI, Request, Response
 
-import aisleworth
-from tests.fixtures.app import REQUIRED_SETTINGS, UPSTREAM_URLS
-from tests.fixtures.servers import run_server
+from tests.fixtures.servers import run_server, start_server_process
 from tests.sales.bodies import build_sale
 
 TIMEOUT_SECONDS = 120
@@ -37,19 +32,8 @@ def create_amazon_app(seller, *, delay_request):
 
 @asynccontextmanager
 async def run_server_process(database_url, amazon_port):
-    """Run `aisleworth serve` with its scheduler, and end it with SIGKILL."""
-    settings = REQUIRED_SETTINGS | UPSTREAM_URLS
-    settings |= {
-        "database_url": database_url,
-        "amazon_api_url": f"http://127.0.0.1:{amazon_port}",
-        "amazon_token_url": f"http://127.0.0.1:{amazon_port}/token",
-        "amazon_rate_limit_factor": "1000",
-    }
-    process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "aisleworth", "serve", "--port", "0"),
-        cwd=Path(aisleworth.__file__).parents[1],
-        env=os.environ | {name.upper(): value for name, value in settings.items()},
-    )
+    """Run `aisleworth serve`, and end it with SIGKILL."""
+    process = await start_server_process(database_url, amazon_port)
     try:
         yield
     finally:

@@ -1,7 +1,3 @@
-import asyncio
-from collections import Counter
-
-import httpx
 import pytest
 
 from aisleworth.catalog.rank_history.models import TrackedProductRecord
@@ -15,16 +11,8 @@ from tests.amazon.bodies import (
     build_reason,
 )
 from tests.assertions import assert_field_error
+from tests.catalog.lookups.batches import get_first_products, post_batch
 from tests.queries import count_rows
-
-
-async def post_batch(client, codes, **fields):
-    response = await client.post("/products/batch", json={"codes": codes, **fields})
-    return response.json()["results"]
-
-
-async def get_first_products(client, codes, **fields):
-    return [result["matches"][0]["product"] for result in await post_batch(client, codes, **fields)]
 
 
 async def test_match_has_its_price_fees_and_restriction(amazon, linked_client):
@@ -56,74 +44,6 @@ async def test_results_follow_the_request_for_mixed_codes(amazon, client):
         (result["code"], [match["product"]["asin"] for match in result["matches"]])
         for result in results
     ]
-
-
-async def test_lone_product_prefetches_its_eligibility_before_its_fees_arrive(
-    amazon, linked_client
-):
-    amazon.add_product()
-    eligibility_requested = asyncio.Event()
-
-    async def delay_fees(operation, _request):
-        if operation == "getItemEligibilityPreview":
-            eligibility_requested.set()
-        elif operation == "getMyFeesEstimateForASIN":
-            await eligibility_requested.wait()
-
-    amazon.intercept_call = delay_fees
-
-    [product] = await get_first_products(linked_client, [UPC])
-
-    assert product["feeEstimate"]["total"] == "6.00"
-
-
-async def test_product_over_the_rank_limit_gets_no_eligibility_call(amazon, linked_client):
-    amazon.add_product()
-    (await linked_client.put("/parameters", json={"maxRank": 1})).raise_for_status()
-
-    await post_batch(linked_client, [UPC])
-
-    assert amazon.get_requests("getItemEligibilityPreview") == []
-
-
-async def test_unlinked_user_gets_no_eligibility_call(amazon, client):
-    amazon.add_product()
-
-    await post_batch(client, [UPC])
-
-    assert amazon.get_requests("getItemEligibilityPreview") == []
-
-
-async def test_20_codes_use_the_batch_operations(amazon, linked_client):
-    await post_batch(linked_client, amazon.add_products(20))
-
-    assert Counter(amazon.get_operations()) == {
-        "searchCatalogItems": 1,
-        "getCompetitivePricing": 1,
-        "getMyFeesEstimates": 1,
-        "getListingsRestrictions": 20,
-    }
-
-
-@pytest.mark.parametrize(
-    ("no_buy_box_count", "expected_operation"), [(1, "getItemOffers"), (3, "getItemOffersBatch")]
-)
-async def test_products_without_a_buy_box_use_the_faster_offers_operation(
-    amazon, client, no_buy_box_count, expected_operation
-):
-    codes = amazon.add_products(10)
-    amazon.add_products(no_buy_box_count, offers=[build_offer(18)])
-
-    products = await get_first_products(client, codes)
-
-    assert (products[0]["price"], products[0]["priceSource"]) == ("18.00", "lowest")
-    assert [name for name in amazon.get_operations() if "Offers" in name] == [expected_operation]
-
-
-async def test_one_code_uses_the_single_operations(amazon, client):
-    await post_batch(client, amazon.add_products(1))
-
-    assert amazon.get_operations()[1:] == ["getItemOffers", "getMyFeesEstimateForASIN"]
 
 
 async def test_failed_offers_entry_leaves_only_its_price_unknown(amazon, client):
@@ -204,42 +124,6 @@ async def test_products_are_tracked_on_request(amazon, client, context, track, e
     await post_batch(client, amazon.add_products(2), track=track)
 
     assert await count_rows(context, TrackedProductRecord) == expected_count
-
-
-async def test_results_that_amazon_cuts_short_are_requested_in_smaller_batches(amazon, client):
-    codes = amazon.add_products(4)
-    short_page = {"numberOfResults": 4, "items": [amazon.products[build_asin(0)].item]}
-
-    async def cut_first_page_short(_operation, _request):
-        return httpx.Response(200, json=short_page) if len(amazon.calls) == 1 else None
-
-    amazon.intercept_call = cut_first_page_short
-
-    results = await post_batch(client, codes)
-
-    assert [len(result["matches"]) for result in results] == [1, 1, 1, 1]
-
-
-async def test_repeated_batch_makes_no_call(amazon, linked_client):
-    codes = amazon.add_products(5)
-    await post_batch(linked_client, codes)
-    amazon.calls.clear()
-
-    await post_batch(linked_client, codes)
-
-    assert amazon.calls == []
-
-
-async def test_retry_of_a_busy_batch_repeats_only_the_failed_call(amazon, client):
-    codes = amazon.add_products(5)
-    amazon.override_response("getMyFeesEstimates", 429)
-    await post_batch(client, codes)
-    amazon.intercept_call = None
-    amazon.calls.clear()
-
-    await post_batch(client, codes)
-
-    assert amazon.get_operations() == ["getMyFeesEstimates"]
 
 
 @pytest.mark.parametrize("operation", ["getMyFeesEstimates", "getListingsRestrictions"])

@@ -6,6 +6,7 @@ import pytest
 
 from aisleworth.catalog.products import fetching
 from tests.amazon.bodies import ASIN, UPC, build_asin, build_offer, build_reason
+from tests.catalog.lookups.batches import get_first_matches
 
 NOT_REQUESTED = {"fetchedAt": None, "failure": None}
 
@@ -25,11 +26,6 @@ def hang_operation(amazon, monkeypatch):
 
 async def get_detail(client):
     return (await client.get(f"/products/{ASIN}")).json()
-
-
-async def get_matches(client, codes):
-    response = await client.post("/products/batch", json={"codes": codes})
-    return [result["matches"][0] for result in response.json()["results"]]
 
 
 async def test_no_offers_is_an_answer(amazon, client):
@@ -85,7 +81,7 @@ async def test_offers_failure_without_a_buy_box_fails_the_price(amazon, client):
 async def test_buy_box_failure_is_covered_by_the_offers(amazon, client):
     amazon.override_response("getCompetitivePricing", 500)
 
-    matches = await get_matches(client, amazon.add_products(2))
+    matches = await get_first_matches(client, amazon.add_products(2))
 
     assert [match["product"]["price"] for match in matches] == ["25.00", "25.00"]
 
@@ -116,10 +112,10 @@ async def test_offers_entry_is_cached_only_if_it_is_an_answer(
     request = {"Asin": build_asin(0), "ItemCondition": "New"}
     entry = {"request": request, "status": {"statusCode": status_code}, "body": body}
     amazon.override_response("getItemOffersBatch", 200, {"responses": [entry]})
-    await get_matches(client, codes)
+    await get_first_matches(client, codes)
     amazon.intercept_call = None
 
-    matches = await get_matches(client, codes)
+    matches = await get_first_matches(client, codes)
 
     assert matches[0]["product"]["price"] == expected_price
 
@@ -127,10 +123,10 @@ async def test_offers_entry_is_cached_only_if_it_is_an_answer(
 async def test_hanging_fee_call_times_out_and_a_rescan_recovers(amazon, client, hang_operation):
     amazon.add_product()
     hang_operation("getMyFeesEstimateForASIN")
-    [failed_match] = await get_matches(client, [UPC])
+    [failed_match] = await get_first_matches(client, [UPC])
     amazon.intercept_call = None
 
-    [recovered_match] = await get_matches(client, [UPC])
+    [recovered_match] = await get_first_matches(client, [UPC])
 
     assert failed_match["product"]["feeStatus"]["failure"] == "timeout"
     assert recovered_match["product"]["feeEstimate"]["total"] == "6.00"
@@ -141,10 +137,10 @@ async def test_hanging_restriction_times_out_and_a_rescan_recovers(
 ):
     amazon.add_product(reasons=[build_reason("NOT_ELIGIBLE")])
     hang_operation("getListingsRestrictions")
-    [failed_match] = await get_matches(linked_client, [UPC])
+    [failed_match] = await get_first_matches(linked_client, [UPC])
     amazon.intercept_call = None
 
-    [recovered_match] = await get_matches(linked_client, [UPC])
+    [recovered_match] = await get_first_matches(linked_client, [UPC])
 
     assert failed_match["restriction"]["failure"] == "timeout"
     assert recovered_match["restriction"]["status"] == "restricted"
@@ -155,7 +151,7 @@ async def test_batch_stops_calling_after_a_restriction_times_out(
 ):
     hang_operation("getListingsRestrictions")
 
-    matches = await get_matches(linked_client, amazon.add_products(10))
+    matches = await get_first_matches(linked_client, amazon.add_products(10))
 
     assert [match["restriction"]["failure"] for match in matches] == ["timeout"] * 10
     assert len(amazon.get_requests("getListingsRestrictions")) == 2
@@ -163,9 +159,9 @@ async def test_batch_stops_calling_after_a_restriction_times_out(
 
 async def test_failed_restriction_is_the_last_known_one_with_its_time(amazon, linked_client):
     amazon.add_product(reasons=[build_reason("APPROVAL_REQUIRED")])
-    [known_match] = await get_matches(linked_client, [UPC])
+    [known_match] = await get_first_matches(linked_client, [UPC])
     amazon.override_response("getListingsRestrictions", 429)
 
-    [match] = await get_matches(linked_client, [UPC])
+    [match] = await get_first_matches(linked_client, [UPC])
 
     assert match["restriction"] == known_match["restriction"] | {"failure": "rate_limited"}
