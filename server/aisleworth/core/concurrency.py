@@ -19,7 +19,7 @@ _background_tasks: set[asyncio.Task[object]] = set()
 
 @asynccontextmanager
 async def create_task_group() -> AsyncIterator[asyncio.TaskGroup]:
-    """Create a TaskGroup that raises its first error itself, not an ExceptionGroup."""
+    """Create a TaskGroup that raises its first error instead of an ExceptionGroup."""
     try:
         async with asyncio.TaskGroup() as task_group:
             yield task_group

@@ -51,7 +51,7 @@ def parse_barcode(text: str) -> list[str]:
     There are none for an invalid code, and two for digits that are valid as UPC-E and as EAN-8.
     """
     code = SYMBOLOGY_PREFIX_PATTERN.sub("", text.strip().upper())
-    # The add-on goes first, because a code and its add-on can also be valid as one longer code.
+    # Try without the add-on first, because a code with its add-on can be a valid longer code.
     return _parse_main_code(_remove_add_on(code)) or _parse_main_code(code)
 
 

@@ -109,7 +109,7 @@ Timestamp = Annotated[
 CalendarDate = Annotated[
     date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31)), BeforeValidator(_reject_unix_time)
 ]
-# What PostgreSQL can store: the pattern excludes NUL, and matching it rejects lone surrogates.
+# Text that PostgreSQL can store: the pattern excludes NUL, and matching rejects lone surrogates.
 # Bound each use: Annotated[Text, Field(max_length=60)].
 Text = Annotated[str, StringConstraints(pattern=NUL_FREE_PATTERN)]
 Supplier = Annotated[Text, Field(max_length=100)]

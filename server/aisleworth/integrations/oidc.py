@@ -142,6 +142,7 @@ def create_google_client(settings: Settings) -> OidcClient:
 
 
 def create_apple_client(settings: Settings) -> OidcClient | None:
+    """Create the client for Sign in with Apple, or return None without its settings."""
     if settings.apple_client_id is None or settings.apple_private_key is None:
         return None
     return OidcClient(

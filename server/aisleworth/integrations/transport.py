@@ -1,4 +1,4 @@
-"""The failures that all upstream HTTP calls have in common."""
+"""Sends upstream HTTP requests, parses their responses, and raises typed errors."""
 
 import asyncio
 from http import HTTPStatus
@@ -21,7 +21,7 @@ class UpstreamTimeoutError(UpstreamUnavailableError):
 
 
 async def send_http_request(context: AppContext, request: httpx.Request) -> httpx.Response:
-    """Return any response but a 429, or raise if there is none."""
+    """Send `request` and return its response. A timeout, a network error or a 429 raises."""
     host = request.url.host
     timeout_seconds = context.settings.upstream_timeout_seconds
     try:
@@ -38,6 +38,7 @@ async def send_http_request(context: AppContext, request: httpx.Request) -> http
 
 
 def parse_response(model: type[Model], body: bytes) -> Model:
+    """Parse the JSON `body` as `model`, or raise UpstreamUnavailableError."""
     try:
         return model.model_validate_json(body)
     except ValidationError as error:

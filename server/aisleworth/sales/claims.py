@@ -42,6 +42,7 @@ class ImportClaim:
             yield session, await self._lock_claimed_import(session)
 
     async def renew_periodically(self) -> None:
+        """Extend the claim until this task is cancelled, or raise ClaimLostError."""
         while True:
             await asyncio.sleep(RENEWAL_INTERVAL_SECONDS)
             async with self.database.begin() as session:

@@ -14,7 +14,7 @@ OPERATOR_SHARE_PER_USER = 0.5
 
 
 class Priority(IntEnum):
-    """Who waits for a call, most urgent first: a single scan, a batch of scans, or a job."""
+    """A call's priority, highest first: a single scan, a batch of scans, or a job."""
 
     INTERACTIVE = auto()
     BATCH = auto()

@@ -67,7 +67,7 @@ async def get_detail(
     channel: FulfillmentChannel,
     known_product: Product | None = None,
 ) -> ProductDetail:
-    """Return a product's figures and offers, and track it. `known_product` saves reading it."""
+    """Return a product's figures and offers, and track it. `known_product` skips its query."""
 
     async def load_detail() -> ProductDetail:
         product = known_product or await get_product(context, access, asin=key.asin)

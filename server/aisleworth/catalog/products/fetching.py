@@ -1,4 +1,4 @@
-"""What the parts of a lookup (price, fees, offers, restriction, eligibility) have in common."""
+"""Cache scopes, timeouts and statuses for the parts of a lookup, such as its price and fees."""
 
 from typing import NamedTuple, TypeVar
 

@@ -44,7 +44,7 @@ async def get_offers(
     timeout_seconds: float,
     is_optional: bool = False,
 ) -> OfferResults:
-    """Return a result for each key. With `is_optional`, offers that a price needs go first."""
+    """Return the offers or the failure of each key. `is_optional` queues them behind others."""
     queries = {key: _build_query(key) for key in keys}
     results = await _cache.get_results(
         build_credential_scope(context, access.caller),

@@ -15,7 +15,7 @@ class Health(ApiModel):
 
 @router.get("/health")
 async def get_health(context: Context) -> Health:
-    """Answers 503 while the database is unreachable."""
+    """Check that the database answers a query. The response is 503 while it does not."""
     async with context.database() as session:
         await session.execute(select(1))
     return Health(status="ok")

@@ -1,4 +1,4 @@
-"""The one way in which a background job takes work from a queue in PostgreSQL.
+"""Claims the due records of a queue in PostgreSQL for a background job.
 
 A queue is any table with a column that holds the time at which each record is next due.
 """

@@ -117,7 +117,7 @@ async def _search_by_codes(api: AmazonApi, codes: Sequence[str]) -> list[ItemRes
         page = await _fetch_page(api, criteria, page.pagination.next_token)
         items += page.items
 
-    # Amazon can cut the results short without giving a page token. Fewer codes then fit a page.
+    # Amazon can truncate the results without a page token. Request each half separately then.
     if len(items) < page.number_of_results and len(codes) > 1:
         middle_index = len(codes) // 2
         items = await _search_by_codes(api, codes[:middle_index])

@@ -174,6 +174,7 @@ class ItemResponse(CamelCaseModel):
 
 
 def read_catalog_item(item: ItemResponse) -> CatalogItem:
+    """Convert `item` from the wire format, with its sizes in inches and pounds."""
     summary = item.summary
     dimensions = next(iter(item.dimensions), _Dimensions())
     rank = _find_overall_rank(item)

@@ -30,7 +30,7 @@ class AmazonClient:
         self.tokens = TokenProvider(context)
 
     async def send_request(self, request: ApiRequest, *, refresh_token: str) -> bytes:
-        """Return the body of a successful response."""
+        """Send `request` and return the response body. A rejected access token is renewed once."""
         access_token = await self.tokens.get_access_token(refresh_token)
         response = await self._send_with_token(request, access_token)
         if _is_access_token_rejected(response):

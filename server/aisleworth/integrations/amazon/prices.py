@@ -1,4 +1,4 @@
-"""What the pricing operations' wire formats have in common."""
+"""The price fields and used grades that the pricing operations' responses share."""
 
 from decimal import Decimal
 

@@ -8,7 +8,7 @@ from aisleworth.integrations.amazon.wire import Envelope, PascalCaseModel
 from aisleworth.integrations.transport import parse_response
 from aisleworth.marketplaces import MarketplaceId
 
-# Any well-formed ASIN serves, because a failed estimate names the seller too.
+# Any well-formed ASIN works, because a failed estimate also has a SellerId.
 PROBE_ASIN = "0007269706"
 
 

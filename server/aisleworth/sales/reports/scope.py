@@ -1,4 +1,4 @@
-"""What every report starts from: the user, their linked store and an up-to-date ledger."""
+"""Route dependencies that update the user's ledger and return the scope of a report."""
 
 import asyncio
 from dataclasses import dataclass
