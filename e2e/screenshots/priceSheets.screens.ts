@@ -34,6 +34,12 @@ T-100,Tile set,036000291452,12.00,10.00,29.99
 C-210,Coffee,071234000043,6.10,5.25,19.99
 `;
 
+const UNCERTAIN_BASIS_CSV = `Description,UPC,Case Pack,Price,Discount
+Coffee,071234000043,12,60.00,10%
+Magnetic tile set,036000291452,12,132.00,12.5%
+Speaker,071234000111,2,50.00,50/10
+`;
+
 function buildLongCsv(rowCount: number) {
   const lines = Array.from(
     {length: rowCount},
@@ -95,11 +101,21 @@ test.describe('with a seller link', () => {
   test('a question about the cost, in a workbook', async ({page}) => {
     await addWorksheets(page);
     await uploadFile(page, 'Globex 2027.xlsx', TWO_COSTS_CSV);
-    await waitForText(page, 'Which column is your cost?');
+    await waitForText(page, 'Which is your cost?');
     await captureScreen(page, 'price-sheet-cost-question');
     await pressButton(page, 'Tab: Toys');
     await captureScreen(page, 'price-sheet-tabs');
     await page.unrouteAll({behavior: 'ignoreErrors'});
+  });
+
+  test('a cost that can be read in several ways', async ({page}) => {
+    await uploadFile(page, 'Initech.csv', UNCERTAIN_BASIS_CSV);
+    const choice = page.getByRole('radio', {name: /less Discount, per case/});
+    await choice.scrollIntoViewIfNeeded();
+    await captureScreen(page, 'price-sheet-cost-readings');
+    await choice.click();
+    await page.getByText("isn't a discount").scrollIntoViewIfNeeded();
+    await captureScreen(page, 'price-sheet-cost-formulas');
   });
 
   test('a completed price sheet', async ({page}) => {

@@ -6,6 +6,7 @@ import {
 import type {ProductInputs} from '../models/product/productRecord';
 import type {
   ColumnMapping,
+  CostOptions,
   PriceSheet,
   PriceSheetPreview,
   ProductDetail,
@@ -27,6 +28,18 @@ export const COLUMN_MAPPING: ColumnMapping = {
   casePackIndex: null,
   isCostPerCase: false,
   decimalSeparator: null,
+};
+
+export const COST_OPTIONS: CostOptions = {
+  isCostPerCase: false,
+  casePackIndex: 3,
+  caseCostIndex: null,
+  unitOfMeasureIndex: null,
+  unitsPerCost: 1,
+  discountIndex: null,
+  discountUnit: null,
+  listPriceIndex: null,
+  maxUsualCost: null,
 };
 
 export const buildPriceSheet = createFactory<PriceSheet>(() => ({
@@ -65,12 +78,8 @@ export function buildPreview(
     sampleCells,
     columns: sampleCells.map((cell, index) => ({
       sampleCells: [cell],
-      costOptions: {
-        isCostPerCase: index === 2,
-        casePackIndex: 3,
-        caseCostIndex: null,
-        unitOfMeasureIndex: null,
-      },
+      costOptions: {...COST_OPTIONS, isCostPerCase: index === 2},
+      costReadings: [],
     })),
     costCandidateIndexes: [1, 2],
     casePackCandidateIndexes: [3],
@@ -109,6 +118,7 @@ export function buildRowResult(overrides: Partial<RowResult> = {}): RowResult {
     casePack: null,
     caseCost: null,
     isCostPerCase: false,
+    costFormula: null,
     error: null,
     matches: [match],
     lookedUpAt: match.product.fetchedAt,

@@ -29,6 +29,7 @@ from aisleworth.price_sheets.models import PriceSheetRecord, PriceSheetRowRecord
 async def get_price_sheet(
     session: AsyncSession, *, user_id: UUID, sheet_id: UUID, with_for_update: bool = False
 ) -> PriceSheetRecord:
+    """Return the price sheet, or raise NotFoundError unless `user_id` owns it."""
     record = await session.get(PriceSheetRecord, sheet_id, with_for_update=with_for_update)
     if record is None or record.user_id != user_id:
         raise NotFoundError(f"No price sheet has the id {sheet_id}")

@@ -49,6 +49,7 @@ async def list_price_sheets(context: AppContext, *, user_id: UUID) -> PriceSheet
 async def update_price_sheet(
     context: AppContext, *, user_id: UUID, sheet_id: UUID, request: PriceSheetUpdate
 ) -> PriceSheet:
+    """Apply the fields that `request` sets. Choosing a worksheet resets the column mapping."""
     async with _begin_edit(context, user_id=user_id, sheet_id=sheet_id) as (session, record):
         if "supplier" in request.model_fields_set:
             record.supplier = request.supplier
@@ -69,6 +70,7 @@ async def update_price_sheet(
 async def preview_price_sheet(
     context: AppContext, *, user_id: UUID, sheet_id: UUID, column_mapping: ColumnMapping
 ) -> PriceSheetPreview:
+    """Read every stored row under `column_mapping` in a child process, and store nothing."""
     async with context.database() as session:
         record = await get_price_sheet(session, user_id=user_id, sheet_id=sheet_id)
         _check_column_indexes(column_mapping, column_count=len(record.headers))

@@ -13,6 +13,11 @@ from aisleworth.price_sheets.reader.worksheets import parse_content
 XLS_NUMBER, XLS_TEXT, XLS_ERROR, XLS_BOF, XLS_EOF = 3, 4, 5, 9, 10
 
 
+def build_table(header_line, *row_lines):
+    """Return CSV text with a UPC column before the given columns."""
+    return f"UPC,{header_line}\n" + "".join(f"012345678905,{line}\n" for line in row_lines)
+
+
 def build_xlsx(**rows_by_worksheet):
     workbook = openpyxl.Workbook(write_only=True)
     for name, rows in rows_by_worksheet.items():

@@ -20,6 +20,11 @@ async def test_answers_with_headers_and_a_proposed_mapping(client):
         "isCostDeclined": False,
         "caseCostIndex": None,
         "unitOfMeasureIndex": None,
+        "unitsPerCost": 1,
+        "discountIndex": None,
+        "discountUnit": None,
+        "listPriceIndex": 0,
+        "maxUsualCost": None,
         "descriptionIndex": None,
         "itemNumberIndex": 4,
     }

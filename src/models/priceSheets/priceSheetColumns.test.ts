@@ -1,5 +1,14 @@
-import {buildPreview, COLUMN_MAPPING} from '../../testing/priceSheetFactories';
-import {assignColumn, findOpenQuestion} from './priceSheetColumns';
+import {
+  buildPreview,
+  COLUMN_MAPPING,
+  COST_OPTIONS,
+} from '../../testing/priceSheetFactories';
+import {
+  assignColumn,
+  assignCost,
+  assignCostBasis,
+  findOpenQuestion,
+} from './priceSheetColumns';
 
 it.each([
   [{}, {}, null],
@@ -21,20 +30,33 @@ it.each([
 it('stops dividing by the case pack when a unit cost is chosen', () => {
   const mapping = {...COLUMN_MAPPING, costIndex: 2, isCostPerCase: true};
 
-  const {isCostPerCase} = assignColumn(
-    mapping,
-    {field: 'costIndex', index: 1},
-    buildPreview(),
-  );
+  const {isCostPerCase} = assignCost(mapping, {...COST_OPTIONS, costIndex: 1});
 
   expect(isCostPerCase).toBe(false);
+});
+
+it('applies another reading of the same cost column', () => {
+  const choice = {...COST_OPTIONS, costIndex: 1, discountIndex: 2};
+
+  const mapping = assignCost({...COLUMN_MAPPING, ...COST_OPTIONS}, choice);
+
+  expect(mapping.discountIndex).toBe(2);
+});
+
+it('stops reporting unusual costs when the user sets the basis', () => {
+  const mapping = {...COLUMN_MAPPING, listPriceIndex: 2, maxUsualCost: '9.00'};
+
+  expect(assignCostBasis(mapping, false)).toMatchObject({
+    listPriceIndex: null,
+    maxUsualCost: null,
+  });
 });
 
 it('stops dividing every row when a unit of measure is chosen', () => {
   const {isCostPerCase} = assignColumn(
     {...COLUMN_MAPPING, isCostPerCase: true},
-    {field: 'unitOfMeasureIndex', index: 3},
-    buildPreview(),
+    'unitOfMeasureIndex',
+    3,
   );
 
   expect(isCostPerCase).toBe(false);

@@ -1,4 +1,8 @@
-import type {ColumnMapping, PriceSheetPreview} from '../../types/api';
+import type {
+  ColumnMapping,
+  CostOptions,
+  PriceSheetPreview,
+} from '../../types/api';
 
 export type ColumnField =
   | 'codeIndex'
@@ -7,6 +11,30 @@ export type ColumnField =
   | 'unitOfMeasureIndex'
   | 'descriptionIndex'
   | 'itemNumberIndex';
+
+/** A cost column, and the way to read it. */
+export type CostChoice = CostOptions & {costIndex: number};
+
+const NO_COST_OPTIONS = {
+  isCostPerCase: false,
+  caseCostIndex: null,
+  unitOfMeasureIndex: null,
+  unitsPerCost: 1,
+  discountIndex: null,
+  discountUnit: null,
+  listPriceIndex: null,
+  maxUsualCost: null,
+};
+
+/** The fields in which the choices for the cost differ from each other. */
+const COST_CHOICE_FIELDS = [
+  'costIndex',
+  'isCostPerCase',
+  'unitOfMeasureIndex',
+  'unitsPerCost',
+  'discountIndex',
+  'discountUnit',
+] as const;
 
 /** A field of the column mapping that the user must set before the lookup. */
 export type OpenQuestion =
@@ -30,29 +58,47 @@ export function findOpenQuestion(
   return isAmbiguous && !mapping.decimalSeparator ? 'decimalSeparator' : null;
 }
 
-/** Sets `field` to `index`. A new cost column also sets whether it is per case. */
+/** Sets `field` to `index`. A unit of measure column replaces the basis of all rows. */
 export function assignColumn(
   mapping: ColumnMapping,
-  {field, index}: {field: ColumnField; index: number | null},
-  preview: PriceSheetPreview,
+  field: Exclude<ColumnField, 'costIndex'>,
+  index: number | null,
 ): ColumnMapping {
   if (field === 'unitOfMeasureIndex' && index !== null) {
-    return {...mapping, unitOfMeasureIndex: index, isCostPerCase: false};
+    return {...mapping, [field]: index, isCostPerCase: false, unitsPerCost: 1};
   }
-  if (field !== 'costIndex') {
-    return {...mapping, [field]: index};
-  }
-  if (index !== null && index === mapping.costIndex) {
+  return {...mapping, [field]: index};
+}
+
+/** Applies `choice`. Null is the answer that no column holds the cost. */
+export function assignCost(
+  mapping: ColumnMapping,
+  choice: CostChoice | null,
+): ColumnMapping {
+  if (choice && isCostChoiceSelected(mapping, choice)) {
     return mapping;
   }
   return {
     ...mapping,
-    costIndex: index,
-    isCostDeclined: index === null,
-    isCostPerCase: false,
-    caseCostIndex: null,
-    unitOfMeasureIndex: null,
+    ...(choice ?? {...NO_COST_OPTIONS, costIndex: null}),
+    isCostDeclined: choice === null,
     decimalSeparator: null,
-    ...(index !== null && preview.columns[index]?.costOptions),
   };
+}
+
+/** Applies the user's own basis, after which no row is compared with a usual cost. */
+export function assignCostBasis(
+  mapping: ColumnMapping,
+  isCostPerCase: boolean,
+): ColumnMapping {
+  return {...mapping, isCostPerCase, listPriceIndex: null, maxUsualCost: null};
+}
+
+export function isCostChoiceSelected(
+  mapping: ColumnMapping,
+  choice: CostChoice | null,
+): boolean {
+  return choice === null
+    ? mapping.costIndex === null
+    : COST_CHOICE_FIELDS.every(field => mapping[field] === choice[field]);
 }

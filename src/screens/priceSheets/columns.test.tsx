@@ -4,6 +4,7 @@ import {buildAccount, UNLINKED_SELLER} from '../../testing/factories';
 import {
   buildRowResult,
   COLUMN_MAPPING,
+  COST_OPTIONS,
 } from '../../testing/priceSheetFactories';
 import {
   type PriceSheetOptions,
@@ -24,14 +25,7 @@ function getCheckButton() {
 
 it('shows the division of a case cost', async () => {
   await renderDraft({
-    rows: [
-      buildRowResult({
-        isCostPerCase: true,
-        caseCost: '48.00',
-        casePack: 12,
-        unitCost: '4.00',
-      }),
-    ],
+    rows: [buildRowResult({costFormula: '48.00 / 12', unitCost: '4.00'})],
   });
 
   expect(screen.getByText('48.00 / 12 = 4.00')).toBeOnTheScreen();
@@ -48,6 +42,33 @@ it('disables Check until the question about the cost is answered', async () => {
 
   expect(server.listRequests('POST /price-sheets/*/start')).toMatchObject([
     {body: {costIndex: 2, isCostPerCase: true, casePackIndex: 3}},
+  ]);
+});
+
+it('starts with the reading of the cost that the user picks', async () => {
+  const costReadings = [
+    {
+      costOptions: COST_OPTIONS,
+      exampleRow: buildRowResult({unitCost: '48.00'}),
+    },
+    {
+      costOptions: {...COST_OPTIONS, isCostPerCase: true},
+      exampleRow: buildRowResult({costFormula: '48.00 / 12', unitCost: '4.00'}),
+    },
+  ];
+  const {server} = await renderDraft({
+    priceSheet: {columnMapping: {...COLUMN_MAPPING, costIndex: null}},
+    preview: {
+      columns: [{sampleCells: [], costOptions: COST_OPTIONS, costReadings}],
+      costCandidateIndexes: [0],
+    },
+  });
+
+  await pressControl(/48\.00 \/ 12 = 4\.00 each/, 'radio');
+  await pressControl('Check 1 row');
+
+  expect(server.listRequests('POST /price-sheets/*/start')).toMatchObject([
+    {body: {costIndex: 0, isCostPerCase: true}},
   ]);
 });
 

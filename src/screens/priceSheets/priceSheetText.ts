@@ -1,10 +1,19 @@
+import {isNil} from 'es-toolkit';
+
 import {formatGtin} from '../../models/barcode/barcode';
 import type {ColumnField} from '../../models/priceSheets/priceSheetColumns';
 import {getLookupProgress} from '../../models/priceSheets/priceSheetProgress';
 import type {RowOutcome} from '../../models/priceSheets/priceSheetResults';
-import type {ParsedRow, PriceSheet, RowError} from '../../types/api';
+import type {
+  CostOptions,
+  ParsedRow,
+  PriceSheet,
+  RowError,
+} from '../../types/api';
 import {formatCount, formatNumber} from '../../utils/number';
+import {joinDetails} from '../../utils/text';
 
+const MAX_SAMPLE_LENGTH = 60;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const COLUMN_FIELD_LABELS: Record<ColumnField, string> = {
@@ -35,6 +44,54 @@ export function getColumnName(headers: string[], index: number): string {
   return headers[index] || `Column ${firstLetter}${lastLetter}`;
 }
 
+/** Returns the name of the cost column, or one such as "List less Discount". */
+export function getCostName(
+  headers: string[],
+  {
+    costIndex,
+    discountIndex,
+  }: {costIndex: number; discountIndex?: number | null},
+): string {
+  const name = getColumnName(headers, costIndex);
+  return isNil(discountIndex)
+    ? name
+    : `${name} less ${getColumnName(headers, discountIndex)}`;
+}
+
+/** Returns what each cost is for, such as "per case" or "per 100". */
+export function describeCostBasis(
+  headers: string[],
+  {isCostPerCase, unitOfMeasureIndex, unitsPerCost}: CostOptions,
+): string {
+  if (unitOfMeasureIndex !== null && isCostPerCase) {
+    return 'per box or case';
+  }
+  if (unitOfMeasureIndex !== null) {
+    return `per ${getColumnName(headers, unitOfMeasureIndex)}`;
+  }
+  if (isCostPerCase) {
+    return 'per case';
+  }
+  return unitsPerCost === 1 ? 'per unit' : `per ${formatNumber(unitsPerCost)}`;
+}
+
+/** Returns, for example, "Coffee: 48.00 / 12 = 4.00 each". */
+export function describeExampleCost(row: ParsedRow): string {
+  const {unitCost, costFormula, error} = row;
+  if (unitCost === null) {
+    return error ? describeRowError(error) : 'Empty';
+  }
+  const name =
+    row.description.slice(0, MAX_SAMPLE_LENGTH) || `Row ${row.rowNumber}`;
+  const cost = costFormula ? `${costFormula} = ${unitCost}` : unitCost;
+  return `${name}: ${cost} each`;
+}
+
+export function formatSampleCells(cells: string[] = []): string {
+  const isLong = joinDetails(cells).length > MAX_SAMPLE_LENGTH;
+  return joinDetails(isLong ? cells.slice(0, 1) : cells) || 'Empty';
+}
+
 export function describeRowError({code, cell}: RowError): string {
   switch (code) {
     case 'extra_cells':
@@ -55,6 +112,12 @@ export function describeRowError({code, cell}: RowError): string {
       return cell
         ? `“${cell}” doesn't say how many units are in a case.`
         : 'No case pack to divide the cost by.';
+    case 'invalid_discount':
+      return `“${cell}” isn't a discount that can be taken off this price.`;
+    case 'possible_case_cost':
+      return `“${cell}” looks too high for one unit. It may be the cost of a case.`;
+    case 'possible_unit_cost':
+      return `“${cell}” looks too low for several units. It may be the cost of one.`;
   }
 }
 

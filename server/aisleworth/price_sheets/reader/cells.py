@@ -1,17 +1,16 @@
-"""Parses cells that hold a cost or a case pack."""
+"""Parses cells that hold a cost or a discount."""
 
 import re
 from collections.abc import Iterable
+from dataclasses import dataclass
 from decimal import Decimal
 
+from aisleworth.core.schemas import MAX_MONEY_INPUT
 from aisleworth.price_sheets.reader.currencies import CURRENCY_MARK
-from aisleworth.price_sheets.reader.schemas import DecimalSeparator, RowErrorCode
+from aisleworth.price_sheets.reader.measures import CASE, CASE_WORD, UNIT, UNIT_WORD, Measure
+from aisleworth.price_sheets.reader.schemas import DecimalSeparator, DiscountUnit, RowErrorCode
 
 BLANK_PATTERN = re.compile(r"[$\s\u2010-\u2015-]*|#?n[/.]?a\.?|none|null|tb[ad]", re.IGNORECASE)
-
-UNIT_WORD = r"(?:each|ea|units?|pcs?|pieces?)\.?"
-CASE_WORD = r"(?:case|cs|ca|carton|ctn|box|bx)\.?"
-PACK_WORD = rf"(?:{UNIT_WORD}|{CASE_WORD}|(?:packs?|pks?|count|ct)\.?)"
 
 CURRENCY_AFFIX_PATTERN = re.compile(rf"^(?:{CURRENCY_MARK})|(?:{CURRENCY_MARK})$", re.IGNORECASE)
 # "4.50 ea", "48.00/case"
@@ -22,25 +21,22 @@ AMOUNT_PATTERNS = {
     DecimalSeparator.POINT: re.compile(r"(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d+))?"),
     DecimalSeparator.COMMA: re.compile(r"(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?"),
 }
+# "6.000E+01". A larger exponent is that of a rounded barcode.
+EXPONENT_AMOUNT_PATTERN = re.compile(r"\d(\.\d+)?E[+-]0[0-4]", re.IGNORECASE)
+# The signs of "-10%", "(1.50)" and "10% off".
+DISCOUNT_SIGN_PATTERN = re.compile(r"^[-\u2212(]|[%)]| off$", re.IGNORECASE)
 
-SIZE_UNIT = r"(?:fl\.? ?oz|f?o?z|lbs?|#|k?g|gr|gm|mg|[mc]?l|ltr?|qt|pt|gal|ct|count|pk|pack)\b\.?"
-CASE_PACK_PATTERN = re.compile(
-    rf"(?:{PACK_WORD}(?: of | ?[/-] ?| )?){{0,2}}"  # "Case of ", "CS/"
-    r"(?P<count>[1-9]\d{0,3})(?:[.,]00?)?"
-    rf"(?:(?:(?: per | ?[/-] ?| )?{PACK_WORD}){{1,2}}"  # " ct", " / case", " units/case"
-    r"| ?[/x] ?1"  # "/1"
-    r"| ?[/x\u00d7] ?[\d.,]+ ?[a-z#][a-z. ]*"  # the size of one unit: "/2 OZ", " x 330ml"
-    rf"| ?- ?[\d.,]+ ?{SIZE_UNIT}[a-z. ]*)?",  # "-16 oz", but not a range such as "12-24 pcs"
-    re.IGNORECASE,
-)
-SINGLE_UNIT_PATTERN = re.compile(rf"{UNIT_WORD}|single", re.IGNORECASE)
-DOZEN_PATTERN = re.compile(
-    rf"(?P<count>[1-9]\d?)? ?(?:dozen|doz|dz)\.?(?:(?: per | ?/ ?){CASE_WORD})?", re.IGNORECASE
-)
-# "CS", "CS12", "Case of 12", "12/CS". A box or a pack can be the product itself, so it is no case.
-CASE_MEASURE_PATTERN = re.compile(
-    r"(?:\d+ ?/ ?)?(?:case|cs|ca|carton|ctn)\.?(?:(?: of | ?[/-]? ?)\d+)?", re.IGNORECASE
-)
+
+@dataclass(frozen=True)
+class Discount:
+    value: Decimal
+    is_percent: bool
+
+    def subtract_from(self, amount: Decimal) -> Decimal:
+        return amount - (amount * self.value / 100 if self.is_percent else self.value)
+
+
+NO_DISCOUNT = Discount(Decimal(0), is_percent=False)
 
 
 class UnreadableCellError(ValueError):
@@ -58,6 +54,8 @@ def is_blank(cell: str) -> bool:
 def parse_amounts(cell: str) -> dict[DecimalSeparator, Decimal]:
     """Return the amount in `cell` under each decimal separator with which it is well formed."""
     text = CURRENCY_AFFIX_PATTERN.sub("", COST_SUFFIX_PATTERN.sub("", cell)).strip()
+    if EXPONENT_AMOUNT_PATTERN.fullmatch(text):
+        return {DecimalSeparator.POINT: Decimal(text)}
     amounts = {}
     for separator, pattern in AMOUNT_PATTERNS.items():
         if text and (match := pattern.fullmatch(text)):
@@ -86,34 +84,35 @@ def parse_cost(cell: str, decimal_separator: DecimalSeparator | None) -> Decimal
     amounts = parse_amounts(cell)
     if not amounts:
         raise UnreadableCellError(RowErrorCode.INVALID_COST, cell)
-    distinct_amounts = set(amounts.values())
-    if len(distinct_amounts) == 1:
-        return distinct_amounts.pop() or None
-    if decimal_separator is None:
+    if len(set(amounts.values())) == 1:
+        amount = min(amounts.values())
+    elif decimal_separator:
+        amount = amounts[decimal_separator]
+    else:
         raise UnreadableCellError(RowErrorCode.AMBIGUOUS_COST, cell)
-    return amounts[decimal_separator]
+    if amount > MAX_MONEY_INPUT:
+        raise UnreadableCellError(RowErrorCode.INVALID_COST, cell)
+    return amount or None
 
 
-def is_case_cost(cell: str, *, default: bool) -> bool:
-    """Return whether the suffix of `cell` says "per case", or `default` if it has no suffix."""
+def parse_cost_suffix(cell: str) -> Measure | None:
+    """Return the measure that follows the amount in `cell`, as in "4.50 ea", or None."""
     match = COST_SUFFIX_PATTERN.search(cell)
-    return match["case"] is not None if match else default
+    if match is None:
+        return None
+    return CASE if match["case"] else UNIT
 
 
-def is_measure(cell: str) -> bool:
-    """Return whether `cell` is a unit of measure: a unit, pack, box, case or dozen."""
-    return bool(re.fullmatch(PACK_WORD, cell, re.IGNORECASE)) or is_case_measure(cell)
-
-
-def is_case_measure(cell: str) -> bool:
-    """Return whether the unit of measure in `cell` is a case or a dozen."""
-    return bool(CASE_MEASURE_PATTERN.fullmatch(cell) or DOZEN_PATTERN.fullmatch(cell))
-
-
-def parse_case_pack(cell: str) -> int | None:
-    """Return the number of units in a case, or None if `cell` does not state it clearly."""
-    if match := CASE_PACK_PATTERN.fullmatch(cell):
-        return int(match["count"])
-    if match := DOZEN_PATTERN.fullmatch(cell):
-        return 12 * int(match["count"] or 1)
-    return 1 if SINGLE_UNIT_PATTERN.fullmatch(cell) else None
+def parse_discount(cell: str, unit: DiscountUnit | None) -> Discount | None:
+    """Return the discount in `cell`, or None if it is unreadable. A bare number is in `unit`."""
+    # "Net" marks a price that has no discount.
+    if is_blank(cell) or cell.lower() == "net":
+        return NO_DISCOUNT
+    value = min(parse_amounts(DISCOUNT_SIGN_PATTERN.sub("", cell)).values(), default=None)
+    if value is None:
+        return None
+    if "%" in cell or CURRENCY_AFFIX_PATTERN.search(cell.strip("-()")):
+        return Discount(value, is_percent="%" in cell)
+    if unit is DiscountUnit.FRACTION:
+        return Discount(100 * value, is_percent=True)
+    return Discount(value, is_percent=unit is DiscountUnit.PERCENT)

@@ -8,11 +8,16 @@ from pydantic import TypeAdapter
 from aisleworth.price_sheets.reader.cells import infer_decimal_separator, is_ambiguous_amount
 from aisleworth.price_sheets.reader.columns.case_packs import list_case_pack_candidates
 from aisleworth.price_sheets.reader.columns.cost_candidates import list_cost_candidates
-from aisleworth.price_sheets.reader.columns.cost_options import build_cost_options
+from aisleworth.price_sheets.reader.columns.cost_readings import Reading, list_readings
 from aisleworth.price_sheets.reader.columns.samples import Column, sample_columns
 from aisleworth.price_sheets.reader.currencies import NAMED_CURRENCY_PATTERN, find_currency
 from aisleworth.price_sheets.reader.rows import RowParser
-from aisleworth.price_sheets.reader.schemas import ColumnMapping, ColumnPreview, RowsPreview
+from aisleworth.price_sheets.reader.schemas import (
+    ColumnMapping,
+    ColumnPreview,
+    CostReading,
+    RowsPreview,
+)
 from aisleworth.price_sheets.reader.tables import Row
 
 PREVIEW_ROW_COUNT = 5
@@ -31,11 +36,17 @@ def build_preview(
     parser = RowParser(headers, column_mapping.model_copy(update={"decimal_separator": separator}))
     ambiguous_costs = filter(is_ambiguous_amount, [] if inferred_separator else cost_cells)
     currencies = _list_cost_currencies(columns, column_mapping.cost_index, rows)
+    cost_candidates = list_cost_candidates(columns)
     return RowsPreview(
         first_rows=[parser.parse_row(row) for row in rows[:PREVIEW_ROW_COUNT]],
         sample_cells=[next(iter(column.filled_cells), "") for column in columns],
-        columns=[_build_column_preview(column, columns) for column in columns],
-        cost_candidate_indexes=[column.index for column in list_cost_candidates(columns)],
+        columns=[
+            _build_column_preview(
+                column, columns, column_mapping, is_cost_candidate=column in cost_candidates
+            )
+            for column in columns
+        ],
+        cost_candidate_indexes=[column.index for column in cost_candidates],
         case_pack_candidate_indexes=[column.index for column in list_case_pack_candidates(columns)],
         unreadable_row_count=sum(parser.parse_row(row).error is not None for row in rows),
         ambiguous_cost=next(ambiguous_costs, None),
@@ -44,11 +55,34 @@ def build_preview(
     )
 
 
-def _build_column_preview(column: Column, columns: Sequence[Column]) -> ColumnPreview:
+def _build_column_preview(
+    column: Column, columns: Sequence[Column], mapping: ColumnMapping, *, is_cost_candidate: bool
+) -> ColumnPreview:
+    readings = list_readings(column, columns)
+    has_choices = is_cost_candidate and len(readings) > 1
     return ColumnPreview(
         sample_cells=column.filled_cells[:SAMPLE_CELL_COUNT],
-        cost_options=build_cost_options(columns, column),
+        cost_options=readings[0].options,
+        cost_readings=_add_examples(readings, column, columns, mapping) if has_choices else [],
     )
+
+
+def _add_examples(
+    readings: Sequence[Reading], cost: Column, columns: Sequence[Column], mapping: ColumnMapping
+) -> list[CostReading]:
+    """Pair each of `readings` with its result for the sample row on which they differ most."""
+    headers = [column.header.text for column in columns]
+    changes = {"cost_index": cost.index, "decimal_separator": infer_decimal_separator(cost.cells)}
+    row_index = max(
+        range(len(cost.rows)),
+        key=lambda index: len({reading.unit_costs[index] for reading in readings} - {0}),
+    )
+    cost_readings = []
+    for reading in readings:
+        parser = RowParser(headers, mapping.model_copy(update=changes | dict(reading.options)))
+        example_row = parser.parse_row(cost.rows[row_index])
+        cost_readings.append(CostReading(cost_options=reading.options, example_row=example_row))
+    return cost_readings
 
 
 def _list_cost_currencies(

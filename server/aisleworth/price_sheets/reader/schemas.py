@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import ConfigDict, Field
 
-from aisleworth.core.schemas import ApiModel, Money
+from aisleworth.core.schemas import ApiModel, Money, MoneyInput
 
 ColumnIndex = Annotated[int, Field(ge=0, le=1_000)]
 
@@ -22,9 +22,46 @@ class RowErrorCode(StrEnum):
     INVALID_COST = "invalid_cost"
     AMBIGUOUS_COST = "ambiguous_cost"
     INVALID_CASE_PACK = "invalid_case_pack"
+    INVALID_DISCOUNT = "invalid_discount"
+    POSSIBLE_CASE_COST = "possible_case_cost"
+    POSSIBLE_UNIT_COST = "possible_unit_cost"
 
 
-class ColumnMapping(ApiModel):
+class DiscountUnit(StrEnum):
+    """What a discount with no % or currency sign means. As a fraction, 0.4 is 40%."""
+
+    PERCENT = "percent"
+    FRACTION = "fraction"
+    AMOUNT = "amount"
+
+
+class CostOptions(ApiModel):
+    """The fields of a ColumnMapping that turn an amount of its cost column into a unit cost."""
+
+    is_cost_per_case: bool
+    case_pack_index: ColumnIndex | None
+    case_cost_index: ColumnIndex | None = Field(
+        default=None, description="A case cost beside a unit cost. It is exported."
+    )
+    unit_of_measure_index: ColumnIndex | None = Field(
+        default=None, description="Says what each row's cost is for: EA, CS, DZ, C, M or a count."
+    )
+    units_per_cost: int = Field(
+        default=1, ge=1, lt=1_000_000, description='100 for "Price per 100", unless isCostPerCase.'
+    )
+    discount_index: ColumnIndex | None = Field(
+        default=None, description="A discount to subtract from the cost."
+    )
+    discount_unit: DiscountUnit | None = None
+    list_price_index: ColumnIndex | None = Field(
+        default=None, description="A row whose unit cost is far from this price is unreadable."
+    )
+    max_usual_cost: MoneyInput | None = Field(
+        default=None, description="A higher cost that its case pack divides evenly is unreadable."
+    )
+
+
+class ColumnMapping(CostOptions):
     """Indexes into `headers`. A null decimalSeparator is inferred from the cost column."""
 
     # Requests and responses share this schema, so a field with a default is optional in both.
@@ -32,17 +69,9 @@ class ColumnMapping(ApiModel):
 
     code_index: ColumnIndex | None
     cost_index: ColumnIndex | None
-    case_pack_index: ColumnIndex | None
-    is_cost_per_case: bool
     decimal_separator: DecimalSeparator | None
     is_cost_declined: bool = Field(
         default=False, description="The user answered that no column holds the cost."
-    )
-    case_cost_index: ColumnIndex | None = Field(
-        default=None, description="A case cost beside a unit cost. It is only exported."
-    )
-    unit_of_measure_index: ColumnIndex | None = Field(
-        default=None, description="A row with a value such as CS or DZ has a cost per case."
     )
     description_index: ColumnIndex | None = Field(
         default=None, description="If null, the column is chosen by its header."
@@ -71,6 +100,9 @@ class ParsedRow(ApiModel):
     case_pack: int | None = None
     case_cost: Money | None = None
     is_cost_per_case: bool = Field(default=False, description="unitCost is caseCost / casePack.")
+    cost_formula: str | None = Field(
+        default=None, description='How unitCost was calculated, such as "(48.00 - 10%) / 12".'
+    )
     error: RowError | None = None
 
     @property
@@ -90,18 +122,19 @@ class SkippedRows(ApiModel):
     first_rows: list[SkippedRow]
 
 
-class CostOptions(ApiModel):
-    """The fields of a ColumnMapping that follow from its costIndex."""
+class CostReading(ApiModel):
+    """One way to read a column as the cost, and its result for a row on which the ways differ."""
 
-    is_cost_per_case: bool
-    case_pack_index: int | None
-    case_cost_index: int | None
-    unit_of_measure_index: int | None = None
+    cost_options: CostOptions
+    example_row: ParsedRow
 
 
 class ColumnPreview(ApiModel):
     sample_cells: list[str]
     cost_options: CostOptions = Field(description="Apply these when it becomes the cost column.")
+    cost_readings: list[CostReading] = Field(
+        description="Empty unless it is a cost candidate that can be read in several ways."
+    )
 
 
 class RowsPreview(ApiModel):

@@ -7,7 +7,6 @@ from dataclasses import dataclass, field, replace
 from aisleworth.price_sheets.reader.cells import is_blank, parse_amounts
 from aisleworth.price_sheets.reader.columns.headers import (
     NON_CURRENT_WORDS,
-    QUALIFIER_PATTERNS,
     TRADE_WORDS,
     ColumnKind,
     parse_header,
@@ -62,9 +61,9 @@ def _match_columns(headers: Sequence[str], merged_headers: Sequence[str]) -> dic
 def _get_meaning(header_text: str) -> object:
     """Return a key that is equal for synonyms, such as "Cost" and "Wholesale"."""
     header = parse_header(header_text)
-    if header.kind is ColumnKind.COST and header.has_only(*QUALIFIER_PATTERNS):
+    if header.is_clear_cost:
         qualifiers = header.has_any(TRADE_WORDS), header.has_any(NON_CURRENT_WORDS)
-        return header.kind, header.container, header.currency, qualifiers
+        return header.kind, header.container, header.measure_text, header.currency, qualifiers
     if header.kind in (None, ColumnKind.COST):
         return header_text
     return header.kind, header.container if header.kind is ColumnKind.CASE_PACK else None

@@ -5,7 +5,6 @@ import pytest
 from aisleworth.price_sheets.reader.cells import (
     UnreadableCellError,
     infer_decimal_separator,
-    parse_case_pack,
     parse_cost,
 )
 
@@ -19,6 +18,7 @@ from aisleworth.price_sheets.reader.cells import (
         ("3,45 $", "3.45"),
         ("CAD 3.45", "3.45"),
         ("0.125", "0.125"),
+        ("2.40900E+03", "2409"),
         ("4.50 ea", "4.50"),
         ("$4.50/each", "4.50"),
         ("1,299.99", "1299.99"),
@@ -63,26 +63,3 @@ def test_decimal_separator_resolves_an_ambiguous_cost(separator, expected_cost):
 )
 def test_infers_only_a_proven_decimal_separator(cells, expected_separator):
     assert infer_decimal_separator(cells) == expected_separator
-
-
-@pytest.mark.parametrize(
-    "cell",
-    [
-        *["24", "24.0", "24 ct", "24pk", "24/cs", "24 / case", "24 units/case", "24 PK/CS"],
-        *["Case of 24", "CS/24", "24/1", "24/1.5 FL OZ", "24-16 oz", "24 x 330ml", "2 dozen"],
-    ],
-)
-def test_parses_a_case_pack(cell):
-    assert parse_case_pack(cell) == 24
-
-
-@pytest.mark.parametrize("cell", ["EA", "each", "1 ea"])
-def test_each_is_a_case_pack_of_one(cell):
-    assert parse_case_pack(cell) == 1
-
-
-@pytest.mark.parametrize(
-    "cell", ["", "0", "2.5", "12 oz", "4/6", "6 x 4", "4/6/12 OZ", "12-24 pcs", "1,000"]
-)
-def test_case_pack_without_a_clear_unit_count_is_unknown(cell):
-    assert parse_case_pack(cell) is None

@@ -65,6 +65,7 @@ def test_joins_a_header_of_two_rows(header_lines):
         ("MSRP,UPC,Cost\n15,96385074,7", "7.00"),
         ("UPC,MSRP\n96385074,15", None),
         ("UPC,Case Cost,MSRP\n96385074,84,15", None),
+        ("UPC,Cost per 100,MSRP\n96385074,700,15", None),
         ("UPC,Cost EUR,MSRP\n96385074,6,15", None),
     ],
 )
@@ -77,11 +78,11 @@ def test_follows_a_header_that_changes(second_section, expected_cost):
 @pytest.mark.parametrize(
     "text",
     [
-        "UPC,Name,Pack,Cost\n96385074,Pan,6,3\n96385074,Mug, blue,2,38",
-        "UPC,Name,Pack,Cost,Note\n96385074,Pan,6,3,\n96385074,Mug, blue,2,38,",
+        "UPC,Name,Pack,Unit Cost\n96385074,Pan,6,3\n96385074,Mug, blue,2,38",
+        "UPC,Name,Pack,Unit Cost,Note\n96385074,Pan,6,3,\n96385074,Mug, blue,2,38,",
         "UPC,Cost\n96385074,3\n96385074,$1,204.50",
         "UPC,Cost,\n96385074,3,\n96385074,$1,204.50",
-        "UPC,Name,Pack,Cost,Aisle,\n96385074,Pan,6,3,Home,\n96385074,Mug, blue,2,38,Home",
+        "UPC,Name,Pack,Unit Cost,Aisle,\n96385074,Pan,6,3,Home,\n96385074,Mug, blue,2,38,Home",
     ],
 )
 def test_row_with_more_cells_than_the_header_is_unreadable(text):

@@ -13,11 +13,9 @@ interface FileRowProps {
 
 /** A row as it was read from the file, without a listing. */
 export function FileRow({row, currency}: FileRowProps) {
-  const {error, unitCost} = row;
-  const divisionText =
-    row.isCostPerCase &&
-    unitCost !== null &&
-    `${row.caseCost} / ${row.casePack} = ${unitCost}`;
+  const {error, unitCost, costFormula} = row;
+  const calculation = costFormula && `${costFormula} = ${unitCost}`;
+  const detail = error ? describeRowError(error) : calculation;
   return (
     <ListRow
       icon={error ? 'alert-circle-outline' : 'barcode-outline'}
@@ -26,18 +24,11 @@ export function FileRow({row, currency}: FileRowProps) {
       maxTitleLines={2}
       subtitle={!error && formatRowCode(row)}
       detail={
-        <>
-          {divisionText && (
-            <AppText variant="caption" color="textMuted">
-              {divisionText}
-            </AppText>
-          )}
-          {error && (
-            <AppText variant="caption" color="warning">
-              {describeRowError(error)}
-            </AppText>
-          )}
-        </>
+        detail && (
+          <AppText variant="caption" color={error ? 'warning' : 'textMuted'}>
+            {detail}
+          </AppText>
+        )
       }>
       {unitCost !== null && (
         <TrailingFigure

@@ -2,11 +2,7 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 
 import {useShowError} from '../../../hooks/useShowError';
-import {
-  assignColumn,
-  type ColumnField,
-  findOpenQuestion,
-} from '../../../models/priceSheets/priceSheetColumns';
+import {findOpenQuestion} from '../../../models/priceSheets/priceSheetColumns';
 import type {ColumnMapping, PriceSheet} from '../../../types/api';
 import {usePriceSheetApi, usePriceSheetMutation} from './usePriceSheetApi';
 
@@ -38,18 +34,11 @@ export function useColumnMapping(priceSheet: PriceSheet) {
     }
   }
 
-  function selectColumn(field: ColumnField, index: number | null): void {
-    if (preview) {
-      updateMapping(assignColumn(mapping, {field, index}, preview));
-    }
-  }
-
   return {
     mapping,
     previewQuery,
     openQuestion,
     canStart: hasReadableRow && !isPlaceholderData && openQuestion === null,
     updateMapping,
-    selectColumn,
   };
 }

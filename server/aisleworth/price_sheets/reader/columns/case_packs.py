@@ -4,14 +4,13 @@ import re
 from collections.abc import Sequence
 from functools import lru_cache
 
-from aisleworth.price_sheets.reader.cells import parse_case_pack
 from aisleworth.price_sheets.reader.columns.headers import ColumnKind
-from aisleworth.price_sheets.reader.columns.samples import Column, is_ratio_within
+from aisleworth.price_sheets.reader.columns.ratios import is_multiple_of
+from aisleworth.price_sheets.reader.columns.samples import Column
+from aisleworth.price_sheets.reader.measures import parse_case_pack
 
 # "12/16 oz", "12 x 330ml"
 COUNT_AND_SIZE_PATTERN = re.compile(r"\d+ ?[/x-] ?\d", re.IGNORECASE)
-# Allows for a unit cost that was rounded to cents.
-EQUAL_RATIO_RANGE = (0.98, 1.02)
 CASES_PATTERN = re.compile(r"\b(cases|cartons|ctns)\b|(^|of |qty )(boxes|packs)$")
 # Above this, a case pack is nearly always a multiple of one of CASE_PACK_FACTORS.
 MAX_IRREGULAR_CASE_PACK = 20
@@ -29,6 +28,15 @@ def list_case_pack_candidates(columns: Sequence[Column]) -> list[Column]:
     ]
 
 
+def list_container_counts(columns: Sequence[Column]) -> list[Column]:
+    """Return the candidates that count the units in some container: a case, an inner or a box."""
+    return [
+        column
+        for column in list_case_pack_candidates(columns)
+        if not _is_retail_pack_size(column) and not _is_stock_count(column)
+    ]
+
+
 def find_case_pack(columns: Sequence[Column], cost: Column | None) -> Column | None:
     """Return the column that counts the container that `cost` names, unless several could."""
     container = (cost.header.container if cost else None) or "case"
@@ -38,11 +46,7 @@ def find_case_pack(columns: Sequence[Column], cost: Column | None) -> Column | N
 # Cached, because it is needed for every pair of cost columns.
 @lru_cache(maxsize=16)
 def _find_container_count(columns: tuple[Column, ...], container: str) -> Column | None:
-    candidates = [
-        column
-        for column in list_case_pack_candidates(columns)
-        if not _is_retail_pack_size(column) and not _is_stock_count(column)
-    ]
+    candidates = list_container_counts(columns)
     # A bare "Pack" counts whichever container no other column names.
     best_columns = [column for column in candidates if column.header.container == container] or [
         column for column in candidates if column.header.container == "pack"
@@ -56,13 +60,9 @@ def is_case_cost_of(case_cost: Column, unit_cost: Column, columns: Sequence[Colu
     if case_cost.header.kind is not ColumnKind.COST:
         return False
     case_pack = find_case_pack(columns, case_cost)
-    if case_pack is None:
-        return False
-    expected_amounts = [
-        amount * unit_count if unit_count > 1 else 0
-        for amount, unit_count in zip(unit_cost.amounts, case_pack.case_packs, strict=True)
-    ]
-    return is_ratio_within(case_cost.amounts, expected_amounts, EQUAL_RATIO_RANGE)
+    return case_pack is not None and is_multiple_of(
+        case_cost.amounts, unit_cost.amounts, case_pack.case_packs
+    )
 
 
 def _is_retail_pack_size(column: Column) -> bool:
@@ -80,6 +80,5 @@ def _is_stock_count(column: Column) -> bool:
         count > MAX_IRREGULAR_CASE_PACK and all(count % factor for factor in CASE_PACK_FACTORS)
         for count in counts
     )
-    return column.header.has_any(CASES_PATTERN) or irregular_count > MAX_IRREGULAR_SHARE * len(
-        counts
-    )
+    has_irregular_counts = irregular_count > MAX_IRREGULAR_SHARE * len(counts)
+    return has_irregular_counts or column.header.has_any(CASES_PATTERN)

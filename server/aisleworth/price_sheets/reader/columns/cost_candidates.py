@@ -1,27 +1,18 @@
 """Lists the columns that could hold the cost, and the retail prices to compare them with."""
 
-import re
 from collections.abc import Sequence
 from enum import IntEnum
 
 from aisleworth.price_sheets.reader.columns.headers import (
+    DISCOUNT_WORDS,
     NON_PRICE_WORDS,
-    PRICE_WORDS,
-    QUALIFIER_PATTERNS,
     TRADE_WORDS,
-    UNIT_WORDS,
     ColumnKind,
 )
-from aisleworth.price_sheets.reader.columns.samples import (
-    MONEY_FORMAT_PATTERN,
-    Column,
-    is_ratio_within,
-)
+from aisleworth.price_sheets.reader.columns.ratios import RatioRange, is_ratio_within
+from aisleworth.price_sheets.reader.columns.samples import MONEY_FORMAT_PATTERN, Column
 
-# "Price per 100", "Cost/1000", "Price/Dozen"
-PER_QUANTITY_PATTERN = re.compile(r"(\bper|[a-z] ?/) ?\d|\b(dozen|doz|dz)\b", re.IGNORECASE)
-# The ratio of a discounted price to the full price, as (low, high).
-DISCOUNTED_RANGE = (0.25, 0.9)
+DISCOUNTED_TO_FULL_PRICE = RatioRange(0.25, 0.9)
 
 
 class HeaderFit(IntEnum):
@@ -34,8 +25,13 @@ class HeaderFit(IntEnum):
 
 
 def list_cost_candidates(columns: Sequence[Column]) -> list[Column]:
-    """Return the named costs, and the money columns with unknown headers that could be the cost."""
+    """Return the named costs, and the money columns with unknown headers that could be the cost.
+
+    With no named cost, a list price beside a discount counts as one.
+    """
     named_costs = list(filter(is_named_cost, columns))
+    if not named_costs and any(column.is_discount for column in columns):
+        named_costs = [column for column in columns if column.is_list_price]
     return [
         column
         for column in columns
@@ -49,33 +45,42 @@ def may_replace(column: Column, cost: Column) -> bool:
     # Whole numbers can be counts or identifiers under any header.
     if not cost.has_money_format:
         return column.has_money_format
-    if get_header_fit(cost) is HeaderFit.COST or has_clear_header(column):
+    if column.header.has_any(DISCOUNT_WORDS):
+        return True
+    if get_header_fit(cost) is HeaderFit.COST or column.header.is_clear_cost:
         return False
     # Beside a lower "Offer" or "Member Price", "Price" can be the shopper's.
-    is_discounted = is_ratio_within(column.amounts, cost.amounts, DISCOUNTED_RANGE)
-    return is_discounted or not has_clear_header(cost)
+    is_discounted = is_ratio_within(column.amounts, cost.amounts, DISCOUNTED_TO_FULL_PRICE)
+    return is_discounted or not cost.header.is_clear_cost
 
 
 def is_named_cost(column: Column) -> bool:
-    if has_clear_header(column):
+    """Return whether the header of `column` names a cost or price, and its values fit."""
+    if column.header.is_clear_cost:
         # A supplier can write "call" in most rows, and a cost in the others.
         return column.has_prices or any(map(MONEY_FORMAT_PATTERN.search, column.cells))
-    return column.header.kind is ColumnKind.COST and column.has_money_format
+    return (
+        column.header.kind is ColumnKind.COST and column.has_money_format and not column.is_discount
+    )
 
 
 def get_header_fit(column: Column) -> HeaderFit:
     header = column.header
-    if has_clear_header(column):
+    if header.is_clear_cost:
         return HeaderFit.COST if header.has_any(TRADE_WORDS) else HeaderFit.PRICE
     # "Acme Cost" ranks equal to a clear "Price", because "Price" may then be the retail price. "Net
     # Vol" names no money, so it ranks lower.
-    is_money = names_price(column) or column.has_currency_signs
+    is_money = header.names_price or column.has_currency_signs
     return HeaderFit.PRICE if header.has_any(TRADE_WORDS) and is_money else HeaderFit.UNCLEAR
 
 
 def list_retail_prices(cost: Column, columns: Sequence[Column]) -> list[float]:
     """Return each sample row's retail price of a unit, or 0. Beside "Cost", "Price" is one."""
-    unit_prices = [column for column in columns if column.has_prices and not names_case(column)]
+    unit_prices = [
+        column
+        for column in columns
+        if column.has_prices and not column.header.names_case and column is not cost
+    ]
     retail_columns = [
         column for column in unit_prices if column.header.kind is ColumnKind.RETAIL_PRICE
     ]
@@ -87,26 +92,10 @@ def list_retail_prices(cost: Column, columns: Sequence[Column]) -> list[float]:
     ]
 
 
-def has_clear_header(column: Column) -> bool:
-    header = column.header
-    return (
-        header.kind is ColumnKind.COST
-        and header.has_only(*QUALIFIER_PATTERNS)
-        and not PER_QUANTITY_PATTERN.search(header.text)
-    )
-
-
-def names_price(column: Column) -> bool:
-    return "cost" in column.header.words or column.header.has_any(PRICE_WORDS)
-
-
-def names_case(column: Column) -> bool:
-    return column.header.container is not None and not column.header.has_any(UNIT_WORDS)
-
-
 def _is_unnamed_money(column: Column) -> bool:
     return (
         column.header.kind in (None, ColumnKind.CASE_PACK)
         and not column.header.has_any(NON_PRICE_WORDS)
         and column.has_money_format
+        and not column.is_discount
     )

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import lru_cache
+from functools import cached_property, lru_cache
 
 from aisleworth.price_sheets.reader.currencies import NAMED_CURRENCY_PATTERN, find_currency
 
@@ -31,13 +31,25 @@ RETAIL_WORDS = _compile_words(
     r"compare|ticket|tag|online|advertised|market|store|original|walmart|target|amazon|amz|ebay|"
     r"buy ?box|competitive|uvp|vk|verkauf\w*|d[eé]tail|pdsf"
 )
+# The retail prices that a manufacturer sets, and from which a supplier quotes discounts.
+LIST_PRICE_WORDS = _compile_words("retail|rtl|m?srp|rrp|rsp|list|suggested|sugg|uvp|pdsf")
 PRICE_WORDS = _compile_words(r"price|pricing|base|\w*preis|prix|precio|prijs")
 NON_PRICE_WORDS = _compile_words(
-    "total|ext|extended|pallet|shipping|freight|discount(?! price)|margin|profit|fee|percent|"
+    "total|ext|extended|pallet|shipping|freight|margin|profit|fee|percent|"
     "change|date|code|sku|number|id|weight|wt|lb|kg|oz|content|length|width|height|depth|cube|"
     "dimension|order|avail|available|stock|hand|qty|quantity|rank|rating"
 )
+DISCOUNT_WORDS = _compile_words("discount(?:ed)?|disc|dsc|off|allowance|rabatt|remise")
+# These name a discount only over percentages, and otherwise a price.
+PROMOTION_WORDS = _compile_words("promo|promotion|deal|sale|saving|markdown")
 
+# "Price Per", "Basis"
+BASIS_WORDS = _compile_words("per|basis")
+MEASURE_WORDS = _compile_words(
+    "uom|um|u m|unit of measure|basis|sold by|^(?:priced? |pricing |cost )?(?:per|unit)$"
+)
+DIMENSION_WORDS = _compile_words("size|weight|wt|length|width|height|dim|dimension|volume")
+QUANTITY_WORDS = _compile_words("qty|quantity|ordered|shipped|units|pcs|pieces")
 UNIT_WORDS = _compile_words("unit|each|eaches|ea|piece|pc|item|single|bottle|unitaire")
 COUNT_WORDS = _compile_words("qty|quantity|count|ct|pack|pk|size")
 CONTAINER_WORDS = {
@@ -64,6 +76,13 @@ QUALIFIER_PATTERNS = [
     REGULAR_WORDS,
     FILLER_WORDS,
 ]
+# The end of "Price per 100 pcs" or "Cost/C", or the word "Dozen".
+HEADER_MEASURE_PATTERN = re.compile(
+    r"(?:\bper ?|(?<=[a-z]{2}) ?/ ?)(\d[\d,]*|(?-i:[CM])|hundred|thousand|gross)"
+    r"(?: ?(?:pcs?|pieces|units|ea))?[^\w+]*$|\b(dozen|doz|dz)\b",
+    re.IGNORECASE,
+)
+PER_NUMBER_PATTERN = re.compile(r"(\bper|[a-z] ?/) ?\d", re.IGNORECASE)
 # Splits "unitCost", "UPCCode" and "CASEPACK".
 WORD_BOUNDARY_PATTERN = re.compile(
     r"(?<=[a-z])(?=[A-Z])|(?<=[A-Z]{2})(?=[A-Z][a-z]{2})"
@@ -85,9 +104,11 @@ class ColumnKind(Enum):
 @dataclass(frozen=True)
 class Header:
     text: str
-    # The lowercase words of `text`, without digits and currency: "unitCost_USD" gives "unit cost".
+    # The lowercase words without digits, currency and measure: "unitCost_USD" gives "unit cost".
     words: str
     currency: str | None
+    # "100" for "Price per 100". Empty if the header names no number of units.
+    measure_text: str
 
     def has_any(self, *patterns: re.Pattern[str]) -> bool:
         return any(pattern.search(self.words) for pattern in patterns)
@@ -99,14 +120,33 @@ class Header:
             remaining_words = pattern.sub("", remaining_words)
         return not remaining_words.strip()
 
-    @property
+    @cached_property
     def container(self) -> str | None:
         """The first key of CONTAINER_WORDS that the header names."""
         return next((name for name, words in CONTAINER_WORDS.items() if self.has_any(words)), None)
 
-    @property
+    @cached_property
     def kind(self) -> ColumnKind | None:
         return _classify_header(self)
+
+    @cached_property
+    def is_clear_cost(self) -> bool:
+        """Whether it names a cost or price, with no word that could change its meaning."""
+        is_cost = self.kind is ColumnKind.COST
+        return is_cost and self.has_only(*QUALIFIER_PATTERNS) and not self.has_unknown_measure
+
+    @cached_property
+    def has_unknown_measure(self) -> bool:
+        """Whether it is per a quantity that is no number of units, as "Price per 100 g" is."""
+        return not self.measure_text and PER_NUMBER_PATTERN.search(self.text) is not None
+
+    @cached_property
+    def names_price(self) -> bool:
+        return "cost" in self.words or self.has_any(PRICE_WORDS)
+
+    @cached_property
+    def names_case(self) -> bool:
+        return self.container is not None and not self.has_any(UNIT_WORDS)
 
 
 def mentions_code(text: str) -> bool:
@@ -119,11 +159,13 @@ def mentions_code(text: str) -> bool:
 def parse_header(text: str) -> Header:
     spaced_text = WORD_BOUNDARY_PATTERN.sub(" ", text.replace(".", "").replace("_", " "))
     spelled_text = spaced_text.replace("#", " number ").replace("%", " percent ")
-    words = re.findall(r"[^\W\d]+", NAMED_CURRENCY_PATTERN.sub(" ", spelled_text).lower())
-    return Header(text, " ".join(words), find_currency(spaced_text))
+    label = NAMED_CURRENCY_PATTERN.sub(" ", spelled_text)
+    words = re.findall(r"[^\W\d]+", HEADER_MEASURE_PATTERN.sub(" ", label).lower())
+    measure_match = HEADER_MEASURE_PATTERN.search(label)
+    measure_text = (measure_match[1] or measure_match[2]) if measure_match else ""
+    return Header(text, " ".join(words), find_currency(spaced_text), measure_text)
 
 
-@lru_cache(maxsize=1024)
 def _classify_header(header: Header) -> ColumnKind | None:
     if header.has_any(CODE_WORDS):
         is_outer = header.container or "parent" in header.words

@@ -4,7 +4,8 @@ import re
 from collections.abc import Sequence
 
 from aisleworth.price_sheets.reader.codes import is_code, resembles_code
-from aisleworth.price_sheets.reader.columns.cost_options import build_cost_options
+from aisleworth.price_sheets.reader.columns.case_packs import find_case_pack
+from aisleworth.price_sheets.reader.columns.cost_readings import list_readings
 from aisleworth.price_sheets.reader.columns.costs import find_cost
 from aisleworth.price_sheets.reader.columns.headers import (
     DESCRIPTION_WORDS,
@@ -16,7 +17,7 @@ from aisleworth.price_sheets.reader.columns.headers import (
     parse_header,
 )
 from aisleworth.price_sheets.reader.columns.samples import Column
-from aisleworth.price_sheets.reader.schemas import ColumnMapping
+from aisleworth.price_sheets.reader.schemas import ColumnMapping, CostOptions
 
 # Headers that name an item number or a description, depending on their values.
 AMBIGUOUS_ITEM_HEADERS = {"item", "product", "article", "artikel", "model", "style", "part", "code"}
@@ -24,6 +25,7 @@ PHRASE_PATTERN = re.compile(r"[^\W\d]{2}.* |^[^\W\d]+$")
 
 
 def propose_column_mapping(columns: Sequence[Column], *, account_currency: str) -> ColumnMapping:
+    """Return the mapping with which a draft starts."""
     cost = find_cost(columns, account_currency=account_currency)
     code_index = _propose_code_index(columns)
     other_columns = [column for column in columns if column.index != code_index]
@@ -33,7 +35,7 @@ def propose_column_mapping(columns: Sequence[Column], *, account_currency: str) 
         decimal_separator=None,
         description_index=_propose_description_index(other_columns),
         item_number_index=_propose_item_number_index(other_columns),
-        **dict(build_cost_options(columns, cost)),
+        **dict(_propose_cost_options(columns, cost)),
     )
 
 
@@ -46,6 +48,15 @@ def list_column_indexes(headers: Sequence[str], kind: ColumnKind) -> list[int]:
 def _is_about_item(header_text: str) -> bool:
     return parse_header(header_text).has_only(
         ITEM_WORDS, DESCRIPTION_WORDS, NUMBER_WORDS, SKU_WORDS, FILLER_WORDS
+    )
+
+
+def _propose_cost_options(columns: Sequence[Column], cost: Column | None) -> CostOptions:
+    if cost:
+        return list_readings(cost, columns)[0].options
+    case_pack = find_case_pack(columns, cost)
+    return CostOptions(
+        is_cost_per_case=False, case_pack_index=case_pack.index if case_pack else None
     )
 
 

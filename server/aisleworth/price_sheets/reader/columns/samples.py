@@ -7,24 +7,36 @@ from dataclasses import dataclass
 from functools import cached_property
 from statistics import median
 
-from aisleworth.price_sheets.reader.cells import (
-    SINGLE_UNIT_PATTERN,
-    is_blank,
-    is_case_measure,
-    is_measure,
-    parse_amounts,
-    parse_case_pack,
+from aisleworth.price_sheets.reader.cells import is_blank, parse_amounts, parse_discount
+from aisleworth.price_sheets.reader.columns.headers import (
+    DIMENSION_WORDS,
+    DISCOUNT_WORDS,
+    LIST_PRICE_WORDS,
+    MEASURE_WORDS,
+    NUMBER_WORDS,
+    PROMOTION_WORDS,
+    QUANTITY_WORDS,
+    ColumnKind,
+    Header,
+    parse_header,
 )
-from aisleworth.price_sheets.reader.columns.headers import ColumnKind, Header, parse_header
 from aisleworth.price_sheets.reader.currencies import find_currency
+from aisleworth.price_sheets.reader.measures import (
+    UNIT,
+    Measure,
+    is_packaging,
+    is_per_measure,
+    parse_case_pack,
+    parse_measure,
+)
 from aisleworth.price_sheets.reader.tables import Row
 
 SAMPLE_ROW_COUNT = 300
-MIN_AGREEING_ROW_SHARE = 0.6
 # Above this median, numbers are identifiers or a workbook's dates.
 MAX_MEDIAN_PRICE = 20_000
 CURRENCY_SIGN_PATTERN = re.compile(r"[$€£]")
 MONEY_FORMAT_PATTERN = re.compile(r"[$€£]|[.,]\d{2}\b")
+PERCENT_HEADER_PATTERN = re.compile(r"(?<!\d)%|percent|pct", re.IGNORECASE)
 NEGATIVE_NUMBER_PATTERN = re.compile(r"\$?[-(]\$?[\d.,]+\)?")
 
 
@@ -32,8 +44,12 @@ NEGATIVE_NUMBER_PATTERN = re.compile(r"\$?[-(]\$?[\d.,]+\)?")
 class Column:
     index: int
     header: Header
-    # One cell for each sample row, so that two columns can be compared row by row.
-    cells: list[str]
+    # The sample rows. All columns share them, so that two can be compared row by row.
+    rows: Sequence[Row]
+
+    @cached_property
+    def cells(self) -> list[str]:
+        return [row.get_cell(self.index) for row in self.rows]
 
     @cached_property
     def filled_cells(self) -> list[str]:
@@ -48,6 +64,15 @@ class Column:
     def case_packs(self) -> list[int]:
         """The case pack in each cell, or 0."""
         return [parse_case_pack(cell) or 0 for cell in self.cells]
+
+    @cached_property
+    def measures(self) -> list[Measure | None]:
+        return list(map(parse_measure, self.cells))
+
+    @cached_property
+    def unit_counts(self) -> list[int]:
+        """The number of units in each cell: 0 for a case of unknown size, and by default 1."""
+        return [(measure or UNIT).unit_count or 0 for measure in self.measures]
 
     @cached_property
     def currency(self) -> str | None:
@@ -75,19 +100,46 @@ class Column:
         return any(map(CURRENCY_SIGN_PATTERN.search, self.filled_cells))
 
     @cached_property
-    def is_unit_of_measure(self) -> bool:
-        """Whether most values are units of measure such as "CS" or "BX", and some are "EA"."""
-        return (
-            self.header.kind is not ColumnKind.CASE_PACK
-            and any(map(SINGLE_UNIT_PATTERN.fullmatch, self.filled_cells))
-            and self.calculate_share(is_measure) >= 0.5
-        )
+    def has_percentages(self) -> bool:
+        """Whether a cell or the header says "percent". "40% Off" heads prices, not percentages."""
+        names_percent = PERCENT_HEADER_PATTERN.search(self.header.text) is not None
+        return names_percent or any("%" in cell for cell in self.cells)
 
     @cached_property
-    def case_measure_share(self) -> float:
-        """The fraction of cells that are a unit of measure such as "CS". 0 for a case pack."""
-        is_case_pack = self.header.kind is ColumnKind.CASE_PACK and any(self.case_packs)
-        return 0 if is_case_pack else self.calculate_share(is_case_measure)
+    def is_unit_of_measure(self) -> bool:
+        """Whether the values are units of measure. "C", "M" and counts need a header to say so."""
+        header = self.header
+        if not any(self.measures) or (header.kind is ColumnKind.CASE_PACK and any(self.case_packs)):
+            return False
+        if header.has_any(MEASURE_WORDS) and not header.has_any(DIMENSION_WORDS):
+            # "Price Unit" holds counts, and "Price/Unit" prices.
+            is_unit_price = header.names_price and "/" in header.text and self.has_prices
+            return not (is_unit_price or self.has_money_format)
+        # A lone "CA" is more often Canada or California than a case.
+        is_region = set(self.filled_cells) == {"CA"}
+        has_packaging = self.calculate_share(is_packaging) >= 0.5 and not is_region
+        return has_packaging or any(map(is_per_measure, self.cells))
+
+    @cached_property
+    def is_quantity(self) -> bool:
+        return self.header.kind is None and self.header.has_any(QUANTITY_WORDS)
+
+    @cached_property
+    def is_list_price(self) -> bool:
+        is_retail = self.header.kind is ColumnKind.RETAIL_PRICE
+        return is_retail and self.header.has_any(LIST_PRICE_WORDS) and self.has_prices
+
+    @cached_property
+    def is_discount(self) -> bool:
+        """Whether it holds discounts, unlike "Discount Price", "Discount Code" or all zeros."""
+        header = self.header
+        if self.has_percentages:
+            names_discount = header.has_any(DISCOUNT_WORDS, PROMOTION_WORDS)
+        else:
+            names_other_value = header.names_price or header.has_any(NUMBER_WORDS, QUANTITY_WORDS)
+            names_discount = header.has_any(DISCOUNT_WORDS) and not names_other_value
+        discounts = filter(None, (parse_discount(cell, None) for cell in self.cells))
+        return names_discount and any(discount.value for discount in discounts)
 
     @property
     def is_unused(self) -> bool:
@@ -104,20 +156,4 @@ def sample_columns(headers: Sequence[str], rows: Sequence[Row]) -> list[Column]:
     """Sample evenly from all of `rows`, since the first ones can be blank or unrepresentative."""
     aligned_rows = [row for row in rows if not row.has_extra_cells]
     sample_rows = aligned_rows[:: max(1, math.ceil(len(aligned_rows) / SAMPLE_ROW_COUNT))]
-    return [
-        Column(index, parse_header(text), [row.get_cell(index) for row in sample_rows])
-        for index, text in enumerate(headers)
-    ]
-
-
-def is_ratio_within(
-    numerators: Sequence[float], denominators: Sequence[float], ratio_range: tuple[float, float]
-) -> bool:
-    """Return whether the ratio is in `ratio_range` for most rows that have both values."""
-    low, high = ratio_range
-    ratios = [
-        numerator / denominator
-        for numerator, denominator in zip(numerators, denominators, strict=True)
-        if numerator and denominator
-    ]
-    return sum(low <= ratio <= high for ratio in ratios) > MIN_AGREEING_ROW_SHARE * len(ratios)
+    return [Column(index, parse_header(text), sample_rows) for index, text in enumerate(headers)]

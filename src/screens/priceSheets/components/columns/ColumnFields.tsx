@@ -7,11 +7,19 @@ import {SegmentedControl} from '../../../../components/forms/SegmentedControl';
 import {GroupedCard} from '../../../../components/ui/GroupedCard';
 import {ListRow} from '../../../../components/ui/ListRow';
 import {SectionTitle} from '../../../../components/ui/SectionTitle';
-import type {ColumnField} from '../../../../models/priceSheets/priceSheetColumns';
+import {
+  assignCostBasis,
+  type ColumnField,
+} from '../../../../models/priceSheets/priceSheetColumns';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
-import {COLUMN_FIELD_LABELS, getColumnName} from '../../priceSheetText';
+import {
+  COLUMN_FIELD_LABELS,
+  getColumnName,
+  getCostName,
+} from '../../priceSheetText';
 import {ChoiceRow} from './ChoiceRow';
 import {ColumnOptions} from './ColumnOptions';
+import {CostChoices} from './CostChoices';
 import {NUMBER_FORMAT_LABELS, NumberFormatOptions} from './NumberFormatOptions';
 
 const COST_BASIS_OPTIONS = [
@@ -28,12 +36,17 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
   const {mapping, openQuestion, previewQuery, updateMapping} = columns;
   const [modal, setModal] = useState<ColumnField | 'numberFormat' | null>(null);
   const closeModal = () => setModal(null);
+  const {unitOfMeasureIndex, unitsPerCost = 1} = mapping;
   const hasCost = mapping.costIndex !== null;
+  const isPerUnitOrCase = isNil(unitOfMeasureIndex) && unitsPerCost === 1;
 
   function describeColumn(field: ColumnField) {
     const index = mapping[field] ?? null;
     if (index !== null) {
-      const valueText = getColumnName(headers, index);
+      const valueText =
+        field === 'costIndex'
+          ? getCostName(headers, {...mapping, costIndex: index})
+          : getColumnName(headers, index);
       return {valueText, valueColor: 'accent'} as const;
     }
     return openQuestion === field
@@ -57,14 +70,16 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
       <GroupedCard>
         {renderField('codeIndex')}
         {renderField('costIndex')}
-        {hasCost && isNil(mapping.unitOfMeasureIndex) && (
+        {hasCost && isPerUnitOrCase && (
           <ListRow title="Cost is per">
             <SegmentedControl
               label="Cost is per"
               isCompact
               options={COST_BASIS_OPTIONS}
               value={mapping.isCostPerCase}
-              onChange={isCostPerCase => updateMapping({isCostPerCase})}
+              onChange={isCostPerCase =>
+                updateMapping(assignCostBasis(mapping, isCostPerCase))
+              }
             />
           </ListRow>
         )}
@@ -91,12 +106,20 @@ export function ColumnFields({headers, columns}: ColumnFieldsProps) {
           <BottomSheet
             title={COLUMN_FIELD_LABELS[modal]}
             subtitle="Choose the column that holds it">
-            <ColumnOptions
-              field={modal}
-              headers={headers}
-              columns={columns}
-              onSelected={closeModal}
-            />
+            {modal === 'costIndex' ? (
+              <CostChoices
+                headers={headers}
+                columns={columns}
+                onSelected={closeModal}
+              />
+            ) : (
+              <ColumnOptions
+                field={modal}
+                headers={headers}
+                columns={columns}
+                onSelected={closeModal}
+              />
+            )}
           </BottomSheet>
         )}
       </BottomSheetModal>

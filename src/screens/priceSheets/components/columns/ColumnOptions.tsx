@@ -1,20 +1,17 @@
 import {OptionList} from '../../../../components/forms/OptionList';
-import type {ColumnField} from '../../../../models/priceSheets/priceSheetColumns';
-import {joinDetails} from '../../../../utils/text';
+import {
+  assignColumn,
+  type ColumnField,
+} from '../../../../models/priceSheets/priceSheetColumns';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
-import {COLUMN_FIELD_LABELS, getColumnName} from '../../priceSheetText';
-
-const MAX_SAMPLE_LENGTH = 60;
+import {
+  COLUMN_FIELD_LABELS,
+  formatSampleCells,
+  getColumnName,
+} from '../../priceSheetText';
 
 const NO_COLUMN_OPTIONS = {
   codeIndex: [],
-  costIndex: [
-    {
-      value: null,
-      label: 'No cost',
-      description: 'Results show the most you can pay',
-    },
-  ],
   casePackIndex: [{value: null, label: 'None'}],
   unitOfMeasureIndex: [
     {
@@ -28,7 +25,7 @@ const NO_COLUMN_OPTIONS = {
 };
 
 interface ColumnOptionsProps {
-  field: ColumnField;
+  field: Exclude<ColumnField, 'costIndex'>;
   headers: string[];
   columns: ColumnMappingState;
   /** The columns to offer. With none, every column is offered. */
@@ -40,7 +37,7 @@ interface ColumnOptionsProps {
 export function ColumnOptions({
   field,
   headers,
-  columns: {mapping, previewQuery, openQuestion, selectColumn},
+  columns: {mapping, previewQuery, openQuestion, updateMapping},
   candidateIndexes = [],
   onSelected,
 }: ColumnOptionsProps) {
@@ -49,7 +46,9 @@ export function ColumnOptions({
   const options = indexes.map(index => ({
     value: index,
     label: getColumnName(headers, index),
-    description: formatSample(previewQuery.data?.columns[index]?.sampleCells),
+    description: formatSampleCells(
+      previewQuery.data?.columns[index]?.sampleCells,
+    ),
   }));
   return (
     <OptionList
@@ -57,14 +56,9 @@ export function ColumnOptions({
       options={[...options, ...NO_COLUMN_OPTIONS[field]]}
       value={openQuestion === field ? undefined : mapping[field]}
       onChange={index => {
-        selectColumn(field, index ?? null);
+        updateMapping(assignColumn(mapping, field, index ?? null));
         onSelected?.();
       }}
     />
   );
-}
-
-function formatSample(cells: string[] = []): string {
-  const isLong = joinDetails(cells).length > MAX_SAMPLE_LENGTH;
-  return joinDetails(isLong ? cells.slice(0, 1) : cells) || 'Empty';
 }

@@ -6,11 +6,12 @@ import type {OpenQuestion} from '../../../../models/priceSheets/priceSheetColumn
 import {spacing} from '../../../../theme/layout';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
 import {ColumnOptions} from './ColumnOptions';
+import {CostChoices} from './CostChoices';
 import {NumberFormatOptions} from './NumberFormatOptions';
 
 const QUESTION_TEXTS: Record<OpenQuestion, string> = {
   codeIndex: 'Which column has the barcode or ASIN?',
-  costIndex: 'Which column is your cost?',
+  costIndex: 'Which is your cost?',
   casePackIndex: 'Which column has the units per case?',
   decimalSeparator: 'How does this supplier write numbers?',
 };
@@ -26,11 +27,7 @@ export function QuestionCard({headers, columns}: QuestionCardProps) {
   if (openQuestion === null) {
     return null;
   }
-  const candidateIndexesByField = {
-    codeIndex: [],
-    costIndex: previewQuery.data?.costCandidateIndexes,
-    casePackIndex: previewQuery.data?.casePackCandidateIndexes,
-  };
+  const preview = previewQuery.data;
   return (
     <Card aria-live="polite" style={styles.card}>
       <SummaryRow
@@ -40,15 +37,26 @@ export function QuestionCard({headers, columns}: QuestionCardProps) {
         maxTitleLines={2}
         subtitle="The file doesn't make it certain"
       />
-      {openQuestion === 'decimalSeparator' ? (
-        <NumberFormatOptions columns={columns} />
-      ) : (
-        <ColumnOptions
-          field={openQuestion}
+      {openQuestion === 'codeIndex' && (
+        <ColumnOptions field="codeIndex" headers={headers} columns={columns} />
+      )}
+      {openQuestion === 'costIndex' && (
+        <CostChoices
           headers={headers}
           columns={columns}
-          candidateIndexes={candidateIndexesByField[openQuestion]}
+          candidateIndexes={preview?.costCandidateIndexes}
         />
+      )}
+      {openQuestion === 'casePackIndex' && (
+        <ColumnOptions
+          field="casePackIndex"
+          headers={headers}
+          columns={columns}
+          candidateIndexes={preview?.casePackCandidateIndexes}
+        />
+      )}
+      {openQuestion === 'decimalSeparator' && (
+        <NumberFormatOptions columns={columns} />
       )}
     </Card>
   );

@@ -1,0 +1,85 @@
+import {OptionList} from '../../../../components/forms/OptionList';
+import {
+  assignCost,
+  type CostChoice,
+  isCostChoiceSelected,
+} from '../../../../models/priceSheets/priceSheetColumns';
+import type {ColumnPreview} from '../../../../types/api';
+import type {ColumnMappingState} from '../../hooks/useColumnMapping';
+import {
+  COLUMN_FIELD_LABELS,
+  describeCostBasis,
+  describeExampleCost,
+  formatSampleCells,
+  getCostName,
+} from '../../priceSheetText';
+
+interface ChoiceOption {
+  value: CostChoice | null;
+  label: string;
+  description: string;
+}
+
+const NO_COST_OPTION: ChoiceOption = {
+  value: null,
+  label: 'No cost',
+  description: 'Results show the most you can pay',
+};
+
+interface CostChoicesProps {
+  headers: string[];
+  columns: ColumnMappingState;
+  /** The columns to offer. By default, every column is offered. */
+  candidateIndexes?: number[];
+  onSelected?: () => void;
+}
+
+/** A choice of the cost column, with an option for each way to read it. */
+export function CostChoices({
+  headers,
+  columns: {mapping, previewQuery, openQuestion, updateMapping},
+  candidateIndexes = [...headers.keys()],
+  onSelected,
+}: CostChoicesProps) {
+  const options = [
+    ...candidateIndexes.flatMap(index => {
+      const column = previewQuery.data?.columns[index];
+      return column ? listColumnOptions(headers, index, column) : [];
+    }),
+    NO_COST_OPTION,
+  ];
+  const selectedIndex = options.findIndex(({value}) =>
+    isCostChoiceSelected(mapping, value),
+  );
+  return (
+    <OptionList
+      label={COLUMN_FIELD_LABELS.costIndex}
+      options={options.map((option, index) => ({...option, value: index}))}
+      value={openQuestion === 'costIndex' ? -1 : selectedIndex}
+      onChange={index => {
+        updateMapping(assignCost(mapping, options[index]?.value ?? null));
+        onSelected?.();
+      }}
+    />
+  );
+}
+
+function listColumnOptions(
+  headers: string[],
+  costIndex: number,
+  {costOptions, costReadings, sampleCells}: ColumnPreview,
+): ChoiceOption[] {
+  if (costReadings.length === 0) {
+    const value = {...costOptions, costIndex};
+    const description = formatSampleCells(sampleCells);
+    return [{value, label: getCostName(headers, value), description}];
+  }
+  return costReadings.map(reading => {
+    const value = {...reading.costOptions, costIndex};
+    return {
+      value,
+      label: `${getCostName(headers, value)}, ${describeCostBasis(headers, value)}`,
+      description: describeExampleCost(reading.exampleRow),
+    };
+  });
+}
