@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {openTab} from '../support/actions';
+import {getProfitCard, openTab} from '../support/actions';
 import {test} from '../support/fixtures';
 import {
   captureScreen,
@@ -27,6 +27,7 @@ test('search', async ({page, device}) => {
   await captureScreen(page, 'search-loading');
   releaseRequests();
   await waitForText(page, 'Tinkerloop');
+  await page.getByText('Checking').first().waitFor({state: 'hidden'});
   await captureScreen(page, 'search-results');
 
   await holdRequests(page, '/products/search*pageToken*');
@@ -43,6 +44,7 @@ test('search', async ({page, device}) => {
   await captureScreen(page, 'search-no-results');
 
   await searchTitle(page, 'https://a.co/d/demo');
+  await getProfitCard(page).waitFor();
   await pressButton(page, 'Back');
   await pressButton(page, 'Clear text');
   await waitForText(page, 'Recently viewed');

@@ -208,11 +208,15 @@ it('exports an item that was exported from another list, and says so', async () 
 });
 
 describe('"Email to me"', () => {
-  it('sends the file', async () => {
+  async function sendEmail(response: FakeErrorResponse | null = null) {
     const {server} = await renderExportBottomSheet();
-    server.setHandler('POST /exports/email', () => null);
-
+    server.setHandler('POST /exports/email', () => response);
     await pressControl('Email to me');
+    return server;
+  }
+
+  it('sends the file', async () => {
+    const server = await sendEmail();
 
     expect(server.listRequests('POST /exports/email')).toMatchObject([
       {body: {files: [{name: expect.stringMatching(/^friday-clearance-/)}]}},
@@ -220,22 +224,13 @@ describe('"Email to me"', () => {
   });
 
   it('names the address', async () => {
-    const {server} = await renderExportBottomSheet();
-    server.setHandler('POST /exports/email', () => null);
-
-    await pressControl('Email to me');
+    await sendEmail();
 
     expect(screen.getByText('Sent to reseller@example.com')).toBeOnTheScreen();
   });
 
   it('explains the hourly limit', async () => {
-    const {server} = await renderExportBottomSheet();
-    server.setHandler(
-      'POST /exports/email',
-      () => new FakeErrorResponse(429, 'rate_limited'),
-    );
-
-    await pressControl('Email to me');
+    await sendEmail(new FakeErrorResponse(429, 'rate_limited'));
     await advanceTime(2000);
 
     expect(screen.getByText(/too many emails this hour/)).toBeOnTheScreen();

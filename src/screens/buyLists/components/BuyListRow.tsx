@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {getProfitTone} from '../../../components/purchase/profitTone';
 import {AppText} from '../../../components/ui/AppText';
 import {ListRow} from '../../../components/ui/ListRow';
-import {TrailingFigure} from '../../../components/ui/SummaryRow';
+import {Row} from '../../../components/ui/Row';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useToday} from '../../../hooks/useToday';
 import {useCurrentTrip} from '../../../hooks/useTrip';
@@ -65,34 +65,43 @@ export function BuyListRow({list, onOpenBottomSheet}: BuyListRowProps) {
         leading={<ListThumbnail items={items} />}
         title={list.name}
         maxTitleLines={2}
-        subtitle={<ListSubtitle list={list} totals={totals} />}
         detail={
           <>
-            <ListStatus
-              listId={list.id}
-              items={items}
-              removedCount={removedItems.length}
-            />
+            <Row align="baseline">
+              <ListSubtitle list={list} totals={totals} />
+              <AppText variant="bodyStrong">
+                {formatMoney(cost, list.currency)}
+              </AppText>
+            </Row>
+            <Row align="flex-start">
+              <View style={styles.fill}>
+                <ListStatus
+                  listId={list.id}
+                  items={items}
+                  removedCount={removedItems.length}
+                />
+              </View>
+              {itemCount > 0 && (
+                <AppText variant="footnoteStrong" color={getProfitTone(profit)}>
+                  {profitText}
+                </AppText>
+              )}
+            </Row>
             {profit && missingProfitCount > 0 && (
-              <AppText variant="footnote" color="textMuted">
+              <AppText variant="footnote" color="textMuted" align="right">
                 {`Profit leaves out ${formatCount(missingProfitCount, 'item')}`}
               </AppText>
             )}
           </>
-        }>
-        <TrailingFigure
-          value={formatMoney(cost, list.currency)}
-          caption={itemCount > 0 ? profitText : undefined}
-          captionColor={getProfitTone(profit)}
-        />
-      </ListRow>
+        }
+      />
     </SwipeRow>
   );
 }
 
 function ListSubtitle({list, totals}: {list: BuyList; totals: Totals}) {
   const {itemCount, unitCount} = totals;
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const today = useToday();
   const createdAt = dayjs(list.createdAt);
   const dateText = createdAt.isSame(today, 'day')
@@ -101,13 +110,17 @@ function ListSubtitle({list, totals}: {list: BuyList; totals: Totals}) {
   // The unit count does not fit on a narrow phone, or beside a date with its year.
   const isUnitCountShown =
     unitCount > itemCount &&
-    width >= MIN_WIDTH_FOR_UNIT_COUNT &&
+    width >= MIN_WIDTH_FOR_UNIT_COUNT * fontScale &&
     createdAt.isSame(today, 'year');
-  return joinDetails([
-    formatCount(itemCount, 'item'),
-    isUnitCountShown && formatCount(unitCount, 'unit'),
-    dateText.replace(/ /g, NO_BREAK_SPACE),
-  ]);
+  return (
+    <AppText variant="caption" color="textMuted" style={styles.fill}>
+      {joinDetails([
+        formatCount(itemCount, 'item'),
+        isUnitCountShown && formatCount(unitCount, 'unit'),
+        dateText.replace(/ /g, NO_BREAK_SPACE),
+      ])}
+    </AppText>
+  );
 }
 
 interface ListStatusProps {
@@ -155,3 +168,7 @@ function describeExportStatus(
     color: 'warning',
   };
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

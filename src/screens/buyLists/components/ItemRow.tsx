@@ -1,4 +1,5 @@
 import {ProductImage} from '../../../components/product/ProductImage';
+import {useMaxTitleLines} from '../../../components/product/useMaxTitleLines';
 import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
 import {AppText} from '../../../components/ui/AppText';
 import {ListRow} from '../../../components/ui/ListRow';
@@ -28,6 +29,7 @@ interface ItemRowProps {
 
 export function ItemRow({item, list, onOpenBottomSheet}: ItemRowProps) {
   const deleteWithUndo = useDeleteItem(item);
+  const maxTitleLines = useMaxTitleLines();
   const expirationWarning = getExpirationWarning(item, useToday());
   const editItem = () => onOpenBottomSheet({name: 'editItem', list, item});
   const amountText = `${formatNumber(item.quantity)} × ${formatMoney(item.buyCost, list.currency)}`;
@@ -60,7 +62,7 @@ export function ItemRow({item, list, onOpenBottomSheet}: ItemRowProps) {
       <ListRow
         leading={<ProductImage url={item.imageUrl} />}
         title={item.title}
-        maxTitleLines={2}
+        maxTitleLines={maxTitleLines}
         maxSubtitleLines={isSupplierShown ? 1 : 2}
         subtitle={
           <>

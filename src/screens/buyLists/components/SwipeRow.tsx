@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   hidden: {opacity: 0},
   action: {
     minWidth: 64,
-    paddingHorizontal: spacing.tiny,
+    paddingHorizontal: spacing.small,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 
 import {ProductImage} from '../../../components/product/ProductImage';
+import {useMaxTitleLines} from '../../../components/product/useMaxTitleLines';
 import {ListRow} from '../../../components/ui/ListRow';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 
@@ -18,10 +19,11 @@ export function ReportProductRow({
   ...rowProps
 }: ReportProductRowProps) {
   const navigation = useRootNavigation();
+  const maxTitleLines = useMaxTitleLines();
   return (
     <ListRow
       leading={<ProductImage url={imageUrl} />}
-      maxTitleLines={2}
+      maxTitleLines={maxTitleLines}
       onPress={
         asin ? () => navigation.navigate('ProductDetail', {asin}) : undefined
       }
