@@ -1,6 +1,5 @@
 import {useState} from 'react';
 
-import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {RecordsGate} from '../../components/sync/RecordsGate';
 import {Screen} from '../../components/ui/screen/Screen';
 import {useHeaderSearch} from '../../components/ui/screen/useHeaderSearch';
@@ -21,8 +20,6 @@ export function BuyListsScreen() {
   const search = useHeaderSearch('Search all lists');
   const [isArchiveShown, setIsArchiveShown] = useState(false);
   const [bottomSheet, setBottomSheet] = useState<OpenBottomSheet | null>(null);
-
-  const closeBottomSheet = () => setBottomSheet(null);
 
   function openNewListForm(): void {
     setIsArchiveShown(false);
@@ -56,16 +53,7 @@ export function BuyListsScreen() {
           />
         )}
       </RecordsGate>
-      <BottomSheetModal
-        isOpen={bottomSheet !== null}
-        onClose={closeBottomSheet}>
-        {bottomSheet && (
-          <BuyListBottomSheet
-            bottomSheet={bottomSheet}
-            onChange={setBottomSheet}
-          />
-        )}
-      </BottomSheetModal>
+      <BuyListBottomSheet bottomSheet={bottomSheet} onChange={setBottomSheet} />
     </Screen>
   );
 }

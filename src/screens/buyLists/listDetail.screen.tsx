@@ -1,6 +1,5 @@
 import {useState} from 'react';
 
-import {BottomSheetModal} from '../../components/bottomSheet/BottomSheetModal';
 import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/feedback/EmptyState';
 import {HeaderFigures} from '../../components/ui/screen/HeaderFigures';
@@ -35,7 +34,6 @@ export function ListDetailScreen({
   const [bottomSheet, setBottomSheet] = useState<OpenBottomSheet | null>(null);
 
   const hasItems = items.length > 0;
-  const closeBottomSheet = () => setBottomSheet(null);
 
   function scanIntoList(): void {
     dispatch(setPurchaseList(listId)).catch(showError);
@@ -84,17 +82,11 @@ export function ListDetailScreen({
       ) : (
         <EmptyItemList list={list} onScan={scanIntoList} />
       )}
-      <BottomSheetModal
-        isOpen={bottomSheet !== null}
-        onClose={closeBottomSheet}>
-        {bottomSheet && (
-          <BuyListBottomSheet
-            bottomSheet={bottomSheet}
-            onChange={setBottomSheet}
-            onListDeleted={navigation.goBack}
-          />
-        )}
-      </BottomSheetModal>
+      <BuyListBottomSheet
+        bottomSheet={bottomSheet}
+        onChange={setBottomSheet}
+        onListDeleted={navigation.goBack}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import {BottomSheetModal} from '../../../components/bottomSheet/BottomSheetModal';
 import type {ItemOrder} from '../../../models/buyLists/itemOrder';
 import type {BuyItem, BuyList} from '../../../types/api';
 import {DeleteListBottomSheet} from './DeleteListBottomSheet';
@@ -20,18 +21,31 @@ export type OpenBottomSheet =
   | {name: 'itemOrder'; order: ItemOrder; onSelect: (order: ItemOrder) => void};
 
 interface BuyListBottomSheetProps {
-  bottomSheet: OpenBottomSheet;
+  bottomSheet: OpenBottomSheet | null;
   /** Shows another bottom sheet, or with null closes this one. */
   onChange: (bottomSheet: OpenBottomSheet | null) => void;
   onListDeleted?: () => void;
 }
 
 /** Renders the open bottom sheet of the Buy Lists tab or of List Detail. */
-export function BuyListBottomSheet({
+export function BuyListBottomSheet(props: BuyListBottomSheetProps) {
+  const {bottomSheet, onChange} = props;
+  return (
+    <BottomSheetModal
+      isOpen={bottomSheet !== null}
+      onClose={() => onChange(null)}>
+      {bottomSheet && (
+        <BottomSheetContent {...props} bottomSheet={bottomSheet} />
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function BottomSheetContent({
   bottomSheet,
   onChange,
   onListDeleted,
-}: BuyListBottomSheetProps) {
+}: BuyListBottomSheetProps & {bottomSheet: OpenBottomSheet}) {
   const onClose = () => onChange(null);
 
   switch (bottomSheet.name) {
