@@ -162,7 +162,7 @@ test('condition, offers, variations and history', async ({page}) => {
 
   await loadProduct(page, '071234000227');
   await pressButton(page, /^Other sizes/);
-  await waitForText(page, 'This one ·');
+  await getBottomSheet(page).getByText('This one:').waitFor();
   await getBottomSheet(page)
     .getByText('Checking')
     .first()

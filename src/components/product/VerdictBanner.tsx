@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   banner: {
     gap: 2,
     paddingHorizontal: spacing.card,
-    paddingVertical: spacing.small,
+    paddingTop: 6,
+ paddingBottom: spacing.small,
   },
 });

@@ -1,3 +1,4 @@
+import {typography} from '../../theme/typography';
 import {StyleSheet, View} from 'react-native';
 
 import {useFontScale} from '../../hooks/useFontScale';
@@ -12,7 +13,7 @@ import {ACTION_LABELS, type ReasonText} from './fixedReasonText';
 import {describeReasons, describeSuggestedQuantity} from './verdictText';
 
 const ICON_SIZE = 17;
-const LINE_HEIGHT = 19;
+const LINE_HEIGHT = typography.caption.lineHeight;
 
 /** A reason has a button only if its action has a handler. */
 export type VerdictActionHandlers = Partial<Record<VerdictAction, () => void>>;
@@ -84,7 +85,7 @@ export function VerdictLine({icon, text}: {icon: IconName; text: string}) {
 }
 
 const styles = StyleSheet.create({
-  lines: {gap: spacing.tiny},
+  lines: {gap: 3},
   icon: {justifyContent: 'center'},
   text: {flex: 1},
   lineText: {fontSize: 14, lineHeight: LINE_HEIGHT, fontWeight: '600'},

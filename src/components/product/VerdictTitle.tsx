@@ -1,3 +1,4 @@
+import {joinDetails} from '../../utils/text';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -9,6 +10,7 @@ import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
 import {
+  formatRoi,
   formatVerdictAmount,
   getMaxPriceLabel,
   getVerdictAppearance,
@@ -52,9 +54,11 @@ export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
 
 function getProfitFigure(verdict: Verdict) {
   const {profit} = verdict.evaluation;
-  return profit && !isUnsellable(verdict)
-    ? {label: 'Profit each', amount: profit.profitPerUnit}
-    : null;
+  if (profit === null || isUnsellable(verdict)) {
+    return null;
+  }
+  const roiText = profit.roiPercent && `${formatRoi(verdict)} ROI`;
+  return {label: joinDetails([roiText, 'Profit each']), amount: profit.profitPerUnit};
 }
 
 function getMaxPriceFigure(verdict: Verdict) {

@@ -80,7 +80,7 @@ export const FIXED_REASON_TEXT = {
   },
   approvalNeeded: {
     icon: 'key-outline',
-    text: 'You need approval to sell it',
+    text: 'You need approval',
     shortText: 'Needs approval',
     action: 'checkApproval',
   },

@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import {compact} from 'es-toolkit';
 
 import {formatMoney} from '../../models/pricing/money';
@@ -12,7 +12,7 @@ import {
   type Verdict,
 } from '../../models/verdict/verdict';
 import type {GradientName} from '../../theme/gradients';
-import {formatNumber} from '../../utils/number';
+import {formatNumber, formatPercent} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../ui/Icon';
 import {CHANNEL_LABELS, getPackLabel, markApproximation} from './costText';
@@ -118,3 +118,13 @@ export function formatVerdictAmount(
     evaluation.fees?.isExact,
   );
 }
+
+/** Formats the ROI, with a decimal if rounding would reach the minimum that it misses. */
+export function formatRoi({evaluation, parameters}: Verdict): string {
+  const roiPercent = evaluation.profit?.roiPercent ?? null;
+  const {minRoiPercent} = parameters;
+  return roiPercent?.lt(minRoiPercent) && roiPercent.round().gte(minRoiPercent)
+    ? formatPercent(roiPercent.round(1, Big.roundDown), 1)
+    : formatPercent(roiPercent);
+}
+

@@ -14,6 +14,8 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
   /** Reduces the font size until the text fits on one line. */
   isFitted?: boolean;
+  /** Ignores the user's text size. It defaults to true for variants larger than `title`. */
+  hasFixedSize?: boolean;
 }
 
 export function AppText({
@@ -21,12 +23,11 @@ export function AppText({
   color = 'text',
   align,
   isFitted,
+  hasFixedSize = typography[variant].fontSize > typography.title.fontSize,
   style,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
-  // Variants above `title` are already larger than body text at `MAX_FONT_SCALE`.
-  const hasFixedSize = typography[variant].fontSize > typography.title.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,3 +1,4 @@
+import {spacing} from '../../theme/layout';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -23,61 +24,85 @@ interface MetricProps {
   isCompact?: boolean;
 }
 
+/** Lays out metrics in columns that never wrap or, with large text, one below another. */
+export function MetricRow({children}: PropsWithChildren) {
+  return useIsLargeText() ? (
+    <View style={styles.stack}>{children}</View>
+  ) : (
+    <Row align="flex-start">{children}</Row>
+  );
+}
+
 /** A labeled figure with optional captions, for a `MetricRow`. */
-export function Metric({
-  label,
-  value,
-  caption,
-  note,
-  color,
-  captionColor = color ?? 'textMuted',
-  icon,
-  isCompact,
-}: MetricProps) {
-  const isLargeText = useIsLargeText();
+export function Metric(props: MetricProps) {
+  if (!useIsLargeText()) {
+    return <ColumnMetric {...props} />;
+  }
   return (
-    <View accessible style={styles.metric}>
-      <AppText variant="label" color="textMuted" isFitted>
-        {label}
+    <Row accessible>
+      <View style={styles.labels}>
+        <AppText variant="label">
+          {props.label}
+        </AppText>
+        <Captions {...props} />
+      </View>
+      <Value {...props} isCompact={false} />
+    </Row>
+  );
+}
+
+/** A metric as a narrow column, whose text has no spare width for font scaling. */
+export function ColumnMetric(props: MetricProps) {
+  return (
+    <View accessible style={styles.column}>
+      <AppText variant="label" color="textMuted" hasFixedSize isFitted>
+        {props.label}
       </AppText>
-      {value === undefined ? (
-        <Placeholder width={56} height={typography.value.lineHeight} />
-      ) : (
-        <Row gap={3}>
-          {icon && <Icon name={icon} size={14} color={color} />}
-          <AppText
-            variant="value"
-            color={color}
-            isFitted
-            style={[
-              styles.value,
-              (isCompact || isLargeText) && styles.compact,
-            ]}>
-            {value}
-          </AppText>
-        </Row>
-      )}
-      {caption !== undefined && (
-        <AppText variant="footnote" color={captionColor}>
-          {caption}
-        </AppText>
-      )}
-      {note !== undefined && (
-        <AppText variant="footnote" color="textMuted">
-          {note}
-        </AppText>
-      )}
+      <Value {...props} hasFixedSize />
+      <Captions {...props} hasFixedSize />
     </View>
   );
 }
 
-/** Lays out metrics on one line. If they do not fit, captions wrap and figures shrink. */
-export function MetricRow({children}: PropsWithChildren) {
-  return <Row align="flex-start">{children}</Row>;
+interface MetricPartProps extends MetricProps {
+  hasFixedSize?: boolean;
+}
+
+function Value({value, color, icon, isCompact, hasFixedSize}: MetricPartProps) {
+  if (value === undefined) {
+    return <Placeholder width={56} height={typography.value.lineHeight} />;
+  }
+  return (
+    <Row gap={3}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText variant="value" color={color} hasFixedSize={hasFixedSize} isFitted style={[styles.value, isCompact && styles.compact]}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+function Captions({caption, note, color, captionColor = color ?? 'textMuted', hasFixedSize}: MetricPartProps) {
+  return (
+    <>
+      {caption !== undefined && (
+        <AppText variant="footnote" color={captionColor} hasFixedSize={hasFixedSize}>
+          {caption}
+        </AppText>
+      )}
+      {note !== undefined && (
+        <AppText variant="footnote" color="textMuted" hasFixedSize={hasFixedSize}>
+          {note}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  metric: {flexGrow: 1, flexShrink: 1, gap: 1},
+  stack: {gap: spacing.small},
+  labels: {flex: 1},
+  column: {flexGrow: 1, flexShrink: 1, gap: 1},
   value: {flexShrink: 1},
   compact: {fontSize: typography.body.fontSize},
 });

@@ -34,13 +34,13 @@ it("gives each offer's seller, feedback and the user's profit at its price", asy
   await typeText('Buy cost', '10');
 
   expect(queryOfferRow('$23.00')).toHaveTextContent(
-    '$23.00Seller98% positive (120)+$5.30',
+    '$23.00Seller+$5.3098% positive (120)',
   );
   expect(queryOfferRow('$24.00')).toHaveTextContent(
-    '$24.00Amazon98% positive (120)+$6.15',
+    '$24.00Amazon+$6.1598% positive (120)',
   );
   expect(queryOfferRow('$25.00')).toHaveTextContent(
-    '$25.00FBABuy box98% positive (120)+$7.00',
+    '$25.00FBABuy box+$7.0098% positive (120)',
   );
 });
 

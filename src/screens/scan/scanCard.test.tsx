@@ -35,8 +35,17 @@ describe('the card', () => {
 
     await fillField('Buy cost', '10');
 
-    expect(getCard().getByText('$7.00')).toBeOnTheScreen();
-    expect(getCard().getByText('Pay up to $13.07 · 70% ROI')).toBeOnTheScreen();
+    expect(getCard().getByLabelText('70% ROI · Profit each $7.00')).toBeOnTheScreen();
+    expect(getCard().getByText('Pay up to $13.07')).toBeOnTheScreen();
+  });
+
+  it('does not round a missed ROI up to the minimum', async () => {
+    await renderContinuousScan();
+    await enterBarcode();
+
+    await fillField('Buy cost', '13.08');
+
+    expect(getCard().getByText(/^29\.9% ROI/)).toBeOnTheScreen();
   });
 
   it('shows a cost that was typed on Product Detail', async () => {

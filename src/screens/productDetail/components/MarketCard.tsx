@@ -16,7 +16,8 @@ import {
 } from '../../../utils/number';
 import {formatOfferCounts} from '../offers/offerText';
 
-const MAX_FULL_SIZE_RANK = 999_999;
+/** A higher rank gets a smaller font, to fit a third of a small phone's width. */
+const MAX_FULL_SIZE_RANK = 99_999;
 
 /** A listing's rank, sales estimate and price. */
 export function MarketCard({verdict}: {verdict: Verdict}) {
@@ -43,15 +44,12 @@ function RankMetric({verdict}: {verdict: Verdict}) {
       <Metric label="Rank" value="—" caption="No rank" note={averageText} />
     );
   }
-  const rankProps = {
-    label: 'Rank',
-    value: formatRank(product.currentRank),
-    isCompact: product.currentRank > MAX_FULL_SIZE_RANK,
-  };
+  const value = formatRank(product.currentRank);
+  const isCompact = product.currentRank > MAX_FULL_SIZE_RANK;
   if (isOverMaxRank(product, verdict.parameters)) {
     return (
       <Metric
-        {...rankProps}
+        label="Rank" value={value} isCompact={isCompact}
         icon="flag"
         color="danger"
         caption="Over your max"
@@ -59,7 +57,7 @@ function RankMetric({verdict}: {verdict: Verdict}) {
       />
     );
   }
-  return <Metric {...rankProps} caption={averageText ?? 'Current'} />;
+  return <Metric label="Rank" value={value} isCompact={isCompact} caption={averageText ?? 'Current'} />;
 }
 
 function SalesMetric({product}: {product: Product}) {

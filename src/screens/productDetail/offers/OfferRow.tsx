@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/ui/AppText';
 import {Badge} from '../../../components/ui/Badge';
@@ -30,25 +30,17 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
 
   return (
     <Touchable onPress={onPress}>
-      <CardRow>
-        <Row>
-          <View style={styles.details}>
-            <Row gap={6} style={styles.wrap}>
-              <AppText variant="bodyStrong" style={styles.price}>
-                {formatMoney(offer.price, currency)}
-              </AppText>
-              <SellerBadge offer={offer} />
-              {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
-            </Row>
-            {detailText !== '' && (
-              <AppText variant="footnote" color="textMuted">
-                {detailText}
-              </AppText>
-            )}
-          </View>
-          <AlternativeProfit evaluation={evaluation} currency={currency} />
-        </Row>
-      </CardRow>
+<CardRow style={styles.row}>
+<Row>
+<Row gap={6} style={styles.badges}>
+<AppText variant="bodyStrong" style={styles.price}>{formatMoney(offer.price, currency)}</AppText>
+<SellerBadge offer={offer} />
+{offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
+</Row>
+<AlternativeProfit evaluation={evaluation} currency={currency} />
+</Row>
+{detailText !== '' && <AppText variant="footnote" color="textMuted">{detailText}</AppText>}
+</CardRow>
     </Touchable>
   );
 }
@@ -65,7 +57,7 @@ function SellerBadge({offer}: {offer: Offer}) {
 }
 
 const styles = StyleSheet.create({
-  details: {flex: 1, gap: 2},
-  wrap: {flexWrap: 'wrap', rowGap: 2},
+  row: {gap: 2},
+  badges: {flex: 1, flexWrap: 'wrap', rowGap: 2},
   price: {marginRight: 2, fontVariant: ['tabular-nums']},
 });

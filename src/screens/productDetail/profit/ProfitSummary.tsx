@@ -1,18 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatVerdictAmount} from '../../../components/product/verdictText';
+import {formatRoi, formatVerdictAmount} from '../../../components/product/verdictText';
 import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
-import {useFontScale} from '../../../hooks/useFontScale';
+import {useFontScale, useIsLargeText} from '../../../hooks/useFontScale';
 import {isLoadingFigures, type Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
 import {formatPercent} from '../../../utils/number';
 import {
   describeMissingFigure,
-  formatRoi,
   getThresholdStatus,
 } from './profitText';
 
@@ -23,12 +22,25 @@ const MIN_CAPTION_WIDTH = 36;
 
 /** The top of the profit card. Its height is the same in every state, so that the fields stay in position. */
 export function ProfitSummary({verdict}: {verdict: Verdict}) {
-  const {tone, icon, text} = getThresholdStatus(verdict);
+  // In large text, the status needs the card's full width.
+  const isLargeText = useIsLargeText();
   const marginPercent = verdict.evaluation.profit?.marginPercent ?? null;
 
   return (
-    <Row gap={spacing.gap} align="flex-end">
+<View>{isLargeText && <ThresholdStatus verdict={verdict} />}<Row gap={spacing.gap} align="flex-end">
       <View style={styles.main}>
+{!isLargeText && <ThresholdStatus verdict={verdict} />}
+        <ProfitFigure verdict={verdict} />
+      </View>
+      <Ratio label="ROI" value={formatRoi(verdict)} />
+      <Ratio label="Margin" value={formatPercent(marginPercent)} />
+    </Row></View>
+  );
+}
+
+function ThresholdStatus({verdict}: {verdict: Verdict}) {
+  const {tone, icon, text} = getThresholdStatus(verdict);
+return (
         <Row gap={spacing.tiny}>
           <Icon name={icon} size={16} color={tone} />
           <AppText
@@ -39,12 +51,7 @@ export function ProfitSummary({verdict}: {verdict: Verdict}) {
             {text}
           </AppText>
         </Row>
-        <ProfitFigure verdict={verdict} />
-      </View>
-      <Ratio label="ROI" value={formatRoi(verdict)} />
-      <Ratio label="Margin" value={formatPercent(marginPercent)} />
-    </Row>
-  );
+);
 }
 
 function ProfitFigure({verdict}: {verdict: Verdict}) {

@@ -1,11 +1,9 @@
-import Big from 'big.js';
-
 import type {IconName} from '../../../components/ui/Icon';
 import {formatMoney} from '../../../models/pricing/money';
 import {getMaxRank, type Threshold} from '../../../models/pricing/thresholds';
 import type {Verdict} from '../../../models/verdict/verdict';
 import type {Tone} from '../../../theme/colors';
-import {formatNumber, formatPercent} from '../../../utils/number';
+import {formatNumber} from '../../../utils/number';
 
 interface ThresholdStatus {
   tone: Tone;
@@ -44,15 +42,6 @@ export function describeMissingFigure({evaluation, inputs}: Verdict): string {
       : 'Enter the postage';
   }
   return 'Enter your cost';
-}
-
-/** Formats the ROI, with a decimal if rounding would reach the minimum that it misses. */
-export function formatRoi({evaluation, parameters}: Verdict): string {
-  const roiPercent = evaluation.profit?.roiPercent ?? null;
-  const {minRoiPercent} = parameters;
-  return roiPercent?.lt(minRoiPercent) && roiPercent.round().gte(minRoiPercent)
-    ? formatPercent(roiPercent.round(1, Big.roundDown), 1)
-    : formatPercent(roiPercent);
 }
 
 export function describeFailedThreshold(

@@ -17,6 +17,9 @@ import {HistoryChart} from './HistoryChart';
 import type {HistoryMetric} from './historyDays';
 import {METRIC_TEXT} from './metricText';
 
+/** A longer maximum makes the three figures smaller, to fit a small phone's width. */
+const MAX_FULL_SIZE_LENGTH = 8;
+
 interface HistoryFiguresProps {
   metric: HistoryMetric;
   /** Undefined while loading. */
@@ -27,6 +30,7 @@ interface HistoryFiguresProps {
 export function HistoryFigures({metric, history}: HistoryFiguresProps) {
   const {minLabel, maxLabel, emptyTitle, emptyText} = METRIC_TEXT[metric];
   const statistics = history && formatStatistics(history, metric);
+  const isCompact = statistics && statistics.max.length > MAX_FULL_SIZE_LENGTH;
 
   if (statistics?.dayCount === 0) {
     return (
@@ -65,11 +69,11 @@ export function HistoryFigures({metric, history}: HistoryFiguresProps) {
       )}
       <Card isInset>
         <MetricRow>
-          <Metric label={minLabel} value={statistics?.min} />
-          <Metric label={maxLabel} value={statistics?.max} />
+          <Metric label={minLabel} value={statistics?.min} isCompact={isCompact} />
+          <Metric label={maxLabel} value={statistics?.max} isCompact={isCompact} />
           <Metric
             label="Days of data"
-            value={statistics?.dayCount.toString()}
+            value={statistics?.dayCount.toString()} isCompact={isCompact}
           />
         </MetricRow>
       </Card>

@@ -14,7 +14,6 @@ import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {useScanContext} from '../../../hooks/useTrip';
 import type {Verdict} from '../../../models/verdict/verdict';
 import {formatNumber} from '../../../utils/number';
-import {joinDetails} from '../../../utils/text';
 import {describePriceAndOffers, describeVariation} from './variationText';
 
 interface VariationsBottomSheetProps {
@@ -105,16 +104,13 @@ function VariationList({
           const {product} = listedVerdict.listing;
           const isOpen = product.asin === openAsin;
           const verdict = isOpen ? openVerdict : listedVerdict;
+ const title = describeVariation(product);
           return (
             <ProductRow
               key={product.asin}
               product={product}
               verdict={verdict}
-              title={describeVariation(product)}
-              caption={joinDetails([
-                isOpen && 'This one',
-                describePriceAndOffers(verdict),
-              ])}
+title={isOpen ? `This one: ${title}` : title} caption={describePriceAndOffers(verdict)}
               hasReasonLine
               onPress={() => openVariation(product.asin)}
             />

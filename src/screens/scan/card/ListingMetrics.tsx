@@ -1,6 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {Row} from '../../../components/ui/Row';
+import {StyleSheet} from 'react-native';
 
-import {Metric, MetricRow} from '../../../components/ui/Metric';
+import {ColumnMetric} from '../../../components/ui/Metric';
 import {formatMoney} from '../../../models/pricing/money';
 import type {ListingData} from '../../../models/product/listingData';
 import {getKnownValue} from '../../../models/product/remoteData';
@@ -24,13 +25,11 @@ export function ListingMetrics({listing}: {listing: ListingData | null}) {
     ({value = ''}) => value.length > MAX_FULL_SIZE_LENGTH,
   );
   return (
-    <View style={styles.metrics}>
-      <MetricRow>
-        {metrics.map(metric => (
-          <Metric key={metric.label} isCompact={isCompact} {...metric} />
-        ))}
-      </MetricRow>
-    </View>
+    <Row align="flex-start" style={styles.row}>
+      {metrics.map(metric => (
+        <ColumnMetric key={metric.label} isCompact={isCompact} {...metric} />
+      ))}
+    </Row>
   );
 }
 
@@ -63,5 +62,5 @@ function listMetrics(listing: ListingData) {
 }
 
 const styles = StyleSheet.create({
-  metrics: {paddingHorizontal: spacing.card},
+  row: {paddingHorizontal: spacing.card},
 });

@@ -25,12 +25,10 @@ import {
 import {useAppDispatch} from '../../../store/hooks';
 import {checkScansAgain} from '../../../store/scans/scans.thunks';
 import {formatTimestamp} from '../../../utils/calendarDate';
-import {formatPercent} from '../../../utils/number';
-import {joinDetails} from '../../../utils/text';
 import {useIsLookupPaused} from '../useIsLookupPaused';
 import {ListingMetrics} from './ListingMetrics';
 
-export const IMAGE_SIZE = 52;
+export const IMAGE_SIZE = 48;
 
 interface ListingSummaryProps {
   scan: Scan;
@@ -84,7 +82,7 @@ export function ListingSummary({
         leading={<ProductImage url={product.imageUrl} size={IMAGE_SIZE} />}
         title={product.title}
         maxTitleLines={isCollapsed ? 1 : 2}
-        subtitle={describeReturn(verdict)}
+        subtitle={describeMaxPrice(verdict)}
         detail={
           !isCollapsed && (
             <>
@@ -102,17 +100,14 @@ export function ListingSummary({
   );
 }
 
-/** Returns "Pay up to" and the ROI once there is a cost, since the banner then shows the profit. */
-function describeReturn(verdict: Verdict): string | null {
+/** Returns "Pay up to" once there is a cost, since the banner then shows the profit. */
+function describeMaxPrice(verdict: Verdict): string | null {
   const {profit} = verdict.evaluation;
   const maxPrice = getRecommendedMaxPrice(verdict);
   if (profit === null || maxPrice === null) {
     return null;
   }
-  return joinDetails([
-    `${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`,
-    profit.roiPercent && `${formatPercent(profit.roiPercent)} ROI`,
-  ]);
+  return `${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`;
 }
 
 /** Says when the saved figures were fetched, while they cannot be refreshed. */
