@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: spacing.card,
     paddingTop: 6,
- paddingBottom: spacing.small,
+    paddingBottom: spacing.small,
   },
 });

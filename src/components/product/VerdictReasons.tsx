@@ -1,9 +1,9 @@
-import {typography} from '../../theme/typography';
 import {StyleSheet, View} from 'react-native';
 
 import {useFontScale} from '../../hooks/useFontScale';
 import type {Verdict} from '../../models/verdict/verdict';
 import {spacing} from '../../theme/layout';
+import {typography} from '../../theme/typography';
 import type {VerdictAction} from '../../types/verdictAction';
 import {AppText} from '../ui/AppText';
 import {BadgeButton} from '../ui/Badge';

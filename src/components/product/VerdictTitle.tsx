@@ -1,4 +1,3 @@
-import {joinDetails} from '../../utils/text';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -6,6 +5,7 @@ import {
   isUnsellable,
   type Verdict,
 } from '../../models/verdict/verdict';
+import {joinDetails} from '../../utils/text';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
@@ -58,7 +58,10 @@ function getProfitFigure(verdict: Verdict) {
     return null;
   }
   const roiText = profit.roiPercent && `${formatRoi(verdict)} ROI`;
-  return {label: joinDetails([roiText, 'Profit each']), amount: profit.profitPerUnit};
+  return {
+    label: joinDetails([roiText, 'Profit each']),
+    amount: profit.profitPerUnit,
+  };
 }
 
 function getMaxPriceFigure(verdict: Verdict) {

@@ -127,4 +127,3 @@ export function formatRoi({evaluation, parameters}: Verdict): string {
     ? formatPercent(roiPercent.round(1, Big.roundDown), 1)
     : formatPercent(roiPercent);
 }
-

@@ -1,9 +1,9 @@
-import {spacing} from '../../theme/layout';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useIsLargeText} from '../../hooks/useFontScale';
 import type {ColorName} from '../../theme/colors';
+import {spacing} from '../../theme/layout';
 import {typography} from '../../theme/typography';
 import {AppText} from './AppText';
 import {Placeholder} from './feedback/Placeholder';
@@ -41,9 +41,7 @@ export function Metric(props: MetricProps) {
   return (
     <Row accessible>
       <View style={styles.labels}>
-        <AppText variant="label">
-          {props.label}
-        </AppText>
+        <AppText variant="label">{props.label}</AppText>
         <Captions {...props} />
       </View>
       <Value {...props} isCompact={false} />
@@ -75,23 +73,40 @@ function Value({value, color, icon, isCompact, hasFixedSize}: MetricPartProps) {
   return (
     <Row gap={3}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="value" color={color} hasFixedSize={hasFixedSize} isFitted style={[styles.value, isCompact && styles.compact]}>
+      <AppText
+        variant="value"
+        color={color}
+        hasFixedSize={hasFixedSize}
+        isFitted
+        style={[styles.value, isCompact && styles.compact]}>
         {value}
       </AppText>
     </Row>
   );
 }
 
-function Captions({caption, note, color, captionColor = color ?? 'textMuted', hasFixedSize}: MetricPartProps) {
+function Captions({
+  caption,
+  note,
+  color,
+  captionColor = color ?? 'textMuted',
+  hasFixedSize,
+}: MetricPartProps) {
   return (
     <>
       {caption !== undefined && (
-        <AppText variant="footnote" color={captionColor} hasFixedSize={hasFixedSize}>
+        <AppText
+          variant="footnote"
+          color={captionColor}
+          hasFixedSize={hasFixedSize}>
           {caption}
         </AppText>
       )}
       {note !== undefined && (
-        <AppText variant="footnote" color="textMuted" hasFixedSize={hasFixedSize}>
+        <AppText
+          variant="footnote"
+          color="textMuted"
+          hasFixedSize={hasFixedSize}>
           {note}
         </AppText>
       )}

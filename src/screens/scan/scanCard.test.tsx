@@ -35,7 +35,9 @@ describe('the card', () => {
 
     await fillField('Buy cost', '10');
 
-    expect(getCard().getByLabelText('70% ROI · Profit each $7.00')).toBeOnTheScreen();
+    expect(
+      getCard().getByLabelText('70% ROI · Profit each $7.00'),
+    ).toBeOnTheScreen();
     expect(getCard().getByText('Pay up to $13.07')).toBeOnTheScreen();
   });
 

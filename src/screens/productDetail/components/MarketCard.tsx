@@ -49,7 +49,9 @@ function RankMetric({verdict}: {verdict: Verdict}) {
   if (isOverMaxRank(product, verdict.parameters)) {
     return (
       <Metric
-        label="Rank" value={value} isCompact={isCompact}
+        label="Rank"
+        value={value}
+        isCompact={isCompact}
         icon="flag"
         color="danger"
         caption="Over your max"
@@ -57,7 +59,14 @@ function RankMetric({verdict}: {verdict: Verdict}) {
       />
     );
   }
-  return <Metric label="Rank" value={value} isCompact={isCompact} caption={averageText ?? 'Current'} />;
+  return (
+    <Metric
+      label="Rank"
+      value={value}
+      isCompact={isCompact}
+      caption={averageText ?? 'Current'}
+    />
+  );
 }
 
 function SalesMetric({product}: {product: Product}) {

@@ -30,17 +30,23 @@ export function OfferRow({offer, verdict, onPress}: OfferRowProps) {
 
   return (
     <Touchable onPress={onPress}>
-<CardRow style={styles.row}>
-<Row>
-<Row gap={6} style={styles.badges}>
-<AppText variant="bodyStrong" style={styles.price}>{formatMoney(offer.price, currency)}</AppText>
-<SellerBadge offer={offer} />
-{offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
-</Row>
-<AlternativeProfit evaluation={evaluation} currency={currency} />
-</Row>
-{detailText !== '' && <AppText variant="footnote" color="textMuted">{detailText}</AppText>}
-</CardRow>
+      <CardRow style={styles.row}>
+        <Row>
+          <Row gap={6} style={styles.badges}>
+            <AppText variant="bodyStrong" style={styles.price}>
+              {formatMoney(offer.price, currency)}
+            </AppText>
+            <SellerBadge offer={offer} />
+            {offer.isBuyBoxWinner && <Badge label="Buy box" tone="success" />}
+          </Row>
+          <AlternativeProfit evaluation={evaluation} currency={currency} />
+        </Row>
+        {detailText !== '' && (
+          <AppText variant="footnote" color="textMuted">
+            {detailText}
+          </AppText>
+        )}
+      </CardRow>
     </Touchable>
   );
 }

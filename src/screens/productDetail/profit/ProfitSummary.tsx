@@ -1,6 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatRoi, formatVerdictAmount} from '../../../components/product/verdictText';
+import {
+  formatRoi,
+  formatVerdictAmount,
+} from '../../../components/product/verdictText';
 import {AppText} from '../../../components/ui/AppText';
 import {Placeholder} from '../../../components/ui/feedback/Placeholder';
 import {Icon} from '../../../components/ui/Icon';
@@ -10,10 +13,7 @@ import {isLoadingFigures, type Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import {typography} from '../../../theme/typography';
 import {formatPercent} from '../../../utils/number';
-import {
-  describeMissingFigure,
-  getThresholdStatus,
-} from './profitText';
+import {describeMissingFigure, getThresholdStatus} from './profitText';
 
 const FIGURE_HEIGHT = typography.verdict.lineHeight;
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
@@ -27,31 +27,34 @@ export function ProfitSummary({verdict}: {verdict: Verdict}) {
   const marginPercent = verdict.evaluation.profit?.marginPercent ?? null;
 
   return (
-<View>{isLargeText && <ThresholdStatus verdict={verdict} />}<Row gap={spacing.gap} align="flex-end">
-      <View style={styles.main}>
-{!isLargeText && <ThresholdStatus verdict={verdict} />}
-        <ProfitFigure verdict={verdict} />
-      </View>
-      <Ratio label="ROI" value={formatRoi(verdict)} />
-      <Ratio label="Margin" value={formatPercent(marginPercent)} />
-    </Row></View>
+    <View>
+      {isLargeText && <ThresholdStatus verdict={verdict} />}
+      <Row gap={spacing.gap} align="flex-end">
+        <View style={styles.main}>
+          {!isLargeText && <ThresholdStatus verdict={verdict} />}
+          <ProfitFigure verdict={verdict} />
+        </View>
+        <Ratio label="ROI" value={formatRoi(verdict)} />
+        <Ratio label="Margin" value={formatPercent(marginPercent)} />
+      </Row>
+    </View>
   );
 }
 
 function ThresholdStatus({verdict}: {verdict: Verdict}) {
   const {tone, icon, text} = getThresholdStatus(verdict);
-return (
-        <Row gap={spacing.tiny}>
-          <Icon name={icon} size={16} color={tone} />
-          <AppText
-            variant="captionStrong"
-            color={tone}
-            isFitted
-            style={styles.shrink}>
-            {text}
-          </AppText>
-        </Row>
-);
+  return (
+    <Row gap={spacing.tiny}>
+      <Icon name={icon} size={16} color={tone} />
+      <AppText
+        variant="captionStrong"
+        color={tone}
+        isFitted
+        style={styles.shrink}>
+        {text}
+      </AppText>
+    </Row>
+  );
 }
 
 function ProfitFigure({verdict}: {verdict: Verdict}) {

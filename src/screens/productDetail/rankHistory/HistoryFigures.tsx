@@ -69,11 +69,20 @@ export function HistoryFigures({metric, history}: HistoryFiguresProps) {
       )}
       <Card isInset>
         <MetricRow>
-          <Metric label={minLabel} value={statistics?.min} isCompact={isCompact} />
-          <Metric label={maxLabel} value={statistics?.max} isCompact={isCompact} />
+          <Metric
+            label={minLabel}
+            value={statistics?.min}
+            isCompact={isCompact}
+          />
+          <Metric
+            label={maxLabel}
+            value={statistics?.max}
+            isCompact={isCompact}
+          />
           <Metric
             label="Days of data"
-            value={statistics?.dayCount.toString()} isCompact={isCompact}
+            value={statistics?.dayCount.toString()}
+            isCompact={isCompact}
           />
         </MetricRow>
       </Card>

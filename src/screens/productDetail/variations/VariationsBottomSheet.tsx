@@ -104,13 +104,14 @@ function VariationList({
           const {product} = listedVerdict.listing;
           const isOpen = product.asin === openAsin;
           const verdict = isOpen ? openVerdict : listedVerdict;
- const title = describeVariation(product);
+          const title = describeVariation(product);
           return (
             <ProductRow
               key={product.asin}
               product={product}
               verdict={verdict}
-title={isOpen ? `This one: ${title}` : title} caption={describePriceAndOffers(verdict)}
+              title={isOpen ? `This one: ${title}` : title}
+              caption={describePriceAndOffers(verdict)}
               hasReasonLine
               onPress={() => openVariation(product.asin)}
             />

@@ -1,7 +1,7 @@
-import {Row} from '../../../components/ui/Row';
 import {StyleSheet} from 'react-native';
 
 import {ColumnMetric} from '../../../components/ui/Metric';
+import {Row} from '../../../components/ui/Row';
 import {formatMoney} from '../../../models/pricing/money';
 import type {ListingData} from '../../../models/product/listingData';
 import {getKnownValue} from '../../../models/product/remoteData';

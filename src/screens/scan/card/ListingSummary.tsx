@@ -82,16 +82,14 @@ export function ListingSummary({
         leading={<ProductImage url={product.imageUrl} size={IMAGE_SIZE} />}
         title={product.title}
         maxTitleLines={isCollapsed ? 1 : 2}
-        subtitle={describeMaxPrice(verdict)}
         detail={
-          !isCollapsed && (
-            <>
-              <OwnershipCaption asin={product.asin} />
-              {price.status === 'known' && (
-                <PriceAge fetchedAt={price.fetchedAt} />
-              )}
-            </>
-          )
+          <>
+            <MaxPrice verdict={verdict} />
+            {!isCollapsed && <OwnershipCaption asin={product.asin} />}
+            {!isCollapsed && price.status === 'known' && (
+              <PriceAge fetchedAt={price.fetchedAt} />
+            )}
+          </>
         }
         onPress={() => openScan(scan)}
       />
@@ -100,14 +98,19 @@ export function ListingSummary({
   );
 }
 
-/** Returns "Pay up to" once there is a cost, since the banner then shows the profit. */
-function describeMaxPrice(verdict: Verdict): string | null {
+/** Shows "Pay up to" once there is a cost, since the banner then shows the profit. */
+function MaxPrice({verdict}: {verdict: Verdict}) {
   const {profit} = verdict.evaluation;
   const maxPrice = getRecommendedMaxPrice(verdict);
   if (profit === null || maxPrice === null) {
     return null;
   }
-  return `${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`;
+  return (
+    <AppText
+      variant="caption"
+      color="textMuted"
+      isFitted>{`${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`}</AppText>
+  );
 }
 
 /** Says when the saved figures were fetched, while they cannot be refreshed. */
