@@ -1,6 +1,7 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import Big from 'big.js';
 
-import type {BuyItem} from '../../types/api';
+import type {BuyItem, FeeEstimate, UnitCosts} from '../../types/api';
 import {calculateFees} from '../pricing/fees';
 import {calculateNetProceeds} from '../pricing/profit';
 import {sumUnitCosts} from '../pricing/unitCosts';
@@ -28,12 +29,18 @@ export function calculateItemProfit({
   ) {
     return null;
   }
-  const sellPrice = new Big(listPrice);
-  const fees = calculateFees(feeEstimate, sellPrice);
-  const totalUnitCosts = sumUnitCosts(unitCosts, fulfillmentChannel);
-  if (!fees.isExact || totalUnitCosts === null) {
-    return null;
-  }
-  const sale = {sellPrice, totalFees: fees.total, totalUnitCosts};
-  return calculateNetProceeds(sale).minus(buyCost);
+  const netProceeds = calculateItemProceeds(feeEstimate, unitCosts, listPrice);
+  return netProceeds && netProceeds.minus(buyCost);
 }
+
+// Memoized by these inputs and not by the item, which each export replaces.
+const calculateItemProceeds = weakMapMemoize(
+  (feeEstimate: FeeEstimate, unitCosts: UnitCosts, listPrice: string) => {
+    const sellPrice = new Big(listPrice);
+    const fees = calculateFees(feeEstimate, sellPrice);
+    const totalUnitCosts = sumUnitCosts(unitCosts, feeEstimate.fulfillmentChannel);
+    return fees.isExact && totalUnitCosts !== null
+      ? calculateNetProceeds({sellPrice, totalFees: fees.total, totalUnitCosts})
+      : null;
+  },
+);
