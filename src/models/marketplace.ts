@@ -10,27 +10,18 @@ export const MARKETPLACE_IDS = [
 export const MARKETPLACES: Record<
   MarketplaceId,
   {
-    name: string;
-    storeName: string;
     currency: Currency;
-    currencyName: string;
     keepaDomainId: number;
     camelHost: string;
   }
 > = {
   ATVPDKIKX0DER: {
-    name: 'United States',
-    storeName: 'Amazon.com',
     currency: 'USD',
-    currencyName: 'US dollars',
     keepaDomainId: 1,
     camelHost: 'camelcamelcamel.com',
   },
   A2EUQ1WTGCTBG2: {
-    name: 'Canada',
-    storeName: 'Amazon.ca',
     currency: 'CAD',
-    currencyName: 'Canadian dollars',
     keepaDomainId: 6,
     camelHost: 'ca.camelcamelcamel.com',
   },

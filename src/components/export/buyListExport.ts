@@ -3,7 +3,6 @@ import {chunk, partition} from 'es-toolkit';
 
 import {calculateItemProfit} from '../../models/buyLists/itemProfit';
 import type {ExportFormat} from '../../models/preferences';
-import {CONDITION_LABELS} from '../../models/product/condition';
 import type {CsvFile} from '../../platform/platform';
 import type {BuyItem, Condition} from '../../types/api';
 import {
@@ -12,6 +11,7 @@ import {
   needsFormulaEscape,
 } from '../../utils/csv';
 import {toBigOrNull} from '../../utils/number';
+import {CONDITION_LABELS} from '../product/conditionText';
 
 export const INVENTORY_LAB_ROWS_PER_FILE = 200;
 

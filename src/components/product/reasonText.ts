@@ -1,8 +1,8 @@
 import {upperFirst} from 'es-toolkit';
 
 import {formatMoney} from '../../models/pricing/money';
+import type {PartName} from '../../models/product/listingParts';
 import type {
-  DataPart,
   DataProblem,
   PriceSpikeReason,
   VerdictReason,
@@ -11,7 +11,7 @@ import type {Currency} from '../../types/api';
 import {formatNumber, formatPercent} from '../../utils/number';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 
-const PART_NAMES: Record<DataPart, string> = {
+const PART_LABELS: Record<PartName, string> = {
   price: 'price',
   feeEstimate: 'fees',
   offers: 'offers',
@@ -91,9 +91,9 @@ export function describeReason(
 
 function describeDataProblem(
   problem: DataProblem,
-  parts: DataPart[],
+  parts: PartName[],
 ): ReasonText {
-  const partNames = joinWords(parts.map(part => PART_NAMES[part]));
+  const partNames = joinWords(parts.map(part => PART_LABELS[part]));
   switch (problem) {
     case 'loading':
       return {

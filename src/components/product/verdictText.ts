@@ -3,7 +3,6 @@ import {compact} from 'es-toolkit';
 
 import {formatMoney} from '../../models/pricing/money';
 import {isCostAdjusted} from '../../models/pricing/shelfPrice';
-import {CONDITION_LABELS} from '../../models/product/condition';
 import {getKnownValue} from '../../models/product/remoteData';
 import {countOwnedUnits} from '../../models/verdict/ownership';
 import {
@@ -15,6 +14,7 @@ import type {GradientName} from '../../theme/gradients';
 import {formatNumber, formatPercent} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import type {IconName} from '../ui/Icon';
+import {CONDITION_LABELS} from './conditionText';
 import {CHANNEL_LABELS, getPackLabel, markApproximation} from './costText';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 import {describeReason} from './reasonText';

@@ -1,10 +1,6 @@
 import {type PropsWithChildren, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {
-  CONDITION_LABELS,
-  CONDITION_OPTIONS,
-} from '../../models/product/condition';
 import {size, spacing} from '../../theme/layout';
 import type {Condition} from '../../types/api';
 import {formatShortDate} from '../../utils/calendarDate';
@@ -13,6 +9,7 @@ import {ChipGroup} from '../forms/ChipGroup';
 import {ScrollTarget} from '../forms/FormScrollView';
 import {SelectField} from '../forms/SelectField';
 import {TextField} from '../forms/TextField';
+import {CONDITION_LABELS, CONDITION_OPTIONS} from '../product/conditionText';
 import {CHANNEL_LABELS} from '../product/costText';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';

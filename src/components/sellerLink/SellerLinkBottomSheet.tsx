@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {usePlatform} from '../../context/platform.context';
 import {useSession} from '../../context/session.context';
 import {useShowToast} from '../../context/toast.context';
-import {MARKETPLACE_IDS, MARKETPLACES} from '../../models/marketplace';
+import {MARKETPLACE_IDS} from '../../models/marketplace';
 import {createSellerLink} from '../../services/sellerLink.service';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSellerLink} from '../../store/profile.slice';
@@ -15,9 +15,10 @@ import {OptionList} from '../forms/OptionList';
 import {ErrorNotice} from '../sync/ErrorNotice';
 import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
+import {MARKETPLACE_LABELS} from './marketplaceText';
 
 const MARKETPLACE_OPTIONS = MARKETPLACE_IDS.map(marketplaceId => {
-  const {name, storeName, currencyName} = MARKETPLACES[marketplaceId];
+  const {name, storeName, currencyName} = MARKETPLACE_LABELS[marketplaceId];
   return {
     value: marketplaceId,
     label: name,

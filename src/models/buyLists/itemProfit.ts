@@ -38,7 +38,10 @@ const calculateItemProceeds = weakMapMemoize(
   (feeEstimate: FeeEstimate, unitCosts: UnitCosts, listPrice: string) => {
     const sellPrice = new Big(listPrice);
     const fees = calculateFees(feeEstimate, sellPrice);
-    const totalUnitCosts = sumUnitCosts(unitCosts, feeEstimate.fulfillmentChannel);
+    const totalUnitCosts = sumUnitCosts(
+      unitCosts,
+      feeEstimate.fulfillmentChannel,
+    );
     return fees.isExact && totalUnitCosts !== null
       ? calculateNetProceeds({sellPrice, totalFees: fees.total, totalUnitCosts})
       : null;

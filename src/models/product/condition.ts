@@ -7,16 +7,3 @@ export const CONDITIONS = [
   'used_good',
   'used_acceptable',
 ] as const satisfies Condition[];
-
-export const CONDITION_LABELS: Record<Condition, string> = {
-  new: 'New',
-  used_like_new: 'Used, like new',
-  used_very_good: 'Used, very good',
-  used_good: 'Used, good',
-  used_acceptable: 'Used, acceptable',
-};
-
-export const CONDITION_OPTIONS = CONDITIONS.map(condition => ({
-  value: condition,
-  label: CONDITION_LABELS[condition],
-}));

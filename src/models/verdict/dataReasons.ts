@@ -1,12 +1,8 @@
 import {compact} from 'es-toolkit';
 
+import type {PartName} from '../product/listingParts';
 import {isOutdated} from '../product/remoteData';
-import type {
-  DataPart,
-  DataProblem,
-  VerdictFacts,
-  VerdictReason,
-} from './reason';
+import type {DataProblem, VerdictFacts, VerdictReason} from './reason';
 
 /** Returns one reason that lists every needed part with `problem`, or null if none has it. */
 export function getDataReason(
@@ -30,7 +26,7 @@ function listNeededParts({
   inputs,
   evaluation,
   sellerLinkStatus,
-}: VerdictFacts): DataPart[] {
+}: VerdictFacts): PartName[] {
   return compact([
     inputs.sellPrice === null && 'price',
     evaluation.sellPrice !== null && 'feeEstimate',
@@ -43,7 +39,7 @@ function listNeededParts({
 /** Returns why `part` cannot be relied on, or null if it can. */
 export function getDataProblem(
   {listing, evaluation, asOf}: VerdictFacts,
-  part: DataPart,
+  part: PartName,
 ): DataProblem | null {
   const data = listing[part];
   if (data.status !== 'known') {

@@ -5,11 +5,8 @@ import type {Evaluation} from '../pricing/evaluation';
 import type {PurchaseInputs} from '../pricing/purchaseInputs';
 import type {PricingContext} from '../pricing/unitCosts';
 import type {ListingData} from '../product/listingData';
+import type {PartName} from '../product/listingParts';
 import type {Ownership} from './ownership';
-
-/** A part of `ListingData` that is requested from Amazon on its own. */
-export type DataPart =
-  'price' | 'feeEstimate' | 'offers' | 'restriction' | 'eligibility';
 
 /** Why a part cannot be relied on. */
 export type DataProblem = 'loading' | 'failed' | 'outdated' | 'notChecked';
@@ -25,7 +22,7 @@ export type VerdictReason =
   | {code: 'profitTooLow'; minProfit: string}
   | {code: 'roiTooLow'; minRoiPercent: string}
   // Checking for "loading", and otherwise Check.
-  | {code: DataProblem; parts: DataPart[]}
+  | {code: DataProblem; parts: PartName[]}
   // Check.
   | {code: 'noOffers'}
   | {code: 'noFeeEstimate'}

@@ -1,3 +1,4 @@
+import {CONDITION_LABELS} from '../../../components/product/conditionText';
 import {ProductImage} from '../../../components/product/ProductImage';
 import {useMaxTitleLines} from '../../../components/product/useMaxTitleLines';
 import {ProfitFigure} from '../../../components/purchase/ProfitFigure';
@@ -10,7 +11,6 @@ import {calculateItemProfit} from '../../../models/buyLists/itemProfit';
 import {calculateTotals} from '../../../models/buyLists/totals';
 import {formatMoney} from '../../../models/pricing/money';
 import {listFailedProfitThresholds} from '../../../models/pricing/thresholds';
-import {CONDITION_LABELS} from '../../../models/product/condition';
 import {useAppSelector} from '../../../store/hooks';
 import {selectParameters} from '../../../store/records.selectors';
 import type {BuyItem, BuyList, Currency} from '../../../types/api';

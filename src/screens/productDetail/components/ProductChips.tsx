@@ -1,12 +1,12 @@
 import {StyleSheet} from 'react-native';
 
+import {CONDITION_LABELS} from '../../../components/product/conditionText';
 import {
   CHANNEL_LABELS,
   getPackLabel,
 } from '../../../components/product/costText';
 import {DropdownChip} from '../../../components/ui/Badge';
 import {Row} from '../../../components/ui/Row';
-import {CONDITION_LABELS} from '../../../models/product/condition';
 import type {Verdict} from '../../../models/verdict/verdict';
 import {spacing} from '../../../theme/layout';
 import type {ProductBottomSheetName} from './ProductBottomSheet';

@@ -1,7 +1,7 @@
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
 import {OptionList} from '../../../components/forms/OptionList';
+import {CONDITION_OPTIONS} from '../../../components/product/conditionText';
 import {formatMoney} from '../../../models/pricing/money';
-import {CONDITION_OPTIONS} from '../../../models/product/condition';
 import {getKnownValue} from '../../../models/product/remoteData';
 import type {ScanInputs} from '../../../models/scans/scan';
 import type {Verdict} from '../../../models/verdict/verdict';

@@ -1,4 +1,4 @@
-import {CONDITION_LABELS} from '../../../models/product/condition';
+import {CONDITION_LABELS} from '../../../components/product/conditionText';
 import type {Offer, OfferSummary} from '../../../types/api';
 import {formatCount, formatNumber} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';

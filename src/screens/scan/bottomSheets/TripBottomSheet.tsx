@@ -9,6 +9,10 @@ import {ScrollTarget} from '../../../components/forms/FormScrollView';
 import {MoneyField} from '../../../components/forms/MoneyField';
 import {SelectField} from '../../../components/forms/SelectField';
 import {TextField} from '../../../components/forms/TextField';
+import {
+  CONDITION_LABELS,
+  CONDITION_OPTIONS,
+} from '../../../components/product/conditionText';
 import {DiscountFields} from '../../../components/product/DiscountFields';
 import {ListField} from '../../../components/purchase/ListField';
 import {ErrorNotice} from '../../../components/sync/ErrorNotice';
@@ -21,10 +25,6 @@ import {
   calculateBuyCost,
   isDiscounted,
 } from '../../../models/pricing/shelfPrice';
-import {
-  CONDITION_LABELS,
-  CONDITION_OPTIONS,
-} from '../../../models/product/condition';
 import {getTripInputs} from '../../../models/scans/trip';
 import {useAppSelector} from '../../../store/hooks';
 import {selectCurrency} from '../../../store/profile.slice';

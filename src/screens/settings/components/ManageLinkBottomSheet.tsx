@@ -1,10 +1,10 @@
 import {BottomSheet} from '../../../components/bottomSheet/BottomSheet';
+import {MARKETPLACE_LABELS} from '../../../components/sellerLink/marketplaceText';
 import {Badge} from '../../../components/ui/Badge';
 import {Button} from '../../../components/ui/Button';
 import {Card} from '../../../components/ui/Card';
 import {Row} from '../../../components/ui/Row';
 import {SummaryRow} from '../../../components/ui/SummaryRow';
-import {MARKETPLACES} from '../../../models/marketplace';
 import {useAppSelector} from '../../../store/hooks';
 import {selectSellerLink} from '../../../store/profile.slice';
 import {formatFullDate} from '../../../utils/calendarDate';
@@ -38,7 +38,7 @@ export function ManageLinkBottomSheet({
       <Card isInset>
         <SummaryRow
           icon="storefront-outline"
-          title={MARKETPLACES[marketplaceId].name}
+          title={MARKETPLACE_LABELS[marketplaceId].name}
           subtitle={linkedAt && `Linked ${formatFullDate(linkedAt)}`}>
           {status === 'linked' && (
             <Badge label="Linked" tone="success" icon="checkmark" />

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import {MARKETPLACE_LABELS} from '../../../components/sellerLink/marketplaceText';
 import {AppText} from '../../../components/ui/AppText';
 import {Icon} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
 import {useColors} from '../../../context/appearance.context';
 import {useIsLargeText} from '../../../hooks/useFontScale';
-import {MARKETPLACES} from '../../../models/marketplace';
 import {useAppSelector} from '../../../store/hooks';
 import {selectAccount} from '../../../store/profile.slice';
 import {radius, size, spacing} from '../../../theme/layout';
@@ -39,7 +39,7 @@ export function SellerLinkSummary({onLink, onManage}: SellerLinkSummaryProps) {
           {isUnlinked
             ? 'Amazon not linked'
             : joinDetails([
-                MARKETPLACES[marketplaceId].storeName,
+                MARKETPLACE_LABELS[marketplaceId].storeName,
                 STATUS_LABELS[status],
               ])}
         </AppText>
