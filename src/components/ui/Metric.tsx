@@ -39,13 +39,15 @@ export function Metric(props: MetricProps) {
     return <ColumnMetric {...props} />;
   }
   return (
-    <Row accessible>
-      <View style={styles.labels}>
-        <AppText variant="label">{props.label}</AppText>
-        <Captions {...props} />
-      </View>
-      <Value {...props} isCompact={false} />
-    </Row>
+    <View accessible>
+      <Row>
+        <AppText variant="label" style={styles.label}>
+          {props.label}
+        </AppText>
+        <Value {...props} isCompact={false} />
+      </Row>
+      <Captions {...props} />
+    </View>
   );
 }
 
@@ -115,8 +117,8 @@ function Captions({
 }
 
 const styles = StyleSheet.create({
-  stack: {gap: spacing.small},
-  labels: {flex: 1},
+  stack: {gap: spacing.tiny},
+  label: {flex: 1},
   column: {flexGrow: 1, flexShrink: 1, gap: 1},
   value: {flexShrink: 1},
   compact: {fontSize: typography.body.fontSize},
