@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 240,
     minHeight: 60,
-    maxHeight: 112,
+    maxHeight: 128,
     marginVertical: 2,
     pointerEvents: 'none',
   },
