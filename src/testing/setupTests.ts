@@ -1,4 +1,5 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import {Dimensions} from 'react-native';
 
 import {setKeyboardVisible} from './fakeKeyboard';
 import {FakeWebSocket} from './fakeWebSocket';
@@ -14,6 +15,9 @@ jest.mock('react-native-keyboard-controller', () => ({
 }));
 
 Object.assign(globalThis, {WebSocket: FakeWebSocket});
+
+// The preset's `fontScale` is 2, which would render the layouts for large text.
+Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
 
 beforeEach(() => {
   jest.useFakeTimers({now: new Date(2027, 0, 8, 9, 41)});
