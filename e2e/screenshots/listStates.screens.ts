@@ -116,3 +116,23 @@ test('changed, pending and deleted', async ({page, device, session}) => {
   await pressButton(page, 'Delete');
   await captureScreen(page, 'list-confirm-delete');
 });
+
+test('removed since export', async ({page, session}) => {
+  const client = createUserClient(session);
+  const {itemIds} = await createList(session, 'Weekend run', [
+    SELF_SHIPPED_ITEM,
+    TAXED_ITEM,
+  ]);
+  await client.post('/items/exported', {
+    itemIds,
+    exportedAt: new Date().toISOString(),
+  });
+  await client.delete(`/items/${itemIds[0]}`);
+
+  await openTab(page, 'Buy Lists');
+  await waitForText(page, '1 removed since export');
+  await captureScreen(page, 'lists-removed');
+  await pressButton(page, /^Weekend run/);
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'export-removed');
+});

@@ -205,7 +205,7 @@ test.describe('with a seller link', () => {
     await captureScreen(page, 'price-sheets-section');
 
     await pressButton(page, /Northgate/);
-    await setSwitches({sellerTokenRevoked: true});
+    await setSwitches({sellerTokenRevoked: true, upstreamLatencyMs: 0});
     await waitForText(page, 'Resume');
     await device.goOffline();
     await captureScreen(page, 'price-sheet-link-expired-offline');
