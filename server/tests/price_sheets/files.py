@@ -75,3 +75,14 @@ def read_costs(content):
         row.error.code if row.error else row.unit_cost and str(row.unit_cost)
         for row in read_preview(content).first_rows
     ]
+
+
+def list_offered_costs(table):
+    """Return the example unit cost of each answer to the cost question, which must be open."""
+    assert read_worksheet(table).column_mapping.cost_index is None
+    preview = read_preview(table)
+    return [
+        str(reading.example_row.unit_cost)
+        for index in preview.cost_candidate_indexes
+        for reading in preview.columns[index].cost_readings
+    ]

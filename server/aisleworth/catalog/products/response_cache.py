@@ -111,7 +111,8 @@ class ResponseCache(Generic[Query, Value]):
     ) -> dict[Query, FetchResult[Value]]:
         """Fetch `queries`, store the successes, and release the claims of the others.
 
-        After a database error the claims are left to expire, so that the 503 is not delayed.
+        After a database error or a cancellation the claims are left to expire, so that a 503 is
+        not delayed.
         """
         try:
             results = await map_concurrently(fetch_result, queries, max_concurrency=len(queries))

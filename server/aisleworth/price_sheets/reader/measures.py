@@ -7,7 +7,8 @@ UNIT_WORD = r"(?:each|ea|units?|pcs?|pieces?)\.?"
 CASE_WORD = r"(?:case|cs|ca|carton|ctn|box|bx)\.?"
 PACK_WORD = rf"(?:{UNIT_WORD}|{CASE_WORD}|(?:packs?|pks?|count|ct)\.?)"
 
-SIZE_UNIT = r"(?:fl\.? ?oz|f?o?z|lbs?|#|k?g|gr|gm|mg|[mc]?l|ltr?|qt|pt|gal|ct|count|pk|pack)\b\.?"
+WEIGHT_OR_VOLUME_UNIT = r"(?:fl\.? ?oz|f?o?z|lbs?|#|k?g|gr|gm|mg|[mc]?l|ltr?|qt|pt|gal)"
+SIZE_UNIT = rf"(?:{WEIGHT_OR_VOLUME_UNIT}|ct|count|pk|pack)\b\.?"
 CASE_PACK_PATTERN = re.compile(
     rf"(?:{PACK_WORD}(?: of | ?[/-] ?| )?){{0,2}}"  # "Case of ", "CS/"
     r"(?P<count>[1-9]\d{0,3})(?:[.,]00?)?"
@@ -63,6 +64,15 @@ def parse_measure(cell: str) -> Measure | None:
     if match := COUNT_PATTERN.fullmatch(text):
         return Measure(int(re.sub(r"\D", "", match["count"])))
     return Measure(COUNTS_BY_NAME[text]) if text in COUNTS_BY_NAME else None
+
+
+def is_hundred_or_case(cell: str) -> bool:
+    """Return whether `cell` is "C", which means 100 in hardware and a case in groceries."""
+    return cell.upper() == "C"
+
+
+def is_weight_or_volume_unit(cell: str) -> bool:
+    return re.fullmatch(WEIGHT_OR_VOLUME_UNIT, cell, re.IGNORECASE) is not None
 
 
 def is_per_measure(cell: str) -> bool:

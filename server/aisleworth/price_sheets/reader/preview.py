@@ -60,9 +60,11 @@ def _build_column_preview(
 ) -> ColumnPreview:
     readings = list_readings(column, columns)
     has_choices = is_cost_candidate and len(readings) > 1
+    # A client that offers no choice of readings must not overstate the profit.
+    highest_reading = max(readings, key=lambda reading: sum(reading.unit_costs))
     return ColumnPreview(
         sample_cells=column.filled_cells[:SAMPLE_CELL_COUNT],
-        cost_options=readings[0].options,
+        cost_options=highest_reading.options,
         cost_readings=_add_examples(readings, column, columns, mapping) if has_choices else [],
     )
 

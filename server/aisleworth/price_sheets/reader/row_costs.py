@@ -12,7 +12,7 @@ from aisleworth.price_sheets.reader.cells import (
     parse_discount,
 )
 from aisleworth.price_sheets.reader.columns.ratios import MUCH_HIGHER, MUCH_LOWER
-from aisleworth.price_sheets.reader.measures import CASE, Measure, parse_measure
+from aisleworth.price_sheets.reader.measures import CASE, Measure, is_hundred_or_case, parse_measure
 from aisleworth.price_sheets.reader.schemas import ColumnMapping, ParsedRow, RowErrorCode
 from aisleworth.price_sheets.reader.tables import Row
 
@@ -24,8 +24,7 @@ def add_costs(parsed_row: ParsedRow, row: Row, mapping: ColumnMapping) -> Parsed
     if amount is None:
         return parsed_row
 
-    column_measure = CASE if mapping.is_cost_per_case else Measure(mapping.units_per_cost)
-    row_measure = parse_measure(row.get_cell(mapping.unit_of_measure_index)) or column_measure
+    row_measure = _read_measure(row, mapping)
     case_pack = (row_measure.unit_count if row_measure.is_case else None) or parsed_row.case_pack
     measure = parse_cost_suffix(cell) or row_measure
     unit_count = measure.unit_count or case_pack
@@ -52,6 +51,15 @@ def add_costs(parsed_row: ParsedRow, row: Row, mapping: ColumnMapping) -> Parsed
             "cost_formula": _format_formula(amount, discount, unit_count),
         }
     )
+
+
+def _read_measure(row: Row, mapping: ColumnMapping) -> Measure:
+    """Return the unit of measure of `row`, or else that of the cost column."""
+    cell = row.get_cell(mapping.unit_of_measure_index)
+    if mapping.is_cost_per_case and is_hundred_or_case(cell):
+        return CASE
+    column_measure = CASE if mapping.is_cost_per_case else Measure(mapping.units_per_cost)
+    return parse_measure(cell) or column_measure
 
 
 def _find_outlier_error(

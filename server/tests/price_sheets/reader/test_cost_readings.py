@@ -1,19 +1,14 @@
-"""What the amounts of a cost column are for: a unit, a case, a quantity, or less a discount."""
+"""What the amounts of a cost column are for: a unit, a case, or another quantity."""
 
 import pytest
 
-from tests.price_sheets.files import build_table, read_costs, read_preview, read_worksheet
-
-
-def list_offered_costs(table):
-    """Return the example unit cost of each answer to the cost question, which must be open."""
-    assert read_worksheet(table).column_mapping.cost_index is None
-    preview = read_preview(table)
-    return [
-        str(reading.example_row.unit_cost)
-        for index in preview.cost_candidate_indexes
-        for reading in preview.columns[index].cost_readings
-    ]
+from tests.price_sheets.files import (
+    build_table,
+    list_offered_costs,
+    read_costs,
+    read_preview,
+    read_worksheet,
+)
 
 
 @pytest.mark.parametrize(
@@ -83,6 +78,10 @@ def test_asks_about_a_number_in_the_header_that_may_be_a_minimum_order():
     assert list_offered_costs(build_table("Price/6", "48.00")) == ["48.00", "8.00"]
 
 
+def test_asks_about_a_dozen_price_close_to_the_piece_price():
+    assert list_offered_costs(build_table("Piece,Dozen Price", "5.00,4.80")) == ["4.80", "0.40"]
+
+
 @pytest.mark.parametrize(
     "row_line", ["CS,12,48.00", "CS6,,24.00", "Case of 6,,24.00", "DZ,144,48.00", "C,,400.00"]
 )
@@ -114,6 +113,31 @@ def test_price_basis_column_needs_no_retail_price(header, measures):
 )
 def test_size_country_or_pack_count_is_no_unit_of_measure(header, cell):
     assert read_costs(build_table(f"{header},Price", f"{cell},12.00")) == ["12.00"]
+
+
+def test_m_among_size_units_is_not_a_thousand():
+    table = build_table("Size,UOM,Cost", "500,ML,3.00", "80,G,4.00", "50,M,12.00")
+
+    assert read_costs(table) == ["3.00", "4.00", "12.00"]
+
+
+@pytest.mark.parametrize("header", ["Price", "Unit Price"])
+def test_asks_whether_c_beside_a_case_pack_is_a_hundred_or_a_case(header):
+    table = build_table(f"UM,Pack,{header}", "E,12,3.00", "C,12,8.99")
+
+    assert list_offered_costs(table) == ["0.09", "0.75"]
+
+
+def test_column_with_several_readings_defaults_to_the_highest_cost():
+    preview = read_preview(build_table("UM,Pack,Price", "C,12,48.00"))
+
+    assert preview.columns[3].cost_options.is_cost_per_case
+
+
+def test_asks_before_dividing_by_a_note_that_may_describe_the_packing():
+    table = build_table("Cost,Notes", "6.00,12/CS", "3.00,per each")
+
+    assert list_offered_costs(table) == ["6.00", "0.50"]
 
 
 def test_row_sold_by_the_case_without_a_case_pack_is_unreadable():
@@ -158,49 +182,14 @@ def test_quantity_in_stock_does_not_divide_a_cost():
     assert read_costs(build_table("Qty,Cost", "7,28.70", "13,19.99")) == ["28.70", "19.99"]
 
 
-@pytest.mark.parametrize(
-    ("header", "cell"), [("Discount", "40%"), ("Disc %", "40"), ("% Off", "0.40"), ("Disc", "-40")]
-)
-def test_subtracts_a_percentage_from_a_list_price(header, cell):
-    assert read_costs(build_table(f"List Price,{header}", f"20.00,{cell}")) == ["12.00"]
+def test_minimum_quantity_does_not_divide_a_cost():
+    assert read_costs(build_table("Min Qty,Cost", "4,10.00", "6,12.00")) == ["10.00", "12.00"]
 
 
-@pytest.mark.parametrize(
-    ("header", "cell", "expected_costs"),
-    [
-        ("Discount", "10%", ["20.00", "18.00"]),
-        ("Allowance", "$1.50", ["20.00", "18.50"]),
-        ("Discount", "5", ["20.00", "19.00", "15.00"]),
-        ("Promo %", "10", ["20.00", "18.00"]),
-    ],
-)
-def test_asks_whether_a_cost_is_before_its_discount(header, cell, expected_costs):
-    assert list_offered_costs(build_table(f"Cost,{header}", f"20.00,{cell}")) == expected_costs
-
-
-def test_asks_about_a_cost_beside_its_discounted_cost():
-    table = build_table("Cost,Cost After Discount", "20.00,19.00")
+def test_higher_price_level_is_no_line_total_of_a_lower_one():
+    table = build_table("Qty,Wholesale,Distributor", "1,8.00,6.00", "2,10.00,7.50")
 
     assert read_worksheet(table).column_mapping.cost_index is None
-
-
-@pytest.mark.parametrize("header", ["MSRP", "Price"])
-def test_does_not_subtract_a_discount_twice(header):
-    assert read_costs(build_table(f"{header},Discount,Net", "20.00,40%,12.00")) == ["12.00"]
-
-
-def test_ignores_a_discount_column_of_zeros():
-    assert read_costs(build_table("Cost,Discount", "20.00,0%")) == ["20.00"]
-
-
-@pytest.mark.parametrize(
-    ("cell", "expected"),
-    [("", "20.00"), ("NET", "20.00"), ("50/10", "invalid_discount"), ("100%", "invalid_discount")],
-)
-def test_reads_each_rows_own_discount(cell, expected):
-    table = build_table("List,Discount", "20.00,40%", f"20.00,{cell}")
-
-    assert read_costs(table) == ["12.00", expected]
 
 
 @pytest.mark.parametrize(
@@ -242,6 +231,14 @@ def test_reports_a_unit_cost_among_case_costs():
     table = build_table("Pack,Cost,MSRP", *["12,48.00,9.99"] * 2, "12,4.00,9.99")
 
     assert read_costs(table) == ["4.00", "4.00", "possible_unit_cost"]
+
+
+def test_does_not_compare_a_unit_cost_with_the_list_price_of_a_case():
+    table = build_table("Pack,Case Cost,List Price", *["2,8.00,9.60"] * 2, "12,48.00,57.60")
+
+    _, per_case = read_preview(table).columns[2].cost_readings
+
+    assert per_case.cost_options.list_price_index is None
 
 
 def test_reports_a_cost_that_its_division_rounds_to_zero():

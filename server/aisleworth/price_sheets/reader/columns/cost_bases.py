@@ -21,7 +21,12 @@ from aisleworth.price_sheets.reader.columns.divisions import (
 from aisleworth.price_sheets.reader.columns.headers import BASIS_WORDS, UNIT_WORDS
 from aisleworth.price_sheets.reader.columns.ratios import SIMILAR, is_ratio_within
 from aisleworth.price_sheets.reader.columns.samples import Column
-from aisleworth.price_sheets.reader.measures import UNIT, is_pricing_measure, parse_measure
+from aisleworth.price_sheets.reader.measures import (
+    UNIT,
+    is_hundred_or_case,
+    is_pricing_measure,
+    parse_measure,
+)
 from aisleworth.price_sheets.reader.schemas import CostOptions
 
 
@@ -64,6 +69,10 @@ def _find_header_basis(
     # "Price/6" can be the price of one unit when six are bought.
     is_stated = unit_count in (100, 1000) or not measure_text.isdecimal()
     likelihood = assess_division(cost, columns, unit_counts, is_stated=is_stated)
+    # Beside a similar "Piece Price", "Dozen Price" can be the price of one unit too.
+    other_columns = [column for column in columns if column.header.measure_text != measure_text]
+    if _has_similar_unit_cost(cost.amounts, other_columns):
+        likelihood = Likelihood.POSSIBLE
     options = options.model_copy(update={"units_per_cost": unit_count})
     return CostBasis(options, unit_counts, likelihood)
 
@@ -77,7 +86,10 @@ def _find_measure_basis(
         return None
     rows = zip(unit_of_measure.unit_counts, _list_case_packs(cost, columns), strict=True)
     unit_counts = [unit_count or case_pack for unit_count, case_pack in rows]
-    is_stated = _names_basis(unit_of_measure) or any(map(is_pricing_measure, unit_of_measure.cells))
+    multi_unit_cells = [
+        cell for cell in unit_of_measure.cells if parse_measure(cell) not in (None, UNIT)
+    ]
+    is_stated = _names_basis(unit_of_measure) or all(map(is_pricing_measure, multi_unit_cells))
     likelihood = Likelihood.CERTAIN
     if any(list_divided_amounts(cost, unit_counts)):
         likelihood = assess_division(cost, columns, unit_counts, is_stated=is_stated)
@@ -93,7 +105,8 @@ def _find_case_basis(
     measures = list(map(parse_cost_suffix, cost.cells))
     if unit_of_measure := _find_unit_of_measure(cost, columns):
         options.unit_of_measure_index = unit_of_measure.index
-        measures = unit_of_measure.measures
+        cells = unit_of_measure.cells
+        measures = [None if is_hundred_or_case(cell) else parse_measure(cell) for cell in cells]
     unit_counts = [
         1 if measure else case_pack
         for measure, case_pack in zip(measures, _list_case_packs(cost, columns), strict=True)
@@ -102,10 +115,9 @@ def _find_case_basis(
     likelihood = assess_division(cost, columns, unit_counts, is_stated=cost.header.names_case)
     if cost.header.names_case:
         # Beside a similar unit cost, "Case Price" is the price of a unit when a case is bought.
-        is_plausible = not any(
-            is_ratio_within(amounts, column.amounts, SIMILAR)
-            for column in filter(_may_be_unit_cost, columns)
-        )
+        is_plausible = not _has_similar_unit_cost(amounts, columns)
+    elif unit_of_measure and any(map(is_hundred_or_case, unit_of_measure.cells)):
+        is_plausible = max(unit_counts) > 1
     elif cost.header.has_any(UNIT_WORDS) or cost.header.measure_text or max(unit_counts) <= 1:
         is_plausible = False
     else:
@@ -152,6 +164,11 @@ def _list_case_packs(cost: Column, columns: Sequence[Column]) -> list[int]:
     """Return each sample row's case pack, or 0. If the column is uncertain, use any candidate."""
     case_pack = find_case_pack(columns, cost) or next(iter(list_container_counts(columns)), None)
     return case_pack.case_packs if case_pack else [0] * len(cost.cells)
+
+
+def _has_similar_unit_cost(amounts: Sequence[float], columns: Sequence[Column]) -> bool:
+    unit_costs = filter(_may_be_unit_cost, columns)
+    return any(is_ratio_within(amounts, column.amounts, SIMILAR) for column in unit_costs)
 
 
 def _may_be_unit_cost(column: Column) -> bool:

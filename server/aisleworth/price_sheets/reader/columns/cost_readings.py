@@ -9,9 +9,10 @@ from statistics import median
 from aisleworth.core.schemas import MAX_MONEY_INPUT
 from aisleworth.price_sheets.reader.columns.cost_bases import CostBasis, list_cost_bases
 from aisleworth.price_sheets.reader.columns.discounts import DiscountColumn, list_discounts
-from aisleworth.price_sheets.reader.columns.divisions import is_evenly_divided
+from aisleworth.price_sheets.reader.columns.divisions import is_evenly_divided, list_divided_amounts
 from aisleworth.price_sheets.reader.columns.headers import UNIT_WORDS
 from aisleworth.price_sheets.reader.columns.ratios import (
+    LOWER,
     MUCH_HIGHER,
     MUCH_LOWER,
     divide_amounts,
@@ -33,14 +34,16 @@ class Reading:
 
 def list_readings(cost: Column, columns: Sequence[Column]) -> list[Reading]:
     """Return the readings of `cost`, likeliest first. The user must choose if there are several."""
-    discounts: list[DiscountColumn | None] = [*list_discounts(cost, columns)]
+    discounts = list_discounts(cost, columns)
     # A list price is always before its discount. Any other price can be after it.
-    if not (cost.is_list_price and discounts):
-        discounts.insert(0, None)
+    has_clear_discount = any(discount.column.header.is_clear_discount for discount in discounts)
+    discount_choices: list[DiscountColumn | None] = [*discounts]
+    if not (cost.is_list_price and has_clear_discount):
+        discount_choices.insert(0, None)
     return [
         _build_reading(cost, columns, basis, discount)
         for basis in list_cost_bases(cost, columns)
-        for discount in discounts
+        for discount in discount_choices
     ]
 
 
@@ -57,7 +60,7 @@ def _build_reading(
         options.case_cost_index = None
     unit_costs = divide_amounts(amounts, basis.unit_counts)
 
-    if list_price := _find_list_price(cost, columns, unit_costs):
+    if list_price := _find_list_price(cost, columns, basis, unit_costs):
         options.list_price_index = list_price.index
     elif options.case_pack_index is not None and _is_assumed_per_unit(cost, columns, basis):
         options.max_usual_cost = _calculate_max_usual_cost(cost, columns[options.case_pack_index])
@@ -65,15 +68,18 @@ def _build_reading(
 
 
 def _find_list_price(
-    cost: Column, columns: Sequence[Column], unit_costs: Sequence[float]
+    cost: Column, columns: Sequence[Column], basis: CostBasis, unit_costs: Sequence[float]
 ) -> Column | None:
     """Return a list price column to check each row against, unless most rows would fail."""
+    multi_unit_amounts = list_divided_amounts(cost, basis.unit_counts)
     candidates = (
         column
         for column in columns
         if column.is_list_price
         and column is not cost
         and not column.header.names_case
+        # A list price above most case costs is for a case too.
+        and not is_ratio_within(multi_unit_amounts, column.amounts, LOWER)
         and not is_ratio_within(unit_costs, column.amounts, MUCH_HIGHER)
         and not is_ratio_within(unit_costs, column.amounts, MUCH_LOWER)
     )

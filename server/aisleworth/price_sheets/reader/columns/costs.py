@@ -21,6 +21,7 @@ from aisleworth.price_sheets.reader.columns.headers import (
 from aisleworth.price_sheets.reader.columns.ratios import (
     NOT_LOWER,
     RatioRange,
+    divide_amounts,
     is_multiple_of,
     is_ratio_within,
 )
@@ -78,9 +79,15 @@ def _calculate_fit(column: Column, account_currency: str) -> CostFit:
 def _is_total_of(total: Column, unit_cost: Column, columns: Sequence[Column]) -> bool:
     """Return whether `total` is `unit_cost` times the case pack, or times a quantity."""
     return is_case_cost_of(total, unit_cost, columns) or any(
-        is_multiple_of(total.amounts, unit_cost.amounts, column.unit_counts, TOTAL_TO_FULL_TOTAL)
-        for column in columns
-        if column.is_quantity
+        _is_line_total_of(total, unit_cost, column) for column in columns if column.is_quantity
+    )
+
+
+def _is_line_total_of(total: Column, unit_cost: Column, quantity: Column) -> bool:
+    """Check rows of one unit too: half of a higher price level resembles a discounted price."""
+    quotients = divide_amounts(total.amounts, quantity.unit_counts)
+    return is_ratio_within(quotients, unit_cost.amounts, TOTAL_TO_FULL_TOTAL) and is_multiple_of(
+        total.amounts, unit_cost.amounts, quantity.unit_counts, TOTAL_TO_FULL_TOTAL
     )
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from aisleworth.price_sheets.reader.cells import NO_DISCOUNT, parse_discount
+from aisleworth.price_sheets.reader.columns.headers import LIST_PRICE_WORDS
 from aisleworth.price_sheets.reader.columns.ratios import EQUAL, is_ratio_within
 from aisleworth.price_sheets.reader.columns.samples import Column
 from aisleworth.price_sheets.reader.schemas import DiscountUnit
@@ -36,12 +37,21 @@ def list_discounts(cost: Column, columns: Sequence[Column]) -> list[DiscountColu
     """Return each discount column that `cost` may not include yet, in each unit that fits it."""
     discounts = []
     for column in columns:
-        if not column.is_discount or column is cost:
+        if not column.is_discount or column is cost or _names_other_price(column, cost, columns):
             continue
         candidates = [DiscountColumn(column, unit) for unit in _list_units(column, cost)]
         if not any(_is_already_subtracted(discount, cost, columns) for discount in candidates):
             discounts += candidates
     return discounts
+
+
+def _names_other_price(discount: Column, cost: Column, columns: Sequence[Column]) -> bool:
+    """Return whether `discount` is off a list price other than `cost`, as "% Off Retail" is."""
+    return (
+        discount.header.has_any(LIST_PRICE_WORDS)
+        and not cost.header.has_any(LIST_PRICE_WORDS)
+        and any(column.is_list_price for column in columns)
+    )
 
 
 def _list_units(column: Column, cost: Column) -> list[DiscountUnit]:

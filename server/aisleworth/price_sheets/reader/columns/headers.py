@@ -50,6 +50,7 @@ MEASURE_WORDS = _compile_words(
 )
 DIMENSION_WORDS = _compile_words("size|weight|wt|length|width|height|dim|dimension|volume")
 QUANTITY_WORDS = _compile_words("qty|quantity|ordered|shipped|units|pcs|pieces")
+MINIMUM_WORDS = _compile_words("min|minimum")
 UNIT_WORDS = _compile_words("unit|each|eaches|ea|piece|pc|item|single|bottle|unitaire")
 COUNT_WORDS = _compile_words("qty|quantity|count|ct|pack|pk|size")
 CONTAINER_WORDS = {
@@ -74,6 +75,14 @@ QUALIFIER_PATTERNS = [
     CURRENT_WORDS,
     NON_CURRENT_WORDS,
     REGULAR_WORDS,
+    FILLER_WORDS,
+]
+# Words that modify "discount" and add no condition to it.
+DISCOUNT_QUALIFIER_PATTERNS = [
+    _compile_words("percent|percentage|pct|rate|customer|item|line"),
+    TRADE_WORDS,
+    LIST_PRICE_WORDS,
+    PRICE_WORDS,
     FILLER_WORDS,
 ]
 # The end of "Price per 100 pcs" or "Cost/C", or the word "Dozen".
@@ -134,6 +143,12 @@ class Header:
         """Whether it names a cost or price, with no word that could change its meaning."""
         is_cost = self.kind is ColumnKind.COST
         return is_cost and self.has_only(*QUALIFIER_PATTERNS) and not self.has_unknown_measure
+
+    @cached_property
+    def is_clear_discount(self) -> bool:
+        """Whether it names a discount with no condition, unlike "Volume Discount" or "Disc 12+"."""
+        has_number = re.search(r"\d", self.text) is not None
+        return self.has_only(DISCOUNT_WORDS, *DISCOUNT_QUALIFIER_PATTERNS) and not has_number
 
     @cached_property
     def has_unknown_measure(self) -> bool:

@@ -13,6 +13,7 @@ from aisleworth.price_sheets.reader.columns.headers import (
     DISCOUNT_WORDS,
     LIST_PRICE_WORDS,
     MEASURE_WORDS,
+    MINIMUM_WORDS,
     NUMBER_WORDS,
     PROMOTION_WORDS,
     QUANTITY_WORDS,
@@ -26,6 +27,7 @@ from aisleworth.price_sheets.reader.measures import (
     Measure,
     is_packaging,
     is_per_measure,
+    is_weight_or_volume_unit,
     parse_case_pack,
     parse_measure,
 )
@@ -106,6 +108,12 @@ class Column:
         return names_percent or any("%" in cell for cell in self.cells)
 
     @cached_property
+    def has_size_units(self) -> bool:
+        """Whether the values are the units of product sizes. Among "ML" and "G", "M" is a meter."""
+        has_cases = any(measure and measure.is_case for measure in self.measures)
+        return not has_cases and self.calculate_share(is_weight_or_volume_unit) >= 0.5
+
+    @cached_property
     def is_unit_of_measure(self) -> bool:
         """Whether the values are units of measure. "C", "M" and counts need a header to say so."""
         header = self.header
@@ -114,7 +122,7 @@ class Column:
         if header.has_any(MEASURE_WORDS) and not header.has_any(DIMENSION_WORDS):
             # "Price Unit" holds counts, and "Price/Unit" prices.
             is_unit_price = header.names_price and "/" in header.text and self.has_prices
-            return not (is_unit_price or self.has_money_format)
+            return not (is_unit_price or self.has_money_format or self.has_size_units)
         # A lone "CA" is more often Canada or California than a case.
         is_region = set(self.filled_cells) == {"CA"}
         has_packaging = self.calculate_share(is_packaging) >= 0.5 and not is_region
@@ -122,7 +130,10 @@ class Column:
 
     @cached_property
     def is_quantity(self) -> bool:
-        return self.header.kind is None and self.header.has_any(QUANTITY_WORDS)
+        """Whether it can be the quantity of a line total, unlike "Min Qty"."""
+        header = self.header
+        is_minimum = header.has_any(MINIMUM_WORDS)
+        return header.kind is None and header.has_any(QUANTITY_WORDS) and not is_minimum
 
     @cached_property
     def is_list_price(self) -> bool:
