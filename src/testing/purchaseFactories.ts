@@ -19,3 +19,11 @@ export function buildExportedItem(overrides: Partial<BuyItem> = {}): BuyItem {
     exportSnapshot: buildExportSnapshot(item),
   };
 }
+
+/** Builds an exported item whose row the user has marked as removed. */
+export function buildItemWithRemovedRow(
+  overrides: Partial<BuyItem> = {},
+): BuyItem {
+  const item = buildExportedItem(overrides);
+  return {...item, exportSnapshot: buildExportSnapshot({...item, quantity: 0})};
+}

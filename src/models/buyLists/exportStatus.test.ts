@@ -1,5 +1,8 @@
 import {buildItem} from '../../testing/factories';
-import {buildExportedItem} from '../../testing/purchaseFactories';
+import {
+  buildExportedItem,
+  buildItemWithRemovedRow,
+} from '../../testing/purchaseFactories';
 import type {BuyItem} from '../../types/api';
 import {
   groupByExportStatus,
@@ -13,6 +16,12 @@ it('counts an item that was never exported as new', () => {
 
 it('counts an exported item as new in the list that it was moved to', () => {
   const item = {...buildExportedItem(), listId: 'list-2'};
+
+  expect(groupByExportStatus([item]).newItems).toEqual([item]);
+});
+
+it('counts an item as new when it returns after its row was removed', () => {
+  const item = buildItemWithRemovedRow();
 
   expect(groupByExportStatus([item]).newItems).toEqual([item]);
 });

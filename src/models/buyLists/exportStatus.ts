@@ -40,22 +40,25 @@ export function getExportedValues(item: BuyItem): ExportSnapshot {
   return item.exportSnapshot ?? item;
 }
 
+/** Returns whether `item` was exported, and the user has not marked its row as removed. */
+export function hasExportedRow(item: BuyItem): boolean {
+  return item.exportedAt !== null && getExportedValues(item).quantity > 0;
+}
+
 /**
  * Returns whether `item` was deleted or moved out of the list that it was exported
  * from, and the user has not yet removed its row from their shipment tool.
  */
 export function isRemovedSinceExport(item: BuyItem): boolean {
   return (
-    item.exportedAt !== null &&
-    getExportedValues(item).quantity > 0 &&
-    (item.deleted || wasExportedFromAnotherList(item))
+    hasExportedRow(item) && (item.deleted || wasExportedFromAnotherList(item))
   );
 }
 
 type ExportStatus = 'new' | 'changed' | 'exported';
 
 function getExportStatus(item: BuyItem): ExportStatus {
-  if (item.exportedAt === null || wasExportedFromAnotherList(item)) {
+  if (!hasExportedRow(item) || wasExportedFromAnotherList(item)) {
     return 'new';
   }
   // An exported item has no snapshot if it was edited before snapshots were stored.

@@ -1,4 +1,5 @@
 import {buildItem} from '../../testing/factories';
+import {buildItemWithRemovedRow} from '../../testing/purchaseFactories';
 import type {BuyItem} from '../../types/api';
 import {countUnshippedUnits} from './ownedProduct';
 
@@ -6,6 +7,7 @@ it.each<[string, Partial<BuyItem>, number]>([
   ['bought 29 days ago', {purchaseDate: '2026-12-10'}, 5],
   ['bought 30 days ago', {purchaseDate: '2026-12-09'}, 0],
   ['exported', {exportedAt: '2027-01-03T10:00:00.000Z'}, 0],
+  ['removed from its export', buildItemWithRemovedRow({quantity: 5}), 5],
   ['partly sold', {id: 'sold'}, 3],
   ['reduced below its sold units', {id: 'sold', quantity: 1}, 0],
 ])(

@@ -2,6 +2,7 @@ import {sumBy} from 'es-toolkit';
 
 import type {BuyItem, ProductSales} from '../../types/api';
 import {countDaysBetween} from '../../utils/calendarDate';
+import {hasExportedRow} from '../buyLists/exportStatus';
 import {RECENT_DAY_COUNT} from './salesOverview';
 
 /** What the user bought, holds and sold of one ASIN. */
@@ -33,7 +34,7 @@ export function countUnitsAtHome(product: OwnedProduct, today: string): number {
 
 function isAwaitingExport(item: BuyItem, today: string): boolean {
   return (
-    item.exportedAt === null &&
+    !hasExportedRow(item) &&
     countDaysBetween(item.purchaseDate, today) < RECENT_DAY_COUNT
   );
 }

@@ -1,8 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 
 import {buildItem, buildList} from '../../testing/factories';
 import {buildExportedItem} from '../../testing/purchaseFactories';
-import {getBottomSheet, pressControl} from '../../testing/renderApp';
+import {
+  advanceTime,
+  getBottomSheet,
+  pressControl,
+} from '../../testing/renderApp';
 import {renderListDetail, renderTab} from '../../testing/userFlows';
 
 const DELETED_ITEM = buildExportedItem({
@@ -46,4 +51,27 @@ it('still lists it after another export, whose file cannot remove a row', async 
   await pressControl('Export');
 
   expect(getBottomSheet().getByText('Coffee Creamer')).toBeOnTheScreen();
+});
+
+it('marks only the 50 listed items on a double tap', async () => {
+  await renderListDetail({
+    items: range(51).map(index => ({...DELETED_ITEM, id: `item-${index}`})),
+  });
+  await pressControl('Export');
+
+  fireEvent.press(screen.getByText('Mark as removed'));
+  await advanceTime(150);
+  await pressControl('Mark as removed');
+
+  expect(getBottomSheet().getAllByText('Coffee Creamer')).toHaveLength(1);
+});
+
+it("asks to remove a moved item's earlier row when its new list is exported", async () => {
+  await renderListDetail({
+    items: [{...buildExportedItem({listId: 'list-2'}), listId: 'list-1'}],
+  });
+
+  await pressControl('Export');
+
+  expect(screen.getByText(/Remove 1 earlier row/)).toBeOnTheScreen();
 });

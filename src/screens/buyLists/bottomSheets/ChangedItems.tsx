@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import type {PropsWithChildren} from 'react';
 
+import {useDoubleTapGuard} from '../../../components/bottomSheet/useDoubleTapGuard';
 import {CHANNEL_LABELS} from '../../../components/product/costText';
 import {ProductImage} from '../../../components/product/ProductImage';
 import {ErrorNotice} from '../../../components/sync/ErrorNotice';
@@ -42,6 +43,7 @@ export function ChangedItems({items, currency}: ChangedItemsProps) {
 /** Lists the `items` that left the list after their export, until the user has removed their rows. */
 export function RemovedItems({items, currency}: ChangedItemsProps) {
   const dispatch = useAppDispatch();
+  const isGuarded = useDoubleTapGuard();
   const removal = useMutation({
     // Only the items that the user saw. The next ones are then listed.
     mutationFn: () =>
@@ -58,6 +60,7 @@ export function RemovedItems({items, currency}: ChangedItemsProps) {
         label="Mark as removed"
         icon="checkmark"
         variant="secondary"
+        isDisabled={isGuarded}
         isLoading={removal.isPending}
         onPress={removal.mutate}
       />

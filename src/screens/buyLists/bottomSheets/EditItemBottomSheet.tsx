@@ -11,6 +11,7 @@ import {
   type Purchase,
   type SellingCosts,
 } from '../../../models/buyLists/buyItem';
+import {hasExportedRow} from '../../../models/buyLists/exportStatus';
 import {updateShippingCosts} from '../../../models/buyLists/itemShipping';
 import {updateItem} from '../../../store/edits.thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -100,7 +101,7 @@ export function EditItemBottomSheet({
         </Row>
       }
       onSave={saveItem}>
-      {item.exportedAt !== null && (
+      {hasExportedRow(item) && (
         <Notice
           tone="neutral"
           icon="information-circle"

@@ -17,6 +17,7 @@ import {Notice} from '../../../components/ui/feedback/Notice';
 import {useSavePreferences} from '../../../hooks/useSavePreferences';
 import {
   groupByExportStatus,
+  isRemovedSinceExport,
   wasExportedFromAnotherList,
 } from '../../../models/buyLists/exportStatus';
 import {sortItems} from '../../../models/buyLists/itemOrder';
@@ -70,7 +71,7 @@ export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
     new: newItems,
     all: items,
   }[scope];
-  const movedCount = chosenItems.filter(wasExportedFromAnotherList).length;
+  const movedItems = chosenItems.filter(wasExportedFromAnotherList);
   const problemText =
     exportFormat === 'inventoryLab'
       ? describeInventoryLabProblem(chosenItems)
@@ -112,11 +113,11 @@ export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
       </AppText>
       {problemText !== null && <Notice tone="warning" text={problemText} />}
       <PendingPurchasesNotice listId={list.id} />
-      {movedCount > 0 && (
+      {movedItems.length > 0 && (
         <Notice
           tone="accent"
           icon="information-circle"
-          text={`Includes ${formatCount(movedCount, 'item')} that you exported before, from another list.`}
+          text={describeMovedItems(movedItems)}
         />
       )}
       {newItems.length < items.length && (
@@ -131,7 +132,12 @@ export function ExportBottomSheet({list, onClose}: ExportBottomSheetProps) {
           onChange={setScope}
         />
       )}
-      <RemovedItems items={removedItems} currency={list.currency} />
+      {/* The key restarts the double-tap guard when other items are listed. */}
+      <RemovedItems
+        key={removedItems.length}
+        items={removedItems}
+        currency={list.currency}
+      />
       <ChangedItems items={changedItems} currency={list.currency} />
     </BottomSheet>
   );
@@ -163,6 +169,15 @@ function buildScopeOptions(
       description: `${formatCount(itemCount, 'item')}, with those already exported`,
     },
   ]);
+}
+
+/** Describes `items` that another list exported. After this export, that list no longer shows them as removed. */
+function describeMovedItems(items: BuyItem[]): string {
+  const text = `Includes ${formatCount(items.length, 'item')} that you exported before, from another list.`;
+  const rowCount = items.filter(isRemovedSinceExport).length;
+  return rowCount > 0
+    ? `${text} Remove ${formatCount(rowCount, 'earlier row')} in your shipment tool.`
+    : text;
 }
 
 /** Returns null if InventoryLab can import all of `items`. */
