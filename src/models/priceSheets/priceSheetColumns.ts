@@ -94,6 +94,17 @@ export function assignCostBasis(
   return {...mapping, isCostPerCase, listPriceIndex: null, maxUsualCost: null};
 }
 
+/** Returns `choice` with the basis of `mapping`, which the user may have set, if both read one column. */
+export function keepCostBasis(
+  mapping: ColumnMapping,
+  choice: CostChoice,
+): CostChoice {
+  const {isCostPerCase, unitOfMeasureIndex = null, unitsPerCost = 1} = mapping;
+  return choice.costIndex === mapping.costIndex
+    ? {...choice, isCostPerCase, unitOfMeasureIndex, unitsPerCost}
+    : choice;
+}
+
 export function isCostChoiceSelected(
   mapping: ColumnMapping,
   choice: CostChoice | null,

@@ -72,6 +72,18 @@ it('starts with the reading of the cost that the user picks', async () => {
   ]);
 });
 
+it('keeps a cost per case when its column is chosen again', async () => {
+  await renderDraft({
+    priceSheet: {columnMapping: {...COLUMN_MAPPING, ...COST_OPTIONS}},
+  });
+  await pressControl('Case', 'radio');
+  await pressControl('Cost: Dealer Price');
+
+  await pressControl(/Dealer Price/, 'radio');
+
+  expect(screen.getByRole('radio', {name: 'Case'})).toBeChecked();
+});
+
 it('disables Check when no row is readable', async () => {
   await renderDraft({preview: {unreadableRowCount: 1}});
 

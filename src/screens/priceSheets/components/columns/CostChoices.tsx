@@ -3,8 +3,9 @@ import {
   assignCost,
   type CostChoice,
   isCostChoiceSelected,
+  keepCostBasis,
 } from '../../../../models/priceSheets/priceSheetColumns';
-import type {ColumnPreview} from '../../../../types/api';
+import type {ColumnMapping, ColumnPreview} from '../../../../types/api';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
 import {
   COLUMN_FIELD_LABELS,
@@ -44,7 +45,7 @@ export function CostChoices({
   const options = [
     ...candidateIndexes.flatMap(index => {
       const column = previewQuery.data?.columns[index];
-      return column ? listColumnOptions(headers, index, column) : [];
+      return column ? listColumnOptions(headers, mapping, index, column) : [];
     }),
     NO_COST_OPTION,
   ];
@@ -66,11 +67,12 @@ export function CostChoices({
 
 function listColumnOptions(
   headers: string[],
+  mapping: ColumnMapping,
   costIndex: number,
   {costOptions, costReadings, sampleCells}: ColumnPreview,
 ): ChoiceOption[] {
   if (costReadings.length === 0) {
-    const value = {...costOptions, costIndex};
+    const value = keepCostBasis(mapping, {...costOptions, costIndex});
     const description = formatSampleCells(sampleCells);
     return [{value, label: getCostName(headers, value), description}];
   }
