@@ -5,6 +5,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import {Profiler} from 'react';
 import {Modal} from 'react-native';
 
 import {App} from '../App';
@@ -31,6 +32,8 @@ export interface RenderOptions extends Partial<ServerData> {
   /** Replaces the server that the other options describe. */
   server?: FakeServer;
   isSignedIn?: boolean;
+  /** Runs after each commit, for a test of a state that lasts one render. */
+  onRender?: () => void;
 }
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
@@ -40,6 +43,7 @@ export async function renderApp({
   platform = createFakePlatform(),
   server: givenServer,
   isSignedIn = true,
+  onRender = () => {},
   ...serverData
 }: RenderOptions = {}) {
   const server = givenServer ?? installFakeServer(serverData);
@@ -48,7 +52,11 @@ export async function renderApp({
   }
 
   async function launchApp(): Promise<void> {
-    render(<App platform={platform} config={TEST_CONFIG} />);
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App platform={platform} config={TEST_CONFIG} />
+      </Profiler>,
+    );
     await advanceTime();
   }
 

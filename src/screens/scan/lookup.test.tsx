@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   buildProductDetail,
@@ -219,5 +219,18 @@ describe('a busy server', () => {
     await pressControl('Retry');
 
     expect(screen.getByTestId('product-detail')).toBeOnTheScreen();
+  });
+
+  it('sends one more request when Retry is pressed twice before a render', async () => {
+    await advanceTime(2000);
+    restoreRoute();
+
+    act(() => {
+      fireEvent.press(screen.getByText('Retry'));
+      fireEvent.press(screen.getByText('Retry'));
+    });
+    await advanceTime();
+
+    expect(server.listRequests(LOOKUP_ROUTE)).toHaveLength(3);
   });
 });

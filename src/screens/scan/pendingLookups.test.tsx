@@ -93,6 +93,18 @@ describe('a pending lookup', () => {
     expect(screen.queryByText('036000291452')).toBeNull();
   });
 
+  it('never appears under Recent scans while it is being removed', async () => {
+    const onRender = jest.fn();
+    await renderPendingLookup({onRender});
+    onRender.mockImplementation(
+      () => screen.queryAllByText('Recent scans').length,
+    );
+
+    await pressControl('Remove 036000291452');
+
+    expect(onRender).not.toHaveReturnedWith(1);
+  });
+
   it('moves to Recent scans on reconnect', async () => {
     const app = await renderPendingLookup();
 

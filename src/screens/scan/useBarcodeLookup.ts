@@ -115,7 +115,7 @@ export function useBarcodeLookup(
 
   /** Resumes the lookup queue. A queued latest code opens its listing when it is found. */
   function retryLookups(): void {
-    if (lookupState.status === 'queued') {
+    if (lookupState.status === 'queued' && !isLookupRunning.current) {
       void runLookup(lookupState.scan.gtins);
     }
     void syncNow();

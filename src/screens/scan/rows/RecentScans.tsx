@@ -1,4 +1,4 @@
-import {differenceBy} from 'es-toolkit';
+import {differenceBy, intersectionBy} from 'es-toolkit';
 import {memo, useDeferredValue} from 'react';
 
 import {ProductImage} from '../../../components/product/ProductImage';
@@ -44,9 +44,16 @@ export function RecentScans({
   onOpenBottomSheet,
 }: RecentScansProps) {
   const navigation = useRootNavigation();
+  const currentScans = useAppSelector(selectScans);
   // Deferred, so that a scan's result is drawn before its row.
-  const allScans = useDeferredValue(useAppSelector(selectScans));
-  const scans = differenceBy(allScans, pendingScans, scan => scan.id)
+  const deferredScans = useDeferredValue(currentScans);
+  // A removed scan stays in `deferredScans` for one more render.
+  const existingScans = intersectionBy(
+    deferredScans,
+    currentScans,
+    scan => scan.id,
+  );
+  const scans = differenceBy(existingScans, pendingScans, scan => scan.id)
     .filter(scan => scan.id !== cardScan?.id)
     .slice(0, MAX_RECENT_SCANS);
   const isBelowCard = cardScan !== undefined && pendingScans.length === 0;
