@@ -67,6 +67,7 @@ export function BottomSheet({
       </View>
       <FormScrollView
         alwaysBounceVertical={false}
+        persistentScrollbar
         contentContainerStyle={[styles.body, !footer && {paddingBottom}]}>
         {children}
       </FormScrollView>
