@@ -153,3 +153,10 @@ describe('variations', () => {
     expect(screen.getByText('B0TEST0004 · Toys & Games')).toBeOnTheScreen();
   });
 });
+
+it('shows no chart legend for a product without history', async () => {
+  await renderProductDetail();
+
+  expect(screen.getByText(/^No history yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Price')).toBeNull();
+});

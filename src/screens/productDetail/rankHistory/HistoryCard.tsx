@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
 
 import {ChartPlaceholder} from '../../../components/chart/Chart';
@@ -12,7 +12,7 @@ import {useCatalog} from '../../../hooks/products/useCatalog';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {buildHistoryUrls} from '../../../models/product/history';
 import {spacing} from '../../../theme/layout';
-import type {Product} from '../../../types/api';
+import type {Product, RankHistory} from '../../../types/api';
 import {HistoryChart, METRIC_COLORS} from './HistoryChart';
 
 /** A line needs two points. */
@@ -26,6 +26,9 @@ const LEGEND_ENTRIES = [
 /** The rank and price of the last 90 days, with links to longer histories. */
 export function HistoryCard({product}: {product: Product}) {
   const openLink = useOpenLink();
+  const queries = useCatalog();
+  const historyQuery = useQuery(queries.getRankHistoryQuery(product.asin));
+  const hasChart = (historyQuery.data?.dayCount ?? 0) >= MIN_CHART_DAYS;
   const {keepaUrl, camelUrl} = buildHistoryUrls(product);
 
   return (
@@ -34,9 +37,9 @@ export function HistoryCard({product}: {product: Product}) {
         <AppText role="heading" variant="bodyStrong">
           Last 90 days
         </AppText>
-        <ChartLegend entries={LEGEND_ENTRIES} />
+        {hasChart && <ChartLegend entries={LEGEND_ENTRIES} />}
       </Row>
-      <HistoryBody asin={product.asin} />
+      <HistoryBody query={historyQuery} />
       <Row style={styles.spread}>
         <AppText variant="caption" color="textMuted">
           Longer history
@@ -58,13 +61,8 @@ export function HistoryCard({product}: {product: Product}) {
   );
 }
 
-function HistoryBody({asin}: {asin: string}) {
-  const queries = useCatalog();
-  const {
-    data: history,
-    isError,
-    refetch,
-  } = useQuery(queries.getRankHistoryQuery(asin));
+function HistoryBody({query}: {query: UseQueryResult<RankHistory>}) {
+  const {data: history, isError, refetch} = query;
 
   if (history) {
     return history.dayCount < MIN_CHART_DAYS ? (

@@ -95,6 +95,14 @@ describe('figures', () => {
 
     expect(getBottomSheet().getByText('$25.90')).toBeOnTheScreen();
   });
+
+  it('titles the price figures "90-day price"', async () => {
+    await renderChart(WEEK_HISTORY);
+
+    await showPrices();
+
+    expect(getBottomSheet().getByText('90-day price')).toBeOnTheScreen();
+  });
 });
 
 describe('chart', () => {

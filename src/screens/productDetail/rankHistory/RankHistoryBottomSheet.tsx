@@ -11,6 +11,7 @@ import {spacing} from '../../../theme/layout';
 import type {Product} from '../../../types/api';
 import type {HistoryMetric} from './historyDays';
 import {HistoryFigures} from './HistoryFigures';
+import {METRIC_TEXT} from './metricText';
 
 /** The height of `HistoryFigures`, which the empty and error states match. */
 const BODY_MIN_HEIGHT = 301;
@@ -30,7 +31,9 @@ export function RankHistoryBottomSheet({product}: {product: Product}) {
   const [metric, setMetric] = useState<HistoryMetric>('rank');
 
   return (
-    <BottomSheet title="90-day rank" subtitle={describeMetric(metric, product)}>
+    <BottomSheet
+      title={METRIC_TEXT[metric].title}
+      subtitle={describeMetric(metric, product)}>
       <SegmentedControl
         label="Chart"
         options={METRIC_OPTIONS}

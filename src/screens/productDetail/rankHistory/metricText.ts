@@ -2,6 +2,7 @@ import type {HistoryMetric} from './historyDays';
 
 export const METRIC_TEXT = {
   rank: {
+    title: '90-day rank',
     minLabel: 'Min (best)',
     maxLabel: 'Max (worst)',
     emptyTitle: 'No rank history yet',
@@ -9,6 +10,7 @@ export const METRIC_TEXT = {
       "Amazon hasn't ranked this product lately. We check every day and will chart it once it has a rank.",
   },
   price: {
+    title: '90-day price',
     minLabel: 'Lowest',
     maxLabel: 'Highest',
     emptyTitle: 'No price history yet',
