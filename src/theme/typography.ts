@@ -1,8 +1,11 @@
 import type {TextStyle} from 'react-native';
 
+/** Negative letter spacing also follows the last glyph, which would be clipped without the padding. */
+const TIGHT_SPACING = {letterSpacing: -1, paddingRight: 1};
+
 export const typography = {
-  display: {fontSize: 34, lineHeight: 40, fontWeight: '900', letterSpacing: -1},
-  verdict: {fontSize: 30, lineHeight: 36, fontWeight: '900', letterSpacing: -1},
+  display: {fontSize: 34, lineHeight: 40, fontWeight: '900', ...TIGHT_SPACING},
+  verdict: {fontSize: 30, lineHeight: 36, fontWeight: '900', ...TIGHT_SPACING},
   headline: {
     fontSize: 26,
     lineHeight: 32,

@@ -100,7 +100,8 @@ function Captions({
         <AppText
           variant="footnote"
           color={captionColor}
-          hasFixedSize={hasFixedSize}>
+          hasFixedSize={hasFixedSize}
+          style={styles.caption}>
           {caption}
         </AppText>
       )}
@@ -108,7 +109,8 @@ function Captions({
         <AppText
           variant="footnote"
           color="textMuted"
-          hasFixedSize={hasFixedSize}>
+          hasFixedSize={hasFixedSize}
+          style={styles.caption}>
           {note}
         </AppText>
       )}
@@ -121,5 +123,6 @@ const styles = StyleSheet.create({
   label: {flex: 1},
   column: {flexGrow: 1, flexShrink: 1, gap: 1},
   value: {flexShrink: 1},
+  caption: {letterSpacing: -0.2},
   compact: {fontSize: typography.body.fontSize},
 });

@@ -5,7 +5,7 @@ import {Card} from '../../../components/ui/Card';
 import {Icon, type IconName} from '../../../components/ui/Icon';
 import {Row} from '../../../components/ui/Row';
 import {Touchable} from '../../../components/ui/Touchable';
-import {spacing} from '../../../theme/layout';
+import {radius, spacing} from '../../../theme/layout';
 
 interface ResearchButtonsProps {
   onOpenRankHistory: () => void;
@@ -55,7 +55,7 @@ function TileButton({icon, label, onPress}: TileButtonProps) {
       style={styles.button}>
       <Card style={styles.tile}>
         <Icon name={icon} size={21} color="accent" />
-        <AppText variant="footnoteStrong" align="center">
+        <AppText variant="label" align="center" style={styles.label}>
           {label}
         </AppText>
       </Card>
@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: spacing.tiny,
     paddingVertical: 9,
+    borderRadius: radius.button,
   },
+  label: {letterSpacing: -0.2},
 });
