@@ -31,11 +31,11 @@ test.describe('a scan card with four reasons', () => {
 
   test('shows its profit and Add above the keyboard', async ({page}) => {
     const card = getScanCard(page);
-    await getField(card, 'Buy cost').fill('4');
+    await getField(card, 'Tag price').fill('4');
 
     await showKeyboard(page);
 
     await expect(getButton(card, 'Add')).toBeInViewport({ratio: 1});
-    await expect(card.getByLabel('Profit each')).toBeInViewport({ratio: 1});
+    await expect(card.getByLabel('Profit per pack')).toBeInViewport({ratio: 1});
   });
 });

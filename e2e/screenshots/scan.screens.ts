@@ -25,6 +25,7 @@ import {
 } from './steps';
 
 const UNLISTED_CODE = '071234999996';
+const MULTIPACK_CODE = '071234000333';
 /** The height of a number pad, less the tab bar that it covers. */
 const KEYBOARD_OVERLAP = 210;
 
@@ -143,7 +144,7 @@ test.describe('a linked seller', () => {
     for (const [code, name] of [
       [SEVERAL_MATCHES_CODE, 'several'],
       ['071234000173', 'no-weight'],
-      ['071234000333', 'four-reasons'],
+      [MULTIPACK_CODE, 'four-reasons'],
       ['071234000197', 'long-title'],
       ['071234000012', 'high-price'],
     ] as const) {
@@ -164,6 +165,14 @@ test.describe('a linked seller', () => {
     await captureScreen(page, 'rapid-scan-no-trip');
     await page.getByRole('switch', {name: 'Rapid scan'}).click();
     await captureScreen(page, 'scan');
+  });
+
+  test('multipack', async ({page, device}) => {
+    await enableContinuousScan(page);
+    await device.scanBarcode(MULTIPACK_CODE);
+    await waitForVerdict(page);
+    await fillField(page, 'Tag price', '4');
+    await captureScreen(page, 'rapid-scan-multipack');
   });
 
   test('offline book sale', async ({page, device}) => {

@@ -9,6 +9,7 @@ import {joinDetails} from '../../utils/text';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Row} from '../ui/Row';
+import {getProfitBasis} from './costText';
 import {
   formatRoi,
   formatVerdictAmount,
@@ -53,13 +54,13 @@ export function VerdictTitle({verdict, isProfitPreferred}: VerdictTitleProps) {
 }
 
 function getProfitFigure(verdict: Verdict) {
-  const {profit} = verdict.evaluation;
+  const {profit, costAdjustment} = verdict.evaluation;
   if (profit === null || isUnsellable(verdict)) {
     return null;
   }
   const roiText = profit.roiPercent && `${formatRoi(verdict)} ROI`;
   return {
-    label: joinDetails([roiText, 'Profit each']),
+    label: joinDetails([roiText, `Profit ${getProfitBasis(costAdjustment)}`]),
     amount: profit.profitPerUnit,
   };
 }

@@ -18,6 +18,13 @@ export function getQuantityLabel({unitsPerListing}: CostAdjustment): string {
   return unitsPerListing > 1 ? 'Packs' : 'Quantity';
 }
 
+/** Says what one profit figure is for. Beside a unit's tag price, "each" would mean that unit. */
+export function getProfitBasis({
+  unitsPerListing,
+}: CostAdjustment): 'each' | 'per pack' {
+  return unitsPerListing > 1 ? 'per pack' : 'each';
+}
+
 /** For example "3-pack" or "Whole 3-pack". Returns null for a single item. */
 export function getPackLabel(
   packSize: number | null,

@@ -9,6 +9,7 @@ import type {
 } from '../../models/verdict/reason';
 import type {Currency} from '../../types/api';
 import {formatNumber, formatPercent} from '../../utils/number';
+import {getProfitBasis} from './costText';
 import {FIXED_REASON_TEXT, type ReasonText} from './fixedReasonText';
 
 const PART_LABELS: Record<PartName, string> = {
@@ -147,14 +148,15 @@ function describePriceSpike(
 }
 
 function describeAverageProfit(
-  {averageEvaluation: {profit, maxShelfPrice, fees}}: PriceSpikeReason,
+  {averageEvaluation}: PriceSpikeReason,
   currency: Currency,
 ): string | undefined {
+  const {profit, maxShelfPrice, fees, costAdjustment} = averageEvaluation;
   const about = fees?.isExact ? '' : 'about ';
   if (profit) {
     const verb = profit.profitPerUnit.lt(0) ? 'lose' : 'make';
     const amount = formatMoney(profit.profitPerUnit.abs(), currency);
-    return `At that average you'd ${verb} ${about}${amount} each`;
+    return `At that average you'd ${verb} ${about}${amount} ${getProfitBasis(costAdjustment)}`;
   }
   if (maxShelfPrice === null) {
     return undefined;

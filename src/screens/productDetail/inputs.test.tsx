@@ -68,6 +68,14 @@ it('calculates the profit from the buy cost', async () => {
   expect(screen.getByText('$4.01')).toBeOnTheScreen();
 });
 
+it("labels a multipack's profit as per pack", async () => {
+  await renderTaxedListing(3);
+
+  await typeText('Tag price', '4');
+
+  expect(screen.getByText('profit per pack')).toBeOnTheScreen();
+});
+
 it('multiplies by a unit count that the user sets', async () => {
   await renderProductDetail();
   await typeText('Buy cost', '4');

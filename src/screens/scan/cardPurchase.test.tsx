@@ -130,8 +130,10 @@ describe('Add', () => {
     const {server} = await renderContinuousScan({
       products: [buildProductDetail({packSize: 3})],
     });
+    await enterBarcode();
+    await fillField('Tag price', '10');
 
-    await addPurchase();
+    await pressControl('Add');
 
     expect(screen.getByText('Listed as a multipack')).toBeOnTheScreen();
     expect(server.data.items).toEqual([]);

@@ -41,6 +41,17 @@ describe('the card', () => {
     expect(getCard().getByText('Pay up to $13.07')).toBeOnTheScreen();
   });
 
+  it("shows a multipack's profit per pack for one unit's tag price", async () => {
+    await renderContinuousScan({products: [buildProductDetail({packSize: 2})]});
+    await enterBarcode();
+
+    await fillField('Tag price', '5');
+
+    expect(
+      getCard().getByLabelText('70% ROI · Profit per pack $7.00'),
+    ).toBeOnTheScreen();
+  });
+
   it('does not round a missed ROI up to the minimum', async () => {
     await renderContinuousScan();
     await enterBarcode();

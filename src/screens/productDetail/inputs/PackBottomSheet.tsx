@@ -50,7 +50,7 @@ export function PackBottomSheet({
             {
               value: '1',
               label: 'The whole pack',
-              description: `The tag is for all ${packSize}.`,
+              description: `The tag is for the pack of ${packSize}.`,
             },
           ]}
           value={fieldProps.value}

@@ -3,7 +3,10 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ScrollTarget} from '../../../components/forms/FormScrollView';
-import {markApproximation} from '../../../components/product/costText';
+import {
+  getProfitBasis,
+  markApproximation,
+} from '../../../components/product/costText';
 import {AppText} from '../../../components/ui/AppText';
 import {Divider} from '../../../components/ui/Divider';
 import {Icon} from '../../../components/ui/Icon';
@@ -65,7 +68,7 @@ export function ProfitBreakdown({verdict, quantity}: ProfitBreakdownProps) {
 }
 
 function AmountLines({verdict, quantity}: ProfitBreakdownProps) {
-  const {sellPrice, profit} = verdict.evaluation;
+  const {sellPrice, profit, costAdjustment} = verdict.evaluation;
   const {currency} = verdict.listing.product;
   return (
     <View style={styles.lines}>
@@ -83,7 +86,7 @@ function AmountLines({verdict, quantity}: ProfitBreakdownProps) {
       ))}
       <Divider />
       <AmountLine
-        label="Profit each"
+        label={`Profit ${getProfitBasis(costAdjustment)}`}
         value={formatMoney(profit?.profitPerUnit ?? null, currency)}
         isTotal
       />

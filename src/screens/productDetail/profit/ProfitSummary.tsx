@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {getProfitBasis} from '../../../components/product/costText';
 import {
   formatRoi,
   formatVerdictAmount,
@@ -17,8 +18,8 @@ import {describeMissingFigure, getThresholdStatus} from './profitText';
 
 const FIGURE_HEIGHT = typography.verdict.lineHeight;
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
-/** Fits the word "profit", so that the caption wraps only between words. */
-const MIN_CAPTION_WIDTH = 36;
+/** The width at which the caption still fits on two lines, by profit basis. */
+const MIN_CAPTION_WIDTHS = {each: 36, 'per pack': 56};
 
 /** The top of the profit card. Its height is the same in every state, so that the fields stay in position. */
 export function ProfitSummary({verdict}: {verdict: Verdict}) {
@@ -58,8 +59,9 @@ function ThresholdStatus({verdict}: {verdict: Verdict}) {
 }
 
 function ProfitFigure({verdict}: {verdict: Verdict}) {
-  const {profit, fees} = verdict.evaluation;
-  const captionMinWidth = MIN_CAPTION_WIDTH * useFontScale();
+  const {profit, fees, costAdjustment} = verdict.evaluation;
+  const basis = getProfitBasis(costAdjustment);
+  const captionMinWidth = MIN_CAPTION_WIDTHS[basis] * useFontScale();
 
   if (fees === null && isLoadingFigures(verdict)) {
     return (
@@ -84,7 +86,7 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
   const isLoss = profit.profitPerUnit.lt(0);
   const amountText = formatVerdictAmount(profit.profitPerUnit.abs(), verdict);
   return (
-    <Row accessible gap={5} align="flex-end" style={styles.figure}>
+    <Row accessible gap={spacing.tiny} align="flex-end" style={styles.figure}>
       <AppText
         variant="verdict"
         color={isLoss ? 'danger' : getThresholdStatus(verdict).tone}
@@ -99,7 +101,7 @@ function ProfitFigure({verdict}: {verdict: Verdict}) {
         variant="caption"
         color="textMuted"
         style={[styles.caption, {minWidth: captionMinWidth}]}>
-        {isLoss ? 'loss each' : 'profit each'}
+        {`${isLoss ? 'loss' : 'profit'} ${basis}`}
       </AppText>
     </Row>
   );

@@ -42,7 +42,7 @@ export interface PurchaseFieldsProps {
 
 /** The cost and quantity of a scan, which are saved as they are typed, and Add. */
 export function PurchaseFields({result, onAdded}: PurchaseFieldsProps) {
-  const {scan} = result;
+  const {scan, verdict} = result;
   const {triggerHaptic} = usePlatform();
   const dispatch = useAppDispatch();
   const showError = useShowError();
@@ -54,6 +54,10 @@ export function PurchaseFields({result, onAdded}: PurchaseFieldsProps) {
     ...scan.inputs,
     unitsPerListing: 1,
   };
+  // The displayed profit multiplies the cost by an unconfirmed pack size too.
+  const costLabel = getCostLabel(
+    verdict?.evaluation.costAdjustment ?? adjustment,
+  );
   const schema = createCardFormSchema(adjustment);
   const form = useForm({
     schema,
@@ -103,8 +107,8 @@ export function PurchaseFields({result, onAdded}: PurchaseFieldsProps) {
       <Row align="stretch">
         <MoneyField
           ref={costInputRef}
-          label={getCostLabel(adjustment)}
-          placeholder={getCostLabel(adjustment)}
+          label={costLabel}
+          placeholder={costLabel}
           currency={currency}
           isLabelHidden
           isWide
