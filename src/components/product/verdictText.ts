@@ -2,7 +2,7 @@ import Big from 'big.js';
 import {compact} from 'es-toolkit';
 
 import {formatMoney} from '../../models/pricing/money';
-import {isCostAdjusted} from '../../models/pricing/shelfPrice';
+import {isCostAdjusted, isDiscounted} from '../../models/pricing/shelfPrice';
 import {getKnownValue} from '../../models/product/remoteData';
 import {countOwnedUnits} from '../../models/verdict/ownership';
 import {
@@ -92,6 +92,18 @@ export function getMaxPriceLabel({listing, evaluation}: Verdict): string {
     return 'Pay up to, whole pack';
   }
   return isCostAdjusted(costAdjustment) ? 'Pay up to, on the tag' : 'Pay up to';
+}
+
+/**
+ * Says what a row's "up to" is a limit for, if a pack size or a discount makes
+ * it incomparable with the listing's price. Returns null otherwise.
+ */
+export function describeMaxPriceBasis({evaluation}: Verdict): string | null {
+  const {costAdjustment} = evaluation;
+  if (costAdjustment.unitsPerListing > 1) {
+    return `each of ${costAdjustment.unitsPerListing}`;
+  }
+  return isDiscounted(costAdjustment) ? 'on the tag' : null;
 }
 
 /** Names the used grade that Amazon's price belongs to, or returns null if it is the chosen one. */

@@ -50,6 +50,9 @@ describe('the card', () => {
     expect(
       getCard().getByLabelText('70% ROI · Profit per pack $7.00'),
     ).toBeOnTheScreen();
+    expect(
+      getCard().getByText('Pay up to $6.53 · each of 2'),
+    ).toBeOnTheScreen();
   });
 
   it('does not round a missed ROI up to the minimum', async () => {

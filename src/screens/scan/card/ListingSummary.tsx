@@ -6,8 +6,8 @@ import {useScanNavigation} from '../../../components/product/useScanNavigation';
 import {VerdictBanner} from '../../../components/product/VerdictBanner';
 import type {VerdictActionHandlers} from '../../../components/product/VerdictReasons';
 import {
+  describeMaxPriceBasis,
   formatVerdictAmount,
-  getMaxPriceLabel,
   getVerdictAppearance,
 } from '../../../components/product/verdictText';
 import {OwnershipCaption} from '../../../components/sales/OwnershipCaption';
@@ -25,6 +25,7 @@ import {
 import {useAppDispatch} from '../../../store/hooks';
 import {checkScansAgain} from '../../../store/scans/scans.thunks';
 import {formatTimestamp} from '../../../utils/calendarDate';
+import {joinDetails} from '../../../utils/text';
 import {useIsLookupPaused} from '../useIsLookupPaused';
 import {ListingMetrics} from './ListingMetrics';
 
@@ -106,10 +107,12 @@ function MaxPrice({verdict}: {verdict: Verdict}) {
     return null;
   }
   return (
-    <AppText
-      variant="caption"
-      color="textMuted"
-      isFitted>{`${getMaxPriceLabel(verdict)} ${formatVerdictAmount(maxPrice, verdict)}`}</AppText>
+    <AppText variant="caption" color="textMuted" isFitted>
+      {joinDetails([
+        `Pay up to ${formatVerdictAmount(maxPrice, verdict)}`,
+        describeMaxPriceBasis(verdict),
+      ])}
+    </AppText>
   );
 }
 
