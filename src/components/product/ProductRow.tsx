@@ -18,6 +18,7 @@ import {markApproximation} from './costText';
 import {ProductImage} from './ProductImage';
 import {VerdictBadge} from './VerdictBadge';
 import {
+  describeMaxPriceBasis,
   describeOverrides,
   describeReasons,
   formatVerdictAmount,
@@ -92,39 +93,44 @@ interface VerdictFigureProps {
 }
 
 function VerdictFigure({verdict, isInline}: VerdictFigureProps) {
-  const figureText = verdict.status === 'skip' ? null : formatFigure(verdict);
+  const lines = verdict.status === 'skip' ? [] : listFigureLines(verdict);
   return (
     <View style={isInline ? styles.inlineFigure : styles.figure}>
       <VerdictBadge verdict={verdict} />
-      {figureText !== null && (
-        <AppText variant="footnote" color="textMuted">
-          {figureText}
+      {lines.map(line => (
+        <AppText key={line} variant="footnote" color="textMuted">
+          {line}
         </AppText>
-      )}
+      ))}
     </View>
   );
 }
 
-/** Returns the profit, or else "Pay up to". */
-function formatFigure(verdict: Verdict): string | null {
+/** Returns the profit, or else "Pay up to" and what it is a limit for. */
+function listFigureLines(verdict: Verdict): string[] {
   const {currency} = verdict.listing.product;
   const {profit, fees} = verdict.evaluation;
   if (profit) {
-    return markApproximation(
-      formatSignedMoney(profit.profitPerUnit, currency),
-      fees?.isExact,
-    );
+    const profitText = formatSignedMoney(profit.profitPerUnit, currency);
+    return [markApproximation(profitText, fees?.isExact)];
   }
   const maxPrice = getRecommendedMaxPrice(verdict);
-  return maxPrice && `up to ${formatVerdictAmount(maxPrice, verdict)}`;
+  if (!maxPrice) {
+    return [];
+  }
+  return compact([
+    `up to ${formatVerdictAmount(maxPrice, verdict)}`,
+    describeMaxPriceBasis(verdict),
+  ]);
 }
 
 const styles = StyleSheet.create({
   figure: {alignItems: 'flex-end', gap: 3},
   inlineFigure: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.small,
+    columnGap: spacing.small,
     paddingTop: spacing.tiny,
   },
 });

@@ -4,6 +4,7 @@ import {
   type VerdictOptions,
 } from '../../testing/verdictFactories';
 import {
+  describeMaxPriceBasis,
   describeOverrides,
   describeReasons,
   describeSuggestedQuantity,
@@ -85,4 +86,13 @@ it.each<[string, VerdictOptions]>([
   ],
 ])('getMaxPriceLabel gives %j', (expectedLabel, options) => {
   expect(getMaxPriceLabel(buildVerdict(options))).toBe(expectedLabel);
+});
+
+it.each<[string | null, VerdictOptions]>([
+  [null, {}],
+  [null, {inputs: {salesTaxPercent: '8.25'}}],
+  ['on the tag', {inputs: {discountPercent: '50'}}],
+  ['each of 2', {detail: {packSize: 2}}],
+])('describeMaxPriceBasis gives %j', (expectedText, options) => {
+  expect(describeMaxPriceBasis(buildVerdict(options))).toBe(expectedText);
 });
