@@ -1,4 +1,5 @@
 import {compact} from 'es-toolkit';
+import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useIsLargeText} from '../../hooks/useFontScale';
@@ -14,6 +15,7 @@ import {formatRank} from '../../utils/number';
 import {joinDetails} from '../../utils/text';
 import {AppText} from '../ui/AppText';
 import {ListRow} from '../ui/ListRow';
+import {Row} from '../ui/Row';
 import {markApproximation} from './costText';
 import {ProductImage} from './ProductImage';
 import {VerdictBadge} from './VerdictBadge';
@@ -34,6 +36,8 @@ interface ProductRowProps {
   caption?: string;
   /** Puts the reason on its own line, below a long `caption`. */
   hasReasonLine?: boolean;
+  /** Extends the title over the verdict, which moves down beside the caption. */
+  hasWideTitle?: boolean;
   maxTitleLines?: number;
   onPress: () => void;
 }
@@ -45,6 +49,7 @@ export function ProductRow({
   title = product.title,
   caption = describeRankAndPrice(product, verdict),
   hasReasonLine,
+  hasWideTitle,
   maxTitleLines = 2,
   onPress,
 }: ProductRowProps) {
@@ -55,21 +60,25 @@ export function ProductRow({
       describeOverrides(verdict),
     ]);
   const details = compact([caption, reasonText]);
+  const subtitle = hasReasonLine ? details.join('\n') : joinDetails(details);
   // Large text needs the row's full width, so the verdict moves below it.
   const isStacked = useIsLargeText();
   const figure = verdict && (
     <VerdictFigure verdict={verdict} isInline={isStacked} />
   );
+  const captionProps =
+    hasWideTitle && !isStacked
+      ? {detail: <CaptionRow caption={subtitle}>{figure}</CaptionRow>}
+      : {subtitle, detail: isStacked && figure};
   return (
     <ListRow
       leading={<ProductImage url={product.imageUrl} />}
       title={title}
-      subtitle={hasReasonLine ? details.join('\n') : joinDetails(details)}
       maxTitleLines={maxTitleLines}
       maxSubtitleLines={hasReasonLine ? 5 : 3}
-      detail={isStacked && figure}
-      onPress={onPress}>
-      {!isStacked && figure}
+      onPress={onPress}
+      {...captionProps}>
+      {!isStacked && !hasWideTitle && figure}
     </ListRow>
   );
 }
@@ -84,6 +93,17 @@ export function describeRankAndPrice(
     product.currentRank !== null && formatRank(product.currentRank),
     price && formatMoney(price.amount, product.currency),
   ]);
+}
+
+function CaptionRow({caption, children}: PropsWithChildren<{caption: string}>) {
+  return (
+    <Row>
+      <AppText variant="caption" color="textMuted" style={styles.caption}>
+        {caption}
+      </AppText>
+      {children}
+    </Row>
+  );
 }
 
 interface VerdictFigureProps {
@@ -125,6 +145,7 @@ function listFigureLines(verdict: Verdict): string[] {
 }
 
 const styles = StyleSheet.create({
+  caption: {flex: 1},
   figure: {alignItems: 'flex-end', gap: 3},
   inlineFigure: {
     flexDirection: 'row',

@@ -30,6 +30,7 @@ export function SearchResultRow({verdict, onSelect}: SearchResultRowProps) {
       verdict={verdict}
       caption={lines.filter(Boolean).join('\n')}
       hasReasonLine
+      hasWideTitle
       onPress={() => onSelect(product)}
     />
   );

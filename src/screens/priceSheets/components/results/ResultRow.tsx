@@ -40,6 +40,7 @@ export function ResultRow({
       verdict={verdict}
       caption={describeRow(row, verdict)}
       hasReasonLine
+      hasWideTitle
       onPress={
         row.matches.length > 1 ? onChooseListing : () => openListing(product)
       }
