@@ -4,7 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import type {ReactNode, Ref} from 'react';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../../theme/layout';
@@ -62,7 +62,7 @@ export function ScreenList<Item>({
     const {index} = info;
     if (!isCardRow(index)) {
       return (
-        <View style={[styles.header, isCardRow(index - 1) && styles.afterRows]}>
+        <View style={[styles.title, isCardRow(index - 1) && styles.afterRows]}>
           {renderItem?.(info)}
         </View>
       );
@@ -88,9 +88,7 @@ export function ScreenList<Item>({
         progressViewOffset={collapseDistance}
         onScroll={onScroll}
         ItemSeparatorComponent={isGrouped ? null : Separator}
-        ListHeaderComponent={
-          header ? <View style={styles.header}>{header}</View> : null
-        }
+        ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
         ListFooterComponent={
           footer ? (
             <View style={[styles.footer, hasRows && styles.afterRows]}>
@@ -104,13 +102,24 @@ export function ScreenList<Item>({
   );
 }
 
+/** Ends in a gap instead of padding, so that it has no height when `children` render nothing. */
+function ListHeader({children}: PropsWithChildren) {
+  return (
+    <View style={styles.header}>
+      {children}
+      <View />
+    </View>
+  );
+}
+
 function Separator() {
   return <View style={styles.separator} />;
 }
 
 const styles = StyleSheet.create({
   scrollContent: {flexGrow: 1, gap: spacing.tightGap},
-  header: {gap: spacing.tightGap, paddingBottom: spacing.tightGap},
+  header: {gap: spacing.tightGap},
+  title: {paddingBottom: spacing.tightGap},
   footer: {gap: spacing.tightGap},
   afterRows: {paddingTop: spacing.tightGap},
   separator: {height: spacing.tightGap},
