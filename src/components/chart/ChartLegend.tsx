@@ -11,12 +11,11 @@ interface ChartLegendProps {
 }
 
 export function ChartLegend({entries}: ChartLegendProps) {
-  const colors = useColors();
   return (
     <Row gap={spacing.tightGap}>
       {entries.map(({label, color}) => (
         <Row key={label} gap={spacing.tiny}>
-          <View style={[styles.swatch, {backgroundColor: colors[color]}]} />
+          <LegendSwatch color={color} />
           <AppText variant="footnote" color="textMuted">
             {label}
           </AppText>
@@ -24,6 +23,11 @@ export function ChartLegend({entries}: ChartLegendProps) {
       ))}
     </Row>
   );
+}
+
+export function LegendSwatch({color}: {color: ColorName}) {
+  const colors = useColors();
+  return <View style={[styles.swatch, {backgroundColor: colors[color]}]} />;
 }
 
 const styles = StyleSheet.create({

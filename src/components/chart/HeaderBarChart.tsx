@@ -5,9 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 
 import {useColors} from '../../context/appearance.context';
+import type {ColorName} from '../../theme/colors';
 import {spacing} from '../../theme/layout';
 import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
+import {LegendSwatch} from './ChartLegend';
 import {useChartSelection} from './useChartSelection';
 
 const PLOT_HEIGHT = 64;
@@ -60,11 +62,11 @@ export function HeaderBarChart({
       ? maxBy(bars, bar => bar.value)
       : bars[selectedIndex];
 
-  function getBarColor(bar: Bar): string {
+  function getBarColor(bar: Bar): ColorName {
     if (bar.value < 0) {
-      return colors.danger;
+      return 'danger';
     }
-    return bar === selectedBar ? colors.success : colors.text;
+    return bar === selectedBar ? 'success' : 'text';
   }
 
   function getBarOpacity(bar: Bar): number {
@@ -91,7 +93,7 @@ export function HeaderBarChart({
               width={barWidth}
               height={Math.abs(scaleY(bar.value) - scaleY(0)) + MIN_BAR_HEIGHT}
               rx={3}
-              fill={getBarColor(bar)}
+              fill={colors[getBarColor(bar)]}
               opacity={getBarOpacity(bar)}
             />
           ))}
@@ -99,13 +101,12 @@ export function HeaderBarChart({
       </View>
       <Row aria-hidden>
         <AppText variant="label">{startLabel}</AppText>
-        <AppText
-          variant="label"
-          align="center"
-          isFitted
-          style={styles.selectedText}>
-          {selectedBar?.text}
-        </AppText>
+        <Row gap={spacing.tiny} style={styles.selection}>
+          {selectedBar && <LegendSwatch color={getBarColor(selectedBar)} />}
+          <AppText variant="label" isFitted style={styles.selectedText}>
+            {selectedBar?.text}
+          </AppText>
+        </Row>
         <AppText variant="label">{endLabel}</AppText>
       </Row>
     </View>
@@ -115,5 +116,6 @@ export function HeaderBarChart({
 const styles = StyleSheet.create({
   chart: {gap: spacing.tiny},
   plot: {height: PLOT_HEIGHT, pointerEvents: 'box-only'},
-  selectedText: {flex: 1},
+  selection: {flex: 1, justifyContent: 'center'},
+  selectedText: {flexShrink: 1},
 });
