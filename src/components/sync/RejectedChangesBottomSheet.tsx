@@ -127,10 +127,10 @@ function describeMutation(state: RootState, mutation: Mutation): string {
 
   switch (mutation.type) {
     case 'createList':
-      return `Create the list ${mutation.list.name}`;
+      return `Create the list “${mutation.list.name}”`;
     case 'updateList':
       return mutation.changes.name
-        ? `Rename a list to ${mutation.changes.name}`
+        ? `Rename a list to “${mutation.changes.name}”`
         : `Change ${getListName(mutation.listId)}`;
     case 'deleteList':
       return `Delete ${getListName(mutation.listId)}`;

@@ -51,7 +51,7 @@ describe('a pending purchase', () => {
     await pressControl('Delete');
 
     expect(
-      getBottomSheet().getByText(/^Not deleted: 1 purchase/),
+      getBottomSheet().getByText(/^1 purchase with no listing yet will stay/),
     ).toBeOnTheScreen();
   });
 });

@@ -6,6 +6,7 @@ import {getLookupProgress} from '../../models/priceSheets/priceSheetProgress';
 import type {RowOutcome} from '../../models/priceSheets/priceSheetResults';
 import type {
   CostOptions,
+  DecimalSeparator,
   ParsedRow,
   PriceSheet,
   RowError,
@@ -85,6 +86,17 @@ export function describeExampleCost(row: ParsedRow): string {
     row.description.slice(0, MAX_SAMPLE_LENGTH) || `Row ${row.rowNumber}`;
   const cost = costFormula ? `${costFormula} = ${unitCost}` : unitCost;
   return `${name}: ${cost} each`;
+}
+
+/** Gives the value of an ambiguous `cost`, such as "1.250", if `decimalSeparator` starts its decimals. */
+export function describeAmbiguousCost(
+  cost: string,
+  decimalSeparator: DecimalSeparator,
+): string {
+  const [, leadingDigits, separator, trailingDigits] =
+    /(\d+)([.,])(\d+)/.exec(cost) ?? [];
+  const point = separator === decimalSeparator ? '.' : '';
+  return `“${cost}” means ${Number(`${leadingDigits}${point}${trailingDigits}`)}`;
 }
 
 export function formatSampleCells(cells: string[] = []): string {

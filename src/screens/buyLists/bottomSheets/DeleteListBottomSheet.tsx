@@ -57,7 +57,7 @@ export function DeleteListBottomSheet({
         <Notice
           tone="warning"
           icon="hourglass-outline"
-          text={`Not deleted: ${formatCount(pendingCount, 'purchase')} waiting for a listing on the Scan tab. The list comes back when one is found.`}
+          text={`${formatCount(pendingCount, 'purchase')} with no listing yet will stay on the Scan tab. This list comes back when a listing is found.`}
         />
       )}
       {!list.archived && (

@@ -30,7 +30,7 @@ export function PackQuestionBottomSheet({
     isGrouped && groupedPurchase ? groupedPurchase : purchase;
 
   function describePacks({quantity, buyCost}: PendingPurchase): string {
-    return `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)}`;
+    return `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)} a pack`;
   }
 
   const spareUnitCount = purchase.quantity % packSize;

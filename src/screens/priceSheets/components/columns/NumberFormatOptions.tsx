@@ -1,6 +1,7 @@
 import {OptionList} from '../../../../components/forms/OptionList';
 import type {DecimalSeparator} from '../../../../types/api';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
+import {describeAmbiguousCost} from '../../priceSheetText';
 
 export const NUMBER_FORMAT_LABELS: Record<DecimalSeparator, string> = {
   '.': 'Like 1,234.50',
@@ -18,14 +19,14 @@ export function NumberFormatOptions({
   columns: {mapping, previewQuery, updateMapping},
   onSelected,
 }: NumberFormatOptionsProps) {
-  const cost = previewQuery.data?.ambiguousCost ?? '';
+  const cost = previewQuery.data?.ambiguousCost;
   return (
     <OptionList
       label="Number format"
       options={DECIMAL_SEPARATORS.map(value => ({
         value,
         label: NUMBER_FORMAT_LABELS[value],
-        description: `“${cost}” is ${cost.includes(value) ? 'under' : 'at least'} a thousand`,
+        description: cost ? describeAmbiguousCost(cost, value) : undefined,
       }))}
       value={mapping.decimalSeparator}
       onChange={decimalSeparator => {
