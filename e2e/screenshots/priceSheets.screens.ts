@@ -157,6 +157,7 @@ test.describe('with a seller link', () => {
     await uploadFile(page, 'Manifest.csv', 'UPC\n036000291452\n071234000043\n');
     await pressButton(page, 'Check 2 rows');
     await waitForText(page, 'Retry');
+    await waitForText(page, 'Finished');
     await captureScreen(page, 'price-sheet-results-error');
 
     await page.unrouteAll();
