@@ -30,7 +30,8 @@ export function PackQuestionBottomSheet({
     isGrouped && groupedPurchase ? groupedPurchase : purchase;
 
   function describePacks({quantity, buyCost}: PendingPurchase): string {
-    return `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)} a pack`;
+    const text = `Adds ${formatCount(quantity, 'pack')} at ${formatMoney(buyCost, currency)}`;
+    return quantity > 1 ? `${text} each` : text;
   }
 
   const spareUnitCount = purchase.quantity % packSize;
