@@ -8,8 +8,8 @@ from typing import NamedTuple
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Text, and_, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from aisleworth.core.concurrency import create_task_group
 from aisleworth.core.database.engine import Database
 from aisleworth.integrations.amazon.transactions import TransactionKind
 from aisleworth.sales.models import (
@@ -52,10 +52,11 @@ async def build_summary(database: Database, scope: ReportScope, period: Period) 
     belong to all units, so they are then left out of it.
     """
     in_period = scope.build_period_condition(period)
-    async with database() as session:
-        subtotals = await _load_subtotals(session, in_period)
-        purchases = await _load_purchase_sales(session, in_period)
-        skus = await _load_sku_sales(session, in_period)
+    async with create_task_group() as task_group:
+        purchases_task = task_group.create_task(_load_purchase_sales(database, in_period))
+        subtotals_task = task_group.create_task(_load_subtotals(database, in_period))
+        skus_task = task_group.create_task(_load_sku_sales(database, in_period))
+    subtotals, skus = subtotals_task.result(), skus_task.result()
 
     def select_kinds(*kinds: TransactionKind) -> list[Subtotal]:
         return [subtotal for subtotal in subtotals if subtotal.kind in kinds]
@@ -90,7 +91,7 @@ async def build_summary(database: Database, scope: ReportScope, period: Period) 
         multi_channel=_sum_profit(select_kinds(TransactionKind.MULTI_CHANNEL)),
         other=_sum_profit(select_kinds(TransactionKind.OTHER)) + unnamed_proceeds,
         days=_total_by_day(counted),
-        purchases=purchases,
+        purchases=purchases_task.result(),
         skus=named_skus,
     )
 
@@ -117,9 +118,9 @@ def _total_by_day(subtotals: list[Subtotal]) -> list[DailyProfit]:
     return [DailyProfit(date=day, profit=profit) for day, profit in sorted(profits_by_date.items())]
 
 
-async def _load_subtotals(session: AsyncSession, in_period: ColumnElement[bool]) -> list[Subtotal]:
+async def _load_subtotals(database: Database, in_period: ColumnElement[bool]) -> list[Subtotal]:
     group = LedgerEntryRecord.date, LedgerEntryRecord.kind, LedgerEntryRecord.buy_cost.is_not(None)
-    rows = await session.execute(
+    query = (
         select(
             *group,
             func.sum(LedgerEntryRecord.unit_count),
@@ -132,11 +133,12 @@ async def _load_subtotals(session: AsyncSession, in_period: ColumnElement[bool])
         .where(in_period)
         .group_by(*group)
     )
-    return [Subtotal(*row) for row in rows]
+    async with database() as session:
+        return [Subtotal(*row) for row in await session.execute(query)]
 
 
 async def _load_purchase_sales(
-    session: AsyncSession, in_period: ColumnElement[bool]
+    database: Database, in_period: ColumnElement[bool]
 ) -> list[PurchaseSales]:
     totals = (
         select(
@@ -152,15 +154,16 @@ async def _load_purchase_sales(
         .group_by(LedgerEntryRecord.item_id)
         .subquery()
     )
-    # There can be thousands of rows, and one JSON value is read several times faster.
-    totals_json = await session.scalar(select(func.json_agg(totals.table_valued()).cast(Text)))
+    async with database() as session:
+        # There can be thousands of rows, and one JSON value is read several times faster.
+        totals_json = await session.scalar(select(func.json_agg(totals.table_valued()).cast(Text)))
     return _PURCHASE_SALES_ADAPTER.validate_json(totals_json or "[]")
 
 
-async def _load_sku_sales(session: AsyncSession, in_period: ColumnElement[bool]) -> list[SkuSales]:
+async def _load_sku_sales(database: Database, in_period: ColumnElement[bool]) -> list[SkuSales]:
     unit_count = LedgerEntryRecord.unit_count
     net_proceeds = func.sum(LedgerEntryRecord.net_proceeds).label("net_proceeds")
-    rows = await session.execute(
+    query = (
         select(
             SellerSkuRecord.sku,
             func.nullif(SellerSkuRecord.asin, MISSING_IDENTIFIER).label("asin"),
@@ -188,4 +191,5 @@ async def _load_sku_sales(session: AsyncSession, in_period: ColumnElement[bool])
         .group_by(SellerSkuRecord.id, SkuCostRecord.unit_cost)
         .order_by(net_proceeds.desc(), SellerSkuRecord.id)
     )
-    return [SkuSales.model_validate(row) for row in rows]
+    async with database() as session:
+        return [SkuSales.model_validate(row) for row in await session.execute(query)]
