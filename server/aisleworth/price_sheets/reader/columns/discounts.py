@@ -61,12 +61,13 @@ def _list_units(column: Column, cost: Column) -> list[DiscountUnit]:
     if column.has_currency_signs or "$" in column.header.text or column.currency:
         return [DiscountUnit.AMOUNT]
     as_amounts = DiscountColumn(column, DiscountUnit.AMOUNT)
+    units = [DiscountUnit.PERCENT]
     # A workbook stores 40% as 0.4.
-    is_fraction = all(deduction < 1 for _, deduction in as_amounts.terms)
-    percent_unit = DiscountUnit.FRACTION if is_fraction else DiscountUnit.PERCENT
-    if column.has_percentages or min(as_amounts.subtract_from(cost.amounts)) < 0:
-        return [percent_unit]
-    return [percent_unit, DiscountUnit.AMOUNT]
+    if all(deduction < 1 for _, deduction in as_amounts.terms):
+        units.insert(0, DiscountUnit.FRACTION)
+    if not column.has_percentages and min(as_amounts.subtract_from(cost.amounts)) >= 0:
+        units.append(DiscountUnit.AMOUNT)
+    return units
 
 
 def _is_already_subtracted(
