@@ -94,14 +94,35 @@ export function assignCostBasis(
   return {...mapping, isCostPerCase, listPriceIndex: null, maxUsualCost: null};
 }
 
-/** Returns `choice` with the basis of `mapping`, which the user may have set, if both read one column. */
-export function keepCostBasis(
+/**
+ * Lists the choices for a column that the server reads in one way: `proposal`,
+ * and the amounts as written if `proposal` discounts or divides them.
+ */
+export function listCostChoices(
   mapping: ColumnMapping,
-  choice: CostChoice,
-): CostChoice {
-  const {isCostPerCase, unitOfMeasureIndex = null, unitsPerCost = 1} = mapping;
+  proposal: CostChoice,
+): CostChoice[] {
+  const choice = keepCostBasis(mapping, proposal);
+  if (choice.discountIndex === null && choice.unitsPerCost === 1) {
+    return [choice];
+  }
+  return [
+    choice,
+    {
+      ...choice,
+      discountIndex: null,
+      discountUnit: null,
+      unitsPerCost: 1,
+      listPriceIndex: null,
+    },
+  ];
+}
+
+/** Returns `choice` with the basis of `mapping`, which the user may have set, if both read one column. */
+function keepCostBasis(mapping: ColumnMapping, choice: CostChoice): CostChoice {
+  const {isCostPerCase, unitOfMeasureIndex = null} = mapping;
   return choice.costIndex === mapping.costIndex
-    ? {...choice, isCostPerCase, unitOfMeasureIndex, unitsPerCost}
+    ? {...choice, isCostPerCase, unitOfMeasureIndex}
     : choice;
 }
 

@@ -84,6 +84,26 @@ it('keeps a cost per case when its column is chosen again', async () => {
   expect(screen.getByRole('radio', {name: 'Case'})).toBeChecked();
 });
 
+it.each([
+  ['discount', {discountIndex: 2, discountUnit: 'percent'}],
+  ['division by 100', {unitsPerCost: 100}],
+])('lets the user turn off a proposed %s', async (_description, options) => {
+  const costOptions = {...COST_OPTIONS, ...options};
+  const column = {sampleCells: [], costOptions, costReadings: []};
+  const {server} = await renderDraft({
+    priceSheet: {columnMapping: {...COLUMN_MAPPING, ...costOptions}},
+    preview: {columns: [column, column]},
+  });
+  await pressControl(/^Cost: Dealer Price/);
+
+  await pressControl(/^Dealer Price, per unit/, 'radio');
+  await pressControl('Check 1 row');
+
+  expect(server.listRequests('POST /price-sheets/*/start')).toMatchObject([
+    {body: {costIndex: 1, discountIndex: null, unitsPerCost: 1}},
+  ]);
+});
+
 it('disables Check when no row is readable', async () => {
   await renderDraft({preview: {unreadableRowCount: 1}});
 

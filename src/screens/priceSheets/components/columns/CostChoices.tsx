@@ -3,7 +3,7 @@ import {
   assignCost,
   type CostChoice,
   isCostChoiceSelected,
-  keepCostBasis,
+  listCostChoices,
 } from '../../../../models/priceSheets/priceSheetColumns';
 import type {ColumnMapping, ColumnPreview} from '../../../../types/api';
 import type {ColumnMappingState} from '../../hooks/useColumnMapping';
@@ -71,16 +71,25 @@ function listColumnOptions(
   costIndex: number,
   {costOptions, costReadings, sampleCells}: ColumnPreview,
 ): ChoiceOption[] {
+  const describeChoice = (choice: CostChoice) =>
+    `${getCostName(headers, choice)}, ${describeCostBasis(headers, choice)}`;
+
   if (costReadings.length === 0) {
-    const value = keepCostBasis(mapping, {...costOptions, costIndex});
-    const description = formatSampleCells(sampleCells);
-    return [{value, label: getCostName(headers, value), description}];
+    const choices = listCostChoices(mapping, {...costOptions, costIndex});
+    return choices.map(value => ({
+      value,
+      label:
+        choices.length > 1
+          ? describeChoice(value)
+          : getCostName(headers, value),
+      description: formatSampleCells(sampleCells),
+    }));
   }
   return costReadings.map(reading => {
     const value = {...reading.costOptions, costIndex};
     return {
       value,
-      label: `${getCostName(headers, value)}, ${describeCostBasis(headers, value)}`,
+      label: describeChoice(value),
       description: describeExampleCost(reading.exampleRow),
     };
   });
