@@ -7,12 +7,15 @@ import Svg, {Rect} from 'react-native-svg';
 import {useColors} from '../../context/appearance.context';
 import type {ColorName} from '../../theme/colors';
 import {spacing} from '../../theme/layout';
+import {typography} from '../../theme/typography';
 import {AppText} from '../ui/AppText';
 import {Row} from '../ui/Row';
 import {LegendSwatch} from './ChartLegend';
 import {useChartSelection} from './useChartSelection';
 
 const PLOT_HEIGHT = 64;
+export const HEADER_CHART_HEIGHT =
+  PLOT_HEIGHT + spacing.tiny + typography.label.lineHeight;
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 28;
 /** Keeps the bar of a zero or a small value visible. */

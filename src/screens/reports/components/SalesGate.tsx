@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 
 import {ErrorState} from '../../../components/sync/ErrorState';
-import {HeaderFigures} from '../../../components/ui/screen/HeaderFigures';
 import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
 import {useSession} from '../../../context/session.context';
 import {useIsOnline} from '../../../hooks/useIsOnline';
@@ -17,8 +16,7 @@ import {LinkPrompt, RelinkPrompt} from './LinkPrompts';
 import {ReportFrame, type ReportViewProps} from './ReportFrame';
 
 interface SalesGateProps extends ReportViewProps {
-  /** Labels the header's figure while it loads. */
-  figureLabel: string;
+  headerPlaceholder: ReactNode;
   placeholder: ReactNode;
   children: (results: SalesResults) => ReactNode;
 }
@@ -26,7 +24,7 @@ interface SalesGateProps extends ReportViewProps {
 /** Renders `children` once an import has completed, and until then says what is missing. */
 export function SalesGate({
   viewSwitch,
-  figureLabel,
+  headerPlaceholder,
   placeholder,
   children,
 }: SalesGateProps) {
@@ -65,8 +63,5 @@ export function SalesGate({
   if (overview) {
     return renderState(<ImportProgress salesImport={overview.salesImport} />);
   }
-  return renderState(
-    placeholder,
-    <HeaderFigures main={{label: figureLabel, value: undefined}} />,
-  );
+  return renderState(placeholder, headerPlaceholder);
 }

@@ -10,6 +10,7 @@ import type {PeriodSummary} from '../../../models/sales/salesOverview';
 import {isToday} from '../../../utils/calendarDate';
 import {formatNumber, formatPercent} from '../../../utils/number';
 import {joinDetails} from '../../../utils/text';
+import {ChartHeaderPlaceholder} from '../components/ChartHeaderPlaceholder';
 import {formatBarDate, formatProfitLabel} from './profitText';
 
 interface ProfitHeaderProps {
@@ -30,8 +31,10 @@ export function ProfitHeader({
     onPress: onPeriodPress,
   };
   if (!summary) {
-    return (
-      <HeaderFigures main={{...figure, value: hasFailed ? '—' : undefined}} />
+    return hasFailed ? (
+      <HeaderFigures main={{...figure, value: '—'}} />
+    ) : (
+      <ChartHeaderPlaceholder {...figure} />
     );
   }
   const {profit, costedSales, currency} = summary;

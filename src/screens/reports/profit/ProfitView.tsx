@@ -7,6 +7,7 @@ import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
 import {useToday} from '../../../hooks/useToday';
 import {listPeriods, RECENT_PERIOD} from '../../../models/sales/periods';
 import type {SalesResults} from '../../../models/sales/salesOverview';
+import {ChartHeaderPlaceholder} from '../components/ChartHeaderPlaceholder';
 import {ReportFrame, type ReportViewProps} from '../components/ReportFrame';
 import {SalesExportBottomSheet} from '../components/SalesExportBottomSheet';
 import {SalesGate} from '../components/SalesGate';
@@ -21,7 +22,9 @@ export function ProfitView({viewSwitch}: ReportViewProps) {
   return (
     <SalesGate
       viewSwitch={viewSwitch}
-      figureLabel={formatPeriod(RECENT_PERIOD)}
+      headerPlaceholder={
+        <ChartHeaderPlaceholder label={formatPeriod(RECENT_PERIOD)} />
+      }
       placeholder={<StatementPlaceholder />}>
       {results => (
         <LoadedProfitView viewSwitch={viewSwitch} results={results} />

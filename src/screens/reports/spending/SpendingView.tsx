@@ -11,7 +11,10 @@ import {ScreenScrollView} from '../../../components/ui/screen/ScreenContent';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SpendingReport} from '../../../models/buyLists/spending';
 import {formatMoney} from '../../../models/pricing/money';
+import {useAppSelector} from '../../../store/hooks';
+import {selectRecordsLoadStatus} from '../../../store/records.selectors';
 import {joinDetails} from '../../../utils/text';
+import {ChartHeaderPlaceholder} from '../components/ChartHeaderPlaceholder';
 import {ReportFrame, type ReportViewProps} from '../components/ReportFrame';
 import {ScopeBottomSheet} from '../components/ScopeBottomSheet';
 import {StatementPlaceholder} from '../profit/ProfitStatement';
@@ -21,17 +24,20 @@ import {useSpendingReport} from './useSpendingReport';
 
 export function SpendingView({viewSwitch}: ReportViewProps) {
   const {report, scopes, setPreferredScope} = useSpendingReport();
+  const isLoading = useAppSelector(selectRecordsLoadStatus) === 'loading';
   const [isScopeOpen, setIsScopeOpen] = useState(false);
 
   return (
     <ReportFrame
       viewSwitch={viewSwitch}
       headerContent={
-        report && (
+        report ? (
           <SpendingHeader
             report={report}
             onYearPress={() => setIsScopeOpen(true)}
           />
+        ) : (
+          isLoading && <ChartHeaderPlaceholder label="Spent" />
         )
       }
       exportContent={

@@ -29,7 +29,9 @@ export function StockView({viewSwitch}: ReportViewProps) {
   return (
     <SalesGate
       viewSwitch={viewSwitch}
-      figureLabel="Stock at cost"
+      headerPlaceholder={
+        <HeaderFigures main={{label: 'Stock at cost', value: undefined}} />
+      }
       placeholder={PLACEHOLDER}>
       {results =>
         isStockKnown ? (
