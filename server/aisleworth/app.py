@@ -99,7 +99,7 @@ def create_api() -> FastAPI:
     """Create the HTTP layer alone, which is enough to produce the OpenAPI document."""
     app = FastAPI(
         title="Aisleworth",
-        version="2.0.0",
+        version="2.1.0",
         dependencies=[Depends(set_request_statement_timeout)],
         lifespan=_run_background_tasks,
         generate_unique_id_function=lambda route: route.name,
