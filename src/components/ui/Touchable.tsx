@@ -3,45 +3,39 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
-import {opacity, TRANSITION_DURATION_MS} from '../../theme/layout';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import {opacity} from '../../theme/layout';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A pressable that dims at once when touched and fades back on release. */
+/** A pressable that is dimmed while it is pressed or disabled. */
 export function Touchable({
   style,
   disabled,
   ...pressableProps
 }: TouchableProps) {
   const isDimmed = disabled && !pressableProps['aria-busy'];
-  const pressOpacity = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: isDimmed ? opacity.disabled : pressOpacity.get(),
-  }));
-
   return (
-    <AnimatedPressable
+    <Pressable
       role="button"
       disabled={disabled}
-      onPressIn={() => pressOpacity.set(opacity.pressed)}
-      onPressOut={() =>
-        pressOpacity.set(withTiming(1, {duration: TRANSITION_DURATION_MS}))
-      }
-      style={[style, animatedStyle]}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        isDimmed && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: {opacity: opacity.pressed},
+  disabled: {opacity: opacity.disabled},
+});
