@@ -38,6 +38,8 @@ function getTransformOptions(entryPoints, options, getDependencies) {
 const config = mergeConfig(defaultConfig, {
   // Babel inlines these settings, so a change must invalidate Metro's cache.
   cacheVersion: `${API_URL} ${PRIVACY_POLICY_URL} ${SENTRY_DSN}`,
+  // The default on a two-core machine is one worker.
+  maxWorkers: Math.max(2, defaultConfig.maxWorkers),
   resolver: {
     // Keeps the Python environment and tool caches out of the file watcher.
     blockList: /[\\/](\.venv|\.mypy_cache|__pycache__|test-results)([\\/]|$)/,
