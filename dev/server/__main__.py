@@ -11,7 +11,8 @@ from dev.server.database import create_database_if_missing
 from dev.server.seed import seed_database
 from dev.server.settings import DevAddresses, build_settings
 
-SHUTDOWN_TIMEOUT_SECONDS = 1
+# Lets a lookup that waits for a rate limit finish, because cancelling it logs an error.
+SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
 def main() -> None:
