@@ -40,6 +40,11 @@ Magnetic tile set,036000291452,12,132.00,12.5%
 Speaker,071234000111,2,50.00,50/10
 `;
 
+const LIST_DISCOUNT_CSV = `Description,UPC,List Price,Discount
+Coffee,071234000043,19.99,60%
+Magnetic tile set,036000291452,29.99,55%
+`;
+
 function buildLongCsv(rowCount: number) {
   const lines = Array.from(
     {length: rowCount},
@@ -116,6 +121,15 @@ test.describe('with a seller link', () => {
     await choice.click();
     await page.getByText("isn't a discount").scrollIntoViewIfNeeded();
     await captureScreen(page, 'price-sheet-cost-formulas');
+  });
+
+  test('a discount that can be turned off', async ({page}) => {
+    await uploadFile(page, 'Globex.csv', LIST_DISCOUNT_CSV);
+    await pressButton(page, /^Cost: /);
+    await page
+      .getByRole('radio', {name: /^List Price, per unit/})
+      .scrollIntoViewIfNeeded();
+    await captureScreen(page, 'price-sheet-discount-picker');
   });
 
   test('a completed price sheet', async ({page}) => {

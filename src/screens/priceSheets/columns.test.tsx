@@ -104,6 +104,19 @@ it.each([
   ]);
 });
 
+it("says that a discounted column's samples are before the discount", async () => {
+  const costOptions = {...COST_OPTIONS, discountIndex: 2};
+  await renderDraft({
+    preview: {
+      columns: [{sampleCells: ['19.99'], costOptions, costReadings: []}],
+    },
+  });
+
+  await pressControl(/^Cost: /);
+
+  expect(screen.getByText('Before the discount: 19.99')).toBeOnTheScreen();
+});
+
 it('disables Check when no row is readable', async () => {
   await renderDraft({preview: {unreadableRowCount: 1}});
 

@@ -76,13 +76,17 @@ function listColumnOptions(
 
   if (costReadings.length === 0) {
     const choices = listCostChoices(mapping, {...costOptions, costIndex});
+    const samples = formatSampleCells(sampleCells);
     return choices.map(value => ({
       value,
       label:
         choices.length > 1
           ? describeChoice(value)
           : getCostName(headers, value),
-      description: formatSampleCells(sampleCells),
+      description:
+        value.discountIndex === null
+          ? samples
+          : `Before the discount: ${samples}`,
     }));
   }
   return costReadings.map(reading => {
